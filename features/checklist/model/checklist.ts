@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { gearCategories, gearNameSchema, quantitySchema } from '~/features/gear/model/gearItem';
+import { idSchema, type RecordType } from '~/lib/storage/recordType';
+
+export const checklistEntrySchema = z.object({
+  id: idSchema,
+  checklistId: idSchema,
+  gearId: idSchema.optional(),
+  name: gearNameSchema,
+  category: z.enum(gearCategories),
+  quantity: quantitySchema,
+  packed: z.boolean(),
+});
+export type ChecklistEntry = z.infer<typeof checklistEntrySchema>;
+
+export const checklistSchema = z.object({
+  id: idSchema,
+  planId: idSchema,
+  createdAt: z.iso.datetime(),
+  entries: z.array(checklistEntrySchema),
+});
+export type Checklist = z.infer<typeof checklistSchema>;
+
+export const checklistRecordType: RecordType<Checklist> = {
+  name: 'checklist',
+  version: 1,
+  schema: checklistSchema,
+  getId: (checklist) => checklist.id,
+};

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { idSchema, type RecordType } from '~/lib/storage/recordType';
+
+import { getOutlineError, maxVertexCount } from '../util/outline';
+import { coordinateSchema, maxItemCount, placedItemSchema } from './placedItem';
+
+export const maxNameLength = 60;
+export const maxWindSpeedMs = 120;
+
+export const planStatuses = ['draft', 'ready', 'archived'] as const;
+export type PlanStatus = (typeof planStatuses)[number];
+
+const pointSchema = z.object({ x: coordinateSchema, y: coordinateSchema });
+const timestampSchema = z.iso.datetime({ offset: true });
+
+const windFields = {
+  /** The compass bearing that the wind comes from. */
+  fromDeg: z.number().min(0).max(360),
+  speedMs: z.number().min(0).max(maxWindSpeedMs),
+};
+
+/** The wind that the user chose: set by hand, one forecast hour, or the trip day's prevailing wind. */
+export const planWindSchema = z.discriminatedUnion('source', [
+  z.object({ source: z.literal('manual'), ...windFields }),
+  z.object({ source: z.literal('hour'), ...windFields, time: timestampSchema }),
+  z.object({ source: z.literal('day'), ...windFields }),
+]);
+export type PlanWind = z.infer<typeof planWindSchema>;
+
+export const planSchema = z.object({
+  id: idSchema,
+  name: z.string().min(1).max(maxNameLength),
+  siteName: z.string().max(maxNameLength),
+  lat: z.number().min(-90).max(90).nullable(),
+  lon: z.number().min(-180).max(180).nullable(),
+  /** A calendar date, YYYY-MM-DD, in no time zone. */
+  tripDate: z.iso.date(),
+  /** Degrees clockwise from screen-up to true north. */
+  northBearing: z.int().min(0).max(359),
+  outline: z
+    .array(pointSchema)
+    .refine((vertices) => vertices.length === 0 || getOutlineError(vertices) === null, {
+      error: 'outline must be empty or a simple polygon of 3 to 100 vertices',
+    }),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  status: z.enum(planStatuses),
+  wind: planWindSchema.optional(),
+  /** The chosen sun time as minutes after solar noon, so it stays meaningful on another date. */
+  sunOffsetMinutes: z.number().min(-720).max(720).optional(),
+});
+export type Plan = z.infer<typeof planSchema>;
+
+export const planWithItemsSchema = z.object({
+  plan: planSchema,
+  items: z.array(placedItemSchema).max(maxItemCount),
+});
+export type PlanWithItems = z.infer<typeof planWithItemsSchema>;
+
+/** A plan and its items are one record, so they save atomically. */
+export const planRecordSchema = planWithItemsSchema.extend({
+  /** An outline that is not closed yet. */
+  draftVertices: z.array(pointSchema).max(maxVertexCount),
+});
+export type PlanRecord = z.infer<typeof planRecordSchema>;
+
+export const planRecordType: RecordType<PlanRecord> = {
+  name: 'plan',
+  version: 1,
+  schema: planRecordSchema,
+  getId: (record) => record.plan.id,
+};

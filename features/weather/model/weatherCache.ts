@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { idSchema, type RecordType } from '~/lib/storage/recordType';
+
+export const hourSchema = z.object({
+  time: z.iso.datetime(),
+  tempC: z.number(),
+  windSpeedMs: z.number().min(0),
+  windFromDeg: z.number().min(0).max(360),
+  rainMm: z.number().min(0),
+  symbol: z.string().min(1),
+});
+
+export const weatherCacheSchema = z.object({
+  planId: idSchema,
+  /** The coordinates that `hours` belongs to; the cache is invalid for any others. */
+  lat: z.number(),
+  lon: z.number(),
+  fetchedAt: z.iso.datetime(),
+  hours: z.array(hourSchema),
+});
+export type WeatherCache = z.infer<typeof weatherCacheSchema>;
+
+export const weatherCacheRecordType: RecordType<WeatherCache> = {
+  name: 'weather',
+  version: 1,
+  schema: weatherCacheSchema,
+  getId: (cache) => cache.planId,
+  isDisposable: true,
+};

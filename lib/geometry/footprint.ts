@@ -1,0 +1,67 @@
+import { getDirection, rotatePoint, toRadians } from './angle';
+import type { Bounds } from './bounds';
+import { addPoints, scalePoint, subtractPoints, type Point } from './point';
+
+/** The ground that an item covers. (`x`, `y`) is its centre, and a circle's diameter is `width`. */
+export interface Footprint extends Point {
+  shape: 'rect' | 'circle';
+  width: number;
+  length: number;
+  /** Degrees clockwise. */
+  rotation: number;
+}
+
+const circleVertexCount = 32;
+
+/** Converts from the footprint's frame (origin at its centre, +y to its front) to the plan's. */
+export function toPlanPoint(localPoint: Point, footprint: Footprint): Point {
+  return addPoints(footprint, rotatePoint(localPoint, footprint.rotation));
+}
+
+export function toLocalPoint(planPoint: Point, footprint: Footprint): Point {
+  return rotatePoint(subtractPoints(planPoint, footprint), -footprint.rotation);
+}
+
+/** Vertices in clockwise screen order. A circle is approximated by an inscribed polygon. */
+export function getFootprintPolygon(footprint: Footprint): Point[] {
+  const halfWidth = footprint.width / 2;
+  if (footprint.shape === 'circle') {
+    return Array.from({ length: circleVertexCount }, (_, index) =>
+      addPoints(footprint, scalePoint(getDirection((360 * index) / circleVertexCount), halfWidth)),
+    );
+  }
+  const halfLength = footprint.length / 2;
+  return [
+    { x: -halfWidth, y: -halfLength },
+    { x: halfWidth, y: -halfLength },
+    { x: halfWidth, y: halfLength },
+    { x: -halfWidth, y: halfLength },
+  ].map((corner) => toPlanPoint(corner, footprint));
+}
+
+export function getFootprintBounds({ shape, x, y, width, length, rotation }: Footprint): Bounds {
+  const cosine = Math.abs(Math.cos(toRadians(rotation)));
+  const sine = Math.abs(Math.sin(toRadians(rotation)));
+  const extentX = (shape === 'circle' ? width : width * cosine + length * sine) / 2;
+  const extentY = (shape === 'circle' ? width : width * sine + length * cosine) / 2;
+  return { minX: x - extentX, minY: y - extentY, maxX: x + extentX, maxY: y + extentY };
+}
+
+export function getFootprintArea({ shape, width, length }: Footprint): number {
+  return shape === 'circle' ? (Math.PI * width * width) / 4 : width * length;
+}
+
+/** Zero for a point inside the footprint. */
+export function getDistanceToFootprint(point: Point, footprint: Footprint): number {
+  const { x, y } = toLocalPoint(point, footprint);
+  if (footprint.shape === 'circle') return Math.max(0, Math.hypot(x, y) - footprint.width / 2);
+  return Math.hypot(
+    Math.max(0, Math.abs(x) - footprint.width / 2),
+    Math.max(0, Math.abs(y) - footprint.length / 2),
+  );
+}
+
+/** The screen angle that the footprint's front (its +y edge) faces. */
+export function getFrontAngle({ rotation }: Pick<Footprint, 'rotation'>): number {
+  return (rotation + 180) % 360;
+}

@@ -1,0 +1,116 @@
+import type { ComponentType, RefObject } from 'react';
+import type { View } from 'react-native';
+
+import type { Coordinates } from '~/lib/coordinates';
+import type { Language } from '~/lib/i18n/language';
+import type { KeyValueStorage } from '~/lib/storage/keyValueStorage';
+import type { ColorScheme } from '~/lib/theme/tokens';
+
+export type Unsubscribe = () => void;
+
+export interface Hour {
+  /** ISO 8601, UTC. */
+  time: string;
+  tempC: number;
+  windSpeedMs: number;
+  windFromDeg: number;
+  rainMm: number;
+  symbol: string;
+}
+
+export interface WeatherSource {
+  /** Rejects when the provider is unreachable, refuses or returns no valid hour. */
+  getHourly(lat: number, lon: number): Promise<Hour[]>;
+}
+
+export interface Connectivity {
+  isConnected(): Promise<boolean>;
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export type LocationError = 'permissionDenied' | 'timeout' | 'unavailable';
+
+export interface Location {
+  getCurrentCoordinates(): Promise<
+    { ok: true; coordinates: Coordinates } | { ok: false; reason: LocationError }
+  >;
+  /** The bearing of the phone's top edge from true north, in [0, 360). */
+  getTrueHeading(): Promise<
+    { ok: true; headingDeg: number } | { ok: false; reason: LocationError }
+  >;
+}
+
+export interface DatePickerProps {
+  /** YYYY-MM-DD. */
+  value: string;
+  language: Language;
+  colorScheme: ColorScheme;
+  onPick(date: string): void;
+  onDismiss(): void;
+}
+
+export interface PhotoPicker {
+  /** Never prompts. */
+  isPermissionDenied(): Promise<boolean>;
+  /** Temporary URIs of downscaled JPEGs without metadata; empty when the user cancels. */
+  pickPhotos(
+    maxCount: number,
+  ): Promise<{ ok: true; uris: string[] } | { ok: false; reason: 'permissionDenied' | 'failed' }>;
+}
+
+/** Diary photos in app storage, addressed by file name. */
+export interface PhotoFiles {
+  getUri(name: string): string;
+  /** Moves a picked photo into app storage. Rejects when it cannot be written. */
+  add(temporaryUri: string, name: string): Promise<void>;
+  /** Resolves when the file does not exist, too. */
+  remove(name: string): Promise<void>;
+  listNames(): Promise<string[]>;
+}
+
+export interface ImageCapture {
+  /** Writes the mounted view to a temporary PNG of exactly this size and returns its URI. */
+  capturePng(
+    view: RefObject<View | null>,
+    size: { widthPx: number; heightPx: number },
+  ): Promise<string>;
+}
+
+export interface Sharing {
+  /** Opens the system share sheet. Resolves when it closes, whether or not the user shared. */
+  shareFile(uri: string, fileType: 'image' | 'planFile' | 'backup'): Promise<void>;
+}
+
+export interface Haptics {
+  playTick(): void;
+  playRejection(): void;
+  playSuccess(): void;
+}
+
+export interface System {
+  appVersion: string;
+  /** The user's preferred languages as BCP 47 tags, most preferred first. */
+  getLanguageTags(): string[];
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  hideSplashScreen(): void;
+}
+
+/** Every capability from outside the app. The entry point passes the implementations to `App`. */
+export interface Services {
+  keyValueStorage: KeyValueStorage;
+  weatherSource: WeatherSource;
+  connectivity: Connectivity;
+  location: Location;
+  /** Mounted below a date field while it is open: an inline calendar or a system dialog. */
+  DatePicker: ComponentType<DatePickerProps>;
+  photoPicker: PhotoPicker;
+  photoFiles: PhotoFiles;
+  imageCapture: ImageCapture;
+  sharing: Sharing;
+  haptics: Haptics;
+  system: System;
+  getNow(): Date;
+  /** A random UUID. */
+  generateId(): string;
+}

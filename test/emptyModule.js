@@ -1,0 +1,2 @@
+// Jest maps style sheets to this module.
+module.exports = {};
