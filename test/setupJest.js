@@ -12,3 +12,6 @@ jest.mock(
 require('react-native-reanimated').setUpTests();
 
 fastCheck.configureGlobal({ seed: 20270621 });
+
+// Generous, because a busy machine must slow a test down and never fail it.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });

@@ -1,0 +1,67 @@
+import '../global.css';
+
+import { PortalHost } from '@rn-primitives/portal';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ConfirmProvider, ToastProvider } from '~/components/ui';
+import { DatabaseContext } from '~/hooks/useDatabase';
+import { ServicesContext } from '~/hooks/useServices';
+import type { Services } from '~/services';
+
+import { RootNavigator } from './navigation/RootNavigator';
+import { ErrorBoundary } from './shell/ErrorBoundary';
+import { LoadFailedScreen } from './shell/FailureScreens';
+import { DevicePreferences, StoredPreferences } from './shell/Preferences';
+import { StorageNotices } from './shell/StorageNotices';
+import { useOpenDatabase } from './shell/useOpenDatabase';
+
+function AppContent({ services }: { services: Services }) {
+  const { state, retry } = useOpenDatabase(services.keyValueStorage);
+  const isLoading = state.status === 'loading';
+
+  useEffect(() => {
+    if (!isLoading) services.system.hideSplashScreen();
+  }, [isLoading, services]);
+
+  if (state.status === 'loading') return null;
+  if (state.status === 'failed') {
+    return (
+      <DevicePreferences>
+        <LoadFailedScreen onRetry={retry} />
+      </DevicePreferences>
+    );
+  }
+  return (
+    <DatabaseContext value={state.database}>
+      <StoredPreferences>
+        <ErrorBoundary>
+          <ConfirmProvider>
+            <ToastProvider>
+              <StorageNotices>
+                <RootNavigator />
+              </StorageNotices>
+              <PortalHost />
+            </ToastProvider>
+          </ConfirmProvider>
+        </ErrorBoundary>
+      </StoredPreferences>
+    </DatabaseContext>
+  );
+}
+
+export function App({ services }: { services: Services }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <AppContent services={services} />
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

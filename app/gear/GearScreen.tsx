@@ -1,0 +1,5 @@
+import { TabScreen } from '~/components/ui';
+
+export function GearScreen() {
+  return <TabScreen title="Gear" />;
+}

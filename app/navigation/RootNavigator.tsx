@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useTheme } from '~/hooks/useTheme';
+
+import { DiaryEntryScreen } from '../diary/DiaryEntryScreen';
+import { DiaryFormScreen } from '../diary/DiaryFormScreen';
+import { GearFormScreen } from '../gear/GearFormScreen';
+import { ChecklistScreen } from '../plans/ChecklistScreen';
+import { EditorScreen } from '../plans/EditorScreen';
+import { ImportPlanScreen } from '../plans/ImportPlanScreen';
+import { PlanFormScreen } from '../plans/PlanFormScreen';
+import { ShareScreen } from '../plans/ShareScreen';
+import { AboutScreen } from '../settings/AboutScreen';
+import { ImportBackupScreen } from '../settings/ImportBackupScreen';
+import { TutorialScreen } from '../settings/TutorialScreen';
+import { HomeTabs } from './HomeTabs';
+import type { StackParams } from './routes';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootNavigator() {
+  const { colors, colorScheme } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.card },
+  };
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Tutorial" component={TutorialScreen} />
+        <Stack.Screen name="PlanForm" component={PlanFormScreen} />
+        {/* iOS's swipe-back would capture a canvas drag that starts near the left edge. */}
+        <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Checklist" component={ChecklistScreen} />
+        <Stack.Screen name="GearForm" component={GearFormScreen} />
+        <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
+        <Stack.Screen name="DiaryForm" component={DiaryFormScreen} />
+        <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="ImportPlan" component={ImportPlanScreen} />
+        <Stack.Screen name="ImportBackup" component={ImportBackupScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

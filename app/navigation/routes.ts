@@ -1,0 +1,38 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Plans: undefined;
+  Gear: undefined;
+  Diary: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tutorial: undefined;
+  Home: NavigatorScreenParams<TabParams> | undefined;
+  /** Without `planId`, the form creates a plan. */
+  PlanForm: { planId: string } | undefined;
+  Editor: { planId: string };
+  Checklist: { planId: string };
+  /** Without `gearId`, the form creates a gear item. */
+  GearForm: { gearId: string } | undefined;
+  DiaryEntry: { entryId: string };
+  /** With `planId`, the form saves that plan as a new entry. */
+  DiaryForm: { planId: string } | { entryId: string };
+  Share: { planId: string } | { entryId: string };
+  ImportPlan: { uri: string };
+  ImportBackup: { uri: string };
+  About: undefined;
+};
+
+export type StackRouteProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
+
+export type TabRouteProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;

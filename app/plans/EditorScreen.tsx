@@ -1,0 +1,5 @@
+import { StackScreen } from '~/components/ui';
+
+export function EditorScreen() {
+  return <StackScreen title="Editor" />;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '~/components/ui';
+
+export function PlanFormScreen() {
+  return <StackScreen title="PlanForm" />;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '~/components/ui';
+
+export function PlansScreen() {
+  return <TabScreen title="Plans" />;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '~/components/ui';
+
+export function ImportBackupScreen() {
+  return <StackScreen title="ImportBackup" />;
+}

@@ -1,0 +1,36 @@
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from '~/components/ui';
+
+import type { FieldBinding } from './fieldBinding';
+
+type FormTextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output, string> &
+  Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'>;
+
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...fieldProps}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error?.message}
+    />
+  );
+}
+
+/** Holds text, which `createNumberTextSchema` converts. iOS's decimal keypad has no minus key. */
+export function FormNumberField<Values extends FieldValues, Output>(
+  props: FormTextFieldProps<Values, Output>,
+) {
+  return <FormTextField keyboardType="decimal-pad" selectTextOnFocus {...props} />;
+}

@@ -1,0 +1,3 @@
+export { FormChoiceField } from './FormChoiceField';
+export { FormDateField } from './FormDateField';
+export { FormNumberField, FormTextField } from './FormTextField';

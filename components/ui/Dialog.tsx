@@ -1,0 +1,82 @@
+import * as DialogPrimitive from '@rn-primitives/dialog';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '~/hooks/useTheme';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { IconButton } from './Button';
+import { cardClasses } from './Card';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** Buttons that stay visible below the scrolling children. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const marginPx = 10;
+
+/** A modal card at the bottom of the screen, above the keyboard. It is open while mounted. */
+export function Dialog({ title, onClose, footer, children }: DialogProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
+  const [areaHeightPx, setAreaHeightPx] = useState(useWindowDimensions().height);
+  const maxHeightPx = areaHeightPx - insets.top - insets.bottom - 2 * marginPx;
+  return (
+    <Overlay onClose={onClose}>
+      <Animated.View
+        entering={FadeIn.duration(150)}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}
+      >
+        <View
+          onLayout={(event) => setAreaHeightPx(event.nativeEvent.layout.height)}
+          className="flex-1"
+          style={{ paddingHorizontal: marginPx, paddingBottom: insets.bottom + marginPx }}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1" />
+          <DialogPrimitive.Content>
+            <Animated.View entering={FadeInDown.duration(180)}>
+              <View className={`${cardClasses} pb-card`} style={{ maxHeight: maxHeightPx }}>
+                <View className="flex-row items-center py-2 pl-card pr-2">
+                  <DialogPrimitive.Title asChild>
+                    <Text variant="heading" numberOfLines={3} className="flex-1 py-2">
+                      {title}
+                    </Text>
+                  </DialogPrimitive.Title>
+                  <IconButton
+                    label={t('common.close')}
+                    icon={X}
+                    color="mutedForeground"
+                    onPress={onClose}
+                  />
+                </View>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  alwaysBounceVertical={false}
+                  contentContainerClassName="gap-3 px-card"
+                >
+                  {children}
+                </ScrollView>
+                {footer && <View className="flex-row gap-2 px-card pt-4">{footer}</View>}
+              </View>
+            </Animated.View>
+          </DialogPrimitive.Content>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}

@@ -1,0 +1,61 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { cn } from '~/lib/theme/cn';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  className?: string;
+}
+
+export const fieldBoxClasses =
+  'min-h-12 flex-row items-center gap-2 rounded-field border border-border bg-background px-3.5';
+
+export function FieldError({ message }: { message: string }) {
+  return (
+    <View className="flex-row items-start gap-1.5 px-1">
+      <View className="pt-0.5">
+        <Icon icon={CircleAlert} color="destructive" size={14} />
+      </View>
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="secondary"
+        color="destructive"
+        className="flex-1"
+      >
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({
+  label,
+  hint,
+  error,
+  className,
+  children,
+}: FieldProps & { children: ReactNode }) {
+  return (
+    <View className={cn('gap-1.5', className)}>
+      <Text variant="secondary" color="mutedForeground" className="px-1 font-semibold">
+        {label}
+      </Text>
+      {children}
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <Text variant="secondary" color="mutedForeground" className="px-1">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

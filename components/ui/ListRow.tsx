@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Pressable, View } from 'react-native';
+
+import { Icon, IconBadge, type Tone } from './Icon';
+import { Text } from './Text';
+
+export interface ListRowProps {
+  icon: LucideIcon;
+  label: string;
+  description?: string;
+  tone?: Tone;
+  hasChevron?: boolean;
+  onPress: () => void;
+}
+
+/** A pressable row of a menu or a settings card. */
+export function ListRow({ icon, label, description, tone, hasChevron, onPress }: ListRowProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityHint={description}
+      onPress={onPress}
+      className="min-h-[52px] flex-row items-center gap-3 py-1.5 active:opacity-60"
+    >
+      <IconBadge icon={icon} tone={tone} />
+      <View className="flex-1">
+        <Text
+          variant="subheading"
+          color={tone === 'destructive' ? 'destructive' : 'foreground'}
+          className="font-semibold"
+        >
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="secondary" color="mutedForeground">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {hasChevron && <Icon icon={ChevronRight} color="mutedForeground" />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { cn } from '~/lib/theme/cn';
+
+import { Icon, tintClasses, type Tone } from './Icon';
+import { Text } from './Text';
+
+interface NoticeProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  message: string;
+  detail?: string;
+  /** A button at the end of the row. */
+  action?: ReactNode;
+  className?: string;
+}
+
+/** An inline banner: a colour, an icon and words. */
+export function Notice({
+  icon,
+  tone = 'warning',
+  message,
+  detail,
+  action,
+  className,
+}: NoticeProps) {
+  return (
+    <View
+      className={cn(
+        'min-h-11 flex-row items-center gap-2.5 rounded-field px-3.5',
+        tintClasses[tone],
+        action && 'pr-1',
+        className,
+      )}
+    >
+      <Icon icon={icon} color={tone} size={18} />
+      <View aria-live="polite" className="flex-1 py-2">
+        <Text variant="secondary" className="font-semibold">
+          {message}
+        </Text>
+        {detail ? <Text variant="secondary">{detail}</Text> : null}
+      </View>
+      {action}
+    </View>
+  );
+}

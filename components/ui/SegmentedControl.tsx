@@ -1,0 +1,78 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Pressable, View } from 'react-native';
+
+import { cn } from '~/lib/theme/cn';
+
+import { Icon } from './Icon';
+import { compactFontScale, Text } from './Text';
+
+export interface Option<Value extends string> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+}
+
+const appearances = {
+  subtle: { track: 'bg-muted', thumb: 'bg-card', color: 'foreground' },
+  prominent: { track: 'bg-card', thumb: 'bg-primary', color: 'onPrimary' },
+} as const;
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  variant?: keyof typeof appearances;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  variant = 'subtle',
+  className,
+}: SegmentedControlProps<Value>) {
+  const appearance = appearances[variant];
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={cn('flex-row rounded-full', appearance.track, className)}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? appearance.color : 'mutedForeground';
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-auto p-1 active:opacity-70"
+          >
+            <View
+              className={cn(
+                'grow flex-row items-center justify-center gap-1.5 rounded-full px-1.5',
+                isSelected && appearance.thumb,
+              )}
+            >
+              {option.icon && <Icon icon={option.icon} color={color} size={15} />}
+              <Text
+                variant="secondary"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={compactFontScale}
+                className="shrink font-semibold"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

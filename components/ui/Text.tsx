@@ -1,0 +1,51 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { cn } from '~/lib/theme/cn';
+
+const getTextClasses = cva('font-sans', {
+  variants: {
+    variant: {
+      title: 'text-title font-bold',
+      figure: 'text-figure font-bold',
+      heading: 'text-heading font-bold',
+      subheading: 'text-subheading font-bold',
+      body: 'text-body',
+      secondary: 'text-secondary',
+      caption: 'text-caption font-semibold',
+    },
+    color: {
+      foreground: 'text-foreground',
+      mutedForeground: 'text-muted-foreground',
+      primary: 'text-primary',
+      onPrimary: 'text-on-primary',
+      destructive: 'text-destructive',
+      warning: 'text-warning',
+      wind: 'text-wind',
+      background: 'text-background',
+    },
+  },
+  defaultVariants: { variant: 'body', color: 'foreground' },
+});
+
+export type TextColor = NonNullable<VariantProps<typeof getTextClasses>['color']>;
+
+/** The font scale limit for text in a control whose width is fixed. */
+export const compactFontScale = 1.25;
+export const maxFontScale = 2;
+
+export interface TextProps extends NativeTextProps, VariantProps<typeof getTextClasses> {
+  /** Equal-width digits, for times and sizes. */
+  isTabular?: boolean;
+}
+
+export function Text({ variant, color, isTabular, className, style, ...textProps }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale}
+      {...textProps}
+      className={cn(getTextClasses({ variant, color }), className)}
+      style={isTabular ? [{ fontVariant: ['tabular-nums'] }, style] : style}
+    />
+  );
+}

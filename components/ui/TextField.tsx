@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { cn } from '~/lib/theme/cn';
+
+import { Field, fieldBoxClasses, type FieldProps } from './Field';
+import { Input, type InputProps } from './Input';
+import { Text } from './Text';
+
+export interface TextFieldProps extends FieldProps, Omit<InputProps, 'className'> {
+  unit?: string;
+  /** A control at the end of the box. */
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  unit,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error} className={className}>
+      <View
+        className={cn(
+          fieldBoxClasses,
+          isFocused && 'border-primary',
+          error && 'border-destructive',
+        )}
+      >
+        <Input
+          aria-label={label}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          {...inputProps}
+          className={cn(inputProps.multiline && 'min-h-28 py-3')}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {unit ? <Text color="mutedForeground">{unit}</Text> : null}
+        {trailing}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,84 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ToastContext, type ToastOptions } from '~/hooks/useToast';
+
+import { Text } from './Text';
+
+export const toastDurationMs = 3500;
+export const actionToastDurationMs = 6000;
+
+/** Clears the tab bar, the editor's toolbar and a screen footer. */
+const bottomOffsetPx = 82;
+
+interface Toast extends ToastOptions {
+  resolve: (isActionPressed: boolean) => void;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  function showToast(options: ToastOptions) {
+    return new Promise<boolean>((resolve) =>
+      setToast((replacedToast) => {
+        replacedToast?.resolve(false);
+        return { ...options, resolve };
+      }),
+    );
+  }
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => {
+        toast.resolve(false);
+        setToast(null);
+      },
+      toast.actionLabel ? actionToastDurationMs : toastDurationMs,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <Animated.View
+          entering={FadeInDown.duration(180)}
+          style={{
+            position: 'absolute',
+            left: 0,
+            right: 0,
+            bottom: insets.bottom + bottomOffsetPx,
+            pointerEvents: toast.actionLabel ? 'auto' : 'none',
+          }}
+        >
+          <View className="mx-gutter min-h-12 flex-row items-center rounded-card bg-foreground">
+            <Text color="background" className="flex-1 px-card py-3 font-medium">
+              {toast.message}
+            </Text>
+            {toast.actionLabel ? (
+              <Pressable
+                role="button"
+                aria-label={toast.actionLabel}
+                onPress={() => {
+                  toast.resolve(true);
+                  setToast(null);
+                }}
+                className="min-h-12 justify-center px-card active:opacity-60"
+              >
+                <Text color="background" className="font-bold underline">
+                  {toast.actionLabel}
+                </Text>
+              </Pressable>
+            ) : null}
+          </View>
+        </Animated.View>
+      )}
+    </ToastContext>
+  );
+}

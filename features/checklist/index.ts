@@ -1,0 +1,1 @@
+export { checklistRecordType, type Checklist } from './model/checklist';

@@ -1,0 +1,1 @@
+export { diaryRecordType, type DiaryEntry } from './model/diaryEntry';

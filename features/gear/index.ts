@@ -1,0 +1,1 @@
+export { gearRecordType, type GearItem } from './model/gearItem';

@@ -1,0 +1,1 @@
+export { weatherCacheRecordType } from './model/weatherCache';

@@ -1,0 +1,55 @@
+import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
+import { enUS } from 'date-fns/locale/en-US';
+import { zhTW } from 'date-fns/locale/zh-TW';
+
+import { parseCalendarDate } from './calendarDate';
+import { getCompassPoint } from './geometry/angle';
+import type { Language } from './i18n/language';
+import type { Translate } from './i18n/translator';
+import type { ItemDimensions } from './items/itemKinds';
+import { roundTo } from './math';
+
+const dateFormats = {
+  en: { locale: enUS, short: 'd MMM', weekday: 'EEE d MMM', full: 'EEE d MMM yyyy' },
+  'zh-TW': { locale: zhTW, short: 'M月d日', weekday: 'M月d日 EEE', full: 'yyyy年M月d日 EEE' },
+};
+
+/** Formats a YYYY-MM-DD date, or an instant in the device's time zone. */
+export function formatDate(
+  date: string | Date,
+  language: Language,
+  style: 'short' | 'weekday' | 'full' = 'weekday',
+): string {
+  const { locale, [style]: pattern } = dateFormats[language];
+  return format(typeof date === 'string' ? parseCalendarDate(date) : date, pattern, { locale });
+}
+
+/** 24-hour clock time in the device's time zone. */
+export function formatTime(time: Date): string {
+  return lightFormat(time, 'HH:mm');
+}
+
+export function formatDuration(durationMinutes: number, t: Translate): string {
+  const hours = Math.floor(Math.round(durationMinutes) / 60);
+  const minutes = Math.round(durationMinutes) % 60;
+  if (hours === 0) return t('common.duration.minutes', { minutes });
+  if (minutes === 0) return t('common.duration.hours', { hours });
+  return t('common.duration.hoursAndMinutes', { hours, minutes });
+}
+
+/** "3 × 4.5 m" or "ø 4 m". */
+export function formatFootprintSize({
+  shape,
+  width,
+  length,
+}: Omit<ItemDimensions, 'heightM'>): string {
+  return shape === 'circle'
+    ? `ø ${roundTo(width, 2)} m`
+    : `${roundTo(width, 2)} × ${roundTo(length, 2)} m`;
+}
+
+/** The nearest of the eight compass points, such as "NE". */
+export function formatCompassPoint(bearingDeg: number, t: Translate): string {
+  return t(`common.compass.${getCompassPoint(bearingDeg)}`);
+}

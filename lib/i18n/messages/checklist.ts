@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const checklist = defineMessages({ en: {}, 'zh-TW': {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const diary = defineMessages({ en: {}, 'zh-TW': {} });

@@ -1,0 +1,17 @@
+export { backup } from './backup';
+export { checklist } from './checklist';
+export { common } from './common';
+export { diary } from './diary';
+export { editor } from './editor';
+export { gear } from './gear';
+export { items } from './items';
+export { panels } from './panels';
+export { planFile } from './planFile';
+export { plans } from './plans';
+export { scene } from './scene';
+export { settings } from './settings';
+export { share } from './share';
+export { suggestion } from './suggestion';
+export { sun } from './sun';
+export { tutorial } from './tutorial';
+export { weather } from './weather';

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const panels = defineMessages({ en: {}, 'zh-TW': {} });

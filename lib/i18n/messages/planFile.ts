@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const planFile = defineMessages({ en: {}, 'zh-TW': {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const plans = defineMessages({ en: {}, 'zh-TW': {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const share = defineMessages({ en: {}, 'zh-TW': {} });

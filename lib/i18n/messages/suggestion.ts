@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const suggestion = defineMessages({ en: {}, 'zh-TW': {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const weather = defineMessages({ en: {}, 'zh-TW': {} });

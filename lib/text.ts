@@ -1,0 +1,16 @@
+/** At most `maxLength` UTF-16 code units, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
+}
+
+function normalizeForSearch(text: string): string {
+  return text.normalize('NFKC').toLowerCase();
+}
+
+/** True when each word of `query` occurs in one of `fields`, whatever its case or width. */
+export function matchesSearch(query: string, fields: readonly string[]): boolean {
+  const searchedText = normalizeForSearch(fields.join('\n'));
+  return normalizeForSearch(query)
+    .split(/\s+/)
+    .every((word) => searchedText.includes(word));
+}

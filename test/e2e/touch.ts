@@ -1,0 +1,40 @@
+/** Real touch input through the DevTools protocol. Points are `{ x, y }` in page pixels. */
+export async function createTouchscreen(page) {
+  const session = await page.context().newCDPSession(page);
+
+  async function dispatch(type, points) {
+    const touchPoints = points.map((point, id) => ({ id, ...point }));
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
+  /** Moves fingers that are already down from `starts` to `ends`. */
+  async function slide(starts, ends, stepCount = 10) {
+    for (let step = 1; step <= stepCount; step++) {
+      const fraction = step / stepCount;
+      const points = starts.map((start, index) => ({
+        x: start.x + (ends[index].x - start.x) * fraction,
+        y: start.y + (ends[index].y - start.y) * fraction,
+      }));
+      await dispatch('touchMove', points);
+    }
+  }
+
+  async function swipe(starts, ends, stepCount) {
+    await dispatch('touchStart', starts);
+    await slide(starts, ends, stepCount);
+    await dispatch('touchEnd', []);
+  }
+
+  return {
+    dispatch,
+    slide,
+    tap: (point) => swipe([point], [point], 0),
+    drag: (start, end, stepCount) => swipe([start], [end], stepCount),
+    pinch: swipe,
+  };
+}
+
+export async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}

@@ -1,0 +1,15 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for the control with this accessible name, then presses it. */
+export async function press(name, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function openTab(name) {
+  await press(name, 'tab');
+}
+
+/** Replaces the text of the input with this label. */
+export async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
