@@ -1,1 +1,3 @@
 export { checklistRecordType, type Checklist } from './model/checklist';
+export { useChecklistProgress } from './store/useChecklist';
+export { findChecklist } from './util/checklistQueries';
