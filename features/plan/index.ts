@@ -9,3 +9,17 @@ export {
 export { applyPlanChanges, copyPlan, unlinkGear } from './util/copyPlan';
 export { createItem } from './util/createItem';
 export { getDraftOutlineError, getOutlineError, type OutlineError } from './util/outline';
+export {
+  fireClearanceM,
+  getClearanceWarnings,
+  getFireClearance,
+  getGuyLines,
+  getSmokePolygon,
+  isFirePit,
+} from './util/clearances';
+export {
+  findOverlappingItems,
+  getPlacementWarnings,
+  isOutsideSite,
+  type PlacementWarnings,
+} from './util/placementWarnings';

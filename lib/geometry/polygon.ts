@@ -1,5 +1,5 @@
 import { doBoundsOverlap, expandBounds, getBounds } from './bounds';
-import { getCrossProduct, type Point } from './point';
+import { getCrossProduct, getDistance, type Point } from './point';
 import { doSegmentsIntersect, isPointOnSegment, toleranceM, type Segment } from './segment';
 
 /** The edges of a closed polygon. Edge `i` starts at vertex `i`. */
@@ -37,22 +37,33 @@ export function isPointInPolygon(point: Point, vertices: readonly Point[]): bool
   return isInside;
 }
 
+export function isPointInOrOnPolygon(point: Point, vertices: readonly Point[]): boolean {
+  return (
+    isPointInPolygon(point, vertices) ||
+    getEdges(vertices).some((edge) => isPointOnSegment(point, edge))
+  );
+}
+
 /** Consecutive edges share a vertex, so they intersect only when one runs back along the other. */
 function doesReverse(edge: Segment, nextEdge: Segment): boolean {
   return isPointOnSegment(nextEdge.end, edge) || isPointOnSegment(edge.start, nextEdge);
 }
 
-/** True when two edges cross, touch or coincide anywhere but at the vertex that joins them. */
+/** True when a vertex repeats, or two edges meet anywhere but at the vertex that joins them. */
 export function hasSelfIntersection(vertices: readonly Point[], isClosed: boolean): boolean {
   const edges = (isClosed ? getEdges(vertices) : getOpenEdges(vertices)).map((edge) => ({
     ...edge,
     bounds: expandBounds(getBounds([edge.start, edge.end]), toleranceM),
   }));
-  return edges.some((edge, index) =>
-    edges.slice(index + 1).some((laterEdge, offset) => {
-      if (offset === 0) return doesReverse(edge, laterEdge);
-      if (isClosed && offset === edges.length - 2) return doesReverse(laterEdge, edge);
-      return doBoundsOverlap(edge.bounds, laterEdge.bounds) && doSegmentsIntersect(edge, laterEdge);
-    }),
+  return edges.some(
+    (edge, index) =>
+      getDistance(edge.start, edge.end) < toleranceM ||
+      edges.slice(index + 1).some((laterEdge, offset) => {
+        if (offset === 0) return doesReverse(edge, laterEdge);
+        if (isClosed && offset === edges.length - 2) return doesReverse(laterEdge, edge);
+        return (
+          doBoundsOverlap(edge.bounds, laterEdge.bounds) && doSegmentsIntersect(edge, laterEdge)
+        );
+      }),
   );
 }

@@ -1,0 +1,112 @@
+import { getDirection, toScreenAngle } from '~/lib/geometry/angle';
+import { toPlanPoint, type Footprint } from '~/lib/geometry/footprint';
+import { doesFootprintOverlapPolygon, doFootprintsOverlap } from '~/lib/geometry/overlap';
+import { addPoints, scalePoint, type Point } from '~/lib/geometry/point';
+import { isPointInOrOnPolygon } from '~/lib/geometry/polygon';
+import type { Segment } from '~/lib/geometry/segment';
+
+import type { PlacedItem } from '../model/placedItem';
+import type { Plan, PlanWind } from '../model/plan';
+
+export const fireClearanceM = 3;
+/** The wind speed from which camping guidance cancels a fire. */
+export const fireWindLimitMs = 5;
+
+const smokeLengthM = 7;
+const smokeArcAnglesDeg = [-20, -10, 0, 10, 20];
+const circleGuyLineCount = 8;
+const cornerSigns = [
+  { x: -1, y: -1 },
+  { x: 1, y: -1 },
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
+];
+
+export interface ClearanceWarnings {
+  pegsOutsideIds: Set<string>;
+  /** Tents and tarps within `fireClearanceM` of a fire pit. */
+  nearFireIds: Set<string>;
+  /** Tents and tarps in a fire pit's smoke. */
+  inSmokeIds: Set<string>;
+  /** Fire pits, when the wind is `fireWindLimitMs` or more. */
+  windyFireIds: Set<string>;
+}
+
+/** Each line runs from the footprint (`start`) to its peg (`end`). Empty without a margin. */
+export function getGuyLines(item: Footprint & Pick<PlacedItem, 'guyLineMarginM'>): Segment[] {
+  const { guyLineMarginM, shape, width, length } = item;
+  if (!guyLineMarginM) return [];
+
+  const isCircle = shape === 'circle';
+  const directions = isCircle
+    ? Array.from({ length: circleGuyLineCount }, (_, index) =>
+        // Half a step keeps the door, at 180°, between two lines.
+        getDirection((360 * (index + 0.5)) / circleGuyLineCount),
+      )
+    : cornerSigns;
+  return directions.map((direction) => {
+    const anchor = {
+      x: (direction.x * width) / 2,
+      y: (direction.y * (isCircle ? width : length)) / 2,
+    };
+    const peg = addPoints(anchor, scalePoint(direction, guyLineMarginM));
+    return { start: toPlanPoint(anchor, item), end: toPlanPoint(peg, item) };
+  });
+}
+
+export function isFirePit({ kind, variant }: Pick<PlacedItem, 'kind' | 'variant'>): boolean {
+  return kind === 'custom' && variant === 'firePit';
+}
+
+/** The circle that reaches `fireClearanceM` beyond the fire pit's rim. */
+export function getFireClearance({ x, y, shape, width, length }: Footprint): Footprint {
+  const diameterM = (shape === 'circle' ? width : Math.hypot(width, length)) + 2 * fireClearanceM;
+  return { shape: 'circle', x, y, width: diameterM, length: diameterM, rotation: 0 };
+}
+
+/** A sector that opens downwind from the fire pit's centre. Empty without a wind, or in a calm. */
+export function getSmokePolygon(
+  { x, y }: Point,
+  wind: Pick<PlanWind, 'fromDeg' | 'speedMs'> | undefined,
+  northBearing: number,
+): Point[] {
+  if (!wind || wind.speedMs === 0) return [];
+  const downwindAngleDeg = toScreenAngle(wind.fromDeg + 180, northBearing);
+  const arc = smokeArcAnglesDeg.map((angleDeg) =>
+    addPoints({ x, y }, scalePoint(getDirection(downwindAngleDeg + angleDeg), smokeLengthM)),
+  );
+  return [{ x, y }, ...arc];
+}
+
+function hasPegOutside(outline: readonly Point[], item: PlacedItem): boolean {
+  return (
+    outline.length > 0 && getGuyLines(item).some(({ end }) => !isPointInOrOnPolygon(end, outline))
+  );
+}
+
+function getIds(items: readonly PlacedItem[]): Set<string> {
+  return new Set(items.map((item) => item.id));
+}
+
+export function getClearanceWarnings(
+  { outline, wind, northBearing }: Pick<Plan, 'outline' | 'wind' | 'northBearing'>,
+  items: readonly PlacedItem[],
+): ClearanceWarnings {
+  const firePits = items.filter(isFirePit);
+  const shelters = items.filter(({ kind }) => kind === 'tent' || kind === 'tarp');
+  const clearances = firePits.map(getFireClearance);
+  const smokePolygons = firePits.map((firePit) => getSmokePolygon(firePit, wind, northBearing));
+
+  return {
+    pegsOutsideIds: getIds(items.filter((item) => hasPegOutside(outline, item))),
+    nearFireIds: getIds(
+      shelters.filter((item) => clearances.some((circle) => doFootprintsOverlap(circle, item))),
+    ),
+    inSmokeIds: getIds(
+      shelters.filter((item) =>
+        smokePolygons.some((polygon) => doesFootprintOverlapPolygon(item, polygon)),
+      ),
+    ),
+    windyFireIds: getIds(wind && wind.speedMs >= fireWindLimitMs ? firePits : []),
+  };
+}

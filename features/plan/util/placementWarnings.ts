@@ -1,0 +1,88 @@
+import { doBoundsOverlap } from '~/lib/geometry/bounds';
+import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
+import { doFootprintsOverlap, isFootprintInPolygon } from '~/lib/geometry/overlap';
+import type { Point } from '~/lib/geometry/point';
+import type { ItemKind } from '~/lib/items/itemKinds';
+
+import type { PlacedItem } from '../model/placedItem';
+
+/** The fields of an item that its placement warnings depend on. */
+export type ItemFootprint = Footprint & { kind: ItemKind };
+
+export interface PlacementWarnings {
+  outsideSiteIds: Set<string>;
+  overlappingIds: Set<string>;
+}
+
+const trunkDiameterM = 0.5;
+const kindsAllowedUnderTarp: readonly ItemKind[] = ['table', 'chair', 'custom'];
+
+/** A tree occupies only the ground under its trunk. */
+function getOccupiedFootprint(item: ItemFootprint): Footprint {
+  if (item.kind !== 'shade') return item;
+  return { ...item, shape: 'circle', width: trunkDiameterM, length: trunkDiameterM };
+}
+
+function canShareGround(first: ItemKind, second: ItemKind): boolean {
+  return (
+    first === 'zone' ||
+    second === 'zone' ||
+    (first === 'tarp' && kindsAllowedUnderTarp.includes(second)) ||
+    (second === 'tarp' && kindsAllowedUnderTarp.includes(first))
+  );
+}
+
+/** False for a tree, which is scenery, and for every item while `outline` is empty. */
+export function isOutsideSite(outline: readonly Point[], item: ItemFootprint): boolean {
+  return outline.length > 0 && item.kind !== 'shade' && !isFootprintInPolygon(item, outline);
+}
+
+/** True when the two items overlap in a way that gives a warning. */
+export function doItemsOverlap(first: ItemFootprint, second: ItemFootprint): boolean {
+  return (
+    !canShareGround(first.kind, second.kind) &&
+    doFootprintsOverlap(getOccupiedFootprint(first), getOccupiedFootprint(second))
+  );
+}
+
+/** The other items that `item` overlaps. `items` may hold an earlier state of `item` itself. */
+export function findOverlappingItems(item: PlacedItem, items: readonly PlacedItem[]): PlacedItem[] {
+  const bounds = getFootprintBounds(getOccupiedFootprint(item));
+  return items.filter(
+    (other) =>
+      other.id !== item.id &&
+      doBoundsOverlap(bounds, getFootprintBounds(getOccupiedFootprint(other))) &&
+      doItemsOverlap(item, other),
+  );
+}
+
+/** Sweeps from left to right, so only items whose x ranges overlap are compared. */
+function getOverlappingIds(items: readonly PlacedItem[]): Set<string> {
+  const entries = items
+    .map((item) => ({ item, bounds: getFootprintBounds(getOccupiedFootprint(item)) }))
+    .sort((first, second) => first.bounds.minX - second.bounds.minX);
+  const overlappingIds = new Set<string>();
+  let activeEntries: typeof entries = [];
+
+  for (const entry of entries) {
+    activeEntries = activeEntries.filter(({ bounds }) => bounds.maxX > entry.bounds.minX);
+    for (const { item, bounds } of activeEntries) {
+      if (!doBoundsOverlap(bounds, entry.bounds)) continue;
+      if (overlappingIds.has(item.id) && overlappingIds.has(entry.item.id)) continue;
+      if (doItemsOverlap(item, entry.item)) overlappingIds.add(item.id).add(entry.item.id);
+    }
+    activeEntries.push(entry);
+  }
+  return overlappingIds;
+}
+
+export function getPlacementWarnings(
+  outline: readonly Point[],
+  items: readonly PlacedItem[],
+): PlacementWarnings {
+  const outsideItems = items.filter((item) => isOutsideSite(outline, item));
+  return {
+    outsideSiteIds: new Set(outsideItems.map((item) => item.id)),
+    overlappingIds: getOverlappingIds(items),
+  };
+}
