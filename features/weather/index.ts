@@ -1,1 +1,4 @@
+export { createMetWeatherSource } from './api/metWeatherSource';
 export { weatherCacheRecordType } from './model/weatherCache';
+export { formatWind, formatWindSource } from './util/formatWeather';
+export { getDownwindRotation, getWindAlignment, getWindLevel, isShelter } from './util/windAdvice';

@@ -1,0 +1,33 @@
+import type { PlanWind } from '~/features/plan/model/plan';
+import type { WindUnit } from '~/features/settings/model/settings';
+import { formatWindSpeed } from '~/features/settings/util/windSpeed';
+import { toCalendarDate } from '~/lib/calendarDate';
+import { formatCompassPoint, formatDate, formatTime } from '~/lib/format';
+import type { Language } from '~/lib/i18n/language';
+import { translators, type Translate } from '~/lib/i18n/translator';
+
+import type { Wind } from './windAdvice';
+
+/** "From NE, 5 m/s". */
+export function formatWind({ fromDeg, speedMs }: Wind, windUnit: WindUnit, t: Translate): string {
+  return t('weather.wind', {
+    direction: formatCompassPoint(fromDeg, t),
+    speed: formatWindSpeed(speedMs, windUnit, t),
+  });
+}
+
+/** "15:00" on `impliedDate` (YYYY-MM-DD), and "Sat 19 Jun 15:00" on any other date. */
+export function formatDatedTime(time: Date, impliedDate: string, language: Language): string {
+  return toCalendarDate(time) === impliedDate
+    ? formatTime(time)
+    : `${formatDate(time, language)} ${formatTime(time)}`;
+}
+
+/** Where a plan's wind came from: "Forecast for 15:00", "Set by hand". */
+export function formatWindSource(wind: PlanWind, tripDate: string, language: Language): string {
+  const t = translators[language];
+  if (wind.source !== 'hour') return t(`weather.sources.${wind.source}`);
+  return t('weather.sources.hour', {
+    time: formatDatedTime(new Date(wind.time), tripDate, language),
+  });
+}
