@@ -16,7 +16,8 @@ export const lightColors = {
   warningTint: '#FDEFD3',
   /** Graphics only; text about the sun uses `warning`. */
   sun: '#E8930C',
-  wind: '#2273C3',
+  /** Dark enough for 4.5:1 as text on `accent` and `windTint`. */
+  wind: '#1C66B0',
   windTint: '#DFECFA',
   ground: '#E9EDE3',
   site: '#D3E5BF',

@@ -1,0 +1,13 @@
+import { matchesSearch, truncateText } from '../text';
+
+it('drops an emoji that the length limit would split', () => {
+  expect(truncateText('camp🏕', 5)).toBe('camp');
+});
+
+it('matches words in any order, case and width', () => {
+  expect(matchesSearch(' ＴＥＮＴ dome', ['Dome tent'])).toBe(true);
+});
+
+it('requires every word to match', () => {
+  expect(matchesSearch('bell tent', ['Dome tent'])).toBe(false);
+});
