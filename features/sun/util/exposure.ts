@@ -1,0 +1,76 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+
+import type { TimeInterval } from './daylight';
+import { getFieldShadeFraction, shadeFractionThreshold } from './shadeFraction';
+import { createShadowField, type ShadowField } from './shadowField';
+import type { ShadeReceiver, ShadowCaster } from './shadows';
+import type { SolarPosition } from './solarPosition';
+import { getSunSamples, sampleStepMinutes, type DayPeriod, type SunSite } from './sunSamples';
+
+export interface ItemExposure {
+  itemId: string;
+  sunIntervals: TimeInterval[];
+}
+
+/** The shadows at one sample time, which stand until `end`. */
+export interface ShadowSample extends TimeInterval {
+  field: ShadowField;
+}
+
+export function getShadeFraction(input: {
+  item: PlacedItem;
+  items: readonly PlacedItem[];
+  solarPosition: SolarPosition;
+  northBearing: number;
+}): number {
+  const field = createShadowField(input.items, input.solarPosition, input.northBearing);
+  return getFieldShadeFraction(field, input.item);
+}
+
+/** The shadows of `items` throughout the period, prepared once for any number of receivers. */
+export function getShadowSamples(
+  site: SunSite,
+  items: readonly ShadowCaster[],
+  dayPeriod: DayPeriod,
+): ShadowSample[] {
+  return getSunSamples(site, dayPeriod).map(({ time, solarPosition }) => ({
+    start: time,
+    end: addMinutes(time, sampleStepMinutes),
+    field: createShadowField(items, solarPosition, site.northBearing),
+  }));
+}
+
+/** The runs of consecutive `samples` in which the receiver is in sun. */
+export function getSunIntervals(
+  samples: readonly ShadowSample[],
+  receiver: ShadeReceiver,
+): TimeInterval[] {
+  const intervals: TimeInterval[] = [];
+  let openInterval: TimeInterval | null = null;
+  for (const { start, end, field } of samples) {
+    if (getFieldShadeFraction(field, receiver) >= shadeFractionThreshold) {
+      openInterval = null;
+    } else if (openInterval) {
+      openInterval.end = end;
+    } else {
+      openInterval = { start, end };
+      intervals.push(openInterval);
+    }
+  }
+  return intervals;
+}
+
+/** Trees are scenery, so they have no readout. */
+export function hasExposure(item: Pick<PlacedItem, 'kind'>): boolean {
+  return item.kind !== 'shade';
+}
+
+/** When each item is in sun on the trip date, in the order of `items`. */
+export function getDayExposure(plan: SunSite, items: readonly PlacedItem[]): ItemExposure[] {
+  const samples = getShadowSamples(plan, items, 'day');
+  return items
+    .filter(hasExposure)
+    .map((item) => ({ itemId: item.id, sunIntervals: getSunIntervals(samples, item) }));
+}
