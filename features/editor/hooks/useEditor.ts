@@ -1,0 +1,49 @@
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { PlacedItem, Plan } from '~/features/plan';
+import { useRequiredContext } from '~/hooks/useRequiredContext';
+
+import type { EditorState } from '../model/editorState';
+import type { EditorActions, EditorStore } from '../store/editorStore';
+import { getDraftItem } from '../util/selectors';
+
+export const EditorStoreContext = createContext<EditorStore | null>(null);
+
+/** For event handlers. Reading the store during render does not subscribe to it. */
+export function useEditorStore(): EditorStore {
+  return useRequiredContext(EditorStoreContext, 'EditorStoreContext');
+}
+
+/** Re-renders when the selected value changes. An array or object is compared one level deep. */
+export function useEditor<Selected>(select: (state: EditorState) => Selected): Selected {
+  return useStore(useEditorStore(), useShallow(select));
+}
+
+export function useEditorActions(): EditorActions {
+  return useEditorStore().actions;
+}
+
+/** The plan as edited so far, but without `sunOffsetMinutes`, so a slider step does not change it. */
+export function useEditorPlan(): Plan {
+  return useEditor(({ details, document, wind }) => ({
+    ...details,
+    outline: document.outline,
+    wind,
+  }));
+}
+
+/** The committed items. They do not change during a drag. */
+export function useItems(): PlacedItem[] {
+  return useEditor((state) => state.document.items);
+}
+
+/** The items with the drag's draft applied. The caller re-renders on every frame of a drag. */
+export function useLiveItems(): PlacedItem[] {
+  return useEditor((state) => {
+    const { items } = state.document;
+    const draftItem = getDraftItem(state);
+    return draftItem ? items.map((item) => (item.id === draftItem.id ? draftItem : item)) : items;
+  });
+}

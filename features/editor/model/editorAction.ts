@@ -1,0 +1,47 @@
+import type { PlanRecord, PlanWind } from '~/features/plan/model/plan';
+import type { Size, Viewport } from '~/features/scene/util/viewport';
+import type { Point } from '~/lib/geometry/point';
+import type { ItemTemplate } from '~/lib/items/itemKinds';
+
+import type { EditorDocument, EditorMode, ItemChanges, OverlaySheet } from './editorState';
+
+export type ItemUpdate = { id: string } & ItemChanges;
+
+export type Layout = Pick<EditorDocument, 'outline' | 'items'>;
+
+export type EditorAction =
+  // Each of these is at most one undo step.
+  | { type: 'addItem'; template: ItemTemplate; newItemId: string }
+  | { type: 'duplicateItem'; itemId: string; newItemId: string }
+  | { type: 'updateItems'; updates: readonly ItemUpdate[] }
+  | { type: 'deleteItem'; itemId: string }
+  | { type: 'reorderItem'; itemId: string; direction: 'forward' | 'back' }
+  | { type: 'replaceLayout'; layout: Layout }
+  | { type: 'setOutline'; vertices: Point[] }
+  | { type: 'clearOutline' }
+  | { type: 'closeOutline' }
+  | { type: 'setEdgeLength'; edgeIndex: number; lengthM: number }
+  | { type: 'deleteVertex'; vertexIndex: number }
+  | { type: 'undo' }
+  | { type: 'redo' }
+  // One finger on the canvas, in screen pixels.
+  | { type: 'pressPointer'; screenPoint: Point }
+  | { type: 'movePointer'; screenPoint: Point }
+  | { type: 'releasePointer' }
+  | { type: 'cancelGesture' }
+  // Saved with the plan, but not in the history.
+  | { type: 'setWind'; wind: PlanWind | undefined }
+  | { type: 'setSunOffset'; sunOffsetMinutes: number }
+  // Changes that other screens make while the editor is mounted.
+  | { type: 'syncRecord'; record: PlanRecord; previousRecord: PlanRecord }
+  | { type: 'unlinkDeletedGear'; existingGearIds: ReadonlySet<string> }
+  // Not saved.
+  | { type: 'setMode'; mode: EditorMode }
+  | { type: 'setOverlaySheet'; sheet: OverlaySheet | null }
+  | { type: 'selectItem'; itemId: string | null }
+  | { type: 'setRotationSnapped'; isSnapped: boolean }
+  | { type: 'closeEdgeLengthDialog' }
+  | { type: 'dismissRejection' }
+  | { type: 'setViewport'; viewport: Viewport }
+  | { type: 'setVisibleSize'; size: Size }
+  | { type: 'fitViewport' };

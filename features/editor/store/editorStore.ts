@@ -1,0 +1,67 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { PlanWind } from '~/features/plan';
+import type { Point } from '~/lib/geometry/point';
+import type { ItemTemplate } from '~/lib/items/itemKinds';
+
+import type { EditorAction, ItemUpdate, Layout } from '../model/editorAction';
+import type { EditorMode, EditorState, ItemChanges, OverlaySheet } from '../model/editorState';
+import { reduceEditor } from '../util/editorReducer';
+
+/** Returns false when the reducer refused the action; the canvas then shows the reason. */
+export type Dispatch = (action: EditorAction) => boolean;
+
+function createActions(dispatch: Dispatch, generateId: () => string) {
+  return {
+    addItem: (template: ItemTemplate) =>
+      dispatch({ type: 'addItem', template, newItemId: generateId() }),
+    duplicateItem: (itemId: string) =>
+      dispatch({ type: 'duplicateItem', itemId, newItemId: generateId() }),
+    /** An optional field is cleared by passing it as undefined. */
+    updateItem: (id: string, changes: ItemChanges) =>
+      dispatch({ type: 'updateItems', updates: [{ ...changes, id }] }),
+    updateItems: (updates: readonly ItemUpdate[]) => dispatch({ type: 'updateItems', updates }),
+    deleteItem: (itemId: string) => dispatch({ type: 'deleteItem', itemId }),
+    reorderItem: (itemId: string, direction: 'forward' | 'back') =>
+      dispatch({ type: 'reorderItem', itemId, direction }),
+    replaceLayout: (layout: Layout) => dispatch({ type: 'replaceLayout', layout }),
+
+    setOutline: (vertices: Point[]) => dispatch({ type: 'setOutline', vertices }),
+    clearOutline: () => dispatch({ type: 'clearOutline' }),
+    closeOutline: () => dispatch({ type: 'closeOutline' }),
+    deleteVertex: (vertexIndex: number) => dispatch({ type: 'deleteVertex', vertexIndex }),
+
+    setWind: (wind: PlanWind | undefined) => dispatch({ type: 'setWind', wind }),
+    setSunOffset: (sunOffsetMinutes: number) =>
+      dispatch({ type: 'setSunOffset', sunOffsetMinutes }),
+
+    setMode: (mode: EditorMode) => dispatch({ type: 'setMode', mode }),
+    openSheet: (sheet: OverlaySheet) => dispatch({ type: 'setOverlaySheet', sheet }),
+    closeSheet: () => dispatch({ type: 'setOverlaySheet', sheet: null }),
+    selectItem: (itemId: string | null) => dispatch({ type: 'selectItem', itemId }),
+    setRotationSnapped: (isSnapped: boolean) => dispatch({ type: 'setRotationSnapped', isSnapped }),
+  };
+}
+
+export type EditorActions = ReturnType<typeof createActions>;
+
+export interface EditorStore extends StoreApi<EditorState> {
+  dispatch: Dispatch;
+  actions: EditorActions;
+}
+
+export function createEditorStore(
+  initialState: EditorState,
+  generateId: () => string,
+): EditorStore {
+  const store = createStore(() => initialState);
+
+  function dispatch(action: EditorAction): boolean {
+    const state = store.getState();
+    const nextState = reduceEditor(state, action);
+    store.setState(nextState, true);
+    return nextState.rejection === null || nextState.rejection === state.rejection;
+  }
+
+  return { ...store, dispatch, actions: createActions(dispatch, generateId) };
+}

@@ -1,0 +1,127 @@
+import { maxItemCount } from '~/features/plan/model/placedItem';
+import { closeOutline, deleteVertex, setEdgeLength } from '~/features/plan/util/outlineEdits';
+
+import type { EditorAction, Layout } from '../model/editorAction';
+import type { EditorState, OverlaySheet } from '../model/editorState';
+import { cancelGesture, movePointer, pressPointer, releasePointer } from './gestures';
+import { commitChanges, redoStep, undoStep } from './history';
+import {
+  addItem,
+  deleteItem,
+  duplicateItem,
+  normalizeItem,
+  reorderItem,
+  updateItems,
+} from './itemEdits';
+import { syncRecord, unlinkDeletedGear } from './recordSync';
+import { findItem, getVertices, isOutlineClosed } from './selectors';
+import { commitVertices } from './vertexEdits';
+import { fitPlan, hasModeControl, revealSelection, setVisibleSize } from './viewportEdits';
+
+function replaceLayout(state: EditorState, layout: Layout): EditorState {
+  if (layout.items.length > maxItemCount)
+    return { ...state, rejection: { reason: 'tooManyItems' } };
+  const result = closeOutline(layout.outline);
+  if (!result.ok) return { ...state, rejection: { reason: result.reason } };
+  const items = layout.items.map((item) => normalizeItem({ ...item, planId: state.details.id }));
+  return commitChanges(state, { outline: result.vertices, draftVertices: [], items });
+}
+
+function fitIfEdited(state: EditorState, editedState: EditorState): EditorState {
+  return editedState.document === state.document ? editedState : fitPlan(editedState);
+}
+
+function setOverlaySheet(state: EditorState, overlaySheet: OverlaySheet | null): EditorState {
+  const nextState = {
+    ...cancelGesture(state),
+    overlaySheet,
+    tappedPoint: null,
+    selectedVertexIndex: null,
+  };
+  // Sun and Weather describe the whole plan, so they show all of it.
+  const shouldFit = state.isFitted || !hasModeControl(nextState);
+  return shouldFit ? revealSelection(fitPlan(nextState)) : nextState;
+}
+
+export function reduceEditor(state: EditorState, action: EditorAction): EditorState {
+  const vertices = getVertices(state.document);
+  const isClosed = isOutlineClosed(state.document);
+
+  switch (action.type) {
+    case 'addItem':
+      return addItem(state, action.template, action.newItemId);
+    case 'duplicateItem':
+      return duplicateItem(state, action.itemId, action.newItemId);
+    case 'updateItems':
+      return revealSelection(updateItems(state, action.updates));
+    case 'deleteItem':
+      return deleteItem(state, action.itemId);
+    case 'reorderItem':
+      return reorderItem(state, action.itemId, action.direction);
+    case 'replaceLayout':
+      return fitIfEdited(state, replaceLayout(state, action.layout));
+
+    case 'setOutline':
+      return fitIfEdited(state, commitVertices(state, closeOutline(action.vertices), true));
+    case 'clearOutline':
+      return commitChanges(state, { outline: [], draftVertices: [] });
+    case 'closeOutline':
+      return fitIfEdited(state, commitVertices(state, closeOutline(vertices), true));
+    case 'setEdgeLength': {
+      const result = setEdgeLength(vertices, action.edgeIndex, action.lengthM, isClosed);
+      return fitIfEdited(state, commitVertices(state, result));
+    }
+    case 'deleteVertex':
+      return commitVertices(state, deleteVertex(vertices, action.vertexIndex, isClosed));
+
+    case 'undo':
+      return undoStep(state);
+    case 'redo':
+      return redoStep(state);
+
+    case 'pressPointer':
+      return pressPointer(state, action.screenPoint);
+    case 'movePointer':
+      return movePointer(state, action.screenPoint);
+    case 'releasePointer':
+      return releasePointer(state);
+    case 'cancelGesture':
+      return cancelGesture(state);
+
+    case 'setWind':
+      return { ...state, wind: action.wind };
+    case 'setSunOffset':
+      return { ...state, sunOffsetMinutes: action.sunOffsetMinutes };
+    case 'syncRecord':
+      return syncRecord(state, action.record, action.previousRecord);
+    case 'unlinkDeletedGear':
+      return unlinkDeletedGear(state, action.existingGearIds);
+
+    case 'setMode':
+      return {
+        ...setOverlaySheet(state, null),
+        mode: action.mode,
+        selectedItemId: action.mode === 'outline' ? null : state.selectedItemId,
+      };
+    case 'setOverlaySheet':
+      return setOverlaySheet(state, action.sheet);
+    case 'selectItem': {
+      const item = findItem(state, action.itemId);
+      if (!item) return { ...state, selectedItemId: null };
+      return revealSelection({ ...cancelGesture(state), selectedItemId: item.id, mode: 'select' });
+    }
+    case 'setRotationSnapped':
+      return { ...state, isRotationSnapped: action.isSnapped };
+    case 'closeEdgeLengthDialog':
+      return { ...state, editedEdgeIndex: null };
+    case 'dismissRejection':
+      return { ...state, rejection: null };
+
+    case 'setViewport':
+      return { ...cancelGesture(state), viewport: action.viewport, isFitted: false };
+    case 'setVisibleSize':
+      return setVisibleSize(state, action.size);
+    case 'fitViewport':
+      return fitPlan(cancelGesture(state));
+  }
+}

@@ -1,0 +1,120 @@
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { getDistanceToFootprint, getFootprintArea } from '~/lib/geometry/footprint';
+import { getDistance, type Point } from '~/lib/geometry/point';
+import { getClosestPointOnSegment } from '~/lib/geometry/segment';
+
+import type { EditorState } from '../model/editorState';
+import type { HitTarget } from '../model/gesture';
+import { getEdgeLengthLabels, getResizeHandles, getRotateHandleStem } from './handles';
+import {
+  getOutlineEdges,
+  getScale,
+  getSelectedItem,
+  getVertices,
+  isEditingOutline,
+  isOutlineClosed,
+} from './selectors';
+import {
+  edgeLengthLabelSizePx,
+  edgeTolerancePx,
+  minTargetSizePx,
+  targetRadiusPx,
+} from './touchTolerances';
+
+interface Candidate {
+  target: HitTarget;
+  point: Point;
+}
+
+/** A near miss of a small item beats a direct hit on an item this many times its area. */
+const nearMissAreaRatio = 4;
+
+function findNearest(candidates: Candidate[], point: Point, radiusM: number) {
+  return candidates
+    .map(({ target, ...candidate }) => ({ target, distanceM: getDistance(candidate.point, point) }))
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort((first, second) => first.distanceM - second.distanceM)[0]?.target;
+}
+
+/** The smallest item under `point`, where each item's target is at least 44 pt wide. */
+export function findItemAt(
+  items: readonly PlacedItem[],
+  point: Point,
+  scale: number,
+): PlacedItem | undefined {
+  const minSizeM = minTargetSizePx / scale;
+  const [nearestHit, ...otherHits] = items
+    .filter((item) => {
+      const size = {
+        width: Math.max(item.width, minSizeM),
+        length: Math.max(item.length, minSizeM),
+      };
+      return getDistanceToFootprint(point, { ...item, ...size }) === 0;
+    })
+    .map((item) => ({
+      item,
+      distanceM: getDistanceToFootprint(point, item),
+      areaM2: getFootprintArea(item),
+    }))
+    .sort(
+      (first, second) =>
+        first.distanceM - second.distanceM ||
+        first.areaM2 - second.areaM2 ||
+        second.item.z - first.item.z,
+    );
+  if (!nearestHit) return undefined;
+  const smallerHit = otherHits.find((hit) => hit.areaM2 * nearMissAreaRatio < nearestHit.areaM2);
+  return (smallerHit ?? nearestHit).item;
+}
+
+function findHandleAt(item: PlacedItem, point: Point, scale: number): HitTarget | undefined {
+  const stem = getRotateHandleStem(item, scale);
+  const handles: Candidate[] = getResizeHandles(item, scale).map((handle) => ({
+    target: { kind: 'resizeHandle', item, corner: handle.corner },
+    point: handle.point,
+  }));
+  if (stem) handles.push({ target: { kind: 'rotateHandle', item }, point: stem.end });
+  // Nearer to the centre than to a handle, the finger means to move the item.
+  return findNearest(handles, point, Math.min(targetRadiusPx / scale, getDistance(point, item)));
+}
+
+function findOutlineTargetAt(state: EditorState, point: Point): HitTarget | undefined {
+  const scale = getScale(state);
+  const vertices = getVertices(state.document);
+  const isClosed = isOutlineClosed(state.document);
+  const edges = getOutlineEdges(vertices, isClosed);
+
+  const handles: Candidate[] = vertices.map((vertex, index) => ({
+    target: { kind: 'vertex', index, vertex },
+    point: vertex,
+  }));
+  const labels: Candidate[] = getEdgeLengthLabels(edges, scale)
+    .filter((label) => Math.abs(label.point.y - point.y) * scale <= targetRadiusPx)
+    .map((label) => ({ target: { kind: 'edgeLength', index: label.index }, point: label.point }));
+  // While the outline is open, a tap beside an edge adds the next vertex instead of splitting it.
+  const edgePoints: Candidate[] = (isClosed ? edges : []).map((edge, index) => {
+    const closestPoint = getClosestPointOnSegment(point, edge);
+    return { target: { kind: 'edge', index, closestPoint }, point: closestPoint };
+  });
+
+  return (
+    findNearest(handles, point, targetRadiusPx / scale) ??
+    findNearest(labels, point, edgeLengthLabelSizePx.width / 2 / scale) ??
+    findNearest(edgePoints, point, edgeTolerancePx / scale)
+  );
+}
+
+function findItemTargetAt(state: EditorState, point: Point): HitTarget | undefined {
+  const scale = getScale(state);
+  const selectedItem = getSelectedItem(state);
+  const handle = selectedItem && findHandleAt(selectedItem, point, scale);
+  if (handle) return handle;
+  const item = findItemAt(state.document.items, point, scale);
+  return item && { kind: 'item', item };
+}
+
+/** `point` is in plan metres. */
+export function findTargetAt(state: EditorState, point: Point): HitTarget {
+  const findTarget = isEditingOutline(state) ? findOutlineTargetAt : findItemTargetAt;
+  return findTarget(state, point) ?? { kind: 'ground' };
+}

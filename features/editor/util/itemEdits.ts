@@ -1,0 +1,114 @@
+import {
+  maxCoordinateM,
+  maxItemCount,
+  maxLabelLength,
+  type PlacedItem,
+} from '~/features/plan/model/placedItem';
+import { createItem } from '~/features/plan/util/createItem';
+import { findFreePosition } from '~/features/plan/util/freeGround';
+import { roundDegrees } from '~/lib/geometry/angle';
+import { doBoundsOverlap, expandBounds, type Bounds } from '~/lib/geometry/bounds';
+import { getFootprintBounds } from '~/lib/geometry/footprint';
+import {
+  maxGuyLineMarginM,
+  maxHeightM,
+  maxSizeM,
+  minSizeM,
+  type ItemTemplate,
+} from '~/lib/items/itemKinds';
+import { clamp } from '~/lib/math';
+import { truncateText } from '~/lib/text';
+
+import type { ItemUpdate } from '../model/editorAction';
+import type { EditorState } from '../model/editorState';
+import { commitChanges } from './history';
+import { findItem } from './selectors';
+import { getPlanAreaBounds, revealSelection } from './viewportEdits';
+
+/** Brings every field into the range that `placedItemSchema` accepts. */
+export function normalizeItem(item: PlacedItem): PlacedItem {
+  const width = clamp(item.width, minSizeM, maxSizeM);
+  const guyLineMarginM = clamp(item.guyLineMarginM ?? 0, 0, maxGuyLineMarginM);
+  const normalizedItem: PlacedItem = {
+    ...item,
+    label: truncateText(item.label, maxLabelLength),
+    x: clamp(item.x, -maxCoordinateM, maxCoordinateM),
+    y: clamp(item.y, -maxCoordinateM, maxCoordinateM),
+    width,
+    length: item.shape === 'circle' ? width : clamp(item.length, minSizeM, maxSizeM),
+    rotation: roundDegrees(item.rotation),
+    heightM: clamp(item.heightM, 0, maxHeightM),
+    guyLineMarginM,
+  };
+  if (guyLineMarginM === 0) delete normalizedItem.guyLineMarginM;
+  return normalizedItem;
+}
+
+/** Adds `item` above all others, on free ground within `viewBounds`, and selects it. */
+function placeItem(state: EditorState, item: PlacedItem, viewBounds: Bounds): EditorState {
+  const { outline, items } = state.document;
+  if (items.length >= maxItemCount) return { ...state, rejection: { reason: 'tooManyItems' } };
+  const position = findFreePosition({ item, outline, items, viewBounds });
+  const placedItems = restackItems([...sortByZ(items), { ...item, ...position }]);
+  return revealSelection({
+    ...commitChanges(state, { items: placedItems }),
+    selectedItemId: item.id,
+  });
+}
+
+function sortByZ(items: readonly PlacedItem[]): PlacedItem[] {
+  return [...items].sort((first, second) => first.z - second.z);
+}
+
+/** Sets each `z` to the item's index. Items that already have it keep their identity. */
+function restackItems(items: readonly PlacedItem[]): PlacedItem[] {
+  return items.map((item, z) => (item.z === z ? item : { ...item, z }));
+}
+
+export function addItem(state: EditorState, template: ItemTemplate, id: string): EditorState {
+  const item = createItem(template, { id, planId: state.details.id, x: 0, y: 0, z: 0 });
+  return placeItem(state, normalizeItem(item), getPlanAreaBounds(state));
+}
+
+export function duplicateItem(state: EditorState, itemId: string, id: string): EditorState {
+  const original = findItem(state, itemId);
+  if (!original) return state;
+  const { locked: _locked, ...copy } = original;
+  const reachM = 2 * Math.max(original.width, original.length);
+  return placeItem(state, { ...copy, id }, expandBounds(getFootprintBounds(original), reachM));
+}
+
+export function updateItems(state: EditorState, updates: readonly ItemUpdate[]): EditorState {
+  const updatesById = new Map(updates.map((update) => [update.id, update]));
+  const items = state.document.items.map((item) =>
+    updatesById.has(item.id) ? normalizeItem({ ...item, ...updatesById.get(item.id) }) : item,
+  );
+  return commitChanges(state, { items });
+}
+
+export function deleteItem(state: EditorState, itemId: string): EditorState {
+  return commitChanges(state, { items: state.document.items.filter(({ id }) => id !== itemId) });
+}
+
+/** Moves the item past the nearest item that it overlaps, so one step is always visible. */
+export function reorderItem(
+  state: EditorState,
+  itemId: string,
+  direction: 'forward' | 'back',
+): EditorState {
+  const item = findItem(state, itemId);
+  if (!item) return state;
+  const items = sortByZ(state.document.items);
+  const index = items.indexOf(item);
+  const bounds = getFootprintBounds(item);
+  const candidates =
+    direction === 'forward' ? items.slice(index + 1) : items.slice(0, index).reverse();
+  const passedItem =
+    candidates.find((other) => doBoundsOverlap(bounds, getFootprintBounds(other))) ?? candidates[0];
+  if (!passedItem) return state;
+
+  const targetIndex = items.indexOf(passedItem);
+  items.splice(index, 1);
+  items.splice(targetIndex, 0, item);
+  return commitChanges(state, { items: restackItems(items) });
+}

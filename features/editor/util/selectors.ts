@@ -1,0 +1,54 @@
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { getPixelsPerMetre } from '~/features/scene/util/viewport';
+import type { Point } from '~/lib/geometry/point';
+import { getEdges, getOpenEdges } from '~/lib/geometry/polygon';
+import type { Segment } from '~/lib/geometry/segment';
+
+import type { EditorDocument, EditorState, Sheet } from '../model/editorState';
+
+export function getActiveSheet(state: EditorState): Sheet {
+  return state.overlaySheet ?? state.mode;
+}
+
+/** While true, touches edit the outline; otherwise they edit items. */
+export function isEditingOutline(state: EditorState): boolean {
+  return getActiveSheet(state) === 'outline';
+}
+
+export function isOutlineClosed(document: EditorDocument): boolean {
+  return document.outline.length > 0;
+}
+
+/** The closed outline, or else the unfinished one. */
+export function getVertices(document: EditorDocument): Point[] {
+  return isOutlineClosed(document) ? document.outline : document.draftVertices;
+}
+
+export function getOutlineEdges(vertices: readonly Point[], isClosed: boolean): Segment[] {
+  return isClosed ? getEdges(vertices) : getOpenEdges(vertices);
+}
+
+/** `getVertices` with the dragged vertex at the finger. The result may self-intersect. */
+export function getLiveVertices({ document, gesture }: EditorState): Point[] {
+  if (gesture.kind !== 'movingVertex') return getVertices(document);
+  return getVertices(document).map((vertex, index) =>
+    index === gesture.index ? gesture.draftVertex : vertex,
+  );
+}
+
+export function findItem(state: EditorState, itemId: string | null): PlacedItem | undefined {
+  return state.document.items.find((item) => item.id === itemId);
+}
+
+export function getSelectedItem(state: EditorState): PlacedItem | undefined {
+  return findItem(state, state.selectedItemId);
+}
+
+/** The item that is being moved, rotated or resized, as it would be on release. */
+export function getDraftItem({ gesture }: EditorState): PlacedItem | undefined {
+  return 'draftItem' in gesture ? gesture.draftItem : undefined;
+}
+
+export function getScale(state: EditorState): number {
+  return getPixelsPerMetre(state.viewport.zoom);
+}
