@@ -66,6 +66,34 @@ export interface PhotoFiles {
   /** Resolves when the file does not exist, too. */
   remove(name: string): Promise<void>;
   listNames(): Promise<string[]>;
+  readBase64(name: string): Promise<string>;
+  /** The name appears only once the whole file is written. */
+  writeBase64(name: string, base64: string): Promise<void>;
+}
+
+/** Temporary files: those that the app shares, and its copies of those that it receives. */
+export interface Files {
+  /** Creates an empty file, replacing any of the same name, and returns its URI. */
+  create(name: string): Promise<string>;
+  /** Appends `text` as UTF-8. */
+  appendText(uri: string, text: string): Promise<void>;
+  /** In bytes. Rejects when the file does not exist. */
+  getSize(uri: string): Promise<number>;
+  /** Shorter than `byteCount` only at the end of the file. */
+  readBytes(uri: string, offset: number, byteCount: number): Promise<Uint8Array>;
+  /** Never rejects: the system clears a temporary file that is left behind. */
+  remove(uri: string): Promise<void>;
+}
+
+export interface DocumentPicker {
+  /** The URI of a temporary copy of the chosen file, or null when the user cancels. */
+  pickFile(): Promise<string | null>;
+}
+
+/** Files that another app opens in this one. */
+export interface IncomingFiles {
+  /** Passes the URI of a temporary copy. The first subscriber also gets the file that launched the app. */
+  subscribe(listener: (uri: string) => void): Unsubscribe;
 }
 
 export interface ImageCapture {
@@ -76,9 +104,11 @@ export interface ImageCapture {
   ): Promise<string>;
 }
 
+export type SharedFileType = 'image' | 'planFile' | 'backup';
+
 export interface Sharing {
   /** Opens the system share sheet. Resolves when it closes, whether or not the user shared. */
-  shareFile(uri: string, fileType: 'image' | 'planFile' | 'backup'): Promise<void>;
+  shareFile(uri: string, fileType: SharedFileType): Promise<void>;
 }
 
 export interface Haptics {
@@ -106,6 +136,9 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   photoPicker: PhotoPicker;
   photoFiles: PhotoFiles;
+  files: Files;
+  documentPicker: DocumentPicker;
+  incomingFiles: IncomingFiles;
   imageCapture: ImageCapture;
   sharing: Sharing;
   haptics: Haptics;

@@ -1,39 +1,47 @@
 import type { Services } from '~/services';
 
+import { FakeDatePicker } from './FakeDatePicker';
+import {
+  createFakeClock,
+  createFakeConnectivity,
+  createFakeHaptics,
+  createFakeLocation,
+  createFakeSystem,
+} from './fakeDevice';
+import {
+  createFakeDocumentPicker,
+  createFakeImageCapture,
+  createFakeIncomingFiles,
+  createFakePhotoPicker,
+  createFakeSharing,
+} from './fakeFileTransfer';
+import { createFakeWeatherSource } from './fakeWeatherSource';
+import { createMemoryFiles, createMemoryPhotoFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
 
+/** In-memory services. Each one's extra members control it or record its calls. */
 export function createFakeServices() {
+  const clock = createFakeClock('2027-06-19T09:12:00+08:00');
+  const files = createMemoryFiles();
   let idCount = 0;
-  return {
+  const services = {
     keyValueStorage: createMemoryStorage(),
-    weatherSource: { getHourly: async () => [] },
-    connectivity: { isConnected: async () => true, subscribe: () => () => {} },
-    location: {
-      getCurrentCoordinates: async () => ({ ok: true, coordinates: { lat: 24, lon: 121 } }),
-      getTrueHeading: async () => ({ ok: true, headingDeg: 90 }),
-    },
-    DatePicker: () => null,
-    photoPicker: {
-      isPermissionDenied: async () => false,
-      pickPhotos: async () => ({ ok: true, uris: [] }),
-    },
-    photoFiles: {
-      getUri: (name) => name,
-      add: async () => {},
-      remove: async () => {},
-      listNames: async () => [],
-    },
-    imageCapture: { capturePng: async () => 'file:///cache/capture.png' },
-    sharing: { shareFile: async () => {} },
-    haptics: { playTick() {}, playRejection() {}, playSuccess() {} },
-    system: {
-      appVersion: '1.0.0',
-      getLanguageTags: () => ['en-GB'],
-      openSettings: async () => {},
-      openUrl: async () => {},
-      hideSplashScreen() {},
-    },
-    getNow: () => new Date('2027-06-19T09:12:00+08:00'),
+    weatherSource: createFakeWeatherSource(clock.getNow),
+    connectivity: createFakeConnectivity(),
+    location: createFakeLocation(),
+    DatePicker: FakeDatePicker,
+    photoPicker: createFakePhotoPicker(),
+    photoFiles: createMemoryPhotoFiles(),
+    files,
+    documentPicker: createFakeDocumentPicker(files),
+    incomingFiles: createFakeIncomingFiles(files),
+    imageCapture: createFakeImageCapture(),
+    sharing: createFakeSharing(),
+    haptics: createFakeHaptics(),
+    system: createFakeSystem(),
+    clock,
+    getNow: clock.getNow,
     generateId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
-  } satisfies Services;
+  };
+  return services satisfies Services;
 }

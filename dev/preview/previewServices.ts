@@ -1,0 +1,96 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { captureRef } from 'react-native-view-shot';
+
+import type { KeyValueStorage } from '~/lib/storage/keyValueStorage';
+import type { Services } from '~/services';
+
+import {
+  createFakeConnectivity,
+  createFakeHaptics,
+  createFakeLocation,
+  createFakeSystem,
+} from '../fakes/fakeDevice';
+import { createFakeWeatherSource } from '../fakes/fakeWeatherSource';
+import { installData, isDataInstalled } from '../installData';
+import type { SeedData } from '../seed';
+import { CalendarDatePicker } from './CalendarDatePicker';
+import { createPreviewFileServices } from './previewFiles';
+import { loadPreviewFonts } from './previewFonts';
+import { consumePreviewOptions, type PreviewOptions } from './previewOptions';
+import { createPreviewPhotoPicker, openPreviewPhotoFiles } from './previewPhotos';
+
+/** What a browser test can set on `window` before the page loads. */
+interface TestInput {
+  /** Stored on the first load, in place of the sample trips. */
+  seedData?: SeedData;
+  launchFileText?: string;
+}
+
+function createStorage(fault: PreviewOptions['storage']): KeyValueStorage {
+  let loadCount = 0;
+  return {
+    getItem: AsyncStorage.getItem,
+    removeItem: AsyncStorage.removeItem,
+    async getAllKeys() {
+      if (fault === 'unreadable' && loadCount++ === 0) throw new Error('Simulated read failure');
+      return AsyncStorage.getAllKeys();
+    },
+    async setItem(key, value) {
+      if (fault === 'full') throw new Error(`Simulated write failure for key "${key}"`);
+      await AsyncStorage.setItem(key, value);
+    },
+  };
+}
+
+function createNetworkServices(options: PreviewOptions, getNow: () => Date) {
+  const connectivity = createFakeConnectivity();
+  const weatherSource = createFakeWeatherSource(getNow);
+
+  function setConnected(isConnected: boolean) {
+    weatherSource.mode = isConnected ? options.weather : 'fail';
+    connectivity.setConnected(isConnected);
+  }
+
+  setConnected(!options.offline);
+  window.addEventListener('online', () => setConnected(true));
+  window.addEventListener('offline', () => setConnected(false));
+  return { connectivity, weatherSource };
+}
+
+export async function createPreviewServices(): Promise<Services> {
+  const options = consumePreviewOptions();
+  const { seedData, launchFileText } = window as TestInput;
+  const getNow = () => new Date(options.now ?? Date.now());
+  const [photoFiles] = await Promise.all([openPreviewPhotoFiles(), loadPreviewFonts()]);
+
+  const storageServices = { keyValueStorage: AsyncStorage, photoFiles };
+  if (options.data || !(await isDataInstalled(storageServices))) {
+    await installData(storageServices, options.data === 'empty' ? null : (seedData ?? {}));
+  }
+
+  const location = createFakeLocation();
+  location.error = options.location === 'denied' ? 'permissionDenied' : (options.location ?? null);
+
+  return {
+    ...createPreviewFileServices(launchFileText),
+    ...createNetworkServices(options, getNow),
+    keyValueStorage: createStorage(options.storage),
+    location,
+    DatePicker: CalendarDatePicker,
+    photoPicker: createPreviewPhotoPicker(options.photos === 'denied'),
+    photoFiles,
+    imageCapture: {
+      capturePng: (view, { widthPx, heightPx }) =>
+        captureRef(view, { format: 'png', result: 'data-uri', width: widthPx, height: heightPx }),
+    },
+    haptics: createFakeHaptics(),
+    system: {
+      ...createFakeSystem(),
+      getLanguageTags: () => [...navigator.languages],
+      openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
+    },
+    getNow,
+    generateId: randomUUID,
+  };
+}
