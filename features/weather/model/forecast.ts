@@ -1,2 +1,11 @@
 export const forecastHourCount = 48;
 export const forecastTimeoutMs = 10_000;
+export const cacheLifetimeMs = 60 * 60_000;
+
+/**
+ * The provider's usual `Expires`. The source honours the exact header, but only in memory, so this
+ * limit keeps a manual refresh within the provider's terms after a restart too.
+ */
+export const minRefreshIntervalMs = 30 * 60_000;
+
+export const licenceUrl = 'https://api.met.no/doc/License';

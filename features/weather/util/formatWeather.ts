@@ -5,6 +5,7 @@ import { toCalendarDate } from '~/lib/calendarDate';
 import { formatCompassPoint, formatDate, formatTime } from '~/lib/format';
 import type { Language } from '~/lib/i18n/language';
 import { translators, type Translate } from '~/lib/i18n/translator';
+import { roundTo } from '~/lib/math';
 
 import type { Wind } from './windAdvice';
 
@@ -30,4 +31,12 @@ export function formatWindSource(wind: PlanWind, tripDate: string, language: Lan
   return t('weather.sources.hour', {
     time: formatDatedTime(new Date(wind.time), tripDate, language),
   });
+}
+
+export function formatRain(rainMm: number, t: Translate): string {
+  return `${roundTo(rainMm, 1)} ${t('common.units.millimetres')}`;
+}
+
+export function formatTemperature(tempC: number): string {
+  return `${roundTo(tempC, 0)}°`;
 }

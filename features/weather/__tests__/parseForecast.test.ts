@@ -1,0 +1,56 @@
+import { parseForecast } from '../util/parseForecast';
+import {
+  buildForecastBody,
+  buildHourlyEntry,
+  buildSixHourlyEntry,
+} from './fixtures/syntheticForecast';
+
+it('maps the six fields of an entry', () => {
+  expect(parseForecast(buildForecastBody())[0]).toEqual({
+    time: '2027-06-19T01:00:00Z',
+    tempC: 27.4,
+    windSpeedMs: 5.1,
+    windFromDeg: 45.3,
+    rainMm: 0.3,
+    symbol: 'lightrainshowers_day',
+  });
+});
+
+it('keeps the first 48 hours', () => {
+  const hours = parseForecast(buildForecastBody());
+
+  expect(hours).toHaveLength(48);
+  expect(hours.at(-1).time).toBe('2027-06-21T00:00:00Z');
+});
+
+it('never substitutes a six-hour rain total', () => {
+  const body = buildForecastBody([buildHourlyEntry(0), buildSixHourlyEntry(6)]);
+
+  expect(parseForecast(body).map((hour) => hour.rainMm)).toEqual([0.3]);
+});
+
+it.each([
+  ['no temperature', (data) => delete data.instant.details.air_temperature],
+  ['no wind speed', (data) => delete data.instant.details.wind_speed],
+  ['no wind direction', (data) => delete data.instant.details.wind_from_direction],
+  ['no summary', (data) => delete data.next_1_hours.summary],
+  ['empty rain details', (data) => (data.next_1_hours.details = {})],
+  ['a null rain amount', (data) => (data.next_1_hours.details.precipitation_amount = null)],
+  ['a negative wind speed', (data) => (data.instant.details.wind_speed = -1)],
+])('drops an hour with %s', (_description, corruptData) => {
+  const entries = [buildHourlyEntry(0), buildHourlyEntry(1)];
+  corruptData(entries[0].data);
+
+  const hours = parseForecast(buildForecastBody(entries));
+
+  expect(hours.map((hour) => hour.time)).toEqual([entries[1].time]);
+});
+
+it.each([
+  ['null', null],
+  ['HTML', '<html></html>'],
+  ['an empty series', buildForecastBody([])],
+  ['only six-hourly entries', buildForecastBody([buildSixHourlyEntry(0)])],
+])('throws for %s', (_description, body) => {
+  expect(() => parseForecast(body)).toThrow();
+});

@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react';
+
+import type { Plan } from '~/features/plan';
+import { useAppStateChange } from '~/hooks/useAppStateChange';
+import { useCollection, useRecordSelector } from '~/hooks/useDatabase';
+import { useServices } from '~/hooks/useServices';
+import { getCoordinates } from '~/lib/coordinates';
+
+import { loadForecast, type LoadResult } from '../api/loadForecast';
+import { cacheLifetimeMs, minRefreshIntervalMs } from '../model/forecast';
+import { weatherCacheRecordType, type WeatherCache } from '../model/weatherCache';
+import { findCache, isCacheFresh } from '../util/forecastCache';
+import { useIsConnected } from './useIsConnected';
+
+export type ForecastStatus = LoadResult | 'loading' | 'offline' | 'noCoordinates';
+
+export interface Forecast {
+  status: ForecastStatus;
+  /** The latest hours for the plan's coordinates, expired or not. */
+  cache: WeatherCache | undefined;
+  /** Returns false when the cache is too recent for another request. */
+  refresh(): boolean;
+}
+
+/** Loads on mount, on reconnection and on return to the foreground, unless the cache is fresh. */
+export function useForecast({ id: planId, lat, lon }: Plan): Forecast {
+  const services = useServices();
+  const caches = useCollection(weatherCacheRecordType);
+  const isConnected = useIsConnected();
+  const coordinates = getCoordinates({ lat, lon });
+  const cache = useRecordSelector(weatherCacheRecordType, (records) =>
+    coordinates ? findCache(records.values(), coordinates) : undefined,
+  );
+  const [attempt, setAttempt] = useState({ maxAgeMs: cacheLifetimeMs });
+  const [result, setResult] = useState<LoadResult | null>(null);
+
+  useEffect(() => {
+    if (!isConnected || lat === null || lon === null) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+    const options = { ...attempt, planId, coordinates: { lat, lon }, caches, services, signal };
+    void loadForecast(options).then((loadResult) => {
+      if (!signal.aborted) setResult(loadResult);
+    });
+    return () => {
+      controller.abort();
+      setResult(null);
+    };
+  }, [attempt, planId, lat, lon, isConnected, caches, services]);
+
+  function getStatus(): ForecastStatus {
+    if (!coordinates) return 'noCoordinates';
+    return isConnected === false ? 'offline' : (result ?? 'loading');
+  }
+
+  function refresh() {
+    if (cache && isCacheFresh(cache, services.getNow(), minRefreshIntervalMs)) return false;
+    setAttempt({ maxAgeMs: minRefreshIntervalMs });
+    return true;
+  }
+
+  useAppStateChange((isActive) => {
+    if (isActive && result) setAttempt({ maxAgeMs: cacheLifetimeMs });
+  });
+
+  return { status: getStatus(), cache, refresh };
+}
