@@ -25,6 +25,11 @@ export function formatDate(
   return format(typeof date === 'string' ? parseCalendarDate(date) : date, pattern, { locale });
 }
 
+/** A YYYY-MM-DD date with its weekday, and with its year when that is not the year of `today`. */
+export function formatNearbyDate(date: string, today: string, language: Language): string {
+  return formatDate(date, language, date.slice(0, 4) === today.slice(0, 4) ? 'weekday' : 'full');
+}
+
 /** 24-hour clock time in the device's time zone. */
 export function formatTime(time: Date): string {
   return lightFormat(time, 'HH:mm');

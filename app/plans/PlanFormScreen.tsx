@@ -1,5 +1,27 @@
-import { StackScreen } from '~/components/ui';
+import {
+  PlanForm,
+  planRecordType,
+  useCreatePlan,
+  useUpdatePlan,
+  type PlanDetails,
+} from '~/features/plan';
+import { useRecord } from '~/hooks/useDatabase';
 
-export function PlanFormScreen() {
-  return <StackScreen title="PlanForm" />;
+import type { StackRouteProps } from '../navigation/routes';
+
+export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'>) {
+  const plan = useRecord(planRecordType, route.params?.planId)?.plan;
+  const createPlan = useCreatePlan();
+  const updatePlan = useUpdatePlan();
+
+  function savePlan(details: PlanDetails) {
+    if (plan) {
+      updatePlan(plan.id, details);
+      navigation.goBack();
+    } else {
+      navigation.replace('Editor', { planId: createPlan(details).id });
+    }
+  }
+
+  return <PlanForm plan={plan} renderSiteNote={() => null} onSave={savePlan} />;
 }

@@ -1,5 +1,79 @@
-import { TabScreen } from '~/components/ui';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+
+import { Button, EmptyState, Fab, TabScreen } from '~/components/ui';
+import {
+  isUpcomingTrip,
+  PlanFilterBar,
+  PlanFilterEmptyState,
+  planRecordType,
+  selectPlans,
+  type PlanFilter,
+} from '~/features/plan';
+import { useRecords } from '~/hooks/useDatabase';
+import { useToday } from '~/hooks/useToday';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import type { TabRouteProps } from '../navigation/routes';
+import { PlanListItem } from './PlanListItem';
+import { PlanMenu } from './PlanMenu';
 
 export function PlansScreen() {
-  return <TabScreen title="Plans" />;
+  const navigation = useNavigation<TabRouteProps<'Plans'>['navigation']>();
+  const { t } = useTranslation();
+  const today = useToday();
+  const records = useRecords(planRecordType);
+  const [filter, setFilter] = useState<PlanFilter>('active');
+  const [menuPlanId, setMenuPlanId] = useState<string | null>(null);
+  const visibleRecords = selectPlans(records, filter, today);
+
+  function openNewPlanForm() {
+    // The new plan is a draft, which another filter would hide on return.
+    setFilter('active');
+    navigation.navigate('PlanForm');
+  }
+
+  if (records.length === 0) {
+    return (
+      <TabScreen title={t('common.tabs.plans')}>
+        <EmptyState illustration={null} title={t('plans.empty.title')}>
+          <Button label={t('plans.create')} icon={Plus} onPress={openNewPlanForm} />
+        </EmptyState>
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen
+      title={t('common.tabs.plans')}
+      badge={t('plans.count', { count: visibleRecords.length })}
+    >
+      <PlanFilterBar value={filter} onChange={setFilter} />
+      {visibleRecords.length === 0 ? (
+        <PlanFilterEmptyState filter={filter} onChangeFilter={setFilter} />
+      ) : (
+        <FlatList
+          key={filter}
+          data={visibleRecords}
+          keyExtractor={({ plan }) => plan.id}
+          renderItem={({ item, index }) => (
+            <PlanListItem
+              record={item}
+              today={today}
+              isNextTrip={index === 0 && isUpcomingTrip(item.plan, today)}
+              onOpenMenu={setMenuPlanId}
+            />
+          )}
+          initialNumToRender={6}
+          maxToRenderPerBatch={4}
+          windowSize={5}
+          contentContainerClassName="gap-3 px-gutter pb-24"
+        />
+      )}
+      <Fab label={t('plans.create')} onPress={openNewPlanForm} />
+      {menuPlanId && <PlanMenu planId={menuPlanId} onClose={() => setMenuPlanId(null)} />}
+    </TabScreen>
+  );
 }

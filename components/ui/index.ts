@@ -12,6 +12,7 @@ export { EmptyState } from './EmptyState';
 export { Fab } from './Fab';
 export { Field, FieldError, type FieldProps } from './Field';
 export { Icon, IconBadge, type Tone } from './Icon';
+export { IconText } from './IconText';
 export { Input } from './Input';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';

@@ -1,8 +1,10 @@
 export { maxItemCount, type PlacedItem } from './model/placedItem';
 export {
   planRecordType,
+  planStatuses,
   type Plan,
   type PlanRecord,
+  type PlanStatus,
   type PlanWind,
   type PlanWithItems,
 } from './model/plan';
@@ -23,3 +25,12 @@ export {
   isOutsideSite,
   type PlacementWarnings,
 } from './util/placementWarnings';
+export { CompactPlanCard } from './components/CompactPlanCard';
+export { NextTripCard } from './components/NextTripCard';
+export { PlanFilterBar } from './components/PlanFilterBar';
+export { PlanFilterEmptyState } from './components/PlanFilterEmptyState';
+export { PlanForm } from './components/PlanForm';
+export { useCopyPlan, useCreatePlan, useUpdatePlan } from './store/usePlanActions';
+export { getCopyName } from './util/copyName';
+export { getDefaultTripDate, type PlanDetails } from './util/planForm';
+export { isUpcomingTrip, selectPlans, type PlanFilter } from './util/planList';

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import Archive from 'lucide-react-native/icons/archive';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pencil from 'lucide-react-native/icons/pencil';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { ActionMenu, type MenuAction } from '~/components/ui';
+import {
+  getCopyName,
+  planRecordType,
+  planStatuses,
+  useCopyPlan,
+  useUpdatePlan,
+  type PlanRecord,
+  type PlanStatus,
+} from '~/features/plan';
+import { useConfirm } from '~/hooks/useConfirm';
+import { useDatabase, useRecord } from '~/hooks/useDatabase';
+import { useToast } from '~/hooks/useToast';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { deletePlan } from '../actions/deletePlan';
+import type { StackParams } from '../navigation/routes';
+
+const statusIcons = { draft: PencilRuler, ready: CircleCheck, archived: Archive };
+
+interface PlanMenuProps {
+  planId: string;
+  onClose: () => void;
+  /** Called once the user has confirmed, just before the plan is deleted. */
+  onDelete?: () => void;
+}
+
+/** Open while mounted. It acts on the saved record, so save pending edits before showing it. */
+export function PlanMenu({ planId, onClose, onDelete }: PlanMenuProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
+  const database = useDatabase();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const updatePlan = useUpdatePlan();
+  const copyPlan = useCopyPlan();
+  const record = useRecord(planRecordType, planId);
+  if (!record) return null;
+
+  function changeStatus(status: PlanStatus) {
+    updatePlan(planId, { status });
+    void showToast({ message: t(`plans.menu.statusChanged.${status}`) });
+  }
+
+  function duplicatePlan(source: PlanRecord) {
+    const { name } = copyPlan(source, { name: getCopyName(source.plan.name, t) });
+    void showToast({ message: t('plans.menu.duplicated', { name }) });
+  }
+
+  async function confirmDeletion(name: string) {
+    const isConfirmed = await confirm({
+      title: t('plans.menu.deleteTitle', { name }),
+      message: t('plans.menu.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onDelete?.();
+    await deletePlan(database, planId);
+  }
+
+  const actions: MenuAction[] = [
+    {
+      label: t('plans.menu.edit'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('PlanForm', { planId }),
+    },
+    {
+      label: t('plans.menu.checklist'),
+      icon: ListChecks,
+      onPress: () => navigation.navigate('Checklist', { planId }),
+    },
+    { label: t('common.duplicate'), icon: Copy, onPress: () => duplicatePlan(record) },
+    ...planStatuses
+      .filter((status) => status !== record.plan.status)
+      .map((status) => ({
+        label: t(`plans.menu.setStatus.${status}`),
+        icon: statusIcons[status],
+        onPress: () => changeStatus(status),
+      })),
+    {
+      label: t('common.delete'),
+      icon: Trash,
+      tone: 'destructive',
+      onPress: () => confirmDeletion(record.plan.name),
+    },
+  ];
+
+  return <ActionMenu title={record.plan.name} actions={actions} onClose={onClose} />;
+}

@@ -1,0 +1,101 @@
+import Compass from 'lucide-react-native/icons/compass';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Circle, Path, Text as SvgText } from 'react-native-svg';
+
+import { FormNumberField } from '~/components/form';
+import { Button, Card, CardTitle, Dial, Text } from '~/components/ui';
+import { useServices } from '~/hooks/useServices';
+import { useTheme } from '~/hooks/useTheme';
+import { useTranslation } from '~/hooks/useTranslation';
+import { roundDegrees } from '~/lib/geometry/angle';
+import { parseNumber } from '~/lib/input/parseNumber';
+import { fontFamily } from '~/lib/theme/tokens';
+
+import type { PlanFormApi } from '../hooks/usePlanForm';
+import { useSensorRequest } from '../hooks/useSensorRequest';
+import { SensorNotice } from './SensorNotice';
+
+function NorthNeedle() {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Path d="M0 -38L9 0H-9Z" fill={colors.destructive} />
+      <Path d="M0 38L9 0H-9Z" fill={colors.controlBorder} />
+      <Circle r={3.5} fill={colors.card} />
+      <Circle y={-53} r={13} fill={colors.primary} />
+      <SvgText
+        y={-48}
+        textAnchor="middle"
+        fontFamily={fontFamily}
+        fontSize={14}
+        fontWeight="700"
+        fill={colors.onPrimary}
+      >
+        N
+      </SvgText>
+    </>
+  );
+}
+
+export function NorthCard({ form: { control, setValue } }: { form: PlanFormApi }) {
+  const { t } = useTranslation();
+  const { location, haptics } = useServices();
+  const { isPending, error, requestReading } = useSensorRequest(() => location.getTrueHeading());
+  const bearingDeg = roundDegrees(parseNumber(useWatch({ control, name: 'northBearing' })) ?? 0);
+
+  function setBearing(valueDeg: number) {
+    setValue('northBearing', String(valueDeg), { shouldDirty: true, shouldValidate: true });
+  }
+
+  async function setBearingFromCompass() {
+    const reading = await requestReading();
+    if (!reading) return;
+    // The phone points at the plan's top, so north lies that far anticlockwise from screen-up.
+    setBearing(roundDegrees(-reading.headingDeg));
+    haptics.playSuccess();
+  }
+
+  return (
+    <Card className="gap-3">
+      <View className="gap-1">
+        <CardTitle title={t('plans.north.title')} />
+        <Text variant="secondary" color="mutedForeground">
+          {t('plans.north.purpose')}
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-4">
+        <Dial
+          label={t('plans.north.dial')}
+          valueDeg={bearingDeg}
+          valueText={`${bearingDeg}°`}
+          onChange={setBearing}
+          needle={<NorthNeedle />}
+          testID="north-dial"
+        />
+        <FormNumberField
+          control={control}
+          name="northBearing"
+          label={t('plans.north.bearing')}
+          unit="°"
+          keyboardType="number-pad"
+          className="flex-1"
+        />
+      </View>
+      <Button
+        label={t('plans.north.useCompass')}
+        icon={Compass}
+        variant="secondary"
+        isBusy={isPending}
+        onPress={setBearingFromCompass}
+      />
+      {error ? (
+        <SensorNotice sensor="north" error={error} />
+      ) : (
+        <Text variant="secondary" color="mutedForeground" className="px-1">
+          {t('plans.north.compassHint')}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+
+import { FormDateField, FormTextField } from '~/components/form';
+import { Button, Card, CardTitle, ScrollScreen } from '~/components/ui';
+import { useDiscardGuard } from '~/hooks/useDiscardGuard';
+import { useSubmitLock } from '~/hooks/useSubmitLock';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { usePlanForm, type PlanFormApi } from '../hooks/usePlanForm';
+import type { Plan } from '../model/plan';
+import { parseAxisField, type PlanDetails } from '../util/planForm';
+import { LocationCard } from './LocationCard';
+import { NorthCard } from './NorthCard';
+
+type RenderSiteNote = (site: Pick<Plan, 'siteName' | 'lat' | 'lon' | 'tripDate'>) => ReactNode;
+
+/** Its own component, so that a keystroke does not render the whole form. */
+function SiteNote({
+  control,
+  renderSiteNote,
+}: {
+  control: PlanFormApi['control'];
+  renderSiteNote: RenderSiteNote;
+}) {
+  const [siteName, tripDate, latText, lonText] = useWatch({
+    control,
+    name: ['siteName', 'tripDate', 'lat', 'lon'],
+  });
+  return renderSiteNote({
+    siteName,
+    tripDate,
+    lat: parseAxisField(latText, 'lat'),
+    lon: parseAxisField(lonText, 'lon'),
+  });
+}
+
+interface PlanFormProps {
+  /** Undefined for a new plan. */
+  plan: Plan | undefined;
+  /** Shown below the site name, for the site as entered so far. */
+  renderSiteNote: RenderSiteNote;
+  /** Called at most once. It must leave the screen. */
+  onSave: (details: PlanDetails) => void;
+}
+
+export function PlanForm({ plan, renderSiteNote, onSave }: PlanFormProps) {
+  const { t } = useTranslation();
+  const form = usePlanForm(plan);
+  const { control, handleSubmit, setFocus } = form;
+  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
+  const saveDetails = useSubmitLock((details: PlanDetails) => {
+    markSaved();
+    onSave(details);
+  });
+
+  return (
+    <ScrollScreen
+      title={t(plan ? 'plans.menu.edit' : 'plans.create')}
+      footer={<Button label={t('common.save')} onPress={() => handleSubmit(saveDetails)()} />}
+    >
+      <Card className="gap-3">
+        <CardTitle title={t('plans.form.trip')} />
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('plans.form.name')}
+          placeholder={t('plans.form.namePlaceholder')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('siteName')}
+        />
+        <FormTextField
+          control={control}
+          name="siteName"
+          label={t('plans.form.siteName')}
+          placeholder={t('plans.form.siteNamePlaceholder')}
+          returnKeyType="done"
+        />
+        <SiteNote control={control} renderSiteNote={renderSiteNote} />
+        <FormDateField control={control} name="tripDate" label={t('plans.form.tripDate')} />
+      </Card>
+      <LocationCard form={form} />
+      <NorthCard form={form} />
+    </ScrollScreen>
+  );
+}

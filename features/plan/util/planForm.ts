@@ -1,0 +1,89 @@
+import { nextSaturday } from 'date-fns/nextSaturday';
+import { z } from 'zod';
+
+import { toCalendarDate } from '~/lib/calendarDate';
+import type { Translate } from '~/lib/i18n/translator';
+import {
+  createNumberTextSchema,
+  createOptionalNumberTextSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+} from '~/lib/input/fieldSchemas';
+import { parseNumber } from '~/lib/input/parseNumber';
+import { roundTo } from '~/lib/math';
+
+import { maxNameLength, planSchema, type Plan } from '../model/plan';
+import type { Axis } from './coordinates/parseAngle';
+import { parseAxisText } from './coordinates/parseCoordinateText';
+import { parseCoordinates } from './parseCoordinates';
+
+export type PlanDetails = Pick<
+  Plan,
+  'name' | 'siteName' | 'lat' | 'lon' | 'tripDate' | 'northBearing'
+>;
+
+/** `locationText` only fills `lat` and `lon`; it is not stored. */
+export type PlanFormValues = Record<keyof PlanDetails | 'locationText', string>;
+
+/** Six decimals are about 0.1 m, and `String` writes them without an exponent. */
+export function formatCoordinate(valueDeg: number | null): string {
+  return valueDeg === null ? '' : String(roundTo(valueDeg, 6));
+}
+
+/** Decimal degrees from the text of a latitude or longitude field. The range is not checked. */
+export function parseAxisField(text: string, axis: Axis): number | null {
+  return parseNumber(text) ?? parseAxisText(text, axis);
+}
+
+function createAxisSchema(axis: Axis, t: Translate) {
+  return z
+    .string()
+    .transform((text) => formatCoordinate(parseAxisField(text, axis)) || text)
+    .pipe(createOptionalNumberTextSchema(planSchema.shape[axis].unwrap(), t))
+    .transform((valueDeg) => valueDeg ?? null);
+}
+
+export function createPlanFormSchema(t: Translate) {
+  return z
+    .object({
+      name: createRequiredTextSchema(maxNameLength, t),
+      siteName: createTextSchema(maxNameLength, t),
+      tripDate: planSchema.shape.tripDate,
+      locationText: z.string().superRefine((text, context) => {
+        const result = parseCoordinates(text);
+        if (result.ok || result.reason === 'empty') return;
+        const message = t(`plans.location.textErrors.${result.reason}`);
+        context.addIssue({ code: 'custom', message });
+      }),
+      lat: createAxisSchema('lat', t),
+      lon: createAxisSchema('lon', t),
+      northBearing: z
+        .string()
+        .transform((text) => text.trim() || '0')
+        .pipe(createNumberTextSchema(planSchema.shape.northBearing, t)),
+    })
+    .superRefine(({ lat, lon }, context) => {
+      if ((lat === null) === (lon === null)) return;
+      const missingAxis = lat === null ? 'lat' : 'lon';
+      const message = t(`plans.location.missing.${missingAxis}`);
+      context.addIssue({ code: 'custom', path: [missingAxis], message });
+    })
+    .transform(({ locationText: _locationText, ...details }): PlanDetails => details);
+}
+
+export function getDefaultTripDate(now: Date): string {
+  return toCalendarDate(nextSaturday(now));
+}
+
+/** The values of `plan`, or those of a new plan when it is undefined. */
+export function getPlanFormValues(plan: Plan | undefined, now: Date): PlanFormValues {
+  return {
+    name: plan?.name ?? '',
+    siteName: plan?.siteName ?? '',
+    tripDate: plan?.tripDate ?? getDefaultTripDate(now),
+    locationText: '',
+    lat: formatCoordinate(plan?.lat ?? null),
+    lon: formatCoordinate(plan?.lon ?? null),
+    northBearing: String(plan?.northBearing ?? 0),
+  };
+}
