@@ -1,12 +1,11 @@
 import '../global.css';
 
-import { PortalHost } from '@rn-primitives/portal';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ConfirmProvider, ToastProvider } from '~/components/ui';
+import { ConfirmProvider, OverlayHost, ToastProvider } from '~/components/ui';
 import { DatabaseContext } from '~/hooks/useDatabase';
 import { ServicesContext } from '~/hooks/useServices';
 import type { Services } from '~/services';
@@ -40,10 +39,11 @@ function AppContent({ services }: { services: Services }) {
         <ErrorBoundary>
           <ConfirmProvider>
             <ToastProvider>
-              <StorageNotices>
-                <RootNavigator />
-              </StorageNotices>
-              <PortalHost />
+              <OverlayHost>
+                <StorageNotices>
+                  <RootNavigator />
+                </StorageNotices>
+              </OverlayHost>
             </ToastProvider>
           </ConfirmProvider>
         </ErrorBoundary>

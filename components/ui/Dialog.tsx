@@ -48,7 +48,8 @@ export function Dialog({ title, onClose, footer, children }: DialogProps) {
           style={{ paddingHorizontal: marginPx, paddingBottom: insets.bottom + marginPx }}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1" />
-          <DialogPrimitive.Content>
+          {/* iOS disables a scroll view while one of its ancestors is the touch responder. */}
+          <DialogPrimitive.Content onStartShouldSetResponder={undefined}>
             <Animated.View entering={FadeInDown.duration(180)}>
               <View className={`${cardClasses} pb-card`} style={{ maxHeight: maxHeightPx }}>
                 <View className="flex-row items-center py-2 pl-card pr-2">

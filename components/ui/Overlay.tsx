@@ -1,10 +1,27 @@
 import * as DialogPrimitive from '@rn-primitives/dialog';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PortalHost } from '@rn-primitives/portal';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 
 import { useTheme } from '~/hooks/useTheme';
 
 import { ThemeScope } from './ThemeScope';
+
+const useOverlayCount = create(() => 0);
+
+/** Shows overlays above `children`, which TalkBack would otherwise still reach behind them. */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const hasOverlay = useOverlayCount((count) => count > 0);
+  return (
+    <>
+      <View aria-hidden={hasOverlay} collapsable={false} className="flex-1">
+        {children}
+      </View>
+      <PortalHost />
+    </>
+  );
+}
 
 /**
  * Renders above every screen while mounted; Android back calls `onClose` once the children include
@@ -13,6 +30,12 @@ import { ThemeScope } from './ThemeScope';
  */
 export function Overlay({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const { colorScheme } = useTheme();
+
+  useEffect(() => {
+    useOverlayCount.setState((count) => count + 1);
+    return () => useOverlayCount.setState((count) => count - 1);
+  }, []);
+
   return (
     <DialogPrimitive.Root open onOpenChange={onClose} style={styles.root}>
       <DialogPrimitive.Portal>

@@ -16,7 +16,7 @@ export { IconText } from './IconText';
 export { Input } from './Input';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
-export { Overlay } from './Overlay';
+export { Overlay, OverlayHost } from './Overlay';
 export { ProgressBar } from './ProgressBar';
 export { Screen, ScreenFooter, StackScreen, TabScreen } from './Screen';
 export { ScrollScreen } from './ScrollScreen';
