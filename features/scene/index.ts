@@ -12,3 +12,19 @@ export {
   type Size,
   type Viewport,
 } from './util/viewport';
+export { ClearanceLayer } from './components/ClearanceLayer';
+export { SunMarker, WindMarker, WindStreaks } from './components/DirectionMarkers';
+export { GridLayer, SiteLayer } from './components/GroundLayers';
+export { ItemsLayer, ZonesLayer } from './components/ItemLayers';
+export { ItemPreview } from './components/ItemPreview';
+export { ItemShape } from './components/ItemShape';
+export { LabelLayer } from './components/LabelLayer';
+export { NorthArrow } from './components/NorthArrow';
+export { FittedPlanScene, PlanScene } from './components/PlanScene';
+export { PlanThumbnail } from './components/PlanThumbnail';
+export { ScaleBar } from './components/ScaleBar';
+export { SceneIllustration } from './components/SceneIllustration';
+export { GroundShadowLayer, ItemShadeLayer } from './components/ShadowLayers';
+export { WarningLayer } from './components/WarningLayer';
+export { arrangeItems } from './util/arrangeItems';
+export { householdColors } from './util/palettes';

@@ -1,4 +1,10 @@
 export { createMetWeatherSource } from './api/metWeatherSource';
 export { weatherCacheRecordType } from './model/weatherCache';
 export { formatWind, formatWindSource } from './util/formatWeather';
-export { getDownwindRotation, getWindAlignment, getWindLevel, isShelter } from './util/windAdvice';
+export {
+  getDownwindRotation,
+  getWindAlignment,
+  getWindLevel,
+  isShelter,
+  type Wind,
+} from './util/windAdvice';

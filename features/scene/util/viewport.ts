@@ -3,6 +3,8 @@ import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
+import { uniteBounds } from './bounds';
+
 /** Screen pixels = plan metres × 40 × `zoom` + offset. */
 export interface Viewport {
   zoom: number;
@@ -41,10 +43,21 @@ export function toMetres(screenPoint: Point, { zoom, offsetX, offsetY }: Viewpor
   return { x: (screenPoint.x - offsetX) / scale, y: (screenPoint.y - offsetY) / scale };
 }
 
+export function getRectBounds({ x, y, width, height }: ScreenRect): Bounds {
+  return { minX: x, minY: y, maxX: x + width, maxY: y + height };
+}
+
+/** Converts bounds in screen pixels to plan metres. */
+export function toPlanBounds({ minX, minY, maxX, maxY }: Bounds, viewport: Viewport): Bounds {
+  return getBounds([
+    toMetres({ x: minX, y: minY }, viewport),
+    toMetres({ x: maxX, y: maxY }, viewport),
+  ]);
+}
+
 /** The part of the plan, in metres, that `rect` shows. */
 export function getVisibleBounds(viewport: Viewport, rect: ScreenRect): Bounds {
-  const bottomRight = { x: rect.x + rect.width, y: rect.y + rect.height };
-  return getBounds([toMetres(rect, viewport), toMetres(bottomRight, viewport)]);
+  return toPlanBounds(getRectBounds(rect), viewport);
 }
 
 /** The SVG transform from plan metres to screen pixels. */
@@ -54,12 +67,8 @@ export function getViewportTransform({ zoom, offsetX, offsetY }: Viewport): stri
 
 /** The bounds of the outline and the items, or of a typical pitch when there are none. */
 export function getPlanBounds(outline: readonly Point[], items: readonly Footprint[]): Bounds {
-  const itemCorners = items.map(getFootprintBounds).flatMap(({ minX, minY, maxX, maxY }) => [
-    { x: minX, y: minY },
-    { x: maxX, y: maxY },
-  ]);
-  const points = [...outline, ...itemCorners];
-  return points.length > 0 ? getBounds(points) : emptyPlanBounds;
+  if (outline.length === 0 && items.length === 0) return emptyPlanBounds;
+  return items.map(getFootprintBounds).reduce(uniteBounds, getBounds(outline));
 }
 
 /** Centres `bounds` in `rect` at the largest zoom that shows all of it, limited to `zoomRange`. */

@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { Path } from 'react-native-svg';
+
+import {
+  getFireClearance,
+  getGuyLines,
+  getSmokePolygon,
+  isFirePit,
+  type PlacedItem,
+} from '~/features/plan';
+import type { Wind } from '~/features/weather';
+import { useTheme } from '~/hooks/useTheme';
+
+import { flameColors } from '../util/palettes';
+import { getCirclePath, getPolygonPath, getSegmentPath } from '../util/svgPath';
+import { getPixelsPerMetre } from '../util/viewport';
+
+const pegRadiusPx = 2;
+
+interface ClearanceLayerProps {
+  items: readonly PlacedItem[];
+  wind?: Wind | null;
+  northBearing: number;
+  zoom: number;
+}
+
+/** Guy lines with their pegs, and each fire pit's clearance and smoke: four paths at most. */
+export const ClearanceLayer = memo(function ClearanceLayer({
+  items,
+  wind,
+  northBearing,
+  zoom,
+}: ClearanceLayerProps) {
+  const { colors } = useTheme();
+  const pixelM = 1 / getPixelsPerMetre(zoom);
+  const guyLines = items.flatMap(getGuyLines);
+  const firePits = items.filter(isFirePit);
+  const smokePath = firePits
+    .map((firePit) => getPolygonPath(getSmokePolygon(firePit, wind ?? undefined, northBearing)))
+    .join('');
+
+  return (
+    <>
+      {firePits.length > 0 && (
+        <Path
+          d={firePits
+            .map(getFireClearance)
+            .map((circle) => getCirclePath(circle, circle.width / 2))
+            .join('')}
+          fill={flameColors.outer}
+          fillOpacity={0.08}
+          stroke={flameColors.outer}
+          strokeOpacity={0.75}
+          strokeWidth={1.25 * pixelM}
+          strokeDasharray={[2 * pixelM, 4 * pixelM]}
+          strokeLinecap="round"
+        />
+      )}
+      {smokePath !== '' && <Path d={smokePath} fill={colors.mutedForeground} fillOpacity={0.24} />}
+      {guyLines.length > 0 && (
+        <>
+          <Path
+            d={guyLines.map(getSegmentPath).join('')}
+            fill="none"
+            stroke={colors.mutedForeground}
+            strokeWidth={pixelM}
+          />
+          <Path
+            d={guyLines.map(({ end }) => getCirclePath(end, pegRadiusPx * pixelM)).join('')}
+            fill={colors.mutedForeground}
+          />
+        </>
+      )}
+    </>
+  );
+});

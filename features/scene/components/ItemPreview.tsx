@@ -1,0 +1,29 @@
+import { G } from 'react-native-svg';
+
+import type { ItemColor } from '~/lib/items/itemKinds';
+
+import { getCenteredBounds } from '../util/bounds';
+import { getDrawingSize, type DrawableItem } from '../util/itemDrawing';
+import { ItemShape } from './ItemShape';
+import { SceneSvg } from './SceneSvg';
+
+/** The share of the square that the footprint takes; the rest holds the strokes. */
+const fillFraction = 0.92;
+
+interface ItemPreviewProps {
+  template: DrawableItem;
+  sizePx: number;
+  color?: ItemColor;
+}
+
+/** One item, unrotated and fitted in a square. Decorative. */
+export function ItemPreview({ template, sizePx, color = template.color }: ItemPreviewProps) {
+  const { width, height } = getDrawingSize(template);
+  return (
+    <SceneSvg bounds={getCenteredBounds(sizePx, sizePx)}>
+      <G transform={`scale(${(sizePx * fillFraction) / Math.max(width, height)})`}>
+        <ItemShape item={{ ...template, color, x: 0, y: 0, rotation: 0 }} />
+      </G>
+    </SceneSvg>
+  );
+}

@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import type { Footprint } from '~/lib/geometry/footprint';
+
+import { getItemDrawing, type DrawableItem } from '../util/itemDrawing';
+
+interface ItemShapeProps {
+  item: DrawableItem & Footprint;
+  opacity?: number;
+  /** Draws only the item's base path, for an item that is a few pixels wide. */
+  isSimplified?: boolean;
+}
+
+/** One item at true size, in plan metres. */
+export const ItemShape = memo(function ItemShape({
+  item,
+  opacity = 1,
+  isSimplified,
+}: ItemShapeProps) {
+  const paths = getItemDrawing(item).slice(0, isSimplified ? 1 : undefined);
+  // Opacity is set on each path: on a group, Android allocates a bitmap the size of the canvas.
+  return (
+    <G
+      transform={`translate(${item.x} ${item.y}) rotate(${item.rotation})`}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      {paths.map((path, index) => (
+        <Path
+          key={index}
+          {...path}
+          fillOpacity={path.fillOpacity * opacity}
+          strokeOpacity={opacity}
+        />
+      ))}
+    </G>
+  );
+});

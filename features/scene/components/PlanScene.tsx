@@ -1,0 +1,152 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { G } from 'react-native-svg';
+
+import type { PlacedItem, PlacementWarnings } from '~/features/plan';
+import { useSetting } from '~/features/settings';
+import type { SolarPosition } from '~/features/sun';
+import { formatWind, type Wind } from '~/features/weather';
+import { useLayoutSize } from '~/hooks/useLayoutSize';
+import { useTranslation } from '~/hooks/useTranslation';
+import type { Point } from '~/lib/geometry/point';
+
+import { compassInsetPx, layOutSunMarker, layOutWindMarker } from '../util/markerLayout';
+import {
+  fitViewport,
+  getPixelsPerMetre,
+  getPlanBounds,
+  getRectBounds,
+  getViewportTransform,
+  getVisibleBounds,
+  toPlanBounds,
+  type Size,
+  type Viewport,
+} from '../util/viewport';
+import { ClearanceLayer } from './ClearanceLayer';
+import { SunMarker, WindMarker, WindStreaksPath } from './DirectionMarkers';
+import { GridLayer, SiteLayer } from './GroundLayers';
+import { ItemsLayer, ZonesLayer } from './ItemLayers';
+import { LabelLayer } from './LabelLayer';
+import { NorthArrow } from './NorthArrow';
+import { ScaleBar } from './ScaleBar';
+import { SceneScaleContext, SceneSvg } from './SceneSvg';
+import { GroundShadowLayer, ItemShadeLayer } from './ShadowLayers';
+import { WarningLayer } from './WarningLayer';
+
+const minDetailSizePx = 8;
+
+export interface PlanSceneProps {
+  outline: readonly Point[];
+  items: readonly PlacedItem[];
+  northBearing: number;
+  size: Size;
+  /** Magnifies the whole scene, text and strokes included: it occupies `size` × `scale`. */
+  scale?: number;
+  /** Without it, the outline and the items are fitted to `size`, less `paddingPx`. */
+  viewport?: Viewport;
+  paddingPx?: number;
+  solarPosition?: SolarPosition | null;
+  wind?: Wind | null;
+  warnings?: PlacementWarnings;
+  showGrid?: boolean;
+  showLabels?: boolean;
+  /** The north arrow and the scale bar. */
+  showCompass?: boolean;
+  showSunMarker?: boolean;
+  showClearances?: boolean;
+  /** Extra SVG elements in plan metres, drawn above the items. */
+  children?: ReactNode;
+}
+
+/** Draws a plan from its props and handles no input. */
+export function PlanScene(props: PlanSceneProps) {
+  const { outline, items, northBearing, size, solarPosition, wind, warnings, children } = props;
+  const { scale = 1, paddingPx = 12 } = props;
+  const { t } = useTranslation();
+  const windUnit = useSetting('windUnit');
+
+  const area = { x: 0, y: 0, ...size };
+  const viewport =
+    props.viewport ?? fitViewport(getPlanBounds(outline, items), area, { paddingPx });
+  const { zoom } = viewport;
+  const transform = getViewportTransform(viewport);
+  const shadowProps = solarPosition && { items, solarPosition, northBearing };
+  const sunPosition = props.showSunMarker ? solarPosition : null;
+
+  function getMarkerBounds() {
+    const sunMarker = sunPosition && layOutSunMarker(sunPosition, northBearing, area);
+    const windMarker =
+      wind &&
+      layOutWindMarker({
+        ...wind,
+        text: formatWind(wind, windUnit, t),
+        northBearing,
+        area,
+        sunPosition,
+      });
+    return [sunMarker?.bounds, windMarker?.bounds, windMarker?.labelBounds].flatMap((bounds) =>
+      bounds ? toPlanBounds(bounds, viewport) : [],
+    );
+  }
+
+  return (
+    <SceneScaleContext value={scale}>
+      <View
+        className="bg-ground"
+        style={{ width: size.width * scale, height: size.height * scale }}
+      >
+        <SceneSvg bounds={getRectBounds(area)}>
+          <G transform={transform}>
+            <SiteLayer outline={outline} zoom={zoom} />
+            {props.showGrid && <GridLayer bounds={getVisibleBounds(viewport, area)} zoom={zoom} />}
+            <ZonesLayer items={items} />
+            {shadowProps && <GroundShadowLayer {...shadowProps} />}
+            {props.showClearances && (
+              <ClearanceLayer items={items} wind={wind} northBearing={northBearing} zoom={zoom} />
+            )}
+          </G>
+          {wind && <WindStreaksPath wind={wind} northBearing={northBearing} area={area} />}
+          <G transform={transform}>
+            <ItemsLayer items={items} minDetailSizeM={minDetailSizePx / getPixelsPerMetre(zoom)} />
+            {shadowProps && <ItemShadeLayer {...shadowProps} />}
+            {warnings && <WarningLayer items={items} warnings={warnings} zoom={zoom} />}
+            {children}
+            {props.showLabels && (
+              <LabelLayer items={items} zoom={zoom} obstacles={getMarkerBounds()} />
+            )}
+          </G>
+        </SceneSvg>
+        {sunPosition && (
+          <SunMarker solarPosition={sunPosition} northBearing={northBearing} area={area} />
+        )}
+        {wind && (
+          <WindMarker
+            wind={wind}
+            northBearing={northBearing}
+            area={area}
+            sunPosition={sunPosition}
+          />
+        )}
+        {props.showCompass && (
+          <View
+            className="absolute inset-0 items-start justify-between"
+            style={{ padding: compassInsetPx * scale, pointerEvents: 'none' }}
+          >
+            <NorthArrow northBearing={northBearing} />
+            <ScaleBar zoom={zoom} />
+          </View>
+        )}
+      </View>
+    </SceneScaleContext>
+  );
+}
+
+/** A `PlanScene` that fills its parent. */
+export function FittedPlanScene(props: Omit<PlanSceneProps, 'size' | 'scale'>) {
+  const { size, onLayout } = useLayoutSize();
+  return (
+    <View className="absolute inset-0 bg-ground" onLayout={onLayout}>
+      {size && <PlanScene {...props} size={size} />}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ItemKind, ItemShape, ItemTemplate } from '~/lib/items/itemKinds';
+import { getKnownVariant, itemPresets, type ItemVariant } from '~/lib/items/itemPresets';
+
+import type { Artwork } from './artwork';
+import * as furniture from './furniture';
+import * as tarps from './tarps';
+import * as tents from './tents';
+import * as terrain from './terrain';
+import * as vehicles from './vehicles';
+
+const artworkByKind: Record<ItemKind, Record<ItemShape, Artwork>> = {
+  tent: { rect: tents.squareTent, circle: tents.roundTent },
+  tarp: { rect: tarps.squareTarp, circle: tarps.roundTarp },
+  shade: { rect: terrain.hedge, circle: terrain.tree },
+  table: { rect: furniture.table, circle: furniture.roundTable },
+  chair: { rect: furniture.chair, circle: furniture.roundChair },
+  car: { rect: vehicles.car, circle: vehicles.roundCar },
+  zone: { rect: terrain.livingArea, circle: terrain.roundLivingArea },
+  custom: { rect: furniture.box, circle: furniture.drum },
+};
+
+const artworkByVariant: Record<ItemVariant, Artwork> = {
+  soloTent: tents.soloTent,
+  domeTent2: tents.domeTent2,
+  domeTent4: tents.domeTent4,
+  vestibuleTent: tents.vestibuleTent,
+  tunnelTent: tents.tunnelTent,
+  bellTent: tents.bellTent,
+  largeBellTent: tents.largeBellTent,
+  tipi: tents.tipi,
+  soloTarp: tarps.soloTarp,
+  hexaTarp: tarps.hexaTarp,
+  groupTarp: tarps.groupTarp,
+  canopy: tarps.canopy,
+  kitchenStand: furniture.kitchenStand,
+  cot: furniture.cot,
+  cooler: furniture.cooler,
+  firePit: furniture.firePit,
+  smallCar: vehicles.smallCar,
+  suv: vehicles.suv,
+  van: vehicles.van,
+};
+
+/** An unknown variant, or a preset changed to the other shape, is drawn as its kind. */
+export function getArtwork(item: Pick<ItemTemplate, 'kind' | 'variant' | 'shape'>): Artwork {
+  const variant = getKnownVariant(item);
+  return variant && itemPresets[variant].shape === item.shape
+    ? artworkByVariant[variant]
+    : artworkByKind[item.kind][item.shape];
+}

@@ -1,0 +1,39 @@
+import type { Bounds } from '~/lib/geometry/bounds';
+
+import { getPixelsPerMetre } from './viewport';
+
+const minScaleBarLengthPx = 48;
+const roundLengthsM = [0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
+const maxScaleBarLengthM = 1000;
+
+function getMultiples(minimum: number, maximum: number, step: number): number[] {
+  const firstIndex = Math.ceil(minimum / step);
+  const count = Math.floor(maximum / step) - firstIndex + 1;
+  return Array.from({ length: count }, (_, index) => (firstIndex + index) * step);
+}
+
+/** A line at each multiple of `spacingM` within `bounds`, in plan metres. */
+export function getGridPath({ minX, minY, maxX, maxY }: Bounds, spacingM: number): string {
+  return [
+    ...getMultiples(minX, maxX, spacingM).map(
+      (x) => `M${x} ${Math.floor(minY)}V${Math.ceil(maxY)}`,
+    ),
+    ...getMultiples(minY, maxY, spacingM).map(
+      (y) => `M${Math.floor(minX)} ${y}H${Math.ceil(maxX)}`,
+    ),
+  ].join('');
+}
+
+/** False when 1 m cells would be too small to tell apart. */
+export function isGridVisible(zoom: number): boolean {
+  return getPixelsPerMetre(zoom) >= 4;
+}
+
+/** The shortest round length that is long enough on screen to carry its text. */
+export function getScaleBarLength(zoom: number): { lengthM: number; lengthPx: number } {
+  const scale = getPixelsPerMetre(zoom);
+  const lengthM =
+    roundLengthsM.find((candidateM) => candidateM * scale >= minScaleBarLengthPx) ??
+    maxScaleBarLengthM;
+  return { lengthM, lengthPx: lengthM * scale };
+}

@@ -1,0 +1,151 @@
+import type { SolarPosition } from '~/features/sun/util/solarPosition';
+import {
+  getAngleDifference,
+  getDirection,
+  normalizeDegrees,
+  rotatePoint,
+  toScreenAngle,
+} from '~/lib/geometry/angle';
+import { expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
+import { addPoints, scalePoint, type Point } from '~/lib/geometry/point';
+import { clamp } from '~/lib/math';
+
+import { getLabelBounds, getLabelWidth, labelHeightPx } from './labelLayout';
+import { formatPoint } from './svgPath';
+import type { ScreenRect } from './viewport';
+
+// Everything here is in screen pixels. A source angle is the screen angle that the sunlight or the
+// wind comes from.
+
+export const markerRadiusPx = 15;
+export const northArrowSizePx = 44;
+/** The distance of the north arrow and the scale bar from the edges of the scene. */
+export const compassInsetPx = 10;
+
+const arrowLengthPx = 46;
+const arrowHeadSizePx = 7;
+const markerInsetXPx = 26;
+/** Leaves room for the wind's text above or below its marker. */
+const markerInsetYPx = 48;
+const minMarkerSeparationDeg = 38;
+const streakSpacingPx = 54;
+const streakLengthPx = 20;
+
+export interface MarkerLayout {
+  center: Point;
+  arrowPath: string;
+  /** Contains the disc and the arrow. */
+  bounds: Bounds;
+}
+
+function getArrowPath(tail: Point, tip: Point, angleDeg: number, headSizePx: number): string {
+  const [left, right] = [-1, 1].map((sign) =>
+    formatPoint(addPoints(tip, rotatePoint({ x: sign * headSizePx, y: headSizePx }, angleDeg))),
+  );
+  return `M${formatPoint(tail)}L${formatPoint(tip)}M${left}L${formatPoint(tip)}L${right}`;
+}
+
+/** The point at `angleDeg` from the centre on the ellipse that the markers move along. */
+function getMarkerCenter(angleDeg: number, area: ScreenRect): Point {
+  const direction = getDirection(angleDeg);
+  const radiusX = Math.max(1, area.width / 2 - markerInsetXPx);
+  const radiusY = Math.max(1, area.height / 2 - markerInsetYPx);
+  const distancePx = 1 / Math.hypot(direction.x / radiusX, direction.y / radiusY);
+  const areaCenter = { x: area.x + area.width / 2, y: area.y + area.height / 2 };
+  return addPoints(areaCenter, scalePoint(direction, distancePx));
+}
+
+function moveAwayFrom(angleDeg: number, occupiedAngleDeg: number): number {
+  if (getAngleDifference(angleDeg, occupiedAngleDeg) >= minMarkerSeparationDeg) return angleDeg;
+  const isClockwise = normalizeDegrees(angleDeg - occupiedAngleDeg) < 180;
+  return occupiedAngleDeg + (isClockwise ? minMarkerSeparationDeg : -minMarkerSeparationDeg);
+}
+
+/**
+ * A disc on the source's side of `area`, with an arrow that points away from the source. Near
+ * another marker at `occupiedAngleDeg`, the disc moves aside and the arrow keeps its direction.
+ */
+function layOutMarker(
+  sourceAngleDeg: number,
+  area: ScreenRect,
+  occupiedAngleDeg?: number,
+): MarkerLayout {
+  const center = getMarkerCenter(
+    occupiedAngleDeg === undefined
+      ? sourceAngleDeg
+      : moveAwayFrom(sourceAngleDeg, occupiedAngleDeg),
+    area,
+  );
+  const arrowAngleDeg = sourceAngleDeg + 180;
+  const offsetAlongArrow = (distancePx: number) =>
+    addPoints(center, scalePoint(getDirection(arrowAngleDeg), distancePx));
+  const marginPx = markerRadiusPx + 2;
+  return {
+    center,
+    arrowPath: getArrowPath(
+      center,
+      offsetAlongArrow(arrowLengthPx),
+      arrowAngleDeg,
+      arrowHeadSizePx,
+    ),
+    bounds: expandBounds(getBounds([center, offsetAlongArrow(arrowLengthPx - 10)]), marginPx),
+  };
+}
+
+/** On the side of the disc that the arrow leaves free, inside `area` and clear of the north arrow. */
+function getMarkerLabelBounds(
+  text: string,
+  { center }: MarkerLayout,
+  sourceAngleDeg: number,
+  area: ScreenRect,
+): Bounds {
+  const isAbove = getDirection(sourceAngleDeg).y < 0.01;
+  const y = center.y + (isAbove ? -1 : 1) * (markerRadiusPx + labelHeightPx / 2 + 5);
+  const northArrowExtentPx = compassInsetPx + northArrowSizePx + 4;
+  const isBesideNorthArrow = y - labelHeightPx / 2 < area.y + northArrowExtentPx;
+  const halfWidthPx = getLabelWidth(text) / 2;
+  const x = clamp(
+    center.x,
+    area.x + halfWidthPx + (isBesideNorthArrow ? northArrowExtentPx : 6),
+    area.x + area.width - halfWidthPx - 6,
+  );
+  return getLabelBounds(text, { x, y });
+}
+
+/** Null when the sun is at or below the horizon. */
+export function layOutSunMarker(
+  { azimuthDeg, elevationDeg }: SolarPosition,
+  northBearing: number,
+  area: ScreenRect,
+): MarkerLayout | null {
+  return elevationDeg > 0 ? layOutMarker(toScreenAngle(azimuthDeg, northBearing), area) : null;
+}
+
+export function layOutWindMarker(input: {
+  fromDeg: number;
+  text: string;
+  northBearing: number;
+  area: ScreenRect;
+  sunPosition?: SolarPosition | null;
+}): MarkerLayout & { labelBounds: Bounds } {
+  const { fromDeg, text, northBearing, area, sunPosition } = input;
+  const sourceAngleDeg = toScreenAngle(fromDeg, northBearing);
+  const sunAngleDeg = sunPosition ? toScreenAngle(sunPosition.azimuthDeg, northBearing) : undefined;
+  const layout = layOutMarker(sourceAngleDeg, area, sunAngleDeg);
+  return { ...layout, labelBounds: getMarkerLabelBounds(text, layout, sourceAngleDeg, area) };
+}
+
+/** Small arrows in staggered rows across `area`, pointing away from the source. */
+export function getStreaksPath(sourceAngleDeg: number, area: ScreenRect): string {
+  const arrowAngleDeg = sourceAngleDeg + 180;
+  const arrow = scalePoint(getDirection(arrowAngleDeg), streakLengthPx);
+  let path = '';
+  for (let rowIndex = 0; rowIndex * streakSpacingPx < area.height; rowIndex++) {
+    const y = area.y + (rowIndex + 0.5) * streakSpacingPx;
+    const firstX = area.x + streakSpacingPx * (rowIndex % 2 === 0 ? 0.25 : 0.75);
+    for (let x = firstX; x < area.x + area.width; x += streakSpacingPx) {
+      path += getArrowPath({ x, y }, addPoints({ x, y }, arrow), arrowAngleDeg, 3);
+    }
+  }
+  return path;
+}

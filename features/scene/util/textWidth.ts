@@ -1,0 +1,32 @@
+/** Advance widths in em, rounded up from Figtree SemiBold and the system's fallback fonts. */
+const widthClasses: [pattern: RegExp, widthEm: number][] = [
+  [/[\u0300-\u036F\u200D\uFE0F]|\uD83C[\uDFFB-\uDFFF]/, 0],
+  [/[ ijlI.,:;'’!|·]/, 0.28],
+  [/[frt1()/-]/, 0.42],
+  [/[mwMW@%]/, 0.92],
+  [/[A-Z]/, 0.7],
+  [/[\u0000-\u052F]/, 0.6],
+  [/[\u2190-\u2BFF\uD800-\uDBFF]/, 1.3],
+];
+const fullWidthEm = 1;
+const ellipsis = '…';
+
+/** SVG text cannot be measured before it is drawn, so its background is sized from an estimate. */
+export function estimateTextWidth(text: string, fontSizePx: number): number {
+  const widthsEm = [...text].map(
+    (character) => widthClasses.find(([pattern]) => pattern.test(character))?.[1] ?? fullWidthEm,
+  );
+  return widthsEm.reduce((sum, widthEm) => sum + widthEm, 0) * fontSizePx;
+}
+
+/** One line that fits `maxWidthPx`, ending in an ellipsis when `text` does not. */
+export function ellipsizeText(text: string, fontSizePx: number, maxWidthPx: number): string {
+  const line = text.replace(/\s+/g, ' ');
+  if (estimateTextWidth(line, fontSizePx) <= maxWidthPx) return line;
+  let prefix = '';
+  for (const character of line) {
+    if (estimateTextWidth(prefix + character + ellipsis, fontSizePx) > maxWidthPx) break;
+    prefix += character;
+  }
+  return prefix.replace(/[ \u200D]$/, '') + ellipsis;
+}
