@@ -2,13 +2,13 @@ import type { Services } from '~/services';
 
 import { seedStorage, type SeedData } from './seed';
 
-/** Outside the app's key prefix, so the app never sees it. */
+/** Keeps the storage of a fresh install from being empty, so that a reload does not seed it. */
 const installedKey = 'dev/isInstalled';
 
 type StorageServices = Pick<Services, 'keyValueStorage' | 'photoFiles'>;
 
-export async function isDataInstalled({ keyValueStorage }: StorageServices): Promise<boolean> {
-  return (await keyValueStorage.getItem(installedKey)) !== null;
+export async function isStorageEmpty({ keyValueStorage }: StorageServices): Promise<boolean> {
+  return (await keyValueStorage.getAllKeys()).length === 0;
 }
 
 /** Replaces every record and photo with `data`. Null gives a fresh install. */

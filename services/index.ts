@@ -92,8 +92,11 @@ export interface DocumentPicker {
 
 /** Files that another app opens in this one. */
 export interface IncomingFiles {
-  /** Passes the URI of a temporary copy. The first subscriber also gets the file that launched the app. */
-  subscribe(listener: (uri: string) => void): Unsubscribe;
+  /**
+   * Passes the URI of a temporary copy, or null when the file could not be copied. The first
+   * subscriber also gets the file that launched the app.
+   */
+  subscribe(listener: (uri: string | null) => void): Unsubscribe;
 }
 
 export interface ImageCapture {

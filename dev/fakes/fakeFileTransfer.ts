@@ -81,16 +81,16 @@ export function createFakeDocumentPicker(files: MemoryFiles) {
 }
 
 export function createFakeIncomingFiles(files: MemoryFiles) {
-  const pendingUris: string[] = [];
-  let activeListener: ((uri: string) => void) | undefined;
+  const pendingUris: (string | null)[] = [];
+  let activeListener: ((uri: string | null) => void) | undefined;
   const incomingFiles = {
-    /** Before the app is rendered, this is the file that launches it. */
-    receive(content: string | Uint8Array) {
-      const uri = files.add(content);
+    /** Before the app is rendered, this is the file that launches it. Null is a failed copy. */
+    receive(content: string | Uint8Array | null) {
+      const uri = content === null ? null : files.add(content);
       if (activeListener) activeListener(uri);
       else pendingUris.push(uri);
     },
-    subscribe(listener: (uri: string) => void) {
+    subscribe(listener: (uri: string | null) => void) {
       activeListener = listener;
       for (const uri of pendingUris.splice(0)) listener(uri);
       return () => {

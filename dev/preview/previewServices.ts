@@ -12,7 +12,7 @@ import {
   createFakeSystem,
 } from '../fakes/fakeDevice';
 import { createFakeWeatherSource } from '../fakes/fakeWeatherSource';
-import { installData, isDataInstalled } from '../installData';
+import { installData, isStorageEmpty } from '../installData';
 import type { SeedData } from '../seed';
 import { CalendarDatePicker } from './CalendarDatePicker';
 import { createPreviewFileServices } from './previewFiles';
@@ -65,7 +65,7 @@ export async function createPreviewServices(): Promise<Services> {
   const [photoFiles] = await Promise.all([openPreviewPhotoFiles(), loadPreviewFonts()]);
 
   const storageServices = { keyValueStorage: AsyncStorage, photoFiles };
-  if (options.data || !(await isDataInstalled(storageServices))) {
+  if (options.data || (await isStorageEmpty(storageServices))) {
     await installData(storageServices, options.data === 'empty' ? null : (seedData ?? {}));
   }
 

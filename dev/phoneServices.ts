@@ -1,0 +1,34 @@
+import { reloadAppAsync } from 'expo';
+import { registerDevMenuItems } from 'expo-dev-client';
+
+import type { Services } from '~/services';
+import { createDeviceServices } from '~/services/deviceServices';
+
+import { createFakeWeatherSource, fakeWeatherModes } from './fakes/fakeWeatherSource';
+import { installData, isStorageEmpty } from './installData';
+import type { SeedData } from './seed';
+
+/** The device's own services with the fake weather source, and the dev menu that controls it. */
+export async function createPhoneServices(): Promise<Services> {
+  const weatherSource = createFakeWeatherSource(() => new Date());
+  const services = createDeviceServices(weatherSource);
+
+  async function reinstall(data: SeedData | null) {
+    await installData(services, data);
+    await reloadAppAsync();
+  }
+
+  if (await isStorageEmpty(services)) await installData(services, {});
+
+  await registerDevMenuItems(
+    [
+      { name: 'Data: fresh install', callback: () => reinstall(null) },
+      { name: 'Data: sample trips', callback: () => reinstall({}) },
+      ...fakeWeatherModes.map((mode) => ({
+        name: `Weather: ${mode}`,
+        callback: () => (weatherSource.mode = mode),
+      })),
+    ].map((item) => ({ ...item, shouldCollapse: true })),
+  );
+  return services;
+}
