@@ -15,6 +15,16 @@ export function getOpenEdges(vertices: readonly Point[]): Segment[] {
   return getEdges(vertices).slice(0, -1);
 }
 
+/** Clockwise from the top left corner, which is at the origin. */
+export function getRectangleVertices(width: number, length: number): Point[] {
+  return [
+    { x: 0, y: 0 },
+    { x: width, y: 0 },
+    { x: width, y: length },
+    { x: 0, y: length },
+  ];
+}
+
 export function getPolygonArea(vertices: readonly Point[]): number {
   const doubleArea = getEdges(vertices).reduce(
     (sum, { start, end }) => sum + getCrossProduct(start, end),

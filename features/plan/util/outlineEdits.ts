@@ -6,7 +6,7 @@ import {
   subtractPoints,
   type Point,
 } from '~/lib/geometry/point';
-import { getEdges, getOpenEdges } from '~/lib/geometry/polygon';
+import { getEdges, getOpenEdges, getRectangleVertices } from '~/lib/geometry/polygon';
 import { toleranceM, type Segment } from '~/lib/geometry/segment';
 import { roundTo } from '~/lib/math';
 
@@ -116,11 +116,6 @@ export function createRectangleOutline(
   lengthM: number,
   topLeft: Point = { x: 0, y: 0 },
 ): OutlineEditResult {
-  const corners = [
-    { x: 0, y: 0 },
-    { x: widthM, y: 0 },
-    { x: widthM, y: lengthM },
-    { x: 0, y: lengthM },
-  ];
+  const corners = getRectangleVertices(widthM, lengthM);
   return closeOutline(corners.map((corner) => addPoints(topLeft, corner)));
 }
