@@ -1,5 +1,17 @@
-import { StackScreen } from '~/components/ui';
+import { GearForm, gearRecordType } from '~/features/gear';
+import { useRecord } from '~/hooks/useDatabase';
 
-export function GearFormScreen() {
-  return <StackScreen title="GearForm" />;
+import type { StackRouteProps } from '../navigation/routes';
+import { FootprintPreview } from './FootprintPreview';
+
+export function GearFormScreen({ navigation, route }: StackRouteProps<'GearForm'>) {
+  const gearItem = useRecord(gearRecordType, route.params?.gearId);
+
+  return (
+    <GearForm
+      gearItem={gearItem}
+      renderPreview={(template) => <FootprintPreview template={template} />}
+      onSaved={() => navigation.goBack()}
+    />
+  );
 }

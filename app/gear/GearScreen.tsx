@@ -1,5 +1,69 @@
-import { TabScreen } from '~/components/ui';
+import { useNavigation } from '@react-navigation/native';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { Button, EmptyState, Fab, IconButton, TabScreen } from '~/components/ui';
+import { GearList, StarterSetDialog, useGearLibrary, useUndoableDeletion } from '~/features/gear';
+import { ItemPreview, SceneIllustration } from '~/features/scene';
+import { useDatabase } from '~/hooks/useDatabase';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { deleteGear } from '../actions/deleteGear';
+import type { TabRouteProps } from '../navigation/routes';
 
 export function GearScreen() {
-  return <TabScreen title="Gear" />;
+  const navigation = useNavigation<TabRouteProps<'Gear'>['navigation']>();
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const [isStarterSetOpen, setIsStarterSetOpen] = useState(false);
+  const { pendingIds, requestDeletion } = useUndoableDeletion((id) => deleteGear(database, id));
+  const gearItems = useGearLibrary().filter(({ id }) => !pendingIds.includes(id));
+  const hasGear = gearItems.length > 0;
+  const openStarterSet = () => setIsStarterSetOpen(true);
+  const addGear = () => navigation.navigate('GearForm');
+
+  return (
+    <TabScreen
+      title={t('common.tabs.gear')}
+      badge={hasGear ? t('gear.itemCount', { count: gearItems.length }) : undefined}
+      actions={
+        hasGear && (
+          <IconButton
+            label={t('gear.starter.open')}
+            icon={ListPlus}
+            variant="secondary"
+            onPress={openStarterSet}
+          />
+        )
+      }
+    >
+      {hasGear ? (
+        <>
+          <GearList
+            gearItems={gearItems}
+            renderIcon={(template, sizePx) => <ItemPreview template={template} sizePx={sizePx} />}
+            onEdit={({ id }) => navigation.navigate('GearForm', { gearId: id })}
+            onDelete={requestDeletion}
+          />
+          <Fab label={t('gear.add')} onPress={addGear} />
+        </>
+      ) : (
+        <EmptyState
+          illustration={<SceneIllustration subject="gear" />}
+          title={t('gear.empty.title')}
+          message={t('gear.empty.message')}
+        >
+          <Button label={t('gear.add')} icon={Plus} onPress={addGear} />
+          <Button
+            label={t('gear.starter.open')}
+            icon={ListPlus}
+            variant="secondary"
+            onPress={openStarterSet}
+          />
+        </EmptyState>
+      )}
+      {isStarterSetOpen && <StarterSetDialog onClose={() => setIsStarterSetOpen(false)} />}
+    </TabScreen>
+  );
 }

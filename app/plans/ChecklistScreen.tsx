@@ -1,5 +1,24 @@
 import { StackScreen } from '~/components/ui';
+import { PlanChecklist } from '~/features/checklist';
+import { planRecordType, useUpdatePlan } from '~/features/plan';
+import { useRecord } from '~/hooks/useDatabase';
+import { useServices } from '~/hooks/useServices';
+import { useTranslation } from '~/hooks/useTranslation';
 
-export function ChecklistScreen() {
-  return <StackScreen title="Checklist" />;
+import type { StackRouteProps } from '../navigation/routes';
+
+export function ChecklistScreen({ route }: StackRouteProps<'Checklist'>) {
+  const { planId } = route.params;
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const planRecord = useRecord(planRecordType, planId);
+  const updatePlan = useUpdatePlan();
+
+  function markPlanReady() {
+    updatePlan(planId, { status: 'ready' });
+    haptics.playSuccess();
+  }
+
+  if (!planRecord) return <StackScreen title={t('checklist.title')} />;
+  return <PlanChecklist planRecord={planRecord} onMarkReady={markPlanReady} />;
 }

@@ -14,11 +14,14 @@ export const checklistEntrySchema = z.object({
 });
 export type ChecklistEntry = z.infer<typeof checklistEntrySchema>;
 
+/** Keeps the record well below 2 MB, the largest value that Android can read back. */
+export const maxEntryCount = 2000;
+
 export const checklistSchema = z.object({
   id: idSchema,
   planId: idSchema,
   createdAt: z.iso.datetime(),
-  entries: z.array(checklistEntrySchema),
+  entries: z.array(checklistEntrySchema).max(maxEntryCount),
 });
 export type Checklist = z.infer<typeof checklistSchema>;
 

@@ -1,8 +1,13 @@
-import { defaultDimensions, type ItemKind, type ItemTemplate } from '~/lib/items/itemKinds';
+import {
+  defaultDimensions,
+  type ItemKind,
+  type ItemShape,
+  type ItemTemplate,
+} from '~/lib/items/itemKinds';
 
 import type { GearCategory, GearItem } from '../model/gearItem';
 
-export const defaultKindByCategory: Record<GearCategory, ItemKind> = {
+const defaultKindByCategory: Record<GearCategory, ItemKind> = {
   shelter: 'tent',
   sleeping: 'custom',
   kitchen: 'custom',
@@ -11,11 +16,19 @@ export const defaultKindByCategory: Record<GearCategory, ItemKind> = {
   other: 'custom',
 };
 
+export function getGearKind({ kind, category }: Pick<GearItem, 'kind' | 'category'>): ItemKind {
+  return kind ?? defaultKindByCategory[category];
+}
+
+export function getGearShape(gearItem: Pick<GearItem, 'kind' | 'category' | 'shape'>): ItemShape {
+  return gearItem.shape ?? defaultDimensions[getGearKind(gearItem)].shape;
+}
+
 /** The item that `gearItem` becomes on the canvas. Each missing size takes the palette default. */
-export function getGearTemplate(gearItem: GearItem): ItemTemplate {
-  const kind = gearItem.kind ?? defaultKindByCategory[gearItem.category];
+export function getGearTemplate(gearItem: Omit<GearItem, 'id'> & { id?: string }): ItemTemplate {
+  const kind = getGearKind(gearItem);
+  const shape = getGearShape(gearItem);
   const defaults = defaultDimensions[kind];
-  const shape = gearItem.shape ?? defaults.shape;
   const width = gearItem.widthM ?? defaults.width;
   return {
     kind,
@@ -25,6 +38,6 @@ export function getGearTemplate(gearItem: GearItem): ItemTemplate {
     heightM: gearItem.heightM ?? defaults.heightM,
     label: gearItem.name,
     gearId: gearItem.id,
-    ...(gearItem.variant && { variant: gearItem.variant }),
+    variant: gearItem.variant,
   };
 }

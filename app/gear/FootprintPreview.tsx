@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import { Badge } from '~/components/ui';
+import { createItem } from '~/features/plan';
+import { fitViewport, getPlanBounds, PlanScene } from '~/features/scene';
+import { useLayoutSize } from '~/hooks/useLayoutSize';
+import { useTranslation } from '~/hooks/useTranslation';
+import { formatFootprintSize } from '~/lib/format';
+import type { ItemTemplate } from '~/lib/items/itemKinds';
+
+/** Small gear stays at the maximum zoom, so the grid remains visible around it. */
+const fitOptions = { paddingPx: 30, zoomRange: [0, 1.75] } as const;
+const placement = { id: 'preview', planId: 'preview', x: 0, y: 0, z: 0 };
+
+/** One item at true scale on the one-metre grid. */
+export function FootprintPreview({ template }: { template: ItemTemplate }) {
+  const { t } = useTranslation();
+  const { size, onLayout } = useLayoutSize();
+  const sizeText = formatFootprintSize(template);
+  const items = [createItem(template, placement)];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('gear.form.preview', { size: sizeText })}
+      onLayout={onLayout}
+      className="h-44 overflow-hidden rounded-tile bg-ground"
+    >
+      {size && (
+        <PlanScene
+          outline={[]}
+          items={items}
+          northBearing={0}
+          size={size}
+          viewport={fitViewport(getPlanBounds([], items), { x: 0, y: 0, ...size }, fitOptions)}
+          showGrid
+        />
+      )}
+      <Badge label={sizeText} className="absolute left-2 top-2" />
+      <Badge
+        label={t('gear.form.gridScale')}
+        tone="mutedForeground"
+        className="absolute bottom-1 right-1"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,138 @@
+import { usePreventRemove } from '@react-navigation/native';
+import Backpack from 'lucide-react-native/icons/backpack';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import {
+  ActionMenu,
+  Button,
+  EmptyState,
+  IconBadge,
+  IconButton,
+  StackScreen,
+} from '~/components/ui';
+import { StarterSetDialog, useGearLibrary } from '~/features/gear';
+import type { PlanRecord } from '~/features/plan';
+import { useConfirm } from '~/hooks/useConfirm';
+import { useCollection } from '~/hooks/useDatabase';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { checklistRecordType } from '../model/checklist';
+import { useChecklist } from '../store/useChecklist';
+import { EntryDialog } from './EntryDialog';
+import { GearPicker } from './GearPicker';
+import { PackingList } from './PackingList';
+
+interface PlanChecklistProps {
+  planRecord: PlanRecord;
+  onMarkReady: () => void;
+}
+
+/** The gear picker until the plan has a checklist, and the packing list from then on. */
+export function PlanChecklist({ planRecord, onMarkReady }: PlanChecklistProps) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { plan } = planRecord;
+  const checklists = useCollection(checklistRecordType);
+  const checklist = useChecklist(plan.id);
+  const library = useGearLibrary();
+  const [isChoosingGear, setIsChoosingGear] = useState(false);
+  const [dialog, setDialog] = useState<'menu' | 'oneOff' | 'starterSet' | null>(null);
+  const isPickerVisible = library.length > 0 && (isChoosingGear || !checklist);
+  const chooseGearLabel = t(library.length > 0 ? 'checklist.chooseGear' : 'gear.starter.open');
+
+  // Going back from the picker of an existing checklist returns to that checklist.
+  usePreventRemove(isPickerVisible && checklist !== undefined, () => setIsChoosingGear(false));
+
+  function chooseGear() {
+    setIsChoosingGear(true);
+    if (library.length === 0) setDialog('starterSet');
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: t('checklist.delete.title'),
+      message: t('checklist.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && checklist) void checklists.remove(checklist.id);
+  }
+
+  function renderContent() {
+    if (isPickerVisible) {
+      return (
+        <GearPicker
+          planRecord={planRecord}
+          library={library}
+          checklist={checklist}
+          onDone={() => setIsChoosingGear(false)}
+        />
+      );
+    }
+    if (checklist && checklist.entries.length > 0) {
+      return (
+        <PackingList
+          checklist={checklist}
+          planStatus={plan.status}
+          onAddOneOff={() => setDialog('oneOff')}
+          onMarkReady={onMarkReady}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        illustration={<IconBadge icon={ListChecks} isLarge />}
+        title={t('checklist.empty.title')}
+        message={t('checklist.empty.message')}
+      >
+        <Button label={chooseGearLabel} icon={Backpack} onPress={chooseGear} />
+        <Button
+          label={t('checklist.addOneOff')}
+          variant="ghost"
+          onPress={() => setDialog('oneOff')}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <StackScreen
+      title={t('checklist.title')}
+      subtitle={plan.name}
+      actions={
+        checklist &&
+        !isPickerVisible && (
+          <IconButton
+            label={t('common.moreActions')}
+            icon={EllipsisVertical}
+            onPress={() => setDialog('menu')}
+          />
+        )
+      }
+    >
+      {renderContent()}
+      {dialog === 'menu' && (
+        <ActionMenu
+          title={t('checklist.title')}
+          onClose={() => setDialog(null)}
+          actions={[
+            { label: chooseGearLabel, icon: Backpack, onPress: chooseGear },
+            { label: t('checklist.addOneOff'), icon: Plus, onPress: () => setDialog('oneOff') },
+            {
+              label: t('checklist.delete.action'),
+              icon: Trash,
+              tone: 'destructive',
+              onPress: confirmDeletion,
+            },
+          ]}
+        />
+      )}
+      {dialog === 'oneOff' && <EntryDialog planId={plan.id} onClose={() => setDialog(null)} />}
+      {dialog === 'starterSet' && <StarterSetDialog onClose={() => setDialog(null)} />}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { View } from 'react-native';
+
+import { Button, Card, compactFontScale, Notice, Text } from '~/components/ui';
+import type { Plan } from '~/features/plan';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import type { ChecklistProgress } from '../util/checklistQueries';
+import { ProgressRing } from './ProgressRing';
+
+interface ProgressCardProps {
+  progress: ChecklistProgress;
+  planStatus: Plan['status'];
+  onReset: () => void;
+  onMarkReady: () => void;
+}
+
+export function ProgressCard({ progress, planStatus, onReset, onMarkReady }: ProgressCardProps) {
+  const { t } = useTranslation();
+  const { packedCount, totalCount } = progress;
+  const isFinished = packedCount === totalCount;
+  return (
+    <Card className="mx-gutter gap-3 py-4">
+      <View className="flex-row items-center gap-3">
+        <ProgressRing fraction={packedCount / totalCount} />
+        <View accessible aria-live="polite" className="flex-1">
+          <Text
+            variant="figure"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={compactFontScale}
+          >
+            {packedCount} / {totalCount}
+          </Text>
+          <Text
+            variant="secondary"
+            color="mutedForeground"
+            maxFontSizeMultiplier={compactFontScale}
+          >
+            {isFinished
+              ? t('checklist.allPacked')
+              : t('checklist.remaining', { remainingCount: totalCount - packedCount })}
+          </Text>
+        </View>
+        <Button
+          label={t('checklist.reset.action')}
+          icon={RotateCcw}
+          variant="secondary"
+          size="small"
+          disabled={packedCount === 0}
+          onPress={onReset}
+        />
+      </View>
+      {isFinished && planStatus === 'draft' && (
+        <Button label={t('checklist.markReady')} icon={CircleCheck} onPress={onMarkReady} />
+      )}
+      {isFinished && planStatus === 'ready' && (
+        <Notice icon={CircleCheck} tone="primary" message={t('checklist.planIsReady')} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,120 @@
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { ScrollView, View } from 'react-native';
+
+import { FormNumberField } from '~/components/form';
+import { Card, CardTitle, Chip, Field, SegmentedControl, Text } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+import { itemShapes, type ItemTemplate } from '~/lib/items/itemKinds';
+import { itemPresets, itemVariants } from '~/lib/items/itemPresets';
+
+import {
+  applyCanvasType,
+  getPreviewFields,
+  type GearFields,
+  type GearFormValues,
+} from '../util/gearForm';
+import { getGearTemplate } from '../util/gearTemplate';
+
+/** Trees and living areas are not gear. */
+const gearKinds = ['tent', 'tarp', 'table', 'chair', 'car', 'custom'] as const;
+
+function ChipRow({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <Field label={label}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-card"
+        contentContainerClassName="gap-2 px-card"
+      >
+        {children}
+      </ScrollView>
+    </Field>
+  );
+}
+
+interface CanvasFieldsProps {
+  form: UseFormReturn<GearFormValues, unknown, GearFields>;
+  renderPreview: (template: ItemTemplate) => ReactNode;
+}
+
+/** The kind and size that the gear has on the canvas, with a live preview. */
+export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const template = useWatch({
+    control,
+    compute: (values: GearFormValues) => getGearTemplate(getPreviewFields(values)),
+  });
+  const { kind, shape } = template;
+  const variants = itemVariants.filter((variant) => itemPresets[variant].kind === kind);
+  const sizeFieldProps = { control, unit: t('common.units.metres'), className: 'flex-1' };
+
+  function changeType(type: Parameters<typeof applyCanvasType>[1]) {
+    form.setValues(applyCanvasType(form.getValues(), type), { shouldDirty: true });
+  }
+
+  return (
+    <Card className="gap-3">
+      <CardTitle title={t('gear.form.canvasTitle')} />
+      <ChipRow label={t('gear.form.kind')}>
+        {gearKinds.map((gearKind) => (
+          <Chip
+            key={gearKind}
+            label={t(`items.kinds.${gearKind}`)}
+            isSelected={gearKind === kind}
+            onPress={() => changeType({ kind: gearKind })}
+          />
+        ))}
+      </ChipRow>
+      {variants.length > 0 && (
+        <ChipRow label={t('gear.form.preset')}>
+          {variants.map((variant) => (
+            <Chip
+              key={variant}
+              label={t(`items.variants.${variant}`)}
+              isSelected={variant === template.variant}
+              onPress={() => changeType({ kind, variant })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {renderPreview(template)}
+      <SegmentedControl
+        label={t('gear.form.shape')}
+        options={itemShapes.map((value) => ({ value, label: t(`items.shapes.${value}`) }))}
+        value={shape}
+        onChange={(value) => form.setValue('shape', value, { shouldDirty: true })}
+      />
+      <View className="flex-row gap-2">
+        <FormNumberField
+          {...sizeFieldProps}
+          name="widthM"
+          label={t(shape === 'circle' ? 'items.diameter' : 'items.width')}
+          placeholder={String(template.width)}
+        />
+        {shape === 'rect' && (
+          <FormNumberField
+            {...sizeFieldProps}
+            name="lengthM"
+            label={t('items.length')}
+            placeholder={String(template.length)}
+          />
+        )}
+        <FormNumberField
+          {...sizeFieldProps}
+          name="heightM"
+          label={t('items.height')}
+          placeholder={String(template.heightM)}
+        />
+      </View>
+      <Text variant="secondary" color="mutedForeground" className="px-1">
+        {t('gear.form.sizeHint')}
+      </Text>
+    </Card>
+  );
+}

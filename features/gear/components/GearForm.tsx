@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { FormTextField } from '~/components/form';
+import { Button, Card, ScrollScreen } from '~/components/ui';
+import { useCollection } from '~/hooks/useDatabase';
+import { useDiscardGuard } from '~/hooks/useDiscardGuard';
+import { useServices } from '~/hooks/useServices';
+import { useSubmitLock } from '~/hooks/useSubmitLock';
+import { useTranslation } from '~/hooks/useTranslation';
+import type { ItemTemplate } from '~/lib/items/itemKinds';
+
+import { gearRecordType, type GearItem } from '../model/gearItem';
+import { createGearFormSchema, getGearFormValues, type GearFields } from '../util/gearForm';
+import { BasicFields } from './BasicFields';
+import { CanvasFields } from './CanvasFields';
+
+interface GearFormProps {
+  /** Absent for a new item. */
+  gearItem?: GearItem;
+  renderPreview: (template: ItemTemplate) => ReactNode;
+  onSaved: () => void;
+}
+
+export function GearForm({ gearItem, renderPreview, onSaved }: GearFormProps) {
+  const { t } = useTranslation();
+  const { generateId } = useServices();
+  const gear = useCollection(gearRecordType);
+  const form = useForm({
+    resolver: zodResolver(createGearFormSchema(t)),
+    defaultValues: getGearFormValues(gearItem),
+  });
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+
+  const saveGearItem = useSubmitLock((fields: GearFields) => {
+    void gear.save({ ...fields, id: gearItem?.id ?? generateId() });
+    markSaved();
+    onSaved();
+  });
+
+  return (
+    <ScrollScreen
+      title={t(gearItem ? 'gear.form.editTitle' : 'gear.form.newTitle')}
+      footer={<Button label={t('common.save')} onPress={form.handleSubmit(saveGearItem)} />}
+    >
+      <Card className="gap-3">
+        <BasicFields control={form.control} namePlaceholder={t('gear.form.namePlaceholder')} />
+      </Card>
+      <CanvasFields form={form} renderPreview={renderPreview} />
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="notes"
+          label={t('gear.form.notes')}
+          placeholder={t('gear.form.notesPlaceholder')}
+          multiline
+        />
+      </Card>
+    </ScrollScreen>
+  );
+}

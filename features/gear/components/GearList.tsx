@@ -1,0 +1,82 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ActionMenu, Button, EmptyState, IconBadge, SearchField } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+import { matchesSearch } from '~/lib/text';
+
+import type { GearItem } from '../model/gearItem';
+import { CategoryList } from './CategoryList';
+import { GearRow, type RenderGearIcon } from './GearRow';
+
+interface GearListProps {
+  gearItems: readonly GearItem[];
+  renderIcon: RenderGearIcon;
+  onEdit: (gearItem: GearItem) => void;
+  onDelete: (gearItem: GearItem) => void;
+}
+
+const fabClearancePx = 84;
+
+export function GearList({ gearItems, renderIcon, onEdit, onDelete }: GearListProps) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [menuItem, setMenuItem] = useState<GearItem | null>(null);
+  const matchingItems = gearItems.filter(({ name, category, notes }) =>
+    matchesSearch(query, [name, t(`gear.categories.${category}`), notes]),
+  );
+
+  return (
+    <>
+      <View className="px-gutter pb-3 pt-1">
+        <SearchField label={t('gear.search')} value={query} onChange={setQuery} />
+      </View>
+      {matchingItems.length === 0 ? (
+        <EmptyState
+          illustration={<IconBadge icon={SearchX} tone="mutedForeground" isLarge />}
+          title={t('gear.noMatches.title')}
+          message={t('gear.noMatches.message')}
+        >
+          <Button
+            label={t('gear.noMatches.action')}
+            variant="secondary"
+            onPress={() => setQuery('')}
+          />
+        </EmptyState>
+      ) : (
+        <CategoryList
+          items={matchingItems}
+          bottomPaddingPx={fabClearancePx}
+          renderRow={(gearItem) => (
+            <GearRow
+              gearItem={gearItem}
+              renderIcon={renderIcon}
+              onEdit={() => onEdit(gearItem)}
+              onOpenMenu={() => setMenuItem(gearItem)}
+              onDelete={() => onDelete(gearItem)}
+            />
+          )}
+        />
+      )}
+      {menuItem && (
+        <ActionMenu
+          title={menuItem.name}
+          onClose={() => setMenuItem(null)}
+          actions={[
+            { label: t('common.edit'), icon: Pencil, onPress: () => onEdit(menuItem) },
+            {
+              label: t('common.delete'),
+              description: t('gear.deleteHint'),
+              icon: Trash,
+              tone: 'destructive',
+              onPress: () => onDelete(menuItem),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { IconBadge, IconButton, Text } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+import type { ItemTemplate } from '~/lib/items/itemKinds';
+
+import type { GearItem } from '../model/gearItem';
+import { formatGearSize, hasFootprint } from '../util/gearSize';
+import { getGearTemplate } from '../util/gearTemplate';
+import { categoryIcons } from './categoryIcons';
+import { QuantityText } from './QuantityText';
+import { SwipeToDelete } from './SwipeToDelete';
+
+export type RenderGearIcon = (template: ItemTemplate, sizePx: number) => ReactNode;
+
+interface GearRowProps {
+  gearItem: GearItem;
+  renderIcon: RenderGearIcon;
+  onEdit: () => void;
+  onOpenMenu: () => void;
+  onDelete: () => void;
+}
+
+const iconSizePx = 40;
+
+export function GearRow({ gearItem, renderIcon, onEdit, onOpenMenu, onDelete }: GearRowProps) {
+  const { t } = useTranslation();
+  const { name, category, quantity, notes } = gearItem;
+  const details = [formatGearSize(gearItem, t), notes].filter(Boolean).join(' · ');
+  return (
+    <SwipeToDelete onDelete={onDelete}>
+      <View className="flex-row items-center bg-card pr-1">
+        <Pressable
+          role="button"
+          aria-label={name}
+          accessibilityHint={[t('gear.quantityValue', { quantity }), details].join(' ')}
+          onPress={onEdit}
+          className="min-h-14 flex-1 flex-row items-center gap-3 py-1.5 pl-card active:opacity-60"
+        >
+          {hasFootprint(gearItem) ? (
+            renderIcon(getGearTemplate(gearItem), iconSizePx)
+          ) : (
+            <IconBadge icon={categoryIcons[category]} />
+          )}
+          <View className="flex-1">
+            <Text variant="subheading" className="font-semibold">
+              {name}
+            </Text>
+            {details !== '' && (
+              <Text variant="secondary" color="mutedForeground" numberOfLines={1}>
+                {details}
+              </Text>
+            )}
+          </View>
+          <QuantityText quantity={quantity} />
+        </Pressable>
+        <IconButton
+          label={t('gear.actionsFor', { name })}
+          icon={EllipsisVertical}
+          color="mutedForeground"
+          onPress={onOpenMenu}
+        />
+      </View>
+    </SwipeToDelete>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, CardTitle, Chip, Dialog, Text } from '~/components/ui';
+import { useCollection } from '~/hooks/useDatabase';
+import { useServices } from '~/hooks/useServices';
+import { useSubmitLock } from '~/hooks/useSubmitLock';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { gearCategories, gearRecordType } from '../model/gearItem';
+import { createStarterGearItem, starterItems, type StarterItem } from '../util/starterGear';
+
+export function StarterSetDialog({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { generateId } = useServices();
+  const gear = useCollection(gearRecordType);
+  const [selectedItems, setSelectedItems] = useState<readonly StarterItem[]>([]);
+  const count = selectedItems.length;
+
+  function toggleItem(item: StarterItem) {
+    setSelectedItems((items) =>
+      items.includes(item) ? items.filter((other) => other !== item) : [...items, item],
+    );
+  }
+
+  const addSelectedItems = useSubmitLock(() => {
+    for (const category of gearCategories) {
+      for (const item of starterItems[category].filter((each) => selectedItems.includes(each))) {
+        void gear.save(createStarterGearItem(item, { id: generateId(), category }, t));
+      }
+    }
+    onClose();
+  });
+
+  return (
+    <Dialog
+      title={t('gear.starter.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={count === 0 ? t('gear.starter.pickSome') : t('gear.starter.add', { count })}
+          disabled={count === 0}
+          className="flex-1"
+          onPress={addSelectedItems}
+        />
+      }
+    >
+      <Text color="mutedForeground">{t('gear.starter.message')}</Text>
+      {gearCategories.map((category) => (
+        <View key={category} className="gap-1">
+          <CardTitle title={t(`gear.categories.${category}`)} />
+          <View className="flex-row flex-wrap gap-x-2">
+            {starterItems[category].map((item) => (
+              <Chip
+                key={item.nameKey}
+                role="checkbox"
+                label={t(item.nameKey)}
+                isSelected={selectedItems.includes(item)}
+                onPress={() => toggleItem(item)}
+              />
+            ))}
+          </View>
+        </View>
+      ))}
+    </Dialog>
+  );
+}
