@@ -1,5 +1,39 @@
-import { TabScreen } from '~/components/ui';
+import { useNavigation } from '@react-navigation/native';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Info from 'lucide-react-native/icons/info';
+import { ScrollView } from 'react-native';
+
+import { Card, CardTitle, ListRow, TabScreen } from '~/components/ui';
+import { PreferencesCard } from '~/features/settings';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import type { TabRouteProps } from '../navigation/routes';
 
 export function SettingsScreen() {
-  return <TabScreen title="Settings" />;
+  const navigation = useNavigation<TabRouteProps<'Settings'>['navigation']>();
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('common.tabs.settings')}>
+      <ScrollView contentContainerClassName="gap-3 px-gutter pb-5 pt-1">
+        <PreferencesCard />
+        <Card className="gap-1 pb-3">
+          <CardTitle title={t('settings.help')} />
+          <ListRow
+            icon={CirclePlay}
+            label={t('settings.replayTutorial')}
+            description={t('settings.replayTutorialHint')}
+            hasChevron
+            onPress={() => navigation.navigate('Tutorial')}
+          />
+          <ListRow
+            icon={Info}
+            label={t('settings.about.title')}
+            description={t('settings.about.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('About')}
+          />
+        </Card>
+      </ScrollView>
+    </TabScreen>
+  );
 }

@@ -6,10 +6,12 @@ import type { RecordType } from '~/lib/storage/recordType';
 export const windUnits = ['ms', 'kmh'] as const;
 export type WindUnit = (typeof windUnits)[number];
 
+export const appearances = ['system', 'light', 'dark'] as const;
+
 export const settingsSchema = z.object({
   windUnit: z.enum(windUnits),
   language: z.enum(['system', ...languages]),
-  appearance: z.enum(['system', 'light', 'dark']),
+  appearance: z.enum(appearances),
   tutorialSeen: z.boolean(),
   shareOptions: z.object({ showWind: z.boolean(), showSun: z.boolean(), showLegend: z.boolean() }),
 });

@@ -1,3 +1,94 @@
 import { defineMessages } from '../defineMessages';
 
-export const settings = defineMessages({ en: {}, 'zh-TW': {} });
+export const settings = defineMessages({
+  en: {
+    preferences: 'Preferences',
+    windUnit: 'Wind speed',
+    language: 'Language',
+    deviceLanguage: 'Automatic',
+    appearance: 'Appearance',
+    appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+    data: 'Your data',
+    help: 'Help',
+    replayTutorial: 'Replay tutorial',
+    replayTutorialHint: 'The basics in four cards',
+    about: {
+      title: 'About',
+      hint: 'Privacy, credits and version',
+      tagline: 'Plan your pitch around sun, shade and wind.',
+      version: 'Version %{version}',
+    },
+    privacy: {
+      title: 'Privacy',
+      device: {
+        title: 'Your data stays on this phone',
+        text: 'There is no account, no analytics and no advertising. We collect nothing.',
+      },
+      weather: {
+        title: 'Weather is the only request',
+        text: 'When you open Weather, MET Norway receives the site’s coordinates, rounded to 4 decimals, and the app’s name and version. Like any website, it also sees your IP address.',
+      },
+      photos: {
+        title: 'Diary photos',
+        text: 'Photos are copied into the app without their location tags. An iPhone’s own iCloud backup can include them.',
+      },
+      sharing: {
+        title: 'You decide what is shared',
+        text: 'Images and files leave the app only when you share them. Plan files and exports include the site’s coordinates.',
+      },
+    },
+    credits: {
+      title: 'Credits',
+      weather: 'Forecasts from the Norwegian Meteorological Institute',
+      weatherLicence: 'The forecast’s licence. Sunpitch rounds and summarises the data.',
+      font: 'Typeface, SIL Open Font License 1.1',
+      icons: 'Icons, ISC License',
+      linkFailed: 'Couldn’t open the link. Check that a browser is installed.',
+    },
+  },
+  'zh-TW': {
+    preferences: '偏好設定',
+    windUnit: '風速單位',
+    language: '語言',
+    deviceLanguage: '自動',
+    appearance: '外觀',
+    appearances: { system: '跟隨系統', light: '淺色', dark: '深色' },
+    data: '你的資料',
+    help: '說明',
+    replayTutorial: '重看教學',
+    replayTutorialHint: '四張卡片快速上手',
+    about: {
+      title: '關於',
+      hint: '隱私權、致謝與版本',
+      tagline: '看準日照、樹蔭和風向，排好你的營位。',
+      version: '版本 %{version}',
+    },
+    privacy: {
+      title: '隱私權',
+      device: {
+        title: '資料只留在這支手機',
+        text: '不用帳號，沒有使用分析，也沒有廣告。我們不收集任何資料。',
+      },
+      weather: {
+        title: '只有查天氣會連網',
+        text: '開啟天氣時，MET Norway 會收到營地座標（取到小數第 4 位），以及 App 的名稱和版本。和一般網站一樣，對方也看得到你的 IP 位址。',
+      },
+      photos: {
+        title: '日記照片',
+        text: '照片會移除位置資訊後存進 App。iPhone 本身的 iCloud 備份可能包含這些照片。',
+      },
+      sharing: {
+        title: '要分享什麼由你決定',
+        text: '只有在你分享時，圖片和檔案才會離開 App。配置檔和匯出的資料包含營地座標。',
+      },
+    },
+    credits: {
+      title: '致謝',
+      weather: '天氣預報來自挪威氣象研究所',
+      weatherLicence: '預報資料的授權條款。Sunpitch 會將資料四捨五入並彙整。',
+      font: '字型，SIL Open Font License 1.1',
+      icons: '圖示，ISC License',
+      linkFailed: '無法開啟連結，請確認手機已安裝瀏覽器。',
+    },
+  },
+});

@@ -1,0 +1,47 @@
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Scale from 'lucide-react-native/icons/scale';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Type from 'lucide-react-native/icons/type';
+
+import { Card, CardTitle, ListRow } from '~/components/ui';
+import { useServices } from '~/hooks/useServices';
+import { useToast } from '~/hooks/useToast';
+import { useTranslation } from '~/hooks/useTranslation';
+
+const credits = [
+  { name: 'weather', label: 'MET Norway', icon: CloudSun, url: 'https://api.met.no/' },
+  {
+    name: 'weatherLicence',
+    label: 'CC BY 4.0',
+    icon: Scale,
+    url: 'https://creativecommons.org/licenses/by/4.0/',
+  },
+  { name: 'font', label: 'Figtree', icon: Type, url: 'https://github.com/erikdkennedy/figtree' },
+  { name: 'icons', label: 'Lucide', icon: Shapes, url: 'https://lucide.dev/license' },
+] as const;
+
+export function CreditsCard() {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const showToast = useToast();
+
+  function openLink(url: string) {
+    system.openUrl(url).catch(() => showToast({ message: t('settings.credits.linkFailed') }));
+  }
+
+  return (
+    <Card className="gap-1 pb-3">
+      <CardTitle title={t('settings.credits.title')} />
+      {credits.map(({ name, label, icon, url }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          label={label}
+          description={t(`settings.credits.${name}`)}
+          hasChevron
+          onPress={() => openLink(url)}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { PlanScene } from '~/features/scene';
+import { normalizeDegrees } from '~/lib/geometry/angle';
+
+import { exampleItems, exampleOutline, getExampleViewport } from '../../util/exampleSite';
+import { getPhase, interpolatePoint } from '../../util/timeline';
+import type { TutorialSceneProps } from './sceneProps';
+import { TouchMarker } from './TouchMarker';
+
+/** Below the visible area, where the palette is in the editor. */
+const dragOrigin = { x: 5.5, y: 19 };
+const turnAngleDeg = 50;
+
+const trees = exampleItems.filter(({ kind }) => kind === 'shade');
+const gearItems = exampleItems.filter(({ kind }) => kind !== 'shade');
+
+/** A finger drags each item onto the site and turns it. */
+export function GearScene({ size, progress }: TutorialSceneProps) {
+  const itemProgress = progress * gearItems.length;
+  const placedItems = gearItems.slice(0, Math.floor(itemProgress));
+  const nextItem = gearItems[placedItems.length];
+  const draggedItem = nextItem && {
+    ...nextItem,
+    ...interpolatePoint(dragOrigin, nextItem, getPhase(itemProgress % 1, 0, 0.7)),
+    rotation: normalizeDegrees(
+      nextItem.rotation - turnAngleDeg * (1 - getPhase(itemProgress % 1, 0.4, 0.95)),
+    ),
+  };
+
+  return (
+    <PlanScene
+      outline={exampleOutline}
+      items={[...trees, ...placedItems, ...(draggedItem ? [draggedItem] : [])]}
+      northBearing={0}
+      size={size}
+      viewport={getExampleViewport(size)}
+      showGrid
+      showCompass
+    >
+      {draggedItem && <TouchMarker position={draggedItem} />}
+    </PlanScene>
+  );
+}

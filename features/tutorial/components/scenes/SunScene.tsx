@@ -1,0 +1,30 @@
+import { PlanScene } from '~/features/scene';
+
+import {
+  exampleItems,
+  exampleOutline,
+  exampleWind,
+  getExampleSun,
+  getExampleViewport,
+} from '../../util/exampleSite';
+import { getPhase } from '../../util/timeline';
+import type { TutorialSceneProps } from './sceneProps';
+
+const windStartProgress = 0.85;
+
+/** The shadows sweep from morning to afternoon, and then the wind appears. */
+export function SunScene({ size, progress }: TutorialSceneProps) {
+  return (
+    <PlanScene
+      outline={exampleOutline}
+      items={exampleItems}
+      northBearing={0}
+      size={size}
+      viewport={getExampleViewport(size)}
+      solarPosition={getExampleSun(getPhase(progress, 0, windStartProgress))}
+      wind={progress >= windStartProgress ? exampleWind : null}
+      showGrid
+      showSunMarker
+    />
+  );
+}
