@@ -1,5 +1,47 @@
-import { StackScreen } from '~/components/ui';
+import { useState } from 'react';
 
-export function EditorScreen() {
-  return <StackScreen title="Editor" />;
+import { StackScreen } from '~/components/ui';
+import { Editor } from '~/features/editor';
+import { planRecordType } from '~/features/plan';
+import { useCollection } from '~/hooks/useDatabase';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import type { StackRouteProps } from '../navigation/routes';
+import { PlanMenu } from './PlanMenu';
+
+function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
+  const { planId } = route.params;
+  const { t } = useTranslation();
+  const plans = useCollection(planRecordType);
+  // Not a subscription: an autosave must not re-render the screen.
+  const [initialRecord] = useState(() => plans.get(planId));
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  if (!initialRecord) return <StackScreen title={t('editor.planDeleted')} />;
+  return (
+    <>
+      <Editor
+        initialRecord={initialRecord}
+        navigation={{
+          openPlanForm: () => navigation.navigate('PlanForm', { planId }),
+          openGearForm: () => navigation.navigate('GearForm'),
+          openShare: () => navigation.navigate('Share', { planId }),
+          openDiaryForm: () => navigation.navigate('DiaryForm', { planId }),
+          openPlanMenu: () => setIsMenuOpen(true),
+        }}
+      />
+      {isMenuOpen && (
+        <PlanMenu
+          planId={planId}
+          onClose={() => setIsMenuOpen(false)}
+          onDelete={navigation.goBack}
+        />
+      )}
+    </>
+  );
+}
+
+/** Navigating here from another plan's editor only changes `planId`, which needs a new store. */
+export function EditorScreen(props: StackRouteProps<'Editor'>) {
+  return <PlanEditor key={props.route.params.planId} {...props} />;
 }

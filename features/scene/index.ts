@@ -28,3 +28,6 @@ export { GroundShadowLayer, ItemShadeLayer } from './components/ShadowLayers';
 export { WarningLayer } from './components/WarningLayer';
 export { arrangeItems } from './util/arrangeItems';
 export { householdColors } from './util/palettes';
+export { SceneLabel } from './components/SceneText';
+export { getLabelBounds } from './util/labelLayout';
+export { getPolygonPath, getSegmentPath } from './util/svgPath';

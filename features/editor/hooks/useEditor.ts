@@ -47,3 +47,7 @@ export function useLiveItems(): PlacedItem[] {
     return draftItem ? items.map((item) => (item.id === draftItem.id ? draftItem : item)) : items;
   });
 }
+
+export function useZoom(): number {
+  return useEditor((state) => state.viewport.zoom);
+}

@@ -65,3 +65,7 @@ export function getEdgeLengthLabels(edges: readonly Segment[], scale: number) {
       : [];
   });
 }
+
+export function formatEdgeLength(lengthM: number): string {
+  return `${lengthM.toFixed(1)} m`;
+}

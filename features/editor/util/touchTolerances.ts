@@ -10,6 +10,7 @@ export const edgeLengthLabelSizePx = { width: 56, height: 24 };
 
 /** From the selection frame to the centre of the rotate handle. */
 export const rotateHandleOffsetPx = 32;
+export const rotateHandleRadiusPx = 14;
 export const selectionPaddingPx = 4;
 
 export const vertexStepM = 0.5;

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { StackScreen } from '~/components/ui';
+import type { Size } from '~/features/scene';
+import { useTranslation } from '~/hooks/useTranslation';
+import { formatDate } from '~/lib/format';
+
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useEditor } from '../hooks/useEditor';
+import { Canvas } from './canvas/Canvas';
+import { CanvasMarkers } from './canvas/CanvasMarkers';
+import { EdgeLengthDialog } from './canvas/EdgeLengthDialog';
+import { EditorProvider, type EditorProviderProps } from './EditorProvider';
+import { CanvasControls } from './frame/CanvasControls';
+import { DockedSheet } from './frame/DockedSheet';
+import { EditorToolbar } from './frame/EditorToolbar';
+import { HeaderActions } from './frame/HeaderActions';
+import { RejectionNotice } from './frame/RejectionNotice';
+
+function EditorLayout() {
+  const { language } = useTranslation();
+  const { name, siteName, tripDate } = useEditor((state) => state.details);
+  const [canvasSize, setCanvasSize] = useState<Size | null>(null);
+  const [toolbarHeightPx, setToolbarHeightPx] = useState(0);
+  useAndroidBack();
+
+  return (
+    <StackScreen
+      title={name}
+      subtitle={[siteName, formatDate(tripDate, language)].filter(Boolean).join(' · ')}
+      actions={<HeaderActions />}
+    >
+      <View
+        testID="canvas-area"
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A screen that another one covers may be measured as empty.
+          if (layout.height > 0) setCanvasSize({ width: layout.width, height: layout.height });
+        }}
+        className="flex-1 overflow-hidden bg-ground"
+      >
+        <Canvas />
+        <CanvasMarkers />
+        <CanvasControls />
+        <DockedSheet canvasSize={canvasSize} toolbarHeightPx={toolbarHeightPx} />
+        <RejectionNotice />
+      </View>
+      <View onLayout={(event) => setToolbarHeightPx(event.nativeEvent.layout.height)}>
+        <EditorToolbar />
+      </View>
+      <EdgeLengthDialog />
+    </StackScreen>
+  );
+}
+
+export function Editor(props: Omit<EditorProviderProps, 'children'>) {
+  return (
+    <EditorProvider {...props}>
+      <EditorLayout />
+    </EditorProvider>
+  );
+}

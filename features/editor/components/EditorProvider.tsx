@@ -1,0 +1,73 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { PlanRecord } from '~/features/plan';
+import { useAppStateChange } from '~/hooks/useAppStateChange';
+import { useDatabase } from '~/hooks/useDatabase';
+import { useServices } from '~/hooks/useServices';
+
+import { EditorStoreContext } from '../hooks/useEditor';
+import { EditorNavigationContext, type EditorNavigation } from '../hooks/useEditorNavigation';
+import { createAutosave } from '../store/autosave';
+import { createEditorStore } from '../store/editorStore';
+import { playHaptics } from '../store/playHaptics';
+import { createEditorState } from '../util/recordSync';
+
+/** The share of the window above the sheet, assumed until the first layout measures it. */
+const estimatedVisibleFraction = 0.55;
+
+export interface EditorProviderProps {
+  /** Read once. Later changes to the record reach the store through the autosave. */
+  initialRecord: PlanRecord;
+  navigation: EditorNavigation;
+  children: ReactNode;
+}
+
+export function EditorProvider({ initialRecord, navigation, children }: EditorProviderProps) {
+  const { generateId, getNow, haptics } = useServices();
+  const database = useDatabase();
+  const { width, height } = useWindowDimensions();
+  const [{ store, autosave }] = useState(() => {
+    const visibleSize = { width, height: height * estimatedVisibleFraction };
+    const store = createEditorStore(createEditorState(initialRecord, visibleSize), generateId);
+    return { store, autosave: createAutosave(store, database, getNow) };
+  });
+
+  useEffect(() => autosave.start(), [autosave]);
+
+  // Covers leaving by a route that the editor did not start, such as an incoming plan file.
+  useFocusEffect(useCallback(() => autosave.flush, [autosave]));
+
+  useEffect(
+    () => store.subscribe((state, previousState) => playHaptics(haptics, state, previousState)),
+    [store, haptics],
+  );
+
+  useAppStateChange((isActive) => {
+    if (isActive) return;
+    store.dispatch({ type: 'cancelGesture' });
+    autosave.flush();
+  });
+
+  function flushBefore(navigate: () => void) {
+    return () => {
+      autosave.flush();
+      navigate();
+    };
+  }
+
+  const savingNavigation: EditorNavigation = {
+    openPlanForm: flushBefore(navigation.openPlanForm),
+    openGearForm: flushBefore(navigation.openGearForm),
+    openShare: flushBefore(navigation.openShare),
+    openDiaryForm: flushBefore(navigation.openDiaryForm),
+    openPlanMenu: flushBefore(navigation.openPlanMenu),
+  };
+
+  return (
+    <EditorStoreContext value={store}>
+      <EditorNavigationContext value={savingNavigation}>{children}</EditorNavigationContext>
+    </EditorStoreContext>
+  );
+}

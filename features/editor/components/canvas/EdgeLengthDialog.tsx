@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { FormNumberField } from '~/components/form';
+import { Button, Dialog } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+import { getDistance } from '~/lib/geometry/point';
+import { createNumberTextSchema } from '~/lib/input/fieldSchemas';
+import { roundTo } from '~/lib/math';
+
+import { useEditor, useEditorStore } from '../../hooks/useEditor';
+import { describeRejection } from '../../util/describeRejection';
+import { getOutlineEdges, getVertices, isOutlineClosed } from '../../util/selectors';
+
+const edgeLengthSchema = z.number().min(0.1).max(500);
+
+function EdgeLengthForm({
+  edgeIndex,
+  initialLengthM,
+}: {
+  edgeIndex: number;
+  initialLengthM: number;
+}) {
+  const { t } = useTranslation();
+  const store = useEditorStore();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(z.object({ lengthM: createNumberTextSchema(edgeLengthSchema, t) })),
+    defaultValues: { lengthM: String(initialLengthM) },
+  });
+
+  function close() {
+    store.dispatch({ type: 'closeEdgeLengthDialog' });
+  }
+
+  const submit = handleSubmit(({ lengthM }) => {
+    if (lengthM === initialLengthM) return close();
+    const isAccepted = store.dispatch({ type: 'setEdgeLength', edgeIndex, lengthM });
+    const { rejection } = store.getState();
+    if (isAccepted || !rejection) return close();
+    // The dialog covers the canvas's notice, so the reason moves to the field.
+    store.dispatch({ type: 'dismissRejection' });
+    setError('lengthM', { message: Object.values(describeRejection(rejection, t)).join('\n') });
+  });
+
+  return (
+    <Dialog
+      title={t('editor.edgeLength.title')}
+      onClose={close}
+      footer={<Button label={t('common.save')} onPress={submit} className="flex-1" />}
+    >
+      <FormNumberField
+        control={control}
+        name="lengthM"
+        label={t('editor.edgeLength.label')}
+        unit={t('common.units.metres')}
+        autoFocus
+        onSubmitEditing={submit}
+      />
+    </Dialog>
+  );
+}
+
+/** Opens when a length on the outline is tapped. */
+export function EdgeLengthDialog() {
+  const editedEdge = useEditor(({ document, editedEdgeIndex: edgeIndex }) => {
+    if (edgeIndex === null) return null;
+    const edge = getOutlineEdges(getVertices(document), isOutlineClosed(document))[edgeIndex];
+    return edge && { edgeIndex, initialLengthM: roundTo(getDistance(edge.start, edge.end), 2) };
+  });
+  return editedEdge ? <EdgeLengthForm {...editedEdge} /> : null;
+}

@@ -1,0 +1,91 @@
+import { Circle, G, Path, Rect } from 'react-native-svg';
+
+import { getPixelsPerMetre, getSegmentPath, SceneLabel, toPixels } from '~/features/scene';
+import { useTheme } from '~/hooks/useTheme';
+import { useTranslation } from '~/hooks/useTranslation';
+import type { Point } from '~/lib/geometry/point';
+
+import { useEditor } from '../../hooks/useEditor';
+import { getResizeHandles, getRotateHandleStem, getSelectionFrame } from '../../util/handles';
+import { getActiveNotes } from '../../util/itemNotes';
+import { getActiveItem, isEditingOutline } from '../../util/selectors';
+import { rotateHandleRadiusPx } from '../../util/touchTolerances';
+
+// In pixels about the centre of the disc.
+const rotateGlyphPath = 'M6 0A6 6 0 1 1 4.2 -4.3L6 -2.5M6 -6V-2.5H2.5';
+const lockGlyphPath = 'M-5 -1H5V6H-5ZM-3 -1V-3.5A3 3 0 0 1 3 -3.5V-1';
+
+function GlyphDisc({ center, path }: { center: Point; path: string }) {
+  const { colors } = useTheme();
+  return (
+    <G
+      transform={`translate(${center.x} ${center.y})`}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      <Circle
+        r={rotateHandleRadiusPx}
+        fill={colors.primary}
+        stroke={colors.card}
+        strokeWidth={1.5}
+      />
+      <Path d={path} fill="none" stroke={colors.onPrimary} strokeWidth={1.6} />
+    </G>
+  );
+}
+
+/** The frame, handles and notes of the selected or dragged item, in screen pixels. */
+export function ItemHandles() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const item = useEditor((state) => (isEditingOutline(state) ? undefined : getActiveItem(state)));
+  const isRotating = useEditor((state) => state.gesture.kind === 'rotating');
+  const view = useEditor(({ document, viewport, visibleArea }) => ({
+    document,
+    viewport,
+    visibleArea,
+  }));
+  if (!item) return null;
+
+  const { viewport } = view;
+  const scale = getPixelsPerMetre(viewport.zoom);
+  const center = toPixels(item, viewport);
+  const frame = getSelectionFrame(item, scale);
+  const [widthPx, lengthPx] = [frame.width * scale, frame.length * scale];
+  const stem = getRotateHandleStem(item, scale);
+  const stemPx = stem && {
+    start: toPixels(stem.start, viewport),
+    end: toPixels(stem.end, viewport),
+  };
+
+  return (
+    <>
+      <G fill="none" stroke={colors.primary} strokeWidth={2}>
+        <Rect
+          transform={`translate(${center.x} ${center.y}) rotate(${item.rotation})`}
+          x={-widthPx / 2}
+          y={-lengthPx / 2}
+          width={widthPx}
+          height={lengthPx}
+          rx={3}
+          strokeDasharray={item.locked ? [5, 4] : undefined}
+        />
+        {stemPx && <Path d={getSegmentPath(stemPx)} />}
+        {getResizeHandles(item, scale).map(({ point }, index) => {
+          const { x, y } = toPixels(point, viewport);
+          return <Circle key={index} cx={x} cy={y} r={6} fill={colors.card} />;
+        })}
+      </G>
+      <GlyphDisc center={stemPx?.end ?? center} path={stemPx ? rotateGlyphPath : lockGlyphPath} />
+      {getActiveNotes(item, view, t, isRotating).map(({ text, tone, bounds }) => (
+        <SceneLabel
+          key={tone}
+          text={text}
+          bounds={bounds}
+          color={colors.card}
+          backgroundColor={colors[tone]}
+        />
+      ))}
+    </>
+  );
+}

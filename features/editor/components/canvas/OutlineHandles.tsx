@@ -1,0 +1,100 @@
+import { Circle, Path } from 'react-native-svg';
+
+import { getDraftOutlineError, getOutlineError } from '~/features/plan';
+import {
+  getLabelBounds,
+  getPixelsPerMetre,
+  getPolygonPath,
+  getSegmentPath,
+  SceneLabel,
+  toPixels,
+} from '~/features/scene';
+import { useTheme } from '~/hooks/useTheme';
+
+import { useEditor } from '../../hooks/useEditor';
+import { formatEdgeLength, getEdgeLengthLabels } from '../../util/handles';
+import {
+  getLiveVertices,
+  getOutlineEdges,
+  isEditingOutline,
+  isOutlineClosed,
+} from '../../util/selectors';
+import { targetRadiusPx } from '../../util/touchTolerances';
+
+const vertexRadiusPx = 8;
+
+/** The outline's edges, lengths and vertices in Outline mode, in screen pixels. */
+export function OutlineHandles() {
+  const { colors } = useTheme();
+  const vertices = useEditor((state) => (isEditingOutline(state) ? getLiveVertices(state) : []));
+  const isClosed = useEditor((state) => isOutlineClosed(state.document));
+  const viewport = useEditor((state) => state.viewport);
+  const activeIndex = useEditor(({ gesture, selectedVertexIndex }) =>
+    gesture.kind === 'movingVertex' ? gesture.index : selectedVertexIndex,
+  );
+
+  const points = vertices.map((vertex) => toPixels(vertex, viewport));
+  const [firstPoint] = points;
+  if (!firstPoint) return null;
+
+  const outlineError = getOutlineError(vertices);
+  const isValid = (isClosed ? outlineError : getDraftOutlineError(vertices)) === null;
+  const color = isValid ? colors.primary : colors.destructive;
+  const labels = getEdgeLengthLabels(
+    getOutlineEdges(vertices, isClosed),
+    getPixelsPerMetre(viewport.zoom),
+  );
+
+  return (
+    <>
+      {!isClosed && outlineError === null && (
+        // Shows what a tap on the first vertex would enclose.
+        <>
+          <Path
+            d={getPolygonPath(points)}
+            fill={colors.site}
+            fillOpacity={0.55}
+            stroke={color}
+            strokeWidth={1.5}
+            strokeDasharray={[5, 5]}
+          />
+          <Circle
+            cx={firstPoint.x}
+            cy={firstPoint.y}
+            r={targetRadiusPx - 4}
+            fill={color}
+            fillOpacity={0.22}
+          />
+        </>
+      )}
+      {points.length > 1 && (
+        <Path
+          d={getOutlineEdges(points, isClosed).map(getSegmentPath).join('')}
+          stroke={color}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+        />
+      )}
+      {labels.map(({ index, point, lengthM }) => (
+        <SceneLabel
+          key={index}
+          text={formatEdgeLength(lengthM)}
+          bounds={getLabelBounds(formatEdgeLength(lengthM), toPixels(point, viewport))}
+          color={colors.foreground}
+          backgroundColor={colors.card}
+        />
+      ))}
+      {points.map(({ x, y }, index) => (
+        <Circle
+          key={index}
+          cx={x}
+          cy={y}
+          r={index === activeIndex ? vertexRadiusPx + 2 : vertexRadiusPx}
+          fill={index === activeIndex ? color : colors.card}
+          stroke={index === activeIndex ? colors.card : color}
+          strokeWidth={3}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
+import Pentagon from 'lucide-react-native/icons/pentagon';
+import Scan from 'lucide-react-native/icons/scan';
+import X from 'lucide-react-native/icons/x';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, SegmentedControl } from '~/components/ui';
+import { NorthArrow, ScaleBar } from '~/features/scene';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { useEditor, useEditorActions, useEditorStore } from '../../hooks/useEditor';
+import { hasModeControl } from '../../util/viewportEdits';
+import { floatingShadow } from './floatingShadow';
+
+const modeIcons = [
+  { value: 'outline', icon: Pentagon },
+  { value: 'place', icon: CirclePlus },
+  { value: 'select', icon: MousePointer2 },
+] as const;
+
+function ModeControl() {
+  const { t } = useTranslation();
+  const { setMode } = useEditorActions();
+  const mode = useEditor((state) => state.mode);
+  return (
+    <View className="flex-1 rounded-full" style={floatingShadow}>
+      <SegmentedControl
+        variant="prominent"
+        label={t('editor.modes.label')}
+        options={modeIcons.map((option) => ({
+          ...option,
+          label: t(`editor.modes.${option.value}`),
+        }))}
+        value={mode}
+        onChange={setMode}
+      />
+    </View>
+  );
+}
+
+function FloatingButton(props: ComponentProps<typeof IconButton>) {
+  return (
+    <View className="rounded-full bg-card" style={floatingShadow}>
+      <IconButton {...props} />
+    </View>
+  );
+}
+
+/** The controls in the corners of the part of the canvas that the sheet leaves visible. */
+export function CanvasControls() {
+  const { t } = useTranslation();
+  const { dispatch, actions } = useEditorStore();
+  const northBearing = useEditor((state) => state.details.northBearing);
+  const zoom = useEditor((state) => state.viewport.zoom);
+  const height = useEditor((state) => state.visibleArea.height);
+  const isModeControlShown = useEditor(hasModeControl);
+
+  return (
+    <View
+      className="absolute inset-x-0 top-0 justify-between p-2.5"
+      style={[styles.passThrough, { height }]}
+    >
+      <View className="flex-row items-center justify-between gap-2.5" style={styles.passThrough}>
+        <NorthArrow northBearing={northBearing} />
+        {isModeControlShown ? (
+          <ModeControl />
+        ) : (
+          <FloatingButton label={t('editor.sheet.close')} icon={X} onPress={actions.closeSheet} />
+        )}
+      </View>
+      <View className="flex-row items-end justify-between pl-1" style={styles.passThrough}>
+        <ScaleBar zoom={zoom} />
+        <FloatingButton
+          label={t('editor.fit')}
+          icon={Scan}
+          onPress={() => dispatch({ type: 'fitViewport' })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });

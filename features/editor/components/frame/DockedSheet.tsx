@@ -1,0 +1,118 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import type { Size } from '~/features/scene';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { useEditor, useEditorStore } from '../../hooks/useEditor';
+import { getActiveSheet } from '../../util/selectors';
+import { minTargetSizePx } from '../../util/touchTolerances';
+import { sheetComponents } from '../sheets';
+import { floatingShadow } from './floatingShadow';
+import { handleHeightPx, SheetHandle } from './SheetHandle';
+
+type Detent = 'minimized' | 'regular' | 'expanded';
+
+const regularHeightFraction = 0.48;
+/** Even an expanded sheet leaves this much canvas, so the selection stays in view. */
+const minCanvasHeightPx = 170;
+const detentTravelPx = 40;
+/** The part of the handle's target above the card. */
+const overhangPx = minTargetSizePx - handleHeightPx;
+const springConfig = { duration: 280, dampingRatio: 0.9 };
+
+interface DockedSheetProps {
+  /** Null until the first layout. */
+  canvasSize: Size | null;
+  toolbarHeightPx: number;
+}
+
+/** Each sheet, and each newly inspected item, starts at the regular detent. */
+function useDetent() {
+  const contentKey = useEditor((state) =>
+    getActiveSheet(state) === 'select' ? state.selectedItemId : getActiveSheet(state),
+  );
+  const [choice, setChoice] = useState({ contentKey, detent: 'regular' as Detent });
+  if (choice.contentKey !== contentKey) setChoice({ contentKey, detent: 'regular' });
+  return [choice.detent, (detent: Detent) => setChoice({ contentKey, detent })] as const;
+}
+
+/** As tall as its content, up to the detent's limit. The store learns how much canvas is left. */
+export function DockedSheet({ canvasSize, toolbarHeightPx }: DockedSheetProps) {
+  const { t } = useTranslation();
+  const store = useEditorStore();
+  const sheet = useEditor(getActiveSheet);
+  const [detent, setDetent] = useDetent();
+  const [contentHeightPx, setContentHeightPx] = useState(0);
+  const drawnHeightPx = useSharedValue(handleHeightPx);
+
+  const keyboardHeightPx = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottomPx = Math.max(0, keyboardHeightPx - toolbarHeightPx);
+  const canvasHeightPx = canvasSize?.height ?? 0;
+  const availableHeightPx = canvasHeightPx - bottomPx;
+  const regularLimitPx = Math.min(canvasHeightPx * regularHeightFraction, availableHeightPx);
+  const expandedLimitPx = Math.max(regularLimitPx, availableHeightPx - minCanvasHeightPx);
+  const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
+  const heightPx = handleHeightPx + (detent === 'minimized' ? 0 : contentHeightPx);
+  const canExpand = detent === 'minimized' || (detent === 'regular' && heightPx >= limitPx - 1);
+
+  useEffect(() => {
+    drawnHeightPx.set(withSpring(heightPx, springConfig));
+    if (!canvasSize) return;
+    const size = { width: canvasSize.width, height: Math.max(0, availableHeightPx - heightPx) };
+    store.dispatch({ type: 'setVisibleSize', size });
+  }, [availableHeightPx, canvasSize, drawnHeightPx, heightPx, store]);
+
+  function expand() {
+    if (canExpand) setDetent(detent === 'minimized' ? 'regular' : 'expanded');
+  }
+
+  function shrink() {
+    if (detent === 'expanded') setDetent('regular');
+    else if (store.getState().overlaySheet) store.actions.closeSheet();
+    else setDetent('minimized');
+  }
+
+  function handleDragEnd(travelPx: number) {
+    drawnHeightPx.set(withSpring(heightPx, springConfig));
+    if (travelPx < -detentTravelPx) expand();
+    if (travelPx > detentTravelPx) shrink();
+  }
+
+  const animatedStyle = useAnimatedStyle(() => ({ height: drawnHeightPx.get() + overhangPx }));
+  const Content = sheetComponents[sheet];
+
+  return (
+    <Animated.View style={[styles.frame, { bottom: bottomPx }, animatedStyle]}>
+      <View
+        className="absolute inset-x-0 bottom-0 rounded-t-card bg-card"
+        style={[floatingShadow, { top: overhangPx }]}
+      />
+      <SheetHandle
+        label={t(canExpand ? 'editor.sheet.expand' : 'editor.sheet.shrink')}
+        heightPx={drawnHeightPx}
+        maxHeightPx={expandedLimitPx}
+        onPress={canExpand ? expand : shrink}
+        onDragEnd={handleDragEnd}
+      />
+      <View
+        testID="sheet-content"
+        onLayout={(event) => setContentHeightPx(event.nativeEvent.layout.height)}
+        className="absolute inset-x-0"
+        style={{
+          top: minTargetSizePx,
+          maxHeight: Math.max(0, limitPx - handleHeightPx),
+          display: detent === 'minimized' ? 'none' : 'flex',
+        }}
+      >
+        {Content && <Content />}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});

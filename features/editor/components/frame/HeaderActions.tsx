@@ -1,0 +1,34 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+
+import { IconButton } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { useEditor, useEditorStore } from '../../hooks/useEditor';
+import { useEditorNavigation } from '../../hooks/useEditorNavigation';
+
+export function HeaderActions() {
+  const { t } = useTranslation();
+  const { dispatch } = useEditorStore();
+  const { openPlanMenu } = useEditorNavigation();
+  const canUndo = useEditor((state) => state.past.length > 0);
+  const canRedo = useEditor((state) => state.future.length > 0);
+  return (
+    <>
+      <IconButton
+        label={t('common.undo')}
+        icon={Undo2}
+        disabled={!canUndo}
+        onPress={() => dispatch({ type: 'undo' })}
+      />
+      <IconButton
+        label={t('editor.redo')}
+        icon={Redo2}
+        disabled={!canRedo}
+        onPress={() => dispatch({ type: 'redo' })}
+      />
+      <IconButton label={t('common.moreActions')} icon={EllipsisVertical} onPress={openPlanMenu} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { clamp } from '~/lib/math';
+
+import { dragThresholdPx, minTargetSizePx } from '../../util/touchTolerances';
+
+/** The part of the handle's target that lies on the sheet. The rest lies above it. */
+export const handleHeightPx = 22;
+
+/** A flick counts as the distance that it would travel in this time. */
+const flickDurationS = 0.15;
+
+interface SheetHandleProps {
+  label: string;
+  /** The sheet's drawn height, which follows the finger during a drag. */
+  heightPx: SharedValue<number>;
+  maxHeightPx: number;
+  onPress: () => void;
+  /** `travelPx` is positive downwards. */
+  onDragEnd: (travelPx: number) => void;
+}
+
+export function SheetHandle({
+  label,
+  heightPx,
+  maxHeightPx,
+  onPress,
+  onDragEnd,
+}: SheetHandleProps) {
+  const startHeightPx = useSharedValue(0);
+  const startY = useSharedValue(0);
+
+  // Window coordinates, because the handle itself moves with the finger.
+  const gesture = Gesture.Pan()
+    .withTestId('sheet-handle')
+    .activeOffsetY([-dragThresholdPx, dragThresholdPx])
+    .onStart(({ absoluteY }) => {
+      startHeightPx.set(heightPx.get());
+      startY.set(absoluteY);
+    })
+    .onUpdate(({ absoluteY }) => {
+      const draggedHeightPx = startHeightPx.get() + startY.get() - absoluteY;
+      heightPx.set(clamp(draggedHeightPx, handleHeightPx, maxHeightPx));
+    })
+    .onEnd(({ absoluteY, velocityY }, isCompleted) => {
+      const travelPx = absoluteY - startY.get() + velocityY * flickDurationS;
+      scheduleOnRN(onDragEnd, isCompleted ? travelPx : 0);
+    });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} className="w-40 self-center">
+        <Pressable
+          role="button"
+          aria-label={label}
+          onPress={onPress}
+          className="items-center justify-end pb-2.5 active:opacity-60"
+          style={{ height: minTargetSizePx }}
+        >
+          <View className="h-1 w-9 rounded-full bg-control-border opacity-50" />
+        </Pressable>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Haptics } from '~/services';
+
+import type { EditorState } from '../model/editorState';
+import { isOutlineClosed } from '../util/selectors';
+
+function hasSnapped({ gesture, isRotationSnapped }: EditorState, previousState: EditorState) {
+  const previousGesture = previousState.gesture;
+  if (gesture.kind === 'rotating' && previousGesture.kind === 'rotating') {
+    return isRotationSnapped && gesture.draftItem.rotation !== previousGesture.draftItem.rotation;
+  }
+  return gesture.kind === 'movingVertex' && gesture !== previousGesture;
+}
+
+function countElements({ document }: EditorState): number {
+  return document.outline.length + document.draftVertices.length + document.items.length;
+}
+
+/** Plays the feedback, if any, for one change of state. */
+export function playHaptics(haptics: Haptics, state: EditorState, previousState: EditorState) {
+  if (state.rejection && state.rejection !== previousState.rejection) {
+    haptics.playRejection();
+  } else if (isOutlineClosed(state.document) && !isOutlineClosed(previousState.document)) {
+    haptics.playSuccess();
+  } else if (
+    hasSnapped(state, previousState) ||
+    countElements(state) > countElements(previousState)
+  ) {
+    haptics.playTick();
+  }
+}

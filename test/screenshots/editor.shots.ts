@@ -1,0 +1,76 @@
+import { buildItem, buildPlanRecord } from '../builders';
+import { createCanvasDriver, openPlan } from '../e2e/canvas';
+import { fillField, openApp, tap } from '../e2e/preview';
+import { defineScenario } from './scenario';
+
+const outline = [
+  { x: 0, y: 1 },
+  { x: 8, y: 0 },
+  { x: 13, y: 2 },
+  { x: 13.5, y: 11 },
+  { x: 10.5, y: 15 },
+  { x: 0.5, y: 14.5 },
+  { x: -1, y: 7.5 },
+];
+
+defineScenario('canvas: drawing an outline', async ({ page, t, capture }) => {
+  await openApp(page, { data: { plans: [buildPlanRecord({ outline: [] })] } });
+  await openPlan(page);
+  const canvas = await createCanvasDriver(page);
+  await capture('canvas-empty');
+
+  const vertices = [
+    { x: 0, y: 0.5 },
+    { x: 6, y: -1 },
+    { x: 10.5, y: 2 },
+    { x: 9, y: 8.5 },
+    { x: 1, y: 8 },
+  ];
+  for (const vertex of vertices) await canvas.tap(vertex);
+  await canvas.tap({ x: 11, y: -1 });
+  await capture('canvas-edges-cross');
+
+  await canvas.tap(vertices[0]);
+  await capture('canvas-outline');
+
+  const [start, end] = await canvas.toPagePixels(vertices[3], { x: 7.5, y: 6 });
+  await canvas.touchscreen.dispatch('touchStart', [start]);
+  await canvas.touchscreen.slide([start], [end]);
+  await capture('canvas-vertex-drag');
+  await canvas.touchscreen.dispatch('touchCancel', []);
+
+  await canvas.tap({ x: 5, y: 8.25 });
+  await fillField(page, t('editor.edgeLength.label'), '0');
+  await tap(page, t('common.save'));
+  await capture('canvas-edge-length');
+});
+
+defineScenario('canvas: arranging items', async ({ page, t, capture }) => {
+  const items = [
+    buildItem({ label: 'Lin family', x: 3, y: 3.5, rotation: 345 }),
+    buildItem({ variant: 'bellTent', shape: 'circle', width: 4, length: 4, x: 10.5, y: 5 }),
+    buildItem({ kind: 'zone', x: 6, y: 8 }),
+    buildItem({ kind: 'table', x: 6, y: 8 }),
+    buildItem({ kind: 'chair', x: 6, y: 9 }),
+    buildItem({ kind: 'tarp', x: 5.5, y: 8, z: 1 }),
+    buildItem({ kind: 'car', x: 3.5, y: 13, rotation: 90, locked: true }),
+    buildItem({ kind: 'shade', x: 13.5, y: 0.5 }),
+  ];
+  await openApp(page, { data: { plans: [buildPlanRecord({ outline, items })] } });
+  await openPlan(page);
+  const canvas = await createCanvasDriver(page);
+  await capture('canvas-items');
+
+  await canvas.tap(items[0]);
+  await capture('canvas-selected');
+
+  await canvas.drag(items[0], { x: 0.5, y: 3.5 });
+  await canvas.drag(items[1], { x: 9, y: 6.5 });
+  await capture('canvas-warnings');
+
+  await canvas.tap(items[6]);
+  await capture('canvas-locked');
+
+  await tap(page, t('common.moreActions'));
+  await capture('canvas-plan-menu');
+});
