@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmProvider, OverlayHost, ToastProvider } from '~/components/ui';
+import { removeOrphanedPhotos } from '~/features/diary';
 import { DatabaseContext } from '~/hooks/useDatabase';
 import { ServicesContext } from '~/hooks/useServices';
 import type { Services } from '~/services';
@@ -24,6 +25,10 @@ function AppContent({ services }: { services: Services }) {
   useEffect(() => {
     if (!isLoading) services.system.hideSplashScreen();
   }, [isLoading, services]);
+
+  useEffect(() => {
+    if (state.status === 'open') void removeOrphanedPhotos(state.database, services.photoFiles);
+  }, [state, services]);
 
   if (state.status === 'loading') return null;
   if (state.status === 'failed') {

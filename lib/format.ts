@@ -11,15 +11,27 @@ import type { ItemDimensions } from './items/itemKinds';
 import { roundTo } from './math';
 
 const dateFormats = {
-  en: { locale: enUS, short: 'd MMM', weekday: 'EEE d MMM', full: 'EEE d MMM yyyy' },
-  'zh-TW': { locale: zhTW, short: 'M月d日', weekday: 'M月d日 EEE', full: 'yyyy年M月d日 EEE' },
+  en: {
+    locale: enUS,
+    short: 'd MMM',
+    weekday: 'EEE d MMM',
+    full: 'EEE d MMM yyyy',
+    month: 'MMM yyyy',
+  },
+  'zh-TW': {
+    locale: zhTW,
+    short: 'M月d日',
+    weekday: 'M月d日 EEE',
+    full: 'yyyy年M月d日 EEE',
+    month: 'yyyy年M月',
+  },
 };
 
 /** Formats a YYYY-MM-DD date, or an instant in the device's time zone. */
 export function formatDate(
   date: string | Date,
   language: Language,
-  style: 'short' | 'weekday' | 'full' = 'weekday',
+  style: 'short' | 'weekday' | 'full' | 'month' = 'weekday',
 ): string {
   const { locale, [style]: pattern } = dateFormats[language];
   return format(typeof date === 'string' ? parseCalendarDate(date) : date, pattern, { locale });

@@ -3,7 +3,7 @@ export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 }
 
-function normalizeForSearch(text: string): string {
+export function normalizeForSearch(text: string): string {
   return text.normalize('NFKC').toLowerCase();
 }
 
@@ -13,4 +13,9 @@ export function matchesSearch(query: string, fields: readonly string[]): boolean
   return normalizeForSearch(query)
     .split(/\s+/)
     .every((word) => searchedText.includes(word));
+}
+
+/** Orders by UTF-16 code unit, which is chronological for ISO 8601 dates. */
+export function compareCodeUnits(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
 }

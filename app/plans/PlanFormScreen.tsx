@@ -1,3 +1,4 @@
+import { ReturnVisitNotes } from '~/features/diary';
 import {
   PlanForm,
   planRecordType,
@@ -23,5 +24,16 @@ export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'
     }
   }
 
-  return <PlanForm plan={plan} renderSiteNote={() => null} onSave={savePlan} />;
+  return (
+    <PlanForm
+      plan={plan}
+      renderSiteNote={(site) => (
+        <ReturnVisitNotes
+          trip={{ ...site, id: plan?.id }}
+          onOpenEntry={(entryId) => navigation.navigate('DiaryEntry', { entryId })}
+        />
+      )}
+      onSave={savePlan}
+    />
+  );
 }

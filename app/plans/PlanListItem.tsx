@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { useChecklistProgress } from '~/features/checklist';
+import { ReturnVisitRow } from '~/features/diary';
 import { CompactPlanCard, NextTripCard, type PlanRecord } from '~/features/plan';
+import { PlanThumbnail } from '~/features/scene';
 
 import type { TabRouteProps } from '../navigation/routes';
 
@@ -16,7 +18,7 @@ interface PlanListItemProps {
 
 /** Memoized, so that an autosave of one plan redraws one thumbnail. */
 export const PlanListItem = memo(function PlanListItem({
-  record: { plan },
+  record: { plan, items },
   today,
   isNextTrip,
   onOpenMenu,
@@ -28,9 +30,14 @@ export const PlanListItem = memo(function PlanListItem({
     <PlanCard
       plan={plan}
       today={today}
-      thumbnail={null}
+      thumbnail={<PlanThumbnail plan={plan} items={items} />}
       checklistProgress={checklistProgress}
-      footer={null}
+      footer={
+        <ReturnVisitRow
+          trip={plan}
+          onOpenEntry={(entryId) => navigation.navigate('DiaryEntry', { entryId })}
+        />
+      }
       onOpen={() => navigation.navigate('Editor', { planId: plan.id })}
       onOpenMenu={() => onOpenMenu(plan.id)}
       onOpenChecklist={() => navigation.navigate('Checklist', { planId: plan.id })}

@@ -12,6 +12,7 @@ import {
   selectPlans,
   type PlanFilter,
 } from '~/features/plan';
+import { SceneIllustration } from '~/features/scene';
 import { useRecords } from '~/hooks/useDatabase';
 import { useToday } from '~/hooks/useToday';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -38,7 +39,10 @@ export function PlansScreen() {
   if (records.length === 0) {
     return (
       <TabScreen title={t('common.tabs.plans')}>
-        <EmptyState illustration={null} title={t('plans.empty.title')}>
+        <EmptyState
+          illustration={<SceneIllustration subject="plans" />}
+          title={t('plans.empty.title')}
+        >
           <Button label={t('plans.create')} icon={Plus} onPress={openNewPlanForm} />
         </EmptyState>
       </TabScreen>

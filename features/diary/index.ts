@@ -1,1 +1,8 @@
 export { diaryRecordType, type DiaryEntry } from './model/diaryEntry';
+export { DiaryCard } from './components/DiaryCard';
+export { DiaryEntryDetails } from './components/DiaryEntryDetails';
+export { DiaryForm } from './components/DiaryForm';
+export { ReturnVisitNotes, ReturnVisitRow } from './components/ReturnVisit';
+export { ReuseLayoutDialog } from './components/ReuseLayoutDialog';
+export { deleteEntry, removeOrphanedPhotos } from './store/diaryActions';
+export { createEntry, getEntryTitle, searchEntries } from './util/diaryEntries';

@@ -1,3 +1,5 @@
+import { compareCodeUnits } from '~/lib/text';
+
 import { planStatuses, type Plan, type PlanRecord } from '../model/plan';
 
 export const planFilters = ['active', ...planStatuses] as const;
@@ -5,10 +7,6 @@ export type PlanFilter = (typeof planFilters)[number];
 
 function matchesFilter({ status }: Plan, filter: PlanFilter): boolean {
   return filter === 'active' ? status !== 'archived' : status === filter;
-}
-
-function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
 }
 
 /** Upcoming trips, soonest first, then past trips, latest first. `today` is YYYY-MM-DD. */
@@ -21,9 +19,9 @@ export function selectPlans(
     .filter(({ plan }) => matchesFilter(plan, filter))
     .sort(
       ({ plan: first }, { plan: second }) =>
-        compareText(first.tripDate, second.tripDate) ||
-        compareText(first.createdAt, second.createdAt) ||
-        compareText(first.id, second.id),
+        compareCodeUnits(first.tripDate, second.tripDate) ||
+        compareCodeUnits(first.createdAt, second.createdAt) ||
+        compareCodeUnits(first.id, second.id),
     );
   return [
     ...sortedRecords.filter(({ plan }) => plan.tripDate >= today),

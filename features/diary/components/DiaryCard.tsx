@@ -1,0 +1,64 @@
+import Download from 'lucide-react-native/icons/download';
+import Images from 'lucide-react-native/icons/images';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Badge, cardClasses, IconText, Text } from '~/components/ui';
+import { PlanThumbnail } from '~/features/scene';
+import { useTranslation } from '~/hooks/useTranslation';
+import { formatDate } from '~/lib/format';
+
+import type { DiaryEntry } from '../model/diaryEntry';
+import { getEntryTitle } from '../util/diaryEntries';
+import { Photo } from './Photo';
+import { RatingStars } from './Rating';
+
+interface DiaryCardProps {
+  entry: DiaryEntry;
+  onOpen: (entryId: string) => void;
+}
+
+export const DiaryCard = memo(function DiaryCard({ entry, onOpen }: DiaryCardProps) {
+  const { t, language } = useTranslation();
+  const { rating, notes, photoUris, sourceImported } = entry;
+  const [coverName] = photoUris;
+  const title = getEntryTitle(entry);
+  const dateText = formatDate(entry.visitDate, language, 'full');
+  const layout = <PlanThumbnail {...entry.planSnapshot} />;
+  const labelParts = [
+    title,
+    dateText,
+    rating && t('diary.rating.value', { rating }),
+    coverName && t('diary.photos.count', { count: photoUris.length }),
+    sourceImported && t('diary.imported'),
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onOpen(entry.id)}
+      className={`${cardClasses} flex-row items-center gap-3.5 p-2.5 pr-card active:opacity-70`}
+    >
+      <View className="aspect-square w-[32%] max-w-[100px] overflow-hidden rounded-tile bg-ground">
+        {coverName ? <Photo name={coverName} fallback={layout} /> : layout}
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="subheading" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="secondary" color="mutedForeground">
+          {dateText}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1 py-0.5">
+          {rating !== undefined && <RatingStars rating={rating} />}
+          {photoUris.length > 0 && <IconText icon={Images} text={String(photoUris.length)} />}
+          {sourceImported && <Badge label={t('diary.imported')} icon={Download} />}
+        </View>
+        <Text variant="secondary" numberOfLines={1}>
+          {notes || (entry.planSnapshot.plan.siteName && entry.planSnapshot.plan.name)}
+        </Text>
+      </View>
+    </Pressable>
+  );
+});

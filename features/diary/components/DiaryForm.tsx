@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm, useFormState, useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { FormDateField, FormTextField } from '~/components/form';
+import { Button, Card, CardTitle, ScrollScreen, Text } from '~/components/ui';
+import { PlanThumbnail } from '~/features/scene';
+import { useDatabase } from '~/hooks/useDatabase';
+import { useDiscardGuard } from '~/hooks/useDiscardGuard';
+import { useServices } from '~/hooks/useServices';
+import { useSubmitLock } from '~/hooks/useSubmitLock';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { usePhotoImport } from '../hooks/usePhotoImport';
+import { maxNotesLength, type DiaryEntry } from '../model/diaryEntry';
+import { saveEntry } from '../store/diaryActions';
+import { getEntryTitle } from '../util/diaryEntries';
+import {
+  applyDiaryFormValues,
+  createDiaryFormSchema,
+  getDiaryFormValues,
+  type DiaryFormValues,
+} from '../util/diaryForm';
+import { PhotosCard } from './PhotosCard';
+import { RatingField } from './Rating';
+
+function NotesCounter({ control }: { control: Control<DiaryFormValues> }) {
+  const { length } = useWatch({ control, name: 'notes' });
+  return (
+    <Text
+      variant="secondary"
+      color={length > maxNotesLength ? 'destructive' : 'mutedForeground'}
+      isTabular
+      className="absolute right-1 top-0"
+    >
+      {`${length} / ${maxNotesLength}`}
+    </Text>
+  );
+}
+
+interface DiaryFormProps {
+  entry: DiaryEntry;
+  /** True when `entry` is not in the diary yet. */
+  isNew: boolean;
+  /** Called at most once. It must leave the screen. */
+  onSaved: () => void;
+}
+
+export function DiaryForm({ entry, isNew, onSaved }: DiaryFormProps) {
+  const { t } = useTranslation();
+  const { photoFiles } = useServices();
+  const database = useDatabase();
+  const photoImport = usePhotoImport();
+  const form = useForm({
+    resolver: zodResolver(createDiaryFormSchema(t)),
+    defaultValues: getDiaryFormValues(entry),
+    mode: 'onChange',
+  });
+  const { control, handleSubmit } = form;
+  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
+  const saveValues = useSubmitLock((values: DiaryFormValues) => {
+    void saveEntry(database, photoFiles, applyDiaryFormValues(entry, values));
+    markSaved();
+    onSaved();
+  });
+
+  return (
+    <ScrollScreen
+      title={t(isNew ? 'diary.form.createTitle' : 'diary.form.editTitle')}
+      footer={
+        <Button
+          label={t('common.save')}
+          disabled={photoImport.isImporting}
+          onPress={() => handleSubmit(saveValues)()}
+        />
+      }
+    >
+      <Card className="flex-row items-center gap-3.5 p-2.5">
+        <View className="h-20 w-20 overflow-hidden rounded-tile bg-ground">
+          <PlanThumbnail {...entry.planSnapshot} />
+        </View>
+        <View className="flex-1 gap-0.5 pr-2">
+          <Text variant="subheading" numberOfLines={2}>
+            {getEntryTitle(entry)}
+          </Text>
+          <Text variant="secondary" color="mutedForeground">
+            {t('diary.form.snapshotHint')}
+          </Text>
+        </View>
+      </Card>
+      <Card className="gap-3">
+        <CardTitle title={t('diary.form.visit')} />
+        <FormDateField control={control} name="visitDate" label={t('diary.form.visitDate')} />
+        <Controller
+          control={control}
+          name="rating"
+          render={({ field }) => <RatingField value={field.value} onChange={field.onChange} />}
+        />
+        <View>
+          <FormTextField
+            control={control}
+            name="notes"
+            label={t('diary.form.notes')}
+            placeholder={t('diary.form.notesPlaceholder')}
+            multiline
+          />
+          <NotesCounter control={control} />
+        </View>
+      </Card>
+      <PhotosCard form={form} photoImport={photoImport} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Plan } from '~/features/plan/model/plan';
+import { getCoordinates, getGroundDistanceM } from '~/lib/coordinates';
+import { normalizeForSearch } from '~/lib/text';
+
+import type { DiaryEntry } from '../model/diaryEntry';
+import { compareEntries } from './diaryEntries';
+
+const sameSiteRadiusM = 200;
+
+/** `id` is undefined for a plan that is not saved yet. */
+export type Trip = Pick<Plan, 'siteName' | 'lat' | 'lon' | 'tripDate'> & { id?: string };
+
+/** Ignores case, character width and spacing. */
+function normalizeSiteName(siteName: string): string {
+  return normalizeForSearch(siteName).replace(/\s/g, '');
+}
+
+function isSameSite(first: Trip, second: Trip): boolean {
+  const siteName = normalizeSiteName(first.siteName);
+  if (siteName !== '' && siteName === normalizeSiteName(second.siteName)) return true;
+  const firstCoordinates = getCoordinates(first);
+  const secondCoordinates = getCoordinates(second);
+  if (!firstCoordinates || !secondCoordinates) return false;
+  return getGroundDistanceM(firstCoordinates, secondCoordinates) <= sameSiteRadiusM;
+}
+
+/** The entries with a rating or notes from other trips to the site of `trip`, latest first. */
+export function findReturnVisits(entries: readonly DiaryEntry[], trip: Trip): DiaryEntry[] {
+  return entries
+    .filter(({ planSnapshot: { plan }, rating, notes }) => {
+      const isSameTrip = plan.id === trip.id && plan.tripDate === trip.tripDate;
+      const hasReview = rating !== undefined || notes !== '';
+      return hasReview && !isSameTrip && isSameSite(trip, plan);
+    })
+    .sort(compareEntries);
+}
