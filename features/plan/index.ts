@@ -1,4 +1,4 @@
-export { maxItemCount, type PlacedItem } from './model/placedItem';
+export { maxCoordinateM, maxItemCount, maxLabelLength, type PlacedItem } from './model/placedItem';
 export {
   planRecordType,
   planStatuses,
@@ -10,7 +10,13 @@ export {
 } from './model/plan';
 export { applyPlanChanges, copyPlan, unlinkGear } from './util/copyPlan';
 export { createItem } from './util/createItem';
-export { getDraftOutlineError, getOutlineError, type OutlineError } from './util/outline';
+export {
+  getDraftOutlineError,
+  getOutlineError,
+  minVertexCount,
+  type OutlineError,
+} from './util/outline';
+export { createRectangleOutline } from './util/outlineEdits';
 export {
   fireClearanceM,
   getClearanceWarnings,

@@ -1,13 +1,14 @@
 import type { ComponentType } from 'react';
 
 import type { Sheet } from '../model/editorState';
+import { CheckLayoutPanel, OutlinePanel, PlacePanel, SelectPanel } from './panels';
 
 /** The content of each sheet. The frame around it is `DockedSheet`. */
 export const sheetComponents: Partial<Record<Sheet, ComponentType>> = {
-  // outline
-  // place
-  // select
-  // checkLayout
+  outline: OutlinePanel,
+  place: PlacePanel,
+  select: SelectPanel,
+  checkLayout: CheckLayoutPanel,
 
   // sun
 

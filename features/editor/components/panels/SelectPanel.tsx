@@ -1,0 +1,69 @@
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+
+import { Button, ListRow } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { useEditor, useEditorActions, useEditorPlan, useItems } from '../../hooks/useEditor';
+import { formatWarningCount } from '../../util/itemDescriptions';
+import { checkItems, countWarnings } from '../../util/layoutWarnings';
+import { getSelectedItem } from '../../util/selectors';
+import { SheetScrollView } from '../frame/SheetScrollView';
+import { Inspector } from './inspector/Inspector';
+import { PanelHeading } from './PanelHeading';
+import { StarterButton, useCanUseStarter } from './starters/StarterButton';
+
+function EmptyLayoutActions() {
+  const { t } = useTranslation();
+  const { setMode } = useEditorActions();
+  const canUseStarter = useCanUseStarter();
+  return (
+    <View className="flex-row gap-2">
+      {canUseStarter && <StarterButton className="flex-auto px-3" />}
+      <Button
+        label={t('panels.select.placeItems')}
+        icon={CirclePlus}
+        onPress={() => setMode('place')}
+        className="flex-auto px-3"
+      />
+    </View>
+  );
+}
+
+function CheckLayoutRow() {
+  const { t } = useTranslation();
+  const { openSheet } = useEditorActions();
+  const warningCount = countWarnings(checkItems(useEditorPlan(), useItems()));
+  return (
+    <View className="rounded-tile bg-background px-3 py-1">
+      <ListRow
+        label={t('panels.check.title')}
+        description={formatWarningCount(warningCount, t)}
+        icon={warningCount > 0 ? TriangleAlert : ListChecks}
+        tone={warningCount > 0 ? 'warning' : 'primary'}
+        hasChevron
+        onPress={() => openSheet('checkLayout')}
+      />
+    </View>
+  );
+}
+
+export function SelectPanel() {
+  const { t } = useTranslation();
+  const selectedItem = useEditor(getSelectedItem);
+  const count = useEditor((state) => state.document.items.length);
+  if (selectedItem) return <Inspector item={selectedItem} />;
+
+  return (
+    <SheetScrollView>
+      <PanelHeading
+        title={t('panels.select.title')}
+        figure={count > 0 ? t('panels.select.itemCount', { count }) : undefined}
+        hint={t(count > 0 ? 'panels.select.hint' : 'panels.select.emptyHint')}
+      />
+      {count > 0 ? <CheckLayoutRow /> : <EmptyLayoutActions />}
+    </SheetScrollView>
+  );
+}

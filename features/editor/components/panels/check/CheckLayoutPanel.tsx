@@ -1,0 +1,65 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { CardTitle, IconButton, Text } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { useEditor, useEditorActions, useEditorPlan, useItems } from '../../../hooks/useEditor';
+import { formatWarningCount } from '../../../util/itemDescriptions';
+import {
+  checkItems,
+  countWarnings,
+  getIdsBySeverity,
+  sortChecks,
+} from '../../../util/layoutWarnings';
+import { ItemCheckRow } from './ItemCheckRow';
+
+export function CheckLayoutPanel() {
+  const { t } = useTranslation();
+  const { closeSheet } = useEditorActions();
+  const plan = useEditorPlan();
+  const selectedItemId = useEditor((state) => state.selectedItemId);
+  const checks = checkItems(plan, useItems());
+  // Fixed while the list is open, so a row stays under the finger when its warning is resolved.
+  const [orderedIds] = useState(() => getIdsBySeverity(checks));
+
+  const notes = [
+    (plan.lat === null || plan.lon === null) && t('panels.check.needsLocation'),
+    !plan.wind && t('panels.check.needsWind'),
+    t('panels.check.disclaimer'),
+  ].filter(Boolean);
+
+  return (
+    <>
+      <View className="flex-row items-center pb-2 pl-card pr-2">
+        <View className="flex-1">
+          <CardTitle title={t('panels.check.title')} />
+          <Text variant="subheading" aria-live="polite">
+            {formatWarningCount(countWarnings(checks), t)}
+          </Text>
+        </View>
+        <IconButton
+          label={t('common.close')}
+          icon={X}
+          color="mutedForeground"
+          onPress={closeSheet}
+        />
+      </View>
+      <FlatList
+        data={sortChecks(checks, orderedIds)}
+        extraData={selectedItemId}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: check }) => (
+          <ItemCheckRow check={check} isSelected={check.item.id === selectedItemId} />
+        )}
+        ListHeaderComponent={
+          <Text variant="secondary" color="mutedForeground" className="px-2 pb-1">
+            {notes.join(' ')}
+          </Text>
+        }
+        contentContainerClassName="gap-1 px-2.5 pb-3"
+      />
+    </>
+  );
+}

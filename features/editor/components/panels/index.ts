@@ -1,0 +1,4 @@
+export { CheckLayoutPanel } from './check/CheckLayoutPanel';
+export { OutlinePanel } from './outline/OutlinePanel';
+export { PlacePanel } from './place/PlacePanel';
+export { SelectPanel } from './SelectPanel';

@@ -1,0 +1,52 @@
+import Anchor from 'lucide-react-native/icons/anchor';
+import { View } from 'react-native';
+
+import { Stepper, SwitchRow, Text } from '~/components/ui';
+import type { PlacedItem } from '~/features/plan';
+import { isShelter } from '~/features/weather';
+import { useTranslation } from '~/hooks/useTranslation';
+import { maxGuyLineMarginM } from '~/lib/items/itemKinds';
+
+import { useEditorActions } from '../../../hooks/useEditor';
+import { getTypicalGuyLineMargin } from '../../../util/itemTemplates';
+
+const marginStepM = 0.25;
+
+export function GuyLineOptions({ item }: { item: PlacedItem }) {
+  const { t } = useTranslation();
+  const { updateItem } = useEditorActions();
+  const marginM = item.guyLineMarginM;
+  // An imported item of any kind may have a margin, which must stay removable.
+  if (marginM === undefined && !isShelter(item)) return null;
+
+  function setMargin(guyLineMarginM: number | undefined) {
+    updateItem(item.id, { guyLineMarginM });
+  }
+
+  return (
+    <>
+      <SwitchRow
+        label={t('panels.inspector.guyLines')}
+        icon={Anchor}
+        value={marginM !== undefined}
+        onChange={(isOn) => setMargin(isOn ? getTypicalGuyLineMargin(item) : undefined)}
+      />
+      {marginM !== undefined && (
+        <View className="flex-row items-center gap-2 py-1 pl-8">
+          <Text variant="secondary" color="mutedForeground" className="flex-1">
+            {t('panels.inspector.guyLineMargin')}
+          </Text>
+          <Stepper
+            label={t('panels.inspector.guyLineMargin')}
+            value={marginM}
+            valueText={`${marginM} ${t('common.units.metres')}`}
+            min={marginStepM}
+            max={maxGuyLineMarginM}
+            step={marginStepM}
+            onChange={setMargin}
+          />
+        </View>
+      )}
+    </>
+  );
+}

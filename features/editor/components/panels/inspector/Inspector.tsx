@@ -1,0 +1,40 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '~/components/ui';
+import type { PlacedItem } from '~/features/plan';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { useEditorPlan, useItems } from '../../../hooks/useEditor';
+import { checkItems } from '../../../util/layoutWarnings';
+import { SheetScrollView } from '../../frame/SheetScrollView';
+import { WarningBadges } from '../WarningBadges';
+import { InspectorHeader } from './InspectorHeader';
+import { ItemOptions } from './ItemOptions';
+import { RotationControls } from './RotationControls';
+import { SizeControls } from './SizeControls';
+
+export function Inspector({ item }: { item: PlacedItem }) {
+  const { t } = useTranslation();
+  const warnings = checkItems(useEditorPlan(), useItems(), [item])[0]?.warnings ?? [];
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  return (
+    <SheetScrollView header={<InspectorHeader item={item} />}>
+      <WarningBadges warnings={warnings} />
+      <SizeControls item={item} />
+      <View className="flex-row items-center gap-2">
+        <RotationControls item={item} />
+        <IconButton
+          label={t('panels.inspector.moreOptions')}
+          icon={SlidersHorizontal}
+          variant={isExpanded ? 'primary' : 'outline'}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </View>
+      {isExpanded && <ItemOptions item={item} />}
+    </SheetScrollView>
+  );
+}

@@ -1,0 +1,71 @@
+import Copy from 'lucide-react-native/icons/copy';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon, IconButton, Text } from '~/components/ui';
+import type { PlacedItem } from '~/features/plan';
+import { useTranslation } from '~/hooks/useTranslation';
+import { getItemName } from '~/lib/items/itemName';
+
+import { useEditor, useEditorActions } from '../../../hooks/useEditor';
+import { describeItem } from '../../../util/itemDescriptions';
+import { ItemAvatar } from '../ItemAvatar';
+import { LabelDialog } from './LabelDialog';
+
+export function InspectorHeader({ item }: { item: PlacedItem }) {
+  const { t } = useTranslation();
+  const { deleteItem, duplicateItem, updateItem } = useEditorActions();
+  const northBearing = useEditor((state) => state.details.northBearing);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const name = getItemName(item, t);
+  const description = describeItem(item, northBearing, t);
+
+  return (
+    <View className="-mr-2 flex-row items-center">
+      <Pressable
+        role="button"
+        aria-label={t('panels.inspector.rename', { name })}
+        accessibilityHint={description}
+        onPress={() => setIsRenaming(true)}
+        className="flex-1 flex-row items-center gap-3 active:opacity-70"
+      >
+        <ItemAvatar item={item} />
+        <View className="flex-1">
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="subheading" numberOfLines={1} className="shrink">
+              {name}
+            </Text>
+            <Icon icon={Pencil} size={13} color="mutedForeground" />
+          </View>
+          <Text variant="secondary" color="mutedForeground" numberOfLines={2}>
+            {description}
+          </Text>
+        </View>
+      </Pressable>
+      {item.locked && (
+        <IconButton
+          label={t('panels.inspector.unlock')}
+          icon={LockKeyhole}
+          variant="secondary"
+          onPress={() => updateItem(item.id, { locked: undefined })}
+        />
+      )}
+      <IconButton
+        label={t('common.duplicate')}
+        icon={Copy}
+        color="mutedForeground"
+        onPress={() => duplicateItem(item.id)}
+      />
+      <IconButton
+        label={t('common.delete')}
+        icon={Trash}
+        color="destructive"
+        onPress={() => deleteItem(item.id)}
+      />
+      {isRenaming && <LabelDialog item={item} onClose={() => setIsRenaming(false)} />}
+    </View>
+  );
+}

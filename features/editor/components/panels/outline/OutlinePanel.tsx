@@ -1,0 +1,97 @@
+import Check from 'lucide-react-native/icons/check';
+import Eraser from 'lucide-react-native/icons/eraser';
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '~/components/ui';
+import { minVertexCount } from '~/features/plan';
+import { useTranslation } from '~/hooks/useTranslation';
+import { getPolygonArea } from '~/lib/geometry/polygon';
+import { roundTo } from '~/lib/math';
+
+import { useEditor, useEditorActions } from '../../../hooks/useEditor';
+import type { EditorState } from '../../../model/editorState';
+import { getLiveVertices, getVertices, isOutlineClosed } from '../../../util/selectors';
+import { SheetScrollView } from '../../frame/SheetScrollView';
+import { PanelHeading } from '../PanelHeading';
+import { StarterButton, useCanUseStarter } from '../starters/StarterButton';
+import { RectangleDialog } from './RectangleDialog';
+
+function getOutlinePhase({ document, selectedVertexIndex }: EditorState) {
+  if (selectedVertexIndex !== null) return 'vertexSelected';
+  if (isOutlineClosed(document)) return 'closed';
+  if (document.draftVertices.length === 0) return 'empty';
+  return document.draftVertices.length < minVertexCount ? 'tooFewVertices' : 'closable';
+}
+
+/** Separate from the panel because the area follows every frame of a vertex drag. */
+function OutlineHeading() {
+  const { t } = useTranslation();
+  const phase = useEditor(getOutlinePhase);
+  const areaM2 = useEditor((state) => roundTo(getPolygonArea(getLiveVertices(state)), 1));
+  return (
+    <PanelHeading
+      title={t('panels.outline.title')}
+      figure={areaM2 > 0 ? t('panels.outline.area', { area: areaM2 }) : undefined}
+      hint={t(`panels.outline.hints.${phase}`)}
+    />
+  );
+}
+
+export function OutlinePanel() {
+  const { t } = useTranslation();
+  const { clearOutline, closeOutline, deleteVertex, setMode } = useEditorActions();
+  const hasVertices = useEditor((state) => getVertices(state.document).length > 0);
+  const selectedVertexIndex = useEditor((state) => state.selectedVertexIndex);
+  const canUseStarter = useCanUseStarter();
+  const [isRectangleOpen, setIsRectangleOpen] = useState(false);
+
+  function finishOutline() {
+    if (closeOutline()) setMode('place');
+  }
+
+  return (
+    <SheetScrollView>
+      <OutlineHeading />
+      <View className="flex-row items-center gap-2">
+        {hasVertices && (
+          <IconButton
+            label={t('panels.outline.startOver')}
+            icon={Eraser}
+            variant="outline"
+            onPress={clearOutline}
+          />
+        )}
+        {selectedVertexIndex === null ? (
+          <Button
+            label={t('panels.outline.rectangle')}
+            icon={RectangleHorizontal}
+            variant="secondary"
+            onPress={() => setIsRectangleOpen(true)}
+            className="flex-auto px-3"
+          />
+        ) : (
+          <Button
+            label={t('panels.outline.deleteCorner')}
+            icon={Trash}
+            variant="destructive"
+            onPress={() => deleteVertex(selectedVertexIndex)}
+            className="flex-auto px-3"
+          />
+        )}
+        {hasVertices && (
+          <Button
+            label={t('common.done')}
+            icon={Check}
+            onPress={finishOutline}
+            className="flex-auto px-3"
+          />
+        )}
+        {!hasVertices && canUseStarter && <StarterButton className="flex-auto px-3" />}
+      </View>
+      {isRectangleOpen && <RectangleDialog onClose={() => setIsRectangleOpen(false)} />}
+    </SheetScrollView>
+  );
+}

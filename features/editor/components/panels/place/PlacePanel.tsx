@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { SegmentedControl } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+import { itemVariants } from '~/lib/items/itemPresets';
+
+import { useEditorActions } from '../../../hooks/useEditor';
+import { getVariantTemplate } from '../../../util/itemTemplates';
+import { StarterButton, useCanUseStarter } from '../starters/StarterButton';
+import { GearGrid } from './GearGrid';
+import { PaletteGrid } from './PaletteGrid';
+import { TemplateGrid } from './TemplateGrid';
+
+const tabs = ['items', 'presets', 'gear'] as const;
+const presetTemplates = itemVariants.map(getVariantTemplate);
+
+export function PlacePanel() {
+  const { t } = useTranslation();
+  const { addItem } = useEditorActions();
+  const canUseStarter = useCanUseStarter();
+  const [tab, setTab] = useState<(typeof tabs)[number]>('items');
+
+  return (
+    <>
+      <View className="gap-2 px-card pb-2">
+        {canUseStarter && <StarterButton size="small" />}
+        <SegmentedControl
+          label={t('panels.place.source')}
+          options={tabs.map((value) => ({ value, label: t(`panels.place.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === 'items' && <PaletteGrid />}
+      {tab === 'presets' && <TemplateGrid templates={presetTemplates} onPress={addItem} />}
+      {tab === 'gear' && <GearGrid />}
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Dialog, Text } from '~/components/ui';
+import type { Plan } from '~/features/plan';
+import { PlanThumbnail } from '~/features/scene';
+import { useServices } from '~/hooks/useServices';
+import { useTranslation } from '~/hooks/useTranslation';
+import { formatFootprintSize } from '~/lib/format';
+import { cn } from '~/lib/theme/cn';
+
+import { useEditorActions, useEditorPlan } from '../../../hooks/useEditor';
+import type { Layout } from '../../../model/editorAction';
+import { starterLayouts, starterNames, type StarterName } from '../../../model/starterLayouts';
+import { createStarterLayout, fitLayoutToOutline } from '../../../util/starterPlacement';
+
+interface StarterCardProps {
+  name: StarterName;
+  plan: Plan;
+  onChoose: (layout: Layout) => void;
+}
+
+function StarterCard({ name, plan, onChoose }: StarterCardProps) {
+  const { t } = useTranslation();
+  const { generateId } = useServices();
+  const starter = starterLayouts[name];
+  const [ownLayout] = useState(() =>
+    createStarterLayout(starter, { planId: plan.id, generateId, t }),
+  );
+  const layout = fitLayoutToOutline(ownLayout, plan.outline);
+  const { outline, items } = layout ?? ownLayout;
+
+  const title = t(`panels.starters.names.${name}`);
+  const size = formatFootprintSize({
+    shape: 'rect',
+    width: starter.widthM,
+    length: starter.lengthM,
+  });
+  const description = layout
+    ? t(`panels.starters.descriptions.${name}`)
+    : t('panels.starters.tooLarge', { size });
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={title}
+      accessibilityHint={description}
+      disabled={!layout}
+      onPress={() => layout && onChoose(layout)}
+      className="flex-row items-center gap-3 rounded-tile bg-background p-2 active:opacity-70"
+    >
+      <View
+        className={cn('h-[88px] w-[42%] overflow-hidden rounded-field', !layout && 'opacity-40')}
+      >
+        <PlanThumbnail plan={{ ...plan, outline }} items={items} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="subheading" color={layout ? 'foreground' : 'mutedForeground'}>
+          {title}
+        </Text>
+        <Text variant="secondary" color="mutedForeground">
+          {description}
+        </Text>
+        {plan.outline.length === 0 && (
+          <Text variant="secondary" color="primary" isTabular className="font-semibold">
+            {size}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+export function StarterDialog({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const plan = useEditorPlan();
+  const { replaceLayout, setMode } = useEditorActions();
+
+  function applyLayout(layout: Layout) {
+    onClose();
+    if (replaceLayout(layout)) setMode('select');
+  }
+
+  return (
+    <Dialog title={t('panels.starters.open')} onClose={onClose}>
+      <Text variant="secondary" color="mutedForeground">
+        {t(`panels.starters.${plan.outline.length > 0 ? 'ownOutlineHint' : 'newOutlineHint'}`)}
+      </Text>
+      {starterNames.map((name) => (
+        <StarterCard key={name} name={name} plan={plan} onChoose={applyLayout} />
+      ))}
+    </Dialog>
+  );
+}
