@@ -3,11 +3,17 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 
 import type { TimeInterval } from './daylight';
-import { getFieldShadeFraction, shadeFractionThreshold } from './shadeFraction';
+import { getFieldShadeFraction, isInShade } from './shadeFraction';
 import { createShadowField, type ShadowField } from './shadowField';
 import type { ShadeReceiver, ShadowCaster } from './shadows';
 import type { SolarPosition } from './solarPosition';
-import { getSunSamples, sampleStepMinutes, type DayPeriod, type SunSite } from './sunSamples';
+import {
+  getSunSamples,
+  sampleStepMinutes,
+  type DayPeriod,
+  type SunSample,
+  type SunSite,
+} from './sunSamples';
 
 export interface ItemExposure {
   itemId: string;
@@ -29,17 +35,27 @@ export function getShadeFraction(input: {
   return getFieldShadeFraction(field, input.item);
 }
 
+export function createShadowSample(
+  { time, solarPosition }: SunSample,
+  items: readonly ShadowCaster[],
+  northBearing: number,
+): ShadowSample {
+  return {
+    start: time,
+    end: addMinutes(time, sampleStepMinutes),
+    field: createShadowField(items, solarPosition, northBearing),
+  };
+}
+
 /** The shadows of `items` throughout the period, prepared once for any number of receivers. */
 export function getShadowSamples(
   site: SunSite,
   items: readonly ShadowCaster[],
   dayPeriod: DayPeriod,
 ): ShadowSample[] {
-  return getSunSamples(site, dayPeriod).map(({ time, solarPosition }) => ({
-    start: time,
-    end: addMinutes(time, sampleStepMinutes),
-    field: createShadowField(items, solarPosition, site.northBearing),
-  }));
+  return getSunSamples(site, dayPeriod).map((sample) =>
+    createShadowSample(sample, items, site.northBearing),
+  );
 }
 
 /** The runs of consecutive `samples` in which the receiver is in sun. */
@@ -50,7 +66,7 @@ export function getSunIntervals(
   const intervals: TimeInterval[] = [];
   let openInterval: TimeInterval | null = null;
   for (const { start, end, field } of samples) {
-    if (getFieldShadeFraction(field, receiver) >= shadeFractionThreshold) {
+    if (isInShade(field, receiver)) {
       openInterval = null;
     } else if (openInterval) {
       openInterval.end = end;

@@ -3,22 +3,40 @@ import { findNearbyShadows, type ProjectedShadow, type ShadowField } from './sha
 import { getShadeHeightThreshold, type ShadeReceiver } from './shadows';
 import { mergeSpans, type Span } from './spans';
 
-const minStripCount = 12;
+const fineStripCount = 16;
+const coarseStripCount = 3;
+/** A coarse estimate further than this from 0.5 is on the same side of it as the fine one. */
+const coarseTolerance = 0.2;
 
-/** An item is in shade from this fraction up. */
-export const shadeFractionThreshold = 0.5;
-
-/** A shadow is convex, so it contains the receiver if it contains the corners of its box. */
-function doesShadowContain(shadow: ProjectedShadow, receiver: ProjectedFootprint): boolean {
-  const { footprint, startOffsetM, endOffsetM } = shadow;
-  const { minAcross, maxAcross, minAlong, maxAlong } = receiver;
+/** True when the shadow contains the ray at `across` over the receiver's whole depth. */
+function doesCoverRay(
+  shadow: ProjectedShadow,
+  receiver: ProjectedFootprint,
+  across: number,
+): boolean {
+  const { footprint } = shadow;
   return (
-    footprint.minAcross <= minAcross &&
-    footprint.maxAcross >= maxAcross &&
-    getRayEntry(footprint, minAcross) + startOffsetM <= minAlong &&
-    getRayEntry(footprint, maxAcross) + startOffsetM <= minAlong &&
-    getRayExit(footprint, minAcross) + endOffsetM >= maxAlong &&
-    getRayExit(footprint, maxAcross) + endOffsetM >= maxAlong
+    footprint.minAcross <= across &&
+    footprint.maxAcross >= across &&
+    getRayExit(footprint, across) + shadow.endOffsetM >= receiver.maxAlong &&
+    getRayEntry(footprint, across) + shadow.startOffsetM <= receiver.minAlong
+  );
+}
+
+/** A shadow is convex, so it covers everything between two rays that it covers. */
+function doesCoverAll(shadow: ProjectedShadow, receiver: ProjectedFootprint): boolean {
+  return (
+    doesCoverRay(shadow, receiver, receiver.minAcross) &&
+    doesCoverRay(shadow, receiver, receiver.maxAcross)
+  );
+}
+
+/** A footprint is symmetric about its centre, so the centre ray divides its area in half. */
+function doesCoverHalf(shadow: ProjectedShadow, receiver: ProjectedFootprint): boolean {
+  return (
+    doesCoverRay(shadow, receiver, receiver.centerAcross) &&
+    (doesCoverRay(shadow, receiver, receiver.minAcross) ||
+      doesCoverRay(shadow, receiver, receiver.maxAcross))
   );
 }
 
@@ -58,7 +76,11 @@ function getBandLimits(shadows: ProjectedShadow[], receiver: ProjectedFootprint)
  * Cuts the receiver into strips parallel to the light. On a strip's centre ray each shadow is one
  * span, so the union of shadows is a merge of spans. No strip straddles the side of a shadow.
  */
-function integrateShade(shadows: ProjectedShadow[], receiver: ProjectedFootprint): number {
+function integrateShade(
+  shadows: ProjectedShadow[],
+  receiver: ProjectedFootprint,
+  minStripCount: number,
+): number {
   const maxStripWidth = (receiver.maxAcross - receiver.minAcross) / minStripCount;
   let shadedArea = 0;
   let totalArea = 0;
@@ -82,8 +104,30 @@ function integrateShade(shadows: ProjectedShadow[], receiver: ProjectedFootprint
 export function getFieldShadeFraction(field: ShadowField, receiver: ShadeReceiver): number {
   if (!field.sunlight) return 1;
   const footprint = projectFootprint(receiver, field.sunlight);
-  const shadows = findNearbyShadows(field, footprint, getShadeHeightThreshold(receiver));
-  if (shadows.length === 0) return 0;
-  if (shadows.some((shadow) => doesShadowContain(shadow, footprint))) return 1;
-  return integrateShade(shadows, footprint);
+  const shadows = findNearbyShadows(
+    field,
+    footprint,
+    getShadeHeightThreshold(receiver),
+    doesCoverAll,
+  );
+  if (shadows === 'covered') return 1;
+  return shadows.length === 0 ? 0 : integrateShade(shadows, footprint, fineStripCount);
+}
+
+/** True at a shade fraction of 0.5 or more, which seldom takes computing the fraction finely. */
+export function isInShade(field: ShadowField, receiver: ShadeReceiver): boolean {
+  if (!field.sunlight) return true;
+  const footprint = projectFootprint(receiver, field.sunlight);
+  const shadows = findNearbyShadows(
+    field,
+    footprint,
+    getShadeHeightThreshold(receiver),
+    doesCoverHalf,
+  );
+  if (shadows === 'covered') return true;
+  if (shadows.length === 0) return false;
+
+  const estimate = integrateShade(shadows, footprint, coarseStripCount);
+  if (Math.abs(estimate - 0.5) > coarseTolerance) return estimate > 0.5;
+  return integrateShade(shadows, footprint, fineStripCount) >= 0.5;
 }

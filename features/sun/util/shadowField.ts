@@ -12,6 +12,8 @@ import type { SolarPosition } from './solarPosition';
 export interface ProjectedShadow extends ShadowSweep {
   footprint: ProjectedFootprint;
   heightM: number;
+  minAlong: number;
+  maxAlong: number;
   firstBucketIndex: number;
 }
 
@@ -19,7 +21,7 @@ export interface ProjectedShadow extends ShadowSweep {
 export interface ShadowField {
   /** Null when the sun is down. */
   sunlight: Sunlight | null;
-  /** Each bucket is a band parallel to the light, and lists the shadows that touch it. */
+  /** Each bucket is a band parallel to the light, and lists the shadows that touch it, tallest first. */
   buckets: Map<number, ProjectedShadow[]>;
 }
 
@@ -38,13 +40,23 @@ export function createShadowField(
   const buckets = new Map<number, ProjectedShadow[]>();
   if (!sunlight) return { sunlight, buckets };
 
-  for (const caster of items.filter(isShadeCaster)) {
+  const casters = items
+    .filter(isShadeCaster)
+    .sort((first, second) => second.heightM - first.heightM);
+  for (const caster of casters) {
     const footprint = projectFootprint(caster, sunlight);
     const { startOffsetM, endOffsetM } = getShadowSweep(caster, sunlight);
     const firstBucketIndex = getBucketIndex(footprint.minAcross);
     const lastBucketIndex = getBucketIndex(footprint.maxAcross);
-    const { heightM } = caster;
-    const shadow = { footprint, heightM, startOffsetM, endOffsetM, firstBucketIndex };
+    const shadow = {
+      footprint,
+      heightM: caster.heightM,
+      startOffsetM,
+      endOffsetM,
+      minAlong: footprint.minAlong + startOffsetM,
+      maxAlong: footprint.maxAlong + endOffsetM,
+      firstBucketIndex,
+    };
     for (let index = firstBucketIndex; index <= lastBucketIndex; index++) {
       const bucket = buckets.get(index);
       if (bucket) bucket.push(shadow);
@@ -54,31 +66,32 @@ export function createShadowField(
   return { sunlight, buckets };
 }
 
-/** The shadows of casters taller than `thresholdM` whose light-frame box overlaps the receiver's. */
+/**
+ * The shadows of casters taller than `thresholdM` whose box in the light's frame overlaps the
+ * receiver's. The search stops with 'covered' at the first one for which `doesCover` is true.
+ */
 export function findNearbyShadows(
   field: ShadowField,
   receiver: ProjectedFootprint,
   thresholdM: number,
-): ProjectedShadow[] {
+  doesCover: (shadow: ProjectedShadow, receiver: ProjectedFootprint) => boolean,
+): ProjectedShadow[] | 'covered' {
+  const { minAcross, maxAcross, minAlong, maxAlong } = receiver;
   const shadows: ProjectedShadow[] = [];
-  const firstBucketIndex = getBucketIndex(receiver.minAcross);
-  const lastBucketIndex = getBucketIndex(receiver.maxAcross);
+  const firstBucketIndex = getBucketIndex(minAcross);
+  const lastBucketIndex = getBucketIndex(maxAcross);
   for (let index = firstBucketIndex; index <= lastBucketIndex; index++) {
-    const bucket = field.buckets.get(index);
-    if (!bucket) continue;
-    for (const shadow of bucket) {
+    const bucket = field.buckets.get(index) ?? [];
+    for (let shadowIndex = 0; shadowIndex < bucket.length; shadowIndex++) {
+      const shadow = bucket[shadowIndex];
+      if (!shadow || shadow.heightM <= thresholdM) break;
+      if (shadow.minAlong >= maxAlong || shadow.maxAlong <= minAlong) continue;
+      // A shadow that spans several buckets is taken from the first one visited.
+      if (index !== firstBucketIndex && index !== shadow.firstBucketIndex) continue;
       const { footprint } = shadow;
-      if (
-        shadow.heightM > thresholdM &&
-        footprint.minAlong + shadow.startOffsetM < receiver.maxAlong &&
-        footprint.maxAlong + shadow.endOffsetM > receiver.minAlong &&
-        footprint.minAcross < receiver.maxAcross &&
-        footprint.maxAcross > receiver.minAcross &&
-        // A shadow that spans several buckets is taken from the first one visited.
-        (index === firstBucketIndex || index === shadow.firstBucketIndex)
-      ) {
-        shadows.push(shadow);
-      }
+      if (footprint.minAcross >= maxAcross || footprint.maxAcross <= minAcross) continue;
+      if (doesCover(shadow, receiver)) return 'covered';
+      shadows.push(shadow);
     }
   }
   return shadows;

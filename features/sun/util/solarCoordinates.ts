@@ -23,7 +23,7 @@ function createSeries(rows: [number, number, number][]): PeriodicTerm[] {
   return rows.map(([amplitude, phase, frequency]) => ({ amplitude, phase, frequency }));
 }
 
-/** VSOP87 series of the Earth's heliocentric longitude by power of time, cut at 3e-6 rad. */
+/** VSOP87 series of the Earth's heliocentric longitude by power of time, cut at 2e-6 rad. */
 const constantSeries = createSeries([
   [175347046, 0, 0],
   [3341656, 4.6692568, 6283.07585],
@@ -45,6 +45,12 @@ const constantSeries = createSeries([
   [492, 4.205, 775.523],
   [357, 2.92, 0.067],
   [317, 5.849, 11790.629],
+  [284, 1.899, 796.298],
+  [271, 0.315, 10977.079],
+  [243, 0.345, 5486.778],
+  [206, 4.806, 2544.314],
+  [205, 1.869, 5573.143],
+  [202, 2.458, 6069.777],
 ]);
 const linearSeries = createSeries([
   [628331966747, 0, 0],
