@@ -58,7 +58,8 @@ export function Dial({ label, valueDeg, valueText, onChange, needle, face, testI
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives the adjustable trait to this role only, not to `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
