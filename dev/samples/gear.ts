@@ -1,6 +1,7 @@
 import type { GearItem } from '~/features/gear';
 
 import type { Localize } from './layouts';
+import { getSampleId } from './sampleId';
 
 type SampleGear = Omit<GearItem, 'quantity' | 'notes'> & Partial<GearItem>;
 
@@ -20,5 +21,10 @@ export function createSampleGear(localize: Localize): GearItem[] {
     { id: 'lantern', category: 'lighting', name: localize('Lantern', '營燈'), quantity: 2 },
     { id: 'first-aid', category: 'other', name: localize('First-aid kit', '急救包') },
   ];
-  return gear.map((item) => ({ quantity: 1, notes: '', ...item, id: `sample-gear-${item.id}` }));
+  return gear.map((item) => ({
+    quantity: 1,
+    notes: '',
+    ...item,
+    id: getSampleId(`gear-${item.id}`),
+  }));
 }

@@ -18,6 +18,7 @@ import {
   type Localize,
   type SampleLayout,
 } from './layouts';
+import { getSampleId } from './sampleId';
 
 const planningLeadDays = 30;
 
@@ -36,19 +37,19 @@ function createTrip(
       createdAt,
       updatedAt: createdAt,
     },
-    items: arrangeItems(fields.id, items),
+    items: arrangeItems(fields.id, items).map((item) => ({ ...item, id: getSampleId(item.id) })),
   };
 }
 
 /** Two thirds of the library is packed. */
 function createChecklist({ id: planId, createdAt }: Plan, gear: GearItem[]): Checklist {
-  const checklistId = 'sample-checklist';
+  const checklistId = getSampleId('checklist');
   return {
     id: checklistId,
     planId,
     createdAt,
     entries: gear.map(({ id, name, category, quantity }, index) => ({
-      id: `${checklistId}-${index}`,
+      id: getSampleId(`checklist-${index}`),
       checklistId,
       gearId: id,
       name,
@@ -61,7 +62,7 @@ function createChecklist({ id: planId, createdAt }: Plan, gear: GearItem[]): Che
 
 function createDiaryEntry(trip: PlanWithItems, rating: number, notes: string): DiaryEntry {
   return {
-    id: `${trip.plan.id}-entry`,
+    id: getSampleId(`${trip.plan.id}-entry`),
     planSnapshot: trip,
     visitDate: trip.plan.tripDate,
     notes,
@@ -84,7 +85,7 @@ export function createSampleData(now: Date, language: Language): SeedData {
     createTrip(
       createLayout(localize),
       addDays(now, dayCount),
-      { id: `sample-${id}`, name, status },
+      { id: getSampleId(id), name, status },
       now,
     );
 

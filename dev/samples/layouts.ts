@@ -1,6 +1,8 @@
 import type { Plan } from '~/features/plan';
 import type { ItemSpecification } from '~/features/scene/util/arrangeItems';
 
+import { getSampleId } from './sampleId';
+
 export type Localize = (english: string, chinese: string) => string;
 
 export type SampleLayout = Pick<
@@ -40,7 +42,7 @@ export function createLakesideLayout(localize: Localize): SampleLayout {
         rotation: 345,
         label: localize('Lin family', '林家'),
         color: 'orange',
-        gearId: 'sample-gear-tent',
+        gearId: getSampleId('gear-tent'),
       },
       { variant: 'bellTent', x: 12.2, y: 4.8, rotation: 55 },
       {
@@ -61,7 +63,7 @@ export function createLakesideLayout(localize: Localize): SampleLayout {
       { kind: 'chair', x: 7.7, y: 8.95, rotation: 180 },
       { kind: 'chair', x: 8.9, y: 7.9, rotation: 90 },
       { variant: 'cooler', x: 5.5, y: 7.2, rotation: 90 },
-      { kind: 'tarp', x: 6.1, y: 7.9, width: 4.4, length: 4.4, gearId: 'sample-gear-tarp' },
+      { kind: 'tarp', x: 6.1, y: 7.9, width: 4.4, length: 4.4, gearId: getSampleId('gear-tarp') },
       { kind: 'shade', x: -0.6, y: 5.2 },
       { kind: 'shade', x: -0.4, y: 10.4, width: 3.4, length: 3.4, heightM: 7 },
       { kind: 'shade', x: 15.4, y: 0.6, width: 3.8, length: 3.8 },
