@@ -31,3 +31,4 @@ export { householdColors } from './util/palettes';
 export { SceneLabel } from './components/SceneText';
 export { getLabelBounds } from './util/labelLayout';
 export { getPolygonPath, getSegmentPath } from './util/svgPath';
+export { isGridVisible } from './util/grid';

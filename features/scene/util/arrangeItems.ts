@@ -8,7 +8,7 @@ export type ItemSpecification = ({ kind: ItemKind } | { variant: ItemVariant }) 
   Point &
   Partial<Omit<PlacedItem, 'kind' | 'variant'>>;
 
-/** Palette items and presets at their default sizes, stacked in the given order. */
+/** Palette items and presets at their default sizes, stacked in the given order. Ids are not UUIDs. */
 export function arrangeItems(planId: string, specifications: ItemSpecification[]): PlacedItem[] {
   return specifications.map((specification, index) => {
     const template =

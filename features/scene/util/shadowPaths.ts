@@ -1,6 +1,6 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { canShade, getShadowPolygon, hasShadow, type Sunlight } from '~/features/sun/util/shadows';
-import { doBoundsOverlap, getBounds } from '~/lib/geometry/bounds';
+import { doBoundsOverlap, getBounds, type Bounds } from '~/lib/geometry/bounds';
 import { intersectConvexPolygons } from '~/lib/geometry/convexClip';
 import { getFootprintBounds, toPlanPoint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
@@ -23,24 +23,32 @@ function isShadeDrawnOn({ kind }: PlacedItem): boolean {
   return kind !== 'zone' && kind !== 'tarp' && kind !== 'shade';
 }
 
-/** Every polygon is clockwise, so a nonzero fill paints their union and overlaps are not darker. */
-export function getGroundShadowPath(items: readonly PlacedItem[], sunlight: Sunlight): string {
-  return items
-    .filter(hasShadow)
-    .map((item) => getPolygonPath(getShadowPolygon(item, sunlight)))
-    .join('');
+export interface Shadow {
+  caster: PlacedItem;
+  polygon: Point[];
+  bounds: Bounds;
 }
 
-/** The parts of items that taller casters shade, as clockwise polygons in plan metres. */
-export function getItemShadePolygons(
-  items: readonly PlacedItem[],
-  sunlight: Sunlight,
-): (readonly Point[])[] {
-  const shadows = items.filter(hasShadow).map((caster) => {
+/** Empty without `sunlight`, when the sun is below the horizon. */
+export function getShadows(items: readonly PlacedItem[], sunlight: Sunlight | null): Shadow[] {
+  if (!sunlight) return [];
+  return items.filter(hasShadow).map((caster) => {
     const polygon = getShadowPolygon(caster, sunlight);
     return { caster, polygon, bounds: getBounds(polygon) };
   });
-  return items.filter(isShadeDrawnOn).flatMap((receiver) => {
+}
+
+/** Every polygon is clockwise, so a nonzero fill paints their union and overlaps are not darker. */
+export function getGroundShadowPath(shadows: readonly Shadow[]): string {
+  return shadows.map(({ polygon }) => getPolygonPath(polygon)).join('');
+}
+
+/** The parts of `receivers` that taller casters shade, as clockwise polygons in plan metres. */
+export function getItemShadePolygons(
+  receivers: readonly PlacedItem[],
+  shadows: readonly Shadow[],
+): (readonly Point[])[] {
+  return receivers.filter(isShadeDrawnOn).flatMap((receiver) => {
     const receiverBounds = getFootprintBounds(receiver);
     return shadows
       .filter(
@@ -50,4 +58,11 @@ export function getItemShadePolygons(
       .map(({ polygon }) => intersectConvexPolygons(getPlanSilhouette(receiver), polygon))
       .filter((polygon) => polygon.length > 0);
   });
+}
+
+export function getItemShadePath(
+  receivers: readonly PlacedItem[],
+  shadows: readonly Shadow[],
+): string {
+  return getItemShadePolygons(receivers, shadows).map(getPolygonPath).join('');
 }
