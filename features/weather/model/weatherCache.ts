@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { maxWindSpeedMs } from '~/features/plan/model/plan';
 import { idSchema, type RecordType } from '~/lib/storage/recordType';
 
 export const hourSchema = z.object({
   time: z.iso.datetime(),
   tempC: z.number(),
-  windSpeedMs: z.number().min(0),
+  windSpeedMs: z.number().min(0).max(maxWindSpeedMs),
   windFromDeg: z.number().min(0).max(360),
   rainMm: z.number().min(0),
   symbol: z.string().min(1),

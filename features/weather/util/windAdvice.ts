@@ -20,8 +20,12 @@ export type WindLevel = 'calm' | 'moderate' | 'strong' | 'severe';
 
 export function getWindLevel(speedMs: number): WindLevel {
   if (speedMs >= minSevereSpeedMs) return 'severe';
-  if (speedMs >= minStrongSpeedMs) return 'strong';
+  if (hasWindWarning(speedMs)) return 'strong';
   return speedMs >= minAdviceSpeedMs ? 'moderate' : 'calm';
+}
+
+export function hasWindWarning(speedMs: number): boolean {
+  return speedMs >= minStrongSpeedMs;
 }
 
 /** `rainMm` is the amount in one hour. */
@@ -57,4 +61,19 @@ export function getWindAlignment(
   const angleDeg = getAngleDifference(item.rotation, downwindRotation);
   if (angleDeg <= maxAlignedAngleDeg) return 'aligned';
   return angleDeg < minIntoWindAngleDeg ? 'crosswind' : 'intoWind';
+}
+
+export type ShelterRotation = Pick<PlacedItem, 'id' | 'rotation'>;
+
+/** The new rotation of each unlocked tent and tarp that does not face downwind yet. */
+export function getShelterRotations(
+  items: readonly PlacedItem[],
+  wind: Wind,
+  northBearing: number,
+): ShelterRotation[] {
+  const rotation = getDownwindRotation(wind, northBearing);
+  if (rotation === null) return [];
+  return items
+    .filter((item) => isShelter(item) && !item.locked && item.rotation !== rotation)
+    .map(({ id }) => ({ id, rotation }));
 }
