@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Sheet } from '../model/editorState';
 import { CheckLayoutPanel, OutlinePanel, PlacePanel, SelectPanel } from './panels';
+import { WeatherSheet } from './weather/WeatherSheet';
 
 /** The content of each sheet. The frame around it is `DockedSheet`. */
 export const sheetComponents: Partial<Record<Sheet, ComponentType>> = {
@@ -12,5 +13,5 @@ export const sheetComponents: Partial<Record<Sheet, ComponentType>> = {
 
   // sun
 
-  // weather
+  weather: WeatherSheet,
 };

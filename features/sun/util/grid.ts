@@ -12,13 +12,20 @@ export interface Grid {
   rowCount: number;
 }
 
-const targetCellCount = 6400;
-const minCellSizeM = 0.1;
+export interface GridResolution {
+  targetCellCount: number;
+  minCellSizeM: number;
+}
+
+const defaultResolution: GridResolution = { targetCellCount: 6400, minCellSizeM: 0.1 };
 /** Keeps the closing edge of each contour outside the outline. */
 const marginCellCount = 2;
 
 /** A grid over the outline whose cell count does not grow with the site's area. */
-export function createGrid(outline: readonly Point[]): Grid {
+export function createGrid(
+  outline: readonly Point[],
+  { targetCellCount, minCellSizeM }: GridResolution = defaultResolution,
+): Grid {
   const { minX, minY, maxX, maxY } = getBounds(outline);
   const areaM2 = (maxX - minX) * (maxY - minY);
   const cellSizeM = Math.max(minCellSizeM, Math.sqrt(areaM2 / targetCellCount));

@@ -2,7 +2,7 @@ import { getFootprintPolygon } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
 import type { Task } from '~/lib/runInBatches';
 
-import { createGrid, getCellIndex, scanPolygon, type Grid } from './grid';
+import { createGrid, getCellIndex, scanPolygon, type Grid, type GridResolution } from './grid';
 import { getShadowPolygon, getSunlight, isShadeCaster, type ShadowCaster } from './shadows';
 import { mergeSpans, type Span } from './spans';
 import { getSunSamples, sampleStepMinutes, type DayPeriod, type SunSite } from './sunSamples';
@@ -13,6 +13,7 @@ export interface ShadeMapInput {
   outline: readonly Point[];
   items: readonly ShadowCaster[];
   dayPeriod: DayPeriod;
+  resolution?: GridResolution;
 }
 
 export interface ShadeMap {
@@ -38,7 +39,7 @@ function getRowSpans(grid: Grid, polygons: readonly Point[][]): Span[][] {
  */
 export function* computeShadeMap(input: ShadeMapInput): Task<ShadeMap> {
   const { site, outline, items, dayPeriod } = input;
-  const grid = createGrid(outline);
+  const grid = createGrid(outline, input.resolution);
   const casters = items
     .filter(isShadeCaster)
     .map((caster) => ({ caster, footprintPolygon: getFootprintPolygon(caster) }));

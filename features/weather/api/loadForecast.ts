@@ -1,11 +1,11 @@
 import type { Coordinates } from '~/lib/coordinates';
+import { runWithTimeout, TimeoutError } from '~/lib/runWithTimeout';
 import type { Collection } from '~/lib/storage/collection';
 import type { Services } from '~/services';
 
 import { forecastHourCount, forecastTimeoutMs } from '../model/forecast';
 import { hourSchema, type WeatherCache } from '../model/weatherCache';
 import { findCache, isCacheFresh } from '../util/forecastCache';
-import { runWithTimeout, TimeoutError } from '../util/runWithTimeout';
 
 const hoursSchema = hourSchema.array().min(1);
 

@@ -1,9 +1,9 @@
 import { roundTo } from '~/lib/math';
+import { runWithTimeout } from '~/lib/runWithTimeout';
 import type { Hour, WeatherSource } from '~/services';
 
 import { forecastTimeoutMs } from '../model/forecast';
 import { parseForecast } from '../util/parseForecast';
-import { runWithTimeout } from '../util/runWithTimeout';
 
 const defaultBaseUrl = 'https://api.met.no/weatherapi/locationforecast/2.0';
 const defaultBackoffMs = 10 * 60_000;

@@ -16,6 +16,8 @@ import { handleHeightPx, SheetHandle } from './SheetHandle';
 type Detent = 'minimized' | 'regular' | 'expanded';
 
 const regularHeightFraction = 0.48;
+/** The Weather sheet shows advice and a list of hours at once. */
+const weatherHeightFraction = 0.56;
 /** Even an expanded sheet leaves this much canvas, so the selection stays in view. */
 const minCanvasHeightPx = 170;
 const detentTravelPx = 40;
@@ -52,7 +54,8 @@ export function DockedSheet({ canvasSize, toolbarHeightPx }: DockedSheetProps) {
   const bottomPx = Math.max(0, keyboardHeightPx - toolbarHeightPx);
   const canvasHeightPx = canvasSize?.height ?? 0;
   const availableHeightPx = canvasHeightPx - bottomPx;
-  const regularLimitPx = Math.min(canvasHeightPx * regularHeightFraction, availableHeightPx);
+  const heightFraction = sheet === 'weather' ? weatherHeightFraction : regularHeightFraction;
+  const regularLimitPx = Math.min(canvasHeightPx * heightFraction, availableHeightPx);
   const expandedLimitPx = Math.max(regularLimitPx, availableHeightPx - minCanvasHeightPx);
   const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
   const heightPx = handleHeightPx + (detent === 'minimized' ? 0 : contentHeightPx);

@@ -1,17 +1,22 @@
 import { WindMarker, WindStreaks } from '~/features/scene';
 
 import { useEditor } from '../../hooks/useEditor';
+import type { Sheet } from '../../model/editorState';
+import { getActiveSheet } from '../../util/selectors';
 
-/** The chosen wind's arrow and streaks, while the Weather sheet is open. */
+/** The sheets in which a camper decides which way an item faces. */
+const sheetsWithWindMarker: readonly Sheet[] = ['weather', 'select', 'checkLayout'];
+
 export function CanvasWind() {
-  const wind = useEditor((state) => (state.overlaySheet === 'weather' ? state.wind : undefined));
+  const sheet = useEditor(getActiveSheet);
+  const wind = useEditor((state) => state.wind);
   const northBearing = useEditor((state) => state.details.northBearing);
   const area = useEditor((state) => state.visibleArea);
-  if (!wind) return null;
+  if (!wind || !sheetsWithWindMarker.includes(sheet)) return null;
 
   return (
     <>
-      <WindStreaks wind={wind} northBearing={northBearing} area={area} />
+      {sheet === 'weather' && <WindStreaks wind={wind} northBearing={northBearing} area={area} />}
       <WindMarker wind={wind} northBearing={northBearing} area={area} />
     </>
   );
