@@ -37,3 +37,10 @@ export function* scaleProgress<Result>(
     yield start + step.value * (end - start);
   }
 }
+
+/** Runs `task` at once, without yielding to the event loop. */
+export function runToCompletion<Result>(task: Task<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}

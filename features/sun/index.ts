@@ -1,5 +1,15 @@
-export { getPlanSun } from './util/planSun';
+export { ExposureList } from './components/ExposureList';
+export { PolarNotice } from './components/PolarNotice';
+export { ShadeLegend } from './components/ShadeLegend';
+export { SunControls } from './components/SunControls';
+export { usePlayback } from './hooks/usePlayback';
+export { getDaylight } from './util/daylight';
+export { getPlanSun, toSunOffsetMinutes, toSunTime } from './util/planSun';
+export { formatSunMinutes } from './util/readout';
+export { getShadeBands } from './util/shadeBands';
+export { computeShadeMap, getSunMinutesAt, type ShadeMap } from './util/shadeMap';
 export { canShade, getShadowPolygon, getSunlight, hasShadow, type Sunlight } from './util/shadows';
-export type { SolarPosition } from './util/solarPosition';
-export { dayPeriods, type DayPeriod, type SunSample } from './util/sunSamples';
+export { getSolarPosition, type SolarPosition } from './util/solarPosition';
+export { createSunDay, type SunDay } from './util/sunDay';
+export { dayPeriods, type DayPeriod, type SunSample, type SunSite } from './util/sunSamples';
 export { findWesternSun, type WesternSun } from './util/westernSun';

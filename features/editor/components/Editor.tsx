@@ -17,6 +17,7 @@ import { DockedSheet } from './frame/DockedSheet';
 import { EditorToolbar } from './frame/EditorToolbar';
 import { HeaderActions } from './frame/HeaderActions';
 import { RejectionNotice } from './frame/RejectionNotice';
+import { ShadeMapProvider } from './sun/ShadeMapProvider';
 
 function EditorLayout() {
   const { language } = useTranslation();
@@ -56,7 +57,9 @@ function EditorLayout() {
 export function Editor(props: Omit<EditorProviderProps, 'children'>) {
   return (
     <EditorProvider {...props}>
-      <EditorLayout />
+      <ShadeMapProvider>
+        <EditorLayout />
+      </ShadeMapProvider>
     </EditorProvider>
   );
 }

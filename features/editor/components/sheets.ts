@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { Sheet } from '../model/editorState';
 import { CheckLayoutPanel, OutlinePanel, PlacePanel, SelectPanel } from './panels';
+import { ShadeMapSheet } from './sun/ShadeMapSheet';
+import { SunSheet } from './sun/SunSheet';
 import { WeatherSheet } from './weather/WeatherSheet';
 
 /** The content of each sheet. The frame around it is `DockedSheet`. */
@@ -11,7 +13,8 @@ export const sheetComponents: Partial<Record<Sheet, ComponentType>> = {
   select: SelectPanel,
   checkLayout: CheckLayoutPanel,
 
-  // sun
+  sun: SunSheet,
+  shadeMap: ShadeMapSheet,
 
   weather: WeatherSheet,
 };

@@ -1,5 +1,6 @@
 import type { PlanRecord, PlanWind } from '~/features/plan/model/plan';
 import type { Size, Viewport } from '~/features/scene/util/viewport';
+import type { DayPeriod } from '~/features/sun/util/sunSamples';
 import type { Point } from '~/lib/geometry/point';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
@@ -40,6 +41,8 @@ export type EditorAction =
   | { type: 'setOverlaySheet'; sheet: OverlaySheet | null }
   | { type: 'selectItem'; itemId: string | null }
   | { type: 'setRotationSnapped'; isSnapped: boolean }
+  | { type: 'setDayPeriod'; dayPeriod: DayPeriod }
+  | { type: 'setSweepTime'; sweepTimeMs: number | null }
   | { type: 'closeEdgeLengthDialog' }
   | { type: 'dismissRejection' }
   | { type: 'setViewport'; viewport: Viewport }

@@ -2,6 +2,7 @@ import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan, PlanWind } from '~/features/plan/model/plan';
 import type { OutlineEditError } from '~/features/plan/util/outlineEdits';
 import type { ScreenRect, Viewport } from '~/features/scene/util/viewport';
+import type { DayPeriod } from '~/features/sun/util/sunSamples';
 import type { Point } from '~/lib/geometry/point';
 
 import type { Gesture } from './gesture';
@@ -19,7 +20,7 @@ export type PlanDetails = Omit<Plan, 'outline' | 'wind' | 'sunOffsetMinutes'>;
 export type EditorMode = 'outline' | 'place' | 'select';
 
 /** A sheet that replaces the mode's own sheet until it is closed. */
-export type OverlaySheet = 'sun' | 'weather' | 'checkLayout';
+export type OverlaySheet = 'sun' | 'shadeMap' | 'weather' | 'checkLayout';
 
 export type Sheet = EditorMode | OverlaySheet;
 
@@ -52,6 +53,10 @@ export interface EditorState {
   /** The latest tap, in plan metres, since the overlay sheet opened. */
   tappedPoint: Point | null;
   isRotationSnapped: boolean;
+  /** The period that the shade map and the best-spot search describe. */
+  dayPeriod: DayPeriod;
+  /** While Play runs, the drawn sun's time in epoch milliseconds, which lies between slider steps. */
+  sweepTimeMs: number | null;
 
   /** Changes when a pan or pinch ends, never during one. */
   viewport: Viewport;

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PlanWind } from '~/features/plan';
+import type { DayPeriod } from '~/features/sun';
 import type { Point } from '~/lib/geometry/point';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
@@ -39,6 +40,8 @@ function createActions(dispatch: Dispatch, generateId: () => string) {
     openSheet: (sheet: OverlaySheet) => dispatch({ type: 'setOverlaySheet', sheet }),
     closeSheet: () => dispatch({ type: 'setOverlaySheet', sheet: null }),
     selectItem: (itemId: string | null) => dispatch({ type: 'selectItem', itemId }),
+    setDayPeriod: (dayPeriod: DayPeriod) => dispatch({ type: 'setDayPeriod', dayPeriod }),
+    setSweepTime: (sweepTimeMs: number | null) => dispatch({ type: 'setSweepTime', sweepTimeMs }),
     setRotationSnapped: (isSnapped: boolean) => dispatch({ type: 'setRotationSnapped', isSnapped }),
   };
 }

@@ -112,6 +112,10 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
     }
     case 'setRotationSnapped':
       return { ...state, isRotationSnapped: action.isSnapped };
+    case 'setDayPeriod':
+      return { ...state, dayPeriod: action.dayPeriod };
+    case 'setSweepTime':
+      return { ...state, sweepTimeMs: action.sweepTimeMs };
     case 'closeEdgeLengthDialog':
       return { ...state, editedEdgeIndex: null };
     case 'dismissRejection':

@@ -39,6 +39,8 @@ export function createEditorState(record: PlanRecord, visibleSize: Size): Editor
     editedEdgeIndex: null,
     tappedPoint: null,
     isRotationSnapped: true,
+    dayPeriod: 'afternoon',
+    sweepTimeMs: null,
     viewport: { zoom: 1, offsetX: 0, offsetY: 0 },
     visibleArea: { x: 0, y: 0, width: visibleSize.width, height: visibleSize.height },
     isFitted: true,

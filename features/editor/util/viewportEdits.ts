@@ -23,7 +23,7 @@ const openGroundMarginM = 2;
 const revealMarginPx = 12;
 
 export function hasModeControl({ overlaySheet }: EditorState): boolean {
-  return overlaySheet !== 'sun' && overlaySheet !== 'weather';
+  return overlaySheet === null || overlaySheet === 'checkLayout';
 }
 
 /** The part of the canvas that neither the sheet nor the mode control covers. */

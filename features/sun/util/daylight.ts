@@ -65,3 +65,8 @@ export function getDaylight(tripDate: string, coordinates: Coordinates): Dayligh
   const sunset = findDaylightLimit(sunUpMs, endMs, coordinates);
   return { kind: 'normal', sunrise, sunset, solarNoon, start: sunrise, end: sunset };
 }
+
+/** True for an end of the daylight interval that is not a sunrise or a sunset. */
+export function isSolarMidnight(time: Date, { solarNoon }: Daylight): boolean {
+  return Math.abs(time.getTime() - solarNoon.getTime()) === millisecondsInDay / 2;
+}

@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { runToCompletion, type Task } from '~/lib/runInBatches';
 
 import type { TimeInterval } from './daylight';
 import { getFieldShadeFraction, isInShade } from './shadeFraction';
@@ -83,10 +84,26 @@ export function hasExposure(item: Pick<PlacedItem, 'kind'>): boolean {
   return item.kind !== 'shade';
 }
 
+/** `getDayExposure` as a task that can pause after each sample time and after each item. */
+export function* computeDayExposure(
+  site: SunSite,
+  items: readonly PlacedItem[],
+): Task<ItemExposure[]> {
+  const samples: ShadowSample[] = [];
+  for (const sunSample of getSunSamples(site, 'day')) {
+    samples.push(createShadowSample(sunSample, items, site.northBearing));
+    yield 0;
+  }
+  const receivers = items.filter(hasExposure);
+  const exposures: ItemExposure[] = [];
+  for (const item of receivers) {
+    exposures.push({ itemId: item.id, sunIntervals: getSunIntervals(samples, item) });
+    yield exposures.length / receivers.length;
+  }
+  return exposures;
+}
+
 /** When each item is in sun on the trip date, in the order of `items`. */
 export function getDayExposure(plan: SunSite, items: readonly PlacedItem[]): ItemExposure[] {
-  const samples = getShadowSamples(plan, items, 'day');
-  return items
-    .filter(hasExposure)
-    .map((item) => ({ itemId: item.id, sunIntervals: getSunIntervals(samples, item) }));
+  return runToCompletion(computeDayExposure(plan, items));
 }

@@ -1,3 +1,5 @@
+import { CanvasShadeMap, CanvasSunReading } from '../sun/shadeMapLayers';
+import { CanvasGroundShadows, CanvasItemShade } from '../sun/sunLayers';
 import { CanvasLabels } from './CanvasLabels';
 import { ItemHandles } from './ItemHandles';
 import { OutlineHandles } from './OutlineHandles';
@@ -18,15 +20,15 @@ export function CanvasLayers() {
   return (
     <>
       <CanvasSite />
-      {/* shade map */}
+      <CanvasShadeMap />
       <CanvasGrid />
       <CanvasZones />
       <DraggedItem isZone />
-      {/* ground shadows */}
+      <CanvasGroundShadows />
       <CanvasClearances />
       <CanvasItems />
       <DraggedItem />
-      {/* shade on items */}
+      <CanvasItemShade />
       <CanvasWarnings />
       <DraggedItemOverlays />
       <CanvasLabels />
@@ -34,6 +36,7 @@ export function CanvasLayers() {
       <ScreenSpace testID="canvas-handles">
         <OutlineHandles />
         <ItemHandles />
+        <CanvasSunReading />
       </ScreenSpace>
     </>
   );

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { CanvasSunMarker } from '../sun/sunLayers';
 import { CanvasWind } from '../weather/CanvasWind';
 import { VertexLoupe } from './VertexLoupe';
 
@@ -9,7 +10,7 @@ export function CanvasMarkers() {
     <View className="pointer-events-none absolute inset-0">
       <CanvasWind />
 
-      {/* sun */}
+      <CanvasSunMarker />
 
       <VertexLoupe />
     </View>

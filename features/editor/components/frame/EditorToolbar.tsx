@@ -17,7 +17,7 @@ export function EditorToolbar() {
   const overlaySheet = useEditor((state) => state.overlaySheet);
 
   function getToggleProps(sheet: OverlaySheet) {
-    const isActive = overlaySheet === sheet;
+    const isActive = (overlaySheet === 'shadeMap' ? 'sun' : overlaySheet) === sheet;
     return { isActive, onPress: () => (isActive ? closeSheet() : openSheet(sheet)) };
   }
 

@@ -1,0 +1,115 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Pointer from 'lucide-react-native/icons/pointer';
+import Sun from 'lucide-react-native/icons/sun';
+import { View } from 'react-native';
+
+import { Button, CardTitle, Icon, ProgressBar, SegmentedControl, Text } from '~/components/ui';
+import {
+  dayPeriods,
+  formatSunMinutes,
+  getDaylight,
+  PolarNotice,
+  ShadeLegend,
+} from '~/features/sun';
+import { useTranslation } from '~/hooks/useTranslation';
+import { getCoordinates } from '~/lib/coordinates';
+
+import { useEditor, useEditorActions } from '../../hooks/useEditor';
+import { isOutlineClosed } from '../../util/selectors';
+import { SheetScrollView } from '../frame/SheetScrollView';
+import { useShadeMap, useSunReading } from './ShadeMapProvider';
+import { LocationPrompt, SheetPrompt } from './SheetPrompt';
+import { useSunSite } from './useSunSite';
+
+/** One row for the progress, the hint or the tapped value, so the sheet keeps its height. */
+function ShadeMapStatus() {
+  const { t } = useTranslation();
+  const { progress } = useShadeMap();
+  const reading = useSunReading();
+
+  if (progress !== null) {
+    return (
+      <View className="flex-row items-center gap-3">
+        <Text variant="secondary" color="mutedForeground" className="shrink">
+          {t('sun.shadeMap.progress')}
+        </Text>
+        <View className="min-w-16 flex-1">
+          <ProgressBar label={t('sun.shadeMap.progress')} fraction={progress} />
+        </View>
+      </View>
+    );
+  }
+
+  const sunMinutes = reading?.sunMinutes ?? null;
+  const hint = t(reading ? 'sun.shadeMap.outsideSite' : 'sun.shadeMap.hint');
+  const color = sunMinutes === null ? 'mutedForeground' : 'foreground';
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon icon={Pointer} size={15} color={color} />
+      <Text variant="secondary" color={color} aria-live="polite" className="flex-1 font-semibold">
+        {sunMinutes === null
+          ? hint
+          : t('sun.shadeMap.reading', { value: formatSunMinutes(sunMinutes, t) })}
+      </Text>
+    </View>
+  );
+}
+
+function ShadeMapContent() {
+  const { t } = useTranslation();
+  const { setDayPeriod, setMode } = useEditorActions();
+  const site = useSunSite();
+  const dayPeriod = useEditor((state) => state.dayPeriod);
+  const hasOutline = useEditor((state) => isOutlineClosed(state.document));
+  const { result: shadeMap } = useShadeMap();
+
+  const coordinates = getCoordinates(site);
+  if (!coordinates) return <LocationPrompt />;
+  if (getDaylight(site.tripDate, coordinates).kind === 'polarNight') {
+    return <PolarNotice kind="polarNight" />;
+  }
+  if (!hasOutline) {
+    return (
+      <SheetPrompt
+        icon={PenLine}
+        title={t('sun.shadeMap.noOutline.title')}
+        message={t('sun.shadeMap.noOutline.message')}
+        actionLabel={t('sun.shadeMap.noOutline.action')}
+        onPress={() => setMode('outline')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('sun.shadeMap.period')}
+        options={dayPeriods.map((value) => ({ value, label: t(`sun.shadeMap.periods.${value}`) }))}
+        value={dayPeriod}
+        onChange={setDayPeriod}
+      />
+      <ShadeLegend periodMinutes={shadeMap?.periodMinutes} />
+      <ShadeMapStatus />
+    </>
+  );
+}
+
+export function ShadeMapSheet() {
+  const { t } = useTranslation();
+  const { openSheet } = useEditorActions();
+  return (
+    <SheetScrollView>
+      <View className="-mb-1 flex-row items-center justify-between gap-3">
+        <CardTitle title={t('sun.shadeMap.title')} className="shrink" />
+        <Button
+          label={t('sun.shadeMap.showShadows')}
+          icon={Sun}
+          variant="outline"
+          size="small"
+          onPress={() => openSheet('sun')}
+        />
+      </View>
+      <ShadeMapContent />
+    </SheetScrollView>
+  );
+}

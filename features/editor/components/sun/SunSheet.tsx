@@ -1,0 +1,102 @@
+import Layers from 'lucide-react-native/icons/layers';
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button, CardTitle, IconButton } from '~/components/ui';
+import {
+  createSunDay,
+  ExposureList,
+  SunControls,
+  toSunOffsetMinutes,
+  toSunTime,
+  usePlayback,
+  type SunDay,
+} from '~/features/sun';
+import { useTranslation } from '~/hooks/useTranslation';
+import { getCoordinates } from '~/lib/coordinates';
+
+import { useEditor, useEditorActions, useItems } from '../../hooks/useEditor';
+import { SheetScrollView } from '../frame/SheetScrollView';
+import { LocationPrompt } from './SheetPrompt';
+import { useSunSite } from './useSunSite';
+
+/** Below this window width, in units of the text size, the sun's position needs the label's space. */
+const minLabelledButtonWidthPx = 385;
+
+function ShadeMapButton() {
+  const { t } = useTranslation();
+  const { openSheet } = useEditorActions();
+  const { width, fontScale } = useWindowDimensions();
+  const props = {
+    label: t('sun.shadeMap.title'),
+    icon: Layers,
+    onPress: () => openSheet('shadeMap'),
+  };
+  return width / fontScale < minLabelledButtonWidthPx ? (
+    <IconButton {...props} variant="outline" />
+  ) : (
+    <Button {...props} variant="outline" size="small" />
+  );
+}
+
+function SunDayView({ day }: { day: SunDay }) {
+  const { setSunOffset, setSweepTime, selectItem, setMode } = useEditorActions();
+  const site = useSunSite();
+  const items = useItems();
+  const selectedItemId = useEditor((state) => state.selectedItemId);
+  const sunOffsetMinutes = useEditor((state) => state.sunOffsetMinutes);
+  const time = toSunTime(sunOffsetMinutes, day.daylight);
+
+  function setTime(step: Date) {
+    setSunOffset(toSunOffsetMinutes(step, day.daylight));
+  }
+
+  const playback = usePlayback({
+    steps: day.steps,
+    time,
+    onTimeChange: setTime,
+    onSweep: setSweepTime,
+  });
+
+  return (
+    <>
+      <SunControls
+        day={day}
+        time={time}
+        isPlaying={playback.isPlaying}
+        action={<ShadeMapButton />}
+        onTimeChange={(step) => {
+          playback.stop();
+          setTime(step);
+        }}
+        onTogglePlay={playback.isPlaying ? playback.pause : playback.play}
+      />
+      <ExposureList
+        site={site}
+        items={items}
+        daylight={day.daylight}
+        time={time}
+        selectedItemId={selectedItemId}
+        onSelectItem={selectItem}
+        onPlaceGear={() => setMode('place')}
+      />
+    </>
+  );
+}
+
+export function SunSheet() {
+  const { t } = useTranslation();
+  const site = useSunSite();
+  const day = useMemo(() => {
+    const coordinates = getCoordinates(site);
+    return coordinates && createSunDay(site.tripDate, coordinates);
+  }, [site]);
+
+  if (day) return <SunDayView day={day} />;
+  return (
+    <SheetScrollView>
+      <CardTitle title={t('sun.title')} />
+      <LocationPrompt />
+    </SheetScrollView>
+  );
+}

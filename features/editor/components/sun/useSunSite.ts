@@ -1,0 +1,13 @@
+import type { SunSite } from '~/features/sun';
+
+import { useEditor } from '../../hooks/useEditor';
+
+/** Keeps its identity until the location, the date or north changes. */
+export function useSunSite(): SunSite {
+  return useEditor(({ details: { lat, lon, tripDate, northBearing } }) => ({
+    lat,
+    lon,
+    tripDate,
+    northBearing,
+  }));
+}

@@ -1,0 +1,89 @@
+import { Pressable, View } from 'react-native';
+
+import { Text } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+import { cn } from '~/lib/theme/cn';
+import { shadeMapColors } from '~/lib/theme/tokens';
+
+import type { TimeInterval } from '../util/daylight';
+import { formatReadout, formatSunIntervals, getDayPercent } from '../util/readout';
+
+const shadeColor = shadeMapColors[1];
+const sunColor = shadeMapColors[4];
+
+interface TimelineProps {
+  daylight: TimeInterval;
+  sunIntervals: readonly TimeInterval[];
+}
+
+function Timeline({ daylight, sunIntervals }: TimelineProps) {
+  return (
+    <View className="flex-1" style={{ backgroundColor: shadeColor }}>
+      {sunIntervals.map(({ start, end }) => (
+        <View
+          key={start.getTime()}
+          className="absolute inset-y-0"
+          style={{
+            left: `${getDayPercent(start, daylight)}%`,
+            right: `${100 - getDayPercent(end, daylight)}%`,
+            backgroundColor: sunColor,
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface ExposureRowProps {
+  name: string;
+  daylight: TimeInterval;
+  /** Undefined while it is being computed. */
+  sunIntervals: readonly TimeInterval[] | undefined;
+  time: Date;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One item's state at `time`, over its sun and shade for the day. */
+export function ExposureRow({
+  name,
+  daylight,
+  sunIntervals,
+  time,
+  isSelected,
+  onPress,
+}: ExposureRowProps) {
+  const { t } = useTranslation();
+  const readout = sunIntervals ? formatReadout(sunIntervals, time, t) : t('sun.readout.pending');
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${name} ${readout}`}
+      aria-selected={isSelected}
+      accessibilityHint={sunIntervals && formatSunIntervals(sunIntervals, t)}
+      onPress={onPress}
+      className={cn(
+        'min-h-11 justify-center gap-1 px-card py-1 active:opacity-70',
+        isSelected && 'bg-accent',
+      )}
+    >
+      <View className="flex-row items-baseline justify-between gap-3">
+        <Text variant="secondary" numberOfLines={1} className="min-w-16 flex-1 font-bold">
+          {name}
+        </Text>
+        <Text variant="secondary" color="mutedForeground" isTabular className="shrink text-right">
+          {readout}
+        </Text>
+      </View>
+      <View className="h-3 justify-center">
+        <View className="h-2 overflow-hidden rounded-full bg-muted">
+          {sunIntervals && <Timeline daylight={daylight} sunIntervals={sunIntervals} />}
+        </View>
+        <View
+          className="absolute inset-y-0 -ml-px w-0.5 rounded-full bg-foreground"
+          style={{ left: `${getDayPercent(time, daylight)}%` }}
+        />
+      </View>
+    </Pressable>
+  );
+}
