@@ -34,7 +34,7 @@ export function FormDialog<Values extends FieldValues, Output>({
   return (
     <Dialog
       title={title}
-      onClose={requestClose}
+      onClose={() => void requestClose()}
       footer={
         <Button label={submitLabel ?? t('common.save')} onPress={onSubmit} className="flex-1" />
       }

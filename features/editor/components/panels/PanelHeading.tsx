@@ -6,9 +6,10 @@ interface PanelHeadingProps {
   title: string;
   figure?: string;
   hint: string;
+  hintClassName?: string;
 }
 
-export function PanelHeading({ title, figure, hint }: PanelHeadingProps) {
+export function PanelHeading({ title, figure, hint, hintClassName }: PanelHeadingProps) {
   return (
     <View className="gap-1">
       <View className="min-h-6 flex-row items-center justify-between gap-3">
@@ -19,8 +20,12 @@ export function PanelHeading({ title, figure, hint }: PanelHeadingProps) {
           </Text>
         ) : null}
       </View>
-      {/* Two lines high for every hint, so that the canvas does not move between two taps. */}
-      <Text variant="secondary" color="mutedForeground" aria-live="polite" className="min-h-9">
+      <Text
+        variant="secondary"
+        color="mutedForeground"
+        aria-live="polite"
+        className={hintClassName}
+      >
         {hint}
       </Text>
     </View>

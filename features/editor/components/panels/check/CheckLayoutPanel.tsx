@@ -13,26 +13,38 @@ import {
   getIdsBySeverity,
   sortChecks,
 } from '../../../util/layoutWarnings';
+import { getSelectedItem } from '../../../util/selectors';
 import { ItemCheckRow } from './ItemCheckRow';
+import { NudgeBar } from './NudgeBar';
 
-export function CheckLayoutPanel() {
+/** What the check could not test, so that an empty result is never read as a guarantee. */
+function CheckLimits() {
   const { t } = useTranslation();
-  const { closeSheet } = useEditorActions();
   const plan = useEditorPlan();
-  const selectedItemId = useEditor((state) => state.selectedItemId);
-  const checks = checkItems(plan, useItems());
-  // Fixed while the list is open, so a row stays under the finger when its warning is resolved.
-  const [orderedIds] = useState(() => getIdsBySeverity(checks));
-
   const notes = [
     (plan.lat === null || plan.lon === null) && t('panels.check.needsLocation'),
     !plan.wind && t('panels.check.needsWind'),
     t('panels.check.disclaimer'),
   ].filter(Boolean);
+  return (
+    <Text variant="secondary" color="mutedForeground" className="px-2 py-1">
+      {notes.join(' ')}
+    </Text>
+  );
+}
+
+export function CheckLayoutPanel() {
+  const { t } = useTranslation();
+  const { closeSheet } = useEditorActions();
+  const selectedItem = useEditor(getSelectedItem);
+  const checks = checkItems(useEditorPlan(), useItems());
+  // Fixed while the list is open, so a row stays under the finger when its warning is resolved.
+  const [orderedIds] = useState(() => getIdsBySeverity(checks));
+  const [hadWarnings] = useState(() => countWarnings(checks) > 0);
 
   return (
     <>
-      <View className="flex-row items-center pb-2 pl-card pr-2">
+      <View className="flex-row items-center pb-1 pl-card pr-2">
         <View className="flex-1">
           <CardTitle title={t('panels.check.title')} />
           <Text variant="subheading" aria-live="polite">
@@ -48,18 +60,13 @@ export function CheckLayoutPanel() {
       </View>
       <FlatList
         data={sortChecks(checks, orderedIds)}
-        extraData={selectedItemId}
         keyExtractor={({ item }) => item.id}
-        renderItem={({ item: check }) => (
-          <ItemCheckRow check={check} isSelected={check.item.id === selectedItemId} />
-        )}
-        ListHeaderComponent={
-          <Text variant="secondary" color="mutedForeground" className="px-2 pb-1">
-            {notes.join(' ')}
-          </Text>
-        }
+        renderItem={({ item: check }) => <ItemCheckRow check={check} />}
+        ListHeaderComponent={hadWarnings ? null : <CheckLimits />}
+        ListFooterComponent={hadWarnings ? <CheckLimits /> : null}
         contentContainerClassName="gap-1 px-2.5 pb-3"
       />
+      {selectedItem && <NudgeBar item={selectedItem} />}
     </>
   );
 }

@@ -1,49 +1,86 @@
-import { Pressable, View } from 'react-native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, Pressable, View, type AccessibilityActionEvent } from 'react-native';
 
-import { Text } from '~/components/ui';
+import { IconButton, Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getItemName } from '~/lib/items/itemName';
 import { cn } from '~/lib/theme/cn';
 
 import { useEditor, useEditorActions } from '../../../hooks/useEditor';
-import { describeItem, formatWarning } from '../../../util/itemDescriptions';
+import { describeItem, formatPosition, formatWarning } from '../../../util/itemDescriptions';
 import type { ItemCheck } from '../../../util/layoutWarnings';
 import { ItemAvatar } from '../ItemAvatar';
 import { WarningBadges } from '../WarningBadges';
-import { NudgeControls } from './NudgeControls';
+import { getItemNudges } from './itemNudges';
 
-export function ItemCheckRow({ check, isSelected }: { check: ItemCheck; isSelected: boolean }) {
+/** Speaks `text` when it changes while `isEnabled`. A live region would be silent on iOS. */
+function useChangeAnnouncement(text: string, isEnabled: boolean) {
+  const previousTextRef = useRef(text);
+  useEffect(() => {
+    const hasChanged = text !== previousTextRef.current;
+    previousTextRef.current = text;
+    if (hasChanged && isEnabled) AccessibilityInfo.announceForAccessibility(text);
+  }, [isEnabled, text]);
+}
+
+/** A screen reader offers the item's nudges as actions of the row. */
+export function ItemCheckRow({ check: { item, warnings } }: { check: ItemCheck }) {
   const { t } = useTranslation();
-  const { selectItem } = useEditorActions();
+  const { closeSheet, selectItem, updateItem } = useEditorActions();
   const northBearing = useEditor((state) => state.details.northBearing);
-  const { item, warnings } = check;
+  const isSelected = useEditor((state) => state.selectedItemId === item.id);
   const name = getItemName(item, t);
-  const description = describeItem(item, northBearing, t);
+  const position = formatPosition(item, t);
+  const warningTexts = warnings.map((warning) => formatWarning(warning, t));
+  const nudges = item.locked ? [] : getItemNudges(item, t);
+  useChangeAnnouncement([position, ...warningTexts].join(', '), isSelected);
+
+  function applyNudge({ nativeEvent }: AccessibilityActionEvent) {
+    const nudge = nudges.find(({ label }) => label === nativeEvent.actionName);
+    selectItem(item.id);
+    if (nudge) updateItem(item.id, nudge.changes);
+  }
 
   return (
-    <View className={cn('rounded-tile px-2', isSelected && 'bg-background')}>
+    <View
+      className={cn(
+        'flex-row rounded-tile border pl-2',
+        isSelected ? 'border-primary bg-background' : 'border-transparent',
+      )}
+    >
       <Pressable
         role="button"
-        aria-label={[name, ...warnings.map((warning) => formatWarning(warning, t))].join(', ')}
-        aria-expanded={isSelected}
-        accessibilityHint={description}
-        onPress={() => selectItem(isSelected ? null : item.id)}
-        className="flex-row items-center gap-3 py-1.5 active:opacity-60"
+        aria-label={[name, ...warningTexts].join(', ')}
+        aria-selected={isSelected}
+        accessibilityHint={position}
+        accessibilityActions={nudges.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={applyNudge}
+        onPress={() => selectItem(item.id)}
+        className="flex-1 flex-row gap-3 py-1.5 active:opacity-60"
       >
         <ItemAvatar item={item} />
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1 justify-center gap-0.5">
           <Text numberOfLines={2} className="font-semibold">
-            {name}
+            {item.locked ? `${name} · ${t('panels.inspector.locked')}` : name}
           </Text>
           <WarningBadges warnings={warnings} />
           {warnings.length === 0 && (
             <Text variant="secondary" color="mutedForeground">
-              {description}
+              {describeItem(item, northBearing, t)}
             </Text>
           )}
         </View>
       </Pressable>
-      {isSelected && <NudgeControls check={check} />}
+      {isSelected && (
+        <IconButton
+          label={t('common.edit')}
+          icon={Pencil}
+          color="primary"
+          onPress={closeSheet}
+          className="mt-1.5"
+        />
+      )}
     </View>
   );
 }

@@ -2,19 +2,21 @@ import Anchor from 'lucide-react-native/icons/anchor';
 import { View } from 'react-native';
 
 import { Stepper, SwitchRow, Text } from '~/components/ui';
-import type { PlacedItem } from '~/features/plan';
+import { getClearanceWarnings, type PlacedItem } from '~/features/plan';
 import { isShelter } from '~/features/weather';
 import { useTranslation } from '~/hooks/useTranslation';
 import { maxGuyLineMarginM } from '~/lib/items/itemKinds';
 
-import { useEditorActions } from '../../../hooks/useEditor';
+import { useEditorActions, useEditorPlan } from '../../../hooks/useEditor';
 import { getTypicalGuyLineMargin } from '../../../util/itemTemplates';
+import { WarningBadges } from '../WarningBadges';
 
 const marginStepM = 0.25;
 
 export function GuyLineOptions({ item }: { item: PlacedItem }) {
   const { t } = useTranslation();
   const { updateItem } = useEditorActions();
+  const hasPegsOutside = getClearanceWarnings(useEditorPlan(), [item]).pegsOutsideIds.size > 0;
   const marginM = item.guyLineMarginM;
   // An imported item of any kind may have a margin, which must stay removable.
   if (marginM === undefined && !isShelter(item)) return null;
@@ -45,6 +47,11 @@ export function GuyLineOptions({ item }: { item: PlacedItem }) {
             step={marginStepM}
             onChange={setMargin}
           />
+        </View>
+      )}
+      {hasPegsOutside && (
+        <View className="pb-1 pl-8">
+          <WarningBadges warnings={[{ type: 'pegsOutside' }]} />
         </View>
       )}
     </>

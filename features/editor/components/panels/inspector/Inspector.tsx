@@ -18,7 +18,18 @@ import { SizeControls } from './SizeControls';
 export function Inspector({ item }: { item: PlacedItem }) {
   const { t } = useTranslation();
   const warnings = checkItems(useEditorPlan(), useItems(), [item])[0]?.warnings ?? [];
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isOptionsPage, setIsOptionsPage] = useState(false);
+
+  if (isOptionsPage) {
+    return (
+      <SheetScrollView
+        key="options"
+        header={<InspectorHeader item={item} onBack={() => setIsOptionsPage(false)} />}
+      >
+        <ItemOptions item={item} />
+      </SheetScrollView>
+    );
+  }
 
   return (
     <SheetScrollView header={<InspectorHeader item={item} />}>
@@ -29,12 +40,10 @@ export function Inspector({ item }: { item: PlacedItem }) {
         <IconButton
           label={t('panels.inspector.moreOptions')}
           icon={SlidersHorizontal}
-          variant={isExpanded ? 'primary' : 'outline'}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          variant="outline"
+          onPress={() => setIsOptionsPage(true)}
         />
       </View>
-      {isExpanded && <ItemOptions item={item} />}
     </SheetScrollView>
   );
 }

@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Copy from 'lucide-react-native/icons/copy';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -15,7 +16,13 @@ import { describeItem } from '../../../util/itemDescriptions';
 import { ItemAvatar } from '../ItemAvatar';
 import { LabelDialog } from './LabelDialog';
 
-export function InspectorHeader({ item }: { item: PlacedItem }) {
+interface InspectorHeaderProps {
+  item: PlacedItem;
+  /** Replaces the item's picture with a back button. */
+  onBack?: () => void;
+}
+
+export function InspectorHeader({ item, onBack }: InspectorHeaderProps) {
   const { t } = useTranslation();
   const { deleteItem, duplicateItem, updateItem } = useEditorActions();
   const northBearing = useEditor((state) => state.details.northBearing);
@@ -25,14 +32,23 @@ export function InspectorHeader({ item }: { item: PlacedItem }) {
 
   return (
     <View className="-mr-2 flex-row items-center">
+      {onBack && (
+        <IconButton
+          label={t('panels.inspector.closeOptions')}
+          icon={ChevronLeft}
+          variant="secondary"
+          onPress={onBack}
+          className="mr-3"
+        />
+      )}
       <Pressable
         role="button"
         aria-label={t('panels.inspector.rename', { name })}
         accessibilityHint={description}
         onPress={() => setIsRenaming(true)}
-        className="flex-1 flex-row items-center gap-3 active:opacity-70"
+        className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-70"
       >
-        <ItemAvatar item={item} />
+        {!onBack && <ItemAvatar item={item} />}
         <View className="flex-1">
           <View className="flex-row items-center gap-1.5">
             <Text variant="subheading" numberOfLines={1} className="shrink">

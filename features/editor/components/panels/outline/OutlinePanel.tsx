@@ -36,6 +36,8 @@ function OutlineHeading() {
       title={t('panels.outline.title')}
       figure={areaM2 > 0 ? t('panels.outline.area', { area: areaM2 }) : undefined}
       hint={t(`panels.outline.hints.${phase}`)}
+      // Two lines high for every hint, so that the canvas does not move between two taps.
+      hintClassName="min-h-9"
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -13,18 +13,21 @@ import { PaletteGrid } from './PaletteGrid';
 import { TemplateGrid } from './TemplateGrid';
 
 const tabs = ['items', 'presets', 'gear'] as const;
+/** On a shorter screen the button would hide the tiles. The other two modes still offer it. */
+const minStarterWindowHeightPx = 700;
 const presetTemplates = itemVariants.map(getVariantTemplate);
 
 export function PlacePanel() {
   const { t } = useTranslation();
   const { addItem } = useEditorActions();
   const canUseStarter = useCanUseStarter();
+  const hasStarterSpace = useWindowDimensions().height >= minStarterWindowHeightPx;
   const [tab, setTab] = useState<(typeof tabs)[number]>('items');
 
   return (
     <>
       <View className="gap-2 px-card pb-2">
-        {canUseStarter && <StarterButton size="small" />}
+        {canUseStarter && hasStarterSpace && <StarterButton size="small" />}
         <SegmentedControl
           label={t('panels.place.source')}
           options={tabs.map((value) => ({ value, label: t(`panels.place.tabs.${value}`) }))}
