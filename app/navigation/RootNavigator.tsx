@@ -1,6 +1,12 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 
+import { useSetting } from '~/features/settings';
 import { useTheme } from '~/hooks/useTheme';
 
 import { DiaryEntryScreen } from '../diary/DiaryEntryScreen';
@@ -16,11 +22,17 @@ import { ImportBackupScreen } from '../settings/ImportBackupScreen';
 import { TutorialScreen } from '../settings/TutorialScreen';
 import { HomeTabs } from './HomeTabs';
 import type { StackParams } from './routes';
+import { useIncomingFiles } from './useIncomingFiles';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootNavigator() {
   const { colors, colorScheme } = useTheme();
+  const tutorialSeen = useSetting('tutorialSeen');
+  const navigationRef = useNavigationContainerRef<StackParams>();
+  const [isReady, setIsReady] = useState(false);
+  useIncomingFiles(isReady ? navigationRef : null);
+
   const navigationTheme = {
     ...DefaultTheme,
     dark: colorScheme === 'dark',
@@ -28,8 +40,16 @@ export function RootNavigator() {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        initialRouteName={tutorialSeen ? 'Home' : 'Tutorial'}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Tutorial" component={TutorialScreen} />
         <Stack.Screen name="PlanForm" component={PlanFormScreen} />

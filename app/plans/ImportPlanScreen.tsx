@@ -1,5 +1,78 @@
-import { StackScreen } from '~/components/ui';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import Download from 'lucide-react-native/icons/download';
+import { ActivityIndicator } from 'react-native';
 
-export function ImportPlanScreen() {
-  return <StackScreen title="ImportPlan" />;
+import { Button, Notice, ScrollScreen, StackScreen, Text } from '~/components/ui';
+import type { Plan, PlanWithItems } from '~/features/plan';
+import {
+  describePlanFileRefusal,
+  PlanFilePreview,
+  useImportPlan,
+  usePlanFile,
+} from '~/features/planFile';
+import { useSubmitLock } from '~/hooks/useSubmitLock';
+import { useTheme } from '~/hooks/useTheme';
+import { useToast } from '~/hooks/useToast';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { RefusedFile } from '../import/RefusedFile';
+import type { StackRouteProps } from '../navigation/routes';
+
+interface ImportPreviewProps {
+  source: PlanWithItems;
+  onImported: (plan: Plan) => void;
+}
+
+function ImportPreview({ source, onImported }: ImportPreviewProps) {
+  const { t } = useTranslation();
+  const { history, importPlan } = useImportPlan(source);
+  const importOnce = useSubmitLock<void>(() => onImported(importPlan()));
+  const isDuplicate = history === 'sameVersion' || history === 'ownPlan';
+  return (
+    <ScrollScreen
+      title={t('planFile.import.title')}
+      footer={
+        <Button
+          label={t(isDuplicate ? 'planFile.import.confirmAgain' : 'planFile.import.confirm')}
+          icon={Download}
+          onPress={() => importOnce()}
+        />
+      }
+    >
+      {history !== 'none' && (
+        <Notice
+          icon={CopyCheck}
+          message={t(`planFile.history.${history}`)}
+          detail={t('planFile.history.detail')}
+        />
+      )}
+      <PlanFilePreview plan={source.plan} items={source.items} />
+      <Text variant="secondary" color="mutedForeground" className="px-card text-center">
+        {t('planFile.import.explanation')}
+      </Text>
+    </ScrollScreen>
+  );
+}
+
+export function ImportPlanScreen({ navigation, route }: StackRouteProps<'ImportPlan'>) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const showToast = useToast();
+  const result = usePlanFile(route.params.uri);
+
+  function openImportedPlan(plan: Plan) {
+    navigation.replace('Editor', { planId: plan.id });
+    void showToast({ message: t('planFile.import.done') });
+  }
+
+  if (result?.ok) return <ImportPreview source={result} onImported={openImportedPlan} />;
+  return (
+    <StackScreen title={t('planFile.import.title')}>
+      {result ? (
+        <RefusedFile expectedKind="plan" {...describePlanFileRefusal(result, t)} />
+      ) : (
+        <ActivityIndicator size="large" color={colors.primary} className="flex-1" />
+      )}
+    </StackScreen>
+  );
 }

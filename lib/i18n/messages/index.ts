@@ -13,5 +13,6 @@ export { settings } from './settings';
 export { share } from './share';
 export { suggestion } from './suggestion';
 export { sun } from './sun';
+export { transfer } from './transfer';
 export { tutorial } from './tutorial';
 export { weather } from './weather';

@@ -1,0 +1,60 @@
+import { toCalendarDate } from '~/lib/calendarDate';
+import { fileTypes } from '~/lib/fileTypes';
+import type { Database } from '~/lib/storage/database';
+import { encodeRecord } from '~/lib/storage/recordType';
+import type { Services } from '~/services';
+
+import {
+  backupFormat,
+  backupVersion,
+  collectRecords,
+  recordTypeNames,
+  recordTypesByName,
+} from '../model/backup';
+import { createProgressReporter, type TransferOptions } from './progressReporter';
+
+/** Writes a temporary backup file, one line at a time, and returns its URI. A failure leaves none. */
+export async function exportBackup(
+  database: Database,
+  { files, photoFiles, getNow }: Pick<Services, 'files' | 'photoFiles' | 'getNow'>,
+  options: TransferOptions,
+): Promise<string> {
+  const reportProgress = createProgressReporter(options);
+  const records = collectRecords((name) =>
+    database.getCollection(recordTypesByName[name]).getAll(),
+  );
+  const referencedNames = new Set(records.diary.flatMap((entry) => entry.photoUris));
+  const photoNames = (await photoFiles.listNames()).filter((name) => referencedNames.has(name));
+  const counts = {
+    ...Object.fromEntries(recordTypeNames.map((name) => [name, records[name].length])),
+    photo: photoNames.length,
+  };
+  // The header and the closing line are not in `counts`.
+  const lineCount = Object.values(counts).reduce((sum, count) => sum + count, 2);
+
+  const now = getNow();
+  const uri = await files.create(`Sunpitch ${toCalendarDate(now)}.${fileTypes.backup.extension}`);
+  let writtenCount = 0;
+
+  async function writeLine(line: object) {
+    await files.appendText(uri, `${JSON.stringify(line)}\n`);
+    await reportProgress(++writtenCount / lineCount);
+  }
+
+  try {
+    await writeLine({ format: backupFormat, version: backupVersion, createdAt: now.toISOString() });
+    for (const type of recordTypeNames) {
+      for (const value of records[type]) {
+        await writeLine({ type, ...encodeRecord(recordTypesByName[type], value) });
+      }
+    }
+    for (const name of photoNames) {
+      await writeLine({ type: 'photo', name, base64: await photoFiles.readBase64(name) });
+    }
+    await writeLine({ type: 'end', counts });
+    return uri;
+  } catch (error) {
+    await files.remove(uri);
+    throw error;
+  }
+}

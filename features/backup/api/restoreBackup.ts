@@ -1,0 +1,44 @@
+import type { Database } from '~/lib/storage/database';
+import type { Services } from '~/services';
+
+import { photoLineSchema, recordTypeNames, recordTypesByName, type Backup } from '../model/backup';
+import { getAdditionCount, type Merge } from '../util/mergeBackup';
+import { parseBackupLine } from '../util/parseBackupLine';
+import { createProgressReporter, type TransferOptions } from './progressReporter';
+
+/**
+ * Writes `merge`, and rejects at the first failed write or once aborted. The order makes every
+ * prefix a state that a later import completes: settings while the install is still empty, a
+ * record after those that it refers to, and photos before the diary entries that list them.
+ */
+export async function restoreBackup(
+  { uri, backup, merge }: { uri: string; backup: Backup; merge: Merge },
+  database: Database,
+  { files, photoFiles }: Pick<Services, 'files' | 'photoFiles'>,
+  options: TransferOptions,
+): Promise<void> {
+  const reportProgress = createProgressReporter(options);
+  const writeCount = getAdditionCount(merge);
+  let writtenCount = 0;
+
+  async function writePhotos() {
+    for (const { sourceName, name } of merge.photos) {
+      await reportProgress(writtenCount++ / writeCount);
+      const range = backup.photoLines.get(sourceName);
+      const bytes = range && (await files.readBytes(uri, range.offset, range.byteCount));
+      const line = bytes && parseBackupLine(bytes, photoLineSchema);
+      if (!line) throw new Error(`Photo "${sourceName}" is no longer readable in "${uri}"`);
+      await photoFiles.writeBase64(name, line.base64);
+    }
+  }
+
+  for (const typeName of recordTypeNames) {
+    if (typeName === 'diary') await writePhotos();
+    const collection = database.getCollection(recordTypesByName[typeName]);
+    for (const value of merge.records[typeName]) {
+      await reportProgress(writtenCount++ / writeCount);
+      const isSaved = await collection.save(value);
+      if (!isSaved) throw new Error(`A record of type "${typeName}" did not reach storage`);
+    }
+  }
+}

@@ -1,0 +1,112 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Backpack from 'lucide-react-native/icons/backpack';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Copy from 'lucide-react-native/icons/copy';
+import Images from 'lucide-react-native/icons/images';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Settings from 'lucide-react-native/icons/settings';
+import Tent from 'lucide-react-native/icons/tent';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+
+import { Badge, Card, IconBadge, Notice, Text } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+import { formatDate, formatTime } from '~/lib/format';
+
+import type { SummaryStatus } from '../hooks/useBackupImport';
+import type { Backup } from '../model/backup';
+import type { Merge } from '../util/mergeBackup';
+
+const rows = [
+  { name: 'plan', icon: Tent },
+  { name: 'gear', icon: Backpack },
+  { name: 'checklist', icon: ListChecks },
+  { name: 'diary', icon: BookOpen },
+  { name: 'photo', icon: Images },
+] as const;
+
+const headerIcons = {
+  ready: { icon: Archive, tone: 'primary' },
+  stopped: { icon: CirclePause, tone: 'warning' },
+  failed: { icon: TriangleAlert, tone: 'destructive' },
+  upToDate: { icon: Check, tone: 'primary' },
+  done: { icon: Check, tone: 'primary' },
+} as const;
+
+interface BackupSummaryProps {
+  status: SummaryStatus;
+  backup: Backup;
+  merge: Merge;
+}
+
+function CountRow({
+  name,
+  icon,
+  status,
+  backup,
+  merge,
+}: BackupSummaryProps & (typeof rows)[number]) {
+  const { t } = useTranslation();
+  const totalCount = name === 'photo' ? backup.photoLines.size : backup.records[name].length;
+  const count = (name === 'photo' ? merge.photos : merge.records[name]).length;
+  const label = t(`backup.counts.${name}`, { count: totalCount });
+  const addedLabel = t(status === 'done' ? 'backup.import.added' : 'backup.import.new', { count });
+  return (
+    <View accessible className="min-h-[52px] flex-row items-center gap-3">
+      <IconBadge icon={icon} tone={totalCount > 0 ? 'primary' : 'mutedForeground'} />
+      <Text variant="subheading" className="flex-1 font-semibold">
+        {label}
+      </Text>
+      {count > 0 && <Badge label={addedLabel} />}
+      {count === 0 && totalCount > 0 && (
+        <Badge label={t('backup.import.present')} tone="mutedForeground" />
+      )}
+    </View>
+  );
+}
+
+/** What the backup holds, and what importing it adds or has added. */
+export function BackupSummary(props: BackupSummaryProps) {
+  const { status, backup, merge } = props;
+  const { createdAt } = backup;
+  const { t, language } = useTranslation();
+  return (
+    <>
+      <View aria-live="polite" className="items-center gap-2 px-card py-3">
+        <IconBadge {...headerIcons[status]} isLarge />
+        <Text role="heading" variant="heading" className="pt-1 text-center">
+          {t(`backup.status.${status}.title`)}
+        </Text>
+        <Text color="mutedForeground" className="text-center">
+          {t(`backup.status.${status}.message`)}
+        </Text>
+      </View>
+      <Card className="py-3">
+        {createdAt && (
+          <Text variant="secondary" color="mutedForeground" className="py-1.5 font-semibold">
+            {t('backup.import.createdAt', {
+              date: formatDate(createdAt, language, 'full'),
+              time: formatTime(createdAt),
+            })}
+          </Text>
+        )}
+        {rows.map((row) => (
+          <CountRow key={row.name} {...row} {...props} />
+        ))}
+      </Card>
+      {merge.copyCount > 0 && (
+        <Notice
+          icon={Copy}
+          tone="wind"
+          message={t('backup.import.copies', { count: merge.copyCount })}
+          detail={t('backup.import.copiesDetail')}
+        />
+      )}
+      {merge.records.settings.length > 0 && (
+        <Notice icon={Settings} tone="primary" message={t('backup.import.settings')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { getCopyName } from '~/features/plan';
+import { useDatabase } from '~/hooks/useDatabase';
+import { useExclusiveAction } from '~/hooks/useExclusiveAction';
+import { useServices } from '~/hooks/useServices';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { readBackup } from '../api/readBackup';
+import { restoreBackup } from '../api/restoreBackup';
+import type { Backup, BackupRefusal } from '../model/backup';
+import { getAdditionCount, mergeBackup, type Merge } from '../util/mergeBackup';
+
+/** `ready`, `stopped` and `failed` offer the import; `upToDate` has nothing to add. */
+export type SummaryStatus = 'ready' | 'stopped' | 'failed' | 'upToDate' | 'done';
+
+type ImportState =
+  | { status: 'checking' | 'restoring'; fraction: number }
+  | { status: 'refused'; refusal: BackupRefusal }
+  | { status: SummaryStatus; backup: Backup; merge: Merge };
+
+/** Validates the temporary file at `uri`, imports it on request, and deletes it on unmount. */
+export function useBackupImport(uri: string) {
+  const database = useDatabase();
+  const services = useServices();
+  const { files, photoFiles } = services;
+  const { t } = useTranslation();
+  const [state, setState] = useState<ImportState>({ status: 'checking', fraction: 0 });
+  const controllerRef = useRef<AbortController>(null);
+
+  function startTransfer(status: 'checking' | 'restoring') {
+    controllerRef.current = new AbortController();
+    const onProgress = (fraction: number) => setState({ status, fraction });
+    return { signal: controllerRef.current.signal, onProgress };
+  }
+
+  async function getMerge(backup: Backup) {
+    return mergeBackup(backup, {
+      getCollection: database.getCollection,
+      photoNames: new Set(await photoFiles.listNames().catch(() => [])),
+      getPlanCopyName: (name) => getCopyName(name, t),
+    });
+  }
+
+  const checkFile = useEffectEvent(async () => {
+    const result = await readBackup(files, uri, startTransfer('checking'));
+    if (!result.ok) return setState({ status: 'refused', refusal: result });
+    const merge = await getMerge(result.backup);
+    const status = getAdditionCount(merge) === 0 ? 'upToDate' : 'ready';
+    setState({ status, backup: result.backup, merge });
+  });
+
+  useEffect(() => {
+    void checkFile();
+    return () => {
+      controllerRef.current?.abort();
+      void files.remove(uri);
+    };
+  }, [files, uri]);
+
+  const { run: restore } = useExclusiveAction(async (backup: Backup) => {
+    const options = startTransfer('restoring');
+    await database.retryFailedWrites();
+    // Merged again, because another import can have run since the preview.
+    const merge = await getMerge(backup);
+    await restoreBackup({ uri, backup, merge }, database, services, options).then(
+      () => setState({ status: 'done', backup, merge }),
+      async () => {
+        const status = options.signal.aborted ? 'stopped' : 'failed';
+        setState({ status, backup, merge: await getMerge(backup) });
+      },
+    );
+  });
+
+  return { state, restore, stop: () => controllerRef.current?.abort() };
+}

@@ -1,0 +1,6 @@
+export { BackupSummary } from './components/BackupSummary';
+export { ExportBackupRow } from './components/ExportBackupRow';
+export { TransferProgress } from './components/TransferProgress';
+export { useBackupImport } from './hooks/useBackupImport';
+export { describeBackupRefusal } from './util/describeRefusal';
+export { isBackupStart } from './util/parseBackupLine';

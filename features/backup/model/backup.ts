@@ -1,0 +1,101 @@
+import { z } from 'zod';
+
+import { checklistRecordType, type Checklist } from '~/features/checklist/model/checklist';
+import {
+  diaryRecordType,
+  photoNameSchema,
+  type DiaryEntry,
+} from '~/features/diary/model/diaryEntry';
+import { gearRecordType, type GearItem } from '~/features/gear/model/gearItem';
+import { planRecordType, type PlanRecord } from '~/features/plan/model/plan';
+import { settingsRecordType, type Settings } from '~/features/settings/model/settings';
+import type { RecordType } from '~/lib/storage/recordType';
+
+export const backupFormat = 'campbackup';
+export const backupVersion = 1;
+
+/** A photo line is about 0.5 MB, and 200 trips with six photos each are about 2,000 lines. */
+export const maxLineSizeMb = 8;
+export const maxLineBytes = maxLineSizeMb * 1024 * 1024;
+export const maxLineCount = 50_000;
+
+/** Keyed by record type name. The weather cache is disposable and is not backed up. */
+export interface BackupRecords {
+  settings: Settings[];
+  gear: GearItem[];
+  plan: PlanRecord[];
+  checklist: Checklist[];
+  diary: DiaryEntry[];
+}
+export type RecordTypeName = keyof BackupRecords;
+
+/** In write order: a record follows the records that it refers to. */
+export const recordTypeNames = ['settings', 'gear', 'plan', 'checklist', 'diary'] as const;
+
+export const recordTypesByName: Record<RecordTypeName, RecordType<unknown>> = {
+  settings: settingsRecordType,
+  gear: gearRecordType,
+  plan: planRecordType,
+  checklist: checklistRecordType,
+  diary: diaryRecordType,
+};
+
+/** `getValues` must return values of the record type with that name. */
+export function collectRecords(getValues: (name: RecordTypeName) => unknown[]): BackupRecords {
+  const entries = recordTypeNames.map((name) => [name, getValues(name)]);
+  return Object.fromEntries(entries) as BackupRecords;
+}
+
+export const headerSchema = z.object({
+  format: z.literal(backupFormat),
+  version: z.int().min(backupVersion),
+  createdAt: z.iso.datetime({ offset: true }).nullish(),
+});
+
+// Not z.base64(), which decodes the whole photo to validate it.
+const base64Schema = z
+  .string()
+  .regex(/^[A-Za-z0-9+/]*={0,2}$/)
+  .refine((text) => text.length % 4 === 0);
+
+export const photoLineSchema = z.object({
+  type: z.literal('photo'),
+  name: photoNameSchema,
+  base64: base64Schema,
+});
+
+export const bodyLineSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(recordTypeNames), version: z.unknown(), data: z.unknown() }),
+  photoLineSchema,
+  z.object({ type: z.literal('end'), counts: z.record(z.string(), z.int()) }),
+]);
+
+export interface ByteRange {
+  offset: number;
+  byteCount: number;
+}
+
+/** A validated backup file. The photos stay in the file; only their positions are in memory. */
+export interface Backup {
+  createdAt: Date | null;
+  records: BackupRecords;
+  photoLines: ReadonlyMap<string, ByteRange>;
+}
+
+export type BackupError =
+  | 'unreadable'
+  | 'notBackup'
+  | 'newerVersion'
+  | 'incomplete'
+  | 'invalidLine'
+  | 'lineTooLong'
+  | 'tooManyLines';
+
+export interface BackupRefusal {
+  ok: false;
+  reason: BackupError;
+  /** One-based. */
+  lineNumber?: number;
+}
+
+export type BackupResult = { ok: true; backup: Backup } | BackupRefusal;

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { diaryRecordType } from '~/features/diary';
+import { planRecordType, useCopyPlan, type Plan, type PlanWithItems } from '~/features/plan';
+import { useCollection } from '~/hooks/useDatabase';
+import { useServices } from '~/hooks/useServices';
+
+import { getImportHistory } from '../util/importHistory';
+
+export function useImportPlan(source: PlanWithItems) {
+  const { generateId } = useServices();
+  const copyPlan = useCopyPlan();
+  const plans = useCollection(planRecordType);
+  const diary = useCollection(diaryRecordType);
+
+  // Read once, so that the import itself does not change the notice while the screen closes.
+  const [history] = useState(() =>
+    getImportHistory(source, {
+      diaryEntries: diary.getAll(),
+      hasPlanWithSourceId: plans.get(source.plan.id) !== undefined,
+    }),
+  );
+
+  /** The plan is written first, so a stop between the writes never marks a lost plan as imported. */
+  function importPlan(): Plan {
+    const plan = copyPlan(source, {});
+    void diary.save({
+      id: generateId(),
+      planSnapshot: { plan: source.plan, items: source.items },
+      visitDate: source.plan.tripDate,
+      notes: '',
+      photoUris: [],
+      sourceImported: true,
+    });
+    return plan;
+  }
+
+  return { history, importPlan };
+}
