@@ -1,4 +1,3 @@
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
@@ -21,12 +20,11 @@ function EmptyLayoutActions() {
   const canUseStarter = useCanUseStarter();
   return (
     <View className="flex-row gap-2">
-      {canUseStarter && <StarterButton className="flex-auto px-3" />}
+      {canUseStarter && <StarterButton className="flex-auto px-2" />}
       <Button
         label={t('panels.select.placeItems')}
-        icon={CirclePlus}
         onPress={() => setMode('place')}
-        className="flex-auto px-3"
+        className="flex-auto px-2"
       />
     </View>
   );

@@ -7,7 +7,6 @@ import { useTranslation } from '~/hooks/useTranslation';
 import type { Translate } from '~/lib/i18n/translator';
 import { heightSchema, sizeSchema, type ItemShape } from '~/lib/items/itemKinds';
 import { roundTo } from '~/lib/math';
-import { cn } from '~/lib/theme/cn';
 
 import { NumberDialog, type NumberField } from './NumberDialog';
 
@@ -45,10 +44,7 @@ export function SizeControls({ item }: { item: PlacedItem }) {
           })}
           disabled={item.locked}
           onPress={() => setEditedName(name)}
-          className={cn(
-            'min-h-11 flex-1 rounded-field bg-background px-3 py-1.5 active:bg-accent',
-            item.locked && 'opacity-40',
-          )}
+          className="min-h-11 flex-1 rounded-field bg-background px-3 py-1.5 active:bg-accent"
         >
           <Text
             variant="secondary"

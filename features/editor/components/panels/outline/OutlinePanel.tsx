@@ -72,7 +72,7 @@ export function OutlinePanel() {
             icon={RectangleHorizontal}
             variant="secondary"
             onPress={() => setIsRectangleOpen(true)}
-            className="flex-auto px-3"
+            className="flex-auto px-2"
           />
         ) : (
           <Button
@@ -80,7 +80,7 @@ export function OutlinePanel() {
             icon={Trash}
             variant="destructive"
             onPress={() => deleteVertex(selectedVertexIndex)}
-            className="flex-auto px-3"
+            className="flex-auto px-2"
           />
         )}
         {hasVertices && (
@@ -88,10 +88,10 @@ export function OutlinePanel() {
             label={t('common.done')}
             icon={Check}
             onPress={finishOutline}
-            className="flex-auto px-3"
+            className="flex-auto px-2"
           />
         )}
-        {!hasVertices && canUseStarter && <StarterButton className="flex-auto px-3" />}
+        {!hasVertices && canUseStarter && <StarterButton className="flex-auto px-2" />}
       </View>
       {isRectangleOpen && <RectangleDialog onClose={() => setIsRectangleOpen(false)} />}
     </SheetScrollView>

@@ -21,22 +21,24 @@ export function GearGrid() {
       templates={templates}
       onPress={addItem}
       emptyState={
-        <View className="items-center gap-1 px-6 pt-2">
+        <View className="mx-[3px] mt-[3px] flex-row items-center gap-3 rounded-tile bg-background p-3">
           <IconBadge icon={Backpack} />
-          <Text variant="subheading">{t('panels.place.noGearTitle')}</Text>
-          <Text variant="secondary" color="mutedForeground" className="text-center">
-            {t('panels.place.noGearMessage')}
-          </Text>
+          <View className="flex-1">
+            <Text variant="subheading">{t('panels.place.noGearTitle')}</Text>
+            <Text variant="secondary" color="mutedForeground">
+              {t('panels.place.noGearMessage')}
+            </Text>
+          </View>
         </View>
       }
       footer={
         <Button
           label={t('panels.place.addGear')}
           icon={Plus}
-          variant={templates.length === 0 ? 'primary' : 'ghost'}
+          variant={templates.length === 0 ? 'primary' : 'outline'}
           size="small"
           onPress={openGearForm}
-          className="mt-3 self-center px-5"
+          className="mx-[3px] mt-2"
         />
       }
     />

@@ -1,0 +1,27 @@
+import { buildPlanRecord } from '../builders';
+import { createCanvasDriver, openPlan } from './canvas';
+import { expect, fillField, openApp, tap, test } from './preview';
+
+test('a starter layout is resized out of the site and repaired from Check layout', async ({
+  page,
+}) => {
+  await openApp(page, { data: { plans: [buildPlanRecord({ outline: [] })] } });
+  await openPlan(page);
+  const canvas = await createCanvasDriver(page);
+
+  await tap(page, 'Starter layouts');
+  await tap(page, 'Solo');
+  await expect(page.getByText('No warnings found')).toBeVisible();
+
+  await canvas.tap({ x: 1.2, y: 2 });
+  await tap(page, 'Length, 2.2 m');
+  await fillField(page, 'Length', '4,4');
+  await tap(page, 'Save');
+  await expect(page.getByTestId('sheet-content').getByText('Outside site')).toBeVisible();
+
+  await canvas.tap({ x: 5.5, y: 5 });
+  await tap(page, 'Check layout');
+  await tap(page, 'Solo tent, Outside site');
+  await tap(page, 'Move down');
+  await expect(page.getByRole('button', { name: /Outside site/ })).toHaveCount(0);
+});

@@ -1,0 +1,103 @@
+import { itemPresets } from '~/lib/items/itemPresets';
+
+import { buildGearItem, buildItem, buildPlanRecord } from '../builders';
+import { createCanvasDriver, openPlan } from '../e2e/canvas';
+import { fillField, openApp, tap } from '../e2e/preview';
+import { defineScenario } from './scenario';
+
+function buildPreset(variant, overrides) {
+  const { typicalGuyLineMarginM: _margin, ...preset } = itemPresets[variant];
+  return buildItem({ ...preset, variant, ...overrides });
+}
+
+defineScenario('Outline and Place sheets', async ({ page, t, capture }) => {
+  await openApp(page, { data: { plans: [buildPlanRecord({ outline: [] })] } });
+  await openPlan(page);
+  const canvas = await createCanvasDriver(page);
+  await capture('panels-outline-empty');
+  await tap(page, t('panels.starters.open'));
+  await capture('panels-starters');
+  await tap(page, t('common.close'));
+
+  await tap(page, t('panels.outline.rectangle'));
+  await capture('panels-outline-rectangle');
+  await tap(page, t('panels.outline.applyRectangle'));
+  await capture('panels-outline-closed');
+  await canvas.tap({ x: 10, y: 0 });
+  await capture('panels-outline-corner');
+
+  await tap(page, t('common.done'));
+  await capture('panels-place-items');
+  await tap(page, t('panels.place.tabs.presets'), 'radio');
+  await capture('panels-place-presets');
+  await tap(page, t('panels.place.tabs.gear'), 'radio');
+  await capture('panels-place-no-gear');
+
+  await tap(page, t('editor.modes.select'), 'radio');
+  await capture('panels-select-empty');
+  await tap(page, t('panels.starters.open'));
+  await capture('panels-starters-own-outline');
+  await tap(page, t('panels.starters.names.family'));
+  await capture('panels-select-family');
+
+  await tap(page, t('common.undo'));
+  await tap(page, t('editor.modes.outline'), 'radio');
+  await tap(page, t('panels.outline.startOver'));
+  await tap(page, t('panels.starters.open'));
+  await tap(page, t('panels.starters.names.group'));
+  await capture('panels-select-group');
+});
+
+defineScenario('Inspector and Check layout', async ({ page, t, language, capture }) => {
+  const label = language === 'en' ? 'Lin family' : '林家';
+  const tent = buildItem({ label, x: 1.5, y: 2.5, rotation: 345, color: 'orange' });
+  const record = buildPlanRecord({
+    wind: { source: 'manual', fromDeg: 135, speedMs: 6 },
+    items: [
+      tent,
+      buildItem({ kind: 'zone', x: 7, y: 2.5 }),
+      buildPreset('hexaTarp', { x: 7, y: 2.5, rotation: 135, width: 3, length: 3, z: 1 }),
+      buildPreset('firePit', { x: 5, y: 6 }),
+      buildItem({ kind: 'chair', x: 6.2, y: 6.5, locked: true }),
+    ],
+  });
+  const gear = [
+    buildGearItem({ name: 'Amenity Dome M with the long porch', widthM: 2.8, lengthM: 5.05 }),
+    buildGearItem({ name: '蛋捲桌', category: 'furniture' }),
+  ];
+  await openApp(page, { data: { plans: [record], gear } });
+  await openPlan(page);
+  const canvas = await createCanvasDriver(page);
+
+  await tap(page, t('editor.modes.place'), 'radio');
+  await tap(page, t('panels.place.tabs.gear'), 'radio');
+  await capture('panels-place-gear');
+
+  await tap(page, t('editor.modes.select'), 'radio');
+  await tap(page, t('panels.check.title'));
+  await capture('panels-check');
+  await page.getByRole('button', { name: new RegExp(`^${label},`) }).tap();
+  await capture('panels-check-selected');
+
+  await tap(page, t('common.edit'));
+  await capture('panels-inspector');
+  await page.getByRole('button', { name: new RegExp(`^${t('items.width')}`) }).tap();
+  await fillField(page, t('items.width'), '45');
+  await tap(page, t('common.save'));
+  await capture('panels-inspector-size-error');
+  await fillField(page, t('items.width'), '2.7');
+  await tap(page, t('common.save'));
+
+  await tap(page, t('panels.inspector.moreOptions'));
+  await capture('panels-inspector-options');
+  await tap(page, t('panels.inspector.guyLines'), 'switch');
+  await page.getByRole('button', { name: t('panels.inspector.forward') }).scrollIntoViewIfNeeded();
+  await capture('panels-inspector-options-end');
+  await tap(page, t('panels.inspector.rename', { name: label }));
+  await capture('panels-inspector-label');
+  await tap(page, t('common.close'));
+
+  await tap(page, t('panels.inspector.closeOptions'));
+  await canvas.tap({ x: 6.2, y: 6.5 });
+  await capture('panels-inspector-locked');
+});
