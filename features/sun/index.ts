@@ -4,7 +4,7 @@ export { ShadeLegend } from './components/ShadeLegend';
 export { SunControls } from './components/SunControls';
 export { usePlayback } from './hooks/usePlayback';
 export { getDaylight } from './util/daylight';
-export { getPlanSun, toSunOffsetMinutes, toSunTime } from './util/planSun';
+export { getPlanSun, getSliderSteps, toSunOffsetMinutes, toSunTime } from './util/planSun';
 export { formatSunMinutes } from './util/readout';
 export { getShadeBands } from './util/shadeBands';
 export { computeShadeMap, getSunMinutesAt, type ShadeMap } from './util/shadeMap';

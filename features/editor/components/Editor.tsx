@@ -17,6 +17,7 @@ import { DockedSheet } from './frame/DockedSheet';
 import { EditorToolbar } from './frame/EditorToolbar';
 import { HeaderActions } from './frame/HeaderActions';
 import { RejectionNotice } from './frame/RejectionNotice';
+import { SuggestionProvider } from './suggestion/SuggestionProvider';
 import { ShadeMapProvider } from './sun/ShadeMapProvider';
 
 function EditorLayout() {
@@ -58,7 +59,9 @@ export function Editor(props: Omit<EditorProviderProps, 'children'>) {
   return (
     <EditorProvider {...props}>
       <ShadeMapProvider>
-        <EditorLayout />
+        <SuggestionProvider>
+          <EditorLayout />
+        </SuggestionProvider>
       </ShadeMapProvider>
     </EditorProvider>
   );

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Sheet } from '../model/editorState';
 import { CheckLayoutPanel, OutlinePanel, PlacePanel, SelectPanel } from './panels';
+import { SuggestionSheet } from './suggestion/SuggestionSheet';
 import { ShadeMapSheet } from './sun/ShadeMapSheet';
 import { SunSheet } from './sun/SunSheet';
 import { WeatherSheet } from './weather/WeatherSheet';
@@ -17,4 +18,5 @@ export const sheetComponents: Partial<Record<Sheet, ComponentType>> = {
   shadeMap: ShadeMapSheet,
 
   weather: WeatherSheet,
+  suggestion: SuggestionSheet,
 };

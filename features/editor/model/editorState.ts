@@ -20,7 +20,7 @@ export type PlanDetails = Omit<Plan, 'outline' | 'wind' | 'sunOffsetMinutes'>;
 export type EditorMode = 'outline' | 'place' | 'select';
 
 /** A sheet that replaces the mode's own sheet until it is closed. */
-export type OverlaySheet = 'sun' | 'shadeMap' | 'weather' | 'checkLayout';
+export type OverlaySheet = 'sun' | 'shadeMap' | 'suggestion' | 'weather' | 'checkLayout';
 
 export type Sheet = EditorMode | OverlaySheet;
 

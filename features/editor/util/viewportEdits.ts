@@ -27,7 +27,7 @@ export function hasModeControl({ overlaySheet }: EditorState): boolean {
 }
 
 /** The part of the canvas that neither the sheet nor the mode control covers. */
-function getPlanArea(state: EditorState): ScreenRect {
+export function getPlanArea(state: EditorState): ScreenRect {
   const { width, height } = state.visibleArea;
   const y = hasModeControl(state) ? Math.min(topControlsHeightPx, height) : 0;
   return { x: 0, y, width, height: height - y };

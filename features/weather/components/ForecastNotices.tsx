@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import History from 'lucide-react-native/icons/history';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { Notice } from '~/components/ui';
+import { Button, Notice } from '~/components/ui';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import { parseCalendarDate, toCalendarDate } from '~/lib/calendarDate';
@@ -25,8 +25,14 @@ export function OfflineNotice({ cache }: { cache: WeatherCache }) {
   );
 }
 
+interface CoverageNoticeProps {
+  days: ForecastDay[];
+  tripDate: string;
+  onSetManualWind: () => void;
+}
+
 /** Explains why `days` does not include the trip day. Renders nothing when it does. */
-export function CoverageNotice({ days, tripDate }: { days: ForecastDay[]; tripDate: string }) {
+export function CoverageNotice({ days, tripDate, onSetManualWind }: CoverageNoticeProps) {
   const { t, language } = useTranslation();
   const now = useServices().getNow();
   const coverage = getTripCoverage(days, tripDate, now);
@@ -54,6 +60,15 @@ export function CoverageNotice({ days, tripDate }: { days: ForecastDay[]; tripDa
               date: formatDate(availabilityDate, language),
             })
           : t('weather.status.beyondOldForecastDetail')
+      }
+      action={
+        <Button
+          label={t('weather.manual.openShort')}
+          variant="outline"
+          size="small"
+          onPress={onSetManualWind}
+          className="my-1 mr-1 max-w-[40%]"
+        />
       }
     />
   );

@@ -65,7 +65,7 @@ export function WeatherPanel(props: WeatherPanelProps) {
   );
   const overview = cache && (
     <View className="gap-2 pb-1">
-      <CoverageNotice days={days} tripDate={tripDate} />
+      <CoverageNotice days={days} tripDate={tripDate} onSetManualWind={showManualControls} />
       <WindRainChart days={days} plan={plan} />
     </View>
   );

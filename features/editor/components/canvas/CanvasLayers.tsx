@@ -1,3 +1,4 @@
+import { CanvasPreviewRanks, CanvasPreviews } from '../suggestion/previewLayers';
 import { CanvasShadeMap, CanvasSunReading } from '../sun/shadeMapLayers';
 import { CanvasGroundShadows, CanvasItemShade } from '../sun/sunLayers';
 import { CanvasLabels } from './CanvasLabels';
@@ -32,11 +33,12 @@ export function CanvasLayers() {
       <CanvasWarnings />
       <DraggedItemOverlays />
       <CanvasLabels />
-      {/* best-spot previews */}
+      <CanvasPreviews />
       <ScreenSpace testID="canvas-handles">
         <OutlineHandles />
         <ItemHandles />
         <CanvasSunReading />
+        <CanvasPreviewRanks />
       </ScreenSpace>
     </>
   );

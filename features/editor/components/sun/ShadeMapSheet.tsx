@@ -1,22 +1,18 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 
-import { Button, CardTitle, Icon, ProgressBar, SegmentedControl, Text } from '~/components/ui';
-import {
-  dayPeriods,
-  formatSunMinutes,
-  getDaylight,
-  PolarNotice,
-  ShadeLegend,
-} from '~/features/sun';
+import { Button, CardTitle, Icon, ProgressBar, Text } from '~/components/ui';
+import { formatSunMinutes, getDaylight, PolarNotice, ShadeLegend } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
 import { useEditor, useEditorActions } from '../../hooks/useEditor';
 import { isOutlineClosed } from '../../util/selectors';
 import { SheetScrollView } from '../frame/SheetScrollView';
+import { DayPeriodControl } from './DayPeriodControl';
 import { useShadeMap, useSunReading } from './ShadeMapProvider';
 import { LocationPrompt, SheetPrompt } from './SheetPrompt';
 import { useSunSite } from './useSunSite';
@@ -57,9 +53,8 @@ function ShadeMapStatus() {
 
 function ShadeMapContent() {
   const { t } = useTranslation();
-  const { setDayPeriod, setMode } = useEditorActions();
+  const { openSheet, setMode } = useEditorActions();
   const site = useSunSite();
-  const dayPeriod = useEditor((state) => state.dayPeriod);
   const hasOutline = useEditor((state) => isOutlineClosed(state.document));
   const { result: shadeMap } = useShadeMap();
 
@@ -82,14 +77,14 @@ function ShadeMapContent() {
 
   return (
     <>
-      <SegmentedControl
-        label={t('sun.shadeMap.period')}
-        options={dayPeriods.map((value) => ({ value, label: t(`sun.shadeMap.periods.${value}`) }))}
-        value={dayPeriod}
-        onChange={setDayPeriod}
-      />
+      <DayPeriodControl />
       <ShadeLegend periodMinutes={shadeMap?.periodMinutes} />
       <ShadeMapStatus />
+      <Button
+        label={t('suggestion.findShade')}
+        icon={LocateFixed}
+        onPress={() => openSheet('suggestion')}
+      />
     </>
   );
 }

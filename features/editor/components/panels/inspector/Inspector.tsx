@@ -9,6 +9,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { useEditorPlan, useItems } from '../../../hooks/useEditor';
 import { checkItems } from '../../../util/layoutWarnings';
 import { SheetScrollView } from '../../frame/SheetScrollView';
+import { SuggestionButton } from '../../suggestion/SuggestionButton';
 import { WarningBadges } from '../WarningBadges';
 import { InspectorHeader } from './InspectorHeader';
 import { ItemOptions } from './ItemOptions';
@@ -44,6 +45,7 @@ export function Inspector({ item }: { item: PlacedItem }) {
           onPress={() => setIsOptionsPage(true)}
         />
       </View>
+      <SuggestionButton item={item} />
     </SheetScrollView>
   );
 }

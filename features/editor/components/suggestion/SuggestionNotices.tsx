@@ -1,0 +1,78 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Sunset from 'lucide-react-native/icons/sunset';
+import Tent from 'lucide-react-native/icons/tent';
+
+import { Notice, type Tone } from '~/components/ui';
+import type { PlacedItem } from '~/features/plan';
+import type { Blocker, EmptyReason } from '~/features/suggestion';
+import { PolarNotice } from '~/features/sun';
+import { useTranslation } from '~/hooks/useTranslation';
+import { getItemName } from '~/lib/items/itemName';
+
+import { useEditorActions } from '../../hooks/useEditor';
+import { LocationPrompt, SheetPrompt } from '../sun/SheetPrompt';
+
+interface NoticeProps<Reason> {
+  reason: Reason;
+  item: PlacedItem | undefined;
+}
+
+const emptyAppearances: Record<EmptyReason, { icon: LucideIcon; tone: Tone }> = {
+  nothingFits: { icon: Ban, tone: 'warning' },
+  nothingBetter: { icon: CircleCheck, tone: 'primary' },
+  noLivingArea: { icon: Info, tone: 'mutedForeground' },
+  noShadow: { icon: Info, tone: 'mutedForeground' },
+  sunTooLow: { icon: Sunset, tone: 'warning' },
+  noRoom: { icon: Ban, tone: 'warning' },
+  alreadyAimed: { icon: CircleCheck, tone: 'primary' },
+};
+
+export function EmptyNotice({ reason, item }: NoticeProps<EmptyReason>) {
+  const { t } = useTranslation();
+  const name = item ? getItemName(item, t) : '';
+  return (
+    <Notice
+      {...emptyAppearances[reason]}
+      message={t(`suggestion.notices.${reason}.title`, { name })}
+      detail={t(`suggestion.notices.${reason}.message`)}
+      className="py-1"
+    />
+  );
+}
+
+export function BlockerPrompt({ reason, item }: NoticeProps<Blocker>) {
+  const { t } = useTranslation();
+  const { setMode, updateItem } = useEditorActions();
+  if (reason === 'noCoordinates') return <LocationPrompt />;
+  if (reason === 'polarNight') return <PolarNotice kind="polarNight" />;
+
+  const remedies = {
+    noOutline: {
+      icon: PenLine,
+      actionLabel: t('suggestion.actions.outline'),
+      onPress: () => setMode('outline'),
+    },
+    noItem: {
+      icon: Tent,
+      actionLabel: t('suggestion.actions.place'),
+      onPress: () => setMode('place'),
+    },
+    locked: {
+      icon: Lock,
+      actionLabel: t('suggestion.actions.unlock'),
+      onPress: () => item && updateItem(item.id, { locked: undefined }),
+    },
+  };
+  return (
+    <SheetPrompt
+      {...remedies[reason]}
+      title={t(`suggestion.notices.${reason}.title`, { name: item ? getItemName(item, t) : '' })}
+      message={t(`suggestion.notices.${reason}.message`)}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { createContext, useMemo, useState, type ReactNode } from 'react';
+
+import type { PlacedItem } from '~/features/plan';
+import {
+  findBlocker,
+  findDefaultItem,
+  getBestSpotOutcome,
+  getTarpOutcome,
+  hasSuggestions,
+  searchPlacements,
+  type SuggestionOutcome,
+} from '~/features/suggestion';
+import { getPlanSun } from '~/features/sun';
+import { useRequiredContext } from '~/hooks/useRequiredContext';
+import { useTaskResult } from '~/hooks/useTaskResult';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { useEditor, useEditorPlan, useItems } from '../../hooks/useEditor';
+import { getSelectedItem } from '../../util/selectors';
+
+interface SuggestionState {
+  /** The item that would move. */
+  item: PlacedItem | undefined;
+  outcome: SuggestionOutcome;
+}
+
+const closedState: SuggestionState = {
+  item: undefined,
+  outcome: { kind: 'blocked', reason: 'noItem' },
+};
+
+const SuggestionContext = createContext<SuggestionState | null>(null);
+
+/** Follows the selection, but outlasts a tap on the ground or on a tree. */
+function useTargetItem(isOpen: boolean, items: PlacedItem[]): PlacedItem | undefined {
+  const selectedId = useEditor((state) => {
+    const selectedItem = isOpen ? getSelectedItem(state) : undefined;
+    return selectedItem && hasSuggestions(selectedItem) ? selectedItem.id : null;
+  });
+  const [rememberedId, setRememberedId] = useState<string | null>(null);
+  const targetId = isOpen ? (selectedId ?? rememberedId) : null;
+  if (targetId !== rememberedId) setRememberedId(targetId);
+  if (!isOpen) return undefined;
+  return items.find(({ id }) => id === targetId) ?? findDefaultItem(items);
+}
+
+/** Searches while its sheet is open, once for both the sheet and the canvas. */
+export function SuggestionProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const plan = useEditorPlan();
+  const items = useItems();
+  const isOpen = useEditor((state) => state.overlaySheet === 'suggestion');
+  const dayPeriod = useEditor((state) => state.dayPeriod);
+  const sunOffsetMinutes = useEditor((state) => (isOpen ? state.sunOffsetMinutes : undefined));
+  const item = useTargetItem(isOpen, items);
+  const blocker = isOpen ? findBlocker(plan, item) : null;
+  const itemId = !blocker && item?.kind !== 'tarp' ? item?.id : undefined;
+
+  const search = useMemo(() => {
+    if (!itemId) return null;
+    const input = { plan, items, itemId, dayPeriod };
+    function* createTask() {
+      return { input, suggestions: yield* searchPlacements(input) };
+    }
+    return { input, createTask };
+  }, [plan, items, itemId, dayPeriod]);
+  const { result, progress } = useTaskResult(search?.createTask ?? null);
+
+  function getOutcome(): SuggestionOutcome {
+    if (blocker) return { kind: 'blocked', reason: blocker };
+    const sun = getPlanSun({ ...plan, sunOffsetMinutes });
+    if (item?.kind === 'tarp' && sun) {
+      return getTarpOutcome({ plan, items, tarp: item, solarPosition: sun.solarPosition }, t);
+    }
+    // A result from before the latest edit may overlap something, so it is never offered.
+    return result && result.input === search?.input
+      ? getBestSpotOutcome(result.suggestions, t)
+      : { kind: 'searching', progress: progress ?? 0 };
+  }
+
+  const state = isOpen ? { item, outcome: getOutcome() } : closedState;
+  return <SuggestionContext value={state}>{children}</SuggestionContext>;
+}
+
+export function useSuggestions(): SuggestionState {
+  return useRequiredContext(SuggestionContext, 'SuggestionContext');
+}
+
+/** The item in each suggested placement, best first. */
+export function usePreviewItems(): PlacedItem[] {
+  const { item, outcome } = useSuggestions();
+  if (!item || outcome.kind !== 'found') return [];
+  return outcome.options.map(({ placement }) => ({ ...item, ...placement }));
+}

@@ -1,0 +1,86 @@
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+
+import { CardTitle, ProgressBar, Text } from '~/components/ui';
+import { SuggestionCard, type Placement } from '~/features/suggestion';
+import { useServices } from '~/hooks/useServices';
+import { useTranslation } from '~/hooks/useTranslation';
+import { getDistanceToFootprint } from '~/lib/geometry/footprint';
+import type { Point } from '~/lib/geometry/point';
+
+import { useEditorStore } from '../../hooks/useEditor';
+import { SheetScrollView } from '../frame/SheetScrollView';
+import { DayPeriodControl } from '../sun/DayPeriodControl';
+import { ItemChooser, SunTimeStepper } from './SuggestionControls';
+import { BlockerPrompt, EmptyNotice } from './SuggestionNotices';
+import { usePreviewItems, useSuggestions } from './SuggestionProvider';
+
+/** As tall as three cards, so that the canvas does not refit when they arrive. */
+function SearchProgress({ progress }: { progress: number }) {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-[180px] justify-center gap-3 rounded-tile bg-background px-10">
+      <Text color="mutedForeground" className="text-center">
+        {t('suggestion.searching')}
+      </Text>
+      <ProgressBar label={t('suggestion.searching')} fraction={progress} />
+    </View>
+  );
+}
+
+export function SuggestionSheet() {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const store = useEditorStore();
+  const { item, outcome } = useSuggestions();
+  const previewItems = usePreviewItems();
+  const isTarp = item?.kind === 'tarp';
+
+  function applyPlacement({ x, y, rotation }: Placement) {
+    if (!item) return;
+    store.actions.updateItem(item.id, { x, y, rotation });
+    store.actions.selectItem(item.id);
+    store.actions.closeSheet();
+    haptics.playSuccess();
+  }
+
+  const handleCanvasTap = useEffectEvent((point: Point) => {
+    const preview = previewItems.find(
+      (candidate) => getDistanceToFootprint(point, candidate) === 0,
+    );
+    if (preview) applyPlacement(preview);
+  });
+
+  useEffect(
+    () =>
+      store.subscribe(({ tappedPoint }, previousState) => {
+        if (tappedPoint && tappedPoint !== previousState.tappedPoint) handleCanvasTap(tappedPoint);
+      }),
+    [store],
+  );
+
+  return (
+    <SheetScrollView>
+      <View className="-mb-1.5 -mt-1 min-h-11 flex-row items-center gap-3">
+        <CardTitle title={t(isTarp ? 'suggestion.aimTarp' : 'suggestion.bestSpot')} />
+        {item && <ItemChooser item={item} />}
+      </View>
+      {outcome.kind === 'blocked' && <BlockerPrompt reason={outcome.reason} item={item} />}
+      {outcome.kind !== 'blocked' && (isTarp ? <SunTimeStepper /> : <DayPeriodControl />)}
+      {outcome.kind === 'searching' && <SearchProgress progress={outcome.progress} />}
+      {outcome.kind === 'empty' && <EmptyNotice reason={outcome.reason} item={item} />}
+      {outcome.kind === 'found' && (
+        <View className="gap-1.5">
+          {outcome.options.map((option, index) => (
+            <SuggestionCard
+              key={index}
+              option={option}
+              rank={index + 1}
+              onPress={() => applyPlacement(option.placement)}
+            />
+          ))}
+        </View>
+      )}
+    </SheetScrollView>
+  );
+}

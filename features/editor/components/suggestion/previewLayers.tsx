@@ -1,0 +1,94 @@
+import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+
+import type { PlacedItem } from '~/features/plan';
+import {
+  getPixelsPerMetre,
+  getPolygonPath,
+  GroundShadowLayer,
+  ItemShape,
+  toPixels,
+} from '~/features/scene';
+import { getPlanSun } from '~/features/sun';
+import { useTheme } from '~/hooks/useTheme';
+import { getFootprintPolygon } from '~/lib/geometry/footprint';
+import { fontFamily } from '~/lib/theme/tokens';
+
+import { useEditor, useZoom } from '../../hooks/useEditor';
+import { usePreviewItems } from './SuggestionProvider';
+
+const previewOpacity = 0.5;
+const badgeRadiusPx = 12;
+
+function TarpShadows({ tarps }: { tarps: PlacedItem[] }) {
+  const details = useEditor((state) => state.details);
+  const sunOffsetMinutes = useEditor((state) => state.sunOffsetMinutes);
+  const sun = getPlanSun({ ...details, sunOffsetMinutes });
+  if (!sun) return null;
+  return (
+    <GroundShadowLayer
+      items={tarps}
+      solarPosition={sun.solarPosition}
+      northBearing={details.northBearing}
+    />
+  );
+}
+
+/** Each suggested placement, translucent, in plan metres. A tarp shows where its shadow falls. */
+export function CanvasPreviews() {
+  const { colors } = useTheme();
+  const previewItems = usePreviewItems();
+  const pixelM = 1 / getPixelsPerMetre(useZoom());
+  if (previewItems.length === 0) return null;
+
+  return (
+    <G testID="placement-previews">
+      {previewItems[0]?.kind === 'tarp' && <TarpShadows tarps={previewItems} />}
+      {previewItems.map((item, index) => (
+        <ItemShape key={index} item={item} opacity={previewOpacity} />
+      ))}
+      <Path
+        d={previewItems.map((item) => getPolygonPath(getFootprintPolygon(item))).join('')}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={2 * pixelM}
+        strokeDasharray={[6 * pixelM, 4 * pixelM]}
+        strokeLinejoin="round"
+      />
+    </G>
+  );
+}
+
+function RankBadge({ item, rank }: { item: PlacedItem; rank: number }) {
+  const { colors } = useTheme();
+  const { x, y } = useEditor((state) => toPixels(item, state.viewport));
+  return (
+    <>
+      <Circle
+        cx={x}
+        cy={y}
+        r={badgeRadiusPx}
+        fill={colors.primary}
+        stroke={colors.card}
+        strokeWidth={2}
+      />
+      <SvgText
+        x={x}
+        y={y + 5}
+        fill={colors.onPrimary}
+        fontFamily={fontFamily}
+        fontSize={14}
+        fontWeight="700"
+        textAnchor="middle"
+      >
+        {String(rank)}
+      </SvgText>
+    </>
+  );
+}
+
+/** The number that ties each preview to its card, in screen pixels. */
+export function CanvasPreviewRanks() {
+  return usePreviewItems().map((item, index) => (
+    <RankBadge key={index} item={item} rank={index + 1} />
+  ));
+}

@@ -1,0 +1,54 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Pressable, View } from 'react-native';
+
+import { compactFontScale, Icon, Text } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+import { cn } from '~/lib/theme/cn';
+
+import type { DescribedPlacement } from '../util/describeSuggestion';
+
+interface SuggestionCardProps {
+  option: DescribedPlacement;
+  /** From 1. The preview on the canvas carries the same number. */
+  rank: number;
+  onPress: () => void;
+}
+
+export function SuggestionCard({ option, rank, onPress }: SuggestionCardProps) {
+  const { t } = useTranslation();
+  const { title, detail, shadeFraction } = option;
+  const isBest = rank === 1;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('suggestion.card', { rank, title, detail })}
+      onPress={onPress}
+      className={cn(
+        'min-h-14 flex-row items-center gap-2.5 rounded-tile py-1.5 pl-3 pr-1.5 active:opacity-70',
+        isBest ? 'bg-accent' : 'bg-background',
+      )}
+    >
+      <View className="h-7 w-7 items-center justify-center rounded-full bg-primary">
+        <Text color="onPrimary" maxFontSizeMultiplier={compactFontScale} className="font-bold">
+          {rank}
+        </Text>
+      </View>
+      <View className="flex-1">
+        <Text className="font-bold">{title}</Text>
+        <Text variant="secondary" color="mutedForeground">
+          {detail}
+        </Text>
+      </View>
+      <View className="-mr-1.5 items-center">
+        <Text color="primary" isTabular className="font-bold">
+          {Math.round(shadeFraction * 100)}%
+        </Text>
+        <Text variant="caption" color="mutedForeground">
+          {t('suggestion.shadeShare')}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} color="mutedForeground" size={18} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,50 @@
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { doItemsOverlap, isOutsideSite } from '~/features/plan/util/placementWarnings';
+import { doBoundsOverlap } from '~/lib/geometry/bounds';
+import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
+import { doFootprintsOverlap } from '~/lib/geometry/overlap';
+import type { Point } from '~/lib/geometry/point';
+
+import type { Placement } from '../model/suggestion';
+
+export interface PlacementCheck {
+  /** True when the item is inside the outline there and overlaps nothing. */
+  isValid(placement: Placement): boolean;
+  /** False when the item's inscribed circle does not fit there, so that no rotation can. */
+  canFitAt(position: Point): boolean;
+}
+
+/**
+ * A living area gives no overlap warning. The ground under a tent or a car is always shaded, though,
+ * and nobody can sit there, so a suggestion keeps clear of both.
+ */
+function blocksLivingArea(item: PlacedItem): boolean {
+  return item.kind === 'tent' || item.kind === 'car';
+}
+
+export function createPlacementCheck(
+  outline: readonly Point[],
+  item: PlacedItem,
+  otherItems: readonly PlacedItem[],
+): PlacementCheck {
+  const { kind, shape, width, length } = item;
+  const diameterM = shape === 'circle' ? width : Math.min(width, length);
+  const obstacles = otherItems
+    .filter((other) => kind !== 'zone' || blocksLivingArea(other))
+    .map((other) => ({ other, bounds: getFootprintBounds(other) }));
+  const doOverlap = kind === 'zone' ? doFootprintsOverlap : doItemsOverlap;
+
+  function isFree(footprint: Footprint & Pick<PlacedItem, 'kind'>): boolean {
+    const footprintBounds = getFootprintBounds(footprint);
+    for (const { other, bounds } of obstacles) {
+      if (doBoundsOverlap(footprintBounds, bounds) && doOverlap(footprint, other)) return false;
+    }
+    return !isOutsideSite(outline, footprint);
+  }
+
+  return {
+    isValid: ({ x, y, rotation }) => isFree({ kind, shape, width, length, x, y, rotation }),
+    canFitAt: ({ x, y }) =>
+      isFree({ kind, shape: 'circle', width: diameterM, length: diameterM, x, y, rotation: 0 }),
+  };
+}

@@ -1,0 +1,92 @@
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { getScreenAngle, normalizeDegrees, roundDegrees } from '~/lib/geometry/angle';
+import { getBounds, type Bounds } from '~/lib/geometry/bounds';
+import { getDistance, subtractPoints, type Point } from '~/lib/geometry/point';
+import { getEdges } from '~/lib/geometry/polygon';
+import { roundTo } from '~/lib/math';
+
+const rotationStepDeg = 15;
+const standardStepM = 0.5;
+const fineStepM = 0.1;
+const maxSmallSiteAreaM2 = 120;
+const maxPositionCount = 40_000;
+
+/** The turn after which the footprint covers the same ground. */
+function getSymmetryDeg({ shape, width, length }: PlacedItem): number {
+  if (shape === 'circle') return 1;
+  return width === length ? 90 : 180;
+}
+
+function getLongestEdgeAngle(outline: readonly Point[]): number {
+  const { start, end } = getEdges(outline).reduce((longest, edge) =>
+    getDistance(edge.start, edge.end) > getDistance(longest.start, longest.end) ? edge : longest,
+  );
+  return getScreenAngle(subtractPoints(end, start));
+}
+
+/**
+ * The rotations to try, `preferredRotation` first: 15° steps, the item's own, and those parallel
+ * to the outline's longest edge. Of rotations that cover the same ground, only the one nearest to
+ * `preferredRotation` is listed.
+ */
+export function getCandidateRotations(
+  item: PlacedItem,
+  outline: readonly Point[],
+  preferredRotation: number,
+): number[] {
+  const symmetryDeg = getSymmetryDeg(item);
+  const edgeAngleDeg = getLongestEdgeAngle(outline);
+  const stepRotations = Array.from(
+    { length: 180 / rotationStepDeg },
+    (_, index) => index * rotationStepDeg,
+  );
+  const rotations = [item.rotation, edgeAngleDeg, edgeAngleDeg + 90, ...stepRotations].map(
+    (rotation) => {
+      const turnDeg = normalizeDegrees(Math.round(rotation - preferredRotation)) % symmetryDeg;
+      const nearestTurnDeg = turnDeg > symmetryDeg / 2 ? turnDeg - symmetryDeg : turnDeg;
+      return nearestTurnDeg === 0
+        ? preferredRotation
+        : roundDegrees(preferredRotation + nearestTurnDeg);
+    },
+  );
+  return [...new Set([preferredRotation, ...rotations])];
+}
+
+/** The spacings of the positions to try. A later one is for an item that no earlier one fits. */
+export function getPositionSteps(outline: readonly Point[]): number[] {
+  const { minX, minY, maxX, maxY } = getBounds(outline);
+  const areaM2 = (maxX - minX) * (maxY - minY);
+  const minStepM = Math.sqrt(areaM2 / maxPositionCount);
+  const stepM =
+    areaM2 <= maxSmallSiteAreaM2
+      ? standardStepM / 2
+      : Math.ceil(minStepM / standardStepM) * standardStepM;
+  return minStepM <= fineStepM ? [stepM, fineStepM] : [stepM];
+}
+
+function getSteps(origin: number, minimum: number, maximum: number, stepM: number): number[] {
+  const firstIndex = Math.ceil((minimum - origin) / stepM);
+  const stepCount = Math.floor((maximum - origin) / stepM) - firstIndex + 1;
+  return Array.from({ length: stepCount }, (_, index) =>
+    roundTo(origin + (firstIndex + index) * stepM, 3),
+  );
+}
+
+/**
+ * Rows of positions within `bounds`. Gaps that an item just fits tend to be aligned with the plan's
+ * grid or with the outline's corner, so there is a lattice from each when the two differ.
+ */
+export function* getPositionRows(
+  { minX, minY, maxX, maxY }: Bounds,
+  stepM: number,
+): Generator<{ positions: Point[]; progress: number }> {
+  const isOnGrid = [minX, minY].every((value) => Number.isInteger(roundTo(value / stepM, 6)));
+  const origins = [{ x: 0, y: 0 }, ...(isOnGrid ? [] : [{ x: minX, y: minY }])];
+  const rows = origins.flatMap((origin) => {
+    const xSteps = getSteps(origin.x, minX, maxX, stepM);
+    return getSteps(origin.y, minY, maxY, stepM).map((y) => ({ y, xSteps }));
+  });
+  for (const [index, { y, xSteps }] of rows.entries()) {
+    yield { positions: xSteps.map((x) => ({ x, y })), progress: (index + 1) / rows.length };
+  }
+}

@@ -1,0 +1,52 @@
+import { createSampleData } from '~/dev/samples';
+
+import { buildItem, buildPlanRecord, buildRectangle } from '../builders';
+import { createCanvasDriver, openPlan } from '../e2e/canvas';
+import { openApp, tap } from '../e2e/preview';
+import { defineScenario } from './scenario';
+
+defineScenario('suggestion: best spot', async ({ page, t, language, capture }) => {
+  const [sample] = createSampleData(new Date('2027-06-19'), language).plans;
+  const items = sample.items.map((item) => (item.color === 'orange' ? { ...item, x: 8 } : item));
+  await openApp(page, { data: { plans: [{ ...sample, items }] } });
+  await openPlan(page, sample.plan.name);
+  await tap(page, t('editor.toolbar.sun'));
+  await tap(page, t('sun.shadeMap.title'));
+  await capture('suggestion-01-shade-map');
+  await tap(page, t('suggestion.findShade'));
+  await page.getByTestId('placement-previews').waitFor();
+  await capture('suggestion-02-living-area');
+  await tap(page, items.find((item) => item.color === 'orange').label, 'radio');
+  await page.getByTestId('placement-previews').waitFor();
+  await capture('suggestion-03-tent');
+  await page.getByRole('button', { name: / 1[:：]/ }).tap();
+  await capture('suggestion-04-applied');
+  await tap(page, t('suggestion.findShade'));
+  await page.getByText(t('suggestion.notices.nothingBetter.title')).waitFor();
+  await capture('suggestion-05-nothing-better');
+});
+
+const tarpItems = [
+  buildItem({ kind: 'zone', x: 7, width: 4, length: 3.5 }),
+  buildItem({ kind: 'tarp', x: 7.5, y: 5.5 }),
+];
+const states = {
+  '06-tarp': { items: tarpItems },
+  '07-sun-too-low': { items: tarpItems, sunOffsetMinutes: 330 },
+  '08-locked': { items: [buildItem({ locked: true })] },
+  '09-nothing-fits': { items: [buildItem({ x: 1, y: 3 })], outline: buildRectangle(2, 6) },
+  '10-no-coordinates': { items: [buildItem()], lat: null, lon: null },
+};
+
+for (const [name, overrides] of Object.entries(states)) {
+  defineScenario(`suggestion: ${name}`, async ({ page, t, capture }) => {
+    await openApp(page, { data: { plans: [buildPlanRecord(overrides)] } });
+    await openPlan(page);
+    const item = overrides.items.at(-1);
+    const canvas = await createCanvasDriver(page);
+    await canvas.tap({ x: item.x, y: item.y + 1 });
+    await tap(page, t(item.kind === 'tarp' ? 'suggestion.aimTarpAction' : 'suggestion.findShade'));
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    await capture(`suggestion-${name}`);
+  });
+}
