@@ -1,6 +1,7 @@
 import { StackScreen } from '~/components/ui';
 import { PlanChecklist } from '~/features/checklist';
 import { planRecordType, useUpdatePlan } from '~/features/plan';
+import { SceneIllustration } from '~/features/scene';
 import { useRecord } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -20,5 +21,11 @@ export function ChecklistScreen({ route }: StackRouteProps<'Checklist'>) {
   }
 
   if (!planRecord) return <StackScreen title={t('checklist.title')} />;
-  return <PlanChecklist planRecord={planRecord} onMarkReady={markPlanReady} />;
+  return (
+    <PlanChecklist
+      planRecord={planRecord}
+      emptyIllustration={<SceneIllustration subject="gear" />}
+      onMarkReady={markPlanReady}
+    />
+  );
 }

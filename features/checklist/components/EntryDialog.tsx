@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Dialog } from '~/components/ui';
+import { FormDialog } from '~/components/form';
+import { Button } from '~/components/ui';
 import { BasicFields, createBasicFieldsSchema } from '~/features/gear';
-import { useConfirmDiscard } from '~/hooks/useConfirmDiscard';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -22,11 +22,10 @@ interface EntryDialogProps {
 export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
   const { t } = useTranslation();
   const { generateId } = useServices();
-  const confirmDiscard = useConfirmDiscard();
   const editChecklist = useEditChecklist(planId);
   // Fixed for the dialog's lifetime, so a double tap on Add writes one entry.
   const [id] = useState(() => entry?.id ?? generateId());
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(createBasicFieldsSchema(t)),
     defaultValues: {
       name: entry?.name ?? '',
@@ -34,7 +33,6 @@ export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
       quantity: String(entry?.quantity ?? 1),
     },
   });
-  const { isDirty } = formState;
 
   function saveEntry(fields: EntryFields) {
     const isAccepted = editChecklist((checklist) =>
@@ -50,37 +48,22 @@ export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
     onClose();
   }
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Dialog
+    <FormDialog
       title={t(entry ? 'checklist.entry.editTitle' : 'checklist.entry.newTitle')}
-      onClose={requestClose}
-      footer={
-        <>
-          {entry && (
-            <Button
-              label={t('checklist.entry.remove')}
-              variant="destructive"
-              className="flex-1"
-              onPress={deleteEntry}
-            />
-          )}
-          <Button
-            label={t(entry ? 'common.save' : 'checklist.entry.add')}
-            className="flex-1"
-            onPress={handleSubmit(saveEntry)}
-          />
-        </>
-      }
+      control={control}
+      submitLabel={t(entry ? 'common.save' : 'checklist.entry.add')}
+      onSubmit={handleSubmit(saveEntry)}
+      onClose={onClose}
     >
       <BasicFields
         control={control}
         namePlaceholder={t('checklist.entry.namePlaceholder')}
         autoFocus={!entry}
       />
-    </Dialog>
+      {entry && (
+        <Button label={t('checklist.entry.remove')} variant="destructive" onPress={deleteEntry} />
+      )}
+    </FormDialog>
   );
 }

@@ -59,7 +59,7 @@ export function PackingList({ checklist, planStatus, onAddOneOff, onMarkReady }:
       <ProgressCard
         progress={getChecklistProgress(checklist)}
         planStatus={planStatus}
-        onReset={confirmReset}
+        onReset={() => void confirmReset()}
         onMarkReady={onMarkReady}
       />
       <CategoryList

@@ -1,19 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import {
-  ActionMenu,
-  Button,
-  EmptyState,
-  IconBadge,
-  IconButton,
-  StackScreen,
-} from '~/components/ui';
+import { ActionMenu, Button, EmptyState, IconButton, StackScreen } from '~/components/ui';
 import { StarterSetDialog, useGearLibrary } from '~/features/gear';
 import type { PlanRecord } from '~/features/plan';
 import { useConfirm } from '~/hooks/useConfirm';
@@ -28,11 +20,12 @@ import { PackingList } from './PackingList';
 
 interface PlanChecklistProps {
   planRecord: PlanRecord;
+  emptyIllustration: ReactNode;
   onMarkReady: () => void;
 }
 
 /** The gear picker until the plan has a checklist, and the packing list from then on. */
-export function PlanChecklist({ planRecord, onMarkReady }: PlanChecklistProps) {
+export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: PlanChecklistProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { plan } = planRecord;
@@ -85,7 +78,7 @@ export function PlanChecklist({ planRecord, onMarkReady }: PlanChecklistProps) {
     }
     return (
       <EmptyState
-        illustration={<IconBadge icon={ListChecks} isLarge />}
+        illustration={emptyIllustration}
         title={t('checklist.empty.title')}
         message={t('checklist.empty.message')}
       >

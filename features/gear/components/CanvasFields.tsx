@@ -52,7 +52,11 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
   });
   const { kind, shape } = template;
   const variants = itemVariants.filter((variant) => itemPresets[variant].kind === kind);
-  const sizeFieldProps = { control, unit: t('common.units.metres'), className: 'flex-1' };
+  const sizeFieldProps = {
+    control,
+    unit: t('common.units.metres'),
+    className: 'min-w-[100px] flex-1',
+  };
 
   function changeType(type: Parameters<typeof applyCanvasType>[1]) {
     form.setValues(applyCanvasType(form.getValues(), type), { shouldDirty: true });
@@ -90,7 +94,7 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
         value={shape}
         onChange={(value) => form.setValue('shape', value, { shouldDirty: true })}
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <FormNumberField
           {...sizeFieldProps}
           name="widthM"

@@ -30,8 +30,8 @@ export function GearRow({ gearItem, renderIcon, onEdit, onOpenMenu, onDelete }: 
   const { name, category, quantity, notes } = gearItem;
   const details = [formatGearSize(gearItem, t), notes].filter(Boolean).join(' · ');
   return (
-    <SwipeToDelete onDelete={onDelete}>
-      <View className="flex-row items-center bg-card pr-1">
+    <SwipeToDelete testID={`swipe-${gearItem.id}`} onDelete={onDelete}>
+      <View className="flex-row items-center pr-1">
         <Pressable
           role="button"
           aria-label={name}

@@ -33,19 +33,21 @@ export type BasicFieldValues = z.input<ReturnType<typeof createBasicFieldsSchema
 
 export function createGearFormSchema(t: Translate) {
   const sizeTextSchema = createOptionalNumberTextSchema(sizeSchema, t);
-  return createBasicFieldsSchema(t)
-    .extend({
-      kind: z.enum(itemKinds).optional(),
-      variant: z.string().optional(),
-      shape: z.enum(itemShapes).optional(),
-      widthM: sizeTextSchema,
-      lengthM: sizeTextSchema,
-      heightM: createOptionalNumberTextSchema(heightSchema, t),
-      notes: createTextSchema(maxGearNotesLength, t),
-    })
-    .transform((fields) =>
-      getGearShape(fields) === 'circle' ? { ...fields, lengthM: fields.widthM } : fields,
+  const fieldsSchema = createBasicFieldsSchema(t).extend({
+    kind: z.enum(itemKinds).optional(),
+    variant: z.string().optional(),
+    shape: z.enum(itemShapes).optional(),
+    widthM: sizeTextSchema,
+    lengthM: sizeTextSchema,
+    heightM: createOptionalNumberTextSchema(heightSchema, t),
+    notes: createTextSchema(maxGearNotesLength, t),
+  });
+  // A circle has no length field, so its hidden text is replaced before validation.
+  return z
+    .transform((values: z.input<typeof fieldsSchema>) =>
+      getGearShape(values) === 'circle' ? { ...values, lengthM: values.widthM } : values,
     )
+    .pipe(fieldsSchema)
     .superRefine(({ widthM, lengthM }, context) => {
       if ((widthM === undefined) === (lengthM === undefined)) return;
       const path = [widthM === undefined ? 'widthM' : 'lengthM'];

@@ -20,7 +20,7 @@ export const tutorial = defineMessages({
     share: {
       title: 'Share with your group',
       text: 'Send the finished plan to LINE or any chat, so everyone knows where to pitch.',
-      reply: 'Ours is the blue one. See you there!',
+      reply: 'Looks great. See you there!',
     },
   },
   'zh-TW': {
@@ -42,7 +42,7 @@ export const tutorial = defineMessages({
     share: {
       title: '分享給露友',
       text: '把配置圖傳到 LINE 或其他群組，大家一到就知道要搭在哪裡。',
-      reply: '藍色那頂是我們的，營地見！',
+      reply: '排得真好，營地見！',
     },
   },
 });

@@ -16,7 +16,7 @@ import {
 import { getPhase } from '../../util/timeline';
 import type { TutorialSceneProps } from './sceneProps';
 
-const imageSize = { width: 280, height: 290 };
+const imageSize = { width: 380, height: 400 };
 const imageViewport = getExampleViewport(imageSize);
 const solarPosition = getExampleSun(1);
 /** The height that the reply and the margins take. */
@@ -58,7 +58,7 @@ export function ShareScene({ size, progress }: TutorialSceneProps) {
           </View>
         </View>
         <View
-          className="absolute -bottom-3 -left-5 rounded-full border-2 border-card"
+          className="absolute -bottom-3 right-3 rounded-full border-2 border-card"
           style={getEntranceStyle(getPhase(progress, 0.3, 0.42))}
         >
           <IconBadge icon={ThumbsUp} tone="warning" />
