@@ -7,12 +7,16 @@ type AnglePair = [Angle, Angle];
 /** "- 45.03" can be a negative value or a list's bullet. */
 const detachedMinusPattern = /(?:^|[,;])\s*-\s+\d/;
 
+/** More than any pair has. It bounds the search for a division, which is quadratic. */
+const maxPairTokenCount = 24;
+
 function isMarked(angle: Angle): boolean {
   return angle.axis !== null || angle.hasUnit;
 }
 
 /** Every way to divide `tokens` into two angles. Unmarked angles must share one notation. */
 function findAnglePairs(tokens: readonly string[]): AnglePair[] {
+  if (tokens.length > maxPairTokenCount) return [];
   return tokens.flatMap((token, index): AnglePair[] => {
     if (token === separatorToken) return [];
     const first = parseAngle(tokens.slice(0, index));

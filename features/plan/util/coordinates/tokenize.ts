@@ -7,6 +7,8 @@ const notationRules: [pattern: RegExp, replacement: string][] = [
   [/(\d)\s*(?:度|deg(?:rees?)?)/g, '$1°'],
   [/(\d)\s*(?:分|min(?:utes?)?)/g, "$1'"],
   [/(\d)\s*(?:秒|sec(?:onds?)?|'')/g, '$1"'],
+  // Quotation marks around numbers, which would otherwise be minutes or seconds.
+  [/(?<!\d\s?)(["'])([-\d.,\s]+)\1/g, ' $2 '],
   [/(\d)\s+(?=[°'"])/g, '$1'],
   // A map's zoom level, as in "@24.1,121.2,17z".
   [/,[\d.]+z\b/g, ''],
@@ -17,10 +19,11 @@ const notationRules: [pattern: RegExp, replacement: string][] = [
   [/南[緯纬]度?|(?<![a-z])south(?![a-z])/g, ' S '],
   [/[東东][經経经]度?|(?<![a-z])east(?![a-z])/g, ' E '],
   [/西[經経经]度?|(?<![a-z])west(?![a-z])/g, ' W '],
-  [/(?<=[\d°'"]\s?)北/g, ' N '],
-  [/(?<=[\d°'"]\s?)南/g, ' S '],
-  [/(?<=[\d°'"]\s?)[東东]/g, ' E '],
-  [/(?<=[\d°'"]\s?)西/g, ' W '],
+  // Only on their own: 台北 and 南投 are names.
+  [/(?<![\u4E00-\u9FFF])北(?![\u4E00-\u9FFF])/g, ' N '],
+  [/(?<![\u4E00-\u9FFF])南(?![\u4E00-\u9FFF])/g, ' S '],
+  [/(?<![\u4E00-\u9FFF])[東东](?![\u4E00-\u9FFF])/g, ' E '],
+  [/(?<![\u4E00-\u9FFF])西(?![\u4E00-\u9FFF])/g, ' W '],
   [/[緯纬]度|(?<![a-z])lat(?:itude)?(?![a-z])\.?/g, ' LAT '],
   [/[經経经]度|(?<![a-z])(?:lng|lon(?:g(?:itude)?)?)(?![a-z])\.?/g, ' LON '],
   // Of a heading such as "lon/lat", the first label decides the order.

@@ -1,0 +1,56 @@
+import { buildDiaryEntry, buildPlanRecord } from '../builders';
+import { pickPhotos } from '../e2e/photos';
+import { fillField, openApp, tap } from '../e2e/preview';
+import { defineScenario } from './scenario';
+
+async function openFirstEntry(page) {
+  await page.getByRole('button', { name: /20\d\d/ }).first().tap();
+}
+
+defineScenario('diary', async ({ page, t, capture }) => {
+  await openApp(page);
+  await tap(page, t('common.tabs.diary'), 'tab');
+  await fillField(page, t('diary.search'), 'zzz');
+  await capture('diary-no-match');
+  await tap(page, t('diary.noMatch.action'));
+  await openFirstEntry(page);
+  await tap(page, t('common.edit'));
+  await pickPhotos(page, t('diary.photos.add'), 4);
+  await page.getByRole('button', { name: t('diary.photos.remove', { number: 4 }) }).waitFor();
+  await capture('diary-form-photos');
+  await tap(page, t('common.save'));
+  await capture('diary-entry');
+  await tap(page, t('diary.photos.position', { number: 2, total: 4 }));
+  await capture('diary-photo-viewer');
+  await tap(page, t('common.close'));
+  await tap(page, t('diary.reuse.action'));
+  await capture('diary-reuse');
+  await tap(page, t('common.close'));
+  await tap(page, t('diary.entry.delete'));
+  await capture('diary-delete');
+  await tap(page, t('common.cancel'));
+  await tap(page, t('common.back'));
+  await capture('diary-list');
+});
+
+defineScenario('first diary entry', async ({ page, t, capture }) => {
+  await openApp(page, { data: { plans: [buildPlanRecord()] }, query: { photos: 'denied' } });
+  await tap(page, t('common.tabs.diary'), 'tab');
+  await capture('diary-empty');
+  await tap(page, t('diary.empty.action'));
+  await page.getByRole('button', { name: /^Midsummer/ }).tap();
+  await tap(page, t('editor.toolbar.saveToDiary'));
+  await capture('diary-form-new');
+  await fillField(page, t('diary.form.notes'), 'Shade until noon. '.repeat(112));
+  await page.getByRole('button', { name: t('common.openSettings') }).scrollIntoViewIfNeeded();
+  await capture('diary-form-errors');
+});
+
+defineScenario('imported diary entry', async ({ page, t, capture }) => {
+  const entry = buildDiaryEntry({ sourceImported: true, photoUris: ['missing.jpg'] });
+  await openApp(page, { data: { diary: [entry] } });
+  await tap(page, t('common.tabs.diary'), 'tab');
+  await capture('diary-list-imported');
+  await openFirstEntry(page);
+  await capture('diary-entry-imported');
+});

@@ -1,0 +1,71 @@
+import { buildDiaryEntry, buildPlanRecord } from '../builders';
+import { fillField, openApp, tap } from '../e2e/preview';
+import { defineScenario } from './scenario';
+
+const longName = 'The long Dragon Boat weekend with all three families, 2028';
+
+async function scrollTo(page, name) {
+  await page
+    .getByRole('heading', { name, exact: true })
+    .last()
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+defineScenario('plans list', async ({ page, t, capture }) => {
+  await openApp(page);
+  await capture('plans-list');
+  await page
+    .getByRole('button', { name: t('plans.card.menu', { name: '' }) })
+    .first()
+    .tap();
+  await capture('plans-menu');
+  await tap(page, t('common.delete'));
+  await capture('plans-delete');
+});
+
+defineScenario('plans with long text', async ({ page, t, capture }) => {
+  const plans = [1, 2].map((index) =>
+    buildPlanRecord({
+      id: `22222222-2222-4222-8222-22222222222${index}`,
+      name: longName,
+      siteName: 'Upper Cedar Ridge Riverside Campground, terrace B, pitch 12',
+      tripDate: `202${6 + index}-06-20`,
+      status: 'ready',
+    }),
+  );
+  const diary = [buildDiaryEntry({ rating: 4, notes: longName, visitDate: '2026-06-20' })];
+  await openApp(page, { data: { plans, diary } });
+  await capture('plans-long-text');
+  await tap(page, t('plans.filters.archived'), 'radio');
+  await capture('plans-filter-empty');
+});
+
+defineScenario('new plan', async ({ page, t, capture }) => {
+  await openApp(page, { data: {}, query: { location: 'denied' } });
+  await capture('plans-empty');
+  await tap(page, t('plans.create'));
+  await capture('plan-form-new');
+  await tap(page, t('common.save'));
+  await page.getByRole('button', { name: t('plans.form.tripDate') }).tap();
+  await capture('plan-form-date');
+  await tap(page, t('plans.location.useCurrent'));
+  await fillField(page, t('plans.location.lat'), '95');
+  await fillField(page, t('plans.location.text'), 'https://maps.app.goo.gl/Ab3dE9');
+  await scrollTo(page, t('plans.location.title'));
+  await capture('plan-form-location-errors');
+  await fillField(page, t('plans.north.bearing'), '135');
+  await tap(page, t('plans.north.useCompass'));
+  await scrollTo(page, t('plans.north.title'));
+  await capture('plan-form-north');
+});
+
+defineScenario('return visit', async ({ page, t, capture }) => {
+  const notes = 'The west side bakes after three. Put the tarp by the big camphor tree next time.';
+  const diary = [buildDiaryEntry({ rating: 4, notes, visitDate: '2026-06-20' })];
+  await openApp(page, { data: { diary } });
+  await tap(page, t('plans.create'));
+  await fillField(page, t('plans.form.name'), 'Midsummer');
+  await fillField(page, t('plans.location.text'), `24°00'03"N 121°00'02"E`);
+  await scrollTo(page, t('plans.form.trip'));
+  await capture('plan-form-return-visit');
+});
