@@ -27,8 +27,9 @@ export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'
   return (
     <PlanForm
       plan={plan}
-      renderSiteNote={(site) => (
+      renderSiteNote={(site, field) => (
         <ReturnVisitNotes
+          matchedBy={field}
           trip={{ ...site, id: plan?.id }}
           onOpenEntry={(entryId) => navigation.navigate('DiaryEntry', { entryId })}
         />

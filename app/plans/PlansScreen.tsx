@@ -41,7 +41,8 @@ export function PlansScreen() {
       <TabScreen title={t('common.tabs.plans')}>
         <EmptyState
           illustration={<SceneIllustration subject="plans" />}
-          title={t('plans.empty.title')}
+          // Breaks the line after the dash instead of before the last word.
+          title={t('plans.empty.title').replace('– ', '–\n')}
         >
           <Button label={t('plans.create')} icon={Plus} onPress={openNewPlanForm} />
         </EmptyState>

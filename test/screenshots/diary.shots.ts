@@ -4,7 +4,10 @@ import { fillField, openApp, tap } from '../e2e/preview';
 import { defineScenario } from './scenario';
 
 async function openFirstEntry(page) {
-  await page.getByRole('button', { name: /20\d\d/ }).first().tap();
+  await page
+    .getByRole('button', { name: /20\d\d/ })
+    .first()
+    .tap();
 }
 
 defineScenario('diary', async ({ page, t, capture }) => {

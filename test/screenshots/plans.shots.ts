@@ -66,6 +66,6 @@ defineScenario('return visit', async ({ page, t, capture }) => {
   await tap(page, t('plans.create'));
   await fillField(page, t('plans.form.name'), 'Midsummer');
   await fillField(page, t('plans.location.text'), `24°00'03"N 121°00'02"E`);
-  await scrollTo(page, t('plans.form.trip'));
+  await scrollTo(page, t('plans.location.title'));
   await capture('plan-form-return-visit');
 });

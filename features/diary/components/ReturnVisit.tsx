@@ -9,7 +9,7 @@ import { formatDate } from '~/lib/format';
 import { cn } from '~/lib/theme/cn';
 
 import { diaryRecordType, type DiaryEntry } from '../model/diaryEntry';
-import { findReturnVisits, type Trip } from '../util/returnVisits';
+import { findReturnVisits, hasSameSiteName, type Trip } from '../util/returnVisits';
 import { RatingStars } from './Rating';
 
 const maxNoteCount = 2;
@@ -72,9 +72,16 @@ export function ReturnVisitRow({ trip, onOpenEntry }: ReturnVisitProps) {
   );
 }
 
-/** The latest other visits to the trip's site, for a form. Absent on a first visit. */
-export function ReturnVisitNotes({ trip, onOpenEntry }: ReturnVisitProps) {
+/** The latest other visits that one form field found. A visit that both find counts by name. */
+export function ReturnVisitNotes({
+  trip,
+  matchedBy,
+  onOpenEntry,
+}: ReturnVisitProps & { matchedBy: 'siteName' | 'location' }) {
   return findReturnVisits(useRecords(diaryRecordType), trip)
+    .filter(
+      ({ planSnapshot }) => hasSameSiteName(trip, planSnapshot.plan) === (matchedBy === 'siteName'),
+    )
     .slice(0, maxNoteCount)
     .map((entry) => (
       <VisitSummary

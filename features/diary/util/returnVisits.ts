@@ -15,9 +15,12 @@ function normalizeSiteName(siteName: string): string {
   return normalizeForSearch(siteName).replace(/\s/g, '');
 }
 
-function isSameSite(first: Trip, second: Trip): boolean {
+export function hasSameSiteName(first: Trip, second: Trip): boolean {
   const siteName = normalizeSiteName(first.siteName);
-  if (siteName !== '' && siteName === normalizeSiteName(second.siteName)) return true;
+  return siteName !== '' && siteName === normalizeSiteName(second.siteName);
+}
+
+function isNearby(first: Trip, second: Trip): boolean {
   const firstCoordinates = getCoordinates(first);
   const secondCoordinates = getCoordinates(second);
   if (!firstCoordinates || !secondCoordinates) return false;
@@ -30,7 +33,7 @@ export function findReturnVisits(entries: readonly DiaryEntry[], trip: Trip): Di
     .filter(({ planSnapshot: { plan }, rating, notes }) => {
       const isSameTrip = plan.id === trip.id && plan.tripDate === trip.tripDate;
       const hasReview = rating !== undefined || notes !== '';
-      return hasReview && !isSameTrip && isSameSite(trip, plan);
+      return hasReview && !isSameTrip && (hasSameSiteName(trip, plan) || isNearby(trip, plan));
     })
     .sort(compareEntries);
 }

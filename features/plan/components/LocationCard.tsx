@@ -1,78 +1,30 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import X from 'lucide-react-native/icons/x';
-import { useController } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { Button, Card, CardTitle, IconButton, Text, TextField } from '~/components/ui';
-import type { TextFieldProps } from '~/components/ui';
+import { Button, Card, CardTitle, Text } from '~/components/ui';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Coordinates } from '~/lib/coordinates';
+import { roundTo } from '~/lib/math';
 
 import type { PlanFormApi } from '../hooks/usePlanForm';
 import { useSensorRequest } from '../hooks/useSensorRequest';
 import type { Axis } from '../util/coordinates/parseAngle';
 import { parseCoordinates } from '../util/parseCoordinates';
 import { formatCoordinate, parseAxisField } from '../util/planForm';
+import { LocationField } from './LocationField';
 import { SensorNotice } from './SensorNotice';
 
 const axes = ['lat', 'lon'] as const;
 
+/** About 0.1 m. */
+const fractionDigits = 6;
+
 /** iOS's numeric keypads have no minus key; Android's has one. */
 const signedKeyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-/** A keystroke adds one character at the end; a paste adds several or replaces the text. */
-function isPaste(previousText: string, text: string): boolean {
-  const isReplacement = text.length > 1 && text[0] !== previousText[0];
-  return isReplacement || text.length > previousText.length + 1;
-}
-
-interface LocationFieldProps extends TextFieldProps {
-  control: PlanFormApi['control'];
-  name: Axis | 'locationText';
-  /** Called after the form has taken `text`. */
-  onEdit: (text: string, isPasted: boolean) => void;
-}
-
-function LocationField({ control, name, onEdit, ...fieldProps }: LocationFieldProps) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name });
-  return (
-    <TextField
-      {...fieldProps}
-      ref={ref}
-      value={value}
-      error={error?.message}
-      autoCapitalize="none"
-      autoCorrect={false}
-      onBlur={onBlur}
-      onChangeText={(text) => {
-        onChange(text);
-        onEdit(text, isPaste(value, text));
-      }}
-      trailing={
-        name === 'locationText' && value !== '' && <ClearButton onPress={() => onChange('')} />
-      }
-    />
-  );
-}
-
-function ClearButton({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <IconButton
-      label={t('common.clear')}
-      icon={X}
-      color="mutedForeground"
-      className="-mr-3"
-      onPress={onPress}
-    />
-  );
-}
-
-export function LocationCard({ form }: { form: PlanFormApi }) {
+export function LocationCard({ form, footer }: { form: PlanFormApi; footer: ReactNode }) {
   const { t } = useTranslation();
   const { location } = useServices();
   const { control, getValues, setValue, trigger } = form;
@@ -82,7 +34,9 @@ export function LocationCard({ form }: { form: PlanFormApi }) {
 
   function setCoordinates(coordinates: Coordinates) {
     for (const axis of axes) {
-      setValue(axis, formatCoordinate(coordinates[axis]), { shouldDirty: true });
+      setValue(axis, formatCoordinate(roundTo(coordinates[axis], fractionDigits)), {
+        shouldDirty: true,
+      });
     }
     void trigger(axes);
   }
@@ -156,6 +110,7 @@ export function LocationCard({ form }: { form: PlanFormApi }) {
           {t('plans.location.signHint')}
         </Text>
       </View>
+      {footer}
     </Card>
   );
 }

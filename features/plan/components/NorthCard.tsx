@@ -23,7 +23,7 @@ function NorthNeedle() {
       <Path d="M0 -38L9 0H-9Z" fill={colors.destructive} />
       <Path d="M0 38L9 0H-9Z" fill={colors.controlBorder} />
       <Circle r={3.5} fill={colors.card} />
-      <Circle y={-53} r={13} fill={colors.primary} />
+      <Circle cy={-53} r={13} fill={colors.primary} />
       <SvgText
         y={-48}
         textAnchor="middle"

@@ -13,13 +13,19 @@ import { parseAxisField, type PlanDetails } from '../util/planForm';
 import { LocationCard } from './LocationCard';
 import { NorthCard } from './NorthCard';
 
-type RenderSiteNote = (site: Pick<Plan, 'siteName' | 'lat' | 'lon' | 'tripDate'>) => ReactNode;
+type SiteField = 'siteName' | 'location';
+type RenderSiteNote = (
+  site: Pick<Plan, 'siteName' | 'lat' | 'lon' | 'tripDate'>,
+  field: SiteField,
+) => ReactNode;
 
 /** Its own component, so that a keystroke does not render the whole form. */
 function SiteNote({
   control,
+  field,
   renderSiteNote,
 }: {
+  field: SiteField;
   control: PlanFormApi['control'];
   renderSiteNote: RenderSiteNote;
 }) {
@@ -27,18 +33,21 @@ function SiteNote({
     control,
     name: ['siteName', 'tripDate', 'lat', 'lon'],
   });
-  return renderSiteNote({
-    siteName,
-    tripDate,
-    lat: parseAxisField(latText, 'lat'),
-    lon: parseAxisField(lonText, 'lon'),
-  });
+  return renderSiteNote(
+    {
+      siteName,
+      tripDate,
+      lat: parseAxisField(latText, 'lat'),
+      lon: parseAxisField(lonText, 'lon'),
+    },
+    field,
+  );
 }
 
 interface PlanFormProps {
   /** Undefined for a new plan. */
   plan: Plan | undefined;
-  /** Shown below the site name, for the site as entered so far. */
+  /** Shown below each field that identifies a site, for the site as entered so far. */
   renderSiteNote: RenderSiteNote;
   /** Called at most once. It must leave the screen. */
   onSave: (details: PlanDetails) => void;
@@ -77,10 +86,13 @@ export function PlanForm({ plan, renderSiteNote, onSave }: PlanFormProps) {
           placeholder={t('plans.form.siteNamePlaceholder')}
           returnKeyType="done"
         />
-        <SiteNote control={control} renderSiteNote={renderSiteNote} />
+        <SiteNote control={control} field="siteName" renderSiteNote={renderSiteNote} />
         <FormDateField control={control} name="tripDate" label={t('plans.form.tripDate')} />
       </Card>
-      <LocationCard form={form} />
+      <LocationCard
+        form={form}
+        footer={<SiteNote control={control} field="location" renderSiteNote={renderSiteNote} />}
+      />
       <NorthCard form={form} />
     </ScrollScreen>
   );

@@ -10,7 +10,6 @@ import {
   createTextSchema,
 } from '~/lib/input/fieldSchemas';
 import { parseNumber } from '~/lib/input/parseNumber';
-import { roundTo } from '~/lib/math';
 
 import { maxNameLength, planSchema, type Plan } from '../model/plan';
 import type { Axis } from './coordinates/parseAngle';
@@ -25,9 +24,13 @@ export type PlanDetails = Pick<
 /** `locationText` only fills `lat` and `lon`; it is not stored. */
 export type PlanFormValues = Record<keyof PlanDetails | 'locationText', string>;
 
-/** Six decimals are about 0.1 m, and `String` writes them without an exponent. */
+/** `String` writes a smaller magnitude with an exponent, which no field accepts. */
+const minMagnitudeDeg = 1e-6;
+
+/** Does not round, so that saving an untouched field keeps the plan's coordinates. */
 export function formatCoordinate(valueDeg: number | null): string {
-  return valueDeg === null ? '' : String(roundTo(valueDeg, 6));
+  if (valueDeg === null) return '';
+  return Math.abs(valueDeg) < minMagnitudeDeg ? '0' : String(valueDeg);
 }
 
 /** Decimal degrees from the text of a latitude or longitude field. The range is not checked. */

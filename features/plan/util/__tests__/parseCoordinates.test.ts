@@ -135,7 +135,7 @@ describe('links', () => {
   it.each([
     'https://www.google.com/maps/place/Camp/@24.2,121.3,15z/data=!3m1!4b1!4m6!3m5!1s0x3:0x9!8m2!3d24.15!4d121.27!16s%2Fg%2F11',
     'https://www.google.com/maps/place/B/@24.2,121.3,15z/data=!4m14!1m7!3m6!8m2!3d23.5!4d120.5!3m5!8m2!3d24.15!4d121.27',
-    'https://www.google.com/maps/place/24%C2%B009\'00.0%22N+121%C2%B016\'12.0%22E/@24.2,121.3,17z',
+    "https://www.google.com/maps/place/24%C2%B009'00.0%22N+121%C2%B016'12.0%22E/@24.2,121.3,17z",
     'https://www.google.com/maps/search/24.15,+121.27/@24.2,121.3,12z',
     'https://www.google.com/maps/dir/25.03,121.56/24.15,121.27/@24.6,121.4,9z',
     'https://www.google.com/maps/dir/25.03,121.56/Camp/@24.6,121.4,9z/data=!4m9!1m5!1m1!1s0x3:0x9!2m2!1d121.27!2d24.15',
