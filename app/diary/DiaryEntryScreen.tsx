@@ -73,7 +73,7 @@ export function DiaryEntryScreen({ navigation, route }: StackRouteProps<'DiaryEn
         label={t('diary.entry.delete')}
         icon={Trash}
         variant="destructive"
-        onPress={() => confirmDeletion(entry)}
+        onPress={() => void confirmDeletion(entry)}
       />
       {isReuseDialogOpen && (
         <ReuseLayoutDialog

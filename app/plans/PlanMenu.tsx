@@ -92,7 +92,7 @@ export function PlanMenu({ planId, onClose, onDelete }: PlanMenuProps) {
       label: t('common.delete'),
       icon: Trash,
       tone: 'destructive',
-      onPress: () => confirmDeletion(record.plan.name),
+      onPress: () => void confirmDeletion(record.plan.name),
     },
   ];
 

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { Button, EmptyState, Fab, TabScreen } from '~/components/ui';
+import { Button, EmptyState, Fab, IconButton, TabScreen } from '~/components/ui';
 import {
   isUpcomingTrip,
   PlanFilterBar,
@@ -17,6 +18,7 @@ import { useRecords } from '~/hooks/useDatabase';
 import { useToday } from '~/hooks/useToday';
 import { useTranslation } from '~/hooks/useTranslation';
 
+import { usePickImportFile } from '../actions/usePickImportFile';
 import type { TabRouteProps } from '../navigation/routes';
 import { PlanListItem } from './PlanListItem';
 import { PlanMenu } from './PlanMenu';
@@ -24,6 +26,7 @@ import { PlanMenu } from './PlanMenu';
 export function PlansScreen() {
   const navigation = useNavigation<TabRouteProps<'Plans'>['navigation']>();
   const { t } = useTranslation();
+  const pickImportFile = usePickImportFile();
   const today = useToday();
   const records = useRecords(planRecordType);
   const [filter, setFilter] = useState<PlanFilter>('active');
@@ -36,6 +39,10 @@ export function PlansScreen() {
     navigation.navigate('PlanForm');
   }
 
+  function importPlan() {
+    void pickImportFile('plan');
+  }
+
   if (records.length === 0) {
     return (
       <TabScreen title={t('common.tabs.plans')}>
@@ -45,6 +52,12 @@ export function PlansScreen() {
           title={t('plans.empty.title').replace('– ', '–\n')}
         >
           <Button label={t('plans.create')} icon={Plus} onPress={openNewPlanForm} />
+          <Button
+            label={t('planFile.import.action')}
+            icon={Download}
+            variant="ghost"
+            onPress={importPlan}
+          />
         </EmptyState>
       </TabScreen>
     );
@@ -54,6 +67,14 @@ export function PlansScreen() {
     <TabScreen
       title={t('common.tabs.plans')}
       badge={t('plans.count', { count: visibleRecords.length })}
+      actions={
+        <IconButton
+          label={t('planFile.import.action')}
+          icon={Download}
+          variant="secondary"
+          onPress={importPlan}
+        />
+      }
     >
       <PlanFilterBar value={filter} onChange={setFilter} />
       {visibleRecords.length === 0 ? (

@@ -76,7 +76,9 @@ export function PhotosCard({ form, photoImport }: PhotosCardProps) {
         <PhotoGrid
           names={names}
           onRemove={(removedName) => setNames(names.filter((name) => name !== removedName))}
-          lastCell={canAdd && <AddPhotosTile isBusy={isImporting} onPress={addPhotos} />}
+          lastCell={
+            canAdd && <AddPhotosTile isBusy={isImporting} onPress={() => void addPhotos()} />
+          }
         />
       )}
       {error && (

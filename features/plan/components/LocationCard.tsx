@@ -81,7 +81,7 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
         icon={LocateFixed}
         variant="secondary"
         isBusy={isPending}
-        onPress={fillCurrentLocation}
+        onPress={() => void fillCurrentLocation()}
       />
       {error && <SensorNotice sensor="location" error={error} />}
       <LocationField

@@ -87,7 +87,7 @@ export function NorthCard({ form: { control, setValue } }: { form: PlanFormApi }
         icon={Compass}
         variant="secondary"
         isBusy={isPending}
-        onPress={setBearingFromCompass}
+        onPress={() => void setBearingFromCompass()}
       />
       {error ? (
         <SensorNotice sensor="north" error={error} />
