@@ -1,0 +1,54 @@
+import { createStarterGearItem, starterItems } from '~/features/gear/util/starterGear';
+
+import { buildGearItem, buildItem, buildPlanRecord } from '../builders';
+import { fillField, openApp, tap } from '../e2e/preview';
+import { defineScenario } from './scenario';
+
+function buildLibrary(t) {
+  const indexesByCategory = { shelter: [2, 8, 12], furniture: [0, 1], kitchen: [0, 1] };
+  return Object.entries(indexesByCategory).flatMap(([category, indexes]) =>
+    indexes.map((index) =>
+      createStarterGearItem(starterItems[category][index], buildGearItem({ category }), t),
+    ),
+  );
+}
+
+async function openChecklist(page, t, data) {
+  await openApp(page, { data });
+  await tap(page, t('plans.card.checklist', { name: data.plans[0].plan.name }));
+}
+
+defineScenario('empty checklist', async ({ page, t, capture }) => {
+  await openChecklist(page, t, { plans: [buildPlanRecord()] });
+  await capture('checklist-empty');
+});
+
+defineScenario('checklist', async ({ page, t, language, capture }) => {
+  const gear = buildLibrary(t);
+  const plans = [buildPlanRecord({ items: [buildItem({ gearId: gear[0].id })] })];
+  await openChecklist(page, t, { gear, plans });
+  await capture('checklist-picker');
+
+  await tap(page, t('checklist.picker.create'));
+  await tap(page, t('common.moreActions'));
+  await capture('checklist-menu');
+  await page.getByRole('dialog').getByLabel(t('checklist.addOneOff')).tap();
+  const oneOffName = language === 'en' ? 'Marshmallows and skewers for the kids' : '棉花糖';
+  await fillField(page, t('gear.form.name'), oneOffName);
+  await tap(page, t('gear.categories.kitchen'), 'radio');
+  await capture('checklist-one-off');
+  await tap(page, t('checklist.entry.add'));
+
+  const names = [...gear.map(({ name }) => name), oneOffName];
+  for (const name of [names[0], names[1], names[5]]) await tap(page, name, 'checkbox');
+  await capture('checklist-packing');
+  await tap(page, t('checklist.reset.action'));
+  await capture('checklist-reset');
+  await tap(page, t('common.cancel'));
+
+  for (const name of [...names.slice(2, 5), ...names.slice(6)]) await tap(page, name, 'checkbox');
+  await capture('checklist-finished');
+  await tap(page, t('checklist.markReady'));
+  await tap(page, t('checklist.filters.unpacked'), 'radio');
+  await capture('checklist-ready');
+});
