@@ -15,7 +15,8 @@ import { flameColors } from '../util/palettes';
 import { getCirclePath, getPolygonPath, getSegmentPath } from '../util/svgPath';
 import { getPixelsPerMetre } from '../util/viewport';
 
-const pegRadiusPx = 2;
+const maxPegRadiusPx = 2.5;
+const maxPegRadiusM = 0.1;
 
 interface ClearanceLayerProps {
   items: readonly PlacedItem[];
@@ -33,6 +34,7 @@ export const ClearanceLayer = memo(function ClearanceLayer({
 }: ClearanceLayerProps) {
   const { colors } = useTheme();
   const pixelM = 1 / getPixelsPerMetre(zoom);
+  const pegRadiusM = Math.min(maxPegRadiusM, maxPegRadiusPx * pixelM);
   const guyLines = items.flatMap(getGuyLines);
   const firePits = items.filter(isFirePit);
   const smokePath = firePits
@@ -66,7 +68,7 @@ export const ClearanceLayer = memo(function ClearanceLayer({
             strokeWidth={pixelM}
           />
           <Path
-            d={guyLines.map(({ end }) => getCirclePath(end, pegRadiusPx * pixelM)).join('')}
+            d={guyLines.map(({ end }) => getCirclePath(end, pegRadiusM)).join('')}
             fill={colors.mutedForeground}
           />
         </>

@@ -4,31 +4,32 @@ import { G } from 'react-native-svg';
 import type { PlacedItem } from '~/features/plan';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
-import type { Bounds } from '~/lib/geometry/bounds';
 import { getItemName } from '~/lib/items/itemName';
 
-import { layOutLabels } from '../util/labelLayout';
+import { layOutLabels, type LabelConstraints } from '../util/labelLayout';
 import { getPixelsPerMetre } from '../util/viewport';
 import { SceneLabel } from './SceneText';
 
-interface LabelLayerProps {
+interface LabelLayerProps extends LabelConstraints {
   items: readonly PlacedItem[];
   zoom: number;
   /** Its label keeps its space, so the other labels do not move when a drag starts. */
   hiddenItemId?: string | null;
-  /** Areas to keep free of labels, in plan metres. */
-  obstacles?: readonly Bounds[];
 }
 
 export const LabelLayer = memo(function LabelLayer({
   items,
   zoom,
   hiddenItemId,
-  obstacles,
+  ...constraints
 }: LabelLayerProps) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const labels = layOutLabels(items, { zoom, obstacles, getName: (item) => getItemName(item, t) });
+  const labels = layOutLabels(items, {
+    ...constraints,
+    zoom,
+    getName: (item) => getItemName(item, t),
+  });
   // The group returns to pixel units, because native SVG text misplaces glyphs at tiny font sizes.
   return (
     <G transform={`scale(${1 / getPixelsPerMetre(zoom)})`}>

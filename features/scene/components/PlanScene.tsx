@@ -10,7 +10,12 @@ import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Point } from '~/lib/geometry/point';
 
-import { compassInsetPx, layOutSunMarker, layOutWindMarker } from '../util/markerLayout';
+import {
+  compassInsetPx,
+  getCompassBounds,
+  layOutSunMarker,
+  layOutWindMarker,
+} from '../util/markerLayout';
 import {
   fitViewport,
   getPixelsPerMetre,
@@ -69,11 +74,12 @@ export function PlanScene(props: PlanSceneProps) {
   const viewport =
     props.viewport ?? fitViewport(getPlanBounds(outline, items), area, { paddingPx });
   const { zoom } = viewport;
+  const visibleBounds = getVisibleBounds(viewport, area);
   const transform = getViewportTransform(viewport);
   const shadowProps = solarPosition && { items, solarPosition, northBearing };
   const sunPosition = props.showSunMarker ? solarPosition : null;
 
-  function getMarkerBounds() {
+  function getOverlayBounds() {
     const sunMarker = sunPosition && layOutSunMarker(sunPosition, northBearing, area);
     const windMarker =
       wind &&
@@ -84,9 +90,13 @@ export function PlanScene(props: PlanSceneProps) {
         area,
         sunPosition,
       });
-    return [sunMarker?.bounds, windMarker?.bounds, windMarker?.labelBounds].flatMap((bounds) =>
-      bounds ? toPlanBounds(bounds, viewport) : [],
-    );
+    const compassBounds = props.showCompass ? getCompassBounds(area, zoom) : [];
+    return [
+      ...compassBounds,
+      sunMarker?.bounds,
+      windMarker?.bounds,
+      windMarker?.labelBounds,
+    ].flatMap((bounds) => (bounds ? toPlanBounds(bounds, viewport) : []));
   }
 
   return (
@@ -98,7 +108,7 @@ export function PlanScene(props: PlanSceneProps) {
         <SceneSvg bounds={getRectBounds(area)}>
           <G transform={transform}>
             <SiteLayer outline={outline} zoom={zoom} />
-            {props.showGrid && <GridLayer bounds={getVisibleBounds(viewport, area)} zoom={zoom} />}
+            {props.showGrid && <GridLayer bounds={visibleBounds} zoom={zoom} />}
             <ZonesLayer items={items} />
             {shadowProps && <GroundShadowLayer {...shadowProps} />}
             {props.showClearances && (
@@ -112,7 +122,12 @@ export function PlanScene(props: PlanSceneProps) {
             {warnings && <WarningLayer items={items} warnings={warnings} zoom={zoom} />}
             {children}
             {props.showLabels && (
-              <LabelLayer items={items} zoom={zoom} obstacles={getMarkerBounds()} />
+              <LabelLayer
+                items={items}
+                zoom={zoom}
+                container={visibleBounds}
+                obstacles={getOverlayBounds()}
+              />
             )}
           </G>
         </SceneSvg>

@@ -4,6 +4,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { getScaleBarLength } from '../util/grid';
+import { scaleBarHeightPx } from '../util/markerLayout';
 import { SceneSvg } from './SceneSvg';
 import { SceneText } from './SceneText';
 
@@ -14,7 +15,7 @@ export function ScaleBar({ zoom }: { zoom: number }) {
   const length = `${lengthM} ${t('common.units.metres')}`;
   return (
     <SceneSvg
-      bounds={{ minX: -2, minY: -22, maxX: lengthPx + 2, maxY: 2 }}
+      bounds={{ minX: -2, minY: 2 - scaleBarHeightPx, maxX: lengthPx + 2, maxY: 2 }}
       label={t('scene.scaleBar', { length })}
     >
       <SceneText x={0} y={-14} textAnchor="start" fill={colors.foreground}>

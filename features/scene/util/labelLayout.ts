@@ -2,8 +2,9 @@ import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { doBoundsOverlap, expandBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintArea, getFootprintBounds } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
+import { clamp } from '~/lib/math';
 
-import { scaleBounds } from './bounds';
+import { getCenteredBounds, scaleBounds } from './bounds';
 import { ellipsizeText, estimateTextWidth } from './textWidth';
 import { getPixelsPerMetre } from './viewport';
 
@@ -15,6 +16,7 @@ const maxTextWidthPx = 104;
 const labelGapPx = 2;
 /** An item narrower than this on screen has no label, so labels drop out as the view zooms out. */
 const minLabelledSizePx = 18;
+const unlimitedBounds = getCenteredBounds(Infinity, Infinity);
 
 /** In pixels from the plan's origin. */
 export interface Label {
@@ -37,9 +39,13 @@ export function getLabelBounds(text: string, center: Point): Bounds {
   };
 }
 
+function hasName(item: PlacedItem): boolean {
+  return item.label.trim() !== '';
+}
+
 /** Other items are recognisable by their drawing, so only a name from the user adds anything. */
 function needsLabel(item: PlacedItem): boolean {
-  return item.kind === 'tent' || item.kind === 'zone' || item.label.trim() !== '';
+  return item.kind === 'tent' || item.kind === 'zone' || hasName(item);
 }
 
 /** True when a label would hide most of an item with these pixel bounds. */
@@ -55,16 +61,29 @@ function getCandidateYs(item: PlacedItem, { minY, maxY }: Bounds): number[] {
   return [(minY + maxY) / 2, ...outsideYs];
 }
 
-/**
- * Places labels, largest item first. A label that would touch another label, a small item or one
- * of `obstacles` (in plan metres) is left out.
- */
+/** The user's names first, then larger items. */
+function compareLabelPriority(first: PlacedItem, second: PlacedItem): number {
+  return (
+    Number(hasName(second)) - Number(hasName(first)) ||
+    getFootprintArea(second) - getFootprintArea(first)
+  );
+}
+
+export interface LabelConstraints {
+  /** Areas to keep free of labels, in plan metres. */
+  obstacles?: readonly Bounds[];
+  /** The area that labels stay within, in plan metres. */
+  container?: Bounds;
+}
+
+/** A label with no position clear of other labels, small items and obstacles is left out. */
 export function layOutLabels(
   items: readonly PlacedItem[],
-  options: { zoom: number; getName: (item: PlacedItem) => string; obstacles?: readonly Bounds[] },
+  options: LabelConstraints & { zoom: number; getName: (item: PlacedItem) => string },
 ): Label[] {
-  const { zoom, getName, obstacles = [] } = options;
+  const { zoom, getName, obstacles = [], container = unlimitedBounds } = options;
   const scale = getPixelsPerMetre(zoom);
+  const { minX, minY, maxX, maxY } = expandBounds(scaleBounds(container, scale), -labelGapPx);
   const entries = items.map((item) => ({
     item,
     itemBounds: scaleBounds(getFootprintBounds(item), scale),
@@ -76,13 +95,16 @@ export function layOutLabels(
   const labelledEntries = entries
     .filter(({ item }) => needsLabel(item))
     .filter(({ item }) => Math.max(item.width, item.length) * scale >= minLabelledSizePx)
-    .sort((first, second) => getFootprintArea(second.item) - getFootprintArea(first.item));
+    .sort((first, second) => compareLabelPriority(first.item, second.item));
 
   const labels: Label[] = [];
   for (const { item, itemBounds } of labelledEntries) {
     const text = ellipsizeText(getName(item), labelFontSizePx, maxTextWidthPx);
+    const halfWidthPx = getLabelWidth(text) / 2;
+    const x = clamp(item.x * scale, minX + halfWidthPx, maxX - halfWidthPx);
     const bounds = getCandidateYs(item, itemBounds)
-      .map((y) => getLabelBounds(text, { x: item.x * scale, y }))
+      .map((y) => getLabelBounds(text, { x, y }))
+      .filter((candidate) => candidate.minY >= minY && candidate.maxY <= maxY)
       .find((candidate) => !occupiedBounds.some((other) => doBoundsOverlap(candidate, other)));
     if (!bounds) continue;
     labels.push({ itemId: item.id, text, bounds });

@@ -10,6 +10,7 @@ import { expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
 import { addPoints, scalePoint, type Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
+import { getScaleBarLength } from './grid';
 import { getLabelBounds, getLabelWidth, labelHeightPx } from './labelLayout';
 import { formatPoint } from './svgPath';
 import type { ScreenRect } from './viewport';
@@ -19,6 +20,7 @@ import type { ScreenRect } from './viewport';
 
 export const markerRadiusPx = 15;
 export const northArrowSizePx = 44;
+export const scaleBarHeightPx = 24;
 /** The distance of the north arrow and the scale bar from the edges of the scene. */
 export const compassInsetPx = 10;
 
@@ -133,6 +135,18 @@ export function layOutWindMarker(input: {
   const sunAngleDeg = sunPosition ? toScreenAngle(sunPosition.azimuthDeg, northBearing) : undefined;
   const layout = layOutMarker(sourceAngleDeg, area, sunAngleDeg);
   return { ...layout, labelBounds: getMarkerLabelBounds(text, layout, sourceAngleDeg, area) };
+}
+
+/** The corners of `area` that the north arrow and the scale bar take. */
+export function getCompassBounds({ x, y, height }: ScreenRect, zoom: number): Bounds[] {
+  const left = x + compassInsetPx;
+  const top = y + compassInsetPx;
+  const bottom = y + height - compassInsetPx;
+  const scaleBarRight = left + getScaleBarLength(zoom).lengthPx;
+  return [
+    { minX: left, minY: top, maxX: left + northArrowSizePx, maxY: top + northArrowSizePx },
+    { minX: left, minY: bottom - scaleBarHeightPx, maxX: scaleBarRight, maxY: bottom },
+  ];
 }
 
 /** Small arrows in staggered rows across `area`, pointing away from the source. */

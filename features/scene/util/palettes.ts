@@ -15,7 +15,7 @@ export const householdColors: Record<ItemColor, Palette> = {
   blue: { light: '#9BD5F7', main: '#5CBAF0', dark: '#24719F' },
   yellow: { light: '#FBF29A', main: '#F2E14A', dark: '#8F7F0A' },
   green: { light: '#3FB594', main: '#008F6B', dark: '#005540' },
-  pink: { light: '#F5BCD6', main: '#E593BA', dark: '#9A4470' },
+  pink: { light: '#F5BCD6', main: '#E68FB0', dark: '#9A4470' },
   navy: { light: '#4F6FC0', main: '#27449A', dark: '#14255C' },
 };
 
@@ -26,8 +26,8 @@ export const materials = {
   redNylon: { light: '#E88B7B', main: '#CE5D4D', dark: '#8C3226' },
   oliveNylon: { light: '#B8B47E', main: '#96925A', dark: '#5D5A2F' },
   cotton: { light: '#F8EFDC', main: '#E2CFA8', dark: '#A08755' },
-  tarp: { light: '#F1DDB0', main: '#DDBD7E', dark: '#7C5A25' },
-  whiteTarp: { light: '#FAF8F0', main: '#D9D8CB', dark: '#6F7268' },
+  tarp: { light: '#F1DDB0', main: '#DDBD7E', dark: '#966A24' },
+  whiteTarp: { light: '#FAF8F0', main: '#D9D8CB', dark: '#7F8377' },
   foliage: { light: '#6FB378', main: '#549A63', dark: '#3F8353' },
   wood: { light: '#DDB27A', main: '#C9985A', dark: '#86592A' },
   canvas: { light: '#7C8E85', main: '#5E7268', dark: '#2F3E37' },

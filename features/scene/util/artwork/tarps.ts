@@ -26,8 +26,8 @@ function createTarp(paths: TarpPaths, palette: Palette = materials.tarp): Artwor
     parts: [
       { path: paths.sheet, fill: 'light', fillOpacity: 0.5 },
       { path: paths.darkPanels, fill: 'main', fillOpacity: 0.35 },
-      { path: paths.sheet + paths.seams, stroke: 'dark', lineWeight: 0.6 },
-      { path: paths.lowEdge, stroke: 'dark', lineWeight: 2.6 },
+      { path: paths.sheet + paths.seams, stroke: 'dark', lineWeight: 0.75 },
+      { path: paths.lowEdge, stroke: 'dark', lineWeight: 3 },
     ],
   };
 }
@@ -47,7 +47,7 @@ export const soloTarp = createTarp(
     seams: 'M-50 22L50 22M0 -50L0 50',
     lowEdge: 'M-50 -50L50 -50',
   },
-  materials.oliveNylon,
+  materials.tealNylon,
 );
 
 export const hexaTarp = createTarp({

@@ -136,6 +136,5 @@ export const largeBellTent = createConicalTent(materials.cotton, 16, [
 ]);
 
 export const tipi = createConicalTent(materials.oliveNylon, 6, [
-  { path: getPolygonPath(createRegularPolygon(6, 13)), fill: 'dark', fillOpacity: 0.45 },
   { path: getSpokesPath(createRegularPolygon(6, 20)), stroke: 'dark', lineWeight: 1.6 },
 ]);
