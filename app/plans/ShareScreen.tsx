@@ -1,5 +1,69 @@
-import { StackScreen } from '~/components/ui';
+import FileUp from 'lucide-react-native/icons/file-up';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 
-export function ShareScreen() {
-  return <StackScreen title="Share" />;
+import {
+  Button,
+  compactFontScale,
+  EmptyState,
+  IconBadge,
+  StackScreen,
+  Text,
+} from '~/components/ui';
+import { diaryRecordType } from '~/features/diary';
+import { planRecordType, type PlanWithItems } from '~/features/plan';
+import { useSharePlanFile } from '~/features/planFile';
+import { ShareImageScreen } from '~/features/shareImage';
+import { useRecord } from '~/hooks/useDatabase';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import type { StackRouteProps } from '../navigation/routes';
+
+function SharePlanFileAction({ plan, items }: PlanWithItems) {
+  const { t } = useTranslation();
+  const { sharePlanFile, isSharing } = useSharePlanFile();
+  return (
+    <>
+      <Button
+        label={t('planFile.share.action')}
+        icon={FileUp}
+        variant="secondary"
+        isBusy={isSharing}
+        onPress={() => sharePlanFile({ plan, items })}
+      />
+      <Text
+        variant="secondary"
+        color="mutedForeground"
+        maxFontSizeMultiplier={compactFontScale}
+        className="text-center"
+      >
+        {t('planFile.share.coordinatesNote')}
+      </Text>
+    </>
+  );
+}
+
+export function ShareScreen({ route: { params } }: StackRouteProps<'Share'>) {
+  const { t } = useTranslation();
+  const planRecord = useRecord(planRecordType, 'planId' in params ? params.planId : undefined);
+  const entry = useRecord(diaryRecordType, 'entryId' in params ? params.entryId : undefined);
+  const source = planRecord ?? entry?.planSnapshot;
+
+  if (!source) {
+    return (
+      <StackScreen title={t('common.share')}>
+        <EmptyState
+          illustration={<IconBadge icon={MapPinOff} isLarge />}
+          title={t('share.missing')}
+        />
+      </StackScreen>
+    );
+  }
+
+  const { plan, items } = source;
+  return (
+    <ShareImageScreen
+      subject={{ plan, items, date: entry?.visitDate ?? plan.tripDate }}
+      secondaryAction={<SharePlanFileAction plan={plan} items={items} />}
+    />
+  );
 }

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { captureRef } from 'react-native-view-shot';
 
 import type { KeyValueStorage } from '~/lib/storage/keyValueStorage';
 import type { Services } from '~/services';
@@ -17,6 +16,7 @@ import type { SeedData } from '../seed';
 import { CalendarDatePicker } from './CalendarDatePicker';
 import { createPreviewFileServices } from './previewFiles';
 import { loadPreviewFonts } from './previewFonts';
+import { previewImageCapture } from './previewImageCapture';
 import { consumePreviewOptions, type PreviewOptions } from './previewOptions';
 import { createPreviewPhotoPicker, openPreviewPhotoFiles } from './previewPhotos';
 
@@ -80,10 +80,7 @@ export async function createPreviewServices(): Promise<Services> {
     DatePicker: CalendarDatePicker,
     photoPicker: createPreviewPhotoPicker(options.photos === 'denied'),
     photoFiles,
-    imageCapture: {
-      capturePng: (view, { widthPx, heightPx }) =>
-        captureRef(view, { format: 'png', result: 'data-uri', width: widthPx, height: heightPx }),
-    },
+    imageCapture: previewImageCapture,
     haptics: createFakeHaptics(),
     system: {
       ...createFakeSystem(),

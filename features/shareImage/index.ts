@@ -1,0 +1,1 @@
+export { ShareImageScreen } from './components/ShareImageScreen';

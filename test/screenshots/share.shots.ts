@@ -1,0 +1,86 @@
+import { createSampleData } from '~/dev/samples';
+import { defaultDimensions, itemColors, itemKinds } from '~/lib/items/itemKinds';
+import { itemPresets } from '~/lib/items/itemPresets';
+
+import { buildItem, buildPlanRecord, buildRectangle } from '../builders';
+import { openApp, tap } from '../e2e/preview';
+import { defineScenario } from './scenario';
+
+async function openShare(page, t, record) {
+  await openApp(page, { data: { plans: [record] } });
+  await page.getByRole('button', { name: record.plan.name }).first().tap();
+  await tap(page, t('common.share'));
+  await page.getByTestId('share-image').waitFor();
+}
+
+async function saveImage(page, t, name, language) {
+  const downloadPromise = page.waitForEvent('download');
+  await tap(page, t('share.shareImage'));
+  await (await downloadPromise).saveAs(`screenshots/images/${name}.${language}.png`);
+}
+
+/** Every kind and preset, and enough named tents to make 60 items. */
+function buildCrowdedItems() {
+  const labels = [
+    'The Featherstonehaugh-Cholmondeley family',
+    '王小明一家人和他們的好朋友',
+    'Mia 🐶🏕️',
+    '林家',
+  ];
+  const templates = [
+    ...Object.entries(itemPresets).map(([variant, { typicalGuyLineMarginM, ...preset }]) => ({
+      ...preset,
+      variant,
+      guyLineMarginM: typicalGuyLineMarginM && 0.5,
+    })),
+    ...itemKinds.map((kind) => ({ kind, ...defaultDimensions[kind] })),
+  ];
+  return Array.from({ length: 60 }, (_, index) =>
+    buildItem({
+      ...(templates[index] ?? {
+        kind: index % 3 === 0 ? 'tent' : 'chair',
+        ...(index % 3 === 0 && { label: labels[index % 4], color: itemColors[index % 4] }),
+      }),
+      x: 3.5 + (index % 8) * 6,
+      y: 4.5 + Math.floor(index / 8) * 6.5,
+    }),
+  );
+}
+
+defineScenario('share', async ({ page, t, language, capture }) => {
+  const [record] = createSampleData(new Date('2027-06-19T09:12:00+08:00'), language).plans;
+  record.plan.wind = { source: 'hour', fromDeg: 45, speedMs: 5, time: '2027-06-21T07:00:00Z' };
+  await openShare(page, t, record);
+  await capture('share');
+  await saveImage(page, t, 'share', language);
+
+  for (const option of ['showWind', 'showSun', 'showLegend']) {
+    await tap(page, t(`share.options.${option}`), 'switch');
+  }
+  await capture('share-options-off');
+});
+
+defineScenario('share a crowded plan', async ({ page, t, language, capture }) => {
+  const record = buildPlanRecord({
+    name:
+      language === 'en'
+        ? 'Annual midsummer gathering of the Wednesday walking club 🏕️'
+        : `🏕️${'二〇二七年夏至湖畔親子團露暨烤肉大會'.repeat(3)}`,
+    siteName:
+      language === 'en'
+        ? 'Upper meadow behind the old water mill, pitches 12 to 19'
+        : '南投縣魚池鄉日月潭湖畔露營區第三層草皮包區',
+    outline: buildRectangle(49, 54),
+    northBearing: 135,
+    wind: { source: 'day', fromDeg: 270, speedMs: 3 },
+    items: buildCrowdedItems(),
+  });
+  await openShare(page, t, record);
+  await capture('share-crowded');
+  await saveImage(page, t, 'share-crowded', language);
+});
+
+defineScenario('share an empty plan', async ({ page, t, capture }) => {
+  await openShare(page, t, buildPlanRecord({ outline: [], lat: null, lon: null, siteName: '' }));
+  await capture('share-empty');
+});
