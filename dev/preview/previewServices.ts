@@ -19,6 +19,7 @@ import { loadPreviewFonts } from './previewFonts';
 import { previewImageCapture } from './previewImageCapture';
 import { consumePreviewOptions, type PreviewOptions } from './previewOptions';
 import { createPreviewPhotoPicker, openPreviewPhotoFiles } from './previewPhotos';
+import { suppressGhostClicks } from './suppressGhostClicks';
 
 /** What a browser test can set on `window` before the page loads. */
 interface TestInput {
@@ -59,6 +60,7 @@ function createNetworkServices(options: PreviewOptions, getNow: () => Date) {
 }
 
 export async function createPreviewServices(): Promise<Services> {
+  suppressGhostClicks();
   const options = consumePreviewOptions();
   const { seedData, launchFileText } = window as TestInput;
   const getNow = () => new Date(options.now ?? Date.now());

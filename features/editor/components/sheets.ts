@@ -8,7 +8,7 @@ import { SunSheet } from './sun/SunSheet';
 import { WeatherSheet } from './weather/WeatherSheet';
 
 /** The content of each sheet. The frame around it is `DockedSheet`. */
-export const sheetComponents: Partial<Record<Sheet, ComponentType>> = {
+export const sheetComponents: Record<Sheet, ComponentType> = {
   outline: OutlinePanel,
   place: PlacePanel,
   select: SelectPanel,

@@ -1,5 +1,5 @@
 import { Gesture, type GestureTouchEvent, type TouchData } from 'react-native-gesture-handler';
-import { Easing, makeMutable, withTiming } from 'react-native-reanimated';
+import { cancelAnimation, Easing, makeMutable, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Viewport } from '~/features/scene';
@@ -123,10 +123,14 @@ export function createCanvasInput(store: EditorStore) {
     }
 
     animateTo(store.getState().viewport);
-    return store.subscribe(({ viewport }, previousState) => {
+    const unsubscribe = store.subscribe(({ viewport }, previousState) => {
       if (viewport !== previousState.viewport && viewport !== committedViewport)
         animateTo(viewport);
     });
+    return () => {
+      unsubscribe();
+      cancelAnimation(drawnViewport);
+    };
   }
 
   return { gesture, drawnViewport, followStore };

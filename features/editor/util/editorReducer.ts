@@ -97,12 +97,10 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
     case 'unlinkDeletedGear':
       return unlinkDeletedGear(state, action.existingGearIds);
 
-    case 'setMode':
-      return {
-        ...setOverlaySheet(state, null),
-        mode: action.mode,
-        selectedItemId: action.mode === 'outline' ? null : state.selectedItemId,
-      };
+    case 'setMode': {
+      const selectedItemId = action.mode === 'outline' ? null : state.selectedItemId;
+      return setOverlaySheet({ ...state, mode: action.mode, selectedItemId }, null);
+    }
     case 'setOverlaySheet':
       return setOverlaySheet(state, action.sheet);
     case 'selectItem': {

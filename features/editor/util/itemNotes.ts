@@ -55,9 +55,9 @@ export function getActiveNotes(item: PlacedItem, view: View, t: Translate, isRot
     { text: isRotating ? `${item.rotation}°` : formatFootprintSize(item), tone: 'primary' },
   ];
   if (isOutsideSite(outline, item)) {
-    notes.push({ text: t('editor.warnings.outsideSite'), tone: 'destructive' });
+    notes.push({ text: t('panels.warnings.outsideSite'), tone: 'destructive' });
   } else if (findOverlappingItems(item, items).length > 0) {
-    notes.push({ text: t('editor.warnings.overlapping'), tone: 'warning' });
+    notes.push({ text: t('panels.warnings.overlap'), tone: 'warning' });
   }
   return layOutColumn(item, notes, view);
 }

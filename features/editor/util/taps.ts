@@ -6,6 +6,7 @@ import type { HitTarget } from '../model/gesture';
 import { findItemAt } from './hitTest';
 import { getScale, isEditingOutline, isOutlineClosed } from './selectors';
 import { commitVertices, snapVertex } from './vertexEdits';
+import { revealSelection } from './viewportEdits';
 
 function tapOutline(state: EditorState, target: HitTarget, point: Point): EditorState {
   const { outline, draftVertices } = state.document;
@@ -35,12 +36,12 @@ function tapItems(state: EditorState, target: HitTarget, point: Point): EditorSt
   const item =
     findItemAt(state.document.items, point, getScale(state)) ??
     ('item' in target ? target.item : undefined);
-  return {
+  return revealSelection({
     ...state,
     selectedItemId: item?.id ?? null,
     mode: item ? 'select' : state.mode,
     tappedPoint: state.overlaySheet ? point : null,
-  };
+  });
 }
 
 /** `point` is in plan metres. */

@@ -6,21 +6,30 @@ import {
   type ScreenRect,
   type Size,
 } from '~/features/scene/util/viewport';
-import { expandBounds, type Bounds } from '~/lib/geometry/bounds';
-import { getFootprintBounds } from '~/lib/geometry/footprint';
+import { expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
+import { getFootprintPolygon } from '~/lib/geometry/footprint';
 
 import type { EditorState } from '../model/editorState';
-import { getScale, getSelectedItem, getVertices, isOutlineClosed } from './selectors';
+import { getRotateHandleStem } from './handles';
+import {
+  getScale,
+  getSelectedItem,
+  getVertices,
+  isEditingOutline,
+  isOutlineClosed,
+} from './selectors';
 
 /** The row that holds the north arrow and the mode control. */
 export const topControlsHeightPx = 62;
 
+const fitPaddingPx = 16;
 /** Leaves room for the handles and length labels on the outline. */
-const fitPaddingPx = 30;
+const outlineFitPaddingPx = 34;
 const maxFitZoom = 1.5;
-/** Open ground around a plan that has no outline yet. */
+/** A plan that has no outline yet is shown with open ground around it to draw on. */
 const openGroundMarginM = 2;
-const revealMarginPx = 12;
+const maxOpenGroundZoom = 0.75;
+const revealMarginPx = 16;
 
 export function hasModeControl({ overlaySheet }: EditorState): boolean {
   return overlaySheet === null || overlaySheet === 'checkLayout';
@@ -40,30 +49,39 @@ export function getPlanAreaBounds(state: EditorState): Bounds {
 export function fitPlan(state: EditorState): EditorState {
   const { document } = state;
   const bounds = getPlanBounds(getVertices(document), document.items);
+  const isClosed = isOutlineClosed(document);
   const viewport = fitViewport(
-    isOutlineClosed(document) ? bounds : expandBounds(bounds, openGroundMarginM),
+    isClosed ? bounds : expandBounds(bounds, openGroundMarginM),
     getPlanArea(state),
     {
-      paddingPx: fitPaddingPx,
-      zoomRange: [minZoom, isOutlineClosed(document) ? maxFitZoom : 0.75],
+      paddingPx: isEditingOutline(state) ? outlineFitPaddingPx : fitPaddingPx,
+      zoomRange: [minZoom, isClosed ? maxFitZoom : maxOpenGroundZoom],
     },
   );
   return { ...state, viewport, isFitted: true };
 }
 
-/** The smallest shift of a range that brings it into view, or centres it if it is too long. */
+/**
+ * The smallest shift that brings a range into view. A range that is longer than the view stays
+ * where it is while enough of it shows, and is centred otherwise.
+ */
 function getRevealShift(min: number, max: number, viewMin: number, viewMax: number): number {
-  if (min <= viewMin && max >= viewMax) return 0;
-  if (max - min > viewMax - viewMin) return (viewMin + viewMax - min - max) / 2;
-  return Math.max(0, viewMin - min) + Math.min(0, viewMax - max);
+  const viewLength = viewMax - viewMin;
+  if (max - min <= viewLength) return Math.max(0, viewMin - min) + Math.min(0, viewMax - max);
+  const shownLength = Math.min(max, viewMax) - Math.max(min, viewMin);
+  return shownLength >= viewLength / 2 ? 0 : (viewMin + viewMax - min - max) / 2;
 }
 
-/** Pans just far enough that the selected item is clear of the sheet and the screen's edges. */
+/** Pans just far enough that the selection and its handles are clear of the sheet and the screen's edges. */
 export function revealSelection(state: EditorState): EditorState {
   const item = getSelectedItem(state);
   if (!item) return state;
   const scale = getScale(state);
-  const bounds = expandBounds(getFootprintBounds(item), revealMarginPx / scale);
+  const handle = getRotateHandleStem(item, scale)?.end ?? item;
+  const bounds = expandBounds(
+    getBounds([...getFootprintPolygon(item), handle]),
+    revealMarginPx / scale,
+  );
   const view = getPlanAreaBounds(state);
   const shiftXM = getRevealShift(bounds.minX, bounds.maxX, view.minX, view.maxX);
   const shiftYM = getRevealShift(bounds.minY, bounds.maxY, view.minY, view.maxY);

@@ -18,7 +18,6 @@ export const editor = defineMessages({
       planFull: 'This plan is full',
       tooManyItems: 'It holds up to %{max} items. Delete one to add another.',
     },
-    warnings: { outsideSite: 'Outside site', overlapping: 'Overlapping' },
     planDeleted: 'This plan was deleted',
   },
   'zh-TW': {
@@ -38,7 +37,6 @@ export const editor = defineMessages({
       planFull: '這張配置圖已經放滿了',
       tooManyItems: '最多可放 %{max} 個物件，請先刪除一個再新增。',
     },
-    warnings: { outsideSite: '超出營位', overlapping: '互相重疊' },
     planDeleted: '這張配置圖已刪除',
   },
 });

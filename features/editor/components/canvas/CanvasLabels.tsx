@@ -30,7 +30,7 @@ export function CanvasLabels() {
   if (isOutlineMode) return null;
 
   const { document, viewport } = view;
-  const outsideText = t('editor.warnings.outsideSite');
+  const outsideText = t('panels.warnings.outsideSite');
   const outsideItems = items.filter(
     (item) => item.id !== activeItemId && isOutsideSite(document.outline, item),
   );

@@ -110,7 +110,7 @@ export function DockedSheet({ canvasSize, toolbarHeightPx }: DockedSheetProps) {
           display: detent === 'minimized' ? 'none' : 'flex',
         }}
       >
-        {Content && <Content />}
+        <Content />
       </View>
     </Animated.View>
   );

@@ -1,0 +1,198 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { planRecordType } from '~/features/plan';
+import { buildItem } from '~/test/builders';
+import { dragCanvas, leaveEditor, openEditor, tapCanvas, toCanvasPixels } from '~/test/canvas';
+import { fillField, press } from '~/test/interactions';
+import { readStoredRecords } from '~/test/renderApp';
+
+const tent = buildItem({ x: 3, y: 6 });
+
+function getSunButton() {
+  return screen.getByRole('button', { name: 'Sun' });
+}
+
+it.each([
+  ['Outline', { outline: [] }],
+  ['Place', {}],
+  ['Select', { items: [tent] }],
+])('opens in %s mode when that is the next step', async (name, overrides) => {
+  await openEditor(overrides);
+
+  expect(screen.getByRole('radio', { name })).toBeChecked();
+});
+
+it('names the site and the date in the header', async () => {
+  await openEditor();
+
+  expect(screen.getByText('Lakeside B3 · Mon 21 Jun')).toBeOnTheScreen();
+});
+
+it('undoes and redoes from the header', async () => {
+  const services = await openEditor({ items: [tent] });
+  await dragCanvas(tent, { x: 5, y: 6 });
+  await dragCanvas({ x: 5, y: 6 }, { x: 7, y: 6 });
+
+  await press('Undo');
+  await press('Undo');
+  await press('Redo');
+
+  expect((await leaveEditor(services)).items[0].x).toBe(5);
+});
+
+it('refuses item 501 and says why', async () => {
+  await openEditor({ items: Array.from({ length: 500 }, () => buildItem({ kind: 'zone' })) });
+  await press('Place', 'radio');
+
+  await press('Chair');
+
+  expect(
+    screen.getByText('It holds up to 500 items. Delete one to add another.'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps details from the plan form when the layout is edited afterwards', async () => {
+  const services = await openEditor({ items: [tent] });
+  await press('More actions');
+  await press('Edit details');
+  await fillField('Name', 'Autumn');
+  await press(/^Save/);
+  await screen.findByRole('heading', { name: 'Autumn' });
+
+  await dragCanvas(tent, { x: 5, y: 6 });
+
+  expect(await leaveEditor(services)).toMatchObject({
+    plan: { name: 'Autumn' },
+    items: [{ x: 5 }],
+  });
+});
+
+it('returns to the list when the plan is deleted from its menu', async () => {
+  const services = await openEditor({ items: [tent] });
+  await dragCanvas(tent, { x: 5, y: 6 });
+
+  await press('More actions');
+  await press('Delete');
+  await press('Delete');
+
+  expect(await screen.findByText('No plans yet – draw your first site')).toBeOnTheScreen();
+  expect(await readStoredRecords(services, planRecordType)).toEqual([]);
+});
+
+it('closes the Sun sheet on a second press of its button', async () => {
+  await openEditor();
+
+  await press('Sun');
+  await press('Sun');
+
+  expect(getSunButton()).not.toBeSelected();
+});
+
+describe('the sheet', () => {
+  const canvasHeightPx = 600;
+  const handleHeightPx = 22;
+
+  async function layOut(testId, height) {
+    await fireEvent(screen.getByTestId(testId), 'layout', {
+      nativeEvent: { layout: { width: 390, height } },
+    });
+  }
+
+  async function openWithSheet(contentHeightPx) {
+    await openEditor({ items: [tent] });
+    await layOut('canvas-area', canvasHeightPx);
+    await layOut('sheet-content', contentHeightPx);
+  }
+
+  function getContentLimit() {
+    return screen.getByTestId('sheet-content').props.style.maxHeight;
+  }
+
+  it('never covers the selection', async () => {
+    await openWithSheet(60);
+    await dragCanvas({ x: 8, y: 1 }, { x: 8, y: 3 });
+    await tapCanvas(tent);
+
+    await layOut('sheet-content', 260);
+
+    const tentBottomPx = toCanvasPixels({ x: tent.x, y: tent.y + 1.5 }).y;
+    expect(tentBottomPx).toBeLessThan(canvasHeightPx - handleHeightPx - 260);
+  });
+
+  it('grows from its handle when its content overflows', async () => {
+    await openWithSheet(60);
+    const regularLimitPx = getContentLimit();
+    await layOut('sheet-content', regularLimitPx);
+
+    await press('Enlarge the panel');
+
+    expect(getContentLimit()).toBeGreaterThan(regularLimitPx);
+  });
+
+  it('shrinks to its handle to give the canvas more room', async () => {
+    await openWithSheet(60);
+
+    await press('Shrink the panel');
+
+    expect(screen.queryByText('Tap an item to move, turn or resize it.')).not.toBeOnTheScreen();
+  });
+
+  it('comes back when an item is tapped', async () => {
+    await openWithSheet(60);
+    await press('Shrink the panel');
+
+    await tapCanvas(tent);
+
+    expect(screen.getByTestId('sheet-content')).toBeVisible();
+  });
+
+  it('rises above the keyboard', async () => {
+    const readClosedKeyboard = useKeyboardState.getMockImplementation();
+    useKeyboardState.mockImplementation((select) => select({ isVisible: true, height: 280 }));
+
+    await openWithSheet(60);
+
+    expect(screen.getByTestId('sheet-content').parent).toHaveStyle({ bottom: 280 });
+    useKeyboardState.mockImplementation(readClosedKeyboard);
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe('Android back', () => {
+    const listeners = [];
+
+    beforeEach(() => {
+      jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_type, listener) => {
+        listeners.unshift(listener);
+        return {
+          remove: () =>
+            listeners.includes(listener) && listeners.splice(listeners.indexOf(listener), 1),
+        };
+      });
+    });
+
+    /** The newest listener runs first, and the first to return true ends the event. */
+    async function pressBack() {
+      await act(async () => listeners.some((listener) => listener()));
+    }
+
+    it('closes the sheet first', async () => {
+      await openEditor();
+      await press('Sun');
+
+      await pressBack();
+
+      expect(getSunButton()).not.toBeSelected();
+    });
+
+    it('leaves the editor when no sheet is open', async () => {
+      await openEditor();
+
+      await pressBack();
+
+      expect(screen.queryByTestId('canvas-area')).not.toBeOnTheScreen();
+    });
+  });
+}
