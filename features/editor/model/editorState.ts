@@ -62,6 +62,6 @@ export interface EditorState {
   viewport: Viewport;
   /** The part of the canvas above the sheet. */
   visibleArea: ScreenRect;
-  /** False after a pan or pinch. While true, the plan refits whenever `visibleArea` changes. */
+  /** While true, the plan refits when `visibleArea` changes. A pan, pinch or vertex edit ends it. */
   isFitted: boolean;
 }

@@ -5,7 +5,7 @@ import type { Database } from '~/lib/storage/database';
 import { applyEdits, hasUnsavedEdits } from '../util/recordSync';
 import type { EditorStore } from './editorStore';
 
-export const autosaveDelayMs = 1000;
+const autosaveDelayMs = 1000;
 
 export interface Autosave {
   /** Saves pending edits at once. */

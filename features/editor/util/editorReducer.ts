@@ -31,6 +31,11 @@ function fitIfEdited(state: EditorState, editedState: EditorState): EditorState 
   return editedState.document === state.document ? editedState : fitPlan(editedState);
 }
 
+function keepOutlineFitted(state: EditorState, restoredState: EditorState): EditorState {
+  const hasOtherVertices = getVertices(restoredState.document) !== getVertices(state.document);
+  return state.isFitted && hasOtherVertices ? fitPlan(restoredState) : restoredState;
+}
+
 function setOverlaySheet(state: EditorState, overlaySheet: OverlaySheet | null): EditorState {
   const nextState = {
     ...cancelGesture(state),
@@ -75,9 +80,9 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       return commitVertices(state, deleteVertex(vertices, action.vertexIndex, isClosed));
 
     case 'undo':
-      return undoStep(state);
+      return keepOutlineFitted(state, undoStep(state));
     case 'redo':
-      return redoStep(state);
+      return keepOutlineFitted(state, redoStep(state));
 
     case 'pressPointer':
       return pressPointer(state, action.screenPoint);

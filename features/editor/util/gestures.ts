@@ -84,7 +84,7 @@ export function releasePointer(state: EditorState): EditorState {
       return applyTap(idleState, gesture.target, gesture.startPoint);
     case 'movingVertex':
       return commitVertices(
-        idleState,
+        { ...idleState, isFitted: false },
         moveVertex(
           getVertices(document),
           gesture.index,

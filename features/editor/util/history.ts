@@ -1,7 +1,7 @@
 import type { EditorDocument, EditorState } from '../model/editorState';
 import { idleGesture } from '../model/gesture';
 
-export const maxUndoStepCount = 50;
+const maxUndoStepCount = 50;
 
 /** Shows `document`, and drops the gesture and any selection that referred to the previous one. */
 export function showDocument(state: EditorState, document: EditorDocument): EditorState {

@@ -20,9 +20,9 @@ export function Canvas() {
 
   useEffect(() => followStore(), [followStore]);
 
-  // Reanimated writes straight to the native group, which reads only `matrix`. A React render of
-  // `G` ignores that prop and derives the same matrix from `translate` and `scale`. `transform`
-  // would apply on top of the matrix on iOS, and about the view's centre on Android.
+  // Each frame goes straight to the native group, which reads `matrix`. The first and the settled
+  // values go through a render of `G`, which ignores `matrix` and derives it from `translate` and
+  // `scale`. An animated `transform` would be applied on top of that matrix on iOS.
   const animatedProps = useAnimatedProps<GProps & { matrix: number[] }>(() => {
     const { zoom, offsetX, offsetY } = drawnViewport.get();
     const scale = getPixelsPerMetre(zoom);

@@ -3,6 +3,7 @@ import { getVisibleBounds, LabelLayer, SceneLabel } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Bounds } from '~/lib/geometry/bounds';
+import { getFootprintBounds } from '~/lib/geometry/footprint';
 
 import { useEditor, useItems } from '../../hooks/useEditor';
 import { getActiveNotes, layOutNotes } from '../../util/itemNotes';
@@ -39,6 +40,7 @@ export function CanvasLabels() {
   const obstacles = [...noteBounds, ...activeNotes.map(({ bounds }) => bounds)].map((bounds) =>
     getVisibleBounds(viewport, toRect(bounds)),
   );
+  if (selectedItem) obstacles.push(getFootprintBounds(selectedItem));
 
   return (
     <>

@@ -15,6 +15,7 @@ import {
   DraggedItemOverlays,
 } from './sceneLayers';
 import { ScreenSpace } from './ScreenSpace';
+import { UnfinishedOutline } from './UnfinishedOutline';
 
 /** The drawing in plan metres, bottom to top. Each layer selects only what it draws. */
 export function CanvasLayers() {
@@ -23,6 +24,7 @@ export function CanvasLayers() {
       <CanvasSite />
       <CanvasShadeMap />
       <CanvasGrid />
+      <UnfinishedOutline />
       <CanvasZones />
       <DraggedItem isZone />
       <CanvasGroundShadows />

@@ -9,9 +9,7 @@ export function CanvasMarkers() {
   return (
     <View className="pointer-events-none absolute inset-0">
       <CanvasWind />
-
       <CanvasSunMarker />
-
       <VertexLoupe />
     </View>
   );

@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormNumberField } from '~/components/form';
-import { Button, Dialog } from '~/components/ui';
+import { FormDialog, FormNumberField } from '~/components/form';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getDistance } from '~/lib/geometry/point';
 import { createNumberTextSchema } from '~/lib/input/fieldSchemas';
@@ -44,10 +43,11 @@ function EdgeLengthForm({
   });
 
   return (
-    <Dialog
+    <FormDialog
       title={t('editor.edgeLength.title')}
       onClose={close}
-      footer={<Button label={t('common.save')} onPress={submit} className="flex-1" />}
+      control={control}
+      onSubmit={submit}
     >
       <FormNumberField
         control={control}
@@ -57,7 +57,7 @@ function EdgeLengthForm({
         autoFocus
         onSubmitEditing={submit}
       />
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -16,7 +16,6 @@ import type { Point } from '~/lib/geometry/point';
 import { useEditor } from '../../hooks/useEditor';
 import { getLoupeCenter, loupeRadiusPx } from '../../util/loupeLayout';
 import { getLiveVertices, getOutlineEdges, isOutlineClosed } from '../../util/selectors';
-import { floatingShadow } from '../frame/floatingShadow';
 
 const magnification = 1.5;
 
@@ -35,9 +34,8 @@ function Loupe({ vertex, viewport }: { vertex: Point; viewport: Viewport }) {
   return (
     <View
       testID="vertex-loupe"
-      className="absolute overflow-hidden rounded-full border-[3px] border-card bg-ground"
+      className="absolute overflow-hidden rounded-full border-2 border-foreground bg-ground"
       style={{
-        ...floatingShadow,
         left: center.x - loupeRadiusPx,
         top: center.y - loupeRadiusPx,
         width: 2 * loupeRadiusPx,

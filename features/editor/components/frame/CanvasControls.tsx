@@ -11,6 +11,7 @@ import { NorthArrow, ScaleBar } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorActions, useEditorStore } from '../../hooks/useEditor';
+import { isEditingOutline } from '../../util/selectors';
 import { hasModeControl } from '../../util/viewportEdits';
 import { floatingShadow } from './floatingShadow';
 
@@ -56,6 +57,8 @@ export function CanvasControls() {
   const zoom = useEditor((state) => state.viewport.zoom);
   const height = useEditor((state) => state.visibleArea.height);
   const isModeControlShown = useEditor(hasModeControl);
+  // On a small screen the button would cover a vertex of a fitted outline.
+  const isFitButtonShown = useEditor((state) => !(state.isFitted && isEditingOutline(state)));
 
   return (
     <View
@@ -72,11 +75,13 @@ export function CanvasControls() {
       </View>
       <View className="flex-row items-end justify-between pl-1" style={styles.passThrough}>
         <ScaleBar zoom={zoom} />
-        <FloatingButton
-          label={t('editor.fit')}
-          icon={Scan}
-          onPress={() => dispatch({ type: 'fitViewport' })}
-        />
+        {isFitButtonShown && (
+          <FloatingButton
+            label={t('editor.fit')}
+            icon={Scan}
+            onPress={() => dispatch({ type: 'fitViewport' })}
+          />
+        )}
       </View>
     </View>
   );

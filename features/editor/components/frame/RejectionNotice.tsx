@@ -11,7 +11,7 @@ import { describeRejection } from '../../util/describeRejection';
 import { topControlsHeightPx } from '../../util/viewportEdits';
 import { floatingShadow } from './floatingShadow';
 
-export const rejectionDurationMs = 4000;
+const rejectionDurationMs = 4000;
 
 /** Says why the latest edit was refused, until the next edit or a timeout. */
 export function RejectionNotice() {

@@ -38,14 +38,17 @@ export function SheetHandle({
     .withTestId('sheet-handle')
     .activeOffsetY([-dragThresholdPx, dragThresholdPx])
     .onStart(({ absoluteY }) => {
+      'worklet';
       startHeightPx.set(heightPx.get());
       startY.set(absoluteY);
     })
     .onUpdate(({ absoluteY }) => {
+      'worklet';
       const draggedHeightPx = startHeightPx.get() + startY.get() - absoluteY;
       heightPx.set(clamp(draggedHeightPx, handleHeightPx, maxHeightPx));
     })
     .onEnd(({ absoluteY, velocityY }, isCompleted) => {
+      'worklet';
       const travelPx = absoluteY - startY.get() + velocityY * flickDurationS;
       scheduleOnRN(onDragEnd, isCompleted ? travelPx : 0);
     });

@@ -76,6 +76,15 @@ it('pans to an item that was dropped under the sheet', () => {
   expect(isInArea({ x: 3, y: 19.5 }, editor.state)).toBe(true);
 });
 
+it('shows the whole outline again when a smaller one is undone', () => {
+  const editor = createEditor({ outline: buildRectangle(40, 30) });
+  editor.dispatch('setOutline', { vertices: buildRectangle(6, 6) });
+
+  editor.dispatch('undo');
+
+  expect(editor.document.outline.every((vertex) => isInArea(vertex, editor.state))).toBe(true);
+});
+
 it('keeps the ground still when the sheet resizes while an outline is being drawn', () => {
   const editor = createEditor({ outline: [] });
   editor.tap({ x: 1, y: 1 });
