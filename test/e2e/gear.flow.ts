@@ -22,6 +22,20 @@ test('a swipe deletes gear, and Undo brings it back', async ({ page }) => {
   await expect(row).toBeInViewport({ ratio: 1 });
 });
 
+test('releasing a swipe over the row does not open its form', async ({ page }) => {
+  await openApp(page, { data: { gear } });
+  await tap(page, 'Gear', 'tab');
+  const { y } = await getCenter(page.getByRole('button', { name: 'Dome tent', exact: true }));
+
+  await page.mouse.move(300, y);
+  await page.mouse.down();
+  await page.mouse.move(80, y, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Gear', exact: true })).toBeVisible();
+});
+
 test('the tutorial follows a swipe and the Next button', async ({ page }) => {
   await openApp(page, { data: { settings: { tutorialSeen: false } } });
   const heading = page.getByRole('heading');

@@ -67,7 +67,7 @@ export function PackingList({ checklist, planStatus, onAddOneOff, onMarkReady }:
         renderRow={renderRow}
         bottomPaddingPx={insets.bottom}
         header={
-          <View role="radiogroup" className="flex-row flex-wrap gap-x-2 py-2">
+          <View role="radiogroup" className="flex-row flex-wrap gap-x-2 pb-2">
             {filters.map((value) => (
               <Chip
                 key={value}

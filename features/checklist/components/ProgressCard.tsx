@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Card, compactFontScale, Notice, Text } from '~/components/ui';
 import type { Plan } from '~/features/plan';
@@ -16,12 +16,16 @@ interface ProgressCardProps {
   onMarkReady: () => void;
 }
 
+/** On a narrower window, the Reset icon would leave no room for two-digit counts. */
+const minResetIconWindowWidthPx = 360;
+
 export function ProgressCard({ progress, planStatus, onReset, onMarkReady }: ProgressCardProps) {
   const { t } = useTranslation();
+  const hasResetIcon = useWindowDimensions().width >= minResetIconWindowWidthPx;
   const { packedCount, totalCount } = progress;
   const isFinished = packedCount === totalCount;
   return (
-    <Card className="mx-gutter gap-3 py-4">
+    <Card className="mx-gutter mb-2 gap-3 py-4">
       <View className="flex-row items-center gap-3">
         <ProgressRing fraction={packedCount / totalCount} />
         <View accessible aria-live="polite" className="flex-1">
@@ -46,7 +50,7 @@ export function ProgressCard({ progress, planStatus, onReset, onMarkReady }: Pro
         </View>
         <Button
           label={t('checklist.reset.action')}
-          icon={RotateCcw}
+          icon={hasResetIcon ? RotateCcw : undefined}
           variant="secondary"
           size="small"
           disabled={packedCount === 0}

@@ -31,38 +31,41 @@ export function GearRow({ gearItem, renderIcon, onEdit, onOpenMenu, onDelete }: 
   const details = [formatGearSize(gearItem, t), notes].filter(Boolean).join(' · ');
   return (
     <SwipeToDelete testID={`swipe-${gearItem.id}`} onDelete={onDelete}>
-      <View className="flex-row items-center pr-1">
-        <Pressable
-          role="button"
-          aria-label={name}
-          accessibilityHint={[t('gear.quantityValue', { quantity }), details].join(' ')}
-          onPress={onEdit}
-          className="min-h-14 flex-1 flex-row items-center gap-3 py-1.5 pl-card active:opacity-60"
-        >
-          {hasFootprint(gearItem) ? (
-            renderIcon(getGearTemplate(gearItem), iconSizePx)
-          ) : (
-            <IconBadge icon={categoryIcons[category]} />
-          )}
-          <View className="flex-1">
-            <Text variant="subheading" className="font-semibold">
-              {name}
-            </Text>
-            {details !== '' && (
-              <Text variant="secondary" color="mutedForeground" numberOfLines={1}>
-                {details}
-              </Text>
+      {(isSwiping) => (
+        <View className="flex-row items-center pr-1">
+          <Pressable
+            role="button"
+            aria-label={name}
+            accessibilityHint={[t('gear.quantityValue', { quantity }), details].join(' ')}
+            disabled={isSwiping}
+            onPress={onEdit}
+            className="min-h-14 flex-1 flex-row items-center gap-3 py-1.5 pl-card active:opacity-60"
+          >
+            {hasFootprint(gearItem) ? (
+              renderIcon(getGearTemplate(gearItem), iconSizePx)
+            ) : (
+              <IconBadge icon={categoryIcons[category]} />
             )}
-          </View>
-          <QuantityText quantity={quantity} />
-        </Pressable>
-        <IconButton
-          label={t('gear.actionsFor', { name })}
-          icon={EllipsisVertical}
-          color="mutedForeground"
-          onPress={onOpenMenu}
-        />
-      </View>
+            <View className="flex-1">
+              <Text variant="subheading" className="font-semibold">
+                {name}
+              </Text>
+              {details !== '' && (
+                <Text variant="secondary" color="mutedForeground" numberOfLines={1}>
+                  {details}
+                </Text>
+              )}
+            </View>
+            <QuantityText quantity={quantity} />
+          </Pressable>
+          <IconButton
+            label={t('gear.actionsFor', { name })}
+            icon={EllipsisVertical}
+            color="mutedForeground"
+            onPress={onOpenMenu}
+          />
+        </View>
+      )}
     </SwipeToDelete>
   );
 }

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -18,12 +18,14 @@ interface SwipeToDeleteProps {
   testID: string;
   /** Called once the row has slid out to the left. The caller then unmounts it. */
   onDelete: () => void;
-  children: ReactNode;
+  /** While `isSwiping`, the row must ignore presses, so a release cannot count as one. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps) {
   const { t } = useTranslation();
   const { width: windowWidth } = useWindowDimensions();
+  const [isSwiping, setIsSwiping] = useState(false);
   const offsetX = useSharedValue(0);
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
@@ -31,6 +33,9 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
     .withTestId(testID)
     .activeOffsetX(-activationDistancePx)
     .failOffsetY([-activationDistancePx, activationDistancePx])
+    .onStart(() => {
+      scheduleOnRN(setIsSwiping, true);
+    })
     .onUpdate(({ translationX }) => {
       offsetX.set(Math.min(0, translationX));
     })
@@ -39,7 +44,9 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
         isReleased && translationX + velocityX * projectionSeconds < -deleteThresholdPx;
       offsetX.set(
         withTiming(shouldDelete ? -windowWidth : 0, timing, (isFinished) => {
-          if (isFinished && shouldDelete) scheduleOnRN(onDelete);
+          if (!isFinished) return;
+          if (shouldDelete) scheduleOnRN(onDelete);
+          else scheduleOnRN(setIsSwiping, false);
         }),
       );
     });
@@ -48,7 +55,7 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
     <View className="overflow-hidden">
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={rowStyle}>
-          {children}
+          {children(isSwiping)}
           <View
             aria-hidden
             className="absolute inset-y-0 left-full w-full flex-row items-center gap-2 bg-destructive px-card"
