@@ -1,29 +1,33 @@
 import { reloadAppAsync } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
 
+import { resolveLanguage } from '~/lib/i18n/language';
 import type { Services } from '~/services';
 import { createDeviceServices } from '~/services/deviceServices';
 
 import { createFakeWeatherSource, fakeWeatherModes } from './fakes/fakeWeatherSource';
 import { installData, isStorageEmpty } from './installData';
+import { createSampleData } from './samples';
 import type { SeedData } from './seed';
 
 /** The device's own services with the fake weather source, and the dev menu that controls it. */
 export async function createPhoneServices(): Promise<Services> {
   const weatherSource = createFakeWeatherSource(() => new Date());
   const services = createDeviceServices(weatherSource);
+  const language = resolveLanguage(services.system.getLanguageTags());
+  const sampleData = createSampleData(services.getNow(), language);
 
   async function reinstall(data: SeedData | null) {
     await installData(services, data);
     await reloadAppAsync();
   }
 
-  if (await isStorageEmpty(services)) await installData(services, {});
+  if (await isStorageEmpty(services)) await installData(services, sampleData);
 
   await registerDevMenuItems(
     [
       { name: 'Data: fresh install', callback: () => reinstall(null) },
-      { name: 'Data: sample trips', callback: () => reinstall({}) },
+      { name: 'Data: sample trips', callback: () => reinstall(sampleData) },
       ...fakeWeatherModes.map((mode) => ({
         name: `Weather: ${mode}`,
         callback: () => (weatherSource.mode = mode),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { resolveLanguage } from '~/lib/i18n/language';
 import type { KeyValueStorage } from '~/lib/storage/keyValueStorage';
 import type { Services } from '~/services';
 
@@ -12,6 +13,7 @@ import {
 } from '../fakes/fakeDevice';
 import { createFakeWeatherSource } from '../fakes/fakeWeatherSource';
 import { installData, isStorageEmpty } from '../installData';
+import { createSampleData } from '../samples';
 import type { SeedData } from '../seed';
 import { CalendarDatePicker } from './CalendarDatePicker';
 import { createPreviewFileServices } from './previewFiles';
@@ -68,7 +70,8 @@ export async function createPreviewServices(): Promise<Services> {
 
   const storageServices = { keyValueStorage: AsyncStorage, photoFiles };
   if (options.data || (await isStorageEmpty(storageServices))) {
-    await installData(storageServices, options.data === 'empty' ? null : (seedData ?? {}));
+    const data = seedData ?? createSampleData(getNow(), resolveLanguage(navigator.languages));
+    await installData(storageServices, options.data === 'empty' ? null : data);
   }
 
   const location = createFakeLocation();

@@ -21,7 +21,8 @@ function* splitLines(chunk: Uint8Array, chunkOffset: number): Generator<Line> {
 /** The whole lines that start at `offset`. A line above the limit is cut one byte past it. */
 async function readChunk(files: Files, uri: string, offset: number): Promise<Uint8Array> {
   let bytes = await files.readBytes(uri, offset, chunkByteCount);
-  if (!bytes.includes(lineFeed)) bytes = await files.readBytes(uri, offset, maxLineBytes + 1);
+  const isLongLine = bytes.length === chunkByteCount && !bytes.includes(lineFeed);
+  if (isLongLine) bytes = await files.readBytes(uri, offset, maxLineBytes + 1);
   return bytes.subarray(0, bytes.lastIndexOf(lineFeed) + 1 || bytes.length);
 }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { diaryRecordType } from '~/features/diary';
+import { createEntry, diaryRecordType } from '~/features/diary';
 import { planRecordType, useCopyPlan, type Plan, type PlanWithItems } from '~/features/plan';
 import { useCollection } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
@@ -24,14 +24,7 @@ export function useImportPlan(source: PlanWithItems) {
   /** The plan is written first, so a stop between the writes never marks a lost plan as imported. */
   function importPlan(): Plan {
     const plan = copyPlan(source, {});
-    void diary.save({
-      id: generateId(),
-      planSnapshot: { plan: source.plan, items: source.items },
-      visitDate: source.plan.tripDate,
-      notes: '',
-      photoUris: [],
-      sourceImported: true,
-    });
+    void diary.save({ ...createEntry(source, generateId()), sourceImported: true });
     return plan;
   }
 

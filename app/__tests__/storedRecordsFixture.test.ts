@@ -1,0 +1,19 @@
+import { createMemoryStorage } from '~/dev/fakes/memoryStorage';
+import { openDatabase } from '~/lib/storage/database';
+import { readFixture } from '~/test/readFixture';
+
+import { recordTypes } from '../recordTypes';
+
+const envelopes = Object.entries(JSON.parse(readFixture('storage-v1.json')));
+
+it.each(recordTypes)('loads every field of the version 1 $name records', async (recordType) => {
+  const values = new Map(envelopes.map(([key, envelope]) => [key, JSON.stringify(envelope)]));
+  const expected = envelopes
+    .filter(([key]) => key.startsWith(`sunpitch/${recordType.name}/`))
+    .map(([, { data }]) => data);
+
+  const database = await openDatabase(createMemoryStorage(values), recordTypes);
+
+  expect(expected).not.toEqual([]);
+  expect(database.getCollection(recordType).getAll()).toEqual(expected);
+});
