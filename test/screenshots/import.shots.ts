@@ -1,0 +1,86 @@
+import { buildPlanRecord } from '../builders';
+import { pickFile } from '../e2e/files';
+import { openApp, tap } from '../e2e/preview';
+import { readFixture } from '../readFixture';
+import { defineScenario } from './scenario';
+
+const planText = readFixture('plan-v1.campplan');
+const backupText = readFixture('backup-v1.campbackup');
+const { plan } = JSON.parse(planText);
+
+/** Holds every read of a file until `page.evaluate(() => window.resumeReads())`. */
+function pauseReads(page) {
+  return page.evaluate(() => {
+    const { arrayBuffer } = Blob.prototype;
+    const resumed = new Promise((resolve) => (window.resumeReads = resolve));
+    Blob.prototype.arrayBuffer = async function () {
+      await resumed;
+      return arrayBuffer.call(this);
+    };
+  });
+}
+
+defineScenario('import a plan file', async ({ page, t, capture }) => {
+  await page.addInitScript((text) => (window.launchFileText = text), planText);
+  await openApp(page, { data: {} });
+  await page.getByText(plan.name).waitFor();
+  await capture('import-plan');
+
+  await tap(page, t('planFile.import.confirm'));
+  await page.getByText(t('planFile.import.done')).waitFor();
+  await page.reload();
+  await page.getByText(t('planFile.history.sameVersion')).waitFor();
+  await capture('import-plan-again');
+
+  await tap(page, t('common.back'));
+  await pickFile(page, t('planFile.import.action'), '{"format":"campplan","version":2}');
+  await capture('import-plan-newer-version');
+
+  await pickFile(page, t('transfer.chooseAnother'), planText.replace('"width": 3', '"width": 99'));
+  await capture('import-plan-out-of-range');
+});
+
+defineScenario('import a backup', async ({ page, t, capture }) => {
+  await openApp(page, { data: { plans: [buildPlanRecord({ id: plan.id })] } });
+  await tap(page, t('common.tabs.settings'), 'tab');
+  await pickFile(page, t('backup.import.action'), backupText.slice(0, -200));
+  await capture('import-backup-incomplete');
+
+  await pickFile(page, t('transfer.chooseAnother'), backupText);
+  await page.getByText(t('backup.status.ready.title')).waitFor();
+  await capture('import-backup-ready');
+
+  await pauseReads(page);
+  await tap(page, t('backup.import.confirm'));
+  await capture('import-backup-progress');
+
+  await tap(page, t('backup.import.stop'));
+  await page.evaluate(() => window.resumeReads());
+  await capture('import-backup-stopped');
+
+  await tap(page, t('backup.import.resume'));
+  await capture('import-backup-done');
+
+  await tap(page, t('common.done'));
+  await pickFile(page, t('planFile.import.action'), backupText);
+  await capture('import-backup-up-to-date');
+
+  await tap(page, t('common.done'));
+  await tap(page, t('common.tabs.settings'), 'tab');
+  await page.evaluate(() => (FileReader.prototype.readAsDataURL = () => {}));
+  await tap(page, t('backup.export.action'));
+  await capture('export-backup-progress');
+});
+
+defineScenario('import a backup on a full disk', async ({ page, t, capture }) => {
+  await openApp(page, { query: { storage: 'full' } });
+  await pickFile(page, t('planFile.import.action'), backupText);
+  await tap(page, t('backup.import.confirm'));
+  await capture('import-backup-failed');
+
+  await tap(page, t('common.back'));
+  await tap(page, t('plans.create'));
+  await page.getByRole('button', { name: /2027/, expanded: false }).last().tap();
+  await page.mouse.wheel(0, 400);
+  await capture('date-picker');
+});
