@@ -18,7 +18,6 @@ export {
 } from './util/outline';
 export { createRectangleOutline } from './util/outlineEdits';
 export {
-  fireClearanceM,
   getClearanceWarnings,
   getFireClearance,
   getGuyLines,

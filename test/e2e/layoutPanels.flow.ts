@@ -21,7 +21,7 @@ test('a starter layout is resized out of the site and repaired from Check layout
 
   await canvas.tap({ x: 5.5, y: 5 });
   await tap(page, 'Check layout');
-  await tap(page, 'Solo tent, Outside site');
+  await tap(page, 'Solo tent, Outside site, Less than 3 m from the fire');
   await tap(page, 'Move down');
   await expect(page.getByRole('button', { name: /Outside site/ })).toHaveCount(0);
 });

@@ -10,7 +10,7 @@ import type { Plan, PlanWind } from '../model/plan';
 
 export const fireClearanceM = 3;
 /** The wind speed from which camping guidance cancels a fire. */
-export const fireWindLimitMs = 5;
+const fireWindLimitMs = 5;
 
 const smokeLengthM = 7;
 const smokeArcAnglesDeg = [-20, -10, 0, 10, 20];
@@ -22,7 +22,7 @@ const cornerSigns = [
   { x: -1, y: 1 },
 ];
 
-export interface ClearanceWarnings {
+interface ClearanceWarnings {
   pegsOutsideIds: Set<string>;
   /** Tents and tarps within `fireClearanceM` of a fire pit. */
   nearFireIds: Set<string>;
