@@ -1,6 +1,6 @@
-export { isPlanFileStart } from './util/parsePlanFile';
 export { PlanFilePreview } from './components/PlanFilePreview';
 export { useImportPlan } from './hooks/useImportPlan';
 export { usePlanFile } from './hooks/usePlanFile';
 export { useSharePlanFile } from './hooks/useSharePlanFile';
 export { describePlanFileRefusal } from './util/describeRefusal';
+export { isPlanFileStart } from './util/parsePlanFile';

@@ -45,6 +45,13 @@ describe('accepted files', () => {
     expect(result.plan).toMatchObject({ lat: null, lon: null, siteName: '' });
   });
 
+  it.each(['2027-06-01 10:30:00+08:00', '2027-06-01T10:30:00+0800'])(
+    'reads the timestamp %s',
+    (createdAt) => {
+      expect(parseFile({ plan: { createdAt } }).plan.createdAt).toBe('2027-06-01T10:30:00+08:00');
+    },
+  );
+
   it('accepts 500 items', () => {
     expect(parseFile({ items: Array.from({ length: 500 }, () => buildItem()) }).ok).toBe(true);
   });

@@ -11,6 +11,8 @@ import {
   type PlanFileResult,
 } from '../model/planFile';
 
+const timestampKeys = ['createdAt', 'updatedAt', 'time'];
+
 const envelopeSchema = z.looseObject({
   format: z.literal(planFileFormat),
   version: z.int().min(planFileVersion),
@@ -21,11 +23,17 @@ export function isPlanFileStart(text: string): boolean {
   return new RegExp(`"format"\\s*:\\s*"${planFileFormat}"`).test(text);
 }
 
-/** Undefined when `bytes` is not UTF-8 JSON. A null property is read as an absent one. */
+/** Reads null as absent, and a timestamp with a space or a ±hhmm offset in its standard form. */
+function normalizeValue(key: string, value: unknown): unknown {
+  if (typeof value !== 'string' || !timestampKeys.includes(key)) return value ?? undefined;
+  return value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
+/** Undefined when `bytes` is not UTF-8 JSON. */
 function parseJson(bytes: Uint8Array): unknown {
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    return JSON.parse(text, (_key, value: unknown) => value ?? undefined);
+    return JSON.parse(text, normalizeValue);
   } catch {
     return undefined;
   }

@@ -29,10 +29,10 @@ export const backup = defineMessages({
       added: '%{count} added',
       present: 'Already here',
       copies: {
-        one: '1 record differs from the one on this phone',
-        other: '%{count} records differ from those on this phone',
+        one: '1 record comes as a copy',
+        other: '%{count} records come as copies',
       },
-      copiesDetail: 'You keep both: the backup’s version comes as a copy.',
+      copiesDetail: 'This phone has other versions, so you keep both.',
       settings: 'Your settings come along too.',
     },
     counts: {
@@ -95,10 +95,10 @@ export const backup = defineMessages({
       added: '已加入 %{count}',
       present: '已經有了',
       copies: {
-        one: '有 1 筆資料和這支手機上的不同',
-        other: '有 %{count} 筆資料和這支手機上的不同',
+        one: '有 1 筆資料會另存成副本',
+        other: '有 %{count} 筆資料會另存成副本',
       },
-      copiesDetail: '兩邊都會保留，備份裡的版本會另存成副本。',
+      copiesDetail: '手機上的版本和備份不同，兩邊都會保留。',
       settings: '你的設定也會一起還原。',
     },
     counts: {
@@ -111,7 +111,7 @@ export const backup = defineMessages({
     status: {
       ready: { title: '可以匯入了', message: '已儲存的資料不會被覆蓋或刪除。' },
       stopped: { title: '已停止匯入', message: '點「繼續」就會補上還沒匯入的部分。' },
-      failed: { title: '匯入沒有完成', message: '請清出手機的儲存空間再繼續，資料不會重複加入。' },
+      failed: { title: '匯入沒有完成', message: '請清出儲存空間再繼續，資料不會重複。' },
       upToDate: { title: '沒有新的資料', message: '這份備份的內容都已經在手機上了。' },
       done: { title: '匯入完成', message: '備份的內容都在這支手機上了。' },
     },
