@@ -11,6 +11,7 @@ import { clamp } from '~/lib/math';
 import type { EditorState } from '../model/editorState';
 import { getRotateHandleStem } from './handles';
 import { rotateHandleRadiusPx } from './touchTolerances';
+import { topControlsHeightPx } from './viewportEdits';
 
 /** Clears the item's corner handles. */
 const noteOffsetPx = 22;
@@ -24,7 +25,7 @@ interface Note {
   tone: 'primary' | 'destructive' | 'warning';
 }
 
-/** A column below the item and its rotate handle, or above them when the sheet is in the way. */
+/** A column below the item and its rotate handle, or else above them, or none without room. */
 function layOutColumn(item: PlacedItem, notes: readonly Note[], view: View) {
   const { viewport, visibleArea } = view;
   const { minY, maxY } = getFootprintBounds(item);
@@ -36,6 +37,8 @@ function layOutColumn(item: PlacedItem, notes: readonly Note[], view: View) {
   const aboveY = Math.min(top.y, handleY - rotateHandleRadiusPx / 2) - noteOffsetPx;
   const rowHeightPx = labelHeightPx + noteGapPx;
   const fitsBelow = belowY + (notes.length - 0.5) * rowHeightPx <= visibleArea.height;
+  const fitsAbove = aboveY - (notes.length - 0.5) * rowHeightPx >= topControlsHeightPx;
+  if (!fitsBelow && !fitsAbove) return [];
   const isInView = bottom.x >= 0 && bottom.x <= visibleArea.width;
 
   return notes.map((note, index) => {

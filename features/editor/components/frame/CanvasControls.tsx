@@ -26,7 +26,7 @@ function ModeControl() {
   const { setMode } = useEditorActions();
   const mode = useEditor((state) => state.mode);
   return (
-    <View className="flex-1 rounded-full" style={floatingShadow}>
+    <View className="flex-1 rounded-full border border-border bg-card" style={floatingShadow}>
       <SegmentedControl
         variant="prominent"
         label={t('editor.modes.label')}
@@ -43,7 +43,7 @@ function ModeControl() {
 
 function FloatingButton(props: ComponentProps<typeof IconButton>) {
   return (
-    <View className="rounded-full bg-card" style={floatingShadow}>
+    <View className="rounded-full border border-border bg-card" style={floatingShadow}>
       <IconButton {...props} />
     </View>
   );

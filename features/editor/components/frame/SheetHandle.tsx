@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -55,12 +55,17 @@ export function SheetHandle({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} className="w-40 self-center">
+      <View collapsable={false} style={styles.passThrough}>
+        {/* The card's whole top edge drags. The button is narrow, as its upper half covers canvas. */}
+        <View
+          className="absolute inset-x-0 bottom-0 rounded-t-card bg-card"
+          style={{ height: handleHeightPx }}
+        />
         <Pressable
           role="button"
           aria-label={label}
           onPress={onPress}
-          className="items-center justify-end pb-2.5 active:opacity-60"
+          className="w-14 items-center justify-end self-center pb-2.5 active:opacity-60"
           style={{ height: minTargetSizePx }}
         >
           <View className="h-1 w-9 rounded-full bg-control-border opacity-50" />
@@ -69,3 +74,5 @@ export function SheetHandle({
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
