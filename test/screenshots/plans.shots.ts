@@ -1,5 +1,6 @@
 import { buildDiaryEntry, buildPlanRecord } from '../builders';
 import { fillField, openApp, tap } from '../e2e/preview';
+import { openSampleTrips } from './sampleTrips';
 import { defineScenario } from './scenario';
 
 const longName = 'The long Dragon Boat weekend with all three families, 2028';
@@ -11,8 +12,8 @@ async function scrollTo(page, name) {
     .evaluate((heading) => heading.scrollIntoView());
 }
 
-defineScenario('plans list', async ({ page, t, capture }) => {
-  await openApp(page);
+defineScenario('plans list', async ({ page, t, language, capture }) => {
+  await openSampleTrips(page, language);
   await capture('plans-list');
   await page
     .getByRole('button', { name: t('plans.card.menu', { name: '' }) })

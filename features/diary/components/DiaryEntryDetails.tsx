@@ -34,7 +34,7 @@ function SnapshotCard({ entry }: { entry: DiaryEntry }) {
           northBearing={plan.northBearing}
           solarPosition={sun?.solarPosition}
           wind={wind}
-          paddingPx={24}
+          paddingPx={36}
           showGrid
           showLabels
           showCompass
