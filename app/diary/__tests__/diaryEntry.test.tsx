@@ -74,3 +74,11 @@ it('reuses an item without its link to gear that is no longer in the library', a
   expect(items[0].label).toBe('Old tent');
   expect(items[0]).not.toHaveProperty('gearId');
 });
+
+it('opens the Share screen for an entry whose plan no longer exists', async () => {
+  await openDiaryEntry();
+
+  await press('Share');
+
+  expect(await screen.findByRole('button', { name: 'Share image' })).toBeOnTheScreen();
+});

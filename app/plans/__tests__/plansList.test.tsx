@@ -135,3 +135,11 @@ it('renders only the first cards of 200 plans', async () => {
 
   expect(screen.getAllByText('Midsummer').length).toBeLessThan(20);
 });
+
+it.each([0, 1])('opens the file picker from Import with %d plans', async (length) => {
+  const services = await renderApp({ plans: Array.from({ length }, () => buildOtherPlan()) });
+
+  await press('Import plan file');
+
+  expect(services.documentPicker.openCount).toBe(1);
+});

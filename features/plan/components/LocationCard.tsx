@@ -92,7 +92,7 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
         onEdit={handleLocationTextEdit}
       />
       <View className="gap-1.5">
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           {axes.map((axis) => (
             <LocationField
               key={axis}
@@ -101,7 +101,7 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
               label={t(`plans.location.${axis}`)}
               unit="°"
               keyboardType={signedKeyboardType}
-              className="flex-1"
+              className="min-w-[140px] flex-1"
               onEdit={(text, isPasted) => handleAxisEdit(axis, text, isPasted)}
             />
           ))}

@@ -16,7 +16,8 @@ import type { PlanFormApi } from '../hooks/usePlanForm';
 import { useSensorRequest } from '../hooks/useSensorRequest';
 import { SensorNotice } from './SensorNotice';
 
-function NorthNeedle() {
+/** The letter turns back by `bearingDeg`, since a sideways N reads as Z. */
+function NorthNeedle({ bearingDeg }: { bearingDeg: number }) {
   const { colors } = useTheme();
   return (
     <>
@@ -26,6 +27,7 @@ function NorthNeedle() {
       <Circle cy={-53} r={13} fill={colors.primary} />
       <SvgText
         y={-48}
+        transform={`rotate(${-bearingDeg} 0 -53)`}
         textAnchor="middle"
         fontFamily={fontFamily}
         fontSize={14}
@@ -70,7 +72,7 @@ export function NorthCard({ form: { control, setValue } }: { form: PlanFormApi }
           valueDeg={bearingDeg}
           valueText={`${bearingDeg}°`}
           onChange={setBearing}
-          needle={<NorthNeedle />}
+          needle={<NorthNeedle bearingDeg={bearingDeg} />}
           testID="north-dial"
         />
         <FormNumberField

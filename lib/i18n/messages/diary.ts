@@ -71,7 +71,7 @@ export const diary = defineMessages({
   'zh-TW': {
     count: { one: '1 篇', other: '%{count} 篇' },
     search: '搜尋營地或心得',
-    imported: '匯入的',
+    imported: '已匯入',
     empty: {
       title: '還沒有露營日記',
       message: '打開配置圖並選「存入日記」，就能留下配置、心得和照片。',
@@ -133,6 +133,6 @@ export const diary = defineMessages({
       message: '這次哪天出發？日照和陰影會隨日期改變。',
       confirm: '建立配置圖',
     },
-    returnVisit: '你在 %{date}來過',
+    returnVisit: '你在%{date}來過',
   },
 });
