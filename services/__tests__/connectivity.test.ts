@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { createConnectivity } from '../connectivity';
 
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
 it('turns off the reachability requests', () => {

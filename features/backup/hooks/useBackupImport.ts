@@ -42,16 +42,16 @@ export function useBackupImport(uri: string) {
     });
   }
 
-  const checkFile = useEffectEvent(async () => {
+  const checkFile = useEffectEvent(async (): Promise<ImportState> => {
     const result = await readBackup(files, uri, startTransfer('checking'));
-    if (!result.ok) return setState({ status: 'refused', refusal: result });
+    if (!result.ok) return { status: 'refused', refusal: result };
     const merge = await getMerge(result.backup);
     const status = getAdditionCount(merge) === 0 ? 'upToDate' : 'ready';
-    setState({ status, backup: result.backup, merge });
+    return { status, backup: result.backup, merge };
   });
 
   useEffect(() => {
-    void checkFile();
+    void checkFile().then(setState);
     return () => {
       controllerRef.current?.abort();
       void files.remove(uri);
