@@ -2,7 +2,6 @@ export {
   fitViewport,
   getPixelsPerMetre,
   getPlanBounds,
-  getViewportTransform,
   getVisibleBounds,
   maxZoom,
   minZoom,
