@@ -29,6 +29,8 @@ export const previewImageCapture: ImageCapture = {
       svg.appendChild(document.createElementNS(svg.namespaceURI, 'style')).textContent = fontRule;
     }
     copy.appendChild(document.createElement('style')).textContent = baselineProbeRule;
+    // html2canvas would otherwise clone every mounted screen, which takes seconds on a large plan.
+    document.getElementById('root')?.setAttribute('data-html2canvas-ignore', '');
     document.body.append(copy);
     const options = {
       format: 'png',
