@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createRandomScene } from '~/bench/randomScene';
 import { createLakesideLayout } from '~/dev/samples/layouts';
 import { arrangeItems } from '~/features/scene/util/arrangeItems';
@@ -7,8 +9,9 @@ import { createCanvasDriver, openPlan } from '../e2e/canvas';
 import { openApp, tap } from '../e2e/preview';
 import { defineScenario } from './scenario';
 
-async function openSunSheet(page, t, overrides) {
-  await openApp(page, { data: { plans: [buildPlanRecord(overrides)] } });
+async function openSunSheet(page, t, { items = [], ...overrides }) {
+  const storedItems = items.map((item) => ({ ...item, id: randomUUID() }));
+  await openApp(page, { data: { plans: [buildPlanRecord({ ...overrides, items: storedItems })] } });
   await openPlan(page);
   await tap(page, t('editor.toolbar.sun'));
 }

@@ -2,7 +2,8 @@ import { GroundShadowLayer, ItemShadeLayer, SunMarker } from '~/features/scene';
 import { getPlanSun, getSolarPosition, type SolarPosition } from '~/features/sun';
 import { getCoordinates } from '~/lib/coordinates';
 
-import { useEditor, useLiveItems } from '../../hooks/useEditor';
+import { useEditor } from '../../hooks/useEditor';
+import { getDraftItem, getRestingItems } from '../../util/selectors';
 import { useSunSite } from './useSunSite';
 
 interface DrawnSun {
@@ -28,7 +29,9 @@ function useDrawnSun(): DrawnSun | null {
 
 /** Separate from its parent, so a drag re-renders it only while there is a sun to draw. */
 function LiveShadows({ Layer, sun }: { Layer: typeof GroundShadowLayer; sun: DrawnSun }) {
-  return <Layer items={useLiveItems()} {...sun} />;
+  return (
+    <Layer items={useEditor(getRestingItems)} draggedItem={useEditor(getDraftItem)} {...sun} />
+  );
 }
 
 export function CanvasGroundShadows() {

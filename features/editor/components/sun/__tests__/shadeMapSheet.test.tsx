@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildItem } from '~/test/builders';
+import { dragCanvas, getCanvasTexts, tapCanvas } from '~/test/canvas';
+import { press } from '~/test/interactions';
+import { openSunSheet } from '~/test/sunSheet';
+
+const tree = buildItem({ kind: 'shade', x: 7, y: 4 });
+const westOfTree = { x: 2.5, y: 4 };
+
+async function openShadeMap() {
+  await openSunSheet({ items: [tree] });
+  await press('Shade map');
+  await screen.findByTestId('shade-map');
+}
+
+it('opens on the afternoon, with its length in the legend', async () => {
+  await openShadeMap();
+
+  expect(screen.getByRole('radio', { name: 'Afternoon' })).toBeChecked();
+  expect(screen.getByText('Always sunny · 6 h 50 min')).toBeOnTheScreen();
+});
+
+it('reads the hours of sun at a tapped spot, in the sheet and on the canvas', async () => {
+  await openShadeMap();
+
+  await tapCanvas(westOfTree);
+
+  expect(screen.getByText('This spot: 6 h 50 min of sun')).toBeOnTheScreen();
+  expect(getCanvasTexts()).toContain('6 h 50 min of sun');
+});
+
+it('reads less sun west of a tree in the morning', async () => {
+  await openShadeMap();
+  await tapCanvas(westOfTree);
+
+  await press('Morning', 'radio');
+
+  expect(await screen.findByText(/^This spot: [12] h/)).toBeOnTheScreen();
+});
+
+it('follows an edit', async () => {
+  await openShadeMap();
+
+  await dragCanvas(tree, westOfTree);
+  await tapCanvas(westOfTree);
+
+  expect(await screen.findByText('This spot: No sun')).toBeOnTheScreen();
+});
+
+it('says so when a tap is outside the site', async () => {
+  await openShadeMap();
+
+  await tapCanvas({ x: -0.5, y: 4 });
+
+  expect(screen.getByText(/outside the site/)).toBeOnTheScreen();
+});
+
+it('leaves the canvas when the user returns to the shadows', async () => {
+  await openShadeMap();
+
+  await press('Shadows');
+
+  expect(screen.queryByTestId('shade-map')).toBeNull();
+});
+
+it('asks for an outline when the plan has none', async () => {
+  await openSunSheet({ outline: [] });
+
+  await press('Shade map');
+
+  expect(screen.getByRole('button', { name: 'Draw the outline' })).toBeOnTheScreen();
+});

@@ -1,0 +1,33 @@
+import { buildItem, buildPlanRecord } from '../builders';
+import { createCanvasDriver, openPlan } from './canvas';
+import { expect, openApp, tap, test } from './preview';
+import { getCenter } from './touch';
+
+test('slides through the day, moves a tent into the shade and reads the shade map', async ({
+  page,
+}) => {
+  const tent = buildItem({ kind: 'tent', x: 3, y: 4 });
+  const tree = buildItem({ kind: 'shade', x: 8, y: 4 });
+  await openApp(page, { data: { plans: [buildPlanRecord({ items: [tent, tree] })] } });
+  await openPlan(page);
+  const canvas = await createCanvasDriver(page);
+  await tap(page, 'Sun');
+  await expect(page.getByRole('button', { name: 'Tent in sun from 10:25' })).toBeVisible();
+
+  await canvas.getView();
+  const center = await getCenter(page.getByRole('slider', { name: 'Time of day' }));
+  await canvas.touchscreen.drag(center, { x: center.x - 120, y: center.y });
+  await expect(page.getByRole('button', { name: 'Tent in shade from 05:40' })).toBeVisible();
+
+  await tap(page, 'Play the day');
+  await expect(page.getByRole('img', { name: /shadows pointing E$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Play the day' })).toBeVisible();
+
+  await canvas.drag(tent, tree);
+  await expect(page.getByRole('button', { name: 'Tent in shade all day' })).toBeVisible();
+
+  await tap(page, 'Shade map');
+  await page.getByTestId('shade-map').waitFor();
+  await canvas.tap({ x: 2, y: 4 });
+  await expect(page.getByText('This spot: 6 h 50 min of sun')).toBeVisible();
+});
