@@ -102,7 +102,7 @@ describe('clocks', () => {
     await openSunSheet({ ...queenstown, sunOffsetMinutes: 0 });
 
     expect(getShownTime()).toHaveTextContent('08:45');
-    expect(screen.getByText('12:45 at camp')).toBeOnTheScreen();
+    expect(screen.getByText('Camp 12:45')).toBeOnTheScreen();
   });
 
   it('shows only the phone’s time and offset when the runtime rejects the zone', async () => {
@@ -113,7 +113,7 @@ describe('clocks', () => {
     await openSunSheet(queenstown);
 
     expect(screen.getByText('Phone time (UTC+8)')).toBeOnTheScreen();
-    expect(screen.queryByText(/at camp/)).toBeNull();
+    expect(screen.queryByText(/^Camp /)).toBeNull();
   });
 });
 
