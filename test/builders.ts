@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeHours } from '~/dev/fakes/fakeWeatherSource';
 import { defaultDimensions } from '~/lib/items/itemKinds';
 
 export const defaultPlanId = '11111111-1111-4111-8111-111111111111';
@@ -90,6 +91,19 @@ export function buildDiaryEntry(overrides = {}) {
     notes: '',
     photoUris: [],
     sourceImported: false,
+    ...overrides,
+  };
+}
+
+/** The fake source's hours, as fetched for the default plan at `fetchTime`. */
+export function buildWeatherCache(fetchTime, overrides = {}) {
+  const time = new Date(fetchTime);
+  return {
+    planId: defaultPlanId,
+    lat: 24,
+    lon: 121,
+    fetchedAt: time.toISOString(),
+    hours: createFakeHours(time),
     ...overrides,
   };
 }

@@ -1,6 +1,6 @@
-import { createFakeHours } from '~/dev/fakes/fakeWeatherSource';
 import { createSampleData } from '~/dev/samples';
 
+import { buildWeatherCache } from '../builders';
 import { openPlan } from '../e2e/canvas';
 import { openApp, tap } from '../e2e/preview';
 import { defineScenario } from './scenario';
@@ -11,9 +11,7 @@ async function openWeather({ page, t, language }, { changes = {}, query = {}, ca
   const [sample] = createSampleData(now, language).plans;
   const plan = { ...sample.plan, tripDate: '2027-06-20', wind: undefined, ...changes };
   const { id: planId, lat, lon } = plan;
-  const weather = cacheTime
-    ? [{ planId, lat, lon, fetchedAt: cacheTime.toISOString(), hours: createFakeHours(cacheTime) }]
-    : [];
+  const weather = cacheTime ? [buildWeatherCache(cacheTime, { planId, lat, lon })] : [];
   await openApp(page, { data: { plans: [{ ...sample, plan }], weather }, query });
   await openPlan(page, plan.name);
   await tap(page, t('editor.toolbar.weather'));

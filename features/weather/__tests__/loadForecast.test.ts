@@ -1,7 +1,7 @@
-import { createFakeHours, createFakeWeatherSource } from '~/dev/fakes/fakeWeatherSource';
+import { createFakeWeatherSource } from '~/dev/fakes/fakeWeatherSource';
 import { createMemoryStorage } from '~/dev/fakes/memoryStorage';
 import { openDatabase } from '~/lib/storage/database';
-import { defaultPlanId } from '~/test/builders';
+import { buildWeatherCache, defaultPlanId } from '~/test/builders';
 
 import { loadForecast } from '../api/loadForecast';
 import { cacheLifetimeMs } from '../model/forecast';
@@ -10,15 +10,7 @@ import { weatherCacheRecordType } from '../model/weatherCache';
 const now = new Date('2027-06-19T09:12:00+08:00');
 
 function buildCache(ageMinutes, overrides = {}) {
-  const fetchTime = new Date(now.getTime() - ageMinutes * 60_000);
-  return {
-    planId: defaultPlanId,
-    lat: 24,
-    lon: 121,
-    fetchedAt: fetchTime.toISOString(),
-    hours: createFakeHours(fetchTime),
-    ...overrides,
-  };
+  return buildWeatherCache(now.getTime() - ageMinutes * 60_000, overrides);
 }
 
 async function createLoader({ cache, mode }) {

@@ -2,10 +2,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { runInThisContext } from 'node:vm';
 
-import { createFakeHours } from '~/dev/fakes/fakeWeatherSource';
 import { createMemoryStorage } from '~/dev/fakes/memoryStorage';
 import { openDatabase } from '~/lib/storage/database';
-import { defaultPlanId } from '~/test/builders';
+import { buildWeatherCache, defaultPlanId } from '~/test/builders';
 
 import { loadForecast } from '../api/loadForecast';
 import { createMetWeatherSource } from '../api/metWeatherSource';
@@ -173,13 +172,7 @@ describe('back-off', () => {
 });
 
 describe('the old cache', () => {
-  const oldCache = {
-    planId: defaultPlanId,
-    lat: 24,
-    lon: 121,
-    fetchedAt: '2027-06-18T20:00:00.000Z',
-    hours: createFakeHours(new Date('2027-06-18T20:00:00Z')),
-  };
+  const oldCache = buildWeatherCache('2027-06-18T20:00:00Z');
 
   async function refreshOldCache(weatherSource = createSource()) {
     const database = await openDatabase(createMemoryStorage(), [weatherCacheRecordType]);
