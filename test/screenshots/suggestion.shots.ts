@@ -7,7 +7,15 @@ import { defineScenario } from './scenario';
 
 defineScenario('suggestion: best spot', async ({ page, t, language, capture }) => {
   const [sample] = createSampleData(new Date('2027-06-19'), language).plans;
-  const items = sample.items.map((item) => (item.color === 'orange' ? { ...item, x: 8 } : item));
+  const items = sample.items
+    .filter(
+      (item) =>
+        item.kind === 'shade' ||
+        item.kind === 'car' ||
+        item.kind === 'zone' ||
+        item.color === 'orange',
+    )
+    .map((item) => (item.color === 'orange' ? { ...item, x: 9 } : item));
   await openApp(page, { data: { plans: [{ ...sample, items }] } });
   await openPlan(page, sample.plan.name);
   await tap(page, t('editor.toolbar.sun'));

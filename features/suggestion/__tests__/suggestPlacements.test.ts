@@ -10,6 +10,9 @@ import { buildItem, buildPlan, buildRectangle } from '~/test/builders';
 import { searchPlacements, suggestPlacements } from '../util/suggestPlacements';
 import { createSearchInput, sceneTypes } from './searchScenes';
 
+/** Coarser than the benchmark's, because the exhaustive search is many times slower in Jest. */
+const rotationStepDeg = 45;
+
 const tent = buildItem({ x: 2, y: 2 });
 const tree = buildItem({ kind: 'shade', x: 5, y: 4 });
 
@@ -30,7 +33,7 @@ describe.each(Object.keys(sceneTypes))('on a %s scene', (sceneType) => {
 
     expect(placedItems.filter((placed) => !isValidPlacement(input, placed))).toEqual([]);
     expect(createShadeMeasure(input)(placedItems[0])).toBeGreaterThan(
-      findBestShadeExhaustively(input) - 0.05,
+      findBestShadeExhaustively(input, rotationStepDeg) - 0.05,
     );
   });
 });

@@ -34,8 +34,8 @@ export function CanvasLayers() {
       <CanvasItemShade />
       <CanvasWarnings />
       <DraggedItemOverlays />
-      <CanvasLabels />
       <CanvasPreviews />
+      <CanvasLabels />
       <ScreenSpace testID="canvas-handles">
         <OutlineHandles />
         <ItemHandles />

@@ -61,7 +61,7 @@ export function SuggestionSheet() {
 
   return (
     <SheetScrollView>
-      <View className="-mb-1.5 -mt-1 min-h-11 flex-row items-center gap-3">
+      <View className="-mb-1.5 min-h-11 flex-row items-center gap-3">
         <CardTitle title={t(isTarp ? 'suggestion.aimTarp' : 'suggestion.bestSpot')} />
         {item && <ItemChooser item={item} />}
       </View>
