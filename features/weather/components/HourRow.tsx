@@ -43,8 +43,6 @@ export function HourRow({ hour, tripDate, northBearing, isSelected, onWindChange
   const time = new Date(hour.time);
   const isWindy = hasWindWarning(hour.windSpeedMs);
   const isRainy = hasRainWarning(hour.rainMm);
-  // Blue text lacks contrast on the selected row's background.
-  const rainWarningColor = isSelected ? 'foreground' : 'wind';
 
   return (
     <Pressable
@@ -87,7 +85,7 @@ export function HourRow({ hour, tripDate, northBearing, isSelected, onWindChange
         </Cell>
       </View>
       <Cell
-        color={isRainy ? rainWarningColor : 'mutedForeground'}
+        color={isRainy ? 'wind' : 'mutedForeground'}
         className={cn('flex-[22] text-right', isRainy && 'font-bold')}
       >
         {formatRain(hour.rainMm, t)}

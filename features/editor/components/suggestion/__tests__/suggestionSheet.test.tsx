@@ -18,7 +18,8 @@ async function openSuggestions(items, planOverrides = {}, buttonLabel = findShad
   return services;
 }
 
-afterEach(() => jest.useRealTimers());
+// The worklets mock delivers each touch to the store in a microtask.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 
 describe('Best spot', () => {
   it('says why a spot is suggested', async () => {
@@ -57,7 +58,6 @@ describe('Best spot', () => {
   it('withdraws its suggestions when the plan is edited', async () => {
     await openSuggestions([tent, tree]);
     await screen.findByTestId('placement-previews');
-    jest.useFakeTimers();
 
     await dragCanvas(tree, { x: 6, y: 1 });
 

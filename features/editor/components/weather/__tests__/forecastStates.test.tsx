@@ -24,7 +24,7 @@ function findHourRows() {
   return screen.findAllByLabelText(/, rain /);
 }
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 
 it('makes no request until Weather is opened', async () => {
   const services = await openEditor();
@@ -82,10 +82,7 @@ it('does not show a cache for other coordinates', async () => {
 });
 
 it('replaces the loading state with a message after 10 s', async () => {
-  const services = await openEditor();
-  services.weatherSource.mode = 'stalled';
-  jest.useFakeTimers();
-  await press('Weather');
+  await openWeather({ mode: 'stalled' });
   expect(screen.getByText('Loading the forecast…')).toBeOnTheScreen();
 
   await act(() => jest.advanceTimersByTimeAsync(10_000));
