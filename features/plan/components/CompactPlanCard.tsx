@@ -6,13 +6,11 @@ import { Badge, cardClasses, compactFontScale, Icon, IconButton, Text } from '~/
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatNearbyDate } from '~/lib/format';
 
-import { useLongPress } from '../hooks/useLongPress';
 import { getChecklistLabel, type PlanCardProps } from './planCardProps';
 
 export function CompactPlanCard(props: PlanCardProps) {
   const { plan, today, thumbnail, checklistProgress, footer } = props;
   const { t, language } = useTranslation();
-  const longPressProps = useLongPress(props.onOpenMenu);
   const dateText = formatNearbyDate(plan.tripDate, today, language);
   const statusText = t(`plans.filters.${plan.status}`);
   const details = [plan.siteName, dateText].filter(Boolean);
@@ -25,7 +23,7 @@ export function CompactPlanCard(props: PlanCardProps) {
           role="button"
           aria-label={[plan.name, ...details, statusText].join(', ')}
           onPress={props.onOpen}
-          {...longPressProps}
+          onLongPress={props.onOpenMenu}
           className="flex-1 flex-row items-center gap-3.5 py-2.5 pl-2.5 active:opacity-70"
         >
           <View className="aspect-square w-[32%] max-w-[100px] overflow-hidden rounded-tile bg-ground">

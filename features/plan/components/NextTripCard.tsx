@@ -12,7 +12,6 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { parseCalendarDate } from '~/lib/calendarDate';
 import { formatNearbyDate } from '~/lib/format';
 
-import { useLongPress } from '../hooks/useLongPress';
 import { getChecklistLabel, type PlanCardProps } from './planCardProps';
 
 const thumbnailHeightPx = 204;
@@ -50,7 +49,6 @@ function ChecklistRow(props: PlanCardProps) {
 export function NextTripCard(props: PlanCardProps) {
   const { plan, today, thumbnail, footer } = props;
   const { t, language } = useTranslation();
-  const longPressProps = useLongPress(props.onOpenMenu);
   const dayCount = differenceInCalendarDays(
     parseCalendarDate(plan.tripDate),
     parseCalendarDate(today),
@@ -68,7 +66,7 @@ export function NextTripCard(props: PlanCardProps) {
           .filter(Boolean)
           .join(', ')}
         onPress={props.onOpen}
-        {...longPressProps}
+        onLongPress={props.onOpenMenu}
         className="active:opacity-70"
       >
         <View className="bg-ground" style={{ height: thumbnailHeightPx }}>
