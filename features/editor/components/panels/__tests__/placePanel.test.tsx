@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildGearItem, buildItem, buildRectangle } from '~/test/builders';
 import { leaveEditor, openEditor } from '~/test/canvas';
@@ -27,6 +27,36 @@ it('places each kind at its default size with one tap', async () => {
     ['car', 1.8, 4.6, 1.6],
     ['zone', 5, 4, 0],
   ]);
+});
+
+describe('two taps', () => {
+  async function pressTwice(name, intervalMs) {
+    for (const timeStamp of [1000, 1000 + intervalMs]) {
+      await fireEvent.press(await screen.findByRole('button', { name }), { timeStamp });
+    }
+  }
+
+  it.each([
+    ['Tent', 150, 1],
+    ['Tent', 400, 2],
+    ['Chair', 150, 2],
+  ])('on %s, %i ms apart, place %i', async (name, intervalMs, expectedCount) => {
+    const services = await openPlacePanel();
+
+    await pressTwice(name, intervalMs);
+
+    expect((await leaveEditor(services)).items).toHaveLength(expectedCount);
+  });
+
+  it('on Duplicate, 150 ms apart, add one copy', async () => {
+    const services = await openPlacePanel();
+    await press('Tent');
+    await press('Select', 'radio');
+
+    await pressTwice('Duplicate', 150);
+
+    expect((await leaveEditor(services)).items).toHaveLength(2);
+  });
 });
 
 it('places a custom circle', async () => {

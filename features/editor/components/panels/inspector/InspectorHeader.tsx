@@ -12,6 +12,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { getItemName } from '~/lib/items/itemName';
 
 import { useEditor, useEditorActions } from '../../../hooks/useEditor';
+import { usePlacementPress } from '../../../hooks/usePlacementPress';
 import { describeItem } from '../../../util/itemDescriptions';
 import { ItemAvatar } from '../ItemAvatar';
 import { LabelDialog } from './LabelDialog';
@@ -27,6 +28,7 @@ export function InspectorHeader({ item, onBack }: InspectorHeaderProps) {
   const { deleteItem, duplicateItem, updateItem } = useEditorActions();
   const northBearing = useEditor((state) => state.details.northBearing);
   const [isRenaming, setIsRenaming] = useState(false);
+  const handleDuplicatePress = usePlacementPress(item.kind, () => duplicateItem(item.id));
   const name = getItemName(item, t);
   const description = describeItem(item, northBearing, t);
 
@@ -73,7 +75,7 @@ export function InspectorHeader({ item, onBack }: InspectorHeaderProps) {
         label={t('common.duplicate')}
         icon={Copy}
         color="mutedForeground"
-        onPress={() => duplicateItem(item.id)}
+        onPress={handleDuplicatePress}
       />
       <IconButton
         label={t('common.delete')}

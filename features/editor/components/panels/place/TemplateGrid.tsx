@@ -8,6 +8,8 @@ import { formatFootprintSize } from '~/lib/format';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 import { getItemName } from '~/lib/items/itemName';
 
+import { usePlacementPress } from '../../../hooks/usePlacementPress';
+
 const columnCount = 4;
 const previewSizePx = 40;
 /** The height of two rows of tiles at the default font scale. */
@@ -22,13 +24,14 @@ function TemplateTile({ template, onPress }: TemplateTileProps) {
   const { t } = useTranslation();
   const name = getItemName(template, t);
   const size = formatFootprintSize(template);
+  const handlePress = usePlacementPress(template.kind, () => onPress(template));
   return (
     <View className="w-1/4 p-[3px]">
       <Pressable
         role="button"
         aria-label={name}
         accessibilityHint={size}
-        onPress={() => onPress(template)}
+        onPress={handlePress}
         className="grow items-center rounded-tile bg-background px-0.5 py-2 active:bg-accent"
       >
         <ItemPreview template={template} sizePx={previewSizePx} />
