@@ -95,6 +95,15 @@ it('adds the items picked from the starter set', async () => {
   ]);
 });
 
+it.each(['pegs', '營釘'])('omits the starter item that the library holds as "%s"', async (name) => {
+  await openGear([buildGearItem({ name })]);
+
+  await press('Pick from a starter set');
+
+  expect(await screen.findByRole('checkbox', { name: 'Mallet' })).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox', { name: 'Pegs' })).not.toBeOnTheScreen();
+});
+
 describe('deleting', () => {
   it('starts with a long swipe', async () => {
     await openGear([tent]);

@@ -7,13 +7,18 @@ import { useServices } from '~/hooks/useServices';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { gearCategories, gearRecordType } from '../model/gearItem';
-import { createStarterGearItem, starterItems, type StarterItem } from '../util/starterGear';
+import { gearRecordType } from '../model/gearItem';
+import {
+  createStarterGearItem,
+  getUnownedStarterItems,
+  type StarterItem,
+} from '../util/starterGear';
 
 export function StarterSetDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { generateId } = useServices();
   const gear = useCollection(gearRecordType);
+  const [groups] = useState(() => getUnownedStarterItems(gear.getAll()));
   const [selectedItems, setSelectedItems] = useState<readonly StarterItem[]>([]);
   const count = selectedItems.length;
 
@@ -24,8 +29,8 @@ export function StarterSetDialog({ onClose }: { onClose: () => void }) {
   }
 
   const addSelectedItems = useSubmitLock(() => {
-    for (const category of gearCategories) {
-      for (const item of starterItems[category].filter((each) => selectedItems.includes(each))) {
+    for (const { category, items } of groups) {
+      for (const item of items.filter((each) => selectedItems.includes(each))) {
         void gear.save(createStarterGearItem(item, { id: generateId(), category }, t));
       }
     }
@@ -45,12 +50,14 @@ export function StarterSetDialog({ onClose }: { onClose: () => void }) {
         />
       }
     >
-      <Text color="mutedForeground">{t('gear.starter.message')}</Text>
-      {gearCategories.map((category) => (
+      <Text color="mutedForeground">
+        {t(groups.length > 0 ? 'gear.starter.message' : 'gear.starter.allOwned')}
+      </Text>
+      {groups.map(({ category, items }) => (
         <View key={category} className="gap-1">
           <CardTitle title={t(`gear.categories.${category}`)} />
           <View className="flex-row flex-wrap gap-x-2">
-            {starterItems[category].map((item) => (
+            {items.map((item) => (
               <Chip
                 key={item.nameKey}
                 role="checkbox"

@@ -1,8 +1,9 @@
-import type { MessageKey, Translate } from '~/lib/i18n/translator';
+import { translators, type MessageKey, type Translate } from '~/lib/i18n/translator';
 import { defaultDimensions, type ItemTemplate } from '~/lib/items/itemKinds';
 import { itemPresets, type ItemVariant } from '~/lib/items/itemPresets';
+import { normalizeForSearch } from '~/lib/text';
 
-import type { GearCategory, GearItem } from '../model/gearItem';
+import { gearCategories, type GearCategory, type GearItem } from '../model/gearItem';
 
 export interface StarterItem {
   nameKey: MessageKey;
@@ -66,6 +67,22 @@ export const starterItems: Record<GearCategory, readonly StarterItem[]> = {
     { nameKey: 'gear.starter.items.insectRepellent' },
   ],
 };
+
+/** The starter items whose name, in either language, is not in `library`. No category is empty. */
+export function getUnownedStarterItems(library: readonly GearItem[]) {
+  const ownedNames = new Set(library.map(({ name }) => normalizeForSearch(name)));
+
+  function isOwned({ nameKey }: StarterItem) {
+    return Object.values(translators).some((t) => ownedNames.has(normalizeForSearch(t(nameKey))));
+  }
+
+  return gearCategories
+    .map((category) => ({
+      category,
+      items: starterItems[category].filter((item) => !isOwned(item)),
+    }))
+    .filter(({ items }) => items.length > 0);
+}
 
 /** The name is stored in the current language, like a name that the user typed. */
 export function createStarterGearItem(
