@@ -11,6 +11,7 @@ import { DatabaseContext } from '~/hooks/useDatabase';
 import { ServicesContext } from '~/hooks/useServices';
 import type { Services } from '~/services';
 
+import { removeOrphanedPlanRecords } from './actions/deletePlan';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorBoundary } from './shell/ErrorBoundary';
 import { LoadFailedScreen } from './shell/FailureScreens';
@@ -27,7 +28,9 @@ function AppContent({ services }: { services: Services }) {
   }, [isLoading, services]);
 
   useEffect(() => {
-    if (state.status === 'open') void removeOrphanedPhotos(state.database, services.photoFiles);
+    if (state.status !== 'open') return;
+    removeOrphanedPlanRecords(state.database);
+    void removeOrphanedPhotos(state.database, services.photoFiles);
   }, [state, services]);
 
   if (state.status === 'loading') return null;

@@ -1,8 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '~/dev/fakes/fakeServices';
-import { press } from '~/test/interactions';
-import { renderApp } from '~/test/renderApp';
+import { checklistRecordType } from '~/features/checklist';
+import { planRecordType } from '~/features/plan';
+import { buildChecklist, buildDiaryEntry, buildPlanRecord, defaultPlanId } from '~/test/builders';
+import { openEditor } from '~/test/canvas';
+import { fillField, openTab, press } from '~/test/interactions';
+import { readStoredRecords, renderApp, restartApp } from '~/test/renderApp';
 
 it('reports a corrupt record and still opens', async () => {
   const services = createFakeServices();
@@ -32,4 +36,87 @@ it('opens on a retry after the keys could not be listed', async () => {
 
   await screen.findAllByRole('heading');
   expect(screen.queryByText('Couldn’t open your data')).not.toBeOnTheScreen();
+});
+
+it('keeps the checklist of a plan that cannot be read', async () => {
+  const services = createFakeServices();
+  services.keyValueStorage.values.set(`sunpitch/plan/${defaultPlanId}`, '{"version":2,"data":{}}');
+
+  await renderApp({ checklists: [buildChecklist()] }, services);
+  await screen.findByText(/from a newer Sunpitch/);
+
+  expect(await readStoredRecords(services, checklistRecordType)).toHaveLength(1);
+});
+
+it('removes the checklist and forecast of an interrupted plan deletion at launch', async () => {
+  const fetchedAt = '2027-06-19T00:00:00.000Z';
+  const weather = [{ planId: defaultPlanId, lat: 24, lon: 121, fetchedAt, hours: [] }];
+  const services = await openEditor({}, { checklists: [buildChecklist()], weather });
+  const storage = services.keyValueStorage;
+  storage.shouldFailWrite = (_, key) => !key.startsWith('sunpitch/plan/');
+  await press('More actions');
+  await press('Delete');
+  await press('Delete');
+  await screen.findByText(/Couldn’t save/);
+
+  storage.shouldFailWrite = () => false;
+  await restartApp(services);
+  await screen.findByRole('tab', { name: 'Plans' });
+
+  expect([...storage.values.keys()]).toEqual([expect.stringMatching(/^sunpitch\/settings\//)]);
+});
+
+describe('on a full disk', () => {
+  /** Creates a plan with one tent and returns to the list, while every write fails. */
+  async function createUnsavedPlan() {
+    const services = await renderApp();
+    services.keyValueStorage.shouldFailWrite = () => true;
+    await press('New plan');
+    await fillField('Name', 'Lakeside');
+    await press('Save');
+    await press('Place', 'radio');
+    await press('Tent');
+    await press('Back');
+    await screen.findByText(/Couldn’t save/);
+    return services;
+  }
+
+  it('the edit stays available after a retry that fails', async () => {
+    await createUnsavedPlan();
+
+    await press('Try again');
+    await press(/^Lakeside,/);
+
+    expect(await screen.findByText('1 item')).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+  });
+
+  it('a retry with free space stores the latest edit and removes the notice', async () => {
+    const services = await createUnsavedPlan();
+    const retryButton = screen.getByRole('button', { name: 'Try again' });
+
+    services.keyValueStorage.shouldFailWrite = () => false;
+    await fireEvent.press(retryButton);
+
+    expect(screen.queryByText(/Couldn’t save/)).not.toBeOnTheScreen();
+    expect(await readStoredRecords(services, planRecordType)).toMatchObject([
+      { plan: { name: 'Lakeside' }, items: [{ kind: 'tent' }] },
+    ]);
+  });
+});
+
+it('leads back to the plans after a screen throws', async () => {
+  // React logs each error that a boundary catches.
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const diary = [buildDiaryEntry({ photoUris: ['a.jpg'] })];
+  const services = await renderApp({ plans: [buildPlanRecord()], diary });
+  services.photoFiles.getUri = () => {
+    throw new Error('Simulated render failure');
+  };
+  await openTab('Diary');
+
+  await press('Back to my plans');
+
+  expect(await screen.findByRole('button', { name: /^Midsummer,/ })).toBeOnTheScreen();
+  logError.mockRestore();
 });

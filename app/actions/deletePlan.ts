@@ -16,3 +16,17 @@ export async function deletePlan(database: Database, planId: string): Promise<vo
   if (checklist) await checklists.remove(checklist.id);
   await database.getCollection(weatherCacheRecordType).remove(planId);
 }
+
+/** Removes the checklists and weather caches that an interrupted `deletePlan` left behind. */
+export function removeOrphanedPlanRecords(database: Database): void {
+  const plans = database.getCollection(planRecordType);
+  const checklists = database.getCollection(checklistRecordType);
+  const caches = database.getCollection(weatherCacheRecordType);
+
+  function isOrphaned({ planId }: { planId: string }) {
+    return plans.get(planId) === undefined && !plans.isUnreadable(planId);
+  }
+
+  for (const { id } of checklists.getAll().filter(isOrphaned)) void checklists.remove(id);
+  for (const { planId } of caches.getAll().filter(isOrphaned)) void caches.remove(planId);
+}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StackScreen } from '~/components/ui';
 import { Editor } from '~/features/editor';
 import { planRecordType } from '~/features/plan';
-import { useCollection } from '~/hooks/useDatabase';
+import { useCollection, useRecordSelector } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import type { StackRouteProps } from '../navigation/routes';
@@ -15,9 +15,10 @@ function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
   const plans = useCollection(planRecordType);
   // Not a subscription: an autosave must not re-render the screen.
   const [initialRecord] = useState(() => plans.get(planId));
+  const isDeleted = useRecordSelector(planRecordType, (records) => !records.has(planId));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  if (!initialRecord) return <StackScreen title={t('editor.planDeleted')} />;
+  if (!initialRecord || isDeleted) return <StackScreen title={t('editor.planDeleted')} />;
   return (
     <>
       <Editor
