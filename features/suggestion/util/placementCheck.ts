@@ -10,8 +10,8 @@ import type { Placement } from '../model/suggestion';
 export interface PlacementCheck {
   /** True when the item is inside the outline there and overlaps nothing. */
   isValid(placement: Placement): boolean;
-  /** False when the item's inscribed circle does not fit there, so that no rotation can. */
-  canFitAt(position: Point): boolean;
+  /** False when the item's inscribed circle fits nowhere that near, so that no rotation can. */
+  canFitNear(position: Point, distanceM: number): boolean;
 }
 
 /**
@@ -44,7 +44,11 @@ export function createPlacementCheck(
 
   return {
     isValid: ({ x, y, rotation }) => isFree({ kind, shape, width, length, x, y, rotation }),
-    canFitAt: ({ x, y }) =>
-      isFree({ kind, shape: 'circle', width: diameterM, length: diameterM, x, y, rotation: 0 }),
+    canFitNear({ x, y }, distanceM) {
+      // Every inscribed circle within `distanceM` covers this smaller one.
+      const coreM = diameterM - 2 * distanceM;
+      const core = { x, y, width: coreM, length: coreM, rotation: 0 };
+      return coreM <= 0 || isFree({ ...core, kind, shape: 'circle' });
+    },
   };
 }

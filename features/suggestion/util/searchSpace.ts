@@ -4,12 +4,16 @@ import { getBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getDistance, subtractPoints, type Point } from '~/lib/geometry/point';
 import { getEdges } from '~/lib/geometry/polygon';
 import { roundTo } from '~/lib/math';
+import type { Task } from '~/lib/runInBatches';
+
+import type { PlacementCheck } from './placementCheck';
 
 const rotationStepDeg = 15;
 const standardStepM = 0.5;
 const fineStepM = 0.1;
 const maxSmallSiteAreaM2 = 120;
 const maxPositionCount = 40_000;
+const stepsPerBlock = 4;
 
 /** The turn after which the footprint covers the same ground. */
 function getSymmetryDeg({ shape, width, length }: PlacedItem): number {
@@ -53,7 +57,7 @@ export function getCandidateRotations(
 }
 
 /** The spacings of the positions to try. A later one is for an item that no earlier one fits. */
-export function getPositionSteps(outline: readonly Point[]): number[] {
+function getPositionSteps(outline: readonly Point[]): number[] {
   const { minX, minY, maxX, maxY } = getBounds(outline);
   const areaM2 = (maxX - minX) * (maxY - minY);
   const minStepM = Math.sqrt(areaM2 / maxPositionCount);
@@ -72,21 +76,62 @@ function getSteps(origin: number, minimum: number, maximum: number, stepM: numbe
   );
 }
 
+function splitIntoBlocks(steps: number[]): { steps: number[]; middle: number }[] {
+  return Array.from({ length: Math.ceil(steps.length / stepsPerBlock) }, (_, index) => {
+    const blockSteps = steps.slice(index * stepsPerBlock, (index + 1) * stepsPerBlock);
+    return { steps: blockSteps, middle: (Math.min(...blockSteps) + Math.max(...blockSteps)) / 2 };
+  });
+}
+
+export interface Lattice {
+  siteBounds: Bounds;
+  stepM: number;
+  check: PlacementCheck;
+}
+
 /**
- * Rows of positions within `bounds`. Gaps that an item just fits tend to be aligned with the plan's
- * grid or with the outline's corner, so there is a lattice from each when the two differ.
+ * The lattice's positions in square blocks; a block where the item cannot fit has none. Gaps that
+ * an item just fits tend to be aligned with the plan's grid or with the outline's corner, so there
+ * is a lattice from each when the two differ.
  */
-export function* getPositionRows(
-  { minX, minY, maxX, maxY }: Bounds,
-  stepM: number,
-): Generator<{ positions: Point[]; progress: number }> {
+export function* getPositionBlocks({
+  siteBounds: { minX, minY, maxX, maxY },
+  stepM,
+  check,
+}: Lattice): Generator<{ positions: Point[]; progress: number }> {
   const isOnGrid = [minX, minY].every((value) => Number.isInteger(roundTo(value / stepM, 6)));
   const origins = [{ x: 0, y: 0 }, ...(isOnGrid ? [] : [{ x: minX, y: minY }])];
   const rows = origins.flatMap((origin) => {
-    const xSteps = getSteps(origin.x, minX, maxX, stepM);
-    return getSteps(origin.y, minY, maxY, stepM).map((y) => ({ y, xSteps }));
+    const columns = splitIntoBlocks(getSteps(origin.x, minX, maxX, stepM));
+    return splitIntoBlocks(getSteps(origin.y, minY, maxY, stepM)).map((row) => ({ row, columns }));
   });
-  for (const [index, { y, xSteps }] of rows.entries()) {
-    yield { positions: xSteps.map((x) => ({ x, y })), progress: (index + 1) / rows.length };
+  const blockRadiusM = (stepsPerBlock - 1) * stepM * Math.SQRT1_2;
+  for (const [index, { row, columns }] of rows.entries()) {
+    for (const column of columns) {
+      const positions = check.canFitNear({ x: column.middle, y: row.middle }, blockRadiusM)
+        ? row.steps.flatMap((y) => column.steps.map((x) => ({ x, y })))
+        : [];
+      yield { positions, progress: index / rows.length };
+    }
   }
+}
+
+/** The coarsest lattice that has a valid placement, or null when the item fits nowhere. */
+export function* findLattice(
+  outline: readonly Point[],
+  rotations: number[],
+  check: PlacementCheck,
+): Task<Lattice | null> {
+  const hasValidRotation = ({ x, y }: Point) =>
+    check.canFitNear({ x, y }, 0) &&
+    rotations.some((rotation) => check.isValid({ x, y, rotation }));
+
+  for (const stepM of getPositionSteps(outline)) {
+    const lattice = { siteBounds: getBounds(outline), stepM, check };
+    for (const { positions } of getPositionBlocks(lattice)) {
+      if (positions.some(hasValidRotation)) return lattice;
+      yield 0;
+    }
+  }
+  return null;
 }

@@ -5,17 +5,16 @@ import { computeShadeMap } from '~/features/sun/util/shadeMap';
 import { canShade } from '~/features/sun/util/shadows';
 import { getSunSamples, type DayPeriod } from '~/features/sun/util/sunSamples';
 import { getDownwindRotation } from '~/features/weather/util/windAdvice';
-import { getBounds } from '~/lib/geometry/bounds';
+import { clamp } from '~/lib/math';
 import { runInBatches, scaleProgress, type BatchOptions, type Task } from '~/lib/runInBatches';
 
 import { maxSuggestionCount, minShadeGain, type Placement } from '../model/suggestion';
 import { findCandidates, rotationTolerance } from './findCandidates';
 import { getPeriodShade, type PeriodShade } from './periodShade';
 import { createPlacementCheck, type PlacementCheck } from './placementCheck';
-import { getCandidateRotations, getPositionSteps } from './searchSpace';
+import { findLattice, getCandidateRotations } from './searchSpace';
 import { createShadeEstimator } from './shadeEstimate';
 
-const resolution = { targetCellCount: 160_000, minCellSizeM: 0.2 };
 const coarseProbesPerSide = 5;
 const fineProbesPerSide = 10;
 const minSeparationM = 2;
@@ -47,31 +46,35 @@ interface SearchContext extends SuggestionInput {
   preferredRotation: number;
 }
 
+/** Cells much smaller than the distance between two probes would add time and no accuracy. */
+function getMapResolution({ width, length }: PlacedItem) {
+  const probeSpacingM = Math.min(width, length) / fineProbesPerSide;
+  return { targetCellCount: 160_000, minCellSizeM: clamp(probeSpacingM, 0.2, 0.3) };
+}
+
 function* findShortlist(context: SearchContext): Task<Placement[]> {
   const { plan, dayPeriod, item, casters, check, preferredRotation } = context;
   const { outline } = plan;
-  const siteBounds = getBounds(outline);
+  const rotations = getCandidateRotations(item, outline, preferredRotation);
+  const lattice = yield* findLattice(outline, rotations, check);
+  if (!lattice) return [];
+
+  const { siteBounds } = lattice;
+  const resolution = getMapResolution(item);
   const mapInput = { site: plan, outline, items: casters, dayPeriod, resolution };
   const shadeMap = yield* scaleProgress(computeShadeMap(mapInput), 0, 0.5);
-  const rotations = getCandidateRotations(item, outline, preferredRotation);
   const createEstimators = (probesPerSide: number) =>
     rotations.map((rotation) =>
       createShadeEstimator({ shadeMap, siteBounds, item, rotation, probesPerSide }),
     );
   const search = {
-    siteBounds,
-    check,
+    ...lattice,
     estimators: createEstimators(coarseProbesPerSide),
     fineEstimators: createEstimators(fineProbesPerSide),
     minSeparationM: Math.max(minSeparationM, (item.width + item.length) / 2),
     maxCount: shortlistCount,
   };
-
-  for (const stepM of getPositionSteps(outline)) {
-    const placements = yield* scaleProgress(findCandidates({ ...search, stepM }), 0.5, 1);
-    if (placements.length > 0) return placements;
-  }
-  return [];
+  return yield* scaleProgress(findCandidates(search), 0.5, 1);
 }
 
 function* prepareSamples({ plan, dayPeriod, casters }: SearchContext): Task<ShadowSample[]> {
@@ -117,6 +120,7 @@ export function* searchPlacements(input: SuggestionInput): Task<Suggestion[]> {
   };
 
   const shortlist = yield* scaleProgress(findShortlist(context), 0, 0.8);
+  if (shortlist.length === 0) return [];
   const samples = yield* scaleProgress(prepareSamples(context), 0.8, 0.95);
   const currentShade = getPeriodShade(samples, item);
   const isCurrentValid = context.check.isValid(item);
