@@ -6,6 +6,10 @@ import { createFakeServices } from '~/dev/fakes/fakeServices';
 import { seedStorage } from '~/dev/seed';
 import { openDatabase } from '~/lib/storage/database';
 
+// In screen tests time passes only while a query waits or a test advances it, so no timer fires
+// outside `act` and a slow machine changes no result. Worklets are scheduled as microtasks.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
 /**
  * Renders the real app on fake services. `data` is `SeedData`, or null for a fresh install.
  * To change a fake before launch, create the services with `createFakeServices` and pass them.

@@ -15,3 +15,6 @@ fastCheck.configureGlobal({ seed: 20270621 });
 
 // Generous, because a busy machine must slow a test down and never fail it.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+// React captures a stack for each element in development, and Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 15;

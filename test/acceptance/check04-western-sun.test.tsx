@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { buildItem } from '../builders';
 import { getShadowRange, openSunSheet, slideTo } from '../sunSheet';
 
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 const tent = buildItem({ kind: 'tent', x: 3, y: 4 });
 const tree = buildItem({ kind: 'shade', x: 8, y: 4, heightM: 8 });
 

@@ -4,9 +4,6 @@ import { buildItem } from '../builders';
 import { openEditor } from '../canvas';
 import { press } from '../interactions';
 
-// A virtualized list updates itself on a timer, which must not fire outside `act`.
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 async function tapNorthEastHour() {
   await openEditor({ items: [buildItem({ kind: 'tarp' })] });
   await press('Weather');

@@ -6,9 +6,6 @@ import { buildWeatherCache } from '../builders';
 import { openEditor } from '../canvas';
 import { press } from '../interactions';
 
-// A virtualized list updates itself on a timer, which must not fire outside `act`.
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 it('shows the offline banner with the hours that were cached 30 minutes ago', async () => {
   const services = createFakeServices();
   services.clock.set('2027-06-19T09:12:00+08:00');

@@ -16,10 +16,6 @@ async function tickThreeOfFiveItems() {
   return services;
 }
 
-// A virtualized list updates itself on a timer, which must not fire outside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('shows "3 / 5" after three ticks', async () => {
   await tickThreeOfFiveItems();
 

@@ -24,9 +24,6 @@ async function endUndoPeriod() {
   await act(() => jest.advanceTimersByTimeAsync(actionToastDurationMs));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('keeps the tent and its label on the canvas after its gear is deleted', async () => {
   await requestGearDeletion();
   await endUndoPeriod();

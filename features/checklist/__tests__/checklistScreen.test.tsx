@@ -27,10 +27,6 @@ function getRowNames() {
   return screen.queryAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
 }
 
-// A virtualized list updates itself on a timer, which must not fire outside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('gear picker', () => {
   it('starts with the whole library selected', async () => {
     await renderChecklist({ gear: [tent, stove] });

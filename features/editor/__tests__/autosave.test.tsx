@@ -30,9 +30,6 @@ async function openAndMoveTent() {
   return services;
 }
 
-// The worklets mock delivers each touch to the store in a microtask.
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 beforeEach(() => AppState.addEventListener.mockClear());
 
 it('saves 1 s after an edit', async () => {

@@ -15,9 +15,6 @@ const items = Array.from({ length: 200 }, (_, index) =>
 /** One tent with its handles, notes and shadows. The 200 tents alone have over 1,000 elements. */
 const maxDragElementCount = 40;
 
-// The worklets mock delivers each touch to the store in a microtask.
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 async function openLargePlan() {
   const services = createFakeServices();
   const record = buildPlanRecord({ outline: buildRectangle(82, 42), items });

@@ -12,10 +12,6 @@ async function openForm(gearItem) {
   return services;
 }
 
-// A virtualized list updates itself on a timer, which must not fire outside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('saves a new item with every field', async () => {
   const services = await openForm();
 

@@ -30,9 +30,6 @@ async function swipeRow({ id }, translationX, finalState = State.END) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('groups gear under its category', async () => {
   await openGear([stove, tent]);
 

@@ -13,10 +13,6 @@ async function openSettings(data = {}, services = createFakeServices()) {
   return services;
 }
 
-// A virtualized list updates itself on a timer, which must not fire outside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('stores the wind unit', async () => {
   const services = await openSettings();
 

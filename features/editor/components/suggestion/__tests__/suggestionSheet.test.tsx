@@ -18,9 +18,6 @@ async function openSuggestions(items, planOverrides = {}, buttonLabel = findShad
   return services;
 }
 
-// The worklets mock delivers each touch to the store in a microtask.
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 describe('Best spot', () => {
   it('says why a spot is suggested', async () => {
     await openSuggestions([tent, tree]);

@@ -3,8 +3,6 @@ import { act, screen } from '@testing-library/react-native';
 import { press } from '~/test/interactions';
 import { getShownTime, openSunSheet, slideTo } from '~/test/sunSheet';
 
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 async function advanceTime(durationMs) {
   await act(async () => jest.advanceTimersByTime(durationMs));
 }

@@ -5,8 +5,6 @@ import { dragCanvas, getCanvasTexts, tapCanvas } from '~/test/canvas';
 import { press } from '~/test/interactions';
 import { openSunSheet } from '~/test/sunSheet';
 
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 const tree = buildItem({ kind: 'shade', x: 7, y: 4 });
 const westOfTree = { x: 2.5, y: 4 };
 

@@ -7,8 +7,6 @@ import { press } from '~/test/interactions';
 import { restartApp } from '~/test/renderApp';
 import { getShadowRange, getShownTime, getSlider, openSunSheet, slideTo } from '~/test/sunSheet';
 
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 const tent = buildItem({ kind: 'tent', x: 3, y: 4 });
 const tree = buildItem({ kind: 'shade', x: 8, y: 4 });
 const queenstown = { lat: -45.03, lon: 168.66 };

@@ -24,8 +24,6 @@ function findHourRows() {
   return screen.findAllByLabelText(/, rain /);
 }
 
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 it('makes no request until Weather is opened', async () => {
   const services = await openEditor();
 

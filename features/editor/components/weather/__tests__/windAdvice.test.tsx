@@ -7,9 +7,6 @@ import { press } from '~/test/interactions';
 const strongWindText = 'Strong wind – add guy lines';
 const severeWindText = 'Take the tarp down at this wind speed';
 
-// A virtualized list updates itself on a timer, which must not fire outside `act`.
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
-
 /** The forecast covers all of the trip day, 20 June. */
 async function openWeather(planOverrides = {}, data = {}) {
   const services = await openEditor({ tripDate: '2027-06-20', ...planOverrides }, data);
