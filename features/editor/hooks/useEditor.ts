@@ -7,7 +7,6 @@ import { useRequiredContext } from '~/hooks/useRequiredContext';
 
 import type { EditorState } from '../model/editorState';
 import type { EditorActions, EditorStore } from '../store/editorStore';
-import { getDraftItem } from '../util/selectors';
 
 export const EditorStoreContext = createContext<EditorStore | null>(null);
 
@@ -37,15 +36,6 @@ export function useEditorPlan(): Plan {
 /** The committed items. They do not change during a drag. */
 export function useItems(): PlacedItem[] {
   return useEditor((state) => state.document.items);
-}
-
-/** The items with the drag's draft applied. The caller re-renders on every frame of a drag. */
-export function useLiveItems(): PlacedItem[] {
-  return useEditor((state) => {
-    const { items } = state.document;
-    const draftItem = getDraftItem(state);
-    return draftItem ? items.map((item) => (item.id === draftItem.id ? draftItem : item)) : items;
-  });
 }
 
 export function useZoom(): number {
