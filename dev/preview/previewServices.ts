@@ -16,6 +16,7 @@ import { installData, isStorageEmpty } from '../installData';
 import { createSampleData } from '../samples';
 import type { SeedData } from '../seed';
 import { CalendarDatePicker } from './CalendarDatePicker';
+import { emulateFontScale } from './emulateFontScale';
 import { createPreviewFileServices } from './previewFiles';
 import { loadPreviewFonts } from './previewFonts';
 import { previewImageCapture } from './previewImageCapture';
@@ -63,6 +64,7 @@ function createNetworkServices(options: PreviewOptions, getNow: () => Date) {
 
 export async function createPreviewServices(): Promise<Services> {
   suppressGhostClicks();
+  emulateFontScale();
   const options = consumePreviewOptions();
   const { seedData, launchFileText } = window as TestInput;
   const getNow = () => new Date(options.now ?? Date.now());

@@ -1,7 +1,6 @@
 import { buildDiaryEntry, buildPlanRecord } from '../builders';
 import { pickPhotos } from '../e2e/photos';
 import { fillField, openApp, tap } from '../e2e/preview';
-import { openSampleTrips } from './sampleTrips';
 import { defineScenario } from './scenario';
 
 async function openFirstEntry(page) {
@@ -11,8 +10,8 @@ async function openFirstEntry(page) {
     .tap();
 }
 
-defineScenario('diary', async ({ page, t, language, capture }) => {
-  await openSampleTrips(page, language);
+defineScenario('diary', async ({ page, t, capture }) => {
+  await openApp(page);
   await tap(page, t('common.tabs.diary'), 'tab');
   await fillField(page, t('diary.search'), 'zzz');
   await capture('diary-no-match');

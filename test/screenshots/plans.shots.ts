@@ -1,6 +1,5 @@
 import { buildDiaryEntry, buildPlanRecord } from '../builders';
 import { fillField, openApp, tap } from '../e2e/preview';
-import { openSampleTrips } from './sampleTrips';
 import { defineScenario } from './scenario';
 
 const longName = 'The long Dragon Boat weekend with all three families, 2028';
@@ -12,8 +11,8 @@ async function scrollTo(page, name) {
     .evaluate((heading) => heading.scrollIntoView());
 }
 
-defineScenario('plans list', async ({ page, t, language, capture }) => {
-  await openSampleTrips(page, language);
+defineScenario('plans list', async ({ page, t, capture }) => {
+  await openApp(page);
   await capture('plans-list');
   await page
     .getByRole('button', { name: t('plans.card.menu', { name: '' }) })

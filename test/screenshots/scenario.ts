@@ -1,8 +1,15 @@
+import { rm, writeFile } from 'node:fs/promises';
+
 import { translators } from '~/lib/i18n/translator';
 
 import { test } from '../e2e/preview';
+import { auditPage } from './auditPage';
+import { applyDisplay, parseDisplay } from './display';
 
-const [width, height] = (process.env.SCREEN_SIZE ?? '390x844').split('x').map(Number);
+/** A scenario is driven on the first display, and each state is captured on all of them. */
+const [mainDisplay, ...otherDisplays] = (process.env.SCREEN_SIZES ?? '390x844')
+  .split(',')
+  .map(parseDisplay);
 
 const variants = [
   { language: 'en', colorScheme: 'light' },
@@ -12,22 +19,46 @@ const variants = [
 ];
 
 const animationDurationMs = 500;
+const keyboardHeightPx = 290;
+
+async function saveScreenshot(page, basePath) {
+  await page.screenshot({ path: `${basePath}.png` });
+  const findings = await page.evaluate(auditPage);
+  if (findings.length > 0) await writeFile(`${basePath}.txt`, `${findings.join('\n')}\n`);
+  else await rm(`${basePath}.txt`, { force: true });
+}
+
+async function captureDisplays(page, fileName) {
+  await page.waitForTimeout(animationDurationMs);
+  await saveScreenshot(page, `screenshots/${mainDisplay.name}/${fileName}`);
+  if (otherDisplays.length === 0) return;
+
+  const focusedField = page.locator('input:focus, textarea:focus');
+  for (const display of otherDisplays) {
+    await applyDisplay(page, display);
+    await saveScreenshot(page, `screenshots/${display.name}/${fileName}`);
+    if ((await focusedField.count()) === 0) continue;
+
+    await applyDisplay(page, { ...display, height: display.height - keyboardHeightPx });
+    await focusedField.scrollIntoViewIfNeeded();
+    await saveScreenshot(page, `screenshots/${display.name}-keyboard/${fileName}`);
+  }
+  await applyDisplay(page, mainDisplay);
+}
 
 /**
  * Runs `visitStates({ page, t, language, capture })` in each language and colour scheme.
- * `capture(name)` writes screenshots/<size>/<name>.<language>.<colour scheme>.png.
+ * `capture(name)` writes screenshots/<display>/<name>.<language>.<colour scheme>.png, and the
+ * findings of `auditPage` to a .txt file beside it.
  */
 export function defineScenario(title, visitStates) {
+  const { width, height } = mainDisplay;
   for (const { language, colorScheme } of variants) {
     test.describe(() => {
       test.use({ locale: language, colorScheme, viewport: { width, height } });
       test(`${title} @${language}-${colorScheme}`, async ({ page }) => {
-        async function capture(name) {
-          await page.waitForTimeout(animationDurationMs);
-          await page.screenshot({
-            path: `screenshots/${width}x${height}/${name}.${language}.${colorScheme}.png`,
-          });
-        }
+        test.slow(otherDisplays.length > 0);
+        const capture = (name) => captureDisplays(page, `${name}.${language}.${colorScheme}`);
         await visitStates({ page, t: translators[language], language, capture });
       });
     });

@@ -1,0 +1,27 @@
+import { buildPlanRecord } from '../builders';
+import { openPlan } from '../e2e/canvas';
+import { openApp, tap } from '../e2e/preview';
+import { defineScenario } from './scenario';
+
+defineScenario('storage failures', async ({ page, t, capture }) => {
+  await openApp(page, { data: { plans: [buildPlanRecord()] }, query: { storage: 'unreadable' } });
+  await capture('failure-load');
+
+  await page.evaluate(() => {
+    const planKey = Object.keys(localStorage).find((key) => key.includes('plan'));
+    localStorage.setItem(`${planKey}-corrupt`, '{');
+    localStorage.setItem(`${planKey}-newer`, '{"version":99,"data":{}}');
+  });
+  await tap(page, t('common.retry'));
+  await capture('failure-unreadable-records');
+});
+
+defineScenario('full disk', async ({ page, t, capture }) => {
+  await openApp(page, { data: { plans: [buildPlanRecord()] }, query: { storage: 'full' } });
+  await openPlan(page);
+  await tap(page, t('editor.modes.select'), 'radio');
+  await tap(page, t('panels.starters.open'));
+  await tap(page, t('panels.starters.names.family'));
+  await page.getByText(t('common.storage.writeFailed')).waitFor();
+  await capture('failure-write');
+});
