@@ -1,17 +1,23 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { use } from 'react';
 import { Pressable } from 'react-native';
 
 import { Icon } from './Icon';
+import { ToastHeightContext } from './toastHeight';
+
+const marginPx = 18;
 
 /** A list under this button needs `pb-24`, so that its last row can scroll clear of it. */
 export function Fab({ label, onPress }: { label: string; onPress: () => void }) {
+  const toastHeightPx = use(ToastHeightContext);
+  const bottom = toastHeightPx > 0 ? toastHeightPx + 2 * marginPx : marginPx;
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="absolute bottom-[18px] right-[18px] h-[58px] w-[58px] items-center justify-center rounded-full bg-primary active:opacity-80"
-      style={{ boxShadow: '0 6px 16px #0B110E40' }}
+      className="absolute h-[58px] w-[58px] items-center justify-center rounded-full bg-primary active:opacity-80"
+      style={{ bottom, right: marginPx, boxShadow: '0 6px 16px #0B110E40' }}
     >
       <Icon icon={Plus} color="onPrimary" size={28} />
     </Pressable>

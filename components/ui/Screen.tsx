@@ -53,10 +53,25 @@ export function TabScreen({ title, badge, actions, children }: ScreenProps & { b
 
 export interface StackScreenProps extends ScreenProps {
   subtitle?: string;
+  /** Follows the subtitle, and stays whole when the subtitle is truncated. */
+  subtitleSuffix?: string;
 }
 
+const subtitleProps = {
+  variant: 'secondary',
+  color: 'mutedForeground',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: compactFontScale,
+} as const;
+
 /** A screen above the tabs, with a back button. */
-export function StackScreen({ title, subtitle, actions, children }: StackScreenProps) {
+export function StackScreen({
+  title,
+  subtitle,
+  subtitleSuffix,
+  actions,
+  children,
+}: StackScreenProps) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   return (
@@ -77,14 +92,14 @@ export function StackScreen({ title, subtitle, actions, children }: StackScreenP
             {title}
           </Text>
           {subtitle ? (
-            <Text
-              variant="secondary"
-              color="mutedForeground"
-              numberOfLines={1}
-              maxFontSizeMultiplier={compactFontScale}
-            >
-              {subtitle}
-            </Text>
+            <View className="flex-row gap-1">
+              <Text {...subtitleProps} className="shrink">
+                {subtitle}
+              </Text>
+              {subtitleSuffix ? (
+                <Text {...subtitleProps} className="shrink-0">{`· ${subtitleSuffix}`}</Text>
+              ) : null}
+            </View>
           ) : null}
         </View>
         {actions}

@@ -11,6 +11,8 @@ export interface TextFieldProps extends FieldProps, Omit<InputProps, 'className'
   unit?: string;
   /** A control at the end of the box. */
   trailing?: ReactNode;
+  /** For a narrow field whose parent shows the error at full width. */
+  isErrorTextHidden?: boolean;
 }
 
 export function TextField({
@@ -20,13 +22,19 @@ export function TextField({
   className,
   unit,
   trailing,
+  isErrorTextHidden,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error} className={className}>
+    <Field
+      label={label}
+      hint={hint}
+      error={isErrorTextHidden ? undefined : error}
+      className={className}
+    >
       <View
         className={cn(
           fieldBoxClasses,

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastContext, type ToastOptions } from '~/hooks/useToast';
 
 import { Text } from './Text';
+import { ToastHeightContext } from './toastHeight';
 
 export const toastDurationMs = 3500;
 export const actionToastDurationMs = 6000;
@@ -20,6 +21,7 @@ interface Toast extends ToastOptions {
 export function ToastProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [heightPx, setHeightPx] = useState(0);
 
   function showToast(options: ToastOptions) {
     return new Promise<boolean>((resolve) =>
@@ -45,9 +47,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <ToastHeightContext value={toast ? heightPx : 0}>{children}</ToastHeightContext>
       {toast && (
         <Animated.View
+          onLayout={(event) => setHeightPx(event.nativeEvent.layout.height)}
           entering={FadeInDown.duration(180)}
           style={{
             position: 'absolute',

@@ -7,6 +7,7 @@ export {
   minZoom,
   toMetres,
   toPixels,
+  toPlanBounds,
   type ScreenRect,
   type Size,
   type Viewport,
@@ -28,6 +29,7 @@ export { WarningLayer } from './components/WarningLayer';
 export { arrangeItems } from './util/arrangeItems';
 export { householdColors } from './util/palettes';
 export { SceneLabel } from './components/SceneText';
+export { layOutWindMarker } from './util/markerLayout';
 export { getLabelBounds } from './util/labelLayout';
 export { getPolygonPath, getSegmentPath } from './util/svgPath';
 export { isGridVisible } from './util/grid';

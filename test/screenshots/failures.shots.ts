@@ -25,3 +25,17 @@ defineScenario('full disk', async ({ page, t, capture }) => {
   await page.getByText(t('common.storage.writeFailed')).waitFor();
   await capture('failure-write');
 });
+
+defineScenario('crash', async ({ page, t, capture }) => {
+  await openApp(page, { data: { plans: [buildPlanRecord()] } });
+  // Rendering the editor calls Math.cos, and React logs the error that its boundary catches.
+  await page.evaluate(() => {
+    console.error = () => {};
+    Math.cos = () => {
+      throw new Error('Simulated render failure');
+    };
+  });
+  await page.getByRole('button', { name: /^Midsummer,/ }).tap();
+  await page.getByText(t('common.crash.title')).waitFor();
+  await capture('failure-crash');
+});

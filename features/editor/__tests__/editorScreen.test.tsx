@@ -27,7 +27,8 @@ it.each([
 it('names the site and the date in the header', async () => {
   await openEditor();
 
-  expect(screen.getByText('Lakeside B3 · Mon 21 Jun')).toBeOnTheScreen();
+  expect(screen.getByText('Lakeside B3')).toBeOnTheScreen();
+  expect(screen.getByText('· Mon 21 Jun')).toBeOnTheScreen();
 });
 
 it('undoes and redoes from the header', async () => {

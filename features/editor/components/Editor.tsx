@@ -25,12 +25,14 @@ function EditorLayout() {
   const { name, siteName, tripDate } = useEditor((state) => state.details);
   const [canvasSize, setCanvasSize] = useState<Size | null>(null);
   const [toolbarHeightPx, setToolbarHeightPx] = useState(0);
+  const dateText = formatDate(tripDate, language);
   useAndroidBack();
 
   return (
     <StackScreen
       title={name}
-      subtitle={[siteName, formatDate(tripDate, language)].filter(Boolean).join(' · ')}
+      subtitle={siteName || dateText}
+      subtitleSuffix={siteName ? dateText : undefined}
       actions={<HeaderActions />}
     >
       <View

@@ -104,7 +104,7 @@ export const backup = defineMessages({
     counts: {
       plan: { one: '1 張配置圖', other: '%{count} 張配置圖' },
       gear: { one: '1 項裝備', other: '%{count} 項裝備' },
-      checklist: { one: '1 份裝備清單', other: '%{count} 份裝備清單' },
+      checklist: { one: '1 份打包清單', other: '%{count} 份打包清單' },
       diary: { one: '1 篇日記', other: '%{count} 篇日記' },
       photo: { one: '1 張照片', other: '%{count} 張照片' },
     },

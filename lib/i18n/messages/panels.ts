@@ -139,7 +139,7 @@ export const panels = defineMessages({
       tabs: { items: '物件', presets: '更多款式', gear: '我的裝備' },
       customTitle: '自訂形狀',
       noGearTitle: '還沒有裝備',
-      noGearMessage: '登錄自己的帳篷、天幕或桌子，就能照實際尺寸擺放。',
+      noGearMessage: '新增自己的帳篷、天幕或桌子，就能照實際尺寸擺放。',
       addGear: '新增裝備',
     },
     select: {
@@ -152,7 +152,7 @@ export const panels = defineMessages({
     inspector: {
       doorFaces: '帳門朝%{direction}',
       lowEdgeFaces: '低的一側朝%{direction}',
-      rename: '重新命名%{name}',
+      rename: '重新命名「%{name}」',
       label: '名稱',
       labelHint: '會顯示在配置圖和分享的圖片上。',
       size: '尺寸',
@@ -183,8 +183,8 @@ export const panels = defineMessages({
       warningCount: { one: '有 1 處要留意', other: '有 %{count} 處要留意' },
       noWarnings: '目前沒有發現問題',
       disclaimer: '這些只是經驗法則，到現場仍要留意地形和天氣。',
-      needsLocation: '加上位置後，就能檢查西曬。',
-      needsWind: '在「天氣」選好風向後，就能檢查帳門和煙。',
+      needsLocation: '加上營地位置後，就能檢查西曬。',
+      needsWind: '在「天氣」選好風向後，就能檢查帳門朝向和煙的方向。',
       position: '往右 %{x} m，往下 %{y} m，旋轉 %{rotation}°',
       move: {
         left: '往左移',

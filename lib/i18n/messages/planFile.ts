@@ -54,7 +54,7 @@ export const planFile = defineMessages({
     history: {
       sameVersion: '你已經匯入過這張配置圖',
       otherVersion: '你匯入過這張配置圖的其他版本',
-      ownPlan: '手機裡已經有這張配置圖',
+      ownPlan: '手機上已經有這張配置圖',
       detail: '匯入只會多一份，不會更動現有的資料。',
     },
     refusal: {

@@ -69,7 +69,7 @@ export const settings = defineMessages({
       title: '隱私權',
       device: {
         title: '資料只留在這支手機',
-        text: '不用帳號，沒有使用分析，也沒有廣告。我們不收集任何資料。',
+        text: '不用帳號，不追蹤使用情形，也沒有廣告。我們不收集任何資料。',
       },
       weather: {
         title: '只有查天氣會連網',

@@ -30,21 +30,21 @@ export const share = defineMessages({
     unavailable: {
       showWind: '這張配置圖還沒選擇風向',
       showSun: '這張配置圖還沒設定位置',
-      showLegend: '這張配置圖還沒放上物品',
+      showLegend: '這張配置圖還沒有物件',
     },
     errors: {
       capture: '無法產生圖片。請清出一些儲存空間後再試一次。',
       sharing: '無法開啟分享選單，請再試一次。',
     },
-    missing: '這張配置圖已經刪除了',
+    missing: '這張配置圖已刪除',
     image: {
-      gridScale: '1 格 = 1 公尺',
+      gridScale: '1 格 = 1 m',
       wind: {
         manual: '風向為手動設定',
         hour: '%{date} %{time} 的風，來自 MET Norway',
         day: '%{date}的主要風向，來自 MET Norway',
       },
-      moreItems: '還有 %{itemCount} 件',
+      moreItems: '還有 %{itemCount} 項',
     },
   },
 });

@@ -64,14 +64,14 @@ export const suggestion = defineMessages({
         message: 'No free spot shades more of the living area at this time.',
       },
     },
-    actions: { place: 'Place gear', outline: 'Draw the outline', unlock: 'Unlock' },
+    actions: { place: 'Place items', outline: 'Draw the outline', unlock: 'Unlock' },
   },
   'zh-TW': {
     bestSpot: '最佳位置',
     findShade: '幫我找陰涼的位置',
-    aimTarp: '對準天幕',
+    aimTarp: '天幕遮蔭',
     aimTarpAction: '讓天幕的影子遮住客廳區',
-    item: '要移動的項目',
+    item: '要移動的物件',
     searching: '正在尋找陰涼處…',
     time: '時間',
     shadeAt: '想遮住客廳區的時間',
@@ -91,7 +91,7 @@ export const suggestion = defineMessages({
       tarpCoverage: '可遮住 %{coverage}%，現在是 %{currentCoverage}%',
     },
     notices: {
-      noItem: { title: '還沒有可以移動的東西', message: '先放上帳篷或客廳區，再幫你找陰涼處。' },
+      noItem: { title: '還沒有可以移動的物件', message: '先放上帳篷或客廳區，再幫你找陰涼處。' },
       noOutline: { title: '請先畫出營位範圍', message: '建議的位置都會在營位範圍內。' },
       locked: { title: '「%{name}」已鎖定', message: '解除鎖定後，才能幫它找更好的位置。' },
       nothingFits: {
@@ -103,7 +103,7 @@ export const suggestion = defineMessages({
         message: '想要更多遮蔭，可以加上營地的樹，或搭個天幕。',
       },
       noLivingArea: { title: '還沒有客廳區', message: '先放上客廳區，才能把天幕的影子對準它。' },
-      noShadow: { title: '「%{name}」無法遮蔭', message: '它必須會產生陰影，而且高於 1.2 公尺。' },
+      noShadow: { title: '「%{name}」無法遮蔭', message: '它必須會產生陰影，而且高於 1.2 m。' },
       sunTooLow: {
         title: '這個時間太陽太低了',
         message: '天幕得搭到營位外才遮得到，試試接近中午的時間。',
@@ -112,8 +112,11 @@ export const suggestion = defineMessages({
         title: '那裡沒有空間搭天幕',
         message: '這個時間要搭的位置被擋住了，請移開東西或換個時間。',
       },
-      alreadyAimed: { title: '天幕已經對準了', message: '這個時間沒有其他空位能遮住更多客廳區。' },
+      alreadyAimed: {
+        title: '天幕的位置剛剛好',
+        message: '這個時間沒有其他空位能遮住更多客廳區。',
+      },
     },
-    actions: { place: '放置裝備', outline: '畫營位範圍', unlock: '解除鎖定' },
+    actions: { place: '擺放物件', outline: '畫出營位範圍', unlock: '解除鎖定' },
   },
 });

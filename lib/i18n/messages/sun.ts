@@ -30,7 +30,7 @@ export const sun = defineMessages({
       message: 'Add its location to see where sun and shade fall on your pitch.',
       action: 'Add location',
     },
-    noItems: { message: 'Place a tent to see when it’s in sun.', action: 'Place gear' },
+    noItems: { message: 'Place a tent to see when it’s in sun.', action: 'Place items' },
     readout: {
       sunFrom: 'in sun from %{time}',
       shadeFrom: 'in shade from %{time}',
@@ -89,7 +89,7 @@ export const sun = defineMessages({
       message: '加上位置，就能看到陽光和影子落在營位的哪裡。',
       action: '加上位置',
     },
-    noItems: { message: '放一頂帳篷，看看它何時曬到太陽。', action: '擺放裝備' },
+    noItems: { message: '放一頂帳篷，看看它何時曬到太陽。', action: '擺放物件' },
     readout: {
       sunFrom: '%{time} 起曬到太陽',
       shadeFrom: '%{time} 起有遮蔭',
@@ -113,7 +113,7 @@ export const sun = defineMessages({
       noSun: '曬不到太陽',
       reading: '這個位置：%{value}',
       noOutline: {
-        title: '請先畫出營位',
+        title: '請先畫出營位範圍',
         message: '地圖會顯示營位範圍內各處的日照時數。',
         action: '畫出營位範圍',
       },

@@ -106,7 +106,7 @@ export const weather = defineMessages({
     updated: '%{time} 更新',
     refresh: '更新預報',
     upToDate: '已經是最新的預報',
-    credit: '資料整理自挪威氣象局 MET Norway · CC BY 4.0',
+    credit: '資料整理自挪威氣象研究所 MET Norway · CC BY 4.0',
     status: {
       loading: '正在載入預報…',
       offline: '離線中 – 顯示 %{time} 的資料',
@@ -134,7 +134,7 @@ export const weather = defineMessages({
       rainOnDay: '注意降雨，每小時最多 %{amount}',
       turn: '轉動天幕和帳篷',
       turned: '天幕和帳篷都已配合這個風向',
-      locked: '已鎖定的項目不會轉動',
+      locked: '已鎖定的物件不會轉動',
       noShelters: '放上天幕或帳篷，就能配合風向轉動',
       clear: '清除風向',
       item: '%{names}：%{advice}',

@@ -1,5 +1,7 @@
 import { isOutsideSite } from '~/features/plan';
-import { getVisibleBounds, LabelLayer, SceneLabel } from '~/features/scene';
+import { LabelLayer, layOutWindMarker, SceneLabel, toPlanBounds } from '~/features/scene';
+import { useSetting } from '~/features/settings';
+import { formatWind } from '~/features/weather';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Bounds } from '~/lib/geometry/bounds';
@@ -8,10 +10,18 @@ import { getFootprintBounds } from '~/lib/geometry/footprint';
 import { useEditor, useItems } from '../../hooks/useEditor';
 import { getActiveNotes, layOutNotes } from '../../util/itemNotes';
 import { getDraggedItemId, getSelectedItem, isEditingOutline } from '../../util/selectors';
+import { useWindMarker } from '../weather/useWindMarker';
 import { ScreenSpace } from './ScreenSpace';
 
-function toRect({ minX, minY, maxX, maxY }: Bounds) {
-  return { x: minX, y: minY, width: maxX - minX, height: maxY - minY };
+/** In screen pixels. */
+function useWindMarkerBounds(): Bounds[] {
+  const { t } = useTranslation();
+  const windUnit = useSetting('windUnit');
+  const marker = useWindMarker();
+  if (!marker) return [];
+  const text = formatWind(marker.wind, windUnit, t);
+  const layout = layOutWindMarker({ ...marker, fromDeg: marker.wind.fromDeg, text });
+  return [layout.bounds, layout.labelBounds];
 }
 
 /** The names and "Outside site" notes of every item but the active one, which has its own notes. */
@@ -27,6 +37,7 @@ export function CanvasLabels() {
   const selectedItem = useEditor(getSelectedItem);
   const activeItemId = useEditor(getDraggedItemId) ?? selectedItem?.id;
   const isOutlineMode = useEditor(isEditingOutline);
+  const windMarkerBounds = useWindMarkerBounds();
   // The edge lengths take the labels' place.
   if (isOutlineMode) return null;
 
@@ -37,9 +48,11 @@ export function CanvasLabels() {
   );
   const noteBounds = layOutNotes(outsideItems, outsideText, viewport);
   const activeNotes = selectedItem ? getActiveNotes(selectedItem, view, t) : [];
-  const obstacles = [...noteBounds, ...activeNotes.map(({ bounds }) => bounds)].map((bounds) =>
-    getVisibleBounds(viewport, toRect(bounds)),
-  );
+  const obstacles = [
+    ...noteBounds,
+    ...windMarkerBounds,
+    ...activeNotes.map(({ bounds }) => bounds),
+  ].map((bounds) => toPlanBounds(bounds, viewport));
   if (selectedItem) obstacles.push(getFootprintBounds(selectedItem));
 
   return (

@@ -34,7 +34,6 @@ export function Inspector({ item }: { item: PlacedItem }) {
 
   return (
     <SheetScrollView header={<InspectorHeader item={item} />}>
-      <WarningBadges warnings={warnings} />
       <SizeControls item={item} />
       <View className="flex-row items-center gap-2">
         <RotationControls item={item} />
@@ -45,6 +44,7 @@ export function Inspector({ item }: { item: PlacedItem }) {
           onPress={() => setIsOptionsPage(true)}
         />
       </View>
+      <WarningBadges warnings={warnings} />
       <SuggestionButton item={item} />
     </SheetScrollView>
   );

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
 import { FormDialog, FormNumberField } from '~/components/form';
+import { FieldError } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
 import { createNumberTextSchema } from '~/lib/input/fieldSchemas';
@@ -40,6 +41,9 @@ export function NumberDialog({ title, item, fields, focusedName, onClose }: Numb
     ),
   });
 
+  const { errors } = useFormState({ control });
+  const firstErrorMessage = fields.map(({ name }) => errors[name]?.message).find(Boolean);
+
   const submit = handleSubmit((changes) => {
     updateItem(item.id, changes);
     onClose();
@@ -57,10 +61,12 @@ export function NumberDialog({ title, item, fields, focusedName, onClose }: Numb
             unit={unit}
             autoFocus={name === focusedName}
             onSubmitEditing={submit}
+            isErrorTextHidden
             className="flex-1"
           />
         ))}
       </View>
+      {firstErrorMessage ? <FieldError message={firstErrorMessage} /> : null}
     </FormDialog>
   );
 }
