@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Button, IconButton, Notice } from '~/components/ui';
+import { Button, compactFontScale, IconButton, Notice } from '~/components/ui';
 import { useAppStateChange } from '~/hooks/useAppStateChange';
 import { useDatabase } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -37,6 +37,7 @@ export function StorageNotices({ children }: { children: ReactNode }) {
               icon={TriangleAlert}
               tone="destructive"
               message={t('common.storage.writeFailed')}
+              maxFontSizeMultiplier={compactFontScale}
               action={
                 <Button
                   label={t('common.retry')}
@@ -52,6 +53,7 @@ export function StorageNotices({ children }: { children: ReactNode }) {
               icon={TriangleAlert}
               message={unreadableMessage}
               detail={unreadableDetail}
+              maxFontSizeMultiplier={compactFontScale}
               action={
                 <IconButton
                   label={t('common.close')}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { cn } from '~/lib/theme/cn';
 
 import { Icon, tintClasses, type Tone } from './Icon';
-import { Text } from './Text';
+import { maxFontScale, Text } from './Text';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -14,6 +14,7 @@ interface NoticeProps {
   detail?: string;
   /** A button at the end of the row. */
   action?: ReactNode;
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
@@ -24,6 +25,7 @@ export function Notice({
   message,
   detail,
   action,
+  maxFontSizeMultiplier = maxFontScale,
   className,
 }: NoticeProps) {
   return (
@@ -37,10 +39,18 @@ export function Notice({
     >
       <Icon icon={icon} color={tone} size={18} />
       <View aria-live="polite" className="flex-1 py-2">
-        <Text variant="secondary" className="font-semibold">
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          className="font-semibold"
+        >
           {message}
         </Text>
-        {detail ? <Text variant="secondary">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="secondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {action}
     </View>

@@ -7,6 +7,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Input } from './Input';
+import { compactFontScale } from './Text';
 
 interface SearchFieldProps {
   label: string;
@@ -26,6 +27,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         onChangeText={onChange}
         returnKeyType="search"
         autoCorrect={false}
+        maxFontSizeMultiplier={compactFontScale}
       />
       {value !== '' && (
         <IconButton

@@ -38,6 +38,8 @@ export function TextField({
       <View
         className={cn(
           fieldBoxClasses,
+          // The input holds this padding, which widens its touch target.
+          'pl-0',
           isFocused && 'border-primary',
           error && 'border-destructive',
         )}
@@ -46,7 +48,7 @@ export function TextField({
           aria-label={label}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
-          className={cn(inputProps.multiline && 'min-h-28 py-3')}
+          className={cn('pl-3.5', inputProps.multiline && 'min-h-28 py-3')}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -37,8 +37,8 @@ export function GearPicker({ planRecord, library, checklist, onDone }: GearPicke
   const selectedGear = library.filter(({ id }) => selectedIds.has(id));
   const shortcuts = [
     { label: t('checklist.picker.everything'), ids: allIds },
-    ...(canvasIds.length > 0 ? [{ label: t('checklist.picker.onlyCanvas'), ids: canvasIds }] : []),
     { label: t('checklist.picker.none'), ids: [] },
+    ...(canvasIds.length > 0 ? [{ label: t('checklist.picker.onlyCanvas'), ids: canvasIds }] : []),
   ];
 
   function toggleGear(id: string) {

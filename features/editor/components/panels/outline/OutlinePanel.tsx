@@ -57,7 +57,7 @@ export function OutlinePanel() {
   return (
     <SheetScrollView>
       <OutlineHeading />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         {hasVertices && (
           <IconButton
             label={t('panels.outline.startOver')}
