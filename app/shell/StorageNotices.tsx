@@ -1,3 +1,4 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -5,7 +6,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Button, compactFontScale, IconButton, Notice } from '~/components/ui';
+import { compactFontScale, IconButton, Notice } from '~/components/ui';
 import { useAppStateChange } from '~/hooks/useAppStateChange';
 import { useDatabase } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -39,10 +40,10 @@ export function StorageNotices({ children }: { children: ReactNode }) {
               message={t('common.storage.writeFailed')}
               maxFontSizeMultiplier={compactFontScale}
               action={
-                <Button
+                <IconButton
                   label={t('common.retry')}
+                  icon={RefreshCw}
                   variant="destructive"
-                  size="small"
                   onPress={retryFailedWrites}
                 />
               }

@@ -2,3 +2,4 @@ export { FormChoiceField } from './FormChoiceField';
 export { FormDateField } from './FormDateField';
 export { FormNumberField, FormTextField } from './FormTextField';
 export { FormDialog } from './FormDialog';
+export { FormRowError } from './FormRowError';

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem } from '~/test/builders';
-import { openEditor } from '~/test/canvas';
+import { openEditor, tapCanvas } from '~/test/canvas';
 import { press } from '~/test/interactions';
 
-async function openWindyPlan(canvasHeightPx) {
-  await openEditor({ items: [buildItem()], wind: { source: 'manual', fromDeg: 45, speedMs: 5 } });
+async function openWindyPlan(canvasHeightPx, item = buildItem()) {
+  await openEditor({ items: [item], wind: { source: 'manual', fromDeg: 45, speedMs: 5 } });
   await fireEvent(screen.getByTestId('canvas-area'), 'layout', {
     nativeEvent: { layout: { width: 320, height: canvasHeightPx } },
   });
@@ -23,6 +23,15 @@ it('shows the wind marker in Select mode', async () => {
 
 it('hides the wind marker in Select mode on a short canvas', async () => {
   await openWindyPlan(240);
+
+  expect(queryWindMarker()).not.toBeOnTheScreen();
+});
+
+it('hides the wind marker while it would cover the selected item', async () => {
+  const livingArea = buildItem({ kind: 'zone', x: 5, y: 4, width: 10, length: 14 });
+  await openWindyPlan(500, livingArea);
+
+  await tapCanvas(livingArea);
 
   expect(queryWindMarker()).not.toBeOnTheScreen();
 });

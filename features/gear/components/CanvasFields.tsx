@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
-import { FormNumberField } from '~/components/form';
+import { FormNumberField, FormRowError } from '~/components/form';
 import { Card, CardTitle, Chip, Field, SegmentedControl, Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { itemShapes, type ItemTemplate } from '~/lib/items/itemKinds';
@@ -55,6 +55,7 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
   const sizeFieldProps = {
     control,
     unit: t('common.units.metres'),
+    isErrorTextHidden: true,
     className: 'min-w-[100px] flex-1',
   };
 
@@ -116,6 +117,7 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
           placeholder={String(template.heightM)}
         />
       </View>
+      <FormRowError control={control} names={['widthM', 'lengthM', 'heightM']} />
       <Text variant="secondary" color="mutedForeground" className="px-1">
         {t('gear.form.sizeHint')}
       </Text>

@@ -51,7 +51,7 @@ export function GearRow({ gearItem, renderIcon, onEdit, onOpenMenu, onDelete }: 
                 {name}
               </Text>
               {details !== '' && (
-                <Text variant="secondary" color="mutedForeground" numberOfLines={1}>
+                <Text variant="secondary" color="mutedForeground" numberOfLines={2}>
                   {details}
                 </Text>
               )}

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon, Text } from '~/components/ui';
+import { compactFontScale, Icon, Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
 const activationDistancePx = 12;
@@ -61,7 +61,11 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
             className="absolute inset-y-0 left-full w-full flex-row items-center gap-2 bg-destructive px-card"
           >
             <Icon icon={Trash} color="onPrimary" size={18} />
-            <Text color="onPrimary" className="font-semibold">
+            <Text
+              color="onPrimary"
+              maxFontSizeMultiplier={compactFontScale}
+              className="font-semibold"
+            >
               {t('common.delete')}
             </Text>
           </View>

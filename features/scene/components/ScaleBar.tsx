@@ -8,6 +8,8 @@ import { scaleBarHeightPx } from '../util/markerLayout';
 import { SceneSvg } from './SceneSvg';
 import { SceneText } from './SceneText';
 
+const textProps = { x: 0, y: -14, textAnchor: 'start' } as const;
+
 export function ScaleBar({ zoom }: { zoom: number }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -18,7 +20,11 @@ export function ScaleBar({ zoom }: { zoom: number }) {
       bounds={{ minX: -2, minY: 2 - scaleBarHeightPx, maxX: lengthPx + 2, maxY: 2 }}
       label={t('scene.scaleBar', { length })}
     >
-      <SceneText x={0} y={-14} textAnchor="start" fill={colors.foreground}>
+      {/* A halo, for when the site's outline runs behind the text. */}
+      <SceneText {...textProps} stroke={colors.ground} strokeWidth={4} strokeLinejoin="round">
+        {length}
+      </SceneText>
+      <SceneText {...textProps} fill={colors.foreground}>
         {length}
       </SceneText>
       <Path

@@ -46,7 +46,7 @@ export function ImageLegend({
           style={cellStyle}
         >
           <ItemPreview template={item} sizePx={legendSymbolSize * scale} />
-          <View className="flex-1">
+          <View className="flex-1" style={{ paddingRight: legendGap * scale }}>
             <ImageText fontSize={legendFontSize} scale={scale} className="font-bold">
               {name}
             </ImageText>

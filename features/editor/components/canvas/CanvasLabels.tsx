@@ -1,10 +1,7 @@
 import { isOutsideSite } from '~/features/plan';
-import { LabelLayer, layOutWindMarker, SceneLabel, toPlanBounds } from '~/features/scene';
-import { useSetting } from '~/features/settings';
-import { formatWind } from '~/features/weather';
+import { LabelLayer, SceneLabel, toPlanBounds } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
-import type { Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
 import { useEditor, useItems } from '../../hooks/useEditor';
@@ -12,17 +9,6 @@ import { getActiveNotes, layOutNotes } from '../../util/itemNotes';
 import { getDraggedItemId, getSelectedItem, isEditingOutline } from '../../util/selectors';
 import { useWindMarker } from '../weather/useWindMarker';
 import { ScreenSpace } from './ScreenSpace';
-
-/** In screen pixels. */
-function useWindMarkerBounds(): Bounds[] {
-  const { t } = useTranslation();
-  const windUnit = useSetting('windUnit');
-  const marker = useWindMarker();
-  if (!marker) return [];
-  const text = formatWind(marker.wind, windUnit, t);
-  const layout = layOutWindMarker({ ...marker, fromDeg: marker.wind.fromDeg, text });
-  return [layout.bounds, layout.labelBounds];
-}
 
 /** The names and "Outside site" notes of every item but the active one, which has its own notes. */
 export function CanvasLabels() {
@@ -37,7 +23,7 @@ export function CanvasLabels() {
   const selectedItem = useEditor(getSelectedItem);
   const activeItemId = useEditor(getDraggedItemId) ?? selectedItem?.id;
   const isOutlineMode = useEditor(isEditingOutline);
-  const windMarkerBounds = useWindMarkerBounds();
+  const windMarkerBounds = useWindMarker()?.coveredBounds ?? [];
   // The edge lengths take the labels' place.
   if (isOutlineMode) return null;
 

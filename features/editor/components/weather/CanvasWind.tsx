@@ -12,8 +12,8 @@ export function CanvasWind() {
 
   return (
     <>
-      {isWeatherOpen && <WindStreaks {...marker} area={planArea} />}
-      <WindMarker {...marker} />
+      {isWeatherOpen && <WindStreaks {...marker.props} area={planArea} />}
+      <WindMarker {...marker.props} />
     </>
   );
 }

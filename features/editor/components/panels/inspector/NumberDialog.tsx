@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { FormDialog, FormNumberField } from '~/components/form';
-import { FieldError } from '~/components/ui';
+import { FormDialog, FormNumberField, FormRowError } from '~/components/form';
 import type { PlacedItem } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
 import { createNumberTextSchema } from '~/lib/input/fieldSchemas';
@@ -41,9 +40,6 @@ export function NumberDialog({ title, item, fields, focusedName, onClose }: Numb
     ),
   });
 
-  const { errors } = useFormState({ control });
-  const firstErrorMessage = fields.map(({ name }) => errors[name]?.message).find(Boolean);
-
   const submit = handleSubmit((changes) => {
     updateItem(item.id, changes);
     onClose();
@@ -66,7 +62,7 @@ export function NumberDialog({ title, item, fields, focusedName, onClose }: Numb
           />
         ))}
       </View>
-      {firstErrorMessage ? <FieldError message={firstErrorMessage} /> : null}
+      <FormRowError control={control} names={fields.map(({ name }) => name)} />
     </FormDialog>
   );
 }
