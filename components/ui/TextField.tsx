@@ -5,7 +5,7 @@ import { cn } from '~/lib/theme/cn';
 
 import { Field, fieldBoxClasses, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
-import { Text } from './Text';
+import { compactFontScale, Text } from './Text';
 
 export interface TextFieldProps extends FieldProps, Omit<InputProps, 'className'> {
   unit?: string;
@@ -58,7 +58,11 @@ export function TextField({
             onBlur?.(event);
           }}
         />
-        {unit ? <Text color="mutedForeground">{unit}</Text> : null}
+        {unit ? (
+          <Text color="mutedForeground" maxFontSizeMultiplier={compactFontScale}>
+            {unit}
+          </Text>
+        ) : null}
         {trailing}
       </View>
     </Field>

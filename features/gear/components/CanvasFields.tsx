@@ -56,7 +56,7 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
     control,
     unit: t('common.units.metres'),
     isErrorTextHidden: true,
-    className: 'min-w-[100px] flex-1',
+    className: 'flex-1',
   };
 
   function changeType(type: Parameters<typeof applyCanvasType>[1]) {
@@ -95,7 +95,7 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
         value={shape}
         onChange={(value) => form.setValue('shape', value, { shouldDirty: true })}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         <FormNumberField
           {...sizeFieldProps}
           name="widthM"

@@ -1,8 +1,8 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
-import { Button, Card, CardTitle, Text } from '~/components/ui';
+import { Button, Card, CardTitle, compactFontScale, Text } from '~/components/ui';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Coordinates } from '~/lib/coordinates';
@@ -26,6 +26,7 @@ const signedKeyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : '
 
 export function LocationCard({ form, footer }: { form: PlanFormApi; footer: ReactNode }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { location } = useServices();
   const { control, getValues, setValue, trigger } = form;
   const { isPending, error, requestReading } = useSensorRequest(() =>
@@ -101,7 +102,7 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
               label={t(`plans.location.${axis}`)}
               unit="°"
               keyboardType={signedKeyboardType}
-              className="min-w-[140px] flex-1"
+              className={fontScale > compactFontScale ? 'w-full' : 'min-w-[140px] flex-1'}
               onEdit={(text, isPasted) => handleAxisEdit(axis, text, isPasted)}
             />
           ))}

@@ -41,10 +41,15 @@ export function SuggestionCard({ option, rank, onPress }: SuggestionCardProps) {
         </Text>
       </View>
       <View className="-mr-1.5 items-center">
-        <Text color="primary" isTabular className="font-bold">
+        <Text
+          color="primary"
+          isTabular
+          maxFontSizeMultiplier={compactFontScale}
+          className="font-bold"
+        >
           {Math.round(shadeFraction * 100)}%
         </Text>
-        <Text variant="caption" color="mutedForeground">
+        <Text variant="caption" maxFontSizeMultiplier={compactFontScale} color="mutedForeground">
           {t('suggestion.shadeShare')}
         </Text>
       </View>

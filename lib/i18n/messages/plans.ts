@@ -43,7 +43,7 @@ export const plans = defineMessages({
       name: 'Name',
       namePlaceholder: 'Weekend by the lake',
       siteName: 'Site name',
-      siteNamePlaceholder: 'Campground and pitch (optional)',
+      siteNamePlaceholder: 'Campground (optional)',
       tripDate: 'Trip date',
     },
     location: {

@@ -1,14 +1,27 @@
-import { isOutsideSite } from '~/features/plan';
-import { LabelLayer, SceneLabel, toPlanBounds } from '~/features/scene';
+import { isOutsideSite, type PlacedItem } from '~/features/plan';
+import { getPixelsPerMetre, LabelLayer, SceneLabel, toPlanBounds } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
+import { expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
 import { useEditor, useItems } from '../../hooks/useEditor';
+import { getRotateHandleStem } from '../../util/handles';
 import { getActiveNotes, layOutNotes } from '../../util/itemNotes';
 import { getDraggedItemId, getSelectedItem, isEditingOutline } from '../../util/selectors';
+import { rotateHandleRadiusPx } from '../../util/touchTolerances';
 import { useWindMarker } from '../weather/useWindMarker';
 import { ScreenSpace } from './ScreenSpace';
+
+/** The item and its rotate handle, in plan metres. */
+function getSelectionBounds(item: PlacedItem, zoom: number): Bounds[] {
+  const scale = getPixelsPerMetre(zoom);
+  const handleCenter = getRotateHandleStem(item, scale)?.end ?? item;
+  return [
+    getFootprintBounds(item),
+    expandBounds(getBounds([handleCenter]), rotateHandleRadiusPx / scale),
+  ];
+}
 
 /** The names and "Outside site" notes of every item but the active one, which has its own notes. */
 export function CanvasLabels() {
@@ -39,7 +52,7 @@ export function CanvasLabels() {
     ...windMarkerBounds,
     ...activeNotes.map(({ bounds }) => bounds),
   ].map((bounds) => toPlanBounds(bounds, viewport));
-  if (selectedItem) obstacles.push(getFootprintBounds(selectedItem));
+  if (selectedItem) obstacles.push(...getSelectionBounds(selectedItem, viewport.zoom));
 
   return (
     <>

@@ -2,7 +2,7 @@ import { isEqual } from 'date-fns/isEqual';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { Chip, Stepper, Text } from '~/components/ui';
+import { Chip, compactFontScale, Stepper, Text } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
 import { hasSuggestions } from '~/features/suggestion';
 import { getDaylight, getSliderSteps, toSunOffsetMinutes, toSunTime } from '~/features/sun';
@@ -60,7 +60,7 @@ export function SunTimeStepper() {
   const time = toSunTime(sunOffsetMinutes, daylight);
   return (
     <View className="flex-row items-center gap-3">
-      <Text color="mutedForeground" className="flex-1">
+      <Text color="mutedForeground" maxFontSizeMultiplier={compactFontScale} className="flex-1">
         {t('suggestion.shadeAt')}
       </Text>
       <Stepper
