@@ -1,4 +1,4 @@
-import { get, useFormState, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useFormState, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { FieldError } from '~/components/ui';
 
@@ -12,7 +12,9 @@ export function FormRowError<Values extends FieldValues, Output>({
   control,
   names,
 }: FormRowErrorProps<Values, Output>) {
-  const { errors } = useFormState({ control, name: names });
-  const message: string | undefined = names.map((name) => get(errors, name)?.message).find(Boolean);
+  const formState = useFormState({ control, name: names });
+  const message = names
+    .map((name) => control.getFieldState(name, formState).error?.message)
+    .find(Boolean);
   return message ? <FieldError message={message} /> : null;
 }
