@@ -9,6 +9,9 @@ import { colorsByScheme, fontFamily } from './lib/theme/tokens';
 import { version } from './package.json';
 import { withAsyncStorageLimit } from './plugins/withAsyncStorageLimit';
 
+/** Both stores refuse an upload unless this is higher than in the previous one. */
+const buildNumber = 1;
+
 /** Each variant has its own identifier and scheme, so all three can be installed side by side. */
 const variants = {
   development: { name: 'Sunpitch Dev', identifier: 'app.sunpitch.dev', scheme: 'sunpitch-dev' },
@@ -90,6 +93,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     ),
     ios: {
       bundleIdentifier: variant.identifier,
+      buildNumber: String(buildNumber),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         ...permissionPrompts.en,
@@ -110,6 +114,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     },
     android: {
       package: variant.identifier,
+      versionCode: buildNumber,
       allowBackup: false,
       blockedPermissions,
       adaptiveIcon: {

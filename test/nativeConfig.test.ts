@@ -40,6 +40,10 @@ describe('the production build', () => {
     return getAttributes(elements).map((name) => name.replace('android.permission.', ''));
   }
 
+  it('gives both platforms the same build number', () => {
+    expect(infoPlist.CFBundleVersion).toBe(String(config.android.versionCode));
+  });
+
   it('requests only the Android permissions in use', () => {
     expect(getPermissions(false).sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
