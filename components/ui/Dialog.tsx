@@ -53,11 +53,12 @@ export function Dialog({ title, onClose, footer, children }: DialogProps) {
             <Animated.View entering={FadeInDown.duration(180)}>
               <View className={`${cardClasses} pb-card`} style={{ maxHeight: maxHeightPx }}>
                 <View className="flex-row items-center py-2 pl-card pr-2">
-                  <DialogPrimitive.Title asChild>
-                    <Text variant="heading" numberOfLines={3} className="flex-1 py-2">
-                      {title}
-                    </Text>
-                  </DialogPrimitive.Title>
+                  {/* On a phone, Title nests its child in a Text, which ignores the child's layout. */}
+                  <View className="flex-1 py-2">
+                    <DialogPrimitive.Title asChild numberOfLines={3}>
+                      <Text variant="heading">{title}</Text>
+                    </DialogPrimitive.Title>
+                  </View>
                   <IconButton
                     label={t('common.close')}
                     icon={X}

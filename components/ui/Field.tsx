@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { cn } from '~/lib/theme/cn';
 
@@ -18,6 +18,11 @@ export const fieldBoxClasses =
   'min-h-12 flex-row items-center gap-2 rounded-field border border-border bg-background px-3.5';
 
 export function FieldError({ message }: { message: string }) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <View className="flex-row items-start gap-1.5 px-1">
       <View className="pt-0.5">

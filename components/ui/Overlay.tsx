@@ -1,6 +1,6 @@
 import * as DialogPrimitive from '@rn-primitives/dialog';
 import { PortalHost } from '@rn-primitives/portal';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -30,6 +30,9 @@ export function OverlayHost({ children }: { children: ReactNode }) {
  */
 export function Overlay({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const { colorScheme } = useTheme();
+  // PortalHost keys its children by index. Without a key of its own, an overlay that replaces
+  // another one in the same render would inherit its state and its Android back listener.
+  const key = useId();
 
   useEffect(() => {
     useOverlayCount.setState((count) => count + 1);
@@ -39,7 +42,11 @@ export function Overlay({ onClose, children }: { onClose: () => void; children: 
   return (
     <DialogPrimitive.Root open onOpenChange={onClose} style={styles.root}>
       <DialogPrimitive.Portal>
-        <ThemeScope colorScheme={colorScheme} className="pointer-events-auto absolute inset-0">
+        <ThemeScope
+          key={key}
+          colorScheme={colorScheme}
+          className="pointer-events-auto absolute inset-0"
+        >
           {children}
         </ThemeScope>
       </DialogPrimitive.Portal>

@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { cn } from '~/lib/theme/cn';
 
@@ -45,7 +45,14 @@ export function Text({ variant, color, isTabular, className, style, ...textProps
       maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       className={cn(getTextClasses({ variant, color }), className)}
-      style={isTabular ? [{ fontVariant: ['tabular-nums'] }, style] : style}
+      style={[isTabular && styles.tabular, textProps.adjustsFontSizeToFit && styles.fitted, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  // iOS shrinks the font but not a fixed line height. When rounding leaves the frame a fraction
+  // shorter than that line, no size fits and the text is drawn at 4 pt.
+  fitted: { lineHeight: undefined },
+});

@@ -28,7 +28,8 @@ export const ItemShape = memo(function ItemShape({
     >
       {paths.map((path, index) => (
         <Path
-          key={index}
+          // iOS keeps a node's dashes when `strokeDasharray` is removed, so the node is replaced.
+          key={`${index}-${path.strokeDasharray ? 'dashed' : 'solid'}`}
           {...path}
           fillOpacity={path.fillOpacity * opacity}
           strokeOpacity={opacity}

@@ -121,6 +121,7 @@ export function SunControls({
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={compactFontScale}
+            className="h-5"
           >
             {positionText}
           </Text>

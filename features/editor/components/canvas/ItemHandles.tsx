@@ -62,6 +62,8 @@ export function ItemHandles() {
     <>
       <G fill="none" stroke={colors.primary} strokeWidth={2}>
         <Rect
+          // iOS keeps a node's dashes when `strokeDasharray` is removed, so the node is replaced.
+          key={item.locked ? 'dashed' : 'solid'}
           transform={`translate(${center.x} ${center.y}) rotate(${item.rotation})`}
           x={-widthPx / 2}
           y={-lengthPx / 2}

@@ -65,7 +65,9 @@ export function SheetHandle({
           role="button"
           aria-label={label}
           onPress={onPress}
-          className="w-14 items-center justify-end self-center pb-2.5 active:opacity-60"
+          // The radius gives it a background drawable on Android. Without one, Gesture Handler
+          // passes a touch on its upper half to the canvas.
+          className="w-14 rounded-t-card items-center justify-end self-center pb-2.5 active:opacity-60"
           style={{ height: minTargetSizePx }}
         >
           <View className="h-1 w-9 rounded-full bg-control-border opacity-50" />
