@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +21,7 @@ interface Toast extends ToastOptions {
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const keyboardHeightPx = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [toast, setToast] = useState<Toast | null>(null);
   const [heightPx, setHeightPx] = useState(0);
 
@@ -50,13 +52,14 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       <ToastHeightContext value={toast ? heightPx : 0}>{children}</ToastHeightContext>
       {toast && (
         <Animated.View
+          testID="toast"
           onLayout={(event) => setHeightPx(event.nativeEvent.layout.height)}
           entering={FadeInDown.duration(180)}
           style={{
             position: 'absolute',
             left: 0,
             right: 0,
-            bottom: insets.bottom + bottomOffsetPx,
+            bottom: Math.max(insets.bottom, keyboardHeightPx) + bottomOffsetPx,
             pointerEvents: toast.actionLabel ? 'auto' : 'none',
           }}
         >

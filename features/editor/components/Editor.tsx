@@ -24,7 +24,6 @@ function EditorLayout() {
   const { language } = useTranslation();
   const { name, siteName, tripDate } = useEditor((state) => state.details);
   const [canvasSize, setCanvasSize] = useState<Size | null>(null);
-  const [toolbarHeightPx, setToolbarHeightPx] = useState(0);
   const dateText = formatDate(tripDate, language);
   useAndroidBack();
 
@@ -46,12 +45,10 @@ function EditorLayout() {
         <Canvas />
         <CanvasMarkers />
         <CanvasControls />
-        <DockedSheet canvasSize={canvasSize} toolbarHeightPx={toolbarHeightPx} />
+        <DockedSheet canvasSize={canvasSize} />
         <RejectionNotice />
       </View>
-      <View onLayout={(event) => setToolbarHeightPx(event.nativeEvent.layout.height)}>
-        <EditorToolbar />
-      </View>
+      <EditorToolbar />
       <EdgeLengthDialog />
     </StackScreen>
   );

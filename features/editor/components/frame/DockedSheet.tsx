@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import type { Size } from '~/features/scene';
@@ -28,7 +27,6 @@ const springConfig = { duration: 280, dampingRatio: 0.9 };
 interface DockedSheetProps {
   /** Null until the first layout. */
   canvasSize: Size | null;
-  toolbarHeightPx: number;
 }
 
 /** Each sheet, and each newly inspected item, starts at the regular detent. */
@@ -42,7 +40,7 @@ function useDetent() {
 }
 
 /** As tall as its content, up to the detent's limit. The store learns how much canvas is left. */
-export function DockedSheet({ canvasSize, toolbarHeightPx }: DockedSheetProps) {
+export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const { t } = useTranslation();
   const store = useEditorStore();
   const sheet = useEditor(getActiveSheet);
@@ -50,13 +48,10 @@ export function DockedSheet({ canvasSize, toolbarHeightPx }: DockedSheetProps) {
   const [contentHeightPx, setContentHeightPx] = useState(0);
   const drawnHeightPx = useSharedValue(handleHeightPx);
 
-  const keyboardHeightPx = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const bottomPx = Math.max(0, keyboardHeightPx - toolbarHeightPx);
   const canvasHeightPx = canvasSize?.height ?? 0;
-  const availableHeightPx = canvasHeightPx - bottomPx;
   const heightFraction = sheet === 'weather' ? weatherHeightFraction : regularHeightFraction;
-  const regularLimitPx = Math.min(canvasHeightPx * heightFraction, availableHeightPx);
-  const expandedLimitPx = Math.max(regularLimitPx, availableHeightPx - minCanvasHeightPx);
+  const regularLimitPx = canvasHeightPx * heightFraction;
+  const expandedLimitPx = Math.max(regularLimitPx, canvasHeightPx - minCanvasHeightPx);
   const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
   const heightPx = handleHeightPx + (detent === 'minimized' ? 0 : contentHeightPx);
   const canExpand = detent === 'minimized' || (detent === 'regular' && heightPx >= limitPx - 1);
@@ -64,9 +59,9 @@ export function DockedSheet({ canvasSize, toolbarHeightPx }: DockedSheetProps) {
   useEffect(() => {
     drawnHeightPx.set(withSpring(heightPx, springConfig));
     if (!canvasSize) return;
-    const size = { width: canvasSize.width, height: Math.max(0, availableHeightPx - heightPx) };
+    const size = { width: canvasSize.width, height: Math.max(0, canvasSize.height - heightPx) };
     store.dispatch({ type: 'setVisibleSize', size });
-  }, [availableHeightPx, canvasSize, drawnHeightPx, heightPx, store]);
+  }, [canvasSize, drawnHeightPx, heightPx, store]);
 
   function expand() {
     if (canExpand) setDetent(detent === 'minimized' ? 'regular' : 'expanded');
@@ -88,7 +83,7 @@ export function DockedSheet({ canvasSize, toolbarHeightPx }: DockedSheetProps) {
   const Content = sheetComponents[sheet];
 
   return (
-    <Animated.View style={[styles.frame, { bottom: bottomPx }, animatedStyle]}>
+    <Animated.View style={[styles.frame, animatedStyle]}>
       <View
         className="absolute inset-x-0 bottom-0 rounded-t-card bg-card"
         style={[floatingShadow, { top: overhangPx }]}
@@ -117,5 +112,5 @@ export function DockedSheet({ canvasSize, toolbarHeightPx }: DockedSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  frame: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
 });
