@@ -39,7 +39,7 @@ const darkColors: ThemeColors = {
   primary: '#5FD19B',
   onPrimary: '#06281A',
   accent: '#1D3A2C',
-  border: '#28342E',
+  border: '#313F38',
   controlBorder: '#66776D',
   destructive: '#F2867E',
   destructiveTint: '#3A1F1C',

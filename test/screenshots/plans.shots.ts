@@ -40,6 +40,14 @@ defineScenario('plans with long text', async ({ page, t, capture }) => {
   await capture('plans-filter-empty');
 });
 
+defineScenario('plans without an outline', async ({ page, capture }) => {
+  const plans = [1, 2].map((index) =>
+    buildPlanRecord({ id: `22222222-2222-4222-8222-22222222222${index}`, outline: [] }),
+  );
+  await openApp(page, { data: { plans } });
+  await capture('plans-no-outline');
+});
+
 defineScenario('new plan', async ({ page, t, capture }) => {
   await openApp(page, { data: {}, query: { location: 'denied' } });
   await capture('plans-empty');

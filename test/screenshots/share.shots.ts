@@ -83,4 +83,13 @@ defineScenario('share a crowded plan', async ({ page, t, language, capture }) =>
 defineScenario('share an empty plan', async ({ page, t, capture }) => {
   await openShare(page, t, buildPlanRecord({ outline: [], lat: null, lon: null, siteName: '' }));
   await capture('share-empty');
+
+  await page.evaluate(() => {
+    HTMLCanvasElement.prototype.getContext = () => {
+      throw new Error('Simulated capture failure');
+    };
+  });
+  await tap(page, t('share.shareImage'));
+  await page.getByText(t('share.errors.capture')).waitFor();
+  await capture('share-error');
 });

@@ -3,7 +3,15 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
 import { FormNumberField, FormRowError } from '~/components/form';
-import { Card, CardTitle, Chip, Field, SegmentedControl, Text } from '~/components/ui';
+import {
+  Card,
+  CardTitle,
+  Chip,
+  compactFontScale,
+  Field,
+  SegmentedControl,
+  Text,
+} from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { itemShapes, type ItemTemplate } from '~/lib/items/itemKinds';
 import { itemPresets, itemVariants } from '~/lib/items/itemPresets';
@@ -56,6 +64,7 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
     control,
     unit: t('common.units.metres'),
     isErrorTextHidden: true,
+    maxFontSizeMultiplier: compactFontScale,
     className: 'flex-1',
   };
 

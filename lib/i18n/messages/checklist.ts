@@ -51,7 +51,7 @@ export const checklist = defineMessages({
     remaining: '還有 %{remainingCount} 項',
     allPacked: '全部打包好了',
     nothingLeft: '沒有要打包的東西了',
-    markReady: '將配置圖標示為準備好了',
+    markReady: '標示為準備好了',
     planIsReady: '都準備好了，露營愉快！',
     addOneOff: '新增臨時物品',
     chooseGear: '挑選裝備',

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { CardTitle, Text } from '~/components/ui';
+import { CardTitle, compactFontScale, Text } from '~/components/ui';
 
 interface PanelHeadingProps {
   title: string;
@@ -15,7 +15,7 @@ export function PanelHeading({ title, figure, hint, hintClassName }: PanelHeadin
       <View className="min-h-6 flex-row items-center justify-between gap-3">
         <CardTitle title={title} className="shrink" />
         {figure ? (
-          <Text variant="subheading" isTabular>
+          <Text variant="subheading" isTabular maxFontSizeMultiplier={compactFontScale}>
             {figure}
           </Text>
         ) : null}

@@ -18,7 +18,9 @@ import { SizeControls } from './SizeControls';
 
 export function Inspector({ item }: { item: PlacedItem }) {
   const { t } = useTranslation();
-  const warnings = checkItems(useEditorPlan(), useItems(), [item])[0]?.warnings ?? [];
+  const plan = useEditorPlan();
+  const items = useItems();
+  const warnings = checkItems(plan, items, [item])[0]?.warnings ?? [];
   const [isOptionsPage, setIsOptionsPage] = useState(false);
 
   if (isOptionsPage) {

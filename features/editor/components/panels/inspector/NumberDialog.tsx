@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { FormDialog, FormNumberField, FormRowError } from '~/components/form';
+import { compactFontScale } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
 import { createNumberTextSchema } from '~/lib/input/fieldSchemas';
@@ -58,6 +59,7 @@ export function NumberDialog({ title, item, fields, focusedName, onClose }: Numb
             autoFocus={name === focusedName}
             onSubmitEditing={submit}
             isErrorTextHidden
+            maxFontSizeMultiplier={compactFontScale}
             className="flex-1"
           />
         ))}
