@@ -2,7 +2,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { cn } from '~/lib/theme/cn';
 
-import { Text } from './Text';
+import { prominentFontScale, Text } from './Text';
 
 export const cardClasses = 'rounded-card border border-border bg-card';
 
@@ -17,6 +17,7 @@ export function CardTitle({ title, className }: { title: string; className?: str
       aria-label={title}
       variant="secondary"
       color="primary"
+      maxFontSizeMultiplier={prominentFontScale}
       className={cn('font-bold uppercase tracking-[1px]', className)}
     >
       • {title}

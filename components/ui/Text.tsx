@@ -32,6 +32,8 @@ export type TextColor = NonNullable<VariantProps<typeof getTextClasses>['color']
 
 /** The font scale limit for text in a control whose width is fixed. */
 export const compactFontScale = 1.25;
+/** The font scale limit for headings and button labels, which start large or bold. */
+export const prominentFontScale = 1.5;
 export const maxFontScale = 2;
 
 export interface TextProps extends NativeTextProps, VariantProps<typeof getTextClasses> {
@@ -40,12 +42,18 @@ export interface TextProps extends NativeTextProps, VariantProps<typeof getTextC
 }
 
 export function Text({ variant, color, isTabular, className, style, ...textProps }: TextProps) {
+  const isHeading = variant === 'title' || variant === 'figure' || variant === 'heading';
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={isHeading ? prominentFontScale : maxFontScale}
       {...textProps}
       className={cn(getTextClasses({ variant, color }), className)}
-      style={[isTabular && styles.tabular, textProps.adjustsFontSizeToFit && styles.fitted, style]}
+      // Not an array: NativeWind can append the classes to it, and a memoized one keeps old colours.
+      style={StyleSheet.flatten([
+        isTabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.fitted,
+        style,
+      ])}
     />
   );
 }
