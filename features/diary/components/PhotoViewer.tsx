@@ -11,7 +11,7 @@ import { IconButton, Overlay, Text, ThemeScope } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { clamp } from '~/lib/math';
 
-import { Photo } from './Photo';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {
   names: readonly string[];
@@ -25,10 +25,12 @@ function PhotoPager({ names, initialIndex, onClose }: PhotoViewerProps) {
   const { width, height } = useSafeAreaFrame();
   const listRef = useRef<FlatList<string>>(null);
   const [index, setIndex] = useState(initialIndex);
+  const [zoomedName, setZoomedName] = useState<string | null>(null);
   const lastIndex = names.length - 1;
 
   function showPhoto(photoIndex: number) {
     setIndex(photoIndex);
+    setZoomedName(null);
     listRef.current?.scrollToIndex({ index: photoIndex, animated: false });
   }
 
@@ -39,6 +41,8 @@ function PhotoPager({ names, initialIndex, onClose }: PhotoViewerProps) {
         data={names}
         horizontal
         pagingEnabled
+        scrollEnabled={zoomedName === null}
+        extraData={zoomedName}
         showsHorizontalScrollIndicator={false}
         initialScrollIndex={initialIndex}
         windowSize={3}
@@ -52,9 +56,12 @@ function PhotoPager({ names, initialIndex, onClose }: PhotoViewerProps) {
           setIndex(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, lastIndex))
         }
         renderItem={({ item: name }) => (
-          <View style={{ width, height }}>
-            <Photo name={name} contentFit="contain" />
-          </View>
+          <ZoomablePhoto
+            name={name}
+            size={{ width, height }}
+            isZoomed={name === zoomedName}
+            onZoomChange={(isZoomed) => setZoomedName(isZoomed ? name : null)}
+          />
         )}
       />
       <View className="absolute right-gutter" style={{ top: insets.top + 8 }}>
