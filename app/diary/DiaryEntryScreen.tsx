@@ -78,7 +78,8 @@ export function DiaryEntryScreen({ navigation, route }: StackRouteProps<'DiaryEn
       {isReuseDialogOpen && (
         <ReuseLayoutDialog
           entry={entry}
-          onCreated={(planId) => navigation.navigate('Editor', { planId })}
+          // Replaces any editor below, so Back never leads to an earlier plan of the same name.
+          onCreated={(planId) => navigation.popTo('Editor', { planId })}
           onClose={() => setIsReuseDialogOpen(false)}
         />
       )}

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { diaryRecordType } from '~/features/diary';
 import { planRecordType } from '~/features/plan';
 import { buildItem, buildPlan } from '~/test/builders';
-import { openDiaryEntry } from '~/test/diary';
+import { openDiaryEntry, openNewDiaryForm } from '~/test/diary';
 import { press } from '~/test/interactions';
 import { readStoredRecords } from '~/test/renderApp';
 
@@ -73,6 +73,17 @@ it('reuses an item without its link to gear that is no longer in the library', a
   const [{ items }] = await readStoredRecords(services, planRecordType);
   expect(items[0].label).toBe('Old tent');
   expect(items[0]).not.toHaveProperty('gearId');
+});
+
+it('goes back from a reused layout to the list, not to the plan that was just recorded', async () => {
+  await openNewDiaryForm();
+  await press('Save');
+  await press('Reuse layout');
+  await press('Create plan');
+
+  await press('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Plans' })).toBeOnTheScreen();
 });
 
 it('opens the Share screen for an entry whose plan no longer exists', async () => {
