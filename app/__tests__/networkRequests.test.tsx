@@ -54,7 +54,6 @@ async function packAndRecordTrip({ sharing }) {
   await press('Pick from a starter set');
   await press('Pegs', 'checkbox');
   await press('Add 1 item');
-  await press('Create checklist');
   await press('Pegs', 'checkbox');
   await press('Back');
   await press('Save to Diary');

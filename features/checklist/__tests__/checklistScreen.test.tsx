@@ -74,14 +74,14 @@ describe('gear picker', () => {
     expect(screen.getByText('0 / 1')).toBeOnTheScreen();
   });
 
-  it('offers the starter set when the library is empty', async () => {
+  it('lists the picks from the starter set at once when the library is empty', async () => {
     await renderChecklist({});
 
     await press('Pick from a starter set');
     await press('Lantern', 'checkbox');
     await press('Add 1 item');
-    await press('Create checklist');
 
+    expect(screen.getByText('0 / 1')).toBeOnTheScreen();
     expect(getRowNames()).toEqual(['Lantern']);
   });
 });

@@ -6,14 +6,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import { ActionMenu, Button, EmptyState, IconButton, StackScreen } from '~/components/ui';
-import { StarterSetDialog, useGearLibrary } from '~/features/gear';
+import { StarterSetDialog, useGearLibrary, type GearItem } from '~/features/gear';
 import type { PlanRecord } from '~/features/plan';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useCollection } from '~/hooks/useDatabase';
+import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { checklistRecordType } from '../model/checklist';
-import { useChecklist } from '../store/useChecklist';
+import { useChecklist, useEditChecklist } from '../store/useChecklist';
+import { applyGearSelection } from '../util/checklistEdits';
 import { EntryDialog } from './EntryDialog';
 import { GearPicker } from './GearPicker';
 import { PackingList } from './PackingList';
@@ -27,10 +29,12 @@ interface PlanChecklistProps {
 /** The gear picker until the plan has a checklist, and the packing list from then on. */
 export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: PlanChecklistProps) {
   const { t } = useTranslation();
+  const { generateId } = useServices();
   const confirm = useConfirm();
   const { plan } = planRecord;
   const checklists = useCollection(checklistRecordType);
   const checklist = useChecklist(plan.id);
+  const editChecklist = useEditChecklist(plan.id);
   const library = useGearLibrary();
   const [isChoosingGear, setIsChoosingGear] = useState(false);
   const [dialog, setDialog] = useState<'menu' | 'oneOff' | 'starterSet' | null>(null);
@@ -41,8 +45,14 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
   usePreventRemove(isPickerVisible && checklist !== undefined, () => setIsChoosingGear(false));
 
   function chooseGear() {
-    setIsChoosingGear(true);
     if (library.length === 0) setDialog('starterSet');
+    else setIsChoosingGear(true);
+  }
+
+  function addStarterGear(selectedGear: GearItem[]) {
+    editChecklist((current) =>
+      applyGearSelection(current, { selectedGear, deselectedGear: [] }, generateId),
+    );
   }
 
   async function confirmDeletion() {
@@ -125,7 +135,9 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
         />
       )}
       {dialog === 'oneOff' && <EntryDialog planId={plan.id} onClose={() => setDialog(null)} />}
-      {dialog === 'starterSet' && <StarterSetDialog onClose={() => setDialog(null)} />}
+      {dialog === 'starterSet' && (
+        <StarterSetDialog onAdded={addStarterGear} onClose={() => setDialog(null)} />
+      )}
     </StackScreen>
   );
 }

@@ -7,14 +7,20 @@ import { useServices } from '~/hooks/useServices';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { gearRecordType } from '../model/gearItem';
+import { gearRecordType, type GearItem } from '../model/gearItem';
 import {
   createStarterGearItem,
   getUnownedStarterItems,
   type StarterItem,
 } from '../util/starterGear';
 
-export function StarterSetDialog({ onClose }: { onClose: () => void }) {
+interface StarterSetDialogProps {
+  /** Called with the picked items once they are in the library. */
+  onAdded?: (gearItems: GearItem[]) => void;
+  onClose: () => void;
+}
+
+export function StarterSetDialog({ onAdded, onClose }: StarterSetDialogProps) {
   const { t } = useTranslation();
   const { generateId } = useServices();
   const gear = useCollection(gearRecordType);
@@ -29,11 +35,13 @@ export function StarterSetDialog({ onClose }: { onClose: () => void }) {
   }
 
   const addSelectedItems = useSubmitLock(() => {
-    for (const { category, items } of groups) {
-      for (const item of items.filter((each) => selectedItems.includes(each))) {
-        void gear.save(createStarterGearItem(item, { id: generateId(), category }, t));
-      }
-    }
+    const gearItems = groups.flatMap(({ category, items }) =>
+      items
+        .filter((item) => selectedItems.includes(item))
+        .map((item) => createStarterGearItem(item, { id: generateId(), category }, t)),
+    );
+    for (const gearItem of gearItems) void gear.save(gearItem);
+    onAdded?.(gearItems);
     onClose();
   });
 
