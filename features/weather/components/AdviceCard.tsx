@@ -15,7 +15,12 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint } from '~/lib/format';
 
 import type { PeakWeather } from '../util/chosenWind';
-import { formatItemAdvice, formatRain, formatWindSource } from '../util/formatWeather';
+import {
+  formatItemAdvice,
+  formatRain,
+  formatShelterWarnings,
+  formatWindSource,
+} from '../util/formatWeather';
 import {
   getShelterRotations,
   getWindLevel,
@@ -74,6 +79,7 @@ function ShelterAdvice({ wind, plan, items, onRotateItems }: ShelterAdviceProps)
   const { t } = useTranslation();
   const rotations = getShelterRotations(items, wind, plan.northBearing);
   const itemAdvice = formatItemAdvice(items, wind, plan.northBearing, t);
+  const warnings = rotations.length === 0 ? formatShelterWarnings(plan.outline, items, t) : '';
 
   function renderAction() {
     if (rotations.length > 0) {
@@ -102,6 +108,7 @@ function ShelterAdvice({ wind, plan, items, onRotateItems }: ShelterAdviceProps)
     <>
       {itemAdvice ? <AdviceLine icon={Info} tone="mutedForeground" text={itemAdvice} /> : null}
       {renderAction()}
+      {warnings ? <AdviceLine icon={TriangleAlert} tone="warning" text={warnings} /> : null}
     </>
   );
 }

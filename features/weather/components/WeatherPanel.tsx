@@ -20,6 +20,9 @@ const initialManualWind: PlanWind = { source: 'manual', fromDeg: 0, speedMs: 3 }
 /** In a shorter window, measured at the font scale, the advice would leave no room for the rows. */
 const minPinnedAdviceWindowHeightPx = 760;
 
+/** Fixed, so that advice which changes with the wind does not move the dial under the finger. */
+const manualHeightPx = 330;
+
 interface WeatherPanelProps {
   plan: Plan;
   items: readonly PlacedItem[];
@@ -91,7 +94,11 @@ export function WeatherPanel(props: WeatherPanelProps) {
           onWindChange={onWindChange}
         />
       ) : (
-        <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 px-card pb-3.5">
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={isManual && { height: manualHeightPx * fontScale }}
+          contentContainerClassName="gap-3 px-card pb-3.5"
+        >
           {isManual ? (
             <ManualWindControls
               wind={wind}

@@ -1,9 +1,11 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { PlanWind } from '~/features/plan/model/plan';
+import { getPlacementWarnings } from '~/features/plan/util/placementWarnings';
 import type { WindUnit } from '~/features/settings/model/settings';
 import { formatWindSpeed } from '~/features/settings/util/windSpeed';
 import { toCalendarDate } from '~/lib/calendarDate';
 import { formatCompassPoint, formatDate, formatTime } from '~/lib/format';
+import type { Point } from '~/lib/geometry/point';
 import type { Language } from '~/lib/i18n/language';
 import { translators, type Translate } from '~/lib/i18n/translator';
 import { getItemName } from '~/lib/items/itemName';
@@ -43,28 +45,51 @@ export function formatTemperature(tempC: number): string {
   return `${roundTo(tempC, 0)}°`;
 }
 
-/**
- * "Lin family, Bell tent: door faces into the wind", for each tent and tarp that is not aligned,
- * worst first. Empty when all are aligned.
- */
+/** "Lin family, Bell tent: door faces into the wind". Empty without `items`. */
+function formatAdvice(items: readonly PlacedItem[], advice: string, t: Translate): string {
+  const names = [...new Set(items.map((item) => getItemName(item, t)))];
+  if (names.length === 0) return '';
+  return t('weather.advice.item', { names: names.join(t('weather.advice.nameSeparator')), advice });
+}
+
+/** Advice for each tent and tarp that is not aligned, worst first. Empty when all are aligned. */
 export function formatItemAdvice(
   items: readonly PlacedItem[],
   wind: Wind,
   northBearing: number,
   t: Translate,
 ): string {
-  const namesByAdvice = new Map<string, Set<string>>();
-  for (const alignment of ['intoWind', 'crosswind'] as const) {
-    for (const item of items.filter(isShelter)) {
-      if (getWindAlignment(item, wind, northBearing) !== alignment) continue;
-      const advice = t(`weather.alignment.${item.kind}.${alignment}`);
-      namesByAdvice.set(
-        advice,
-        (namesByAdvice.get(advice) ?? new Set<string>()).add(getItemName(item, t)),
-      );
-    }
-  }
-  return Array.from(namesByAdvice, ([advice, names]) =>
-    t('weather.advice.item', { names: [...names].join(t('weather.advice.nameSeparator')), advice }),
-  ).join(' · ');
+  return (['intoWind', 'crosswind'] as const)
+    .flatMap((alignment) =>
+      (['tent', 'tarp'] as const).map((kind) =>
+        formatAdvice(
+          items.filter(
+            (item) =>
+              item.kind === kind && getWindAlignment(item, wind, northBearing) === alignment,
+          ),
+          t(`weather.alignment.${kind}.${alignment}`),
+          t,
+        ),
+      ),
+    )
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** The placement warnings of tents and tarps, which a turn can cause. Empty without any. */
+export function formatShelterWarnings(
+  outline: readonly Point[],
+  items: readonly PlacedItem[],
+  t: Translate,
+): string {
+  const { outsideSiteIds, overlappingIds } = getPlacementWarnings(outline, items);
+  const shelters = items.filter(isShelter);
+  const outsideShelters = shelters.filter(({ id }) => outsideSiteIds.has(id));
+  const overlappingShelters = shelters.filter(({ id }) => overlappingIds.has(id));
+  return [
+    formatAdvice(outsideShelters, t('panels.warnings.outsideSite'), t),
+    formatAdvice(overlappingShelters, t('panels.warnings.overlap'), t),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

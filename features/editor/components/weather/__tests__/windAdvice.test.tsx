@@ -88,6 +88,15 @@ describe('Turn tarp and tents', () => {
     expect(record.items.map((item) => item.rotation)).toEqual([180, 180, 0, 0]);
   });
 
+  it('names a tent that the turn moves out of the site', async () => {
+    await openWeather({ items: [buildItem({ label: 'Lin family', x: 1.5 })] });
+    await tapHour('12:00');
+
+    await press('Turn tarp and tents');
+
+    expect(screen.getByText('Lin family: Outside site')).toBeOnTheScreen();
+  });
+
   it('is one undo step', async () => {
     const services = await turnShelters();
 
