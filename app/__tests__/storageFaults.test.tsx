@@ -38,6 +38,15 @@ it('opens on a retry after the keys could not be listed', async () => {
   expect(screen.queryByText('Couldn’t open your data')).not.toBeOnTheScreen();
 });
 
+it('does not repeat the tutorial when the settings cannot be read', async () => {
+  const services = createFakeServices();
+  services.keyValueStorage.values.set('sunpitch/settings/device', '{"version":1,"da');
+
+  await renderApp(null, services);
+
+  expect(await screen.findByRole('tab', { name: 'Plans' })).toBeOnTheScreen();
+});
+
 it('keeps the checklist of a plan that cannot be read', async () => {
   const services = createFakeServices();
   services.keyValueStorage.values.set(`sunpitch/plan/${defaultPlanId}`, '{"version":2,"data":{}}');

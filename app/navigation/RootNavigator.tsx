@@ -6,7 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
-import { useSetting } from '~/features/settings';
+import { useIsTutorialSeen } from '~/features/settings';
 import { useTheme } from '~/hooks/useTheme';
 
 import { DiaryEntryScreen } from '../diary/DiaryEntryScreen';
@@ -28,7 +28,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootNavigator() {
   const { colors, colorScheme } = useTheme();
-  const tutorialSeen = useSetting('tutorialSeen');
+  const tutorialSeen = useIsTutorialSeen();
   const navigationRef = useNavigationContainerRef<StackParams>();
   const [isReady, setIsReady] = useState(false);
   useIncomingFiles(isReady ? navigationRef : null);

@@ -2,5 +2,5 @@ export { CreditsCard } from './components/CreditsCard';
 export { PreferencesCard } from './components/PreferencesCard';
 export { PrivacyCard } from './components/PrivacyCard';
 export { settingsRecordType, type Settings, type WindUnit } from './model/settings';
-export { useSetting, useUpdateSettings } from './store/useSettings';
+export { useIsTutorialSeen, useSetting, useUpdateSettings } from './store/useSettings';
 export { formatWindSpeed } from './util/windSpeed';

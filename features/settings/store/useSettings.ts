@@ -15,3 +15,9 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
     void collection.save({ ...(collection.get(settingsId) ?? defaultSettings), ...changes });
   };
 }
+
+/** Unreadable settings are never replaced, so they count as seen instead of repeating the tutorial. */
+export function useIsTutorialSeen(): boolean {
+  const isUnreadable = useCollection(settingsRecordType).isUnreadable(settingsId);
+  return useSetting('tutorialSeen') || isUnreadable;
+}
