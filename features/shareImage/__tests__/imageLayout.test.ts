@@ -52,3 +52,9 @@ it('leaves the separator out of the subtitle of a plan without a site name', () 
 
   expect(subtitle.text).toBe('Mon 21 Jun 2027');
 });
+
+it('adds the campsite’s time when its clock differs from the device’s', () => {
+  const content = getContent({ lat: -45.03, lon: 168.66 });
+
+  expect(content.subtitleParts.at(-1)).toBe('Camp 15:00');
+});

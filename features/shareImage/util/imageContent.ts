@@ -1,6 +1,7 @@
-import type { PlanWind, PlanWithItems } from '~/features/plan/model/plan';
+import type { Plan, PlanWind, PlanWithItems } from '~/features/plan/model/plan';
 import type { Settings } from '~/features/settings/model/settings';
 import { getPlanSun } from '~/features/sun/util/planSun';
+import { createSiteClock } from '~/features/sun/util/siteClock';
 import type { SunSample } from '~/features/sun/util/sunSamples';
 import { getCoordinates } from '~/lib/coordinates';
 import { formatDate, formatTime } from '~/lib/format';
@@ -19,7 +20,7 @@ export interface ShareSubject extends PlanWithItems {
 /** An optional part is null when its option is off or the plan has nothing to show for it. */
 export interface ImageContent extends PlanWithItems {
   title: string;
-  /** The site's name, if any, and the date. */
+  /** The site's name, if any, the date, and the sun time at the site if its clock differs. */
   subtitleParts: string[];
   sun: SunSample | null;
   wind: PlanWind | null;
@@ -40,6 +41,14 @@ function describeWindSource(wind: PlanWind, tripDate: string, language: Language
   });
 }
 
+/** `time` on the campsite's clock. Empty when the device's clock shows the same. */
+function describeSiteTime(time: Date, plan: Plan, language: Language): string {
+  const coordinates = getCoordinates(plan);
+  const siteTime = coordinates && createSiteClock(coordinates)?.(time);
+  if (!siteTime || siteTime === formatTime(time)) return '';
+  return translators[language]('sun.siteTime', { time: siteTime });
+}
+
 /** Which options have something to show. */
 export function getAvailableOptions({ plan, items }: PlanWithItems): ShareOptions {
   return {
@@ -55,12 +64,17 @@ export function getImageContent(
   language: Language,
 ): ImageContent {
   const wind = options.showWind ? (plan.wind ?? null) : null;
+  const sun = options.showSun ? getPlanSun({ ...plan, tripDate: date }) : null;
   return {
     plan,
     items,
     title: plan.name,
-    subtitleParts: [plan.siteName, formatDate(date, language, 'full')].filter(Boolean),
-    sun: options.showSun ? getPlanSun({ ...plan, tripDate: date }) : null,
+    subtitleParts: [
+      plan.siteName,
+      formatDate(date, language, 'full'),
+      sun ? describeSiteTime(sun.time, plan, language) : '',
+    ].filter(Boolean),
+    sun,
     wind,
     windSource: wind && describeWindSource(wind, plan.tripDate, language),
     legend:
