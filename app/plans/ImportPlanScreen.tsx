@@ -1,8 +1,9 @@
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Button, Notice, ScrollScreen, StackScreen, Text } from '~/components/ui';
+import { Button, Card, DateField, Notice, ScrollScreen, StackScreen, Text } from '~/components/ui';
 import type { Plan, PlanWithItems } from '~/features/plan';
 import {
   describePlanFileRefusal,
@@ -13,6 +14,7 @@ import {
 import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTheme } from '~/hooks/useTheme';
 import { useToast } from '~/hooks/useToast';
+import { useToday } from '~/hooks/useToday';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { RefusedFile } from '../import/RefusedFile';
@@ -26,7 +28,9 @@ interface ImportPreviewProps {
 function ImportPreview({ source, onImported }: ImportPreviewProps) {
   const { t } = useTranslation();
   const { history, importPlan } = useImportPlan(source);
-  const importOnce = useSubmitLock<void>(() => onImported(importPlan()));
+  const isPastTrip = source.plan.tripDate < useToday();
+  const [tripDate, setTripDate] = useState(source.plan.tripDate);
+  const importOnce = useSubmitLock<void>(() => onImported(importPlan(tripDate)));
   const isDuplicate = history === 'sameVersion' || history === 'ownPlan';
   return (
     <ScrollScreen
@@ -45,6 +49,16 @@ function ImportPreview({ source, onImported }: ImportPreviewProps) {
           message={t(`planFile.history.${history}`)}
           detail={t('planFile.history.detail')}
         />
+      )}
+      {isPastTrip && (
+        <Card>
+          <DateField
+            label={t('plans.form.tripDate')}
+            hint={t('diary.reuse.message')}
+            value={tripDate}
+            onChange={setTripDate}
+          />
+        </Card>
       )}
       <PlanFilePreview plan={source.plan} items={source.items} />
       <Text variant="secondary" color="mutedForeground" className="px-card text-center">

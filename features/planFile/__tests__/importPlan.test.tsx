@@ -4,7 +4,7 @@ import { createFakeServices } from '~/dev/fakes/fakeServices';
 import { diaryRecordType } from '~/features/diary';
 import { planRecordType } from '~/features/plan';
 import { buildDiaryEntry, buildPlanRecord } from '~/test/builders';
-import { openTab, press } from '~/test/interactions';
+import { fillField, openTab, press } from '~/test/interactions';
 import { readFixture } from '~/test/readFixture';
 import { readStoredRecords, renderApp, restartApp } from '~/test/renderApp';
 
@@ -132,6 +132,31 @@ describe('importing', () => {
     const records = await readStoredRecords(services, planRecordType);
     expect(records).toHaveLength(2);
     expect(records).toContainEqual(ownRecord);
+  });
+
+  it('dates the copy of a past trip as chosen, and its diary entry as in the file', async () => {
+    const pastPlan = { ...plan, tripDate: '2026-01-10' };
+    const services = await launchWithFile(
+      JSON.stringify({ ...JSON.parse(fileText), plan: pastPlan }),
+    );
+
+    await press(/^Trip date/);
+    await fillField('Date picker', '2027-07-03');
+    await press('Import');
+
+    const [record] = await readStoredRecords(services, planRecordType);
+    const [entry] = await readStoredRecords(services, diaryRecordType);
+    expect([record.plan.tripDate, entry.visitDate]).toEqual(['2027-07-03', '2026-01-10']);
+  });
+
+  it('keeps the imported plan when only its diary entry cannot be written', async () => {
+    const services = await launchWithFile(fileText);
+    services.keyValueStorage.shouldFailWrite = (_, key) => key.startsWith('sunpitch/diary/');
+
+    await press('Import');
+    await screen.findByText(/Couldn’t save/);
+
+    expect(await readStoredRecords(services, planRecordType)).toHaveLength(1);
   });
 
   it('creates one plan on a double tap', async () => {

@@ -22,8 +22,8 @@ export function useImportPlan(source: PlanWithItems) {
   );
 
   /** The plan is written first, so a stop between the writes never marks a lost plan as imported. */
-  function importPlan(): Plan {
-    const plan = copyPlan(source, {});
+  function importPlan(tripDate: string): Plan {
+    const plan = copyPlan(source, { tripDate });
     void diary.save({ ...createEntry(source, generateId()), sourceImported: true });
     return plan;
   }
