@@ -21,7 +21,7 @@ const initialManualWind: PlanWind = { source: 'manual', fromDeg: 0, speedMs: 3 }
 const minPinnedAdviceWindowHeightPx = 760;
 
 /** Fixed, so that advice which changes with the wind does not move the dial under the finger. */
-const manualHeightPx = 330;
+const manualHeightPx = 310;
 
 interface WeatherPanelProps {
   plan: Plan;
