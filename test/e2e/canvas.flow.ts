@@ -1,17 +1,16 @@
 import { buildItem, buildPlanRecord } from '../builders';
 import { createCanvasDriver, openPlan } from './canvas';
 import { expect, fillField, openApp, tap, test } from './preview';
+import { readStoredRecords } from './storage';
 import { getCenter } from './touch';
 
 function getCanvasLabel(page, text) {
   return page.getByTestId('canvas-plan').getByText(text, { exact: true });
 }
 
-function readStoredPlan(page) {
-  return page.evaluate(() => {
-    const key = Object.keys(localStorage).find((name) => name.startsWith('sunpitch/plan/'));
-    return JSON.parse(localStorage[key]).data;
-  });
+async function readStoredPlan(page) {
+  const [record] = await readStoredRecords(page, 'plan');
+  return record;
 }
 
 test('a new user draws a site, places gear, sees the sun and finds it all after a restart', async ({

@@ -1,7 +1,7 @@
 import { buildDiaryEntry, buildPlanRecord } from '../builders';
 import { pickPhotos } from './photos';
 import { expect, fillField, openApp, tap, test } from './preview';
-import { createTouchscreen, getCenter } from './touch';
+import { createTouchscreen, getCenter, waitForIdle } from './touch';
 
 test('a trip goes from a new plan into the diary and is reused on a return visit', async ({
   page,
@@ -43,6 +43,31 @@ test('a trip goes from a new plan into the diary and is reused on a return visit
   await page.reload();
   await expect(page.getByText('2 plans')).toBeVisible();
   await expect(page.getByRole('button', { name: /Pitch nearer the willows/ })).toHaveCount(1);
+});
+
+test('a pinched photo pans instead of paging, until the next one is chosen', async ({ page }) => {
+  await openApp(page, { data: { diary: [buildDiaryEntry()] } });
+  const touchscreen = await createTouchscreen(page);
+  await tap(page, 'Diary', 'tab');
+  await page.getByRole('button', { name: /^Lakeside B3,/ }).tap();
+  await tap(page, 'Edit');
+  await pickPhotos(page, 'Add photos', 2);
+  await tap(page, 'Photo 1 of 2');
+  const photo = page.getByTestId('zoomable-photo').first();
+  await expect(photo).toBeVisible();
+  const getBox = () => photo.boundingBox();
+  const getFingers = (spreadPx) => [-1, 1].map((side) => ({ x: 195, y: 420 + side * spreadPx }));
+
+  await touchscreen.pinch(getFingers(40), getFingers(200));
+  await expect.poll(async () => (await getBox()).width).toBeGreaterThan(780);
+  await waitForIdle(page);
+  await touchscreen.drag({ x: 340, y: 420 }, { x: 140, y: 420 });
+
+  await expect(page.getByText('1 / 2')).toBeVisible();
+  await expect.poll(async () => (await getCenter(photo)).x).toBeLessThan(100);
+  // Chromium discards a tap that follows a fast drag, as one that stops a fling.
+  await page.getByRole('button', { name: 'Next photo' }).click();
+  await expect.poll(async () => (await getBox()).width).toBe(390);
 });
 
 test('a long press on a card opens its menu and not the editor', async ({ page }) => {

@@ -38,3 +38,20 @@ export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
+
+/** The centre once it has not moved for `restDurationMs`, for a control that slides into view. */
+export async function getRestingCenter(locator, restDurationMs = 600) {
+  let center = await getCenter(locator);
+  for (;;) {
+    await locator.page().waitForTimeout(restDurationMs);
+    await waitForIdle(locator.page());
+    const previousCenter = center;
+    center = await getCenter(locator);
+    if (center.x === previousCenter.x && center.y === previousCenter.y) return center;
+  }
+}
+
+/** Resolves once the page has run its pending renders. */
+export function waitForIdle(page) {
+  return page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
+}
