@@ -60,7 +60,7 @@ function restrictImports(pattern) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['dist', '**/.expo', '**/android', '**/ios', 'screenshots', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', '**/android', '**/ios', 'screenshots', 'test-results'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
