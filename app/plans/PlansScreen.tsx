@@ -14,7 +14,7 @@ import {
   type PlanFilter,
 } from '~/features/plan';
 import { SceneIllustration } from '~/features/scene';
-import { useRecords } from '~/hooks/useDatabase';
+import { useRecordsWhileFocused } from '~/hooks/useRecordsWhileFocused';
 import { useToday } from '~/hooks/useToday';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -28,7 +28,8 @@ export function PlansScreen() {
   const { t } = useTranslation();
   const pickImportFile = usePickImportFile();
   const today = useToday();
-  const records = useRecords(planRecordType);
+  // An autosave in the editor must not redraw a hidden thumbnail.
+  const records = useRecordsWhileFocused(planRecordType);
   const [filter, setFilter] = useState<PlanFilter>('active');
   const [menuPlanId, setMenuPlanId] = useState<string | null>(null);
   const visibleRecords = selectPlans(records, filter, today);
@@ -94,7 +95,7 @@ export function PlansScreen() {
           )}
           initialNumToRender={6}
           maxToRenderPerBatch={4}
-          windowSize={5}
+          windowSize={3}
           contentContainerClassName="gap-3 px-gutter pb-24"
         />
       )}

@@ -85,11 +85,12 @@ export function IconButton({
   label,
   icon,
   variant = 'ghost',
-  color = variant === 'ghost' ? 'foreground' : contentColors[variant],
+  color,
   disabled,
   className,
   ...pressableProps
 }: BaseButtonProps & { icon: LucideIcon; color?: TextColor }) {
+  const defaultColor = variant === 'ghost' ? 'foreground' : contentColors[variant];
   return (
     <Pressable
       role="button"
@@ -98,7 +99,7 @@ export function IconButton({
       {...pressableProps}
       className={cn(getButtonClasses({ variant, size: 'icon', isDisabled: disabled }), className)}
     >
-      <Icon icon={icon} color={color} size={21} />
+      <Icon icon={icon} color={color ?? defaultColor} size={21} />
     </Pressable>
   );
 }

@@ -76,6 +76,19 @@ describe('with 200 items', () => {
     expect(onCommit).toHaveBeenCalled();
   });
 
+  it('an autosave does not redraw the hidden Plans list', async () => {
+    await openLargePlan();
+    const start = toCanvasPixels(items[110]);
+    const end = { x: start.x + 20, y: start.y };
+    await fingers.down(start);
+    await fingers.move(end);
+    await fingers.up(end);
+
+    expect(await countRenderedElements(() => act(async () => jest.advanceTimersByTime(1000)))).toBe(
+      0,
+    );
+  });
+
   it('a frame of a drag renders only the dragged item and its overlays', async () => {
     await openLargePlan();
 

@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -7,6 +7,7 @@ import { useRequiredContext } from '~/hooks/useRequiredContext';
 
 import type { EditorState } from '../model/editorState';
 import type { EditorActions, EditorStore } from '../store/editorStore';
+import { getActiveItem, getDraggedItemId } from '../util/selectors';
 
 export const EditorStoreContext = createContext<EditorStore | null>(null);
 
@@ -36,6 +37,27 @@ export function useEditorPlan(): Plan {
 /** The committed items. They do not change during a drag. */
 export function useItems(): PlacedItem[] {
   return useEditor((state) => state.document.items);
+}
+
+/** The items that a drag leaves where they are. A selector would filter them on every frame. */
+export function useRestingItems(): PlacedItem[] {
+  const items = useItems();
+  const draggedItemId = useEditor(getDraggedItemId);
+  return useMemo(
+    () => (draggedItemId ? items.filter(({ id }) => id !== draggedItemId) : items),
+    [items, draggedItemId],
+  );
+}
+
+/**
+ * The active item at the origin. It keeps its identity while the item moves, so its drawing can be
+ * translated without being rendered again.
+ */
+export function useCenteredActiveItem(): PlacedItem | undefined {
+  return useEditor((state) => {
+    const item = getActiveItem(state);
+    return item && { ...item, x: 0, y: 0 };
+  });
 }
 
 export function useZoom(): number {

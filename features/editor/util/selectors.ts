@@ -57,13 +57,6 @@ export function getDraggedItemId(state: EditorState): string | undefined {
   return getDraftItem(state)?.id;
 }
 
-/** The items that a drag leaves where they are. */
-export function getRestingItems(state: EditorState): PlacedItem[] {
-  const { items } = state.document;
-  const draggedItemId = getDraggedItemId(state);
-  return draggedItemId ? items.filter(({ id }) => id !== draggedItemId) : items;
-}
-
 /** The item that shows its handles: the dragged one, or else the selected one. */
 export function getActiveItem(state: EditorState): PlacedItem | undefined {
   return getDraftItem(state) ?? getSelectedItem(state);

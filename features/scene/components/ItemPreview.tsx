@@ -17,12 +17,14 @@ interface ItemPreviewProps {
 }
 
 /** One item, unrotated and fitted in a square. Decorative. */
-export function ItemPreview({ template, sizePx, color = template.color }: ItemPreviewProps) {
+export function ItemPreview({ template, sizePx, color }: ItemPreviewProps) {
   const { width, height } = getDrawingSize(template);
   return (
     <SceneSvg bounds={getCenteredBounds(sizePx, sizePx)}>
       <G transform={`scale(${(sizePx * fillFraction) / Math.max(width, height)})`}>
-        <ItemShape item={{ ...template, color, x: 0, y: 0, rotation: 0 }} />
+        <ItemShape
+          item={{ ...template, color: color ?? template.color, x: 0, y: 0, rotation: 0 }}
+        />
       </G>
     </SceneSvg>
   );

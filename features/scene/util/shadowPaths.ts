@@ -2,21 +2,26 @@ import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { canShade, getShadowPolygon, hasShadow, type Sunlight } from '~/features/sun/util/shadows';
 import { doBoundsOverlap, getBounds, type Bounds } from '~/lib/geometry/bounds';
 import { intersectConvexPolygons } from '~/lib/geometry/convexClip';
-import { getFootprintBounds, toPlanPoint } from '~/lib/geometry/footprint';
+import { getFootprintBounds, getFootprintPolygon, toPlanPoint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
 
 import { getSilhouette } from './itemDrawing';
 import { getPolygonPath } from './svgPath';
 
-/** Items are immutable, so a silhouette stays valid while the sun moves. */
-const silhouettesByItem = new WeakMap<PlacedItem, Point[]>();
-
-function getPlanSilhouette(item: PlacedItem): Point[] {
-  const silhouette =
-    silhouettesByItem.get(item) ?? getSilhouette(item).map((point) => toPlanPoint(point, item));
-  silhouettesByItem.set(item, silhouette);
-  return silhouette;
+/** Items are immutable, so a polygon stays valid while the sun moves. */
+function cacheByItem(getPolygon: (item: PlacedItem) => Point[]) {
+  const polygonsByItem = new WeakMap<PlacedItem, Point[]>();
+  return (item: PlacedItem) => {
+    const polygon = polygonsByItem.get(item) ?? getPolygon(item);
+    polygonsByItem.set(item, polygon);
+    return polygon;
+  };
 }
+
+const getCachedFootprintPolygon = cacheByItem(getFootprintPolygon);
+const getPlanSilhouette = cacheByItem((item) =>
+  getSilhouette(item).map((point) => toPlanPoint(point, item)),
+);
 
 /** The ground shadow shows through a living area and a tarp, and a tree's crown is drawn lit. */
 function isShadeDrawnOn({ kind }: PlacedItem): boolean {
@@ -33,7 +38,7 @@ export interface Shadow {
 export function getShadows(items: readonly PlacedItem[], sunlight: Sunlight | null): Shadow[] {
   if (!sunlight) return [];
   return items.filter(hasShadow).map((caster) => {
-    const polygon = getShadowPolygon(caster, sunlight);
+    const polygon = getShadowPolygon(caster, sunlight, getCachedFootprintPolygon(caster));
     return { caster, polygon, bounds: getBounds(polygon) };
   });
 }

@@ -30,8 +30,9 @@ export function ShareImageScreen({ subject, secondaryAction }: ShareImageScreenP
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { imageRef, shareImage, isSharing, error } = useShareImage();
+  const shareOptions = useSetting('shareOptions');
 
-  const content = getImageContent(subject, useSetting('shareOptions'), language);
+  const content = getImageContent(subject, shareOptions, language);
   const layout = layOutImage(content);
   // The preview's area has a fixed size, so a switch does not move from under the finger.
   const previewSize = {

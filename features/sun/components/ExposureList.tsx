@@ -12,7 +12,7 @@ import type { Daylight } from '../util/daylight';
 import { computeDayExposure } from '../util/exposure';
 import { getReadoutItems } from '../util/readout';
 import type { SunSite } from '../util/sunSamples';
-import { ExposureRow } from './ExposureRow';
+import { ExposureRow, SunTimeContext } from './ExposureRow';
 import { PolarNotice } from './PolarNotice';
 
 interface ExposureListProps {
@@ -44,44 +44,45 @@ export function ExposureList({
   );
 
   return (
-    <FlatList
-      data={getReadoutItems(items)}
-      initialNumToRender={6}
-      // Every mounted row re-renders at each slider step.
-      windowSize={3}
-      alwaysBounceVertical={false}
-      contentContainerClassName="pb-2"
-      ListHeaderComponent={
-        daylight.kind === 'normal' ? null : (
-          <PolarNotice kind={daylight.kind} className="mx-card my-1.5" />
-        )
-      }
-      ListEmptyComponent={
-        <Notice
-          icon={Tent}
-          tone="primary"
-          message={t('sun.noItems.message')}
-          action={
-            <Button
-              label={t('sun.noItems.action')}
-              variant="ghost"
-              size="small"
-              onPress={onPlaceGear}
-            />
-          }
-          className="mx-card my-1.5"
-        />
-      }
-      renderItem={({ item }) => (
-        <ExposureRow
-          name={getItemName(item, t)}
-          daylight={daylight}
-          sunIntervals={intervalsByItemId.get(item.id)}
-          time={time}
-          isSelected={item.id === selectedItemId}
-          onPress={() => onSelectItem(item.id === selectedItemId ? null : item.id)}
-        />
-      )}
-    />
+    <SunTimeContext value={time}>
+      <FlatList
+        data={getReadoutItems(items)}
+        initialNumToRender={6}
+        // Every mounted row moves its cursor at each slider step.
+        windowSize={3}
+        alwaysBounceVertical={false}
+        contentContainerClassName="pb-2"
+        ListHeaderComponent={
+          daylight.kind === 'normal' ? null : (
+            <PolarNotice kind={daylight.kind} className="mx-card my-1.5" />
+          )
+        }
+        ListEmptyComponent={
+          <Notice
+            icon={Tent}
+            tone="primary"
+            message={t('sun.noItems.message')}
+            action={
+              <Button
+                label={t('sun.noItems.action')}
+                variant="ghost"
+                size="small"
+                onPress={onPlaceGear}
+              />
+            }
+            className="mx-card my-1.5"
+          />
+        }
+        renderItem={({ item }) => (
+          <ExposureRow
+            name={getItemName(item, t)}
+            daylight={daylight}
+            sunIntervals={intervalsByItemId.get(item.id)}
+            isSelected={item.id === selectedItemId}
+            onPress={() => onSelectItem(item.id === selectedItemId ? null : item.id)}
+          />
+        )}
+      />
+    </SunTimeContext>
   );
 }

@@ -1,6 +1,8 @@
+import { createContext } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '~/components/ui';
+import { useRequiredContext } from '~/hooks/useRequiredContext';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
 import { shadeMapColors } from '~/lib/theme/tokens';
@@ -10,6 +12,19 @@ import { formatReadout, formatSunIntervals, getDayPercent } from '../util/readou
 
 const shadeColor = shadeMapColors[1];
 const sunColor = shadeMapColors[4];
+
+/** The chosen time. As a prop, it would re-render the list and each whole row at every step. */
+export const SunTimeContext = createContext<Date | null>(null);
+
+function TimeCursor({ daylight }: { daylight: TimeInterval }) {
+  const time = useRequiredContext(SunTimeContext, 'SunTimeContext');
+  return (
+    <View
+      className="absolute inset-y-0 -ml-px w-0.5 rounded-full bg-foreground"
+      style={{ left: `${getDayPercent(time, daylight)}%` }}
+    />
+  );
+}
 
 interface TimelineProps {
   daylight: TimeInterval;
@@ -39,21 +54,20 @@ interface ExposureRowProps {
   daylight: TimeInterval;
   /** Undefined while it is being computed. */
   sunIntervals: readonly TimeInterval[] | undefined;
-  time: Date;
   isSelected: boolean;
   onPress: () => void;
 }
 
-/** One item's state at `time`, over its sun and shade for the day. */
+/** One item's state at the chosen time, over its sun and shade for the day. */
 export function ExposureRow({
   name,
   daylight,
   sunIntervals,
-  time,
   isSelected,
   onPress,
 }: ExposureRowProps) {
   const { t } = useTranslation();
+  const time = useRequiredContext(SunTimeContext, 'SunTimeContext');
   const readout = sunIntervals ? formatReadout(sunIntervals, time, t) : t('sun.readout.pending');
   return (
     <Pressable
@@ -79,10 +93,7 @@ export function ExposureRow({
         <View className="h-2 overflow-hidden rounded-full bg-muted">
           {sunIntervals && <Timeline daylight={daylight} sunIntervals={sunIntervals} />}
         </View>
-        <View
-          className="absolute inset-y-0 -ml-px w-0.5 rounded-full bg-foreground"
-          style={{ left: `${getDayPercent(time, daylight)}%` }}
-        />
+        <TimeCursor daylight={daylight} />
       </View>
     </Pressable>
   );

@@ -13,7 +13,7 @@ export function useAnimationProgress(isPlaying: boolean, durationMs: number): nu
     if (!isPlaying || isMotionReduced) return;
     let startTimeMs: number | undefined;
     let frameId = requestAnimationFrame(function renderFrame(timeMs) {
-      startTimeMs ??= timeMs;
+      if (startTimeMs === undefined) startTimeMs = timeMs;
       const nextProgress = Math.min(1, (timeMs - startTimeMs) / durationMs);
       setProgress(nextProgress);
       if (nextProgress < 1) frameId = requestAnimationFrame(renderFrame);

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import type { Plan, PlanWind } from '~/features/plan';
@@ -10,6 +10,9 @@ import { DayHeading, dayHeadingHeightPx } from './DayHeading';
 import { HourRow, hourRowHeightPx } from './HourRow';
 import { ProviderCredit } from './ProviderCredit';
 import { TripDaySummary } from './TripDaySummary';
+
+/** More rows than the sheet shows on either side of the hour that it opens at. */
+const initialRowRadius = 5;
 
 interface HourListProps {
   days: ForecastDay[];
@@ -26,7 +29,12 @@ export function HourList({ days, plan, header, inlineAdvice, onWindChange }: Hou
   const { tripDate, northBearing, wind } = plan;
   const scrollViewRef = useRef<ScrollView>(null);
   const heightsRef = useRef({ header: 0, summary: 0 });
-  const chosenHour = days.flatMap((day) => day.hours).find((hour) => isHourChosen(hour, wind));
+  // The other rows follow in a background render, which a touch can interrupt.
+  const isEveryRowShown = useDeferredValue(true, false);
+  const allHours = days.flatMap((day) => day.hours);
+  const chosenHour = allHours.find((hour) => isHourChosen(hour, wind));
+  const anchorHour = chosenHour ?? days.find(({ date }) => date === tripDate)?.hours[0];
+  const anchorIndex = anchorHour ? allHours.indexOf(anchorHour) : 0;
 
   function getAnchorY(): number {
     if (inlineAdvice && !chosenHour) return 0;
@@ -75,15 +83,18 @@ export function HourList({ days, plan, header, inlineAdvice, onWindChange }: Hou
       );
     }
     for (const hour of day.hours) {
+      const isNearAnchor = Math.abs(allHours.indexOf(hour) - anchorIndex) <= initialRowRadius;
       children.push(
-        <View key={hour.time}>
-          <HourRow
-            hour={hour}
-            tripDate={tripDate}
-            northBearing={northBearing}
-            isSelected={hour === chosenHour}
-            onWindChange={onWindChange}
-          />
+        <View key={hour.time} style={{ minHeight: hourRowHeightPx }}>
+          {(isEveryRowShown || isNearAnchor) && (
+            <HourRow
+              hour={hour}
+              tripDate={tripDate}
+              northBearing={northBearing}
+              isSelected={hour === chosenHour}
+              onWindChange={onWindChange}
+            />
+          )}
           {hour === chosenHour && inlineAdvice && (
             <View onLayout={scrollToAnchor} className="py-1">
               {inlineAdvice}

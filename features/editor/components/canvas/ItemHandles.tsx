@@ -1,14 +1,14 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { getPixelsPerMetre, getSegmentPath, SceneLabel, toPixels } from '~/features/scene';
+import { getSegmentPath, SceneLabel, toPixels } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
-import type { Point } from '~/lib/geometry/point';
+import { scalePoint, type Point } from '~/lib/geometry/point';
 
-import { useEditor } from '../../hooks/useEditor';
+import { useCenteredActiveItem, useEditor } from '../../hooks/useEditor';
 import { getResizeHandles, getRotateHandleStem, getSelectionFrame } from '../../util/handles';
 import { getActiveNotes } from '../../util/itemNotes';
-import { getActiveItem, isEditingOutline } from '../../util/selectors';
+import { getActiveItem, getScale, isEditingOutline } from '../../util/selectors';
 import { rotateHandleRadiusPx } from '../../util/touchTolerances';
 
 // In pixels about the centre of the disc.
@@ -34,6 +34,43 @@ function GlyphDisc({ center, path }: { center: Point; path: string }) {
   );
 }
 
+/** The frame and handles of the active item, in pixels about its centre. */
+function SelectionFrame() {
+  const { colors } = useTheme();
+  const item = useCenteredActiveItem();
+  const scale = useEditor(getScale);
+  if (!item) return null;
+
+  const frame = getSelectionFrame(item, scale);
+  const [widthPx, lengthPx] = [frame.width * scale, frame.length * scale];
+  const stem = getRotateHandleStem(item, scale);
+  const stemPx = stem && { start: scalePoint(stem.start, scale), end: scalePoint(stem.end, scale) };
+
+  return (
+    <>
+      <G fill="none" stroke={colors.primary} strokeWidth={2}>
+        <Rect
+          // iOS keeps a node's dashes when `strokeDasharray` is removed, so the node is replaced.
+          key={item.locked ? 'dashed' : 'solid'}
+          transform={`rotate(${item.rotation})`}
+          x={-widthPx / 2}
+          y={-lengthPx / 2}
+          width={widthPx}
+          height={lengthPx}
+          rx={3}
+          strokeDasharray={item.locked ? [5, 4] : undefined}
+        />
+        {stemPx && <Path d={getSegmentPath(stemPx)} />}
+        {getResizeHandles(item, scale).map(({ point }, index) => {
+          const { x, y } = scalePoint(point, scale);
+          return <Circle key={index} cx={x} cy={y} r={6} fill={colors.card} />;
+        })}
+      </G>
+      <GlyphDisc center={stemPx?.end ?? item} path={stemPx ? rotateGlyphPath : lockGlyphPath} />
+    </>
+  );
+}
+
 /** The frame, handles and notes of the selected or dragged item, in screen pixels. */
 export function ItemHandles() {
   const { t } = useTranslation();
@@ -47,38 +84,12 @@ export function ItemHandles() {
   }));
   if (!item) return null;
 
-  const { viewport } = view;
-  const scale = getPixelsPerMetre(viewport.zoom);
-  const center = toPixels(item, viewport);
-  const frame = getSelectionFrame(item, scale);
-  const [widthPx, lengthPx] = [frame.width * scale, frame.length * scale];
-  const stem = getRotateHandleStem(item, scale);
-  const stemPx = stem && {
-    start: toPixels(stem.start, viewport),
-    end: toPixels(stem.end, viewport),
-  };
-
+  const center = toPixels(item, view.viewport);
   return (
     <>
-      <G fill="none" stroke={colors.primary} strokeWidth={2}>
-        <Rect
-          // iOS keeps a node's dashes when `strokeDasharray` is removed, so the node is replaced.
-          key={item.locked ? 'dashed' : 'solid'}
-          transform={`translate(${center.x} ${center.y}) rotate(${item.rotation})`}
-          x={-widthPx / 2}
-          y={-lengthPx / 2}
-          width={widthPx}
-          height={lengthPx}
-          rx={3}
-          strokeDasharray={item.locked ? [5, 4] : undefined}
-        />
-        {stemPx && <Path d={getSegmentPath(stemPx)} />}
-        {getResizeHandles(item, scale).map(({ point }, index) => {
-          const { x, y } = toPixels(point, viewport);
-          return <Circle key={index} cx={x} cy={y} r={6} fill={colors.card} />;
-        })}
+      <G transform={[1, 0, 0, 1, center.x, center.y]}>
+        <SelectionFrame />
       </G>
-      <GlyphDisc center={stemPx?.end ?? center} path={stemPx ? rotateGlyphPath : lockGlyphPath} />
       {getActiveNotes(item, view, t, isRotating).map(({ text, tone, bounds }) => (
         <SceneLabel
           key={tone}

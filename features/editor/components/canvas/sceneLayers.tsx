@@ -1,3 +1,5 @@
+import { G } from 'react-native-svg';
+
 import { findOverlappingItems, getPlacementWarnings, isOutsideSite } from '~/features/plan';
 import {
   ClearanceLayer,
@@ -11,12 +13,17 @@ import {
 } from '~/features/scene';
 import { expandBounds } from '~/lib/geometry/bounds';
 
-import { useEditor, useItems, useZoom } from '../../hooks/useEditor';
+import {
+  useCenteredActiveItem,
+  useEditor,
+  useItems,
+  useRestingItems,
+  useZoom,
+} from '../../hooks/useEditor';
 import {
   getDraftItem,
   getDraggedItemId,
   getLiveVertices,
-  getRestingItems,
   isOutlineClosed,
 } from '../../util/selectors';
 
@@ -48,28 +55,37 @@ export function CanvasItems() {
   return <ItemsLayer items={useItems()} hiddenItemId={useEditor(getDraggedItemId)} />;
 }
 
+function CenteredActiveItem() {
+  const item = useCenteredActiveItem();
+  return item ? <ItemShape item={item} /> : null;
+}
+
 /** A living area is drawn under the other items, also while it is dragged. */
 export function DraggedItem({ isZone = false }: { isZone?: boolean }) {
   const item = useEditor((state) => {
     const draftItem = getDraftItem(state);
     return (draftItem?.kind === 'zone') === isZone ? draftItem : undefined;
   });
-  return item ? <ItemShape item={item} /> : null;
+  if (!item) return null;
+  return (
+    <G transform={[1, 0, 0, 1, item.x, item.y]}>
+      <CenteredActiveItem />
+    </G>
+  );
 }
 
 export function CanvasClearances() {
-  const items = useEditor(getRestingItems);
+  const items = useRestingItems();
   const wind = useEditor((state) => state.wind);
   const northBearing = useEditor((state) => state.details.northBearing);
   return <ClearanceLayer items={items} wind={wind} northBearing={northBearing} zoom={useZoom()} />;
 }
 
 export function CanvasWarnings() {
-  const items = useEditor(getRestingItems);
+  const items = useRestingItems();
   const outline = useEditor((state) => state.document.outline);
-  return (
-    <WarningLayer items={items} warnings={getPlacementWarnings(outline, items)} zoom={useZoom()} />
-  );
+  const zoom = useZoom();
+  return <WarningLayer items={items} warnings={getPlacementWarnings(outline, items)} zoom={zoom} />;
 }
 
 /** The dragged item's guy lines and warnings, and the warnings that it causes on other items. */

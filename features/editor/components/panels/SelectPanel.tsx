@@ -33,7 +33,9 @@ function EmptyLayoutActions() {
 function CheckLayoutRow() {
   const { t } = useTranslation();
   const { openSheet } = useEditorActions();
-  const warningCount = countWarnings(checkItems(useEditorPlan(), useItems()));
+  const plan = useEditorPlan();
+  const items = useItems();
+  const warningCount = countWarnings(checkItems(plan, items));
   return (
     <View className="rounded-tile bg-background px-3 py-1">
       <ListRow

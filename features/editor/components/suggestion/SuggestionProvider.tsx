@@ -44,6 +44,10 @@ function useTargetItem(isOpen: boolean, items: PlacedItem[]): PlacedItem | undef
   return items.find(({ id }) => id === targetId) ?? findDefaultItem(items);
 }
 
+function* searchWithInput(input: Parameters<typeof searchPlacements>[0]) {
+  return { input, suggestions: yield* searchPlacements(input) };
+}
+
 /** Searches while its sheet is open, once for both the sheet and the canvas. */
 export function SuggestionProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
@@ -59,10 +63,7 @@ export function SuggestionProvider({ children }: { children: ReactNode }) {
   const search = useMemo(() => {
     if (!itemId) return null;
     const input = { plan, items, itemId, dayPeriod };
-    function* createTask() {
-      return { input, suggestions: yield* searchPlacements(input) };
-    }
-    return { input, createTask };
+    return { input, createTask: () => searchWithInput(input) };
   }, [plan, items, itemId, dayPeriod]);
   const { result, progress } = useTaskResult(search?.createTask ?? null);
 

@@ -1,9 +1,11 @@
+import { useMemo } from 'react';
+
 import { GroundShadowLayer, ItemShadeLayer, SunMarker } from '~/features/scene';
-import { getPlanSun, getSolarPosition, type SolarPosition } from '~/features/sun';
+import { getDaylight, getSolarPosition, toSunTime, type SolarPosition } from '~/features/sun';
 import { getCoordinates } from '~/lib/coordinates';
 
-import { useEditor } from '../../hooks/useEditor';
-import { getDraftItem, getRestingItems } from '../../util/selectors';
+import { useEditor, useRestingItems } from '../../hooks/useEditor';
+import { getDraftItem } from '../../util/selectors';
 import { useSunSite } from './useSunSite';
 
 interface DrawnSun {
@@ -17,21 +19,23 @@ function useDrawnSun(): DrawnSun | null {
   const isSunOpen = useEditor((state) => state.overlaySheet === 'sun');
   const sunOffsetMinutes = useEditor((state) => state.sunOffsetMinutes);
   const sweepTimeMs = useEditor((state) => state.sweepTimeMs);
-  const coordinates = getCoordinates(site);
-  if (!isSunOpen || !coordinates) return null;
+  const day = useMemo(() => {
+    const coordinates = isSunOpen && getCoordinates(site);
+    return coordinates && { coordinates, daylight: getDaylight(site.tripDate, coordinates) };
+  }, [isSunOpen, site]);
+  if (!day) return null;
 
-  const solarPosition =
-    sweepTimeMs === null
-      ? getPlanSun({ ...site, sunOffsetMinutes })?.solarPosition
-      : getSolarPosition(new Date(sweepTimeMs), coordinates);
-  return solarPosition ? { solarPosition, northBearing: site.northBearing } : null;
+  const time =
+    sweepTimeMs === null ? toSunTime(sunOffsetMinutes, day.daylight) : new Date(sweepTimeMs);
+  return {
+    solarPosition: getSolarPosition(time, day.coordinates),
+    northBearing: site.northBearing,
+  };
 }
 
 /** Separate from its parent, so a drag re-renders it only while there is a sun to draw. */
 function LiveShadows({ Layer, sun }: { Layer: typeof GroundShadowLayer; sun: DrawnSun }) {
-  return (
-    <Layer items={useEditor(getRestingItems)} draggedItem={useEditor(getDraftItem)} {...sun} />
-  );
+  return <Layer items={useRestingItems()} draggedItem={useEditor(getDraftItem)} {...sun} />;
 }
 
 export function CanvasGroundShadows() {

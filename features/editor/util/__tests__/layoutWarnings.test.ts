@@ -48,6 +48,13 @@ it('reports western sun on an unshaded living area, with its start', () => {
   expect(warnings).toEqual([{ type: 'westernSun', start: expect.any(Date) }]);
 });
 
+it('checks the same items again when the location changes', () => {
+  const items = [buildItem({ kind: 'zone' })];
+
+  expect(getWarningTypes(items)).toEqual([['westernSun']]);
+  expect(getWarningTypes(items, { lat: -80 })).toEqual([[]]);
+});
+
 it('checks one item against all the others', () => {
   const items = [buildItem(), buildItem()];
 

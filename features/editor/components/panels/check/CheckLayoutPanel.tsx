@@ -37,7 +37,9 @@ export function CheckLayoutPanel() {
   const { t } = useTranslation();
   const { closeSheet } = useEditorActions();
   const selectedItem = useEditor(getSelectedItem);
-  const checks = checkItems(useEditorPlan(), useItems());
+  const plan = useEditorPlan();
+  const items = useItems();
+  const checks = checkItems(plan, items);
   // Fixed while the list is open, so a row stays under the finger when its warning is resolved.
   const [orderedIds] = useState(() => getIdsBySeverity(checks));
   const [hadWarnings] = useState(() => countWarnings(checks) > 0);
@@ -60,6 +62,9 @@ export function CheckLayoutPanel() {
       </View>
       <FlatList
         data={sortChecks(checks, orderedIds)}
+        initialNumToRender={4}
+        maxToRenderPerBatch={4}
+        windowSize={3}
         keyExtractor={({ item }) => item.id}
         renderItem={({ item: check }) => <ItemCheckRow check={check} />}
         ListHeaderComponent={hadWarnings ? null : <CheckLimits />}
