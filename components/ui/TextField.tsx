@@ -40,6 +40,7 @@ export function TextField({
           fieldBoxClasses,
           // The input holds this padding, which widens its touch target.
           'pl-0',
+          unit && 'gap-1 pr-2.5',
           isFocused && 'border-primary',
           error && 'border-destructive',
         )}

@@ -74,7 +74,7 @@ export const suggestion = defineMessages({
     item: '要移動的物件',
     searching: '正在尋找陰涼處…',
     time: '時間',
-    shadeAt: '想遮住客廳區的時間',
+    shadeAt: '何時遮住客廳區',
     card: '移到位置 %{rank}：%{title}。%{detail}',
     shadeShare: '遮蔭',
     reasons: {

@@ -114,7 +114,7 @@ export const weather = defineMessages({
       noCacheDetail: '目前無法取得預報，你仍然可以手動設定風向。',
       timeoutDetail: '預報等太久沒有回應。請再試一次，或手動設定風向。',
       beyondForecast: '這個日期還沒有天氣預報',
-      beyondForecastDetail: '%{date} 起再來看看。',
+      beyondForecastDetail: '%{date}起可查詢。',
       beyondOldForecastDetail: '這些時段還沒涵蓋露營當天。',
       pastTrip: '這次露營的日期已經過了',
       pastTripDetail: '以下是營地最新的預報。',

@@ -15,8 +15,8 @@ import { handleHeightPx, SheetHandle } from './SheetHandle';
 type Detent = 'minimized' | 'regular' | 'expanded';
 
 const regularHeightFraction = 0.48;
-/** The Weather sheet shows advice and a list of hours at once. */
-const weatherHeightFraction = 0.56;
+/** Fits Weather's advice with its hours, and the shade map's button on a small phone. */
+const tallHeightFraction = 0.56;
 /** Even an expanded sheet leaves this much canvas, so the selection stays in view. */
 const minCanvasHeightPx = 170;
 const detentTravelPx = 40;
@@ -49,7 +49,8 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const drawnHeightPx = useSharedValue(handleHeightPx);
 
   const canvasHeightPx = canvasSize?.height ?? 0;
-  const heightFraction = sheet === 'weather' ? weatherHeightFraction : regularHeightFraction;
+  const isTall = sheet === 'weather' || sheet === 'shadeMap';
+  const heightFraction = isTall ? tallHeightFraction : regularHeightFraction;
   const regularLimitPx = canvasHeightPx * heightFraction;
   const expandedLimitPx = Math.max(regularLimitPx, canvasHeightPx - minCanvasHeightPx);
   const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
