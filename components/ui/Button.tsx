@@ -6,7 +6,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { cn } from '~/lib/theme/cn';
 
 import { Icon } from './Icon';
-import { Text, type TextColor } from './Text';
+import { prominentFontScale, Text, type TextColor } from './Text';
 
 const contentColors = {
   primary: 'onPrimary',
@@ -73,6 +73,7 @@ export function Button({
       <Text
         variant={size === 'small' ? 'secondary' : 'subheading'}
         color={color}
+        maxFontSizeMultiplier={prominentFontScale}
         className="shrink text-center font-semibold"
       >
         {label}

@@ -81,8 +81,8 @@ export function ExposureRow({
         isSelected && 'bg-accent',
       )}
     >
-      <View className="flex-row items-baseline justify-between gap-3">
-        <Text variant="secondary" numberOfLines={1} className="min-w-16 flex-1 font-bold">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="secondary" numberOfLines={1} className="shrink font-bold">
           {name}
         </Text>
         <Text variant="secondary" color="mutedForeground" isTabular className="shrink text-right">

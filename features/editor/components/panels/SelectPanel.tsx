@@ -19,7 +19,7 @@ function EmptyLayoutActions() {
   const { setMode } = useEditorActions();
   const canUseStarter = useCanUseStarter();
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {canUseStarter && <StarterButton className="flex-auto px-2" />}
       <Button
         label={t('panels.select.placeItems')}
