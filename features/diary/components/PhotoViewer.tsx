@@ -77,13 +77,13 @@ function PhotoPager({ names, initialIndex, onClose }: PhotoViewerProps) {
           disabled={index === 0}
           onPress={() => showPhoto(index - 1)}
         />
-        <DialogPrimitive.Title asChild>
-          <Text
-            aria-label={t('diary.photos.position', { number: index + 1, total: names.length })}
-            aria-live="polite"
-            isTabular
-            className="font-semibold"
-          >
+        {/* On a phone, Title nests its child in a Text, which ignores the child's label. */}
+        <DialogPrimitive.Title
+          asChild
+          aria-label={t('diary.photos.position', { number: index + 1, total: names.length })}
+          aria-live="polite"
+        >
+          <Text isTabular className="font-semibold">
             {`${index + 1} / ${names.length}`}
           </Text>
         </DialogPrimitive.Title>
