@@ -32,7 +32,7 @@ export type TextColor = NonNullable<VariantProps<typeof getTextClasses>['color']
 
 /** The font scale limit for text in a control whose width is fixed. */
 export const compactFontScale = 1.25;
-/** The font scale limit for headings and button labels, which start large or bold. */
+/** The font scale limit for titles and button labels, which start large or bold. */
 export const prominentFontScale = 1.5;
 export const maxFontScale = 2;
 
@@ -42,10 +42,10 @@ export interface TextProps extends NativeTextProps, VariantProps<typeof getTextC
 }
 
 export function Text({ variant, color, isTabular, className, style, ...textProps }: TextProps) {
-  const isHeading = variant === 'title' || variant === 'figure' || variant === 'heading';
+  const isLarge = variant === 'title' || variant === 'figure';
   return (
     <NativeText
-      maxFontSizeMultiplier={isHeading ? prominentFontScale : maxFontScale}
+      maxFontSizeMultiplier={isLarge ? prominentFontScale : maxFontScale}
       {...textProps}
       className={cn(getTextClasses({ variant, color }), className)}
       // Not an array: NativeWind can append the classes to it, and a memoized one keeps old colours.
