@@ -65,8 +65,7 @@ test('a pinched photo pans instead of paging, until the next one is chosen', asy
 
   await expect(page.getByText('1 / 2')).toBeVisible();
   await expect.poll(async () => (await getCenter(photo)).x).toBeLessThan(100);
-  // Chromium discards a tap that follows a fast drag, as one that stops a fling.
-  await page.getByRole('button', { name: 'Next photo' }).click();
+  await tap(page, 'Next photo');
   await expect.poll(async () => (await getBox()).width).toBe(390);
 });
 

@@ -1,3 +1,6 @@
+/** A finger that lifts while moving starts a fling, during which Chromium discards the next tap. */
+const holdDurationMs = 200;
+
 /** Real touch input through the DevTools protocol. Points are `{ x, y }` in page pixels. */
 export async function createTouchscreen(page) {
   const session = await page.context().newCDPSession(page);
@@ -22,6 +25,7 @@ export async function createTouchscreen(page) {
   async function swipe(starts, ends, stepCount) {
     await dispatch('touchStart', starts);
     await slide(starts, ends, stepCount);
+    if (stepCount !== 0) await page.waitForTimeout(holdDurationMs);
     await dispatch('touchEnd', []);
   }
 
