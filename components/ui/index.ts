@@ -13,7 +13,6 @@ export { Fab } from './Fab';
 export { Field, FieldError, type FieldProps } from './Field';
 export { Icon, IconBadge, type Tone } from './Icon';
 export { IconText } from './IconText';
-export { Input } from './Input';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { Overlay, OverlayHost } from './Overlay';

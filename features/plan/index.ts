@@ -1,4 +1,4 @@
-export { maxCoordinateM, maxItemCount, maxLabelLength, type PlacedItem } from './model/placedItem';
+export { maxCoordinateM, maxLabelLength, type PlacedItem } from './model/placedItem';
 export {
   planRecordType,
   planStatuses,
@@ -8,14 +8,9 @@ export {
   type PlanWind,
   type PlanWithItems,
 } from './model/plan';
-export { applyPlanChanges, copyPlan, unlinkGear } from './util/copyPlan';
+export { applyPlanChanges, unlinkGear } from './util/copyPlan';
 export { createItem } from './util/createItem';
-export {
-  getDraftOutlineError,
-  getOutlineError,
-  minVertexCount,
-  type OutlineError,
-} from './util/outline';
+export { getDraftOutlineError, getOutlineError, minVertexCount } from './util/outline';
 export { createRectangleOutline } from './util/outlineEdits';
 export {
   getClearanceWarnings,

@@ -3,12 +3,8 @@ export {
   getPixelsPerMetre,
   getPlanBounds,
   getVisibleBounds,
-  maxZoom,
-  minZoom,
-  toMetres,
   toPixels,
   toPlanBounds,
-  type ScreenRect,
   type Size,
   type Viewport,
 } from './util/viewport';
@@ -26,7 +22,6 @@ export { ScaleBar } from './components/ScaleBar';
 export { SceneIllustration } from './components/SceneIllustration';
 export { GroundShadowLayer, ItemShadeLayer } from './components/ShadowLayers';
 export { WarningLayer } from './components/WarningLayer';
-export { arrangeItems } from './util/arrangeItems';
 export { householdColors } from './util/palettes';
 export { SceneLabel } from './components/SceneText';
 export { layOutWindMarker } from './util/markerLayout';

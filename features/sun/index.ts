@@ -8,8 +8,7 @@ export { getPlanSun, getSliderSteps, toSunOffsetMinutes, toSunTime } from './uti
 export { formatSunMinutes } from './util/readout';
 export { getShadeBands } from './util/shadeBands';
 export { computeShadeMap, getSunMinutesAt, type ShadeMap } from './util/shadeMap';
-export { canShade, getShadowPolygon, getSunlight, hasShadow, type Sunlight } from './util/shadows';
+export { getSunlight } from './util/shadows';
 export { getSolarPosition, type SolarPosition } from './util/solarPosition';
 export { createSunDay, type SunDay } from './util/sunDay';
-export { dayPeriods, type DayPeriod, type SunSample, type SunSite } from './util/sunSamples';
-export { findWesternSun, type WesternSun } from './util/westernSun';
+export { dayPeriods, type DayPeriod, type SunSite } from './util/sunSamples';

@@ -2,10 +2,4 @@ export { createMetWeatherSource } from './api/metWeatherSource';
 export { WeatherPanel } from './components/WeatherPanel';
 export { weatherCacheRecordType } from './model/weatherCache';
 export { formatWind, formatWindSource } from './util/formatWeather';
-export {
-  getDownwindRotation,
-  getWindAlignment,
-  getWindLevel,
-  isShelter,
-  type Wind,
-} from './util/windAdvice';
+export { isShelter, type Wind } from './util/windAdvice';
