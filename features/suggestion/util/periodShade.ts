@@ -1,6 +1,6 @@
 import type { TimeInterval } from '~/features/sun/util/daylight';
 import type { ShadowSample } from '~/features/sun/util/exposure';
-import { getFieldShadeFraction, isInShade } from '~/features/sun/util/shadeFraction';
+import { getFieldShadeFraction, inShadeFraction } from '~/features/sun/util/shadeFraction';
 import type { ShadeReceiver } from '~/features/sun/util/shadows';
 import { sampleStepMinutes } from '~/features/sun/util/sunSamples';
 
@@ -29,8 +29,9 @@ export function getPeriodShade(
   let longestRun: ShadeRun | null = null;
 
   for (const [index, { start, end, field }] of samples.entries()) {
-    fractionSum += getFieldShadeFraction(field, receiver);
-    if (!isInShade(field, receiver)) {
+    const fraction = getFieldShadeFraction(field, receiver);
+    fractionSum += fraction;
+    if (fraction < inShadeFraction) {
       sunMinutes += sampleStepMinutes;
       openRun = null;
       continue;

@@ -15,6 +15,8 @@ import { createPlacementCheck, type PlacementCheck } from './placementCheck';
 import { findLattice, getCandidateRotations } from './searchSpace';
 import { createShadeEstimator } from './shadeEstimate';
 
+/** The map only picks the shortlist, which is then measured on every sample. */
+const sampleStride = 3;
 const coarseProbesPerSide = 5;
 const fineProbesPerSide = 10;
 const minSeparationM = 2;
@@ -61,7 +63,7 @@ function* findShortlist(context: SearchContext): Task<Placement[]> {
 
   const { siteBounds } = lattice;
   const resolution = getMapResolution(item);
-  const mapInput = { site: plan, outline, items: casters, dayPeriod, resolution };
+  const mapInput = { site: plan, outline, items: casters, dayPeriod, resolution, sampleStride };
   const shadeMap = yield* scaleProgress(computeShadeMap(mapInput), 0, 0.5);
   const createEstimators = (probesPerSide: number) =>
     rotations.map((rotation) =>

@@ -3,6 +3,9 @@ import { findNearbyShadows, type ProjectedShadow, type ShadowField } from './sha
 import { getShadeHeightThreshold, type ShadeReceiver } from './shadows';
 import { mergeSpans, type Span } from './spans';
 
+/** An item is in shade from this shade fraction. */
+export const inShadeFraction = 0.5;
+
 const fineStripCount = 16;
 const coarseStripCount = 3;
 /** A coarse estimate further than this from 0.5 is on the same side of it as the fine one. */
@@ -128,6 +131,6 @@ export function isInShade(field: ShadowField, receiver: ShadeReceiver): boolean 
   if (shadows.length === 0) return false;
 
   const estimate = integrateShade(shadows, footprint, coarseStripCount);
-  if (Math.abs(estimate - 0.5) > coarseTolerance) return estimate > 0.5;
-  return integrateShade(shadows, footprint, fineStripCount) >= 0.5;
+  if (Math.abs(estimate - inShadeFraction) > coarseTolerance) return estimate > inShadeFraction;
+  return integrateShade(shadows, footprint, fineStripCount) >= inShadeFraction;
 }

@@ -14,6 +14,8 @@ export interface ShadeMapInput {
   items: readonly ShadowCaster[];
   dayPeriod: DayPeriod;
   resolution?: GridResolution;
+  /** An odd number of sun samples that their middle one stands for; above 1 gives an estimate. */
+  sampleStride?: number;
 }
 
 export interface ShadeMap {
@@ -38,14 +40,15 @@ function getRowSpans(grid: Grid, polygons: readonly Point[][]): Span[][] {
  * and ends in each row; one running sum at the end turns those changes into totals.
  */
 export function* computeShadeMap(input: ShadeMapInput): Task<ShadeMap> {
-  const { site, outline, items, dayPeriod } = input;
+  const { site, outline, items, dayPeriod, sampleStride = 1 } = input;
+  const stepMinutes = sampleStride * sampleStepMinutes;
   const grid = createGrid(outline, input.resolution);
   const casters = items
     .filter(isShadeCaster)
     .map((caster) => ({ caster, footprintPolygon: getFootprintPolygon(caster) }));
-  const sunlights = getSunSamples(site, dayPeriod).flatMap(
-    ({ solarPosition }) => getSunlight(solarPosition, site.northBearing) ?? [],
-  );
+  const sunlights = getSunSamples(site, dayPeriod)
+    .filter((_, index) => index % sampleStride === (sampleStride - 1) / 2)
+    .flatMap(({ solarPosition }) => getSunlight(solarPosition, site.northBearing) ?? []);
   const cellCount = grid.columnCount * grid.rowCount;
   // One more than the cells, for a span that ends with the last row.
   const changes = new Int32Array(cellCount + 1);
@@ -57,14 +60,14 @@ export function* computeShadeMap(input: ShadeMapInput): Task<ShadeMap> {
     getRowSpans(grid, polygons).forEach((spans, row) => {
       const rowStart = row * grid.columnCount;
       for (const { start, end } of mergeSpans(spans)) {
-        changes[rowStart + start] = (changes[rowStart + start] ?? 0) - sampleStepMinutes;
-        changes[rowStart + end] = (changes[rowStart + end] ?? 0) + sampleStepMinutes;
+        changes[rowStart + start] = (changes[rowStart + start] ?? 0) - stepMinutes;
+        changes[rowStart + end] = (changes[rowStart + end] ?? 0) + stepMinutes;
       }
     });
     yield (sampleIndex + 1) / sunlights.length;
   }
 
-  const periodMinutes = sunlights.length * sampleStepMinutes;
+  const periodMinutes = sunlights.length * stepMinutes;
   let minutes = periodMinutes;
   const sunMinutes = Array.from(changes.subarray(0, cellCount), (change) => (minutes += change));
   return { grid, sunMinutes, periodMinutes };
