@@ -1,3 +1,5 @@
+import { pickFiles } from './files';
+
 /** Opens the photo picker with the button named `label`, and picks `count` drawn landscapes. */
 export async function pickPhotos(page, label, count) {
   const images = await page.evaluate(
@@ -19,11 +21,9 @@ export async function pickPhotos(page, label, count) {
       }),
     count,
   );
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: label, exact: true }).tap();
-  await (
-    await fileChooser
-  ).setFiles(
+  await pickFiles(
+    page,
+    label,
     images.map((base64, index) => ({
       name: `photo-${index}.png`,
       mimeType: 'image/png',

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import { householdColors } from '~/features/scene/util/palettes';
 import { lightColors } from '~/lib/theme/tokens';
 
 import { buildItem, buildPlanRecord } from '../builders';
+import { shareFile } from './files';
 import { expect, openApp, tap, test } from './preview';
 
 /** The locator's box as fractions of the image's box. */
@@ -55,9 +54,7 @@ test('a small dark phone shares a light 1,080 px PNG with its legend and north a
   await page.getByRole('button', { name: record.plan.name }).first().tap();
   await tap(page, 'Share');
 
-  const downloadPromise = page.waitForEvent('download');
-  await tap(page, 'Share image');
-  const png = await readFile(await (await downloadPromise).path());
+  const { content: png } = await shareFile(page, 'Share image');
 
   const image = page.getByTestId('share-image');
   const imageBox = await image.boundingBox();
