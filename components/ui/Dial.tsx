@@ -31,11 +31,10 @@ interface DialProps {
   needle: ReactNode;
   /** SVG that stays fixed, in the same coordinates. */
   face?: ReactNode;
-  testID?: string;
 }
 
 /** Sets a direction by dragging or tapping around a circle. */
-export function Dial({ label, valueDeg, valueText, onChange, needle, face, testID }: DialProps) {
+export function Dial({ label, valueDeg, valueText, onChange, needle, face }: DialProps) {
   const { colors } = useTheme();
   const { haptics } = useServices();
 
@@ -48,7 +47,6 @@ export function Dial({ label, valueDeg, valueText, onChange, needle, face, testI
   }
 
   const gesture = Gesture.Pan()
-    .withTestId(testID ?? 'dial')
     .runOnJS(true)
     .minDistance(0)
     .onBegin(handleTouch)

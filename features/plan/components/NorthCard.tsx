@@ -73,7 +73,6 @@ export function NorthCard({ form: { control, setValue } }: { form: PlanFormApi }
           valueText={`${bearingDeg}°`}
           onChange={setBearing}
           needle={<NorthNeedle bearingDeg={bearingDeg} />}
-          testID="north-dial"
         />
         <FormNumberField
           control={control}

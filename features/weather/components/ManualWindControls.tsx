@@ -79,7 +79,6 @@ export function ManualWindControls({ wind, northBearing, onWindChange }: ManualW
   return (
     <View className="flex-row flex-wrap items-center justify-evenly gap-y-2">
       <Dial
-        testID="wind-dial"
         label={t('weather.manual.direction')}
         valueDeg={toScreenAngle(fromDeg, northBearing)}
         valueText={directionText}
