@@ -1,18 +1,20 @@
 import * as DialogPrimitive from '@rn-primitives/dialog';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
+import { cn } from '~/lib/theme/cn';
 
 import { IconButton } from './Button';
 import { cardClasses } from './Card';
+import { ErrorRevealingScrollView } from './ErrorRevealingScrollView';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
+import { compactFontScale, prominentFontScale, Text } from './Text';
 
 interface DialogProps {
   title: string;
@@ -23,6 +25,8 @@ interface DialogProps {
 }
 
 const marginPx = 10;
+/** Below this height, as above a small phone's keyboard, the title and padding yield to the fields. */
+const compactHeightPx = 360;
 
 /** A modal card at the bottom of the screen, above the keyboard. It is open while mounted. */
 export function Dialog({ title, onClose, footer, children }: DialogProps) {
@@ -31,6 +35,7 @@ export function Dialog({ title, onClose, footer, children }: DialogProps) {
   const { colors } = useTheme();
   const [areaHeightPx, setAreaHeightPx] = useState(useWindowDimensions().height);
   const maxHeightPx = areaHeightPx - insets.top - insets.bottom - 2 * marginPx;
+  const isCompact = maxHeightPx < compactHeightPx;
   return (
     <Overlay onClose={onClose}>
       <Animated.View
@@ -51,12 +56,20 @@ export function Dialog({ title, onClose, footer, children }: DialogProps) {
           {/* iOS disables a scroll view while one of its ancestors is the touch responder. */}
           <DialogPrimitive.Content onStartShouldSetResponder={undefined}>
             <Animated.View entering={FadeInDown.duration(180)}>
-              <View className={`${cardClasses} pb-card`} style={{ maxHeight: maxHeightPx }}>
-                <View className="flex-row items-center py-2 pl-card pr-2">
+              <View
+                className={cn(cardClasses, isCompact ? 'pb-2.5' : 'pb-card')}
+                style={{ maxHeight: maxHeightPx }}
+              >
+                <View className={cn('flex-row items-center pl-card pr-2', !isCompact && 'py-2')}>
                   {/* On a phone, Title nests its child in a Text, which ignores the child's layout. */}
                   <View className="flex-1 py-2">
-                    <DialogPrimitive.Title asChild numberOfLines={3}>
-                      <Text variant="heading">{title}</Text>
+                    <DialogPrimitive.Title asChild numberOfLines={isCompact ? 1 : 3}>
+                      <Text
+                        variant="heading"
+                        maxFontSizeMultiplier={isCompact ? compactFontScale : prominentFontScale}
+                      >
+                        {title}
+                      </Text>
                     </DialogPrimitive.Title>
                   </View>
                   <IconButton
@@ -66,14 +79,14 @@ export function Dialog({ title, onClose, footer, children }: DialogProps) {
                     onPress={onClose}
                   />
                 </View>
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  alwaysBounceVertical={false}
-                  contentContainerClassName="gap-3 px-card"
-                >
+                <ErrorRevealingScrollView contentClassName="gap-3 px-card">
                   {children}
-                </ScrollView>
-                {footer && <View className="flex-row gap-2 px-card pt-4">{footer}</View>}
+                </ErrorRevealingScrollView>
+                {footer && (
+                  <View className={cn('flex-row gap-2 px-card', isCompact ? 'pt-2' : 'pt-4')}>
+                    {footer}
+                  </View>
+                )}
               </View>
             </Animated.View>
           </DialogPrimitive.Content>

@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { cn } from '~/lib/theme/cn';
 
+import { ErrorRefContext } from './ErrorRevealingScrollView';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { prominentFontScale, Text } from './Text';
 
 export interface FieldProps {
   label: string;
@@ -18,13 +19,14 @@ export const fieldBoxClasses =
   'min-h-12 flex-row items-center gap-2 rounded-field border border-border bg-background px-3.5';
 
 export function FieldError({ message }: { message: string }) {
+  const ref = use(ErrorRefContext);
   useEffect(() => {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
   return (
-    <View className="flex-row items-start gap-1.5 px-1">
+    <View ref={ref} className="flex-row items-start gap-1.5 px-1">
       <View className="pt-0.5">
         <Icon icon={CircleAlert} color="destructive" size={14} />
       </View>
@@ -33,6 +35,8 @@ export function FieldError({ message }: { message: string }) {
         aria-live="polite"
         variant="secondary"
         color="destructive"
+        // Any larger, and a small phone cannot show it together with its field above the keyboard.
+        maxFontSizeMultiplier={prominentFontScale}
         className="flex-1"
       >
         {message}
