@@ -4,6 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { actionToastDurationMs } from '~/components/ui';
 import { gearRecordType } from '~/features/gear';
+import { starterItems } from '~/features/gear/util/starterGear';
+import { translators } from '~/lib/i18n/translator';
 import { buildGearItem } from '~/test/builders';
 import { fillField, openTab, press } from '~/test/interactions';
 import { readStoredRecords, renderApp } from '~/test/renderApp';
@@ -99,6 +101,16 @@ it.each(['pegs', '營釘'])('omits the starter item that the library holds as "%
 
   expect(await screen.findByRole('checkbox', { name: 'Mallet' })).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox', { name: 'Pegs' })).not.toBeOnTheScreen();
+});
+
+it('offers Done instead of a choice once the whole starter set is owned', async () => {
+  const items = Object.values(starterItems).flat();
+  await openGear(items.map(({ nameKey }) => buildGearItem({ name: translators.en(nameKey) })));
+
+  await press('Pick from a starter set');
+
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Pick your gear' })).not.toBeOnTheScreen();
 });
 
 describe('deleting', () => {

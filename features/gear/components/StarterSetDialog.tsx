@@ -1,7 +1,8 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, CardTitle, Chip, Dialog, Text } from '~/components/ui';
+import { Button, CardTitle, Chip, Dialog, Notice, Text } from '~/components/ui';
 import { useCollection } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
@@ -45,6 +46,18 @@ export function StarterSetDialog({ onAdded, onClose }: StarterSetDialogProps) {
     onClose();
   });
 
+  if (groups.length === 0) {
+    return (
+      <Dialog
+        title={t('gear.starter.title')}
+        onClose={onClose}
+        footer={<Button label={t('common.done')} className="flex-1" onPress={onClose} />}
+      >
+        <Notice icon={CircleCheck} tone="primary" message={t('gear.starter.allOwned')} />
+      </Dialog>
+    );
+  }
+
   return (
     <Dialog
       title={t('gear.starter.title')}
@@ -58,9 +71,7 @@ export function StarterSetDialog({ onAdded, onClose }: StarterSetDialogProps) {
         />
       }
     >
-      <Text color="mutedForeground">
-        {t(groups.length > 0 ? 'gear.starter.message' : 'gear.starter.allOwned')}
-      </Text>
+      <Text color="mutedForeground">{t('gear.starter.message')}</Text>
       {groups.map(({ category, items }) => (
         <View key={category} className="gap-1">
           <CardTitle title={t(`gear.categories.${category}`)} />
