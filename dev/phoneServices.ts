@@ -5,15 +5,17 @@ import { resolveLanguage } from '~/lib/i18n/language';
 import type { Services } from '~/services';
 import { createDeviceServices } from '~/services/deviceServices';
 
-import { createFakeWeatherSource, fakeWeatherModes } from './fakes/fakeWeatherSource';
+import { createFakeNetwork } from './fakes/fakeNetwork';
+import { fakeWeatherModes } from './fakes/fakeWeatherSource';
 import { installData, isStorageEmpty } from './installData';
 import { createSampleData } from './samples';
 import type { SeedData } from './seed';
 
-/** The device's own services with the fake weather source, and the dev menu that controls it. */
+/** The device's own services with a fake network, and the dev menu that controls it. */
 export async function createPhoneServices(): Promise<Services> {
-  const weatherSource = createFakeWeatherSource(() => new Date());
-  const services = createDeviceServices(weatherSource);
+  const network = createFakeNetwork(() => new Date());
+  const { connectivity, weatherSource } = network.services;
+  const services = { ...createDeviceServices(weatherSource), connectivity };
   const language = resolveLanguage(services.system.getLanguageTags());
   const sampleData = createSampleData(services.getNow(), language);
 
@@ -30,8 +32,9 @@ export async function createPhoneServices(): Promise<Services> {
       { name: 'Data: sample trips', callback: () => reinstall(sampleData) },
       ...fakeWeatherModes.map((mode) => ({
         name: `Weather: ${mode}`,
-        callback: () => (weatherSource.mode = mode),
+        callback: () => network.connect(mode),
       })),
+      { name: 'Weather: offline', callback: network.disconnect },
     ].map((item) => ({ ...item, shouldCollapse: true })),
   );
   return services;

@@ -1,3 +1,4 @@
+import * as DialogPrimitive from '@rn-primitives/dialog';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
@@ -7,12 +8,13 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { IconButton, Text } from '~/components/ui';
+import { cardClasses, compactFontScale, IconButton, Overlay, Text } from '~/components/ui';
 import { parseCalendarDate, toCalendarDate } from '~/lib/calendarDate';
 import { formatDate } from '~/lib/format';
 import { cn } from '~/lib/theme/cn';
+import { colorsByScheme } from '~/lib/theme/tokens';
 import type { DatePickerProps } from '~/services';
 
 const labels = {
@@ -26,8 +28,7 @@ function getWeeks(month: Date): Date[][] {
   );
 }
 
-/** An inline month grid, like the one that iOS shows. */
-export function CalendarDatePicker({ value, language, onPick }: DatePickerProps) {
+function MonthGrid({ value, language, onPick }: DatePickerProps) {
   const [month, setMonth] = useState(() => startOfMonth(parseCalendarDate(value)));
   const weeks = getWeeks(month);
 
@@ -51,6 +52,7 @@ export function CalendarDatePicker({ value, language, onPick }: DatePickerProps)
         >
           <Text
             isTabular
+            maxFontSizeMultiplier={compactFontScale}
             color={isSelected ? 'onPrimary' : 'foreground'}
             className={isSelected ? 'font-bold' : 'font-medium'}
           >
@@ -62,9 +64,9 @@ export function CalendarDatePicker({ value, language, onPick }: DatePickerProps)
   }
 
   return (
-    <View className="rounded-tile border border-border bg-card p-1">
+    <View className={cn(cardClasses, 'w-[314px] px-0.5 py-2')}>
       <View className="flex-row items-center pl-3">
-        <Text variant="subheading" className="flex-1">
+        <Text variant="subheading" maxFontSizeMultiplier={compactFontScale} className="flex-1">
           {month.toLocaleDateString(language, { year: 'numeric', month: 'long' })}
         </Text>
         <IconButton
@@ -86,9 +88,10 @@ export function CalendarDatePicker({ value, language, onPick }: DatePickerProps)
             key={day.getDay()}
             variant="caption"
             color="mutedForeground"
-            className="flex-1 text-center uppercase"
+            maxFontSizeMultiplier={compactFontScale}
+            className="flex-1 text-center"
           >
-            {day.toLocaleDateString(language, { weekday: 'short' })}
+            {day.toLocaleDateString(language, { weekday: 'narrow' })}
           </Text>
         ))}
       </View>
@@ -98,5 +101,25 @@ export function CalendarDatePicker({ value, language, onPick }: DatePickerProps)
         </View>
       ))}
     </View>
+  );
+}
+
+/** A modal calendar, like the one that Android shows. Seven 44 px days fit a 320 px screen. */
+export function CalendarDatePicker(props: DatePickerProps) {
+  const { colorScheme, onDismiss } = props;
+  return (
+    <Overlay onClose={onDismiss}>
+      <View className="flex-1 items-center justify-center">
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colorsByScheme[colorScheme].scrim }]}
+        />
+        <DialogPrimitive.Content>
+          <MonthGrid {...props} />
+        </DialogPrimitive.Content>
+      </View>
+    </Overlay>
   );
 }

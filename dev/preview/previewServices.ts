@@ -5,13 +5,8 @@ import { resolveLanguage } from '~/lib/i18n/language';
 import type { KeyValueStorage } from '~/lib/storage/keyValueStorage';
 import type { Services } from '~/services';
 
-import {
-  createFakeConnectivity,
-  createFakeHaptics,
-  createFakeLocation,
-  createFakeSystem,
-} from '../fakes/fakeDevice';
-import { createFakeWeatherSource } from '../fakes/fakeWeatherSource';
+import { createFakeHaptics, createFakeLocation, createFakeSystem } from '../fakes/fakeDevice';
+import { createFakeNetwork } from '../fakes/fakeNetwork';
 import { installData, isStorageEmpty } from '../installData';
 import { createSampleData } from '../samples';
 import type { SeedData } from '../seed';
@@ -48,18 +43,12 @@ function createStorage(fault: PreviewOptions['storage']): KeyValueStorage {
 }
 
 function createNetworkServices(options: PreviewOptions, getNow: () => Date) {
-  const connectivity = createFakeConnectivity();
-  const weatherSource = createFakeWeatherSource(getNow);
-
-  function setConnected(isConnected: boolean) {
-    weatherSource.mode = isConnected ? options.weather : 'fail';
-    connectivity.setConnected(isConnected);
-  }
-
-  setConnected(!options.offline);
-  window.addEventListener('online', () => setConnected(true));
-  window.addEventListener('offline', () => setConnected(false));
-  return { connectivity, weatherSource };
+  const { services, connect, disconnect } = createFakeNetwork(getNow);
+  if (options.offline) disconnect();
+  else connect(options.weather);
+  window.addEventListener('online', () => connect(options.weather));
+  window.addEventListener('offline', disconnect);
+  return services;
 }
 
 export async function createPreviewServices(): Promise<Services> {
