@@ -1,7 +1,8 @@
 import { createStarterGearItem, starterItems } from '~/features/gear/util/starterGear';
 
-import { buildGearItem, buildItem, buildPlanRecord } from '../builders';
+import { buildChecklist, buildGearItem, buildItem, buildPlanRecord } from '../builders';
 import { fillField, openApp, tap } from '../e2e/preview';
+import { longNames } from './longText';
 import { defineScenario } from './scenario';
 
 function buildLibrary(t) {
@@ -33,6 +34,8 @@ defineScenario('checklist', async ({ page, t, language, capture }) => {
   await tap(page, t('common.moreActions'));
   await capture('checklist-menu');
   await page.getByRole('dialog').getByLabel(t('checklist.addOneOff')).tap();
+  await tap(page, t('checklist.entry.add'));
+  await capture('checklist-one-off-error');
   const oneOffName = language === 'en' ? 'Marshmallows and skewers for the kids' : '棉花糖';
   await fillField(page, t('gear.form.name'), oneOffName);
   await tap(page, t('gear.categories.kitchen'), 'radio');
@@ -51,4 +54,18 @@ defineScenario('checklist', async ({ page, t, language, capture }) => {
   await tap(page, t('checklist.markReady'));
   await tap(page, t('checklist.filters.unpacked'), 'radio');
   await capture('checklist-ready');
+});
+
+defineScenario('checklist with long text', async ({ page, t, language, capture }) => {
+  const name = longNames[language].name.slice(0, 40).trim();
+  const checklists = [buildChecklist({ entries: [{ name, quantity: 99 }] })];
+  await openApp(page, { data: { plans: [buildPlanRecord(longNames[language])], checklists } });
+  await page.getByRole('button', { name: t('plans.card.checklist', longNames[language]) }).tap();
+  await capture('checklist-long-text');
+
+  await tap(page, t('checklist.editEntry', { name }));
+  await capture('checklist-entry-edit');
+  await fillField(page, t('gear.form.quantity'), '0');
+  await tap(page, t('common.save'));
+  await capture('checklist-entry-error');
 });

@@ -1,6 +1,7 @@
-import { buildDiaryEntry, buildPlanRecord } from '../builders';
+import { buildDiaryEntry, buildItem, buildPlan, buildPlanRecord } from '../builders';
 import { pickPhotos } from '../e2e/photos';
 import { fillField, openApp, tap } from '../e2e/preview';
+import { longNames } from './longText';
 import { defineScenario } from './scenario';
 
 async function openFirstEntry(page) {
@@ -32,6 +33,7 @@ defineScenario('diary', async ({ page, t, capture }) => {
   await tap(page, t('diary.entry.delete'));
   await capture('diary-delete');
   await tap(page, t('common.cancel'));
+  await capture('diary-entry-end');
   await tap(page, t('common.back'));
   await capture('diary-list');
 });
@@ -56,4 +58,14 @@ defineScenario('imported diary entry', async ({ page, t, capture }) => {
   await capture('diary-list-imported');
   await openFirstEntry(page);
   await capture('diary-entry-imported');
+});
+
+defineScenario('diary with long text', async ({ page, t, language, capture }) => {
+  const planSnapshot = { plan: buildPlan(longNames[language]), items: [buildItem()] };
+  const notes = longNames[language].name.repeat(33);
+  await openApp(page, { data: { diary: [buildDiaryEntry({ planSnapshot, notes, rating: 5 })] } });
+  await tap(page, t('common.tabs.diary'), 'tab');
+  await capture('diary-list-long-text');
+  await openFirstEntry(page);
+  await capture('diary-entry-long-text');
 });

@@ -14,6 +14,10 @@ defineScenario('storage failures', async ({ page, t, capture }) => {
   });
   await tap(page, t('common.retry'));
   await capture('failure-unreadable-records');
+
+  await tap(page, t('common.tabs.settings'), 'tab');
+  await tap(page, t('backup.export.action'));
+  await capture('failure-export-omissions');
 });
 
 defineScenario('full disk', async ({ page, t, capture }) => {

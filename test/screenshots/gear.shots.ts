@@ -1,3 +1,5 @@
+import { createStarterGearItem, starterItems } from '~/features/gear/util/starterGear';
+
 import { buildGearItem } from '../builders';
 import { fillField, openApp, tap } from '../e2e/preview';
 import { createTouchscreen, getCenter } from '../e2e/touch';
@@ -50,6 +52,9 @@ defineScenario('gear form', async ({ page, t, language, capture }) => {
   await openApp(page, { data: { gear: [gearItem] } });
   await tap(page, t('common.tabs.gear'), 'tab');
   await capture('gear-longest-text');
+  await tap(page, name);
+  await capture('gear-form-edit');
+  await tap(page, t('common.back'));
 
   await tap(page, t('gear.add'));
   await capture('gear-form-new');
@@ -65,4 +70,14 @@ defineScenario('gear form', async ({ page, t, language, capture }) => {
   await tap(page, t('common.back'));
   await page.getByText(t('common.discard.title')).waitFor();
   await capture('gear-form-discard');
+});
+
+defineScenario('starter set with everything owned', async ({ page, t, capture }) => {
+  const gear = Object.entries(starterItems).flatMap(([category, items]) =>
+    items.map((item) => createStarterGearItem(item, buildGearItem({ category }), t)),
+  );
+  await openApp(page, { data: { gear } });
+  await tap(page, t('common.tabs.gear'), 'tab');
+  await tap(page, t('gear.starter.open'));
+  await capture('gear-starter-all-owned');
 });

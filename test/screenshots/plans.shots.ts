@@ -1,8 +1,7 @@
 import { buildDiaryEntry, buildPlanRecord } from '../builders';
 import { fillField, openApp, tap } from '../e2e/preview';
+import { longNames } from './longText';
 import { defineScenario } from './scenario';
-
-const longName = 'The long Dragon Boat weekend with all three families, 2028';
 
 async function scrollTo(page, name) {
   await page
@@ -23,19 +22,30 @@ defineScenario('plans list', async ({ page, t, capture }) => {
   await capture('plans-delete');
 });
 
-defineScenario('plans with long text', async ({ page, t, capture }) => {
+defineScenario('plans with long text', async ({ page, t, language, capture }) => {
   const plans = [1, 2].map((index) =>
     buildPlanRecord({
       id: `22222222-2222-4222-8222-22222222222${index}`,
-      name: longName,
-      siteName: 'Upper Cedar Ridge Riverside Campground, terrace B, pitch 12',
+      ...longNames[language],
       tripDate: `202${6 + index}-06-20`,
       status: 'ready',
     }),
   );
-  const diary = [buildDiaryEntry({ rating: 4, notes: longName, visitDate: '2026-06-20' })];
+  const { name } = longNames[language];
+  const diary = [buildDiaryEntry({ rating: 4, notes: name, visitDate: '2026-06-20' })];
   await openApp(page, { data: { plans, diary } });
   await capture('plans-long-text');
+
+  const menuButton = page.getByRole('button', { name: t('plans.card.menu', { name }) }).first();
+  await menuButton.tap();
+  await tap(page, t('common.delete'));
+  await capture('plans-delete-long-text');
+  await tap(page, t('common.cancel'));
+  await menuButton.tap();
+  await tap(page, t('plans.menu.edit'));
+  await capture('plan-form-edit');
+  await tap(page, t('common.back'));
+
   await tap(page, t('plans.filters.archived'), 'radio');
   await capture('plans-filter-empty');
 });
@@ -54,9 +64,13 @@ defineScenario('new plan', async ({ page, t, capture }) => {
   await tap(page, t('plans.create'));
   await capture('plan-form-new');
   await tap(page, t('common.save'));
+  await capture('plan-form-name-error');
   await page.getByRole('button', { name: t('plans.form.tripDate') }).tap();
   await capture('plan-form-date');
+  await page.keyboard.press('Escape');
   await tap(page, t('plans.location.useCurrent'));
+  await scrollTo(page, t('plans.location.title'));
+  await capture('plan-form-location-denied');
   await fillField(page, t('plans.location.lat'), '95');
   await fillField(page, t('plans.location.text'), 'https://maps.app.goo.gl/Ab3dE9');
   await scrollTo(page, t('plans.location.title'));
