@@ -1,7 +1,6 @@
 import { doBoundsOverlap } from '~/lib/geometry/bounds';
-import { getDistance } from '~/lib/geometry/point';
 
-import { layOutSunMarker, layOutWindMarker, markerRadiusPx } from '../util/markerLayout';
+import { layOutPinLabel, layOutSunMarker, layOutWindMarker } from '../util/markerLayout';
 
 const area = { x: 0, y: 0, width: 340, height: 300 };
 const bearingsDeg = Array.from({ length: 36 }, (_, index) => index * 10);
@@ -57,13 +56,51 @@ it("keeps the wind's text off the north arrow from every direction", () => {
   ).toEqual([]);
 });
 
-it('moves the wind marker aside when the sun is in the same direction', () => {
+it('keeps the wind marker off a sun marker in the same direction', () => {
+  const overlappingBearings = bearingsDeg.filter((azimuthDeg) => {
+    const sunMarkerBounds = layOutSunMarker({ azimuthDeg, elevationDeg: 30 }, 0, area).bounds;
+    const { bounds, labelBounds } = layOutWind(azimuthDeg, { sunMarkerBounds });
+    return (
+      doBoundsOverlap(bounds, sunMarkerBounds) || doBoundsOverlap(labelBounds, sunMarkerBounds)
+    );
+  });
+
+  expect(overlappingBearings).toEqual([]);
+});
+
+it('moves the sun marker off an obstacle', () => {
   const sunPosition = { azimuthDeg: 270, elevationDeg: 30 };
+  const obstacle = layOutSunMarker(sunPosition, 0, area).bounds;
 
-  const distancePx = getDistance(
-    layOutWind(270, { sunPosition }).center,
-    layOutSunMarker(sunPosition, 0, area).center,
-  );
+  const { bounds } = layOutSunMarker(sunPosition, 0, area, [obstacle]);
 
-  expect(distancePx).toBeGreaterThan(2 * markerRadiusPx);
+  expect(doBoundsOverlap(bounds, obstacle)).toBe(false);
+});
+
+it("moves the wind's text off an obstacle", () => {
+  const obstacle = layOutWind(45).labelBounds;
+
+  const { labelBounds } = layOutWind(45, { obstacles: [obstacle] });
+
+  expect(doBoundsOverlap(labelBounds, obstacle)).toBe(false);
+});
+
+it('leaves a marker at its source when every position is covered alike', () => {
+  const obstacle = { minX: -1000, minY: -1000, maxX: 1000, maxY: 1000 };
+
+  const { center } = layOutSunMarker({ azimuthDeg: 270, elevationDeg: 30 }, 0, area, [obstacle]);
+
+  expect(center.y).toBeCloseTo(area.height / 2);
+});
+
+it("puts a pin's label below it when an obstacle lies above", () => {
+  const obstacle = { minX: 160, minY: 120, maxX: 180, maxY: 135 };
+
+  expect(layOutPinLabel('2 h', { x: 170, y: 150 }, area, [obstacle]).minY).toBeGreaterThan(150);
+});
+
+it("keeps a pin's label inside the area at a corner", () => {
+  const { minX, minY } = layOutPinLabel('6 h 50 min of sun', { x: 2, y: 2 }, area, []);
+
+  expect(Math.min(minX, minY)).toBeGreaterThanOrEqual(0);
 });

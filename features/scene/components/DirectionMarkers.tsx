@@ -7,6 +7,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint } from '~/lib/format';
 import { toScreenAngle } from '~/lib/geometry/angle';
+import type { Bounds } from '~/lib/geometry/bounds';
 
 import { uniteBounds } from '../util/bounds';
 import {
@@ -29,6 +30,8 @@ interface MarkerProps {
   northBearing: number;
   /** The visible part of the canvas, in the parent's pixels. */
   area: ScreenRect;
+  /** What the marker moves aside for, in the parent's pixels. */
+  obstacles?: readonly Bounds[];
 }
 
 function MarkerShape({
@@ -59,10 +62,11 @@ export function SunMarker({
   solarPosition,
   northBearing,
   area,
+  obstacles,
 }: MarkerProps & { solarPosition: SolarPosition }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const layout = layOutSunMarker(solarPosition, northBearing, area);
+  const layout = layOutSunMarker(solarPosition, northBearing, area, obstacles);
   if (!layout) return null;
   const label = t('scene.sunMarker', {
     sunDirection: formatCompassPoint(solarPosition.azimuthDeg, t),
@@ -75,17 +79,15 @@ export function SunMarker({
   );
 }
 
-/** On the upwind side of `area`, pointing downwind. It moves aside for a marker of `sunPosition`. */
+/** On the upwind side of `area`, pointing downwind. */
 export function WindMarker({
   wind,
-  northBearing,
-  area,
-  sunPosition,
-}: MarkerProps & { wind: Wind; sunPosition?: SolarPosition | null }) {
+  ...placement
+}: MarkerProps & { wind: Wind; sunMarkerBounds?: Bounds }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const text = formatWind(wind, useSetting('windUnit'), t);
-  const layout = layOutWindMarker({ fromDeg: wind.fromDeg, text, northBearing, area, sunPosition });
+  const layout = layOutWindMarker({ fromDeg: wind.fromDeg, text, ...placement });
   const label = t('scene.windMarker', {
     direction: formatCompassPoint(wind.fromDeg + 180, t),
     wind: text,

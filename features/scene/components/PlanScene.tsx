@@ -9,6 +9,7 @@ import { formatWind, type Wind } from '~/features/weather';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Point } from '~/lib/geometry/point';
+import { getItemName } from '~/lib/items/itemName';
 
 import {
   compassInsetPx,
@@ -16,6 +17,7 @@ import {
   layOutSunMarker,
   layOutWindMarker,
 } from '../util/markerLayout';
+import { getMarkerObstacles } from '../util/obstacles';
 import {
   fitViewport,
   getPixelsPerMetre,
@@ -78,25 +80,27 @@ export function PlanScene(props: PlanSceneProps) {
   const transform = getViewportTransform(viewport);
   const shadowProps = solarPosition && { items, solarPosition, northBearing };
   const sunPosition = props.showSunMarker ? solarPosition : null;
+  const obstacles = props.showLabels
+    ? getMarkerObstacles(items, viewport, (item) => getItemName(item, t))
+    : [];
+  const markerProps = { northBearing, area, obstacles };
+  const sunMarkerBounds = sunPosition
+    ? layOutSunMarker(sunPosition, northBearing, area, obstacles)?.bounds
+    : undefined;
 
   function getOverlayBounds() {
-    const sunMarker = sunPosition && layOutSunMarker(sunPosition, northBearing, area);
     const windMarker =
       wind &&
       layOutWindMarker({
         ...wind,
+        ...markerProps,
         text: formatWind(wind, windUnit, t),
-        northBearing,
-        area,
-        sunPosition,
+        sunMarkerBounds,
       });
     const compassBounds = props.showCompass ? getCompassBounds(area, zoom) : [];
-    return [
-      ...compassBounds,
-      sunMarker?.bounds,
-      windMarker?.bounds,
-      windMarker?.labelBounds,
-    ].flatMap((bounds) => (bounds ? toPlanBounds(bounds, viewport) : []));
+    return [...compassBounds, sunMarkerBounds, windMarker?.bounds, windMarker?.labelBounds].flatMap(
+      (bounds) => (bounds ? toPlanBounds(bounds, viewport) : []),
+    );
   }
 
   return (
@@ -131,17 +135,8 @@ export function PlanScene(props: PlanSceneProps) {
             )}
           </G>
         </SceneSvg>
-        {sunPosition && (
-          <SunMarker solarPosition={sunPosition} northBearing={northBearing} area={area} />
-        )}
-        {wind && (
-          <WindMarker
-            wind={wind}
-            northBearing={northBearing}
-            area={area}
-            sunPosition={sunPosition}
-          />
-        )}
+        {sunPosition && <SunMarker solarPosition={sunPosition} {...markerProps} />}
+        {wind && <WindMarker wind={wind} sunMarkerBounds={sunMarkerBounds} {...markerProps} />}
         {props.showCompass && (
           <View
             className="absolute inset-0 items-start justify-between"

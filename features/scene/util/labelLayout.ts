@@ -49,7 +49,7 @@ function needsLabel(item: PlacedItem): boolean {
 }
 
 /** True when a label would hide most of an item with these pixel bounds. */
-function isSmall({ minX, minY, maxX, maxY }: Bounds): boolean {
+export function isSmall({ minX, minY, maxX, maxY }: Bounds): boolean {
   return maxY - minY < 2 * labelHeightPx || maxX - minX < 1.5 * labelHeightPx;
 }
 

@@ -1,19 +1,15 @@
 import type { SolarPosition } from '~/features/sun/util/solarPosition';
-import {
-  getAngleDifference,
-  getDirection,
-  normalizeDegrees,
-  rotatePoint,
-  toScreenAngle,
-} from '~/lib/geometry/angle';
-import { expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
+import { getDirection, rotatePoint, toScreenAngle } from '~/lib/geometry/angle';
+import { doBoundsOverlap, expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
 import { addPoints, scalePoint, type Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
+import { containsBounds } from './bounds';
 import { getScaleBarLength } from './grid';
 import { getLabelBounds, getLabelWidth, labelHeightPx } from './labelLayout';
+import { findClearestCandidate } from './obstacles';
 import { formatPoint } from './svgPath';
-import type { ScreenRect } from './viewport';
+import { getRectBounds, type ScreenRect } from './viewport';
 
 // Everything here is in screen pixels. A source angle is the screen angle that the sunlight or the
 // wind comes from.
@@ -29,7 +25,9 @@ const arrowHeadSizePx = 7;
 const markerInsetXPx = 26;
 /** Leaves room for the wind's text above or below its marker. */
 const markerInsetYPx = 48;
-const minMarkerSeparationDeg = 38;
+/** How far a marker may move along its ellipse to clear an obstacle, nearest first. */
+const markerShiftsDeg = [0, 9, -9, 18, -18, 27, -27, 36, -36, 45, -45] as const;
+const pinLabelGapPx = 12;
 const streakSpacingPx = 54;
 const streakLengthPx = 20;
 
@@ -57,27 +55,12 @@ function getMarkerCenter(angleDeg: number, area: ScreenRect): Point {
   return addPoints(areaCenter, scalePoint(direction, distancePx));
 }
 
-function moveAwayFrom(angleDeg: number, occupiedAngleDeg: number): number {
-  if (getAngleDifference(angleDeg, occupiedAngleDeg) >= minMarkerSeparationDeg) return angleDeg;
-  const isClockwise = normalizeDegrees(angleDeg - occupiedAngleDeg) < 180;
-  return occupiedAngleDeg + (isClockwise ? minMarkerSeparationDeg : -minMarkerSeparationDeg);
-}
-
 /**
- * A disc on the source's side of `area`, with an arrow that points away from the source. Near
- * another marker at `occupiedAngleDeg`, the disc moves aside and the arrow keeps its direction.
+ * A disc on the source's side of `area`, with an arrow that points away from the source. `shiftDeg`
+ * moves the disc, and the arrow keeps its direction.
  */
-function layOutMarker(
-  sourceAngleDeg: number,
-  area: ScreenRect,
-  occupiedAngleDeg?: number,
-): MarkerLayout {
-  const center = getMarkerCenter(
-    occupiedAngleDeg === undefined
-      ? sourceAngleDeg
-      : moveAwayFrom(sourceAngleDeg, occupiedAngleDeg),
-    area,
-  );
+function layOutMarker(sourceAngleDeg: number, shiftDeg: number, area: ScreenRect): MarkerLayout {
+  const center = getMarkerCenter(sourceAngleDeg + shiftDeg, area);
   const arrowAngleDeg = sourceAngleDeg + 180;
   const offsetAlongArrow = (distancePx: number) =>
     addPoints(center, scalePoint(getDirection(arrowAngleDeg), distancePx));
@@ -114,27 +97,78 @@ function getMarkerLabelBounds(
   return getLabelBounds(text, { x, y });
 }
 
-/** Null when the sun is at or below the horizon. */
+/** Moves aside for `obstacles`. Null when the sun is at or below the horizon. */
 export function layOutSunMarker(
   { azimuthDeg, elevationDeg }: SolarPosition,
   northBearing: number,
   area: ScreenRect,
+  obstacles: readonly Bounds[] = [],
 ): MarkerLayout | null {
-  return elevationDeg > 0 ? layOutMarker(toScreenAngle(azimuthDeg, northBearing), area) : null;
+  if (elevationDeg <= 0) return null;
+  const layOut = (shiftDeg: number) =>
+    layOutMarker(toScreenAngle(azimuthDeg, northBearing), shiftDeg, area);
+  return layOut(
+    findClearestCandidate(markerShiftsDeg, (shiftDeg) => [layOut(shiftDeg).bounds], obstacles),
+  );
 }
 
+/** Moves aside for `obstacles`, and covers any of them rather than the sun's marker. */
 export function layOutWindMarker(input: {
   fromDeg: number;
   text: string;
   northBearing: number;
   area: ScreenRect;
-  sunPosition?: SolarPosition | null;
+  obstacles?: readonly Bounds[];
+  sunMarkerBounds?: Bounds;
 }): MarkerLayout & { labelBounds: Bounds } {
-  const { fromDeg, text, northBearing, area, sunPosition } = input;
+  const { fromDeg, text, northBearing, area, obstacles = [], sunMarkerBounds } = input;
   const sourceAngleDeg = toScreenAngle(fromDeg, northBearing);
-  const sunAngleDeg = sunPosition ? toScreenAngle(sunPosition.azimuthDeg, northBearing) : undefined;
-  const layout = layOutMarker(sourceAngleDeg, area, sunAngleDeg);
-  return { ...layout, labelBounds: getMarkerLabelBounds(text, layout, sourceAngleDeg, area) };
+
+  function layOut(shiftDeg: number) {
+    const layout = layOutMarker(sourceAngleDeg, shiftDeg, area);
+    return { ...layout, labelBounds: getMarkerLabelBounds(text, layout, sourceAngleDeg, area) };
+  }
+
+  function getCoveredBounds(shiftDeg: number) {
+    const { bounds, labelBounds } = layOut(shiftDeg);
+    return [bounds, labelBounds];
+  }
+
+  const [nearestShiftDeg = 0, ...otherShiftsDeg] = markerShiftsDeg.filter(
+    (shiftDeg) =>
+      !sunMarkerBounds ||
+      !getCoveredBounds(shiftDeg).some((bounds) => doBoundsOverlap(bounds, sunMarkerBounds)),
+  );
+  return layOut(
+    findClearestCandidate([nearestShiftDeg, ...otherShiftsDeg], getCoveredBounds, obstacles),
+  );
+}
+
+/** The bounds of `text` above, below or beside `pin`, whichever is inside `area` and clearest. */
+export function layOutPinLabel(
+  text: string,
+  pin: Point,
+  area: ScreenRect,
+  obstacles: readonly Bounds[],
+): Bounds {
+  const halfWidthPx = getLabelWidth(text) / 2;
+  const offsetYPx = labelHeightPx / 2 + pinLabelGapPx;
+  const offsetXPx = halfWidthPx + pinLabelGapPx;
+  const x = clamp(pin.x, area.x + halfWidthPx + 6, area.x + area.width - halfWidthPx - 6);
+  const areaBounds = getRectBounds(area);
+  const [first, ...others] = [
+    { x, y: pin.y - offsetYPx },
+    { x, y: pin.y + offsetYPx },
+    { x: pin.x + offsetXPx, y: pin.y },
+    { x: pin.x - offsetXPx, y: pin.y },
+  ]
+    .map((center) => getLabelBounds(text, center))
+    .filter((bounds) => containsBounds(areaBounds, bounds));
+  // The label of a pin that was panned out of view follows it.
+  if (!first || !containsBounds(areaBounds, getBounds([pin]))) {
+    return getLabelBounds(text, { x: pin.x, y: pin.y - offsetYPx });
+  }
+  return findClearestCandidate([first, ...others], (bounds) => [bounds], obstacles);
 }
 
 /** The corners of `area` that the north arrow and the scale bar take. */

@@ -10,6 +10,7 @@ import { getRotateHandleStem } from '../../util/handles';
 import { getActiveNotes, layOutNotes } from '../../util/itemNotes';
 import { getDraggedItemId, getSelectedItem, isEditingOutline } from '../../util/selectors';
 import { rotateHandleRadiusPx } from '../../util/touchTolerances';
+import { useReadingPin } from '../sun/useReadingPin';
 import { useWindMarker } from '../weather/useWindMarker';
 import { ScreenSpace } from './ScreenSpace';
 
@@ -37,6 +38,7 @@ export function CanvasLabels() {
   const activeItemId = useEditor(getDraggedItemId) ?? selectedItem?.id;
   const isOutlineMode = useEditor(isEditingOutline);
   const windMarkerBounds = useWindMarker()?.coveredBounds ?? [];
+  const readingBounds = useReadingPin()?.coveredBounds ?? [];
   // The edge lengths take the labels' place.
   if (isOutlineMode) return null;
 
@@ -50,6 +52,7 @@ export function CanvasLabels() {
   const obstacles = [
     ...noteBounds,
     ...windMarkerBounds,
+    ...readingBounds,
     ...activeNotes.map(({ bounds }) => bounds),
   ].map((bounds) => toPlanBounds(bounds, viewport));
   if (selectedItem) obstacles.push(...getSelectionBounds(selectedItem, viewport.zoom));

@@ -5,6 +5,7 @@ import { getDaylight, getSolarPosition, toSunTime, type SolarPosition } from '~/
 import { getCoordinates } from '~/lib/coordinates';
 
 import { useEditor, useRestingItems } from '../../hooks/useEditor';
+import { useMarkerObstacles } from '../../hooks/useMarkerObstacles';
 import { getDraftItem } from '../../util/selectors';
 import { useSunSite } from './useSunSite';
 
@@ -51,5 +52,8 @@ export function CanvasItemShade() {
 export function CanvasSunMarker() {
   const sun = useDrawnSun();
   const area = useEditor((state) => state.visibleArea);
-  return sun && <SunMarker {...sun} area={area} />;
+  // During Play the marker sweeps evenly and avoids nothing.
+  const isResting = useEditor((state) => state.sweepTimeMs === null);
+  const obstacles = useMarkerObstacles(sun !== null && isResting);
+  return sun && <SunMarker {...sun} area={area} obstacles={obstacles} />;
 }

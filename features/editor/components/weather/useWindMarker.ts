@@ -6,6 +6,7 @@ import { doBoundsOverlap, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
 import { useEditor } from '../../hooks/useEditor';
+import { useMarkerObstacles } from '../../hooks/useMarkerObstacles';
 import type { EditorState } from '../../model/editorState';
 import { getActiveSheet, getSelectedItem } from '../../util/selectors';
 import { getPlanArea } from '../../util/viewportEdits';
@@ -35,6 +36,7 @@ export function useWindMarker() {
   const wind = useEditor((state) => (hasWindMarker(state) ? state.wind : null));
   const northBearing = useEditor((state) => state.details.northBearing);
   const planArea = useEditor(getPlanArea);
+  const obstacles = useMarkerObstacles(Boolean(wind));
 
   const area = { ...planArea, width: planArea.width - buttonColumnWidthPx };
   const layout =
@@ -44,10 +46,13 @@ export function useWindMarker() {
       text: formatWind(wind, windUnit, t),
       northBearing,
       area,
+      obstacles,
     });
   const coveredBounds = layout ? [layout.bounds, layout.labelBounds] : [];
   const isCoveringItem = useEditor((state) =>
     coveredBounds.some((bounds) => coversEditedItem(state, bounds)),
   );
-  return wind && !isCoveringItem ? { props: { wind, northBearing, area }, coveredBounds } : null;
+  return wind && !isCoveringItem
+    ? { props: { wind, northBearing, area, obstacles }, coveredBounds }
+    : null;
 }
