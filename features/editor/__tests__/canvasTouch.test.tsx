@@ -110,6 +110,12 @@ it('returns to the fitted view with the refit button', async () => {
   expect(getCanvasView()).toEqual(fittedView);
 });
 
+it('has no refit button over a fitted plan', async () => {
+  await openEditor({ items: [tent] });
+
+  expect(screen.queryByRole('button', { name: 'Fit the plan to the screen' })).toBeNull();
+});
+
 it('leaves no edit when the system cancels a drag', async () => {
   const services = await openEditor({ items: [tent] });
 

@@ -11,7 +11,6 @@ import { NorthArrow, ScaleBar } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorActions, useEditorStore } from '../../hooks/useEditor';
-import { isEditingOutline } from '../../util/selectors';
 import { hasModeControl } from '../../util/viewportEdits';
 import { floatingShadow } from './floatingShadow';
 
@@ -57,8 +56,8 @@ export function CanvasControls() {
   const zoom = useEditor((state) => state.viewport.zoom);
   const height = useEditor((state) => state.visibleArea.height);
   const isModeControlShown = useEditor(hasModeControl);
-  // On a small screen the button would cover a vertex of a fitted outline.
-  const isFitButtonShown = useEditor((state) => !(state.isFitted && isEditingOutline(state)));
+  // The button would cover a corner of a fitted plan.
+  const isFitButtonShown = useEditor((state) => !state.isFitted);
 
   return (
     <View
