@@ -25,14 +25,20 @@ export function OfflineNotice({ cache }: { cache: WeatherCache }) {
   );
 }
 
+function NoticeButton(props: { label: string; onPress: () => void }) {
+  return <Button {...props} variant="outline" size="small" className="my-1 mr-1 max-w-[40%]" />;
+}
+
 interface CoverageNoticeProps {
   days: ForecastDay[];
   tripDate: string;
+  onChangeDate: () => void;
   onSetManualWind: () => void;
 }
 
 /** Explains why `days` does not include the trip day. Renders nothing when it does. */
-export function CoverageNotice({ days, tripDate, onSetManualWind }: CoverageNoticeProps) {
+export function CoverageNotice(props: CoverageNoticeProps) {
+  const { days, tripDate, onChangeDate, onSetManualWind } = props;
   const { t, language } = useTranslation();
   const now = useServices().getNow();
   const coverage = getTripCoverage(days, tripDate, now);
@@ -44,6 +50,7 @@ export function CoverageNotice({ days, tripDate, onSetManualWind }: CoverageNoti
         tone="mutedForeground"
         message={t('weather.status.pastTrip')}
         detail={t('weather.status.pastTripDetail')}
+        action={<NoticeButton label={t('weather.status.changeDate')} onPress={onChangeDate} />}
       />
     );
   }
@@ -61,15 +68,7 @@ export function CoverageNotice({ days, tripDate, onSetManualWind }: CoverageNoti
             })
           : t('weather.status.beyondOldForecastDetail')
       }
-      action={
-        <Button
-          label={t('weather.manual.openShort')}
-          variant="outline"
-          size="small"
-          onPress={onSetManualWind}
-          className="my-1 mr-1 max-w-[40%]"
-        />
-      }
+      action={<NoticeButton label={t('weather.manual.openShort')} onPress={onSetManualWind} />}
     />
   );
 }

@@ -28,12 +28,12 @@ interface WeatherPanelProps {
   items: readonly PlacedItem[];
   onWindChange: (wind: PlanWind | undefined) => void;
   onRotateItems: (rotations: ShelterRotation[]) => void;
-  onAddLocation: () => void;
+  onEditPlan: () => void;
 }
 
 /** The content of the Weather sheet. Its parent limits the height, and the lower part scrolls. */
 export function WeatherPanel(props: WeatherPanelProps) {
-  const { plan, items, onWindChange, onRotateItems, onAddLocation } = props;
+  const { plan, items, onWindChange, onRotateItems, onEditPlan } = props;
   const { wind, tripDate, northBearing } = plan;
   const { height, fontScale } = useWindowDimensions();
   const forecast = useForecast(plan);
@@ -68,7 +68,12 @@ export function WeatherPanel(props: WeatherPanelProps) {
   );
   const overview = cache && (
     <View className="gap-2 pb-1">
-      <CoverageNotice days={days} tripDate={tripDate} onSetManualWind={showManualControls} />
+      <CoverageNotice
+        days={days}
+        tripDate={tripDate}
+        onChangeDate={onEditPlan}
+        onSetManualWind={showManualControls}
+      />
       <WindRainChart days={days} plan={plan} />
     </View>
   );
@@ -109,7 +114,7 @@ export function WeatherPanel(props: WeatherPanelProps) {
             <ForecastUnavailable
               status={status}
               onRetry={forecast.refresh}
-              onAddLocation={onAddLocation}
+              onAddLocation={onEditPlan}
               onSetManualWind={showManualControls}
             />
           )}

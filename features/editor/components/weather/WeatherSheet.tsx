@@ -19,7 +19,7 @@ export function WeatherSheet() {
       onRotateItems={(rotations) => {
         if (updateItems(rotations)) haptics.playSuccess();
       }}
-      onAddLocation={openPlanForm}
+      onEditPlan={openPlanForm}
     />
   );
 }

@@ -128,6 +128,14 @@ it('says when the trip is in the past', async () => {
   expect(await screen.findByText('This trip is in the past')).toBeOnTheScreen();
 });
 
+it('leads to the plan form when the trip is in the past', async () => {
+  await openWeather({ plan: { tripDate: '2027-06-18' } });
+
+  await press('Change date');
+
+  expect(await screen.findByText('Trip date')).toBeOnTheScreen();
+});
+
 it('leads to the plan form when there are no coordinates', async () => {
   await openWeather({ plan: { lat: null, lon: null } });
 
