@@ -4,7 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { Button, EmptyState, IconBadge, StackScreen } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
-/** Shown when a diary screen's entry or plan was deleted from a screen above it. */
+/** Shown when a screen's diary entry or plan was deleted from a screen above it. */
 export function MissingRecordScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,14 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 
-import {
-  Button,
-  compactFontScale,
-  EmptyState,
-  IconBadge,
-  StackScreen,
-  Text,
-} from '~/components/ui';
+import { Button, compactFontScale, Text } from '~/components/ui';
 import { diaryRecordType } from '~/features/diary';
 import { planRecordType, type PlanWithItems } from '~/features/plan';
 import { useSharePlanFile } from '~/features/planFile';
@@ -16,6 +8,7 @@ import { ShareImageScreen } from '~/features/shareImage';
 import { useRecord } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
 
+import { MissingRecordScreen } from '../diary/MissingRecordScreen';
 import type { StackRouteProps } from '../navigation/routes';
 
 function SharePlanFileAction({ plan, items }: PlanWithItems) {
@@ -43,21 +36,11 @@ function SharePlanFileAction({ plan, items }: PlanWithItems) {
 }
 
 export function ShareScreen({ route: { params } }: StackRouteProps<'Share'>) {
-  const { t } = useTranslation();
   const planRecord = useRecord(planRecordType, 'planId' in params ? params.planId : undefined);
   const entry = useRecord(diaryRecordType, 'entryId' in params ? params.entryId : undefined);
   const source = planRecord ?? entry?.planSnapshot;
 
-  if (!source) {
-    return (
-      <StackScreen title={t('common.share')}>
-        <EmptyState
-          illustration={<IconBadge icon={MapPinOff} isLarge />}
-          title={t('share.missing')}
-        />
-      </StackScreen>
-    );
-  }
+  if (!source) return <MissingRecordScreen />;
 
   const { plan, items } = source;
   return (

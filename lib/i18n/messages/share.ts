@@ -13,7 +13,6 @@ export const share = defineMessages({
       capture: 'Couldn’t make the image. Free up some space and try again.',
       sharing: 'Couldn’t open the share sheet. Try again.',
     },
-    missing: 'This plan has been deleted',
     image: {
       gridScale: '1 square = 1 m',
       wind: {
@@ -36,7 +35,6 @@ export const share = defineMessages({
       capture: '無法產生圖片。請清出一些儲存空間後再試一次。',
       sharing: '無法開啟分享選單，請再試一次。',
     },
-    missing: '這張配置圖已刪除',
     image: {
       gridScale: '1 格 = 1 m',
       wind: {
