@@ -1,5 +1,7 @@
 import { maxItemCount } from '~/features/plan/model/placedItem';
+import { maxSunOffsetMinutes } from '~/features/plan/model/plan';
 import { closeOutline, deleteVertex, setEdgeLength } from '~/features/plan/util/outlineEdits';
+import { clamp } from '~/lib/math';
 
 import type { EditorAction, Layout } from '../model/editorAction';
 import type { EditorState, OverlaySheet } from '../model/editorState';
@@ -96,7 +98,10 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
     case 'setWind':
       return { ...state, wind: action.wind };
     case 'setSunOffset':
-      return { ...state, sunOffsetMinutes: action.sunOffsetMinutes };
+      return {
+        ...state,
+        sunOffsetMinutes: clamp(action.sunOffsetMinutes, -maxSunOffsetMinutes, maxSunOffsetMinutes),
+      };
     case 'syncRecord':
       return syncRecord(state, action.record, action.previousRecord);
     case 'unlinkDeletedGear':

@@ -7,6 +7,7 @@ import { coordinateSchema, maxItemCount, placedItemSchema } from './placedItem';
 
 export const maxNameLength = 60;
 export const maxWindSpeedMs = 120;
+export const maxSunOffsetMinutes = 720;
 
 export const planStatuses = ['draft', 'ready', 'archived'] as const;
 export type PlanStatus = (typeof planStatuses)[number];
@@ -48,7 +49,7 @@ export const planSchema = z.object({
   status: z.enum(planStatuses),
   wind: planWindSchema.optional(),
   /** The chosen sun time as minutes after solar noon, so it stays meaningful on another date. */
-  sunOffsetMinutes: z.number().min(-720).max(720).optional(),
+  sunOffsetMinutes: z.number().min(-maxSunOffsetMinutes).max(maxSunOffsetMinutes).optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
 

@@ -17,6 +17,8 @@ interface PlaybackOptions {
 }
 
 interface Playback {
+  /** The day that `startIndex` and `returnTime` belong to. */
+  steps: readonly Date[];
   isPlaying: boolean;
   /** The step that the run starts or resumes at. */
   startIndex: number;
@@ -28,7 +30,9 @@ interface Playback {
 export function usePlayback({ steps, time, onTimeChange, onSweep }: PlaybackOptions) {
   const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
-  const [playback, setPlayback] = useState<Playback | null>(null);
+  const [latestPlayback, setPlayback] = useState<Playback | null>(null);
+  // The plan's date or location can change during a pause.
+  const playback = latestPlayback?.steps === steps ? latestPlayback : null;
 
   /** Returns false when the day has ended. */
   const showFrame = useEffectEvent(({ startIndex, returnTime }: Playback, elapsedMs: number) => {
@@ -65,6 +69,7 @@ export function usePlayback({ steps, time, onTimeChange, onSweep }: PlaybackOpti
   function play() {
     const stepIndex = steps.findIndex((step) => isEqual(step, time));
     setPlayback({
+      steps,
       isPlaying: true,
       startIndex: playback ? stepIndex : 0,
       returnTime: playback?.returnTime ?? time,

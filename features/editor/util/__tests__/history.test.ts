@@ -47,6 +47,14 @@ it('leaves the wind and the sun time out of the history', () => {
   expect(editor.state).toMatchObject({ wind, sunOffsetMinutes: 120, past: [] });
 });
 
+it('limits the sun time to the range that a plan can store', () => {
+  const editor = createEditor();
+
+  editor.dispatch('setSunOffset', { sunOffsetMinutes: -5000 });
+
+  expect(editor.state.sunOffsetMinutes).toBe(-720);
+});
+
 it('never restores a link to deleted gear', () => {
   const tent = buildItem({ gearId: '22222222-2222-4222-8222-222222222222' });
   const editor = createEditor({ items: [tent] });

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { press } from '~/test/interactions';
+import { leaveEditor } from '~/test/canvas';
+import { fillField, press } from '~/test/interactions';
 import { getShownTime, openSunSheet, slideTo } from '~/test/sunSheet';
 
 async function advanceTime(durationMs) {
@@ -8,9 +9,10 @@ async function advanceTime(durationMs) {
 }
 
 async function playFor(durationMs) {
-  await openSunSheet();
+  const services = await openSunSheet();
   await press('Play the day');
   await advanceTime(durationMs);
+  return services;
 }
 
 it('runs from sunrise', async () => {
@@ -44,4 +46,20 @@ it('returns to the chosen time when the day ends', async () => {
 
   expect(getShownTime()).toHaveTextContent('15:00');
   expect(screen.getByRole('button', { name: 'Play the day' })).toBeOnTheScreen();
+});
+
+it('returns to a time of the new trip date when the date changed during a pause', async () => {
+  const services = await playFor(560);
+  await press('Pause');
+  await press('More actions');
+  await press('Edit details');
+  await press(/^Trip date/);
+  await fillField('Date picker', '2027-06-26');
+  await press('Save');
+
+  await press('Play the day');
+  await advanceTime(10_000);
+
+  expect(getShownTime()).toHaveTextContent('06:00');
+  expect((await leaveEditor(services)).plan.sunOffsetMinutes).toBeCloseTo(-360, -1);
 });
