@@ -5,11 +5,15 @@ import { TextField, type TextFieldProps } from '~/components/ui';
 import type { FieldBinding } from './fieldBinding';
 
 type FormTextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output, string> &
-  Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'>;
+  Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'> & {
+    /** Called after the form has taken `text`. */
+    onEdit?: (text: string, previousText: string) => void;
+  };
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onEdit,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>) {
   const {
@@ -21,7 +25,10 @@ export function FormTextField<Values extends FieldValues, Output>({
       {...fieldProps}
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onEdit?.(text, value);
+      }}
       onBlur={onBlur}
       error={error?.message}
     />

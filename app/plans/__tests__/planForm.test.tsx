@@ -217,6 +217,18 @@ describe('north', () => {
     expect(screen.getByLabelText('North bearing')).toHaveDisplayValue(expectedText);
   });
 
+  it('keeps what was typed while a slow compass reading was pending', async () => {
+    const services = await openNewPlanForm();
+    let resolveHeading;
+    services.location.getTrueHeading = () => new Promise((resolve) => (resolveHeading = resolve));
+    await press('Use compass');
+
+    await fillField('North bearing', '135');
+    await act(async () => resolveHeading({ ok: true, headingDeg: 90 }));
+
+    expect(screen.getByLabelText('North bearing')).toHaveDisplayValue('135');
+  });
+
   it('offers the settings when the compass is refused', async () => {
     const services = await openNewPlanForm();
     services.location.error = 'permissionDenied';

@@ -1,8 +1,10 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
-import { Button, Card, CardTitle, compactFontScale, Text } from '~/components/ui';
+import { Button, Card, CardTitle, compactFontScale, IconButton, Text } from '~/components/ui';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Coordinates } from '~/lib/coordinates';
@@ -24,13 +26,30 @@ const fractionDigits = 6;
 /** iOS's numeric keypads have no minus key; Android's has one. */
 const signedKeyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+/** Its own component, so that a keystroke does not render the whole card. */
+function ClearButton({ control, onPress }: Pick<PlanFormApi, 'control'> & { onPress: () => void }) {
+  const { t } = useTranslation();
+  const text = useWatch({ control, name: 'locationText' });
+  if (text === '') return null;
+  return (
+    <IconButton
+      label={t('common.clear')}
+      icon={X}
+      color="mutedForeground"
+      className="-mr-3"
+      onPress={onPress}
+    />
+  );
+}
+
 export function LocationCard({ form, footer }: { form: PlanFormApi; footer: ReactNode }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { location } = useServices();
   const { control, getValues, setValue, trigger } = form;
-  const { isPending, error, requestReading } = useSensorRequest(() =>
-    location.getCurrentCoordinates(),
+  const { isPending, error, requestReading } = useSensorRequest(
+    () => location.getCurrentCoordinates(),
+    () => getValues(axes).join(),
   );
 
   function setCoordinates(coordinates: Coordinates) {
@@ -47,10 +66,8 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
   }
 
   async function fillCurrentLocation() {
-    const textBeforeRequest = getValues(axes).join();
     const reading = await requestReading();
-    // A slow fix must not replace what the user entered while waiting.
-    if (!reading || getValues(axes).join() !== textBeforeRequest) return;
+    if (!reading) return;
     clearLocationText();
     setCoordinates(reading.coordinates);
   }
@@ -91,6 +108,7 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
         label={t('plans.location.text')}
         placeholder={t('plans.location.textPlaceholder')}
         onEdit={handleLocationTextEdit}
+        trailing={<ClearButton control={control} onPress={clearLocationText} />}
       />
       <View className="gap-1.5">
         <View className="flex-row flex-wrap gap-3">

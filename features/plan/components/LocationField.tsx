@@ -1,8 +1,5 @@
-import X from 'lucide-react-native/icons/x';
-import { useController } from 'react-hook-form';
-
-import { IconButton, TextField, type TextFieldProps } from '~/components/ui';
-import { useTranslation } from '~/hooks/useTranslation';
+import { FormTextField } from '~/components/form';
+import type { TextFieldProps } from '~/components/ui';
 
 import type { PlanFormApi } from '../hooks/usePlanForm';
 import type { Axis } from '../util/coordinates/parseAngle';
@@ -20,40 +17,13 @@ interface LocationFieldProps extends TextFieldProps {
   onEdit: (text: string, isPasted: boolean) => void;
 }
 
-export function LocationField({ control, name, onEdit, ...fieldProps }: LocationFieldProps) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name });
+export function LocationField({ onEdit, ...fieldProps }: LocationFieldProps) {
   return (
-    <TextField
+    <FormTextField
       {...fieldProps}
-      ref={ref}
-      value={value}
-      error={error?.message}
       autoCapitalize="none"
       autoCorrect={false}
-      onBlur={onBlur}
-      onChangeText={(text) => {
-        onChange(text);
-        onEdit(text, isPaste(value, text));
-      }}
-      trailing={
-        name === 'locationText' && value !== '' && <ClearButton onPress={() => onChange('')} />
-      }
-    />
-  );
-}
-
-function ClearButton({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <IconButton
-      label={t('common.clear')}
-      icon={X}
-      color="mutedForeground"
-      className="-mr-3"
-      onPress={onPress}
+      onEdit={(text, previousText) => onEdit(text, isPaste(previousText, text))}
     />
   );
 }

@@ -40,10 +40,13 @@ function NorthNeedle({ bearingDeg }: { bearingDeg: number }) {
   );
 }
 
-export function NorthCard({ form: { control, setValue } }: { form: PlanFormApi }) {
+export function NorthCard({ form: { control, getValues, setValue } }: { form: PlanFormApi }) {
   const { t } = useTranslation();
   const { location, haptics } = useServices();
-  const { isPending, error, requestReading } = useSensorRequest(() => location.getTrueHeading());
+  const { isPending, error, requestReading } = useSensorRequest(
+    () => location.getTrueHeading(),
+    () => getValues('northBearing'),
+  );
   const bearingDeg = roundDegrees(parseNumber(useWatch({ control, name: 'northBearing' })) ?? 0);
 
   function setBearing(valueDeg: number) {
