@@ -54,6 +54,19 @@ it('duplicates a plan as a draft with its own items', async () => {
   expect(screen.getByText('2 plans')).toBeOnTheScreen();
 });
 
+it('duplicates an outline that is not closed yet', async () => {
+  const draftVertices = [
+    { x: 0, y: 0 },
+    { x: 4, y: 0 },
+  ];
+  const services = await renderApp({ plans: [buildPlanRecord({ outline: [], draftVertices })] });
+
+  await chooseMenuAction('Duplicate');
+
+  const [, copy] = await readStoredRecords(services, planRecordType);
+  expect(copy.draftVertices).toEqual(draftVertices);
+});
+
 it('moves an archived plan from Active to Archived', async () => {
   await renderApp({ plans: [buildPlanRecord()] });
 

@@ -2,7 +2,7 @@ import { gearRecordType } from '~/features/gear';
 import { useCollection } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 
-import { planRecordType, type Plan, type PlanWithItems } from '../model/plan';
+import { planRecordType, type Plan, type PlanRecord, type PlanWithItems } from '../model/plan';
 import { applyPlanChanges, copyPlan } from '../util/copyPlan';
 import type { PlanDetails } from '../util/planForm';
 
@@ -38,7 +38,7 @@ export function useUpdatePlan(): (planId: string, changes: Partial<Omit<Plan, 'i
 
 /** The returned function saves a new draft plan with the layout of `source`. */
 export function useCopyPlan(): (
-  source: PlanWithItems,
+  source: PlanWithItems | PlanRecord,
   changes: Partial<Pick<Plan, 'name' | 'tripDate'>>,
 ) => Plan {
   const plans = useCollection(planRecordType);

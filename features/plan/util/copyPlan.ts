@@ -21,7 +21,7 @@ export function applyPlanChanges(plan: Plan, changes: Partial<Plan>): Plan {
  * `gearId` that is not in this device's library.
  */
 export function copyPlan(
-  source: PlanWithItems,
+  source: PlanWithItems | PlanRecord,
   options: {
     generateId: () => string;
     hasGear: (gearId: string) => boolean;
@@ -44,6 +44,6 @@ export function copyPlan(
       id: generateId(),
       planId,
     })),
-    draftVertices: [],
+    draftVertices: 'draftVertices' in source ? source.draftVertices : [],
   };
 }
