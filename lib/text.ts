@@ -3,8 +3,9 @@ export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 }
 
+/** Ignores case and width. 臺 and 台 are interchangeable in Taiwan's place names. */
 export function normalizeForSearch(text: string): string {
-  return text.normalize('NFKC').toLowerCase();
+  return text.normalize('NFKC').toLowerCase().replace(/臺/g, '台');
 }
 
 /** True when each word of `query` occurs in one of `fields`, whatever its case or width. */

@@ -11,3 +11,7 @@ it('matches words in any order, case and width', () => {
 it('requires every word to match', () => {
   expect(matchesSearch('bell tent', ['Dome tent'])).toBe(false);
 });
+
+it('matches both spellings of a Taiwanese place name', () => {
+  expect(matchesSearch('台中', ['臺中 武陵農場'])).toBe(true);
+});
