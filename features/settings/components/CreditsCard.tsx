@@ -4,8 +4,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import Type from 'lucide-react-native/icons/type';
 
 import { Card, CardTitle, ListRow } from '~/components/ui';
-import { useServices } from '~/hooks/useServices';
-import { useToast } from '~/hooks/useToast';
+import { useOpenLink } from '~/hooks/useOpenLink';
 import { useTranslation } from '~/hooks/useTranslation';
 
 const credits = [
@@ -22,12 +21,7 @@ const credits = [
 
 export function CreditsCard() {
   const { t } = useTranslation();
-  const { system } = useServices();
-  const showToast = useToast();
-
-  function openLink(url: string) {
-    system.openUrl(url).catch(() => showToast({ message: t('settings.credits.linkFailed') }));
-  }
+  const openLink = useOpenLink();
 
   return (
     <Card className="gap-1 pb-3">

@@ -44,7 +44,6 @@ export const settings = defineMessages({
       weatherLicence: 'The forecast’s licence. Sunpitch rounds and summarises the data.',
       font: 'Typeface, SIL Open Font License 1.1',
       icons: 'Icons, ISC License',
-      linkFailed: 'Couldn’t open the link. Check that a browser is installed.',
     },
   },
   'zh-TW': {
@@ -90,7 +89,6 @@ export const settings = defineMessages({
       weatherLicence: '預報資料的授權條款。Sunpitch 會將資料四捨五入並彙整。',
       font: '字型，SIL Open Font License 1.1',
       icons: '圖示，ISC License',
-      linkFailed: '無法開啟連結，請確認手機已安裝瀏覽器。',
     },
   },
 });

@@ -46,6 +46,15 @@ it('links the credit to the licence', async () => {
   expect(services.system.openedUrls).toEqual(['https://api.met.no/doc/License']);
 });
 
+it('says so when the licence cannot be opened', async () => {
+  const { system } = await openWeather();
+  jest.spyOn(system, 'openUrl').mockRejectedValue(new Error('No activity handles the URL'));
+
+  await press(/MET Norway · CC BY 4.0/, 'link');
+
+  expect(await screen.findByText(/^Couldn’t open the link/)).toBeOnTheScreen();
+});
+
 it('asks to connect when offline with no cache', async () => {
   await openWeather({ isConnected: false });
 
