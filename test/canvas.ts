@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { planRecordType } from '~/features/plan';
@@ -19,6 +19,13 @@ export async function openEditor(overrides = {}, data = {}, services = undefined
   const appServices = await renderApp({ plans: [record], ...data }, services);
   await openPlan(record.plan.name);
   return appServices;
+}
+
+/** Reports the size of `canvas-area` or `sheet-content`, as the layout engine would. */
+export async function layOutView(testId, height, width = 390) {
+  await fireEvent(screen.getByTestId(testId), 'layout', {
+    nativeEvent: { layout: { width, height } },
+  });
 }
 
 /** Leaves the editor, which saves it, and returns the first plan record in storage. */

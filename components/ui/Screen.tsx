@@ -8,6 +8,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 
 import { Badge } from './Badge';
 import { IconButton } from './Button';
+import { DeferredMount } from './DeferredMount';
 import { compactFontScale, Text } from './Text';
 
 interface ScreenProps {
@@ -30,6 +31,15 @@ export function Screen({ children }: { children: ReactNode }) {
   );
 }
 
+/** Follows the header, so that a tap starts the screen's transition without waiting for it. */
+function ScreenBody({ children }: { children: ReactNode }) {
+  return (
+    <View className="flex-1">
+      <DeferredMount>{children}</DeferredMount>
+    </View>
+  );
+}
+
 /** The root screen of a tab, with a large title. */
 export function TabScreen({ title, badge, actions, children }: ScreenProps & { badge?: string }) {
   return (
@@ -46,7 +56,7 @@ export function TabScreen({ title, badge, actions, children }: ScreenProps & { b
         {badge ? <Badge label={badge} /> : null}
         {actions}
       </View>
-      <View className="flex-1">{children}</View>
+      <ScreenBody>{children}</ScreenBody>
     </Screen>
   );
 }
@@ -104,7 +114,7 @@ export function StackScreen({
         </View>
         {actions}
       </View>
-      <View className="flex-1">{children}</View>
+      <ScreenBody>{children}</ScreenBody>
     </Screen>
   );
 }

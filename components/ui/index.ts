@@ -6,6 +6,7 @@ export { Card, cardClasses, CardTitle } from './Card';
 export { Chip } from './Chip';
 export { ConfirmProvider } from './ConfirmProvider';
 export { DateField } from './DateField';
+export { DeferredMount } from './DeferredMount';
 export { Dial } from './Dial';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';

@@ -1,10 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { planRecordType } from '~/features/plan';
 import { pressAndroidBack } from '~/test/androidBack';
 import { buildItem } from '~/test/builders';
-import { dragCanvas, leaveEditor, openEditor, tapCanvas, toCanvasPixels } from '~/test/canvas';
+import {
+  dragCanvas,
+  getCanvasView,
+  layOutView,
+  leaveEditor,
+  openEditor,
+  tapCanvas,
+  toCanvasPixels,
+} from '~/test/canvas';
 import { fillField, press } from '~/test/interactions';
 import { readStoredRecords } from '~/test/renderApp';
 
@@ -95,16 +103,10 @@ describe('the sheet', () => {
   const canvasHeightPx = 600;
   const handleHeightPx = 22;
 
-  async function layOut(testId, height) {
-    await fireEvent(screen.getByTestId(testId), 'layout', {
-      nativeEvent: { layout: { width: 390, height } },
-    });
-  }
-
   async function openWithSheet(contentHeightPx) {
     await openEditor({ items: [tent] });
-    await layOut('canvas-area', canvasHeightPx);
-    await layOut('sheet-content', contentHeightPx);
+    await layOutView('canvas-area', canvasHeightPx);
+    await layOutView('sheet-content', contentHeightPx);
   }
 
   function getContentLimit() {
@@ -116,16 +118,25 @@ describe('the sheet', () => {
     await dragCanvas({ x: 8, y: 1 }, { x: 8, y: 3 });
     await tapCanvas(tent);
 
-    await layOut('sheet-content', 260);
+    await layOutView('sheet-content', 260);
 
     const tentBottomPx = toCanvasPixels({ x: tent.x, y: tent.y + 1.5 }).y;
     expect(tentBottomPx).toBeLessThan(canvasHeightPx - handleHeightPx - 260);
   });
 
+  it('keeps the view still while its next content has no height yet', async () => {
+    await openWithSheet(200);
+    const view = getCanvasView();
+
+    await layOutView('sheet-content', 0);
+
+    expect(getCanvasView()).toEqual(view);
+  });
+
   it('grows from its handle when its content overflows', async () => {
     await openWithSheet(60);
     const regularLimitPx = getContentLimit();
-    await layOut('sheet-content', regularLimitPx);
+    await layOutView('sheet-content', regularLimitPx);
 
     await press('Enlarge the panel');
 

@@ -1,14 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '~/test/builders';
-import { openEditor, tapCanvas } from '~/test/canvas';
+import { layOutView, openEditor, tapCanvas } from '~/test/canvas';
 import { press } from '~/test/interactions';
+
+const sheetHeightPx = 100;
 
 async function openWindyPlan(canvasHeightPx, item = buildItem()) {
   await openEditor({ items: [item], wind: { source: 'manual', fromDeg: 45, speedMs: 5 } });
-  await fireEvent(screen.getByTestId('canvas-area'), 'layout', {
-    nativeEvent: { layout: { width: 320, height: canvasHeightPx } },
-  });
+  await layOutView('canvas-area', canvasHeightPx + sheetHeightPx, 320);
+  await layOutView('sheet-content', sheetHeightPx, 320);
 }
 
 function queryWindMarker() {

@@ -1,7 +1,8 @@
-import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import type { Plan, PlanWind } from '~/features/plan';
+import { useIsDeferredMountDone } from '~/hooks/useIsDeferredMountDone';
 
 import { isDayChosen, isHourChosen } from '../util/chosenWind';
 import type { ForecastDay } from '../util/forecastDays';
@@ -29,8 +30,7 @@ export function HourList({ days, plan, header, inlineAdvice, onWindChange }: Hou
   const { tripDate, northBearing, wind } = plan;
   const scrollViewRef = useRef<ScrollView>(null);
   const heightsRef = useRef({ header: 0, summary: 0 });
-  // The other rows follow in a background render, which a touch can interrupt.
-  const isEveryRowShown = useDeferredValue(true, false);
+  const isEveryRowShown = useIsDeferredMountDone();
   const allHours = days.flatMap((day) => day.hours);
   const chosenHour = allHours.find((hour) => isHourChosen(hour, wind));
   const anchorHour = chosenHour ?? days.find(({ date }) => date === tripDate)?.hours[0];

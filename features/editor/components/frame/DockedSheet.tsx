@@ -2,7 +2,9 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import { DeferredMount } from '~/components/ui';
 import type { Size } from '~/features/scene';
+import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorStore } from '../../hooks/useEditor';
@@ -45,7 +47,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const store = useEditorStore();
   const sheet = useEditor(getActiveSheet);
   const [detent, setDetent] = useDetent();
-  const [contentHeightPx, setContentHeightPx] = useState(0);
+  const { size: contentSize, onLayout } = useLayoutSize();
   const drawnHeightPx = useSharedValue(handleHeightPx);
 
   const canvasHeightPx = canvasSize?.height ?? 0;
@@ -54,15 +56,15 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const regularLimitPx = canvasHeightPx * heightFraction;
   const expandedLimitPx = Math.max(regularLimitPx, canvasHeightPx - minCanvasHeightPx);
   const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
-  const heightPx = handleHeightPx + (detent === 'minimized' ? 0 : contentHeightPx);
+  const heightPx = handleHeightPx + (detent === 'minimized' ? 0 : (contentSize?.height ?? 0));
   const canExpand = detent === 'minimized' || (detent === 'regular' && heightPx >= limitPx - 1);
 
   useEffect(() => {
     drawnHeightPx.set(withSpring(heightPx, springConfig));
-    if (!canvasSize) return;
+    if (!canvasSize || !contentSize) return;
     const size = { width: canvasSize.width, height: Math.max(0, canvasSize.height - heightPx) };
     store.dispatch({ type: 'setVisibleSize', size });
-  }, [canvasSize, drawnHeightPx, heightPx, store]);
+  }, [canvasSize, contentSize, drawnHeightPx, heightPx, store]);
 
   function expand() {
     if (canExpand) setDetent(detent === 'minimized' ? 'regular' : 'expanded');
@@ -98,7 +100,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
       />
       <View
         testID="sheet-content"
-        onLayout={(event) => setContentHeightPx(event.nativeEvent.layout.height)}
+        onLayout={onLayout}
         className="absolute inset-x-0"
         style={{
           top: minTargetSizePx,
@@ -106,7 +108,10 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
           display: detent === 'minimized' ? 'none' : 'flex',
         }}
       >
-        <Content />
+        {/* The sheet keeps its height until the new content has mounted. */}
+        <DeferredMount key={sheet}>
+          <Content />
+        </DeferredMount>
       </View>
     </Animated.View>
   );

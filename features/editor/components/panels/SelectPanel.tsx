@@ -2,7 +2,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
-import { Button, ListRow } from '~/components/ui';
+import { Button, DeferredMount, ListRow } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorActions, useEditorPlan, useItems } from '../../hooks/useEditor';
@@ -54,7 +54,13 @@ export function SelectPanel() {
   const { t } = useTranslation();
   const selectedItem = useEditor(getSelectedItem);
   const count = useEditor((state) => state.document.items.length);
-  if (selectedItem) return <Inspector item={selectedItem} />;
+  if (selectedItem) {
+    return (
+      <DeferredMount>
+        <Inspector item={selectedItem} />
+      </DeferredMount>
+    );
+  }
 
   return (
     <SheetScrollView>
