@@ -47,6 +47,19 @@ it('does not repeat the tutorial when the settings cannot be read', async () => 
   expect(await screen.findByRole('tab', { name: 'Plans' })).toBeOnTheScreen();
 });
 
+it('keeps a preference across a restart when the settings cannot be read', async () => {
+  const services = createFakeServices();
+  services.keyValueStorage.values.set('sunpitch/settings/device', '{"version":2,"data":{}}');
+  await renderApp(null, services);
+  await openTab('Settings');
+  await press('km/h', 'radio');
+
+  await restartApp(services);
+  await openTab('Settings');
+
+  expect(await screen.findByRole('radio', { name: 'km/h' })).toBeChecked();
+});
+
 it('keeps the checklist of a plan that cannot be read', async () => {
   const services = createFakeServices();
   services.keyValueStorage.values.set(`sunpitch/plan/${defaultPlanId}`, '{"version":2,"data":{}}');

@@ -26,6 +26,10 @@ export function getStorageKey(typeName: string, id: string): string {
   return `${keyPrefix}${typeName}/${id}`;
 }
 
+export function getFallbackKey(storageKey: string): string {
+  return storageKey.replace(keyPrefix, `${keyPrefix}fallback/`);
+}
+
 export function createCollection<Value>(options: {
   recordType: RecordType<Value>;
   records: RecordsById<Value>;
@@ -40,8 +44,9 @@ export function createCollection<Value>(options: {
   }
 
   async function writeRecord(id: string, text: string | null) {
-    if (isUnreadable(id)) return false;
-    return writeQueue.write(getStorageKey(recordType.name, id), text, {
+    if (isUnreadable(id) && !recordType.hasFallback) return false;
+    const key = getStorageKey(recordType.name, id);
+    return writeQueue.write(isUnreadable(id) ? getFallbackKey(key) : key, text, {
       shouldRetry: !recordType.isDisposable,
     });
   }

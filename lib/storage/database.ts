@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createCollection, getStorageKey, type Collection } from './collection';
+import { createCollection, getFallbackKey, getStorageKey, type Collection } from './collection';
 import type { KeyValueStorage } from './keyValueStorage';
 import { decodeRecord, type DecodeResult, type RecordType } from './recordType';
 import { createWriteQueue } from './writeQueue';
@@ -63,6 +63,10 @@ export async function openDatabase(
         unreadableKeys.add(key);
         unreadableRecords.push({ key, typeName: recordType.name, reason: result.reason });
       }
+    }
+    for (const key of recordType.hasFallback ? unreadableKeys : []) {
+      const fallback = await readRecord(storage, recordType, getFallbackKey(key));
+      if (fallback.ok) records.set(recordType.getId(fallback.value), fallback.value);
     }
     const collection = createCollection({ recordType, records, unreadableKeys, writeQueue });
     return [recordType.name, collection] as const;

@@ -11,6 +11,8 @@ export interface RecordType<Value> {
   getId(value: Value): string;
   /** Cached data: an unreadable value is deleted and a failed write is neither shown nor retried. */
   isDisposable?: boolean;
+  /** While a stored value is unreadable, its replacement is kept under a fallback key. */
+  hasFallback?: boolean;
 }
 
 export type DecodeResult<Value> =

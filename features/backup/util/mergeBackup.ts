@@ -52,9 +52,8 @@ function getRestoredSettings({ settings: [source] }: BackupRecords, target: Merg
     (name) =>
       name === 'settings' || target.getCollection(recordTypesByName[name]).getAll().length === 0,
   );
-  const collection = target.getCollection(settingsRecordType);
-  if (!source || !isEmptyInstall || collection.isUnreadable(settingsId)) return [];
-  const local = collection.get(settingsId) ?? defaultSettings;
+  if (!source || !isEmptyInstall) return [];
+  const local = target.getCollection(settingsRecordType).get(settingsId) ?? defaultSettings;
   const restored = { ...source, tutorialSeen: source.tutorialSeen || local.tutorialSeen };
   const isIdentical =
     serialize(settingsRecordType, local) === serialize(settingsRecordType, restored);

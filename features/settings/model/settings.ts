@@ -32,4 +32,5 @@ export const settingsRecordType: RecordType<Settings> = {
   version: 1,
   schema: settingsSchema,
   getId: () => settingsId,
+  hasFallback: true,
 };

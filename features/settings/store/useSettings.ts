@@ -16,7 +16,7 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   };
 }
 
-/** Unreadable settings are never replaced, so they count as seen instead of repeating the tutorial. */
+/** Unreadable settings prove an earlier launch, so they count as seen. */
 export function useIsTutorialSeen(): boolean {
   const isUnreadable = useCollection(settingsRecordType).isUnreadable(settingsId);
   return useSetting('tutorialSeen') || isUnreadable;

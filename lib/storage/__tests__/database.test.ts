@@ -177,3 +177,38 @@ it('discards an unreadable cache value without reporting it', async () => {
   expect(database.unreadableRecords).toEqual([]);
   expect(storage.values.size).toBe(0);
 });
+
+describe('an unreadable value of a type with a fallback', () => {
+  const fallbackType = { ...noteType, hasFallback: true };
+  const newerText = '{"version":2,"data":{}}';
+
+  async function openCollection(storage) {
+    return (await openDatabase(storage, [fallbackType])).getCollection(fallbackType);
+  }
+
+  async function saveReplacement() {
+    const storage = createStorageWith({ 'sunpitch/note/a': newerText });
+    await (await openCollection(storage)).save({ id: 'a', text: 'fallback' });
+    return storage;
+  }
+
+  it('is never overwritten', async () => {
+    const storage = await saveReplacement();
+
+    expect(storage.values.get('sunpitch/note/a')).toBe(newerText);
+  });
+
+  it('loads as its saved replacement', async () => {
+    const storage = await saveReplacement();
+
+    expect((await openCollection(storage)).getAll()).toEqual([{ id: 'a', text: 'fallback' }]);
+  });
+
+  it('takes precedence over its replacement once it is readable', async () => {
+    const storage = await saveReplacement();
+
+    storage.values.set('sunpitch/note/a', validNoteText);
+
+    expect((await openCollection(storage)).getAll()).toEqual([{ id: 'a', text: 'first' }]);
+  });
+});
