@@ -68,6 +68,13 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+          message: 'iOS has no live regions. Use useAnnouncement or useChangeAnnouncement.',
+        },
+      ],
     },
   },
   {

@@ -12,6 +12,7 @@ import { createIncomingFiles } from './incomingFiles';
 import { location } from './location';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
+import { createScreenReader } from './screenReader';
 import { sharing } from './sharing';
 import { system } from './system';
 
@@ -32,6 +33,7 @@ export function createDeviceServices(weatherSource: WeatherSource): Services {
     imageCapture,
     sharing,
     haptics,
+    screenReader: createScreenReader(),
     system,
     getNow: () => new Date(),
     generateId: randomUUID,

@@ -1,5 +1,5 @@
 import type { ComponentType, RefObject } from 'react';
-import type { View } from 'react-native';
+import type { HostInstance, View } from 'react-native';
 
 import type { Coordinates } from '~/lib/coordinates';
 import type { Language } from '~/lib/i18n/language';
@@ -120,6 +120,15 @@ export interface Haptics {
   playSuccess(): void;
 }
 
+/** VoiceOver or TalkBack. */
+export interface ScreenReader {
+  isEnabled(): boolean;
+  /** Speaks `text` after the current speech. */
+  announce(text: string): void;
+  /** Moves the reading position to `view`, unless it has unmounted. */
+  focus(view: HostInstance): void;
+}
+
 export interface System {
   appVersion: string;
   /** The user's preferred languages as BCP 47 tags, most preferred first. */
@@ -145,6 +154,7 @@ export interface Services {
   imageCapture: ImageCapture;
   sharing: Sharing;
   haptics: Haptics;
+  screenReader: ScreenReader;
   system: System;
   getNow(): Date;
   /** A random UUID. */

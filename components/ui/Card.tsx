@@ -1,5 +1,6 @@
-import { View, type ViewProps } from 'react-native';
+import { View, type Text as NativeText, type ViewProps } from 'react-native';
 
+import { useInitialFocus } from '~/hooks/useScreenReader';
 import { cn } from '~/lib/theme/cn';
 
 import { prominentFontScale, Text } from './Text';
@@ -10,9 +11,19 @@ export function Card({ className, ...viewProps }: ViewProps) {
   return <View {...viewProps} className={cn(cardClasses, 'p-card', className)} />;
 }
 
-export function CardTitle({ title, className }: { title: string; className?: string }) {
+interface CardTitleProps {
+  title: string;
+  /** For the title of a panel that replaces another: a screen reader continues from here. */
+  hasInitialFocus?: boolean;
+  className?: string;
+}
+
+export function CardTitle({ title, hasInitialFocus = false, className }: CardTitleProps) {
+  const ref = useInitialFocus<NativeText>(hasInitialFocus);
   return (
     <Text
+      ref={ref}
+      accessible
       role="heading"
       aria-label={title}
       variant="secondary"

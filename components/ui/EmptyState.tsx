@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useAnnouncement } from '~/hooks/useScreenReader';
+
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -12,6 +14,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  useAnnouncement([title]);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { use, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '~/hooks/useScreenReader';
 import { cn } from '~/lib/theme/cn';
 
 import { ErrorRefContext } from './ErrorRevealingScrollView';
@@ -18,12 +19,9 @@ export interface FieldProps {
 export const fieldBoxClasses =
   'min-h-12 flex-row items-center gap-2 rounded-field border border-border bg-background px-3.5';
 
-export function FieldError({ message }: { message: string }) {
+export function FieldError({ label, message }: { label?: string; message: string }) {
   const ref = use(ErrorRefContext);
-  useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement([label, message]);
 
   return (
     <View ref={ref} className="flex-row items-start gap-1.5 px-1">
@@ -32,7 +30,6 @@ export function FieldError({ message }: { message: string }) {
       </View>
       <Text
         role="alert"
-        aria-live="polite"
         variant="secondary"
         color="destructive"
         // Any larger, and a small phone cannot show it together with its field above the keyboard.
@@ -59,7 +56,7 @@ export function Field({
         {label}
       </Text>
       {children}
-      {error ? <FieldError message={error} /> : null}
+      {error ? <FieldError label={label} message={error} /> : null}
       {hint && !error ? (
         <Text variant="secondary" color="mutedForeground" className="px-1">
           {hint}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '~/hooks/useScreenReader';
 import { cn } from '~/lib/theme/cn';
 
 import { Icon, tintClasses, type Tone } from './Icon';
@@ -15,10 +16,12 @@ interface NoticeProps {
   /** A button at the end of the row. */
   action?: ReactNode;
   maxFontSizeMultiplier?: number;
+  /** For a caller that makes the announcement itself. */
+  isSilent?: boolean;
   className?: string;
 }
 
-/** An inline banner: a colour, an icon and words. */
+/** An inline banner: a colour, an icon and words, which a screen reader announces. */
 export function Notice({
   icon,
   tone = 'warning',
@@ -26,8 +29,10 @@ export function Notice({
   detail,
   action,
   maxFontSizeMultiplier = maxFontScale,
+  isSilent,
   className,
 }: NoticeProps) {
+  useAnnouncement([message, detail], !isSilent);
   return (
     <View
       className={cn(
@@ -38,7 +43,7 @@ export function Notice({
       )}
     >
       <Icon icon={icon} color={tone} size={18} />
-      <View aria-live="polite" className="flex-1 py-2">
+      <View className="flex-1 py-2">
         <Text
           variant="secondary"
           maxFontSizeMultiplier={maxFontSizeMultiplier}

@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { clamp, roundTo } from '~/lib/math';
 
@@ -29,6 +30,7 @@ export function Stepper({
   onChange,
 }: StepperProps) {
   const { t } = useTranslation();
+  useChangeAnnouncement([valueText]);
 
   function changeBy(delta: number) {
     onChange(clamp(roundTo(value + delta, 3), min, max));
@@ -43,7 +45,7 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => changeBy(-step)}
       />
-      <Text variant="subheading" isTabular aria-live="polite" className="min-w-12 text-center">
+      <Text variant="subheading" isTabular className="min-w-12 text-center">
         {valueText}
       </Text>
       <IconButton

@@ -1,4 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
+import type { Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { cn } from '~/lib/theme/cn';
@@ -37,6 +38,7 @@ export const prominentFontScale = 1.5;
 export const maxFontScale = 2;
 
 export interface TextProps extends NativeTextProps, VariantProps<typeof getTextClasses> {
+  ref?: Ref<NativeText>;
   /** Equal-width digits, for times and sizes. */
   isTabular?: boolean;
 }

@@ -47,6 +47,7 @@ export function TextField({
       >
         <Input
           aria-label={label}
+          accessibilityHint={error ?? unit}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
           className={cn('pl-3.5', inputProps.multiline && 'min-h-28 py-3')}

@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '~/hooks/useServices';
 import { ToastContext, type ToastOptions } from '~/hooks/useToast';
 
 import { Text } from './Text';
@@ -11,6 +12,8 @@ import { ToastHeightContext } from './toastHeight';
 
 export const toastDurationMs = 3500;
 export const actionToastDurationMs = 6000;
+/** A screen reader's user must first hear the message, then navigate to the action. */
+const spokenActionToastDurationMs = 30_000;
 
 /** Clears the tab bar, the editor's toolbar and a screen footer. */
 const bottomOffsetPx = 82;
@@ -20,6 +23,7 @@ interface Toast extends ToastOptions {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
+  const { screenReader } = useServices();
   const insets = useSafeAreaInsets();
   const keyboardHeightPx = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [toast, setToast] = useState<Toast | null>(null);
@@ -36,16 +40,19 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    screenReader.announce([toast.message, toast.actionLabel].filter(Boolean).join(', '));
+    const actionDurationMs = screenReader.isEnabled()
+      ? spokenActionToastDurationMs
+      : actionToastDurationMs;
     const timer = setTimeout(
       () => {
         toast.resolve(false);
         setToast(null);
       },
-      toast.actionLabel ? actionToastDurationMs : toastDurationMs,
+      toast.actionLabel ? actionDurationMs : toastDurationMs,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [screenReader, toast]);
 
   return (
     <ToastContext value={showToast}>

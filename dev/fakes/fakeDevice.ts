@@ -1,4 +1,13 @@
-import type { Connectivity, Haptics, Location, LocationError, System } from '~/services';
+import type { HostInstance } from 'react-native';
+
+import type {
+  Connectivity,
+  Haptics,
+  Location,
+  LocationError,
+  ScreenReader,
+  System,
+} from '~/services';
 
 export function createFakeClock(isoTime: string) {
   let timeMs = Date.parse(isoTime);
@@ -60,6 +69,19 @@ export function createFakeHaptics() {
     playSuccess: () => void played.push('success'),
   };
   return haptics satisfies Haptics;
+}
+
+export function createFakeScreenReader(isEnabled = false) {
+  const announcements: string[] = [];
+  const focusedViews: HostInstance[] = [];
+  const screenReader = {
+    announcements,
+    focusedViews,
+    isEnabled: () => isEnabled,
+    announce: (text: string) => void announcements.push(text),
+    focus: (view: HostInstance) => void focusedViews.push(view),
+  };
+  return screenReader satisfies ScreenReader;
 }
 
 export function createFakeSystem() {

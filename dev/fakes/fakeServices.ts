@@ -6,6 +6,7 @@ import {
   createFakeConnectivity,
   createFakeHaptics,
   createFakeLocation,
+  createFakeScreenReader,
   createFakeSystem,
 } from './fakeDevice';
 import {
@@ -38,6 +39,7 @@ export function createFakeServices() {
     imageCapture: createFakeImageCapture(),
     sharing: createFakeSharing(),
     haptics: createFakeHaptics(),
+    screenReader: createFakeScreenReader(),
     system: createFakeSystem(),
     clock,
     getNow: clock.getNow,

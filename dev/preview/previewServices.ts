@@ -5,7 +5,12 @@ import { resolveLanguage } from '~/lib/i18n/language';
 import type { KeyValueStorage } from '~/lib/storage/keyValueStorage';
 import type { Services } from '~/services';
 
-import { createFakeHaptics, createFakeLocation, createFakeSystem } from '../fakes/fakeDevice';
+import {
+  createFakeHaptics,
+  createFakeLocation,
+  createFakeScreenReader,
+  createFakeSystem,
+} from '../fakes/fakeDevice';
 import { createFakeNetwork } from '../fakes/fakeNetwork';
 import { installData, isStorageEmpty } from '../installData';
 import { createSampleData } from '../samples';
@@ -78,6 +83,7 @@ export async function createPreviewServices(): Promise<Services> {
     photoFiles,
     imageCapture: previewImageCapture,
     haptics: createFakeHaptics(),
+    screenReader: createFakeScreenReader(),
     system: {
       ...createFakeSystem(),
       getLanguageTags: () => [...navigator.languages],

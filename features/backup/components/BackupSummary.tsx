@@ -12,6 +12,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
 import { Badge, Card, IconBadge, Notice, Text } from '~/components/ui';
+import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate, formatTime } from '~/lib/format';
 
@@ -72,15 +73,18 @@ export function BackupSummary(props: BackupSummaryProps) {
   const { status, backup, merge } = props;
   const { createdAt } = backup;
   const { t, language } = useTranslation();
+  const title = t(`backup.status.${status}.title`);
+  const message = t(`backup.status.${status}.message`);
+  useAnnouncement([title, message]);
   return (
     <>
-      <View aria-live="polite" className="items-center gap-2 px-card py-3">
+      <View className="items-center gap-2 px-card py-3">
         <IconBadge {...headerIcons[status]} isLarge />
         <Text role="heading" variant="heading" className="pt-1 text-center">
-          {t(`backup.status.${status}.title`)}
+          {title}
         </Text>
         <Text color="mutedForeground" className="text-center">
-          {t(`backup.status.${status}.message`)}
+          {message}
         </Text>
       </View>
       <Card className="py-3">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge, Button, Chip, ScreenFooter, Text } from '~/components/ui';
 import { CategoryList, type GearItem } from '~/features/gear';
 import type { PlanRecord } from '~/features/plan';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -35,6 +36,11 @@ export function GearPicker({ planRecord, library, checklist, onDone }: GearPicke
     () => new Set(checklist ? getLinkedGearIds(library, checklist.entries) : allIds),
   );
   const selectedGear = library.filter(({ id }) => selectedIds.has(id));
+  const countText = t('checklist.picker.selected', {
+    selectedCount: selectedGear.length,
+    totalCount: library.length,
+  });
+  useChangeAnnouncement([countText]);
   const shortcuts = [
     { label: t('checklist.picker.everything'), ids: allIds },
     { label: t('checklist.picker.none'), ids: [] },
@@ -64,11 +70,8 @@ export function GearPicker({ planRecord, library, checklist, onDone }: GearPicke
             <Text role="heading" variant="heading" className="px-1">
               {t('checklist.picker.title')}
             </Text>
-            <Text color="mutedForeground" aria-live="polite" className="px-1">
-              {t('checklist.picker.selected', {
-                selectedCount: selectedGear.length,
-                totalCount: library.length,
-              })}
+            <Text color="mutedForeground" className="px-1">
+              {countText}
             </Text>
             <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
               {shortcuts.map(({ label, ids }) => (

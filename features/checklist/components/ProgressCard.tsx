@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Card, compactFontScale, Notice, Text } from '~/components/ui';
 import type { Plan } from '~/features/plan';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import type { ChecklistProgress } from '../util/checklistQueries';
@@ -24,11 +25,15 @@ export function ProgressCard({ progress, planStatus, onReset, onMarkReady }: Pro
   const hasResetIcon = useWindowDimensions().width >= minResetIconWindowWidthPx;
   const { packedCount, totalCount } = progress;
   const isFinished = packedCount === totalCount;
+  const statusText = isFinished
+    ? t('checklist.allPacked')
+    : t('checklist.remaining', { remainingCount: totalCount - packedCount });
+  useChangeAnnouncement([statusText]);
   return (
     <Card className="mx-gutter mb-2 gap-3 py-4">
       <View className="flex-row items-center gap-3">
         <ProgressRing fraction={packedCount / totalCount} />
-        <View accessible aria-live="polite" className="flex-1">
+        <View accessible className="flex-1">
           <Text
             variant="figure"
             isTabular
@@ -43,9 +48,7 @@ export function ProgressCard({ progress, planStatus, onReset, onMarkReady }: Pro
             color="mutedForeground"
             maxFontSizeMultiplier={compactFontScale}
           >
-            {isFinished
-              ? t('checklist.allPacked')
-              : t('checklist.remaining', { remainingCount: totalCount - packedCount })}
+            {statusText}
           </Text>
         </View>
         <Button

@@ -8,6 +8,7 @@ import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Overlay, Text, ThemeScope } from '~/components/ui';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { clamp } from '~/lib/math';
 
@@ -27,6 +28,8 @@ function PhotoPager({ names, initialIndex, onClose }: PhotoViewerProps) {
   const [index, setIndex] = useState(initialIndex);
   const [zoomedName, setZoomedName] = useState<string | null>(null);
   const lastIndex = names.length - 1;
+  const positionText = t('diary.photos.position', { number: index + 1, total: names.length });
+  useChangeAnnouncement([positionText]);
 
   function showPhoto(photoIndex: number) {
     setIndex(photoIndex);
@@ -78,11 +81,7 @@ function PhotoPager({ names, initialIndex, onClose }: PhotoViewerProps) {
           onPress={() => showPhoto(index - 1)}
         />
         {/* On a phone, Title nests its child in a Text, which ignores the child's label. */}
-        <DialogPrimitive.Title
-          asChild
-          aria-label={t('diary.photos.position', { number: index + 1, total: names.length })}
-          aria-live="polite"
-        >
+        <DialogPrimitive.Title asChild aria-label={positionText}>
           <Text isTabular className="font-semibold">
             {`${index + 1} / ${names.length}`}
           </Text>

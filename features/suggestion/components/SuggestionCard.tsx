@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
 import { compactFontScale, Icon, Text } from '~/components/ui';
+import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
 
@@ -18,11 +19,14 @@ export function SuggestionCard({ option, rank, onPress }: SuggestionCardProps) {
   const { t } = useTranslation();
   const { title, detail, shadeFraction } = option;
   const isBest = rank === 1;
+  const percentText = `${Math.round(shadeFraction * 100)}%`;
+  useAnnouncement([title, detail], isBest);
 
   return (
     <Pressable
       role="button"
       aria-label={t('suggestion.card', { rank, title, detail })}
+      accessibilityHint={`${percentText} ${t('suggestion.shadeShare')}`}
       onPress={onPress}
       className={cn(
         'min-h-14 flex-row items-center gap-2.5 rounded-tile py-1.5 pl-3 pr-1.5 active:opacity-70',
@@ -47,7 +51,7 @@ export function SuggestionCard({ option, rank, onPress }: SuggestionCardProps) {
           maxFontSizeMultiplier={compactFontScale}
           className="font-bold"
         >
-          {Math.round(shadeFraction * 100)}%
+          {percentText}
         </Text>
         <Text variant="caption" maxFontSizeMultiplier={compactFontScale} color="mutedForeground">
           {t('suggestion.shadeShare')}

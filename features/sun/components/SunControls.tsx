@@ -6,9 +6,10 @@ import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type Text as NativeText } from 'react-native';
 
 import { compactFontScale, Icon, IconButton, Text } from '~/components/ui';
+import { useInitialFocus } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatTime } from '~/lib/format';
 
@@ -77,6 +78,7 @@ export function SunControls({
   onTogglePlay,
 }: SunControlsProps) {
   const { t } = useTranslation();
+  const headingRef = useInitialFocus<NativeText>();
   const phoneTime = formatTime(time);
   const siteTime = day.siteClock?.(time);
   const isSameClock = siteTime === phoneTime;
@@ -95,6 +97,8 @@ export function SunControls({
         <View className="flex-1">
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <Text
+              ref={headingRef}
+              accessible
               role="heading"
               variant="figure"
               isTabular

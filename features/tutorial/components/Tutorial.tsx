@@ -19,7 +19,6 @@ function PageIndicator({ cardIndex }: { cardIndex: number }) {
     <View
       accessible
       role="img"
-      aria-live="polite"
       aria-label={t('tutorial.position', {
         cardNumber: cardIndex + 1,
         cardCount: tutorialTopics.length,

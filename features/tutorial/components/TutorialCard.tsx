@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { compactFontScale, Text } from '~/components/ui';
 import type { Size } from '~/features/scene';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useAnimationProgress } from '../hooks/useAnimationProgress';
@@ -40,31 +41,35 @@ function AnimatedScene({ topic, isVisible, size }: TutorialCardProps) {
 export function TutorialCard({ topic, isVisible, size }: TutorialCardProps) {
   const { t } = useTranslation();
   const { size: sceneSize, onLayout } = useLayoutSize();
+  const title = t(`tutorial.${topic}.title`);
+  const text = t(`tutorial.${topic}.text`);
+  useChangeAnnouncement(isVisible ? [title, text] : []);
   return (
-    <ScrollView
-      aria-hidden={!isVisible}
-      alwaysBounceVertical={false}
-      style={size}
-      contentContainerClassName="grow justify-center gap-5 px-gutter"
-    >
-      <View className="max-h-[480px] min-h-[220px] flex-1 overflow-hidden rounded-card border border-border bg-ground">
-        <View aria-hidden className="absolute inset-0" onLayout={onLayout}>
-          {sceneSize && <AnimatedScene topic={topic} isVisible={isVisible} size={sceneSize} />}
+    // On a phone, a ScrollView ignores `aria-hidden`.
+    <View aria-hidden={!isVisible} collapsable={false} style={size}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow justify-center gap-5 px-gutter"
+      >
+        <View className="max-h-[480px] min-h-[220px] flex-1 overflow-hidden rounded-card border border-border bg-ground">
+          <View aria-hidden className="absolute inset-0" onLayout={onLayout}>
+            {sceneSize && <AnimatedScene topic={topic} isVisible={isVisible} size={sceneSize} />}
+          </View>
         </View>
-      </View>
-      <View className="min-h-[108px] gap-2 px-2">
-        <Text
-          role="heading"
-          variant="figure"
-          maxFontSizeMultiplier={compactFontScale}
-          className="text-center"
-        >
-          {t(`tutorial.${topic}.title`)}
-        </Text>
-        <Text variant="subheading" color="mutedForeground" className="text-center font-normal">
-          {t(`tutorial.${topic}.text`)}
-        </Text>
-      </View>
-    </ScrollView>
+        <View className="min-h-[108px] gap-2 px-2">
+          <Text
+            role="heading"
+            variant="figure"
+            maxFontSizeMultiplier={compactFontScale}
+            className="text-center"
+          >
+            {title}
+          </Text>
+          <Text variant="subheading" color="mutedForeground" className="text-center font-normal">
+            {text}
+          </Text>
+        </View>
+      </ScrollView>
+    </View>
   );
 }

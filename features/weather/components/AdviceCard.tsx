@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import { Button, Icon, IconBadge, IconButton, Text, type Tone } from '~/components/ui';
 import type { PlacedItem, Plan, PlanWind } from '~/features/plan';
+import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint } from '~/lib/format';
 
@@ -31,6 +32,7 @@ import {
 } from '../util/windAdvice';
 
 function AdviceLine({ icon, tone, text }: { icon: LucideIcon; tone: Tone; text: string }) {
+  useAnnouncement([text]);
   return (
     <View className="flex-row items-center gap-2">
       <Icon icon={icon} color={tone} size={15} />
@@ -41,6 +43,36 @@ function AdviceLine({ icon, tone, text }: { icon: LucideIcon; tone: Tone; text: 
         className={tone === 'mutedForeground' ? 'flex-1' : 'flex-1 font-semibold'}
       >
         {text}
+      </Text>
+    </View>
+  );
+}
+
+function Headline({
+  wind,
+  tripDate,
+  isCalm,
+}: {
+  wind: PlanWind;
+  tripDate: string;
+  isCalm: boolean;
+}) {
+  const { t, language } = useTranslation();
+  const upwind = formatCompassPoint(wind.fromDeg, t);
+  const downwind = formatCompassPoint(wind.fromDeg + 180, t);
+  const title = isCalm ? t('weather.advice.calm') : t('weather.advice.tarp', { direction: upwind });
+  const detail = isCalm
+    ? t('weather.advice.calmDetail')
+    : t('weather.advice.tent', { direction: downwind });
+  useAnnouncement([title, detail]);
+  return (
+    <View className="ml-2.5 flex-1">
+      <Text variant="caption" color="mutedForeground">
+        {formatWindSource(wind, tripDate, language)}
+      </Text>
+      <Text className="text-[14px] font-bold leading-[19px]">{title}</Text>
+      <Text variant="secondary" color="mutedForeground">
+        {detail}
       </Text>
     </View>
   );
@@ -119,29 +151,15 @@ interface AdviceCardProps extends ShelterAdviceProps {
 }
 
 export function AdviceCard({ peak, onClear, ...shelterProps }: AdviceCardProps) {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const { wind, plan } = shelterProps;
   const isCalm = getWindLevel(wind.speedMs) === 'calm';
-  const upwind = formatCompassPoint(wind.fromDeg, t);
-  const downwind = formatCompassPoint(wind.fromDeg + 180, t);
 
   return (
     <View className="gap-1 rounded-tile bg-background px-2.5 pb-2.5 pt-2">
       <View className="-mr-2.5 flex-row items-center">
         <IconBadge icon={WindIcon} tone="wind" />
-        <View aria-live="polite" className="ml-2.5 flex-1">
-          <Text variant="caption" color="mutedForeground">
-            {formatWindSource(wind, plan.tripDate, language)}
-          </Text>
-          <Text className="text-[14px] font-bold leading-[19px]">
-            {isCalm ? t('weather.advice.calm') : t('weather.advice.tarp', { direction: upwind })}
-          </Text>
-          <Text variant="secondary" color="mutedForeground">
-            {isCalm
-              ? t('weather.advice.calmDetail')
-              : t('weather.advice.tent', { direction: downwind })}
-          </Text>
-        </View>
+        <Headline wind={wind} tripDate={plan.tripDate} isCalm={isCalm} />
         <IconButton
           label={t('weather.advice.clear')}
           icon={X}

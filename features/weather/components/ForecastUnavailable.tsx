@@ -6,6 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button, IconBadge, Text } from '~/components/ui';
+import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -33,13 +34,12 @@ const messages = {
 function LoadingSkeleton() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useAnnouncement([t('weather.status.loading')]);
   return (
     <View className="gap-2">
       <View className="min-h-[84px] flex-row items-center justify-center gap-2.5 rounded-field bg-background">
         <ActivityIndicator color={colors.primary} />
-        <Text color="mutedForeground" aria-live="polite">
-          {t('weather.status.loading')}
-        </Text>
+        <Text color="mutedForeground">{t('weather.status.loading')}</Text>
       </View>
       {skeletonRowOpacities.map((opacity) => (
         <View key={opacity} className="h-9 flex-row items-center gap-4 px-2.5" style={{ opacity }}>
@@ -60,18 +60,17 @@ interface ForecastUnavailableProps {
   onSetManualWind: () => void;
 }
 
-/** Takes the place of the hours while there are none. */
-export function ForecastUnavailable(props: ForecastUnavailableProps) {
+function FailureMessage(props: ForecastUnavailableProps & { status: keyof typeof messages }) {
   const { status, onRetry, onAddLocation, onSetManualWind } = props;
   const { t } = useTranslation();
-  if (status === 'loading' || status === 'loaded') return <LoadingSkeleton />;
   const { icon, title, detail } = messages[status];
+  useAnnouncement([t(title), t(detail)]);
 
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
         <IconBadge icon={icon} tone="wind" />
-        <View aria-live="polite" className="flex-1">
+        <View className="flex-1">
           <Text variant="subheading">{t(title)}</Text>
           <Text variant="secondary" color="mutedForeground">
             {t(detail)}
@@ -108,4 +107,10 @@ export function ForecastUnavailable(props: ForecastUnavailableProps) {
       </View>
     </View>
   );
+}
+
+/** Takes the place of the hours while there are none. */
+export function ForecastUnavailable({ status, ...handlers }: ForecastUnavailableProps) {
+  if (status === 'loading' || status === 'loaded') return <LoadingSkeleton />;
+  return <FailureMessage status={status} {...handlers} />;
 }

@@ -67,7 +67,7 @@ export function WeatherHeader(props: WeatherHeaderProps) {
   const { t } = useTranslation();
   return (
     <View className="-mr-2.5 -mt-2 min-h-11 flex-row items-center">
-      <CardTitle title={t('weather.title')} className="mr-auto max-w-[50%]" />
+      <CardTitle title={t('weather.title')} hasInitialFocus className="mr-auto max-w-[50%]" />
       {isManual ? (
         <Button
           label={t('weather.manual.showForecast')}

@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { Notice } from '~/components/ui';
+import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorStore } from '../../hooks/useEditor';
@@ -16,26 +17,32 @@ const rejectionDurationMs = 4000;
 /** Says why the latest edit was refused, until the next edit or a timeout. */
 export function RejectionNotice() {
   const { t } = useTranslation();
+  const { screenReader } = useServices();
   const store = useEditorStore();
-  // In an array, so that a second refusal for the same reason restarts the timeout.
+  // In an array, so that a second refusal for the same reason is announced and timed again.
   const [rejection] = useEditor((state) => [state.rejection]);
 
   useEffect(() => {
     if (!rejection) return;
-    const { message, detail = '' } = describeRejection(rejection, t);
-    AccessibilityInfo.announceForAccessibility(`${message} ${detail}`);
+    const { message, detail } = describeRejection(rejection, t);
+    screenReader.announce([message, detail].filter(Boolean).join(', '));
     const timer = setTimeout(
       () => store.dispatch({ type: 'dismissRejection' }),
       rejectionDurationMs,
     );
     return () => clearTimeout(timer);
-  }, [rejection, store, t]);
+  }, [rejection, screenReader, store, t]);
 
   if (!rejection) return null;
   return (
     <Animated.View entering={FadeInUp.duration(150)} style={styles.position}>
       <View className="rounded-field" style={floatingShadow}>
-        <Notice icon={CircleAlert} tone="destructive" {...describeRejection(rejection, t)} />
+        <Notice
+          icon={CircleAlert}
+          tone="destructive"
+          isSilent
+          {...describeRejection(rejection, t)}
+        />
       </View>
     </Animated.View>
   );

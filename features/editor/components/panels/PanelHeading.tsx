@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { CardTitle, compactFontScale, Text } from '~/components/ui';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 
 interface PanelHeadingProps {
   title: string;
@@ -10,22 +11,18 @@ interface PanelHeadingProps {
 }
 
 export function PanelHeading({ title, figure, hint, hintClassName }: PanelHeadingProps) {
+  useChangeAnnouncement([hint]);
   return (
     <View className="gap-1">
       <View className="min-h-6 flex-row items-center justify-between gap-3">
-        <CardTitle title={title} className="shrink" />
+        <CardTitle title={title} hasInitialFocus className="shrink" />
         {figure ? (
           <Text variant="subheading" isTabular maxFontSizeMultiplier={compactFontScale}>
             {figure}
           </Text>
         ) : null}
       </View>
-      <Text
-        variant="secondary"
-        color="mutedForeground"
-        aria-live="polite"
-        className={hintClassName}
-      >
+      <Text variant="secondary" color="mutedForeground" className={hintClassName}>
         {hint}
       </Text>
     </View>

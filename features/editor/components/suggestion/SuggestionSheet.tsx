@@ -62,7 +62,10 @@ export function SuggestionSheet() {
   return (
     <SheetScrollView>
       <View className="-mb-1.5 min-h-11 flex-row items-center gap-3">
-        <CardTitle title={t(isTarp ? 'suggestion.aimTarp' : 'suggestion.bestSpot')} />
+        <CardTitle
+          title={t(isTarp ? 'suggestion.aimTarp' : 'suggestion.bestSpot')}
+          hasInitialFocus
+        />
         {item && <ItemChooser item={item} />}
       </View>
       {outcome.kind === 'blocked' && <BlockerPrompt reason={outcome.reason} item={item} />}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Button, CardTitle, Icon, ProgressBar, Text } from '~/components/ui';
 import { formatSunMinutes, getDaylight, PolarNotice, ShadeLegend } from '~/features/sun';
+import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
@@ -22,6 +23,12 @@ function ShadeMapStatus() {
   const { t } = useTranslation();
   const { progress } = useShadeMap();
   const reading = useSunReading();
+  const sunMinutes = reading?.sunMinutes ?? null;
+  const text =
+    sunMinutes === null
+      ? t(reading ? 'sun.shadeMap.outsideSite' : 'sun.shadeMap.hint')
+      : t('sun.shadeMap.reading', { value: formatSunMinutes(sunMinutes, t) });
+  useAnnouncement([progress === null ? text : undefined]);
 
   if (progress !== null) {
     return (
@@ -36,16 +43,12 @@ function ShadeMapStatus() {
     );
   }
 
-  const sunMinutes = reading?.sunMinutes ?? null;
-  const hint = t(reading ? 'sun.shadeMap.outsideSite' : 'sun.shadeMap.hint');
   const color = sunMinutes === null ? 'mutedForeground' : 'foreground';
   return (
     <View className="flex-row items-center gap-2">
       <Icon icon={Pointer} size={15} color={color} />
-      <Text variant="secondary" color={color} aria-live="polite" className="flex-1 font-semibold">
-        {sunMinutes === null
-          ? hint
-          : t('sun.shadeMap.reading', { value: formatSunMinutes(sunMinutes, t) })}
+      <Text variant="secondary" color={color} className="flex-1 font-semibold">
+        {text}
       </Text>
     </View>
   );
@@ -95,7 +98,7 @@ export function ShadeMapSheet() {
   return (
     <SheetScrollView>
       <View className="-mb-1 flex-row items-center justify-between gap-3">
-        <CardTitle title={t('sun.shadeMap.title')} className="shrink" />
+        <CardTitle title={t('sun.shadeMap.title')} hasInitialFocus className="shrink" />
         <Button
           label={t('sun.shadeMap.showShadows')}
           icon={Sun}

@@ -95,7 +95,7 @@ export function SunSheet() {
   if (day) return <SunDayView day={day} />;
   return (
     <SheetScrollView>
-      <CardTitle title={t('sun.title')} />
+      <CardTitle title={t('sun.title')} hasInitialFocus />
       <LocationPrompt />
     </SheetScrollView>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { CardTitle, IconButton, Text } from '~/components/ui';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorActions, useEditorPlan, useItems } from '../../../hooks/useEditor';
@@ -43,15 +44,15 @@ export function CheckLayoutPanel() {
   // Fixed while the list is open, so a row stays under the finger when its warning is resolved.
   const [orderedIds] = useState(() => getIdsBySeverity(checks));
   const [hadWarnings] = useState(() => countWarnings(checks) > 0);
+  const summary = formatWarningCount(countWarnings(checks), t);
+  useChangeAnnouncement([summary]);
 
   return (
     <>
       <View className="flex-row items-center pb-1 pl-card pr-2">
         <View className="flex-1">
-          <CardTitle title={t('panels.check.title')} />
-          <Text variant="subheading" aria-live="polite">
-            {formatWarningCount(countWarnings(checks), t)}
-          </Text>
+          <CardTitle title={t('panels.check.title')} hasInitialFocus />
+          <Text variant="subheading">{summary}</Text>
         </View>
         <IconButton
           label={t('common.close')}

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, Pressable, View, type AccessibilityActionEvent } from 'react-native';
+import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 
 import { IconButton, Text } from '~/components/ui';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getItemName } from '~/lib/items/itemName';
 import { cn } from '~/lib/theme/cn';
@@ -14,16 +14,6 @@ import { ItemAvatar } from '../ItemAvatar';
 import { WarningBadges } from '../WarningBadges';
 import { getItemNudges } from './itemNudges';
 
-/** Speaks `text` when it changes while `isEnabled`. A live region would be silent on iOS. */
-function useChangeAnnouncement(text: string, isEnabled: boolean) {
-  const previousTextRef = useRef(text);
-  useEffect(() => {
-    const hasChanged = text !== previousTextRef.current;
-    previousTextRef.current = text;
-    if (hasChanged && isEnabled) AccessibilityInfo.announceForAccessibility(text);
-  }, [isEnabled, text]);
-}
-
 /** A screen reader offers the item's nudges as actions of the row. */
 export function ItemCheckRow({ check: { item, warnings } }: { check: ItemCheck }) {
   const { t } = useTranslation();
@@ -31,10 +21,11 @@ export function ItemCheckRow({ check: { item, warnings } }: { check: ItemCheck }
   const northBearing = useEditor((state) => state.details.northBearing);
   const isSelected = useEditor((state) => state.selectedItemId === item.id);
   const name = getItemName(item, t);
+  const title = item.locked ? `${name} · ${t('panels.inspector.locked')}` : name;
   const position = formatPosition(item, t);
   const warningTexts = warnings.map((warning) => formatWarning(warning, t));
   const nudges = item.locked ? [] : getItemNudges(item, t);
-  useChangeAnnouncement([position, ...warningTexts].join(', '), isSelected);
+  useChangeAnnouncement([position, ...warningTexts], isSelected);
 
   function applyNudge({ nativeEvent }: AccessibilityActionEvent) {
     const nudge = nudges.find(({ label }) => label === nativeEvent.actionName);
@@ -51,7 +42,7 @@ export function ItemCheckRow({ check: { item, warnings } }: { check: ItemCheck }
     >
       <Pressable
         role="button"
-        aria-label={[name, ...warningTexts].join(', ')}
+        aria-label={[title, ...warningTexts].join(', ')}
         aria-selected={isSelected}
         accessibilityHint={position}
         accessibilityActions={nudges.map(({ label }) => ({ name: label, label }))}
@@ -62,7 +53,7 @@ export function ItemCheckRow({ check: { item, warnings } }: { check: ItemCheck }
         <ItemAvatar item={item} />
         <View className="flex-1 justify-center gap-0.5">
           <Text numberOfLines={2} className="font-semibold">
-            {item.locked ? `${name} · ${t('panels.inspector.locked')}` : name}
+            {title}
           </Text>
           <WarningBadges warnings={warnings} />
           {warnings.length === 0 && (

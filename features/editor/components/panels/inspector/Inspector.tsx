@@ -4,9 +4,11 @@ import { View } from 'react-native';
 
 import { IconButton } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
+import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditorPlan, useItems } from '../../../hooks/useEditor';
+import { formatWarning } from '../../../util/itemDescriptions';
 import { checkItems } from '../../../util/layoutWarnings';
 import { SheetScrollView } from '../../frame/SheetScrollView';
 import { SuggestionButton } from '../../suggestion/SuggestionButton';
@@ -21,6 +23,7 @@ export function Inspector({ item }: { item: PlacedItem }) {
   const plan = useEditorPlan();
   const items = useItems();
   const warnings = checkItems(plan, items, [item])[0]?.warnings ?? [];
+  useAnnouncement(warnings.map((warning) => formatWarning(warning, t)));
   const [isOptionsPage, setIsOptionsPage] = useState(false);
 
   if (isOptionsPage) {

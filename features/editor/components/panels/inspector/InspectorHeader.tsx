@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, IconButton, Text } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
+import { useChangeAnnouncement, useInitialFocus } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getItemName } from '~/lib/items/itemName';
 
@@ -31,6 +32,8 @@ export function InspectorHeader({ item, onBack }: InspectorHeaderProps) {
   const handleDuplicatePress = usePlacementPress(item.kind, () => duplicateItem(item.id));
   const name = getItemName(item, t);
   const description = describeItem(item, northBearing, t);
+  const nameRef = useInitialFocus<View>();
+  useChangeAnnouncement([name, description]);
 
   return (
     <View className="-mr-2 flex-row items-center">
@@ -44,6 +47,7 @@ export function InspectorHeader({ item, onBack }: InspectorHeaderProps) {
         />
       )}
       <Pressable
+        ref={nameRef}
         role="button"
         aria-label={t('panels.inspector.rename', { name })}
         accessibilityHint={description}

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { Button } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditorActions } from '../../../hooks/useEditor';
@@ -19,6 +20,7 @@ export function RotationControls({ item }: { item: PlacedItem }) {
   const [isTyping, setIsTyping] = useState(false);
   const label = t('panels.inspector.rotation');
   const valueText = `${Math.round(item.rotation)}°`;
+  useChangeAnnouncement([valueText]);
 
   return (
     <>

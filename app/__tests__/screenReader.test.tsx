@@ -1,0 +1,145 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { actionToastDurationMs } from '~/components/ui';
+import { buildGearItem, buildItem } from '~/test/builders';
+import { openEditor } from '~/test/canvas';
+import { fillField, openTab, press } from '~/test/interactions';
+import { renderApp } from '~/test/renderApp';
+import {
+  createServicesWithScreenReader,
+  getFocusedView,
+  recordAnnouncements,
+} from '~/test/screenReader';
+
+function openSpokenEditor(overrides) {
+  return openEditor(overrides, {}, createServicesWithScreenReader());
+}
+
+async function openGearMenu() {
+  const gear = [buildGearItem({ name: 'Lantern' })];
+  const services = await renderApp({ gear }, createServicesWithScreenReader());
+  await openTab('Gear');
+  await press('Actions for Lantern');
+  return services;
+}
+
+async function selectTent() {
+  const services = await openSpokenEditor({ items: [buildItem({ x: 1.5, y: 4 })] });
+  await press('Check layout');
+  await press('Tent');
+  return services;
+}
+
+describe('announcements', () => {
+  it('name the field of an error, once', async () => {
+    const services = await renderApp({}, createServicesWithScreenReader());
+    await press('New plan');
+
+    const announcements = await recordAnnouncements(services, () => press('Save'));
+
+    expect(announcements).toEqual(['Name, Fill in this field']);
+  });
+
+  it('include a notice when it appears', async () => {
+    const services = await renderApp({}, createServicesWithScreenReader());
+    services.location.error = 'permissionDenied';
+    await press('New plan');
+
+    const announcements = await recordAnnouncements(services, () => press('Use my location'));
+
+    expect(announcements).toEqual(['Location access is off. Enter the coordinates below.']);
+  });
+
+  it('include a toast with its action', async () => {
+    const services = await openGearMenu();
+
+    const announcements = await recordAnnouncements(services, () => press('Delete'));
+
+    expect(announcements).toContain('Deleted “Lantern”, Undo');
+  });
+
+  it('include each refusal of an edit once', async () => {
+    const services = await openSpokenEditor({ outline: [], draftVertices: [{ x: 0, y: 0 }] });
+
+    const announcements = await recordAnnouncements(services, async () => {
+      await press('Done');
+      await press('Done');
+    });
+
+    const refusal = 'Edges cross, An outline needs at least 3 corners.';
+    expect(announcements).toEqual([refusal, refusal]);
+  });
+
+  it('give the position and warnings of a moved item', async () => {
+    const services = await selectTent();
+
+    const announcements = await recordAnnouncements(services, () => press('Move left'));
+
+    expect(announcements).toContain('1 m across, 4 m down, rotated 0°, Outside site');
+  });
+
+  it('skip a value that is replaced at once', async () => {
+    const services = await selectTent();
+
+    const announcements = await recordAnnouncements(services, async () => {
+      await press('Move right');
+      await press('Move right');
+    });
+
+    expect(announcements.filter((text) => text.includes('across'))).toEqual([
+      '2.5 m across, 4 m down, rotated 0°',
+    ]);
+  });
+
+  it('give the wind advice before its warnings', async () => {
+    const services = await openSpokenEditor({
+      wind: { source: 'manual', fromDeg: 45, speedMs: 9 },
+    });
+
+    const announcements = await recordAnnouncements(services, () => press('Weather'));
+
+    expect(announcements.slice(0, 2)).toEqual([
+      'Put the tarp’s low edge to the NE, Face tent doors SW, away from the wind',
+      'Strong wind – add guy lines',
+    ]);
+  });
+
+  it('omit a screen that another one covers', async () => {
+    const services = await renderApp({}, createServicesWithScreenReader());
+
+    await press('New plan');
+    await recordAnnouncements(services, () => fillField('Name', 'Lakeside'));
+
+    expect(services.screenReader.announcements).toEqual([]);
+  });
+});
+
+describe('the focus', () => {
+  it.each([
+    ['Check layout', 'Check layout'],
+    ['Weather', 'Wind and rain'],
+  ])('moves to the heading of the sheet that %s opens', async (buttonName, heading) => {
+    const services = await openSpokenEditor({ items: [buildItem()] });
+
+    await press(buttonName);
+
+    expect((await getFocusedView(services)).props['aria-label']).toBe(heading);
+  });
+
+  it('moves to the name of the inspected item', async () => {
+    const services = await selectTent();
+
+    await press('Edit');
+
+    expect((await getFocusedView(services)).props.accessibilityLabel).toBe('Rename Tent');
+  });
+});
+
+it('leaves more time to reach Undo', async () => {
+  await openGearMenu();
+  await press('Delete');
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * actionToastDurationMs));
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
