@@ -1,3 +1,4 @@
+import { getBounds, getBoundsCenter } from './bounds';
 import type { Point } from './point';
 
 /** Positive when `point` is on the inner side of the edge of a clockwise polygon. */
@@ -36,8 +37,16 @@ export function intersectConvexPolygons(
   let polygon = subject;
   let start = clip.at(-1);
   if (!start) return [];
+  const bounds = getBounds(subject);
+  const center = getBoundsCenter(bounds);
+  const [halfWidth, halfHeight] = [bounds.maxX - center.x, bounds.maxY - center.y];
   for (const end of clip) {
-    polygon = clipToEdge(polygon, start, end);
+    // An edge that has the subject's whole bounding box on its inner side removes nothing.
+    const boxExtent =
+      Math.abs(end.x - start.x) * halfHeight + Math.abs(end.y - start.y) * halfWidth;
+    const centerSide = getSide(center, start, end);
+    if (centerSide < -boxExtent) return [];
+    if (centerSide <= boxExtent) polygon = clipToEdge(polygon, start, end);
     if (polygon.length < 3) return [];
     start = end;
   }

@@ -11,12 +11,22 @@ const widthClasses: [pattern: RegExp, widthEm: number][] = [
 const fullWidthEm = 1;
 const ellipsis = '…';
 
+const widthEmByCharacter = new Map<string, number>();
+
+function getCharacterWidthEm(character: string): number {
+  const widthEm =
+    widthEmByCharacter.get(character) ??
+    widthClasses.find(([pattern]) => pattern.test(character))?.[1] ??
+    fullWidthEm;
+  widthEmByCharacter.set(character, widthEm);
+  return widthEm;
+}
+
 /** SVG text cannot be measured before it is drawn, so its background is sized from an estimate. */
 export function estimateTextWidth(text: string, fontSizePx: number): number {
-  const widthsEm = [...text].map(
-    (character) => widthClasses.find(([pattern]) => pattern.test(character))?.[1] ?? fullWidthEm,
-  );
-  return widthsEm.reduce((sum, widthEm) => sum + widthEm, 0) * fontSizePx;
+  let widthEm = 0;
+  for (const character of text) widthEm += getCharacterWidthEm(character);
+  return widthEm * fontSizePx;
 }
 
 /** One line that fits `maxWidthPx`, ending in an ellipsis when `text` does not. */
