@@ -37,8 +37,9 @@ export function getShadowRange() {
   const xValues = screen
     .getByTestId('canvas-plan')
     .queryAll(({ props }) => props.d && props.fill?.payload === processColor(lightColors.shadow))
-    .flatMap(({ props }) => [...props.d.matchAll(/[ML](-?[\d.]+)/g)])
-    .map((match) => Number(match[1]));
+    .flatMap(({ props: { d, matrix } }) =>
+      [...d.matchAll(/[ML](-?[\d.]+)/g)].map((match) => Number(match[1]) * matrix[0]),
+    );
   return { minX: Math.min(...xValues), maxX: Math.max(...xValues) };
 }
 

@@ -16,8 +16,16 @@ export function useEditorStore(): EditorStore {
   return useRequiredContext(EditorStoreContext, 'EditorStoreContext');
 }
 
-/** Re-renders when the selected value changes. An array or object is compared one level deep. */
+/**
+ * Re-renders when the selected value changes. An array or object is compared one level deep.
+ * It sees a drag or Play start and end, but not the frames between: those need `useEditorFrame`.
+ */
 export function useEditor<Selected>(select: (state: EditorState) => Selected): Selected {
+  return useStore(useEditorStore().settledStore, useShallow(select));
+}
+
+/** `useEditor` for a drag's draft and Play's time. `select` runs on every frame. */
+export function useEditorFrame<Selected>(select: (state: EditorState) => Selected): Selected {
   return useStore(useEditorStore(), useShallow(select));
 }
 
@@ -39,7 +47,7 @@ export function useItems(): PlacedItem[] {
   return useEditor((state) => state.document.items);
 }
 
-/** The items that a drag leaves where they are. A selector would filter them on every frame. */
+/** The items that a drag leaves where they are. */
 export function useRestingItems(): PlacedItem[] {
   const items = useItems();
   const draggedItemId = useEditor(getDraggedItemId);
@@ -54,10 +62,10 @@ export function useRestingItems(): PlacedItem[] {
  * translated without being rendered again.
  */
 export function useCenteredActiveItem(): PlacedItem | undefined {
-  return useEditor((state) => {
-    const item = getActiveItem(state);
-    return item && { ...item, x: 0, y: 0 };
-  });
+  const item = useEditorFrame((state) =>
+    state.gesture.kind === 'movingItem' ? state.gesture.item : getActiveItem(state),
+  );
+  return useMemo(() => item && { ...item, x: 0, y: 0 }, [item]);
 }
 
 export function useZoom(): number {

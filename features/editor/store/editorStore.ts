@@ -51,6 +51,16 @@ export type EditorActions = ReturnType<typeof createActions>;
 export interface EditorStore extends StoreApi<EditorState> {
   dispatch: Dispatch;
   actions: EditorActions;
+  /** Skips the frames that continue a drag or Play, so its subscribers cost those frames nothing. */
+  settledStore: StoreApi<EditorState>;
+}
+
+/** True when `action` changed only the draft of a running drag, or the time of a running Play. */
+function isContinuingFrame(action: EditorAction, state: EditorState, nextState: EditorState) {
+  if (action.type === 'movePointer') return nextState.gesture.kind === state.gesture.kind;
+  return (
+    action.type === 'setSweepTime' && action.sweepTimeMs !== null && state.sweepTimeMs !== null
+  );
 }
 
 export function createEditorStore(
@@ -58,13 +68,15 @@ export function createEditorStore(
   generateId: () => string,
 ): EditorStore {
   const store = createStore(() => initialState);
+  const settledStore = createStore(() => initialState);
 
   function dispatch(action: EditorAction): boolean {
     const state = store.getState();
     const nextState = reduceEditor(state, action);
+    if (!isContinuingFrame(action, state, nextState)) settledStore.setState(nextState, true);
     store.setState(nextState, true);
     return nextState.rejection === null || nextState.rejection === state.rejection;
   }
 
-  return { ...store, dispatch, actions: createActions(dispatch, generateId) };
+  return { ...store, settledStore, dispatch, actions: createActions(dispatch, generateId) };
 }

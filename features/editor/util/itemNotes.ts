@@ -20,13 +20,13 @@ const maxNoteCount = 12;
 
 type View = Pick<EditorState, 'document' | 'viewport' | 'visibleArea'>;
 
-interface Note {
+export interface ItemNote {
   text: string;
   tone: 'primary' | 'destructive' | 'warning';
 }
 
 /** A column below the item and its rotate handle, or else above them, or none without room. */
-function layOutColumn(item: PlacedItem, notes: readonly Note[], view: View) {
+function layOutColumn(item: PlacedItem, notes: readonly ItemNote[], view: View) {
   const { viewport, visibleArea } = view;
   const { minY, maxY } = getFootprintBounds(item);
   const handle = getRotateHandleStem(item, getPixelsPerMetre(viewport.zoom))?.end ?? item;
@@ -54,7 +54,7 @@ function layOutColumn(item: PlacedItem, notes: readonly Note[], view: View) {
 /** The active item's size, or its angle while it turns, and its warning, with screen bounds. */
 export function getActiveNotes(item: PlacedItem, view: View, t: Translate, isRotating = false) {
   const { outline, items } = view.document;
-  const notes: Note[] = [
+  const notes: ItemNote[] = [
     { text: isRotating ? `${item.rotation}°` : formatFootprintSize(item), tone: 'primary' },
   ];
   if (isOutsideSite(outline, item)) {

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { useSetting } from '~/features/settings';
@@ -6,16 +7,17 @@ import { formatWind, type Wind } from '~/features/weather';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint } from '~/lib/format';
-import { toScreenAngle } from '~/lib/geometry/angle';
+import { getDirection, toScreenAngle } from '~/lib/geometry/angle';
 import type { Bounds } from '~/lib/geometry/bounds';
 
 import { uniteBounds } from '../util/bounds';
 import {
+  centeredMarkerBounds,
   getStreaksPath,
   layOutSunMarker,
   layOutWindMarker,
+  markerArrowPath,
   markerRadiusPx,
-  type MarkerLayout,
 } from '../util/markerLayout';
 import { getCirclePath } from '../util/svgPath';
 import { getRectBounds, type ScreenRect } from '../util/viewport';
@@ -26,6 +28,8 @@ const sunGlyph = `${getCirclePath({ x: 0, y: 0 }, 3.2)}M0 -8V-6.3M0 8V6.3M-8 0H-
 const windGlyph =
   'M-7.5 -3.2H-0.5C2.6 -3.2 2.4 -8.4 -1.5 -7M-7.5 0H5C9 0 8.6 -5.6 4.6 -4.4M-7.5 3.2H1.5C4.8 3.2 4.6 8.6 0.5 7';
 
+const parentOrigin = { x: 0, y: 0 };
+
 interface MarkerProps {
   northBearing: number;
   /** The visible part of the canvas, in the parent's pixels. */
@@ -34,26 +38,39 @@ interface MarkerProps {
   obstacles?: readonly Bounds[];
 }
 
-function MarkerShape({
-  layout,
-  color,
-  glyph,
-}: {
-  layout: MarkerLayout;
+interface MarkerShapeProps {
+  arrowAngleDeg: number;
   color: string;
   glyph: string;
-}) {
+}
+
+/** A disc at the origin, with its arrow. */
+function MarkerShape({ arrowAngleDeg, color, glyph }: MarkerShapeProps) {
   const { colors } = useTheme();
-  const { center, arrowPath } = layout;
+  const { x, y } = getDirection(arrowAngleDeg);
+  const lineProps = { strokeLinecap: 'round', strokeLinejoin: 'round', fill: 'none' } as const;
   return (
-    <G fill="none" stroke={colors.card} strokeLinecap="round" strokeLinejoin="round">
-      <Path d={arrowPath} strokeWidth={6} />
-      <Path d={arrowPath} stroke={color} strokeWidth={3} />
-      <G transform={`translate(${center.x} ${center.y})`}>
-        <Circle r={markerRadiusPx} fill={color} strokeWidth={2} />
-        <Path d={glyph} strokeWidth={1.5} />
+    <>
+      <G transform={[-y, x, -x, -y, 0, 0]}>
+        <Path {...lineProps} d={markerArrowPath} stroke={colors.card} strokeWidth={6} />
+        <Path {...lineProps} d={markerArrowPath} stroke={color} strokeWidth={3} />
       </G>
-    </G>
+      <Circle r={markerRadiusPx} fill={color} stroke={colors.card} strokeWidth={2} />
+      <Path {...lineProps} d={glyph} stroke={colors.card} strokeWidth={1.5} />
+    </>
+  );
+}
+
+function useSunLabel(azimuthDeg: number): string {
+  const { t } = useTranslation();
+  const compassBearingDeg = Math.round(azimuthDeg / 45) * 45;
+  return useMemo(
+    () =>
+      t('scene.sunMarker', {
+        sunDirection: formatCompassPoint(compassBearingDeg, t),
+        shadowDirection: formatCompassPoint(compassBearingDeg + 180, t),
+      }),
+    [compassBearingDeg, t],
   );
 }
 
@@ -65,16 +82,13 @@ export function SunMarker({
   obstacles,
 }: MarkerProps & { solarPosition: SolarPosition }) {
   const { colors } = useTheme();
-  const { t } = useTranslation();
+  const label = useSunLabel(solarPosition.azimuthDeg);
   const layout = layOutSunMarker(solarPosition, northBearing, area, obstacles);
   if (!layout) return null;
-  const label = t('scene.sunMarker', {
-    sunDirection: formatCompassPoint(solarPosition.azimuthDeg, t),
-    shadowDirection: formatCompassPoint(solarPosition.azimuthDeg + 180, t),
-  });
+  // The `Svg` keeps its size while the marker moves, so Android keeps its bitmap during Play.
   return (
-    <SceneSvg bounds={layout.bounds} isAbsolute label={label}>
-      <MarkerShape layout={layout} color={colors.sun} glyph={sunGlyph} />
+    <SceneSvg bounds={centeredMarkerBounds} origin={layout.center} label={label}>
+      <MarkerShape arrowAngleDeg={layout.arrowAngleDeg} color={colors.sun} glyph={sunGlyph} />
     </SceneSvg>
   );
 }
@@ -93,8 +107,14 @@ export function WindMarker({
     wind: text,
   });
   return (
-    <SceneSvg bounds={uniteBounds(layout.bounds, layout.labelBounds)} isAbsolute label={label}>
-      <MarkerShape layout={layout} color={colors.wind} glyph={windGlyph} />
+    <SceneSvg
+      bounds={uniteBounds(layout.bounds, layout.labelBounds)}
+      origin={parentOrigin}
+      label={label}
+    >
+      <G transform={[1, 0, 0, 1, layout.center.x, layout.center.y]}>
+        <MarkerShape arrowAngleDeg={layout.arrowAngleDeg} color={colors.wind} glyph={windGlyph} />
+      </G>
       <SceneLabel
         text={text}
         bounds={layout.labelBounds}
@@ -123,7 +143,7 @@ export function WindStreaksPath({ wind, northBearing, area }: MarkerProps & { wi
 
 export function WindStreaks(props: MarkerProps & { wind: Wind }) {
   return (
-    <SceneSvg bounds={getRectBounds(props.area)} isAbsolute>
+    <SceneSvg bounds={getRectBounds(props.area)} origin={parentOrigin}>
       <WindStreaksPath {...props} />
     </SceneSvg>
   );

@@ -11,6 +11,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import type { Point } from '~/lib/geometry/point';
 import { getItemName } from '~/lib/items/itemName';
 
+import { useShadowPaths } from '../hooks/useShadowPaths';
 import {
   compassInsetPx,
   getCompassBounds,
@@ -37,7 +38,7 @@ import { LabelLayer } from './LabelLayer';
 import { NorthArrow } from './NorthArrow';
 import { ScaleBar } from './ScaleBar';
 import { SceneScaleContext, SceneSvg } from './SceneSvg';
-import { GroundShadowLayer, ItemShadeLayer } from './ShadowLayers';
+import { ShadowPath } from './ShadowPath';
 import { WarningLayer } from './WarningLayer';
 
 const minDetailSizePx = 8;
@@ -71,6 +72,7 @@ export function PlanScene(props: PlanSceneProps) {
   const { scale = 1, paddingPx = 12 } = props;
   const { t } = useTranslation();
   const windUnit = useSetting('windUnit');
+  const { groundPath, itemPath } = useShadowPaths({ items, solarPosition, northBearing });
 
   const area = { x: 0, y: 0, ...size };
   const viewport =
@@ -78,7 +80,6 @@ export function PlanScene(props: PlanSceneProps) {
   const { zoom } = viewport;
   const visibleBounds = getVisibleBounds(viewport, area);
   const transform = getViewportTransform(viewport);
-  const shadowProps = solarPosition && { items, solarPosition, northBearing };
   const sunPosition = props.showSunMarker ? solarPosition : null;
   const obstacles = props.showLabels
     ? getMarkerObstacles(items, viewport, (item) => getItemName(item, t))
@@ -114,7 +115,7 @@ export function PlanScene(props: PlanSceneProps) {
             <SiteLayer outline={outline} zoom={zoom} />
             {props.showGrid && <GridLayer bounds={visibleBounds} zoom={zoom} />}
             <ZonesLayer items={items} />
-            {shadowProps && <GroundShadowLayer {...shadowProps} />}
+            <ShadowPath path={groundPath} />
             {props.showClearances && (
               <ClearanceLayer items={items} wind={wind} northBearing={northBearing} zoom={zoom} />
             )}
@@ -122,7 +123,7 @@ export function PlanScene(props: PlanSceneProps) {
           {wind && <WindStreaksPath wind={wind} northBearing={northBearing} area={area} />}
           <G transform={transform}>
             <ItemsLayer items={items} minDetailSizeM={minDetailSizePx / getPixelsPerMetre(zoom)} />
-            {shadowProps && <ItemShadeLayer {...shadowProps} />}
+            <ShadowPath path={itemPath} />
             {warnings && <WarningLayer items={items} warnings={warnings} zoom={zoom} />}
             {children}
             {props.showLabels && (

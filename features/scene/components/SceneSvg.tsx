@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Bounds } from '~/lib/geometry/bounds';
+import type { Point } from '~/lib/geometry/point';
 
 /** Layout points per scene pixel. Above 1, a scene is magnified as vectors and stays sharp. */
 export const SceneScaleContext = createContext(1);
@@ -10,15 +11,15 @@ export const SceneScaleContext = createContext(1);
 interface SceneSvgProps {
   /** The region that is drawn, in scene pixels. */
   bounds: Bounds;
-  /** Places the drawing at `bounds` within its parent instead of in the layout's flow. */
-  isAbsolute?: boolean;
+  /** Takes the drawing out of the layout's flow, with its (0, 0) at this point of the parent. */
+  origin?: Point;
   /** Without a label the drawing is decorative. */
   label?: string;
   children: ReactNode;
 }
 
 /** An `Svg` in scene pixels that takes no touches. */
-export function SceneSvg({ bounds, isAbsolute, label, children }: SceneSvgProps) {
+export function SceneSvg({ bounds, origin, label, children }: SceneSvgProps) {
   const scale = use(SceneScaleContext);
   const { minX, minY } = bounds;
   const width = bounds.maxX - minX;
@@ -30,7 +31,11 @@ export function SceneSvg({ bounds, isAbsolute, label, children }: SceneSvgProps)
         : { 'aria-hidden': true })}
       style={[
         { pointerEvents: 'none' },
-        isAbsolute && { position: 'absolute', left: minX * scale, top: minY * scale },
+        origin && {
+          position: 'absolute',
+          left: (origin.x + minX) * scale,
+          top: (origin.y + minY) * scale,
+        },
       ]}
     >
       <Svg

@@ -33,7 +33,8 @@ const streakLengthPx = 20;
 
 export interface MarkerLayout {
   center: Point;
-  arrowPath: string;
+  /** The screen angle of the arrow. */
+  arrowAngleDeg: number;
   /** Contains the disc and the arrow. */
   bounds: Bounds;
 }
@@ -44,6 +45,17 @@ function getArrowPath(tail: Point, tip: Point, angleDeg: number, headSizePx: num
   );
   return `M${formatPoint(tail)}L${formatPoint(tip)}M${left}L${formatPoint(tip)}L${right}`;
 }
+
+/** A marker's arrow at the screen angle 0, from the origin. */
+export const markerArrowPath = getArrowPath(
+  { x: 0, y: 0 },
+  { x: 0, y: -arrowLengthPx },
+  0,
+  arrowHeadSizePx,
+);
+
+/** Contains a marker at the origin, whichever way its arrow points. */
+export const centeredMarkerBounds = expandBounds(getBounds([{ x: 0, y: 0 }]), arrowLengthPx + 4);
 
 /** The point at `angleDeg` from the centre on the ellipse that the markers move along. */
 function getMarkerCenter(angleDeg: number, area: ScreenRect): Point {
@@ -62,18 +74,12 @@ function getMarkerCenter(angleDeg: number, area: ScreenRect): Point {
 function layOutMarker(sourceAngleDeg: number, shiftDeg: number, area: ScreenRect): MarkerLayout {
   const center = getMarkerCenter(sourceAngleDeg + shiftDeg, area);
   const arrowAngleDeg = sourceAngleDeg + 180;
-  const offsetAlongArrow = (distancePx: number) =>
-    addPoints(center, scalePoint(getDirection(arrowAngleDeg), distancePx));
+  const headCenter = addPoints(center, scalePoint(getDirection(arrowAngleDeg), arrowLengthPx - 10));
   const marginPx = markerRadiusPx + 2;
   return {
     center,
-    arrowPath: getArrowPath(
-      center,
-      offsetAlongArrow(arrowLengthPx),
-      arrowAngleDeg,
-      arrowHeadSizePx,
-    ),
-    bounds: expandBounds(getBounds([center, offsetAlongArrow(arrowLengthPx - 10)]), marginPx),
+    arrowAngleDeg,
+    bounds: expandBounds(getBounds([center, headCenter]), marginPx),
   };
 }
 

@@ -6,7 +6,22 @@ import { getFootprintBounds, getFootprintPolygon, toPlanPoint } from '~/lib/geom
 import type { Point } from '~/lib/geometry/point';
 
 import { getSilhouette } from './itemDrawing';
-import { getPolygonPath } from './svgPath';
+
+/** Shadow paths are in whole millimetres, because integers are formatted and parsed fastest. */
+export const shadowPathUnitM = 0.001;
+
+function getPolygonsPath(polygons: readonly (readonly Point[])[]): string {
+  let path = '';
+  for (const polygon of polygons) {
+    let command = 'M';
+    for (const { x, y } of polygon) {
+      path += `${command}${Math.round(x / shadowPathUnitM)} ${Math.round(y / shadowPathUnitM)}`;
+      command = 'L';
+    }
+    path += 'Z';
+  }
+  return path;
+}
 
 /** Items are immutable, so a polygon stays valid while the sun moves. */
 function cacheByItem(getPolygon: (item: PlacedItem) => Point[]) {
@@ -45,7 +60,7 @@ export function getShadows(items: readonly PlacedItem[], sunlight: Sunlight | nu
 
 /** Every polygon is clockwise, so a nonzero fill paints their union and overlaps are not darker. */
 export function getGroundShadowPath(shadows: readonly Shadow[]): string {
-  return shadows.map(({ polygon }) => getPolygonPath(polygon)).join('');
+  return getPolygonsPath(shadows.map(({ polygon }) => polygon));
 }
 
 /** The parts of `receivers` that taller casters shade, as clockwise polygons in plan metres. */
@@ -69,5 +84,5 @@ export function getItemShadePath(
   receivers: readonly PlacedItem[],
   shadows: readonly Shadow[],
 ): string {
-  return getItemShadePolygons(receivers, shadows).map(getPolygonPath).join('');
+  return getPolygonsPath(getItemShadePolygons(receivers, shadows));
 }

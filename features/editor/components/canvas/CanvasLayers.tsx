@@ -1,7 +1,8 @@
 import { CanvasPreviewRanks, CanvasPreviews } from '../suggestion/previewLayers';
 import { CanvasShadeMap, CanvasSunReading } from '../sun/shadeMapLayers';
-import { CanvasGroundShadows, CanvasItemShade } from '../sun/sunLayers';
+import { CanvasShadows } from '../sun/sunLayers';
 import { CanvasLabels } from './CanvasLabels';
+import { DraggedItem, DraggedItemOverlays } from './draggedItemLayers';
 import { ItemHandles } from './ItemHandles';
 import { OutlineHandles } from './OutlineHandles';
 import {
@@ -11,8 +12,6 @@ import {
   CanvasSite,
   CanvasWarnings,
   CanvasZones,
-  DraggedItem,
-  DraggedItemOverlays,
 } from './sceneLayers';
 import { ScreenSpace } from './ScreenSpace';
 import { UnfinishedOutline } from './UnfinishedOutline';
@@ -27,11 +26,11 @@ export function CanvasLayers() {
       <UnfinishedOutline />
       <CanvasZones />
       <DraggedItem isZone />
-      <CanvasGroundShadows />
-      <CanvasClearances />
-      <CanvasItems />
-      <DraggedItem />
-      <CanvasItemShade />
+      <CanvasShadows>
+        <CanvasClearances />
+        <CanvasItems />
+        <DraggedItem />
+      </CanvasShadows>
       <CanvasWarnings />
       <DraggedItemOverlays />
       <CanvasPreviews />

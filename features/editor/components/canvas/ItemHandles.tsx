@@ -1,13 +1,16 @@
+import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { getSegmentPath, SceneLabel, toPixels } from '~/features/scene';
+import { getLabelBounds, getSegmentPath, SceneLabel, toPixels } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
-import { scalePoint, type Point } from '~/lib/geometry/point';
+import { getBoundsCenter } from '~/lib/geometry/bounds';
+import { scalePoint, subtractPoints, type Point } from '~/lib/geometry/point';
+import { roundTo } from '~/lib/math';
 
-import { useCenteredActiveItem, useEditor } from '../../hooks/useEditor';
+import { useCenteredActiveItem, useEditor, useEditorFrame } from '../../hooks/useEditor';
 import { getResizeHandles, getRotateHandleStem, getSelectionFrame } from '../../util/handles';
-import { getActiveNotes } from '../../util/itemNotes';
+import { getActiveNotes, type ItemNote } from '../../util/itemNotes';
 import { getActiveItem, getScale, isEditingOutline } from '../../util/selectors';
 import { rotateHandleRadiusPx } from '../../util/touchTolerances';
 
@@ -71,11 +74,25 @@ function SelectionFrame() {
   );
 }
 
+/** `x` and `y` are pixels from the item's centre, which a move usually leaves unchanged. */
+const Note = memo(function Note({ text, tone, x, y }: ItemNote & Point) {
+  const { colors } = useTheme();
+  return (
+    <SceneLabel
+      text={text}
+      bounds={getLabelBounds(text, { x, y })}
+      color={colors.card}
+      backgroundColor={colors[tone]}
+    />
+  );
+});
+
 /** The frame, handles and notes of the selected or dragged item, in screen pixels. */
 export function ItemHandles() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const item = useEditor((state) => (isEditingOutline(state) ? undefined : getActiveItem(state)));
+  const item = useEditorFrame((state) =>
+    isEditingOutline(state) ? undefined : getActiveItem(state),
+  );
   const isRotating = useEditor((state) => state.gesture.kind === 'rotating');
   const view = useEditor(({ document, viewport, visibleArea }) => ({
     document,
@@ -86,19 +103,12 @@ export function ItemHandles() {
 
   const center = toPixels(item, view.viewport);
   return (
-    <>
-      <G transform={[1, 0, 0, 1, center.x, center.y]}>
-        <SelectionFrame />
-      </G>
-      {getActiveNotes(item, view, t, isRotating).map(({ text, tone, bounds }) => (
-        <SceneLabel
-          key={tone}
-          text={text}
-          bounds={bounds}
-          color={colors.card}
-          backgroundColor={colors[tone]}
-        />
-      ))}
-    </>
+    <G transform={[1, 0, 0, 1, center.x, center.y]}>
+      <SelectionFrame />
+      {getActiveNotes(item, view, t, isRotating).map(({ text, tone, bounds }) => {
+        const { x, y } = subtractPoints(getBoundsCenter(bounds), center);
+        return <Note key={tone} text={text} tone={tone} x={roundTo(x, 1)} y={roundTo(y, 1)} />;
+      })}
+    </G>
   );
 }

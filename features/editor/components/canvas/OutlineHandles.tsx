@@ -11,7 +11,7 @@ import {
 } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 
-import { useEditor } from '../../hooks/useEditor';
+import { useEditor, useEditorFrame } from '../../hooks/useEditor';
 import { formatEdgeLength, getEdgeLengthLabels } from '../../util/handles';
 import {
   getLiveVertices,
@@ -26,12 +26,16 @@ const vertexRadiusPx = 8;
 /** The outline's edges, lengths and vertices in Outline mode, in screen pixels. */
 export function OutlineHandles() {
   const { colors } = useTheme();
-  const vertices = useEditor((state) => (isEditingOutline(state) ? getLiveVertices(state) : []));
+  const vertices = useEditorFrame((state) =>
+    isEditingOutline(state) ? getLiveVertices(state) : null,
+  );
   const isClosed = useEditor((state) => isOutlineClosed(state.document));
   const viewport = useEditor((state) => state.viewport);
   const activeIndex = useEditor(({ gesture, selectedVertexIndex }) =>
     gesture.kind === 'movingVertex' ? gesture.index : selectedVertexIndex,
   );
+
+  if (!vertices) return null;
 
   const points = vertices.map((vertex) => toPixels(vertex, viewport));
   const [firstPoint] = points;

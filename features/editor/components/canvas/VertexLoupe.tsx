@@ -13,7 +13,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { expandBounds, getBounds } from '~/lib/geometry/bounds';
 import type { Point } from '~/lib/geometry/point';
 
-import { useEditor } from '../../hooks/useEditor';
+import { useEditor, useEditorFrame } from '../../hooks/useEditor';
 import { getLoupeCenter, loupeRadiusPx } from '../../util/loupeLayout';
 import { getLiveVertices, getOutlineEdges, isOutlineClosed } from '../../util/selectors';
 
@@ -21,7 +21,7 @@ const magnification = 1.5;
 
 function Loupe({ vertex, viewport }: { vertex: Point; viewport: Viewport }) {
   const { colors } = useTheme();
-  const vertices = useEditor(getLiveVertices);
+  const vertices = useEditorFrame(getLiveVertices);
   const isClosed = useEditor((state) => isOutlineClosed(state.document));
   const visibleArea = useEditor((state) => state.visibleArea);
 
@@ -62,7 +62,7 @@ function Loupe({ vertex, viewport }: { vertex: Point; viewport: Viewport }) {
 
 /** A magnified copy of the ground under the finger that drags a vertex. */
 export function VertexLoupe() {
-  const vertex = useEditor(({ gesture }) =>
+  const vertex = useEditorFrame(({ gesture }) =>
     gesture.kind === 'movingVertex' ? gesture.draftVertex : null,
   );
   const viewport = useEditor((state) => state.viewport);

@@ -4,9 +4,10 @@ import type { PlacedItem } from '~/features/plan';
 import {
   getPixelsPerMetre,
   getPolygonPath,
-  GroundShadowLayer,
   ItemShape,
+  ShadowPath,
   toPixels,
+  useShadowPaths,
 } from '~/features/scene';
 import { getPlanSun } from '~/features/sun';
 import { useTheme } from '~/hooks/useTheme';
@@ -22,15 +23,12 @@ const badgeRadiusPx = 12;
 function TarpShadows({ tarps }: { tarps: PlacedItem[] }) {
   const details = useEditor((state) => state.details);
   const sunOffsetMinutes = useEditor((state) => state.sunOffsetMinutes);
-  const sun = getPlanSun({ ...details, sunOffsetMinutes });
-  if (!sun) return null;
-  return (
-    <GroundShadowLayer
-      items={tarps}
-      solarPosition={sun.solarPosition}
-      northBearing={details.northBearing}
-    />
-  );
+  const { groundPath } = useShadowPaths({
+    items: tarps,
+    solarPosition: getPlanSun({ ...details, sunOffsetMinutes })?.solarPosition,
+    northBearing: details.northBearing,
+  });
+  return <ShadowPath path={groundPath} />;
 }
 
 /** Each suggested placement, translucent, in plan metres. A tarp shows where its shadow falls. */

@@ -11,7 +11,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { getPolygonArea } from '~/lib/geometry/polygon';
 import { roundTo } from '~/lib/math';
 
-import { useEditor, useEditorActions } from '../../../hooks/useEditor';
+import { useEditor, useEditorActions, useEditorFrame } from '../../../hooks/useEditor';
 import type { EditorState } from '../../../model/editorState';
 import { getLiveVertices, getVertices, isOutlineClosed } from '../../../util/selectors';
 import { SheetScrollView } from '../../frame/SheetScrollView';
@@ -30,7 +30,7 @@ function getOutlinePhase({ document, selectedVertexIndex }: EditorState) {
 function OutlineHeading() {
   const { t } = useTranslation();
   const phase = useEditor(getOutlinePhase);
-  const areaM2 = useEditor((state) => roundTo(getPolygonArea(getLiveVertices(state)), 1));
+  const areaM2 = useEditorFrame((state) => roundTo(getPolygonArea(getLiveVertices(state)), 1));
   return (
     <PanelHeading
       title={t('panels.outline.title')}
