@@ -1,4 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+export const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Waits for the control with this accessible name, then presses it. */
 export async function press(name, role = 'button') {
@@ -6,7 +9,7 @@ export async function press(name, role = 'button') {
 }
 
 export async function openTab(name) {
-  await press(name, 'tab');
+  await press(name, tabRole);
 }
 
 /** Replaces the text of the input with this label. */

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { actionToastDurationMs } from '~/components/ui';
-import { buildGearItem, buildItem } from '~/test/builders';
+import { buildGearItem, buildItem, buildPlanRecord } from '~/test/builders';
 import { openEditor } from '~/test/canvas';
 import { fillField, openTab, press } from '~/test/interactions';
 import { renderApp } from '~/test/renderApp';
@@ -124,6 +124,21 @@ describe('the focus', () => {
     await press(buttonName);
 
     expect((await getFocusedView(services)).props['aria-label']).toBe(heading);
+  });
+
+  it('returns to the button of a menu after the menu’s confirmation closes', async () => {
+    const services = await renderApp(
+      { plans: [buildPlanRecord()] },
+      createServicesWithScreenReader(),
+    );
+    const button = await screen.findByRole('button', { name: 'More actions for Midsummer' });
+    const currentTarget = { name: 'menu button' };
+    await fireEvent.press(button, { currentTarget });
+    await press('Delete');
+
+    await press('Cancel');
+
+    expect(await getFocusedView(services)).toMatchObject(currentTarget);
   });
 
   it('moves to the name of the inspected item', async () => {

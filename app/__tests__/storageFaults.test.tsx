@@ -5,7 +5,7 @@ import { checklistRecordType } from '~/features/checklist';
 import { planRecordType } from '~/features/plan';
 import { buildChecklist, buildDiaryEntry, buildPlanRecord, defaultPlanId } from '~/test/builders';
 import { openEditor } from '~/test/canvas';
-import { fillField, openTab, press } from '~/test/interactions';
+import { fillField, openTab, press, tabRole } from '~/test/interactions';
 import { readStoredRecords, renderApp, restartApp } from '~/test/renderApp';
 
 it('reports a corrupt record and still opens', async () => {
@@ -15,7 +15,7 @@ it('reports a corrupt record and still opens', async () => {
   await renderApp({}, services);
 
   expect(await screen.findByText(/1 saved record couldn’t be read/)).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Plans' })).toBeOnTheScreen();
+  expect(screen.getByRole(tabRole, { name: 'Plans' })).toBeOnTheScreen();
 });
 
 it('asks for an update when a record has a newer version', async () => {
@@ -44,7 +44,7 @@ it('does not repeat the tutorial when the settings cannot be read', async () => 
 
   await renderApp(null, services);
 
-  expect(await screen.findByRole('tab', { name: 'Plans' })).toBeOnTheScreen();
+  expect(await screen.findByRole(tabRole, { name: 'Plans' })).toBeOnTheScreen();
 });
 
 it('keeps a preference across a restart when the settings cannot be read', async () => {
@@ -83,7 +83,7 @@ it('removes the checklist and forecast of an interrupted plan deletion at launch
 
   storage.shouldFailWrite = () => false;
   await restartApp(services);
-  await screen.findByRole('tab', { name: 'Plans' });
+  await screen.findByRole(tabRole, { name: 'Plans' });
 
   expect([...storage.values.keys()]).toEqual([expect.stringMatching(/^sunpitch\/settings\//)]);
 });

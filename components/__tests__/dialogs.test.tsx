@@ -20,6 +20,16 @@ it('limits the lines of the outermost text of a dialog’s title', async () => {
   expect(screen.getByRole('heading', { name: 'Midsummer' })).toHaveProp('numberOfLines', 3);
 });
 
+it('hides a dialog from screen readers while a question covers it', async () => {
+  await openRectangleDialog();
+  await fillField('Width', '7');
+
+  await press('Close');
+
+  await screen.findByRole('button', { name: 'Discard' });
+  expect(screen.queryByLabelText('Width')).not.toBeOnTheScreen();
+});
+
 describeOnPlatform('android', () => {
   it('closes a confirmation that replaced a menu on back', async () => {
     await renderApp({ plans: [buildPlanRecord()] });

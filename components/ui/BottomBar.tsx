@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { cn } from '~/lib/theme/cn';
@@ -12,21 +12,34 @@ interface BottomBarProps {
   buttons: readonly { label: string; icon: LucideIcon; isActive?: boolean; onPress: () => void }[];
 }
 
+type BarRoles = Record<'bar' | 'button', Pick<ViewProps, 'role' | 'accessibilityRole'>>;
+
+const rolesByVariant: Record<BottomBarProps['variant'], BarRoles> = {
+  // iOS has no trait for a tab or a tab list: a tab is a button inside a tab bar.
+  tabs:
+    Platform.OS === 'ios'
+      ? { bar: { accessibilityRole: 'tabbar' }, button: { role: 'button' } }
+      : { bar: { role: 'tablist' }, button: { role: 'tab' } },
+  toolbar: { bar: { role: 'toolbar' }, button: { role: 'button' } },
+};
+
 /** The row of labelled icons above the home bar: the app's tabs or a screen's toolbar. */
 export function BottomBar({ variant, buttons }: BottomBarProps) {
   const insets = useSafeAreaInsets();
   const isTabs = variant === 'tabs';
+  const roles = rolesByVariant[variant];
   const inactiveColor = isTabs ? 'mutedForeground' : 'foreground';
   return (
     <View
-      role={isTabs ? 'tablist' : 'toolbar'}
+      {...roles.bar}
+      collapsable={false}
       className={cn('flex-row border-t border-border', isTabs ? 'bg-background' : 'bg-card')}
       style={{ paddingBottom: insets.bottom }}
     >
       {buttons.map(({ label, icon, isActive, onPress }) => (
         <Pressable
           key={label}
-          role={isTabs ? 'tab' : 'button'}
+          {...roles.button}
           aria-label={label}
           aria-selected={isActive}
           onPress={onPress}

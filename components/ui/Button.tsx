@@ -6,6 +6,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { cn } from '~/lib/theme/cn';
 
 import { Icon } from './Icon';
+import { recordOpener } from './overlayStack';
 import { prominentFontScale, Text, type TextColor } from './Text';
 
 const contentColors = {
@@ -55,6 +56,7 @@ export function Button({
   isBusy,
   disabled,
   className,
+  onPress,
   ...pressableProps
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -65,6 +67,10 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      onPress={(event) => {
+        recordOpener(event);
+        onPress?.(event);
+      }}
       {...pressableProps}
       className={cn(getButtonClasses({ variant, size, isDisabled: disabled }), className)}
     >
@@ -89,6 +95,7 @@ export function IconButton({
   color,
   disabled,
   className,
+  onPress,
   ...pressableProps
 }: BaseButtonProps & { icon: LucideIcon; color?: TextColor }) {
   const defaultColor = variant === 'ghost' ? 'foreground' : contentColors[variant];
@@ -97,6 +104,10 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
+      onPress={(event) => {
+        recordOpener(event);
+        onPress?.(event);
+      }}
       {...pressableProps}
       className={cn(getButtonClasses({ variant, size: 'icon', isDisabled: disabled }), className)}
     >

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { useAdjustableProps } from '~/hooks/useAdjustableProps';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 import { getDirection, getScreenAngle, roundDegrees } from '~/lib/geometry/angle';
@@ -37,6 +38,9 @@ interface DialProps {
 export function Dial({ label, valueDeg, valueText, onChange, needle, face }: DialProps) {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const adjustableProps = useAdjustableProps(label, valueText, (sign) =>
+    onChange(roundDegrees(valueDeg + sign * tickStepDeg)),
+  );
 
   function handleTouch({ x, y }: Point) {
     const angleDeg = getScreenAngle({ x: x - radiusPx, y: y - radiusPx });
@@ -54,20 +58,7 @@ export function Dial({ label, valueDeg, valueText, onChange, needle, face }: Dia
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        // iOS gives the adjustable trait to this role only, not to `role="slider"`.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const sign = nativeEvent.actionName === 'increment' ? 1 : -1;
-          onChange(roundDegrees(valueDeg + sign * tickStepDeg));
-        }}
-        collapsable={false}
-        style={{ width: sizePx, height: sizePx }}
-      >
+      <View {...adjustableProps} collapsable={false} style={{ width: sizePx, height: sizePx }}>
         <Svg
           width={sizePx}
           height={sizePx}

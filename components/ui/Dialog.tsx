@@ -13,7 +13,7 @@ import { cn } from '~/lib/theme/cn';
 import { IconButton } from './Button';
 import { cardClasses } from './Card';
 import { ErrorRevealingScrollView } from './ErrorRevealingScrollView';
-import { Overlay } from './Overlay';
+import { Overlay, OverlayContent } from './Overlay';
 import { compactFontScale, prominentFontScale, Text } from './Text';
 
 interface DialogProps {
@@ -53,8 +53,7 @@ export function Dialog({ title, onClose, footer, children }: DialogProps) {
           style={{ paddingHorizontal: marginPx, paddingBottom: insets.bottom + marginPx }}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1" />
-          {/* iOS disables a scroll view while one of its ancestors is the touch responder. */}
-          <DialogPrimitive.Content onStartShouldSetResponder={undefined}>
+          <OverlayContent>
             <Animated.View entering={FadeInDown.duration(180)}>
               <View
                 className={cn(cardClasses, isCompact ? 'pb-2.5' : 'pb-card')}
@@ -89,7 +88,7 @@ export function Dialog({ title, onClose, footer, children }: DialogProps) {
                 )}
               </View>
             </Animated.View>
-          </DialogPrimitive.Content>
+          </OverlayContent>
         </View>
       </KeyboardAvoidingView>
     </Overlay>

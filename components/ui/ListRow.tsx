@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
 import { Icon, IconBadge, type Tone } from './Icon';
+import { recordOpener } from './overlayStack';
 import { Text } from './Text';
 
 export interface ListRowProps {
@@ -21,7 +22,10 @@ export function ListRow({ icon, label, description, tone, hasChevron, onPress }:
       role="button"
       aria-label={label}
       accessibilityHint={description}
-      onPress={onPress}
+      onPress={(event) => {
+        recordOpener(event);
+        onPress();
+      }}
       className="min-h-[52px] flex-row items-center gap-3 py-1.5 active:opacity-60"
     >
       <IconBadge icon={icon} tone={tone} />

@@ -1,18 +1,27 @@
 import * as DialogPrimitive from '@rn-primitives/dialog';
 import { PortalHost } from '@rn-primitives/portal';
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
 
+import { focusDelayMs } from '~/hooks/useScreenReader';
+import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 
+import { pushOverlay, useOverlayStack } from './overlayStack';
 import { ThemeScope } from './ThemeScope';
 
-const useOverlayCount = create(() => 0);
-
-/** Shows overlays above `children`, which TalkBack would otherwise still reach behind them. */
+/** Shows overlays above `children`, which a screen reader would otherwise still reach behind them. */
 export function OverlayHost({ children }: { children: ReactNode }) {
-  const hasOverlay = useOverlayCount((count) => count > 0);
+  const { screenReader } = useServices();
+  const hasOverlay = useOverlayStack(({ overlays }) => overlays.length > 0);
+
+  useEffect(() => {
+    const { opener } = useOverlayStack.getState();
+    if (hasOverlay || !opener || !screenReader.isEnabled()) return;
+    const timer = setTimeout(() => screenReader.focus(opener), focusDelayMs);
+    return () => clearTimeout(timer);
+  }, [hasOverlay, screenReader]);
+
   return (
     <>
       <View aria-hidden={hasOverlay} collapsable={false} className="flex-1">
@@ -25,25 +34,28 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 
 /**
  * Renders above every screen while mounted; Android back calls `onClose` once the children include
- * a `DialogPrimitive.Content`. The children mount at the app's root, so they see the app-wide
+ * an `OverlayContent`. The children mount at the app's root, so they see the app-wide
  * contexts but not a screen's own (navigation, form, editor): pass those values as props.
  */
 export function Overlay({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const { colorScheme } = useTheme();
   // PortalHost keys its children by index. Without a key of its own, an overlay that replaces
   // another one in the same render would inherit its state and its Android back listener.
-  const key = useId();
+  const id = useId();
+  const isCovered = useOverlayStack(({ overlays }) =>
+    overlays.slice(0, -1).some((overlay) => overlay.id === id),
+  );
+  const requestClose = useEffectEvent(onClose);
 
-  useEffect(() => {
-    useOverlayCount.setState((count) => count + 1);
-    return () => useOverlayCount.setState((count) => count - 1);
-  }, []);
+  useEffect(() => pushOverlay({ id, requestClose: () => requestClose() }), [id]);
 
   return (
     <DialogPrimitive.Root open onOpenChange={onClose} style={styles.root}>
       <DialogPrimitive.Portal>
         <ThemeScope
-          key={key}
+          key={id}
+          aria-hidden={isCovered}
+          collapsable={false}
           colorScheme={colorScheme}
           className="pointer-events-auto absolute inset-0"
         >
@@ -51,6 +63,20 @@ export function Overlay({ onClose, children }: { onClose: () => void; children: 
         </ThemeScope>
       </DialogPrimitive.Portal>
     </DialogPrimitive.Root>
+  );
+}
+
+/** The part of an overlay that takes the screen reader's focus and its escape gesture. */
+export function OverlayContent({ children }: { children: ReactNode }) {
+  return (
+    <DialogPrimitive.Content
+      // A role alone creates no native view.
+      collapsable={false}
+      // iOS disables a scroll view while one of its ancestors is the touch responder.
+      onStartShouldSetResponder={undefined}
+    >
+      {children}
+    </DialogPrimitive.Content>
   );
 }
 

@@ -4,7 +4,7 @@ import { diaryRecordType } from '~/features/diary';
 import { planRecordType } from '~/features/plan';
 import { buildItem, buildPlan } from '~/test/builders';
 import { openDiaryEntry, openNewDiaryForm } from '~/test/diary';
-import { press } from '~/test/interactions';
+import { press, tabRole } from '~/test/interactions';
 import { readStoredRecords } from '~/test/renderApp';
 
 it('shows the wind that was chosen for the trip', async () => {
@@ -83,7 +83,7 @@ it('goes back from a reused layout to the list, not to the plan that was just re
 
   await press('Back');
 
-  expect(await screen.findByRole('tab', { name: 'Plans' })).toBeOnTheScreen();
+  expect(await screen.findByRole(tabRole, { name: 'Plans' })).toBeOnTheScreen();
 });
 
 it('opens the Share screen for an entry whose plan no longer exists', async () => {

@@ -4,7 +4,7 @@ import { createFakeServices } from '~/dev/fakes/fakeServices';
 import { diaryRecordType } from '~/features/diary';
 import { planRecordType } from '~/features/plan';
 import { openDiaryEntry, openNewDiaryForm } from '~/test/diary';
-import { press } from '~/test/interactions';
+import { press, tabRole } from '~/test/interactions';
 import { readStoredRecords, renderApp, restartApp } from '~/test/renderApp';
 
 /**
@@ -31,7 +31,7 @@ function injectFault({ keyValueStorage, photoFiles }, shouldFail) {
 /** After a restart, the photo files are exactly those that the stored entries name. */
 async function expectConsistentRestart(services) {
   await restartApp(services);
-  await screen.findByRole('tab', { name: 'Diary' });
+  await screen.findByRole(tabRole, { name: 'Diary' });
   const entries = await readStoredRecords(services, diaryRecordType);
   await waitFor(() =>
     expect(new Set(services.photoFiles.contents.keys())).toEqual(

@@ -120,6 +120,16 @@ describe('entries', () => {
     expect(await screen.findByText('× 2')).toBeOnTheScreen();
   });
 
+  it('opens the editor of a gear row from its accessibility action', async () => {
+    await renderChecklist({ gear: [tent], entries: [{ gearId: tent.id }] });
+
+    await fireEvent(screen.getByRole('checkbox', { name: 'Dome tent' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'edit' },
+    });
+
+    expect(await screen.findByLabelText('Quantity')).toBeOnTheScreen();
+  });
+
   it('asks before discarding a typed one-off item', async () => {
     await renderChecklist({});
     await press('Add a one-off item');

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon, Text } from '~/components/ui';
+import { Icon, recordOpener, Text } from '~/components/ui';
 import { QuantityText } from '~/features/gear';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
@@ -15,7 +15,8 @@ interface CheckRowProps {
   variant: 'packing' | 'selection';
   badge?: ReactNode;
   onPress: () => void;
-  onLongPress?: () => void;
+  /** A long press, or an action of the row for a screen reader. */
+  onEdit?: () => void;
 }
 
 export function CheckRow({
@@ -25,7 +26,7 @@ export function CheckRow({
   variant,
   badge,
   onPress,
-  onLongPress,
+  onEdit,
 }: CheckRowProps) {
   const { t } = useTranslation();
   const isPacked = isChecked && variant === 'packing';
@@ -36,7 +37,12 @@ export function CheckRow({
       aria-checked={isChecked}
       accessibilityHint={t('gear.quantityValue', { quantity })}
       onPress={onPress}
-      onLongPress={onLongPress}
+      onLongPress={onEdit}
+      accessibilityActions={onEdit && [{ name: 'edit', label: t('common.edit') }]}
+      onAccessibilityAction={(event) => {
+        recordOpener(event);
+        onEdit?.();
+      }}
       className="min-h-12 shrink grow flex-row items-center gap-3 px-card py-1.5 active:opacity-60"
     >
       <View

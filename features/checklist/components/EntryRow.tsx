@@ -34,7 +34,7 @@ export function EntryRow({ planId, entry, onEdit }: EntryRowProps) {
         quantity={entry.quantity}
         isChecked={entry.packed}
         onPress={togglePacked}
-        onLongPress={() => onEdit(entry)}
+        onEdit={() => onEdit(entry)}
       />
       {!entry.gearId && (
         <IconButton

@@ -37,6 +37,7 @@ export const DiaryCard = memo(function DiaryCard({ entry, onOpen }: DiaryCardPro
     <Pressable
       role="button"
       aria-label={labelParts.filter(Boolean).join(', ')}
+      accessibilityHint={notes}
       onPress={() => onOpen(entry.id)}
       className={`${cardClasses} flex-row items-center gap-3.5 p-2.5 pr-card active:opacity-70`}
     >

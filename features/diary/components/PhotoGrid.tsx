@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 
-import { Icon } from '~/components/ui';
+import { Icon, recordOpener } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { Photo } from './Photo';
@@ -29,7 +29,8 @@ export function PhotoGrid({ names, onRemove, lastCell }: PhotoGridProps) {
           <Pressable
             role="button"
             aria-label={t('diary.photos.position', { number: index + 1, total: names.length })}
-            onPress={() => {
+            onPress={(event) => {
+              recordOpener(event);
               Keyboard.dismiss();
               setViewedIndex(index);
             }}

@@ -7,7 +7,7 @@ import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Overlay, Text, ThemeScope } from '~/components/ui';
+import { IconButton, Overlay, OverlayContent, Text, ThemeScope } from '~/components/ui';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { clamp } from '~/lib/math';
@@ -103,10 +103,9 @@ export function PhotoViewer(props: PhotoViewerProps) {
     <Overlay onClose={props.onClose}>
       <ThemeScope colorScheme="dark" className="flex-1 bg-background">
         <StatusBar style="light" />
-        {/* By default the content becomes the touch responder, which stops scrolling on iOS. */}
-        <DialogPrimitive.Content onStartShouldSetResponder={undefined}>
+        <OverlayContent>
           <PhotoPager {...props} />
-        </DialogPrimitive.Content>
+        </OverlayContent>
       </ThemeScope>
     </Overlay>
   );

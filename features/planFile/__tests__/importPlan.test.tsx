@@ -4,7 +4,8 @@ import { createFakeServices } from '~/dev/fakes/fakeServices';
 import { diaryRecordType } from '~/features/diary';
 import { planRecordType } from '~/features/plan';
 import { buildDiaryEntry, buildPlanRecord } from '~/test/builders';
-import { fillField, openTab, press } from '~/test/interactions';
+import { openEditor } from '~/test/canvas';
+import { fillField, openTab, press, tabRole } from '~/test/interactions';
 import { readFixture } from '~/test/readFixture';
 import { readStoredRecords, renderApp, restartApp } from '~/test/renderApp';
 
@@ -36,7 +37,7 @@ describe('opening a file', () => {
 
   it('previews a file that arrives while the app is open', async () => {
     const services = await renderApp();
-    await screen.findByRole('tab', { name: 'Plans' });
+    await screen.findByRole(tabRole, { name: 'Plans' });
 
     await act(async () => services.incomingFiles.receive(fileText));
 
@@ -80,6 +81,50 @@ describe('opening a file', () => {
     await launchWithFile(null);
 
     expect(await screen.findByText(/Couldn’t open the file/)).toBeOnTheScreen();
+  });
+});
+
+describe('a file that arrives above a dialog', () => {
+  async function receiveAboveTypedWidth() {
+    const services = await openEditor({ outline: [] });
+    await press('Rectangle…');
+    await fillField('Width', '7');
+    await act(async () => services.incomingFiles.receive(fileText));
+  }
+
+  it('closes a menu', async () => {
+    const services = await renderApp({ plans: [buildPlanRecord()] });
+    await press('More actions for Midsummer');
+
+    await act(async () => services.incomingFiles.receive(fileText));
+
+    expect(await findPreview()).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Duplicate' })).not.toBeOnTheScreen();
+  });
+
+  it('opens once the user discards the typed text', async () => {
+    await receiveAboveTypedWidth();
+
+    await press('Discard');
+
+    expect(await findPreview()).toBeOnTheScreen();
+  });
+
+  it('leaves the typed text when the user keeps editing', async () => {
+    await receiveAboveTypedWidth();
+
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Width')).toHaveDisplayValue('7');
+  });
+
+  it('opens after the user has finished editing', async () => {
+    await receiveAboveTypedWidth();
+    await press('Keep editing');
+
+    await press('Draw rectangle');
+
+    expect(await findPreview()).toBeOnTheScreen();
   });
 });
 

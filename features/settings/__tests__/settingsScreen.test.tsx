@@ -4,7 +4,7 @@ import { createFakeServices } from '~/dev/fakes/fakeServices';
 import { settingsRecordType } from '~/features/settings';
 import { colorsByScheme } from '~/lib/theme/tokens';
 import { buildPlanRecord } from '~/test/builders';
-import { openTab, press } from '~/test/interactions';
+import { openTab, press, tabRole } from '~/test/interactions';
 import { readStoredRecords, renderApp } from '~/test/renderApp';
 
 async function openSettings(data = {}, services = createFakeServices()) {
@@ -29,7 +29,7 @@ it('follows the device language at first', async () => {
 
   await renderApp({}, services);
 
-  expect(await screen.findByRole('tab', { name: '設定' })).toBeOnTheScreen();
+  expect(await screen.findByRole(tabRole, { name: '設定' })).toBeOnTheScreen();
 });
 
 it('switches the language at once, dates included', async () => {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Polygon, Polyline } from 'react-native-svg';
 
+import { useAdjustableProps } from '~/hooks/useAdjustableProps';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
@@ -69,6 +70,11 @@ export function SunSlider({ day, time, valueText, onChange }: SunSliderProps) {
     onChange(step);
   }
 
+  const adjustableProps = useAdjustableProps(t('sun.slider'), valueText, (sign) => {
+    const step = steps[stepIndex + sign];
+    if (step) onChange(step);
+  });
+
   const gesture = Gesture.Pan()
     .withTestId('sun-slider')
     .runOnJS(true)
@@ -79,16 +85,7 @@ export function SunSlider({ day, time, valueText, onChange }: SunSliderProps) {
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        // With `role="slider"`, iOS omits the adjustable trait and VoiceOver cannot change the value.
-        accessibilityRole="adjustable"
-        aria-label={t('sun.slider')}
-        aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const step = steps[stepIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)];
-          if (step) onChange(step);
-        }}
+        {...adjustableProps}
         onLayout={onLayout}
         collapsable={false}
         style={{ height: heightPx }}

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { openTab, press } from '~/test/interactions';
+import { openTab, press, tabRole } from '~/test/interactions';
 import { renderApp, restartApp } from '~/test/renderApp';
 
 async function swipeToCard(cardIndex) {
@@ -34,7 +34,7 @@ it('opens Home on Done', async () => {
 
   await press('Done');
 
-  expect(await screen.findByRole('tab', { name: 'Plans', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole(tabRole, { name: 'Plans', selected: true })).toBeOnTheScreen();
 });
 
 it('does not return after Skip and a restart', async () => {
@@ -43,7 +43,7 @@ it('does not return after Skip and a restart', async () => {
 
   await restartApp(services);
 
-  expect(await screen.findByRole('tab', { name: 'Plans' })).toBeOnTheScreen();
+  expect(await screen.findByRole(tabRole, { name: 'Plans' })).toBeOnTheScreen();
 });
 
 it('returns to Settings after a replay', async () => {
@@ -53,5 +53,5 @@ it('returns to Settings after a replay', async () => {
 
   await press('Skip');
 
-  expect(await screen.findByRole('tab', { name: 'Settings', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole(tabRole, { name: 'Settings', selected: true })).toBeOnTheScreen();
 });

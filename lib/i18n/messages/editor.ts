@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const editor = defineMessages({
   en: {
     canvas: 'Plan canvas',
+    canvasHint: 'To pick and move items without dragging, choose Select, then Check layout.',
     redo: 'Redo',
     fit: 'Fit the plan to the screen',
     modes: { label: 'Mode', outline: 'Outline', place: 'Place', select: 'Select' },
@@ -22,6 +23,7 @@ export const editor = defineMessages({
   },
   'zh-TW': {
     canvas: '配置圖畫布',
+    canvasHint: '不用拖曳也能選取和移動物件：先選「選取」，再開啟「檢查配置」。',
     redo: '重做',
     fit: '顯示整張配置圖',
     modes: { label: '模式', outline: '範圍', place: '擺放', select: '選取' },

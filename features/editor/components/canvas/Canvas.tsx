@@ -34,6 +34,7 @@ export function Canvas() {
       <View
         accessible
         aria-label={t('editor.canvas')}
+        accessibilityHint={t('editor.canvasHint')}
         collapsable={false}
         className="absolute inset-0 select-none"
       >

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon, IconButton, Text } from '~/components/ui';
+import { Icon, IconButton, recordOpener, Text } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
 import { useChangeAnnouncement, useInitialFocus } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -51,7 +51,10 @@ export function InspectorHeader({ item, onBack }: InspectorHeaderProps) {
         role="button"
         aria-label={t('panels.inspector.rename', { name })}
         accessibilityHint={description}
-        onPress={() => setIsRenaming(true)}
+        onPress={(event) => {
+          recordOpener(event);
+          setIsRenaming(true);
+        }}
         className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-70"
       >
         {!onBack && <ItemAvatar item={item} />}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { compactFontScale, Text } from '~/components/ui';
+import { compactFontScale, recordOpener, Text } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Translate } from '~/lib/i18n/translator';
@@ -43,7 +43,10 @@ export function SizeControls({ item }: { item: PlacedItem }) {
             value: `${formatMetres(item[name])} ${unit}`,
           })}
           disabled={item.locked}
-          onPress={() => setEditedName(name)}
+          onPress={(event) => {
+            recordOpener(event);
+            setEditedName(name);
+          }}
           className="min-h-11 flex-1 rounded-field bg-background px-3 py-1.5 active:bg-accent"
         >
           <Text
