@@ -23,7 +23,7 @@ export function Chip({ label, icon, isSelected, role = 'radio', onPress }: ChipP
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      className="min-h-11 min-w-11 justify-center py-1 active:opacity-70"
+      className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-70"
     >
       <View
         className={cn(
@@ -32,7 +32,7 @@ export function Chip({ label, icon, isSelected, role = 'radio', onPress }: ChipP
         )}
       >
         {icon && <Icon icon={icon} color={color} size={15} />}
-        <Text variant="secondary" color={color} className="font-semibold">
+        <Text variant="secondary" color={color} className="shrink font-semibold">
           {label}
         </Text>
       </View>

@@ -36,7 +36,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
         }}
         className={cn(fieldBoxClasses, 'active:opacity-70', isOpen && 'border-primary')}
       >
-        <Text className="flex-1 text-subheading">{dateText}</Text>
+        <Text className="flex-1 py-1 text-subheading">{dateText}</Text>
         <Icon icon={Calendar} color="primary" />
       </Pressable>
       {isOpen && (

@@ -1,28 +1,49 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '~/hooks/useScreenReader';
+import { cn } from '~/lib/theme/cn';
 
-import { Text } from './Text';
+import { prominentFontScale, Text } from './Text';
 
 interface EmptyStateProps {
   illustration: ReactNode;
   title: string;
   message?: string;
+  /** Lets the buttons scroll clear of a `Fab`. */
+  isUnderFab?: boolean;
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+/** The window height, divided by the font scale, below which the picture would displace the buttons. */
+const minIllustratedHeightPx = 400;
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  isUnderFab,
+  children,
+}: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
   useAnnouncement([title]);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-5 px-8 py-6"
+      contentContainerClassName={cn(
+        'grow items-center justify-center gap-5 p-6',
+        isUnderFab && 'pb-24',
+      )}
     >
-      {illustration}
+      {height / fontScale >= minIllustratedHeightPx && illustration}
       <View className="max-w-[300px] gap-2">
-        <Text role="heading" variant="heading" className="text-center text-[20px] leading-[26px]">
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={prominentFontScale}
+          className="text-center text-[20px] leading-[26px]"
+        >
           {title}
         </Text>
         {message ? (

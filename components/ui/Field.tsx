@@ -7,7 +7,7 @@ import { cn } from '~/lib/theme/cn';
 
 import { ErrorRefContext } from './ErrorRevealingScrollView';
 import { Icon } from './Icon';
-import { prominentFontScale, Text } from './Text';
+import { maxFontScale, prominentFontScale, Text } from './Text';
 
 export interface FieldProps {
   label: string;
@@ -48,11 +48,17 @@ export function Field({
   hint,
   error,
   className,
+  maxLabelScale = maxFontScale,
   children,
-}: FieldProps & { children: ReactNode }) {
+}: FieldProps & { maxLabelScale?: number | null; children: ReactNode }) {
   return (
     <View className={cn('gap-1.5', className)}>
-      <Text variant="secondary" color="mutedForeground" className="px-1 font-semibold">
+      <Text
+        variant="secondary"
+        color="mutedForeground"
+        maxFontSizeMultiplier={maxLabelScale}
+        className="px-1 font-semibold"
+      >
         {label}
       </Text>
       {children}

@@ -55,7 +55,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={cn(
-                'grow flex-row items-center justify-center gap-1.5 rounded-full px-1.5',
+                'grow flex-row items-center justify-center gap-1.5 rounded-full px-1',
                 isSelected && appearance.thumb,
               )}
             >

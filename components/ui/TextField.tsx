@@ -33,6 +33,7 @@ export function TextField({
       label={label}
       hint={hint}
       error={isErrorTextHidden ? undefined : error}
+      maxLabelScale={inputProps.maxFontSizeMultiplier}
       className={className}
     >
       <View

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '~/hooks/useServices';
 import { ToastContext, type ToastOptions } from '~/hooks/useToast';
 
-import { Text } from './Text';
+import { prominentFontScale, Text } from './Text';
 import { ToastHeightContext } from './toastHeight';
 
 export const toastDurationMs = 3500;
@@ -71,7 +71,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
           }}
         >
           <View className="mx-gutter min-h-12 flex-row items-center rounded-card bg-foreground">
-            <Text color="background" className="flex-1 px-card py-3 font-medium">
+            <Text
+              color="background"
+              maxFontSizeMultiplier={prominentFontScale}
+              className="flex-1 px-card py-3 font-medium"
+            >
               {toast.message}
             </Text>
             {toast.actionLabel ? (
@@ -84,7 +88,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
                 }}
                 className="min-h-12 justify-center px-card active:opacity-60"
               >
-                <Text color="background" className="font-bold underline">
+                <Text
+                  color="background"
+                  maxFontSizeMultiplier={prominentFontScale}
+                  className="font-bold underline"
+                >
                   {toast.actionLabel}
                 </Text>
               </Pressable>

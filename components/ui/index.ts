@@ -1,4 +1,5 @@
 export { ActionMenu, type MenuAction } from './ActionMenu';
+export { AdaptiveRow } from './AdaptiveRow';
 export { Badge } from './Badge';
 export { BottomBar } from './BottomBar';
 export { Button, IconButton } from './Button';
@@ -25,7 +26,8 @@ export { SearchField } from './SearchField';
 export { SegmentedControl, type Option } from './SegmentedControl';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
-export { compactFontScale, Text } from './Text';
+export { compactFontScale, prominentFontScale, Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export { ThemeScope } from './ThemeScope';
+export { ThumbnailRow } from './ThumbnailRow';
 export { actionToastDurationMs, ToastProvider } from './ToastProvider';

@@ -28,6 +28,12 @@ async function saveScreenshot(page, basePath) {
   else await rm(`${basePath}.txt`, { force: true });
 }
 
+/** Runs in the page. Outside a dialog, a phone keeps 44 px under the field for its error. */
+function scrollAboveKeyboard(field) {
+  if (!field.closest('[role=dialog]')) field.style.scrollMarginBottom = '44px';
+  field.scrollIntoView({ block: 'nearest' });
+}
+
 async function captureDisplays(page, fileName) {
   await page.waitForTimeout(animationDurationMs);
   await saveScreenshot(page, `screenshots/${mainDisplay.name}/${fileName}`);
@@ -40,7 +46,7 @@ async function captureDisplays(page, fileName) {
     if ((await focusedField.count()) === 0) continue;
 
     await applyDisplay(page, { ...display, height: display.height - keyboardHeightPx });
-    await focusedField.scrollIntoViewIfNeeded();
+    await focusedField.evaluate(scrollAboveKeyboard);
     await saveScreenshot(page, `screenshots/${display.name}-keyboard/${fileName}`);
   }
   await applyDisplay(page, mainDisplay);

@@ -7,8 +7,6 @@ defineScenario('settings', async ({ page, t, capture }) => {
   await openApp(page, { data: {} });
   await tap(page, t('common.tabs.settings'), 'tab');
   await capture('settings');
-  await page.getByRole('button', { name: t('settings.about.title') }).scrollIntoViewIfNeeded();
-  await capture('settings-end');
   await tap(page, t('settings.about.title'));
   await capture('settings-about');
   await page.getByRole('button', { name: 'Lucide' }).scrollIntoViewIfNeeded();

@@ -11,7 +11,7 @@ import Tent from 'lucide-react-native/icons/tent';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
-import { Badge, Card, IconBadge, Notice, Text } from '~/components/ui';
+import { AdaptiveRow, Badge, Card, IconBadge, Notice, Text } from '~/components/ui';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate, formatTime } from '~/lib/format';
@@ -54,16 +54,20 @@ function CountRow({
   const count = (name === 'photo' ? merge.photos : merge.records[name]).length;
   const label = t(`backup.counts.${name}`, { count: totalCount });
   const addedLabel = t(status === 'done' ? 'backup.import.added' : 'backup.import.new', { count });
+  const badge =
+    count > 0 ? (
+      <Badge label={addedLabel} />
+    ) : (
+      <Badge label={t('backup.import.present')} tone="mutedForeground" />
+    );
   return (
-    <View accessible className="min-h-[52px] flex-row items-center gap-3">
+    <View accessible className="min-h-[52px] flex-row items-center gap-3 py-1.5">
       <IconBadge icon={icon} tone={totalCount > 0 ? 'primary' : 'mutedForeground'} />
-      <Text variant="subheading" className="flex-1 font-semibold">
-        {label}
-      </Text>
-      {count > 0 && <Badge label={addedLabel} />}
-      {count === 0 && totalCount > 0 && (
-        <Badge label={t('backup.import.present')} tone="mutedForeground" />
-      )}
+      <AdaptiveRow trailing={totalCount > 0 && badge}>
+        <Text variant="subheading" className="font-semibold">
+          {label}
+        </Text>
+      </AdaptiveRow>
     </View>
   );
 }

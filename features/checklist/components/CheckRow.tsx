@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon, recordOpener, Text } from '~/components/ui';
+import { AdaptiveRow, Icon, recordOpener, Text } from '~/components/ui';
 import { QuantityText } from '~/features/gear';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
@@ -54,15 +54,22 @@ export function CheckRow({
       >
         {isChecked && <Icon icon={Check} color="onPrimary" size={15} strokeWidth={3} />}
       </View>
-      <Text
-        variant="subheading"
-        color={isPacked ? 'mutedForeground' : 'foreground'}
-        className={cn('flex-1 font-medium', isPacked && 'line-through')}
+      <AdaptiveRow
+        trailing={
+          <>
+            {badge}
+            <QuantityText quantity={quantity} />
+          </>
+        }
       >
-        {name}
-      </Text>
-      {badge}
-      <QuantityText quantity={quantity} />
+        <Text
+          variant="subheading"
+          color={isPacked ? 'mutedForeground' : 'foreground'}
+          className={cn('font-medium', isPacked && 'line-through')}
+        >
+          {name}
+        </Text>
+      </AdaptiveRow>
     </Pressable>
   );
 }

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Badge, cardClasses, IconText, Text } from '~/components/ui';
+import { Badge, cardClasses, IconText, Text, ThumbnailRow } from '~/components/ui';
 import { PlanThumbnail } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate } from '~/lib/format';
@@ -39,12 +39,9 @@ export const DiaryCard = memo(function DiaryCard({ entry, onOpen }: DiaryCardPro
       aria-label={labelParts.filter(Boolean).join(', ')}
       accessibilityHint={notes}
       onPress={() => onOpen(entry.id)}
-      className={`${cardClasses} flex-row items-center gap-3.5 p-2.5 pr-card active:opacity-70`}
+      className={`${cardClasses} p-2.5 pr-card active:opacity-70`}
     >
-      <View className="aspect-square w-[32%] max-w-[100px] overflow-hidden rounded-tile bg-ground">
-        {coverName ? <Photo name={coverName} fallback={layout} /> : layout}
-      </View>
-      <View className="flex-1 gap-0.5">
+      <ThumbnailRow thumbnail={coverName ? <Photo name={coverName} fallback={layout} /> : layout}>
         <Text variant="subheading" numberOfLines={2}>
           {title}
         </Text>
@@ -59,7 +56,7 @@ export const DiaryCard = memo(function DiaryCard({ entry, onOpen }: DiaryCardPro
         <Text variant="secondary" numberOfLines={1}>
           {notes || (entry.planSnapshot.plan.siteName && entry.planSnapshot.plan.name)}
         </Text>
-      </View>
+      </ThumbnailRow>
     </Pressable>
   );
 });

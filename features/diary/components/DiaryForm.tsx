@@ -3,7 +3,7 @@ import { Controller, useForm, useFormState, useWatch, type Control } from 'react
 import { View } from 'react-native';
 
 import { FormDateField, FormTextField } from '~/components/form';
-import { Button, Card, CardTitle, ScrollScreen, Text } from '~/components/ui';
+import { Button, Card, CardTitle, ScrollScreen, Text, ThumbnailRow } from '~/components/ui';
 import { PlanThumbnail } from '~/features/scene';
 import { useDatabase } from '~/hooks/useDatabase';
 import { useDiscardGuard } from '~/hooks/useDiscardGuard';
@@ -75,18 +75,15 @@ export function DiaryForm({ entry, isNew, onSaved }: DiaryFormProps) {
         />
       }
     >
-      <Card className="flex-row items-center gap-3.5 p-2.5">
-        <View className="h-20 w-20 overflow-hidden rounded-tile bg-ground">
-          <PlanThumbnail {...entry.planSnapshot} />
-        </View>
-        <View className="flex-1 gap-0.5 pr-2">
+      <Card className="p-2.5">
+        <ThumbnailRow thumbnail={<PlanThumbnail {...entry.planSnapshot} />}>
           <Text variant="subheading" numberOfLines={2}>
             {getEntryTitle(entry)}
           </Text>
           <Text variant="secondary" color="mutedForeground">
             {t('diary.form.snapshotHint')}
           </Text>
-        </View>
+        </ThumbnailRow>
       </Card>
       <Card className="gap-3">
         <CardTitle title={t('diary.form.visit')} />

@@ -36,9 +36,10 @@ export function GearList({ gearItems, renderIcon, onEdit, onDelete }: GearListPr
       </View>
       {matchingItems.length === 0 ? (
         <EmptyState
-          illustration={<IconBadge icon={SearchX} tone="mutedForeground" isLarge />}
+          illustration={<IconBadge icon={SearchX} isLarge />}
           title={t('gear.noMatches.title')}
           message={t('gear.noMatches.message')}
+          isUnderFab
         >
           <Button
             label={t('gear.noMatches.action')}

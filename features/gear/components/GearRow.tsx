@@ -2,7 +2,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { IconBadge, IconButton, Text } from '~/components/ui';
+import { AdaptiveRow, IconBadge, IconButton, Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
@@ -46,7 +46,7 @@ export function GearRow({ gearItem, renderIcon, onEdit, onOpenMenu, onDelete }: 
             ) : (
               <IconBadge icon={categoryIcons[category]} />
             )}
-            <View className="flex-1">
+            <AdaptiveRow trailing={<QuantityText quantity={quantity} />}>
               <Text variant="subheading" className="font-semibold">
                 {name}
               </Text>
@@ -55,8 +55,7 @@ export function GearRow({ gearItem, renderIcon, onEdit, onOpenMenu, onDelete }: 
                   {details}
                 </Text>
               )}
-            </View>
-            <QuantityText quantity={quantity} />
+            </AdaptiveRow>
           </Pressable>
           <IconButton
             label={t('gear.actionsFor', { name })}

@@ -2,7 +2,15 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { Pressable, View } from 'react-native';
 
-import { Badge, cardClasses, compactFontScale, Icon, IconButton, Text } from '~/components/ui';
+import {
+  Badge,
+  cardClasses,
+  compactFontScale,
+  Icon,
+  IconButton,
+  Text,
+  ThumbnailRow,
+} from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatNearbyDate } from '~/lib/format';
 
@@ -24,12 +32,9 @@ export function CompactPlanCard(props: PlanCardProps) {
           aria-label={[plan.name, ...details, statusText].join(', ')}
           onPress={props.onOpen}
           onLongPress={props.onOpenMenu}
-          className="flex-1 flex-row items-center gap-3.5 py-2.5 pl-2.5 active:opacity-70"
+          className="flex-1 py-2.5 pl-2.5 active:opacity-70"
         >
-          <View className="aspect-square w-[32%] max-w-[100px] overflow-hidden rounded-tile bg-ground">
-            {thumbnail}
-          </View>
-          <View className="flex-1 items-start gap-0.5">
+          <ThumbnailRow thumbnail={thumbnail}>
             <Text variant="subheading" numberOfLines={2}>
               {plan.name}
             </Text>
@@ -47,9 +52,9 @@ export function CompactPlanCard(props: PlanCardProps) {
             <Badge
               label={statusText}
               tone={plan.status === 'ready' ? 'primary' : 'mutedForeground'}
-              className="mt-0.5"
+              className="mt-0.5 self-start"
             />
-          </View>
+          </ThumbnailRow>
         </Pressable>
         <View className="items-center">
           <IconButton

@@ -5,6 +5,7 @@ import { Circle, Path, Text as SvgText } from 'react-native-svg';
 
 import { FormNumberField } from '~/components/form';
 import { Button, Card, CardTitle, Dial, Text } from '~/components/ui';
+import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -43,6 +44,7 @@ function NorthNeedle({ bearingDeg }: { bearingDeg: number }) {
 export function NorthCard({ form: { control, getValues, setValue } }: { form: PlanFormApi }) {
   const { t } = useTranslation();
   const { location, haptics } = useServices();
+  const isStacked = useIsLayoutStacked();
   const { isPending, error, requestReading } = useSensorRequest(
     () => location.getTrueHeading(),
     () => getValues('northBearing'),
@@ -69,7 +71,7 @@ export function NorthCard({ form: { control, getValues, setValue } }: { form: Pl
           {t('plans.north.purpose')}
         </Text>
       </View>
-      <View className="flex-row items-center gap-4">
+      <View className={isStacked ? 'items-center gap-3' : 'flex-row items-center gap-4'}>
         <Dial
           label={t('plans.north.dial')}
           valueDeg={bearingDeg}
@@ -83,7 +85,7 @@ export function NorthCard({ form: { control, getValues, setValue } }: { form: Pl
           label={t('plans.north.bearing')}
           unit="°"
           keyboardType="number-pad"
-          className="flex-1"
+          className={isStacked ? 'w-full' : 'flex-1'}
         />
       </View>
       <Button

@@ -24,6 +24,7 @@ export function PlanFilterEmptyState({ filter, onChangeFilter }: PlanFilterEmpty
       illustration={<IconBadge icon={filterIcons[filter]} isLarge />}
       title={t(`plans.empty.${filter}.title`)}
       message={t(`plans.empty.${filter}.message`)}
+      isUnderFab
     >
       <Button
         label={t(`plans.empty.show.${suggestedFilter}`)}

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { compactFontScale, Text } from '~/components/ui';
+import { compactFontScale, prominentFontScale, Text } from '~/components/ui';
 import type { Size } from '~/features/scene';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
@@ -51,7 +51,7 @@ export function TutorialCard({ topic, isVisible, size }: TutorialCardProps) {
         alwaysBounceVertical={false}
         contentContainerClassName="grow justify-center gap-5 px-gutter"
       >
-        <View className="max-h-[480px] min-h-[220px] flex-1 overflow-hidden rounded-card border border-border bg-ground">
+        <View className="max-h-[480px] min-h-40 flex-1 overflow-hidden rounded-card border border-border bg-ground">
           <View aria-hidden className="absolute inset-0" onLayout={onLayout}>
             {sceneSize && <AnimatedScene topic={topic} isVisible={isVisible} size={sceneSize} />}
           </View>
@@ -65,7 +65,12 @@ export function TutorialCard({ topic, isVisible, size }: TutorialCardProps) {
           >
             {title}
           </Text>
-          <Text variant="subheading" color="mutedForeground" className="text-center font-normal">
+          <Text
+            variant="subheading"
+            color="mutedForeground"
+            maxFontSizeMultiplier={prominentFontScale}
+            className="text-center font-normal"
+          >
             {text}
           </Text>
         </View>

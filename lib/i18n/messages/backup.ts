@@ -12,7 +12,7 @@ export const backup = defineMessages({
         other: '%{count} records will be left out',
       },
       omittedMessage: 'What this version of the app can’t read stays on this phone only.',
-      omittedConfirm: 'Export the rest',
+      omittedConfirm: 'Export',
     },
     import: {
       action: 'Import all data',
