@@ -1,4 +1,4 @@
-import { getDistance, type Point } from '~/lib/geometry/point';
+import { addPoints, getDistance, scalePoint, type Point } from '~/lib/geometry/point';
 import { roundTo } from '~/lib/math';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
 
@@ -17,7 +17,7 @@ const neighborOffsets = [-1, 0, 1].flatMap((y) => [-1, 0, 1].map((x) => ({ x, y 
 export interface CandidateSearch extends Lattice {
   /** One for each rotation, the preferred rotation first. */
   estimators: ShadeEstimator[];
-  /** The same with more probes, for refining the few results. */
+  /** The same with more chords, for refining the few results. */
   fineEstimators: ShadeEstimator[];
   /** The least distance between the centres of two results. */
   minSeparationM: number;
@@ -75,16 +75,23 @@ function refineCandidate(
   { fineEstimators, stepM }: CandidateSearch,
   start: Candidate,
   isAllowed: (candidate: Candidate) => boolean,
+  canFit: (position: Point) => boolean,
 ): Candidate {
-  function findBetterNeighbor({ x, y, score }: Candidate, distanceM: number) {
+  // The score only rises, so a position that was scored once has nothing more to offer.
+  const visitedKeys = new Set<string>();
+
+  function visitPosition({ x, y }: Point): Candidate[] {
+    const position = { x: roundTo(x, 3), y: roundTo(y, 3) };
+    const key = `${position.x},${position.y}`;
+    if (visitedKeys.has(key)) return [];
+    visitedKeys.add(key);
+    return canFit(position) ? getCandidatesAt(fineEstimators, position) : [];
+  }
+
+  function findBetterNeighbor(candidate: Candidate, distanceM: number) {
     return neighborOffsets
-      .flatMap((offset) =>
-        getCandidatesAt(fineEstimators, {
-          x: roundTo(x + offset.x * distanceM, 3),
-          y: roundTo(y + offset.y * distanceM, 3),
-        }),
-      )
-      .filter((candidate) => candidate.score > score + minRefinementGain)
+      .flatMap((offset) => visitPosition(addPoints(candidate, scalePoint(offset, distanceM))))
+      .filter(({ score }) => score > candidate.score + minRefinementGain)
       .sort((first, second) => second.score - first.score)
       .find(isAllowed);
   }
@@ -113,12 +120,13 @@ export function* findCandidates(search: CandidateSearch): Task<Placement[]> {
   const results: Candidate[] = [];
   const isSeparate = (position: Point) =>
     results.every((result) => getDistance(result, position) >= minSeparationM);
+  const canFit = (position: Point) => isSeparate(position) && check.canFitNear(position, 0);
   const isAllowed = (candidate: Candidate) => isSeparate(candidate) && check.isValid(candidate);
 
   for (let index = positionBuckets.length - 1; index >= 0; index--) {
     const progress = 1 - (0.3 * index) / positionBuckets.length;
     for (const position of positionBuckets[index] ?? []) {
-      if (isSeparate(position) && check.canFitNear(position, 0)) {
+      if (canFit(position)) {
         for (const candidate of getCandidatesAt(estimators, position)) {
           addToBucket(candidateBuckets, candidate.score, candidate);
         }
@@ -126,7 +134,7 @@ export function* findCandidates(search: CandidateSearch): Task<Placement[]> {
       yield progress;
     }
     for (const candidate of candidateBuckets[index] ?? []) {
-      if (isAllowed(candidate)) results.push(refineCandidate(search, candidate, isAllowed));
+      if (isAllowed(candidate)) results.push(refineCandidate(search, candidate, isAllowed, canFit));
       if (results.length === maxCount) return results;
       yield progress;
     }

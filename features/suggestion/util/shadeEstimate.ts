@@ -1,9 +1,8 @@
-import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { getRayEntry, getRayExit, projectFootprint } from '~/features/sun/util/lightFrame';
 import type { ShadeMap } from '~/features/sun/util/shadeMap';
-import { rotatePoint } from '~/lib/geometry/angle';
 import type { Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
-import { scalePoint, type Point } from '~/lib/geometry/point';
+import type { Point } from '~/lib/geometry/point';
 import { toleranceM } from '~/lib/geometry/segment';
 
 /** Estimates the mean shade fraction of an item at one rotation. */
@@ -13,59 +12,78 @@ export interface ShadeEstimator {
   estimateAt(position: Point): number;
 }
 
-/** Points spread evenly over the footprint. */
-function getProbes(footprint: Footprint, probesPerSide: number): Point[] {
-  const { shape, width, length } = footprint;
-  const fractions = Array.from(
-    { length: probesPerSide },
-    (_, index) => (index + 0.5) / probesPerSide - 0.5,
-  );
-  const xAxis = rotatePoint({ x: width, y: 0 }, footprint.rotation);
-  const yAxis = rotatePoint({ x: 0, y: shape === 'rect' ? length : width }, footprint.rotation);
-  return fractions
-    .flatMap((y) => fractions.map((x) => ({ x, y })))
-    .filter(({ x, y }) => shape === 'rect' || Math.hypot(x, y) < 0.5)
-    .map(({ x, y }) => ({ x: x * xAxis.x + y * yAxis.x, y: x * xAxis.y + y * yAxis.y }));
+/** A run of cells in one row of the map. Its offsets are in cells from the footprint's centre. */
+interface Chord {
+  rowOffset: number;
+  columnOffset: number;
+  cellCount: number;
+}
+
+/** Rays in this direction are the map's rows: `along` is x, and `across` is −y. */
+const rowDirection = { angleDeg: 90, direction: { x: 1, y: 0 } };
+
+/** Evenly spaced chords of a footprint at the origin, each rounded to whole cells. */
+function getChords(footprint: Footprint, chordCount: number, cellSizeM: number): Chord[] {
+  const projection = projectFootprint(footprint, rowDirection);
+  const spacingM = (projection.maxAcross - projection.minAcross) / chordCount;
+  return Array.from({ length: chordCount }, (_, index) => {
+    const across = projection.minAcross + (index + 0.5) * spacingM;
+    const start = getRayEntry(projection, across) / cellSizeM;
+    const end = getRayExit(projection, across) / cellSizeM;
+    const cellCount = Math.max(1, Math.round(end - start));
+    // The centre of the run's first cell.
+    const columnOffset = (start + end - cellCount + 1) / 2;
+    return { rowOffset: -across / cellSizeM, columnOffset, cellCount };
+  });
+}
+
+/** Element `i` is the sum of the first `i` values. */
+function getPrefixSums(values: readonly number[]): Float64Array {
+  const sums = new Float64Array(values.length + 1);
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) sums[index + 1] = sum += values[index] ?? 0;
+  return sums;
 }
 
 /**
  * The mean over time of a footprint's shade fraction equals the mean over the footprint of each
- * point's share of time in shade. A shade map therefore scores a position with a few array reads.
+ * point's share of time in shade. With prefix sums of a shade map, a chord takes two array reads.
+ * The returned function creates the estimator of one rotation.
  */
-export function createShadeEstimator(options: {
-  shadeMap: ShadeMap;
-  siteBounds: Bounds;
-  item: PlacedItem;
-  rotation: number;
-  probesPerSide: number;
-}): ShadeEstimator {
-  const { shadeMap, siteBounds, item, rotation, probesPerSide } = options;
-  const { grid, sunMinutes, periodMinutes } = shadeMap;
+export function prepareShadeEstimators(
+  { grid, sunMinutes, periodMinutes }: ShadeMap,
+  siteBounds: Bounds,
+  item: Footprint,
+) {
   const { originX, originY, cellSizeM, columnCount } = grid;
-  const footprint = { ...item, x: 0, y: 0, rotation };
-  const extent = getFootprintBounds(footprint);
-  const minX = siteBounds.minX - extent.minX - toleranceM;
-  const maxX = siteBounds.maxX - extent.maxX + toleranceM;
-  const minY = siteBounds.minY - extent.minY - toleranceM;
-  const maxY = siteBounds.maxY - extent.maxY + toleranceM;
-  const cellOffsets = getProbes(footprint, probesPerSide).map((probe) =>
-    scalePoint(probe, 1 / cellSizeM),
-  );
-  // A period without sun has no minutes, and is all shade.
-  const maxSunMinutes = cellOffsets.length * periodMinutes || 1;
+  const prefixSums = getPrefixSums(sunMinutes);
 
-  function estimateAt({ x, y }: Point): number {
-    if (x < minX || x > maxX || y < minY || y > maxY) return -1;
-    const column = (x - originX) / cellSizeM;
-    const row = (y - originY) / cellSizeM;
-    let sunMinutesSum = 0;
-    // `| 0` rounds these non-negative values down without the cost of a call.
-    for (const offset of cellOffsets) {
-      sunMinutesSum +=
-        sunMinutes[((row + offset.y) | 0) * columnCount + ((column + offset.x) | 0)] ?? 0;
+  return function createEstimator(rotation: number, chordCount: number): ShadeEstimator {
+    const footprint = { ...item, x: 0, y: 0, rotation };
+    const extent = getFootprintBounds(footprint);
+    const minX = siteBounds.minX - extent.minX - toleranceM;
+    const maxX = siteBounds.maxX - extent.maxX + toleranceM;
+    const minY = siteBounds.minY - extent.minY - toleranceM;
+    const maxY = siteBounds.maxY - extent.maxY + toleranceM;
+    const chords = getChords(footprint, chordCount, cellSizeM);
+    const cellCount = chords.reduce((sum, chord) => sum + chord.cellCount, 0);
+    // A period without sun has no minutes, and is all shade.
+    const maxSunMinutes = cellCount * periodMinutes || 1;
+
+    function estimateAt({ x, y }: Point): number {
+      if (x < minX || x > maxX || y < minY || y > maxY) return -1;
+      const column = (x - originX) / cellSizeM;
+      const row = (y - originY) / cellSizeM;
+      let sunMinutesSum = 0;
+      for (const chord of chords) {
+        // `| 0` rounds these non-negative values down without the cost of a call.
+        const start =
+          ((row + chord.rowOffset) | 0) * columnCount + ((column + chord.columnOffset) | 0);
+        sunMinutesSum += (prefixSums[start + chord.cellCount] ?? 0) - (prefixSums[start] ?? 0);
+      }
+      return 1 - sunMinutesSum / maxSunMinutes;
     }
-    return 1 - sunMinutesSum / maxSunMinutes;
-  }
 
-  return { rotation, estimateAt };
+    return { rotation, estimateAt };
+  };
 }

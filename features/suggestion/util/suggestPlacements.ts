@@ -13,12 +13,12 @@ import { findCandidates, rotationTolerance } from './findCandidates';
 import { getPeriodShade, type PeriodShade } from './periodShade';
 import { createPlacementCheck, type PlacementCheck } from './placementCheck';
 import { findLattice, getCandidateRotations } from './searchSpace';
-import { createShadeEstimator } from './shadeEstimate';
+import { prepareShadeEstimators } from './shadeEstimate';
 
 /** The map only picks the shortlist, which is then measured on every sample. */
 const sampleStride = 3;
-const coarseProbesPerSide = 5;
-const fineProbesPerSide = 10;
+const coarseChordCount = 6;
+const fineChordCount = 20;
 const minSeparationM = 2;
 /** More than are suggested, because the exact ranking can differ from the estimated one. */
 const shortlistCount = 5;
@@ -48,10 +48,10 @@ interface SearchContext extends SuggestionInput {
   preferredRotation: number;
 }
 
-/** Cells much smaller than the distance between two probes would add time and no accuracy. */
+/** Cells much smaller than a tenth of the item would add time and no accuracy. */
 function getMapResolution({ width, length }: PlacedItem) {
-  const probeSpacingM = Math.min(width, length) / fineProbesPerSide;
-  return { targetCellCount: 160_000, minCellSizeM: clamp(probeSpacingM, 0.2, 0.3) };
+  const cellSizeM = Math.min(width, length) / 10;
+  return { targetCellCount: 160_000, minCellSizeM: clamp(cellSizeM, 0.2, 0.3) };
 }
 
 function* findShortlist(context: SearchContext): Task<Placement[]> {
@@ -65,14 +65,11 @@ function* findShortlist(context: SearchContext): Task<Placement[]> {
   const resolution = getMapResolution(item);
   const mapInput = { site: plan, outline, items: casters, dayPeriod, resolution, sampleStride };
   const shadeMap = yield* scaleProgress(computeShadeMap(mapInput), 0, 0.5);
-  const createEstimators = (probesPerSide: number) =>
-    rotations.map((rotation) =>
-      createShadeEstimator({ shadeMap, siteBounds, item, rotation, probesPerSide }),
-    );
+  const createEstimator = prepareShadeEstimators(shadeMap, siteBounds, item);
   const search = {
     ...lattice,
-    estimators: createEstimators(coarseProbesPerSide),
-    fineEstimators: createEstimators(fineProbesPerSide),
+    estimators: rotations.map((rotation) => createEstimator(rotation, coarseChordCount)),
+    fineEstimators: rotations.map((rotation) => createEstimator(rotation, fineChordCount)),
     minSeparationM: Math.max(minSeparationM, (item.width + item.length) / 2),
     maxCount: shortlistCount,
   };

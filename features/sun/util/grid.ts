@@ -1,6 +1,5 @@
 import { getBounds } from '~/lib/geometry/bounds';
 import type { Point } from '~/lib/geometry/point';
-import { getEdges } from '~/lib/geometry/polygon';
 import { clamp } from '~/lib/math';
 
 /** Square cells in rows. (`originX`, `originY`) is the top-left corner of the first, in metres. */
@@ -57,35 +56,38 @@ export function scanPolygon(
   onRow: (row: number, start: number, end: number) => void,
 ): void {
   const { originX, originY, cellSizeM, columnCount, rowCount } = grid;
-  // In these units the centre of a cell is at (column, row).
-  const vertices = polygon.map(({ x, y }) => ({
-    x: (x - originX) / cellSizeM - 0.5,
-    y: (y - originY) / cellSizeM - 0.5,
-  }));
-  const bounds = getBounds(vertices);
-  if (bounds.maxX < 0 || bounds.minX > columnCount) return;
-  const firstRow = Math.max(0, Math.ceil(bounds.minY));
-  const endRow = Math.min(rowCount, Math.ceil(bounds.maxY));
-  if (firstRow >= endRow) return;
+  const bounds = getBounds(polygon);
+  if (bounds.maxX < originX || bounds.minX > originX + columnCount * cellSizeM) return;
+  // Columns and rows are counted from the centre of the first cell.
+  const firstCenterX = originX + cellSizeM / 2;
+  const firstCenterY = originY + cellSizeM / 2;
+  const firstRow = Math.max(0, Math.ceil((bounds.minY - firstCenterY) / cellSizeM));
+  const endRow = Math.min(rowCount, Math.ceil((bounds.maxY - firstCenterY) / cellSizeM));
+  let start = polygon.at(-1);
+  if (!start || firstRow >= endRow) return;
 
   const leftColumns = new Int32Array(endRow - firstRow);
   const rightColumns = new Int32Array(endRow - firstRow);
-  for (const { start, end } of getEdges(vertices)) {
+  for (const end of polygon) {
     // Edges that run down the screen are the right side, and those that run up are the left.
     const isRightSide = end.y > start.y;
     const top = isRightSide ? start : end;
     const bottom = isRightSide ? end : start;
     const columns = isRightSide ? rightColumns : leftColumns;
     const slope = (bottom.x - top.x) / (bottom.y - top.y);
-    for (let row = Math.max(firstRow, Math.ceil(top.y)); row < bottom.y && row < endRow; row++) {
-      columns[row - firstRow] = Math.ceil(top.x + (row - top.y) * slope);
+    const topColumn = (top.x - firstCenterX) / cellSizeM;
+    const topRow = (top.y - firstCenterY) / cellSizeM;
+    const bottomRow = (bottom.y - firstCenterY) / cellSizeM;
+    for (let row = topRow > 0 ? Math.ceil(topRow) : 0; row < bottomRow && row < endRow; row++) {
+      columns[row - firstRow] = Math.ceil(topColumn + (row - topRow) * slope);
     }
+    start = end;
   }
-
-  leftColumns.forEach((left, index) => {
-    const right = rightColumns[index] ?? left;
+  for (let row = firstRow; row < endRow; row++) {
+    const left = leftColumns[row - firstRow] ?? 0;
+    const right = rightColumns[row - firstRow] ?? 0;
     const startColumn = left > 0 ? left : 0;
     const endColumn = right < columnCount ? right : columnCount;
-    if (startColumn < endColumn) onRow(firstRow + index, startColumn, endColumn);
-  });
+    if (startColumn < endColumn) onRow(row, startColumn, endColumn);
+  }
 }

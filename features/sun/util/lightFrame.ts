@@ -29,7 +29,10 @@ interface RectangleEdges {
 /** Stands in for zero, so that an edge parallel to the light has a finite slope. */
 const minEdgeComponent = 1e-9;
 
-export function projectFootprint(footprint: Footprint, sunlight: Sunlight): ProjectedFootprint {
+export function projectFootprint(
+  footprint: Footprint,
+  sunlight: Pick<Sunlight, 'angleDeg' | 'direction'>,
+): ProjectedFootprint {
   const { direction } = sunlight;
   const centerAcross = footprint.x * direction.y - footprint.y * direction.x;
   const centerAlong = footprint.x * direction.x + footprint.y * direction.y;
@@ -66,24 +69,28 @@ export function projectFootprint(footprint: Footprint, sunlight: Sunlight): Proj
   };
 }
 
-/** Distance along the light from the centre to the far boundary, `offsetAcross` off the centre. */
-function getFarDistance(footprint: ProjectedFootprint, offsetAcross: number): number {
-  const { edges } = footprint;
-  if (edges) {
-    const first = edges.firstSlope * offsetAcross + edges.firstIntercept;
-    const second = edges.secondSlope * offsetAcross + edges.secondIntercept;
-    return first < second ? first : second;
-  }
-  const radius = footprint.maxAcross - footprint.centerAcross;
-  return Math.sqrt(Math.abs(radius * radius - offsetAcross * offsetAcross));
-}
-
-/** Where the ray at `across` enters the footprint, which is symmetric about its centre. */
-export function getRayEntry(footprint: ProjectedFootprint, across: number): number {
-  return footprint.centerAlong - getFarDistance(footprint, footprint.centerAcross - across);
+function getHalfChord(circle: ProjectedFootprint, offsetAcross: number): number {
+  const radius = circle.maxAcross - circle.centerAcross;
+  const squaredHalfChord = radius * radius - offsetAcross * offsetAcross;
+  return squaredHalfChord > 0 ? Math.sqrt(squaredHalfChord) : 0;
 }
 
 /** Where the ray at `across` leaves the footprint. `across` must lie within its range. */
 export function getRayExit(footprint: ProjectedFootprint, across: number): number {
-  return footprint.centerAlong + getFarDistance(footprint, across - footprint.centerAcross);
+  const { edges } = footprint;
+  const offsetAcross = across - footprint.centerAcross;
+  if (!edges) return footprint.centerAlong + getHalfChord(footprint, offsetAcross);
+  const first = edges.firstIntercept + edges.firstSlope * offsetAcross;
+  const second = edges.secondIntercept + edges.secondSlope * offsetAcross;
+  return footprint.centerAlong + (first < second ? first : second);
+}
+
+/** Where the ray enters: `getRayExit` mirrored through the centre, written out for speed. */
+export function getRayEntry(footprint: ProjectedFootprint, across: number): number {
+  const { edges } = footprint;
+  const offsetAcross = across - footprint.centerAcross;
+  if (!edges) return footprint.centerAlong - getHalfChord(footprint, offsetAcross);
+  const first = edges.firstIntercept - edges.firstSlope * offsetAcross;
+  const second = edges.secondIntercept - edges.secondSlope * offsetAcross;
+  return footprint.centerAlong - (first < second ? first : second);
 }

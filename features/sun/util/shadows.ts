@@ -86,12 +86,14 @@ export function getShadowPolygon(
   });
 
   const polygon: Point[] = [];
+  let incomingOffsetM: number | undefined;
   footprintPolygon.forEach((vertex, index) => {
-    const incomingOffsetM = getEdgeOffset(footprintPolygon.at(index - 1) ?? vertex, vertex);
+    incomingOffsetM ??= getEdgeOffset(footprintPolygon.at(-1) ?? vertex, vertex);
     const nextVertex = footprintPolygon[(index + 1) % footprintPolygon.length] ?? vertex;
     const outgoingOffsetM = getEdgeOffset(vertex, nextVertex);
     polygon.push(offsetVertex(vertex, incomingOffsetM));
     if (outgoingOffsetM !== incomingOffsetM) polygon.push(offsetVertex(vertex, outgoingOffsetM));
+    incomingOffsetM = outgoingOffsetM;
   });
   return polygon;
 }
