@@ -1,7 +1,7 @@
 import { getRayEntry, getRayExit, projectFootprint, type ProjectedFootprint } from './lightFrame';
 import { findNearbyShadows, type ProjectedShadow, type ShadowField } from './shadowField';
 import { getShadeHeightThreshold, type ShadeReceiver } from './shadows';
-import { mergeSpans, type Span } from './spans';
+import { getUnionLength, type Span } from './spans';
 
 /** An item is in shade from this shade fraction. */
 export const inShadeFraction = 0.5;
@@ -10,6 +10,7 @@ const fineStripCount = 16;
 const coarseStripCount = 3;
 /** A coarse estimate further than this from 0.5 is on the same side of it as the fine one. */
 const coarseTolerance = 0.2;
+const shadowsPerEstimate = 4;
 
 /** True when the shadow contains the ray at `across` over the receiver's whole depth. */
 function doesCoverRay(
@@ -43,26 +44,31 @@ function doesCoverHalf(shadow: ProjectedShadow, receiver: ProjectedFootprint): b
   );
 }
 
-/** The shaded length of the ray at `across` between `entry` and `exit`. */
+/** The shaded length from `entry` to `exit` on a strip's centre ray, by shadows that span the strip. */
 function getShadedLength(
   shadows: ProjectedShadow[],
   across: number,
+  stripWidth: number,
   entry: number,
   exit: number,
 ): number {
+  // Just under half, because the side of a strip is often the side of a shadow.
+  const minAcross = across - 0.49 * stripWidth;
+  const maxAcross = across + 0.49 * stripWidth;
   const spans: Span[] = [];
-  for (const { footprint, startOffsetM, endOffsetM } of shadows) {
-    if (across <= footprint.minAcross || across >= footprint.maxAcross) continue;
-    const start = getRayEntry(footprint, across) + startOffsetM;
-    const end = getRayExit(footprint, across) + endOffsetM;
+  for (let index = 0; index < shadows.length; index++) {
+    const shadow = shadows[index];
+    if (!shadow) break;
+    const { footprint } = shadow;
+    if (footprint.minAcross > minAcross || footprint.maxAcross < maxAcross) continue;
+    const start = getRayEntry(footprint, across) + shadow.startOffsetM;
+    const end = getRayExit(footprint, across) + shadow.endOffsetM;
     if (start <= entry && end >= exit) return exit - entry;
     if (start < exit && end > entry) {
       spans.push({ start: start > entry ? start : entry, end: end < exit ? end : exit });
     }
   }
-  let shadedLength = 0;
-  for (const span of mergeSpans(spans)) shadedLength += span.end - span.start;
-  return shadedLength;
+  return getUnionLength(spans);
 }
 
 /** Ascending `across` values where shade can change abruptly: the sides of shadows, and the end. */
@@ -76,19 +82,21 @@ function getBandLimits(shadows: ProjectedShadow[], receiver: ProjectedFootprint)
 }
 
 /**
- * Cuts the receiver into strips parallel to the light. On a strip's centre ray each shadow is one
- * span, so the union of shadows is a merge of spans. No strip straddles the side of a shadow.
+ * Cuts each band of the receiver into strips parallel to the light. On a strip's centre ray each
+ * shadow is one span, so the union of shadows is a merge of spans. With the default `bandLimits`,
+ * no strip straddles the side of a shadow.
  */
 function integrateShade(
   shadows: ProjectedShadow[],
   receiver: ProjectedFootprint,
   minStripCount: number,
+  bandLimits = getBandLimits(shadows, receiver),
 ): number {
   const maxStripWidth = (receiver.maxAcross - receiver.minAcross) / minStripCount;
   let shadedArea = 0;
   let totalArea = 0;
   let bandStart = receiver.minAcross;
-  for (const bandEnd of getBandLimits(shadows, receiver)) {
+  for (const bandEnd of bandLimits) {
     const stripCount = Math.ceil((bandEnd - bandStart) / maxStripWidth);
     const stripWidth = (bandEnd - bandStart) / stripCount;
     for (let stripIndex = 0; stripIndex < stripCount; stripIndex++) {
@@ -96,7 +104,7 @@ function integrateShade(
       const entry = getRayEntry(receiver, across);
       const exit = getRayExit(receiver, across);
       totalArea += (exit - entry) * stripWidth;
-      shadedArea += getShadedLength(shadows, across, entry, exit) * stripWidth;
+      shadedArea += getShadedLength(shadows, across, stripWidth, entry, exit) * stripWidth;
     }
     bandStart = bandEnd;
   }
@@ -117,6 +125,32 @@ export function getFieldShadeFraction(field: ShadowField, receiver: ShadeReceive
   return shadows.length === 0 ? 0 : integrateShade(shadows, footprint, fineStripCount);
 }
 
+/**
+ * More shadows only add shade, so on a crowded site the first few settle most queries. Their
+ * estimate uses a single band, which leaves out a shadow wherever it does not span a strip.
+ */
+function doesCoverMost(
+  latestShadow: ProjectedShadow,
+  receiver: ProjectedFootprint,
+  shadows: ProjectedShadow[],
+): boolean {
+  if (doesCoverHalf(latestShadow, receiver)) return true;
+  if (shadows.length % shadowsPerEstimate !== 0) return false;
+  const estimate = integrateShade(shadows, receiver, coarseStripCount, [receiver.maxAcross]);
+  return estimate > inShadeFraction + coarseTolerance;
+}
+
+/** Any line through a footprint's centre halves it, so shadows on one side cover less than half. */
+function areOnOneSide(shadows: ProjectedShadow[], receiver: ProjectedFootprint): boolean {
+  const { centerAcross, centerAlong } = receiver;
+  return (
+    shadows.every(({ footprint }) => footprint.maxAcross < centerAcross) ||
+    shadows.every(({ footprint }) => footprint.minAcross > centerAcross) ||
+    shadows.every(({ maxAlong }) => maxAlong < centerAlong) ||
+    shadows.every(({ minAlong }) => minAlong > centerAlong)
+  );
+}
+
 /** True at a shade fraction of 0.5 or more, which seldom takes computing the fraction finely. */
 export function isInShade(field: ShadowField, receiver: ShadeReceiver): boolean {
   if (!field.sunlight) return true;
@@ -125,10 +159,10 @@ export function isInShade(field: ShadowField, receiver: ShadeReceiver): boolean 
     field,
     footprint,
     getShadeHeightThreshold(receiver),
-    doesCoverHalf,
+    doesCoverMost,
   );
   if (shadows === 'covered') return true;
-  if (shadows.length === 0) return false;
+  if (shadows.length === 0 || areOnOneSide(shadows, footprint)) return false;
 
   const estimate = integrateShade(shadows, footprint, coarseStripCount);
   if (Math.abs(estimate - inShadeFraction) > coarseTolerance) return estimate > inShadeFraction;

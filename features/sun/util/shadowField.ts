@@ -15,6 +15,7 @@ export interface ProjectedShadow extends ShadowSweep {
   minAlong: number;
   maxAlong: number;
   firstBucketIndex: number;
+  lastBucketIndex: number;
 }
 
 /** The shadows that count as shade at one sun position, indexed for many queries. */
@@ -24,6 +25,12 @@ export interface ShadowField {
   /** Each bucket is a band parallel to the light, and lists the shadows that touch it, tallest first. */
   buckets: Map<number, ProjectedShadow[]>;
 }
+
+type CoverTest = (
+  latestShadow: ProjectedShadow,
+  receiver: ProjectedFootprint,
+  shadows: ProjectedShadow[],
+) => boolean;
 
 const bucketWidthM = 4;
 
@@ -56,6 +63,7 @@ export function createShadowField(
       minAlong: footprint.minAlong + startOffsetM,
       maxAlong: footprint.maxAlong + endOffsetM,
       firstBucketIndex,
+      lastBucketIndex,
     };
     for (let index = firstBucketIndex; index <= lastBucketIndex; index++) {
       const bucket = buckets.get(index);
@@ -68,30 +76,34 @@ export function createShadowField(
 
 /**
  * The shadows of casters taller than `thresholdM` whose box in the light's frame overlaps the
- * receiver's. The search stops with 'covered' at the first one for which `doesCover` is true.
+ * receiver's. The search stops with 'covered' as soon as `doesCover` is true for the latest shadow
+ * or for all so far, so it starts with the likeliest: the tallest at the receiver's centre.
  */
 export function findNearbyShadows(
   field: ShadowField,
   receiver: ProjectedFootprint,
   thresholdM: number,
-  doesCover: (shadow: ProjectedShadow, receiver: ProjectedFootprint) => boolean,
+  doesCover: CoverTest,
 ): ProjectedShadow[] | 'covered' {
   const { minAcross, maxAcross, minAlong, maxAlong } = receiver;
   const shadows: ProjectedShadow[] = [];
-  const firstBucketIndex = getBucketIndex(minAcross);
-  const lastBucketIndex = getBucketIndex(maxAcross);
-  for (let index = firstBucketIndex; index <= lastBucketIndex; index++) {
+  const firstIndex = getBucketIndex(minAcross);
+  const bucketCount = getBucketIndex(maxAcross) - firstIndex + 1;
+  const centerIndex = getBucketIndex(receiver.centerAcross);
+  for (let step = 0; step < bucketCount; step++) {
+    const index = firstIndex + ((centerIndex - firstIndex + step) % bucketCount);
     const bucket = field.buckets.get(index) ?? [];
     for (let shadowIndex = 0; shadowIndex < bucket.length; shadowIndex++) {
       const shadow = bucket[shadowIndex];
       if (!shadow || shadow.heightM <= thresholdM) break;
       if (shadow.minAlong >= maxAlong || shadow.maxAlong <= minAlong) continue;
-      // A shadow that spans several buckets is taken from the first one visited.
-      if (index !== firstBucketIndex && index !== shadow.firstBucketIndex) continue;
+      // A shadow that spans several buckets is taken from the one nearest to the centre.
+      if (index > centerIndex && index !== shadow.firstBucketIndex) continue;
+      if (index < centerIndex && index !== shadow.lastBucketIndex) continue;
       const { footprint } = shadow;
       if (footprint.minAcross >= maxAcross || footprint.maxAcross <= minAcross) continue;
-      if (doesCover(shadow, receiver)) return 'covered';
       shadows.push(shadow);
+      if (doesCover(shadow, receiver, shadows)) return 'covered';
     }
   }
   return shadows;

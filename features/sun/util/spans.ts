@@ -23,3 +23,11 @@ export function mergeSpans(spans: Span[]): Span[] {
   }
   return mergedSpans;
 }
+
+/** Reorders and modifies `spans`. */
+export function getUnionLength(spans: Span[]): number {
+  const firstSpan = spans[0];
+  if (!firstSpan) return 0;
+  if (spans.length === 1) return firstSpan.end - firstSpan.start;
+  return mergeSpans(spans).reduce((length, { start, end }) => length + end - start, 0);
+}

@@ -5,6 +5,8 @@ import { formatTime } from '~/lib/format';
 import { buildItem, buildPlan } from '~/test/builders';
 
 import { getDayExposure, getShadeFraction } from '../exposure';
+import { isInShade } from '../shadeFraction';
+import { createShadowField } from '../shadowField';
 import { getSunSamples } from '../sunSamples';
 // Shade fractions from GEOS (shapely 2.2).
 import referenceScenes from './fixtures/shadeScenes.json';
@@ -91,6 +93,26 @@ describe('getShadeFraction', () => {
 
   it('is 1 with the sun on the horizon', () => {
     expect(getFraction(buildItem(), [], 0)).toBe(1);
+  });
+});
+
+describe('isInShade', () => {
+  const livingArea = buildItem({ kind: 'zone', x: 0, y: 0, width: 6, length: 6 });
+
+  /** Tall casters in a row to the west of the living area, under a low western sun. */
+  function createRowField(yValues, length) {
+    const casters = yValues.map((y) =>
+      buildItem({ kind: 'custom', x: -4, y, width: 0.2, length, heightM: 8 }),
+    );
+    return createShadowField(casters, { azimuthDeg: 270, elevationDeg: 20 }, 0);
+  }
+
+  it('is false under poles that lie on the rays of the coarse estimate', () => {
+    expect(isInShade(createRowField([-2, 0, 2, 2.5], 0.2), livingArea)).toBe(false);
+  });
+
+  it('is true under narrow shadows that cover more than half together', () => {
+    expect(isInShade(createRowField([-2.5, -1.5, -0.5, 0.5, 1.5], 0.8), livingArea)).toBe(true);
   });
 });
 
