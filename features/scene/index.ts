@@ -27,6 +27,7 @@ export { householdColors } from './util/palettes';
 export { SceneLabel } from './components/SceneText';
 export { layOutPinLabel, layOutWindMarker } from './util/markerLayout';
 export { getLabelBounds } from './util/labelLayout';
+export { getWarningIconBounds } from './util/warningIcon';
 export { getMarkerObstacles } from './util/obstacles';
 export { getPolygonPath, getSegmentPath } from './util/svgPath';
 export { isGridVisible } from './util/grid';

@@ -1,18 +1,41 @@
+import { useMemo } from 'react';
+
 import { getMarkerObstacles } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Bounds } from '~/lib/geometry/bounds';
 import { getItemName } from '~/lib/items/itemName';
 
+import { getControlBounds, getSelectionBounds } from '../util/overlayBounds';
+import { getCanvasView, getSelectedItem } from '../util/selectors';
 import { useEditor } from './useEditor';
 
+interface MarkerObstacles {
+  /** Everything that a marker moves aside for. */
+  obstacles: Bounds[];
+  /** The obstacles that are drawn over a marker. */
+  controlBounds: Bounds[];
+}
+
 /**
- * In screen pixels, and undefined unless `isEnabled`. They follow the committed items and the
- * resting viewport, so no frame of a gesture computes them.
+ * In screen pixels, and null unless `isEnabled`. They follow the committed items and the resting
+ * viewport, so no frame of a gesture computes them.
  */
-export function useMarkerObstacles(isEnabled: boolean): Bounds[] | undefined {
+export function useMarkerObstacles(isEnabled: boolean): MarkerObstacles | null {
   const { t } = useTranslation();
-  const items = useEditor((state) => (isEnabled ? state.document.items : null));
-  const viewport = useEditor((state) => (isEnabled ? state.viewport : null));
-  if (!items || !viewport) return undefined;
-  return getMarkerObstacles(items, viewport, (item) => getItemName(item, t));
+  const view = useEditor((state) => (isEnabled ? getCanvasView(state) : null));
+  const selectedItem = useEditor((state) => (isEnabled ? getSelectedItem(state) : undefined));
+  const isFitted = useEditor((state) => isEnabled && state.isFitted);
+  // The costly part, which a change of selection leaves as it is.
+  const itemBounds = useMemo(
+    () =>
+      view
+        ? getMarkerObstacles(view.document.items, view.viewport, (item) => getItemName(item, t))
+        : [],
+    [view, t],
+  );
+  if (!view) return null;
+
+  const controlBounds = getControlBounds(view, isFitted);
+  const selectionBounds = selectedItem ? getSelectionBounds(selectedItem, view, t) : [];
+  return { obstacles: [...itemBounds, ...selectionBounds, ...controlBounds], controlBounds };
 }

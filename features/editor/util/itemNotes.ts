@@ -1,15 +1,17 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { findOverlappingItems, isOutsideSite } from '~/features/plan/util/placementWarnings';
+import { translateBounds } from '~/features/scene/util/bounds';
 import { getLabelBounds, getLabelWidth, labelHeightPx } from '~/features/scene/util/labelLayout';
-import { getPixelsPerMetre, toPixels, type Viewport } from '~/features/scene/util/viewport';
+import { getScaleBarBounds } from '~/features/scene/util/markerLayout';
+import { getPixelsPerMetre, toPixels } from '~/features/scene/util/viewport';
 import { formatFootprintSize } from '~/lib/format';
 import { doBoundsOverlap, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 import type { Translate } from '~/lib/i18n/translator';
 import { clamp } from '~/lib/math';
 
-import type { EditorState } from '../model/editorState';
 import { getRotateHandleStem } from './handles';
+import type { CanvasView } from './selectors';
 import { rotateHandleRadiusPx } from './touchTolerances';
 import { topControlsHeightPx } from './viewportEdits';
 
@@ -18,15 +20,20 @@ const noteOffsetPx = 22;
 const noteGapPx = 4;
 const maxNoteCount = 12;
 
-type View = Pick<EditorState, 'document' | 'viewport' | 'visibleArea'>;
-
 export interface ItemNote {
   text: string;
   tone: 'primary' | 'destructive' | 'warning';
 }
 
+/** Moves a note to the right of the scale bar, which would be drawn across its text. */
+function moveOffScaleBar(bounds: Bounds, { viewport, visibleArea }: CanvasView): Bounds {
+  const scaleBar = getScaleBarBounds(visibleArea, viewport.zoom);
+  if (!doBoundsOverlap(bounds, scaleBar)) return bounds;
+  return translateBounds(bounds, scaleBar.maxX + 2 * noteGapPx - bounds.minX, 0);
+}
+
 /** A column below the item and its rotate handle, or else above them, or none without room. */
-function layOutColumn(item: PlacedItem, notes: readonly ItemNote[], view: View) {
+function layOutColumn(item: PlacedItem, notes: readonly ItemNote[], view: CanvasView) {
   const { viewport, visibleArea } = view;
   const { minY, maxY } = getFootprintBounds(item);
   const handle = getRotateHandleStem(item, getPixelsPerMetre(viewport.zoom))?.end ?? item;
@@ -47,12 +54,17 @@ function layOutColumn(item: PlacedItem, notes: readonly ItemNote[], view: View) 
       x: isInView ? clamp(bottom.x, insetPx, visibleArea.width - insetPx) : bottom.x,
       y: fitsBelow ? belowY + index * rowHeightPx : aboveY - index * rowHeightPx,
     });
-    return { ...note, bounds };
+    return { ...note, bounds: moveOffScaleBar(bounds, view) };
   });
 }
 
 /** The active item's size, or its angle while it turns, and its warning, with screen bounds. */
-export function getActiveNotes(item: PlacedItem, view: View, t: Translate, isRotating = false) {
+export function getActiveNotes(
+  item: PlacedItem,
+  view: CanvasView,
+  t: Translate,
+  isRotating = false,
+) {
   const { outline, items } = view.document;
   const notes: ItemNote[] = [
     { text: isRotating ? `${item.rotation}°` : formatFootprintSize(item), tone: 'primary' },
@@ -69,15 +81,13 @@ export function getActiveNotes(item: PlacedItem, view: View, t: Translate, isRot
 export function layOutNotes(
   items: readonly PlacedItem[],
   text: string,
-  viewport: Viewport,
+  view: CanvasView,
 ): Bounds[] {
   const notes: Bounds[] = [];
   for (const item of items) {
-    const bottom = toPixels({ x: item.x, y: getFootprintBounds(item).maxY }, viewport);
-    const bounds = getLabelBounds(text, {
-      x: bottom.x,
-      y: bottom.y + labelHeightPx / 2 + noteGapPx,
-    });
+    const bottom = toPixels({ x: item.x, y: getFootprintBounds(item).maxY }, view.viewport);
+    const center = { x: bottom.x, y: bottom.y + labelHeightPx / 2 + noteGapPx };
+    const bounds = moveOffScaleBar(getLabelBounds(text, center), view);
     if (!notes.some((note) => doBoundsOverlap(note, bounds))) notes.push(bounds);
     if (notes.length === maxNoteCount) break;
   }

@@ -61,3 +61,10 @@ export function getDraggedItemId(state: EditorState): string | undefined {
 export function getActiveItem(state: EditorState): PlacedItem | undefined {
   return getDraftItem(state) ?? getSelectedItem(state);
 }
+
+export type CanvasView = Pick<EditorState, 'document' | 'viewport' | 'visibleArea'>;
+
+/** What is drawn and where, at rest. No frame of a gesture changes it. */
+export function getCanvasView({ document, viewport, visibleArea }: EditorState): CanvasView {
+  return { document, viewport, visibleArea };
+}

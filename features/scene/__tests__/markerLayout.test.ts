@@ -52,7 +52,7 @@ it("keeps the wind's text off the north arrow from every direction", () => {
 it('keeps the wind marker off a sun marker in the same direction', () => {
   const overlappingBearings = bearingsDeg.filter((azimuthDeg) => {
     const sunMarkerBounds = layOutSunMarker({ azimuthDeg, elevationDeg: 30 }, 0, area).bounds;
-    const { bounds, labelBounds } = layOutWind(azimuthDeg, { sunMarkerBounds });
+    const { bounds, labelBounds } = layOutWind(azimuthDeg, { reservedBounds: [sunMarkerBounds] });
     return (
       doBoundsOverlap(bounds, sunMarkerBounds) || doBoundsOverlap(labelBounds, sunMarkerBounds)
     );

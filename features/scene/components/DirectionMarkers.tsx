@@ -97,7 +97,7 @@ export function SunMarker({
 export function WindMarker({
   wind,
   ...placement
-}: MarkerProps & { wind: Wind; sunMarkerBounds?: Bounds }) {
+}: MarkerProps & { wind: Wind; reservedBounds?: readonly Bounds[] }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const text = formatWind(wind, useSetting('windUnit'), t);

@@ -85,9 +85,11 @@ export function PlanScene(props: PlanSceneProps) {
     ? getMarkerObstacles(items, viewport, (item) => getItemName(item, t))
     : [];
   const markerProps = { northBearing, area, obstacles };
-  const sunMarkerBounds = sunPosition
-    ? layOutSunMarker(sunPosition, northBearing, area, obstacles)?.bounds
-    : undefined;
+  const sunMarker = sunPosition && layOutSunMarker(sunPosition, northBearing, area, obstacles);
+  const reservedBounds = [
+    ...(props.showCompass ? getCompassBounds(area, zoom) : []),
+    ...(sunMarker ? [sunMarker.bounds] : []),
+  ];
 
   function getOverlayBounds() {
     const windMarker =
@@ -96,12 +98,10 @@ export function PlanScene(props: PlanSceneProps) {
         ...wind,
         ...markerProps,
         text: formatWind(wind, windUnit, t),
-        sunMarkerBounds,
+        reservedBounds,
       });
-    const compassBounds = props.showCompass ? getCompassBounds(area, zoom) : [];
-    return [...compassBounds, sunMarkerBounds, windMarker?.bounds, windMarker?.labelBounds].flatMap(
-      (bounds) => (bounds ? toPlanBounds(bounds, viewport) : []),
-    );
+    const windBounds = windMarker ? [windMarker.bounds, windMarker.labelBounds] : [];
+    return [...reservedBounds, ...windBounds].map((bounds) => toPlanBounds(bounds, viewport));
   }
 
   return (
@@ -137,7 +137,7 @@ export function PlanScene(props: PlanSceneProps) {
           </G>
         </SceneSvg>
         {sunPosition && <SunMarker solarPosition={sunPosition} {...markerProps} />}
-        {wind && <WindMarker wind={wind} sunMarkerBounds={sunMarkerBounds} {...markerProps} />}
+        {wind && <WindMarker wind={wind} reservedBounds={reservedBounds} {...markerProps} />}
         {props.showCompass && (
           <View
             className="absolute inset-0 items-start justify-between"

@@ -3,14 +3,14 @@ import { G, Path } from 'react-native-svg';
 
 import type { PlacedItem, PlacementWarnings } from '~/features/plan';
 import { useTheme } from '~/hooks/useTheme';
-import { getFootprintPolygon, toPlanPoint } from '~/lib/geometry/footprint';
+import { getFootprintPolygon } from '~/lib/geometry/footprint';
 import { addPoints, scalePoint, type Point } from '~/lib/geometry/point';
 
 import { getCirclePath, getPolygonPath, getSegmentPath } from '../util/svgPath';
 import { getPixelsPerMetre } from '../util/viewport';
+import { getWarningIconCenter, warningIconRadiusPx } from '../util/warningIcon';
 
 // Icon geometry, in pixels from the icon's centre.
-const iconRadiusPx = 8;
 const triangleVertices = [
   { x: 0, y: -8.5 },
   { x: 9, y: 7 },
@@ -20,11 +20,6 @@ const exclamationStrokes = [
   { startY: -3.5, endY: 0.8 },
   { startY: 4, endY: 4.1 },
 ];
-
-/** The middle of the right edge, which neither a label nor a corner handle covers. */
-function getIconCenter(item: PlacedItem, pixelM: number): Point {
-  return toPlanPoint({ x: item.width / 2 + 4 * pixelM, y: 0 }, item);
-}
 
 interface WarningMarksProps {
   items: readonly PlacedItem[];
@@ -41,10 +36,10 @@ function WarningMarks({ items, color, iconShape, zoom }: WarningMarksProps) {
   const pixelM = 1 / getPixelsPerMetre(zoom);
   const offsetPoint = (center: Point, offsetPx: Point) =>
     addPoints(center, scalePoint(offsetPx, pixelM));
-  const centers = items.map((item) => getIconCenter(item, pixelM));
+  const centers = items.map((item) => getWarningIconCenter(item, zoom));
   const iconPaths = centers.map((center) =>
     iconShape === 'circle'
-      ? getCirclePath(center, iconRadiusPx * pixelM)
+      ? getCirclePath(center, warningIconRadiusPx * pixelM)
       : getPolygonPath(triangleVertices.map((vertex) => offsetPoint(center, vertex))),
   );
   const exclamationPaths = centers.flatMap((center) =>

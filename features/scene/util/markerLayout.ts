@@ -118,16 +118,16 @@ export function layOutSunMarker(
   );
 }
 
-/** Moves aside for `obstacles`, and covers any of them rather than the sun's marker. */
+/** Moves aside for `obstacles`, and covers any of them rather than `reservedBounds`. */
 export function layOutWindMarker(input: {
   fromDeg: number;
   text: string;
   northBearing: number;
   area: ScreenRect;
   obstacles?: readonly Bounds[];
-  sunMarkerBounds?: Bounds;
+  reservedBounds?: readonly Bounds[];
 }): MarkerLayout & { labelBounds: Bounds } {
-  const { fromDeg, text, northBearing, area, obstacles = [], sunMarkerBounds } = input;
+  const { fromDeg, text, northBearing, area, obstacles = [], reservedBounds = [] } = input;
   const sourceAngleDeg = toScreenAngle(fromDeg, northBearing);
 
   function layOut(shiftDeg: number) {
@@ -142,8 +142,9 @@ export function layOutWindMarker(input: {
 
   const [nearestShiftDeg = 0, ...otherShiftsDeg] = markerShiftsDeg.filter(
     (shiftDeg) =>
-      !sunMarkerBounds ||
-      !getCoveredBounds(shiftDeg).some((bounds) => doBoundsOverlap(bounds, sunMarkerBounds)),
+      !getCoveredBounds(shiftDeg).some((bounds) =>
+        reservedBounds.some((reserved) => doBoundsOverlap(bounds, reserved)),
+      ),
   );
   return layOut(
     findClearestCandidate([nearestShiftDeg, ...otherShiftsDeg], getCoveredBounds, obstacles),
@@ -177,15 +178,24 @@ export function layOutPinLabel(
   return findClearestCandidate([first, ...others], (bounds) => [bounds], obstacles);
 }
 
+export function getScaleBarBounds({ x, y, height }: ScreenRect, zoom: number): Bounds {
+  const minX = x + compassInsetPx;
+  const maxY = y + height - compassInsetPx;
+  return {
+    minX,
+    minY: maxY - scaleBarHeightPx,
+    maxX: minX + getScaleBarLength(zoom).lengthPx,
+    maxY,
+  };
+}
+
 /** The corners of `area` that the north arrow and the scale bar take. */
-export function getCompassBounds({ x, y, height }: ScreenRect, zoom: number): Bounds[] {
-  const left = x + compassInsetPx;
-  const top = y + compassInsetPx;
-  const bottom = y + height - compassInsetPx;
-  const scaleBarRight = left + getScaleBarLength(zoom).lengthPx;
+export function getCompassBounds(area: ScreenRect, zoom: number): Bounds[] {
+  const minX = area.x + compassInsetPx;
+  const minY = area.y + compassInsetPx;
   return [
-    { minX: left, minY: top, maxX: left + northArrowSizePx, maxY: top + northArrowSizePx },
-    { minX: left, minY: bottom - scaleBarHeightPx, maxX: scaleBarRight, maxY: bottom },
+    { minX, minY, maxX: minX + northArrowSizePx, maxY: minY + northArrowSizePx },
+    getScaleBarBounds(area, zoom),
   ];
 }
 

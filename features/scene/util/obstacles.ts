@@ -8,7 +8,7 @@ import { getPixelsPerMetre, type Viewport } from './viewport';
 
 const minAreaGainPx2 = 1;
 
-/** The screen bounds of what a marker must not cover: the labels and the small items. */
+/** The screen bounds of what a marker must not cover: the labels, tents and small gear. */
 export function getMarkerObstacles(
   items: readonly PlacedItem[],
   { zoom, offsetX, offsetY }: Viewport,
@@ -17,7 +17,10 @@ export function getMarkerObstacles(
   const scale = getPixelsPerMetre(zoom);
   return [
     ...layOutLabels(items, { zoom, getName }).map(({ bounds }) => bounds),
-    ...items.map((item) => scaleBounds(getFootprintBounds(item), scale)).filter(isSmall),
+    ...items.flatMap((item) => {
+      const bounds = scaleBounds(getFootprintBounds(item), scale);
+      return item.kind === 'tent' || (item.kind !== 'shade' && isSmall(bounds)) ? bounds : [];
+    }),
   ].map((bounds) => translateBounds(bounds, offsetX, offsetY));
 }
 

@@ -1,26 +1,49 @@
-import { isOutsideSite, type PlacedItem } from '~/features/plan';
-import { getPixelsPerMetre, LabelLayer, SceneLabel, toPlanBounds } from '~/features/scene';
+import { useMemo } from 'react';
+
+import { getPlacementWarnings } from '~/features/plan';
+import {
+  getWarningIconBounds,
+  LabelLayer,
+  SceneLabel,
+  toPixels,
+  toPlanBounds,
+} from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
-import { expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
-import { getFootprintBounds } from '~/lib/geometry/footprint';
+import { expandBounds, getBounds } from '~/lib/geometry/bounds';
 
 import { useEditor, useItems } from '../../hooks/useEditor';
-import { getRotateHandleStem } from '../../util/handles';
-import { getActiveNotes, layOutNotes } from '../../util/itemNotes';
-import { getDraggedItemId, getSelectedItem, isEditingOutline } from '../../util/selectors';
-import { rotateHandleRadiusPx } from '../../util/touchTolerances';
+import { layOutNotes } from '../../util/itemNotes';
+import { getControlBounds, getSelectionBounds } from '../../util/overlayBounds';
+import {
+  getCanvasView,
+  getDraggedItemId,
+  getSelectedItem,
+  isEditingOutline,
+} from '../../util/selectors';
+import { rankBadgeRadiusPx } from '../suggestion/previewLayers';
+import { usePreviewItems } from '../suggestion/SuggestionProvider';
 import { useReadingPin } from '../sun/useReadingPin';
 import { useWindMarker } from '../weather/useWindMarker';
 import { ScreenSpace } from './ScreenSpace';
 
-/** The item and its rotate handle, in plan metres. */
-function getSelectionBounds(item: PlacedItem, zoom: number): Bounds[] {
-  const scale = getPixelsPerMetre(zoom);
-  const handleCenter = getRotateHandleStem(item, scale)?.end ?? item;
+/** The screen bounds of the controls, the markers and the selection. */
+function useOverlayBounds() {
+  const { t } = useTranslation();
+  const view = useEditor(getCanvasView);
+  const isFitted = useEditor((state) => state.isFitted);
+  const selectedItem = useEditor(getSelectedItem);
+  const windMarker = useWindMarker();
+  const readingPin = useReadingPin();
+  const previewItems = usePreviewItems();
   return [
-    getFootprintBounds(item),
-    expandBounds(getBounds([handleCenter]), rotateHandleRadiusPx / scale),
+    ...getControlBounds(view, isFitted),
+    ...(selectedItem ? getSelectionBounds(selectedItem, view, t) : []),
+    ...(windMarker?.coveredBounds ?? []),
+    ...(readingPin?.coveredBounds ?? []),
+    ...previewItems.map((item) =>
+      expandBounds(getBounds([toPixels(item, view.viewport)]), rankBadgeRadiusPx),
+    ),
   ];
 }
 
@@ -29,33 +52,27 @@ export function CanvasLabels() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const items = useItems();
-  const view = useEditor(({ document, viewport, visibleArea }) => ({
-    document,
-    viewport,
-    visibleArea,
-  }));
-  const selectedItem = useEditor(getSelectedItem);
-  const activeItemId = useEditor(getDraggedItemId) ?? selectedItem?.id;
+  const view = useEditor(getCanvasView);
+  const activeItemId = useEditor((state) => getDraggedItemId(state) ?? state.selectedItemId);
   const isOutlineMode = useEditor(isEditingOutline);
-  const windMarkerBounds = useWindMarker()?.coveredBounds ?? [];
-  const readingBounds = useReadingPin()?.coveredBounds ?? [];
+  const overlayBounds = useOverlayBounds();
+  const { document, viewport } = view;
+  const { outsideSiteIds, overlappingIds } = useMemo(
+    () => getPlacementWarnings(document.outline, document.items),
+    [document],
+  );
   // The edge lengths take the labels' place.
   if (isOutlineMode) return null;
 
-  const { document, viewport } = view;
   const outsideText = t('panels.warnings.outsideSite');
-  const outsideItems = items.filter(
-    (item) => item.id !== activeItemId && isOutsideSite(document.outline, item),
-  );
-  const noteBounds = layOutNotes(outsideItems, outsideText, viewport);
-  const activeNotes = selectedItem ? getActiveNotes(selectedItem, view, t) : [];
+  const outsideItems = items.filter(({ id }) => id !== activeItemId && outsideSiteIds.has(id));
+  const noteBounds = layOutNotes(outsideItems, outsideText, view);
   const obstacles = [
-    ...noteBounds,
-    ...windMarkerBounds,
-    ...readingBounds,
-    ...activeNotes.map(({ bounds }) => bounds),
-  ].map((bounds) => toPlanBounds(bounds, viewport));
-  if (selectedItem) obstacles.push(...getSelectionBounds(selectedItem, viewport.zoom));
+    ...[...noteBounds, ...overlayBounds].map((bounds) => toPlanBounds(bounds, viewport)),
+    ...items
+      .filter(({ id }) => outsideSiteIds.has(id) || overlappingIds.has(id))
+      .map((item) => getWarningIconBounds(item, viewport.zoom)),
+  ];
 
   return (
     <>

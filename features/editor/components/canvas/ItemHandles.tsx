@@ -11,7 +11,7 @@ import { roundTo } from '~/lib/math';
 import { useCenteredActiveItem, useEditor, useEditorFrame } from '../../hooks/useEditor';
 import { getResizeHandles, getRotateHandleStem, getSelectionFrame } from '../../util/handles';
 import { getActiveNotes, type ItemNote } from '../../util/itemNotes';
-import { getActiveItem, getScale, isEditingOutline } from '../../util/selectors';
+import { getActiveItem, getCanvasView, getScale, isEditingOutline } from '../../util/selectors';
 import { rotateHandleRadiusPx } from '../../util/touchTolerances';
 
 // In pixels about the centre of the disc.
@@ -94,11 +94,7 @@ export function ItemHandles() {
     isEditingOutline(state) ? undefined : getActiveItem(state),
   );
   const isRotating = useEditor((state) => state.gesture.kind === 'rotating');
-  const view = useEditor(({ document, viewport, visibleArea }) => ({
-    document,
-    viewport,
-    visibleArea,
-  }));
+  const view = useEditor(getCanvasView);
   if (!item) return null;
 
   const center = toPixels(item, view.viewport);

@@ -18,7 +18,7 @@ import { useEditor, useZoom } from '../../hooks/useEditor';
 import { usePreviewItems } from './SuggestionProvider';
 
 const previewOpacity = 0.5;
-const badgeRadiusPx = 12;
+export const rankBadgeRadiusPx = 12;
 
 function TarpShadows({ tarps }: { tarps: PlacedItem[] }) {
   const details = useEditor((state) => state.details);
@@ -64,7 +64,7 @@ function RankBadge({ item, rank }: { item: PlacedItem; rank: number }) {
       <Circle
         cx={x}
         cy={y}
-        r={badgeRadiusPx}
+        r={rankBadgeRadiusPx}
         fill={colors.primary}
         stroke={colors.card}
         strokeWidth={2}

@@ -50,7 +50,7 @@ export function CanvasSunMarker() {
   const area = useEditor((state) => state.visibleArea);
   // During Play the marker sweeps evenly and avoids nothing.
   const isResting = useEditor((state) => state.sweepTimeMs === null);
-  const obstacles = useMarkerObstacles(solarPosition !== null && isResting);
+  const obstacles = useMarkerObstacles(solarPosition !== null && isResting)?.obstacles;
   if (!solarPosition) return null;
   return (
     <SunMarker

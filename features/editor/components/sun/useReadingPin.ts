@@ -15,7 +15,7 @@ export function useReadingPin() {
   const reading = useSunReading();
   const viewport = useEditor((state) => state.viewport);
   const area = useEditor((state) => state.visibleArea);
-  const obstacles = useMarkerObstacles(reading !== null);
+  const obstacles = useMarkerObstacles(reading !== null)?.obstacles;
   if (!reading || reading.sunMinutes === null) return null;
 
   const text = formatSunMinutes(reading.sunMinutes, t);

@@ -11,8 +11,6 @@ import type { EditorState } from '../../model/editorState';
 import { getActiveSheet, getSelectedItem } from '../../util/selectors';
 import { getPlanArea } from '../../util/viewportEdits';
 
-/** The Close and Fit buttons at the canvas's right edge would cover the marker's text. */
-const buttonColumnWidthPx = 50;
 /** In a shorter plan area, the marker would cover much of the plan. */
 const minEditingAreaHeightPx = 220;
 
@@ -35,24 +33,16 @@ export function useWindMarker() {
   const windUnit = useSetting('windUnit');
   const wind = useEditor((state) => (hasWindMarker(state) ? state.wind : null));
   const northBearing = useEditor((state) => state.details.northBearing);
-  const planArea = useEditor(getPlanArea);
-  const obstacles = useMarkerObstacles(Boolean(wind));
+  const area = useEditor(getPlanArea);
+  const { obstacles, controlBounds } = useMarkerObstacles(Boolean(wind)) ?? {};
 
-  const area = { ...planArea, width: planArea.width - buttonColumnWidthPx };
+  const placement = { northBearing, area, obstacles, reservedBounds: controlBounds };
   const layout =
     wind &&
-    layOutWindMarker({
-      fromDeg: wind.fromDeg,
-      text: formatWind(wind, windUnit, t),
-      northBearing,
-      area,
-      obstacles,
-    });
+    layOutWindMarker({ fromDeg: wind.fromDeg, text: formatWind(wind, windUnit, t), ...placement });
   const coveredBounds = layout ? [layout.bounds, layout.labelBounds] : [];
   const isCoveringItem = useEditor((state) =>
     coveredBounds.some((bounds) => coversEditedItem(state, bounds)),
   );
-  return wind && !isCoveringItem
-    ? { props: { wind, northBearing, area, obstacles }, coveredBounds }
-    : null;
+  return wind && !isCoveringItem ? { props: { wind, ...placement }, coveredBounds } : null;
 }
