@@ -1,3 +1,5 @@
+import { itemPresets } from '~/lib/items/itemPresets';
+
 import { buildItem, buildPlanRecord } from '../builders';
 import { createCanvasDriver, openPlan } from '../e2e/canvas';
 import { fillField, openApp, tap } from '../e2e/preview';
@@ -73,4 +75,29 @@ defineScenario('canvas: arranging items', async ({ page, t, capture }) => {
 
   await tap(page, t('common.moreActions'));
   await capture('canvas-plan-menu');
+});
+
+defineScenario('canvas: longest text', async ({ page, t, language, capture }) => {
+  const text =
+    language === 'en'
+      ? 'The Featherstonehaugh-Cholmondeley family and their friends'
+      : '王小明一家人和他們從小一起長大的好朋友們的客廳帳'.repeat(2);
+  const items = [
+    buildItem({ label: text, x: 1, y: 3, rotation: 180 }),
+    buildItem({ ...itemPresets.firePit, variant: 'firePit', x: 3.5, y: 4 }),
+    buildItem({ kind: 'zone', x: 8, y: 9 }),
+  ];
+  const wind = { source: 'manual', fromDeg: 330, speedMs: 12.5 };
+  const record = buildPlanRecord({ name: text, siteName: text, outline, items, wind });
+  await openApp(page, { data: { plans: [record] } });
+  await openPlan(page, text);
+  const canvas = await createCanvasDriver(page);
+  await canvas.drag({ x: 9, y: 13 }, { x: 10, y: 14 });
+  await capture('canvas-long-panned');
+
+  await canvas.tap(items[0]);
+  await capture('canvas-long-selected');
+
+  await tap(page, t('editor.toolbar.sun'));
+  await capture('canvas-long-sun');
 });

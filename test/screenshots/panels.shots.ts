@@ -21,6 +21,10 @@ defineScenario('Outline and Place sheets', async ({ page, t, capture }) => {
 
   await tap(page, t('panels.outline.rectangle'));
   await capture('panels-outline-rectangle');
+  await fillField(page, t('items.width'), '');
+  await tap(page, t('panels.outline.applyRectangle'));
+  await capture('panels-outline-rectangle-error');
+  await fillField(page, t('items.width'), '10');
   await tap(page, t('panels.outline.applyRectangle'));
   await capture('panels-outline-closed');
   await canvas.tap({ x: 10, y: 0 });
@@ -28,6 +32,9 @@ defineScenario('Outline and Place sheets', async ({ page, t, capture }) => {
 
   await tap(page, t('common.done'));
   await capture('panels-place-items');
+  await page.getByRole('button', { name: new RegExp(`^${t('items.kinds.custom')}`) }).tap();
+  await capture('panels-place-custom');
+  await tap(page, t('common.close'));
   await tap(page, t('panels.place.tabs.presets'), 'radio');
   await capture('panels-place-presets');
   await tap(page, t('panels.place.tabs.gear'), 'radio');
@@ -88,12 +95,18 @@ defineScenario('Inspector and Check layout', async ({ page, t, language, capture
   await fillField(page, t('items.width'), '2.7');
   await tap(page, t('common.save'));
 
+  await page.getByRole('button', { name: new RegExp(`^${t('panels.inspector.rotation')}`) }).tap();
+  await page.getByRole('textbox').tap();
+  await capture('panels-inspector-rotation');
+  await tap(page, t('common.close'));
+
   await tap(page, t('panels.inspector.moreOptions'));
   await capture('panels-inspector-options');
   await tap(page, t('panels.inspector.guyLines'), 'switch');
   await page.getByRole('button', { name: t('panels.inspector.forward') }).scrollIntoViewIfNeeded();
   await capture('panels-inspector-options-end');
   await tap(page, t('panels.inspector.rename', { name: label }));
+  await page.getByRole('textbox').tap();
   await capture('panels-inspector-label');
   await tap(page, t('common.close'));
 

@@ -20,9 +20,11 @@ const variants = [
 
 const animationDurationMs = 500;
 const keyboardHeightPx = 290;
+/** Expo shows its indicator whenever a file in the project changes, a screenshot included. */
+const hiddenRefreshIndicatorCss = '.__expo_fast_refresh { display: none !important; }';
 
 async function saveScreenshot(page, basePath) {
-  await page.screenshot({ path: `${basePath}.png` });
+  await page.screenshot({ path: `${basePath}.png`, style: hiddenRefreshIndicatorCss });
   const findings = await page.evaluate(auditPage);
   if (findings.length > 0) await writeFile(`${basePath}.txt`, `${findings.join('\n')}\n`);
   else await rm(`${basePath}.txt`, { force: true });

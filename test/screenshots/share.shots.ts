@@ -2,8 +2,15 @@ import { createSampleData } from '~/dev/samples';
 import { defaultDimensions, itemColors, itemKinds } from '~/lib/items/itemKinds';
 import { itemPresets } from '~/lib/items/itemPresets';
 
-import { buildItem, buildPlanRecord, buildRectangle } from '../builders';
+import {
+  buildDiaryEntry,
+  buildItem,
+  buildPlan,
+  buildPlanRecord,
+  buildRectangle,
+} from '../builders';
 import { openApp, tap } from '../e2e/preview';
+import { readFixture } from '../readFixture';
 import { defineScenario } from './scenario';
 
 async function openShare(page, t, record) {
@@ -92,4 +99,33 @@ defineScenario('share an empty plan', async ({ page, t, capture }) => {
   await tap(page, t('share.shareImage'));
   await page.getByText(t('share.errors.capture')).waitFor();
   await capture('share-error');
+});
+
+defineScenario('share an entry that is deleted meanwhile', async ({ page, t, capture }) => {
+  const planText = readFixture('plan-v1.campplan');
+  const plan = buildPlan({ siteName: JSON.parse(planText).plan.siteName });
+  const entry = buildDiaryEntry({ planSnapshot: { plan, items: [buildItem()] }, notes: 'Breezy' });
+  await openApp(page, { data: { diary: [entry] } });
+  await tap(page, t('common.tabs.diary'), 'tab');
+  await page.getByRole('button', { name: /2027/ }).tap();
+  await tap(page, t('common.share'));
+  await capture('share-diary-entry');
+
+  // A file opens above Share, and its plan's form links to the earlier visit to the same site.
+  await page.evaluate((text) => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File([text], 'plan.campplan'));
+    window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+  }, planText);
+  await tap(page, t('planFile.import.confirm'));
+  await tap(page, t('common.moreActions'));
+  await tap(page, t('plans.menu.edit'));
+  await page.getByRole('button', { name: /Breezy/ }).tap();
+  await tap(page, t('diary.entry.delete'));
+  await tap(page, t('common.delete'));
+  await page.getByRole('heading', { name: t('plans.menu.edit') }).waitFor();
+  await tap(page, t('common.back'));
+  await tap(page, t('common.back'));
+  await page.getByText(t('diary.missing.title')).waitFor();
+  await capture('share-deleted');
 });

@@ -44,6 +44,7 @@ const states = {
   '08-locked': { items: [buildItem({ locked: true })] },
   '09-nothing-fits': { items: [buildItem({ x: 1, y: 3 })], outline: buildRectangle(2, 6) },
   '10-no-coordinates': { items: [buildItem()], lat: null, lon: null },
+  '11-no-living-area': { items: [buildItem({ kind: 'tarp' })] },
 };
 
 for (const [name, overrides] of Object.entries(states)) {

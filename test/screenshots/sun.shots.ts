@@ -52,6 +52,12 @@ for (const [name, overrides] of Object.entries(siteOverrides)) {
   });
 }
 
+defineScenario('shade map in polar night', async ({ page, t, language, capture }) => {
+  await openSunSheet(page, t, { ...buildLakeside(language), ...siteOverrides['sun-polar-night'] });
+  await tap(page, t('sun.shadeMap.title'));
+  await capture('shade-map-polar-night');
+});
+
 defineScenario('sun on an empty plan', async ({ page, t, capture }) => {
   await openSunSheet(page, t, { outline: [] });
   await capture('sun-no-items');
