@@ -7,6 +7,7 @@ import { useSharePlanFile } from '~/features/planFile';
 import { ShareImageScreen } from '~/features/shareImage';
 import { useRecord } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
+import { getCoordinates } from '~/lib/coordinates';
 
 import { MissingRecordScreen } from '../diary/MissingRecordScreen';
 import type { StackRouteProps } from '../navigation/routes';
@@ -23,14 +24,16 @@ function SharePlanFileAction({ plan, items }: PlanWithItems) {
         isBusy={isSharing}
         onPress={() => sharePlanFile({ plan, items })}
       />
-      <Text
-        variant="secondary"
-        color="mutedForeground"
-        maxFontSizeMultiplier={compactFontScale}
-        className="text-center"
-      >
-        {t('planFile.share.coordinatesNote')}
-      </Text>
+      {getCoordinates(plan) && (
+        <Text
+          variant="secondary"
+          color="mutedForeground"
+          maxFontSizeMultiplier={compactFontScale}
+          className="text-center"
+        >
+          {t('planFile.share.coordinatesNote')}
+        </Text>
+      )}
     </>
   );
 }

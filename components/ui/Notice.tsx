@@ -1,19 +1,23 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { cn } from '~/lib/theme/cn';
 
+import { Button } from './Button';
 import { Icon, tintClasses, type Tone } from './Icon';
 import { maxFontScale, Text } from './Text';
+
+/** Below this window width, in units of the text size, a button beside the text would squeeze it. */
+const minInlineActionWidthPx = 260;
 
 interface NoticeProps {
   icon: LucideIcon;
   tone?: Tone;
   message: string;
   detail?: string;
-  /** A button at the end of the row. */
+  /** A button at the end of the row, or below large text. */
   action?: ReactNode;
   maxFontSizeMultiplier?: number;
   /** For a caller that makes the announcement itself. */
@@ -33,12 +37,15 @@ export function Notice({
   className,
 }: NoticeProps) {
   useAnnouncement([message, detail], !isSilent);
+  const { width, fontScale } = useWindowDimensions();
+  const isActionInline =
+    width / Math.min(fontScale, maxFontSizeMultiplier) >= minInlineActionWidthPx;
   return (
     <View
       className={cn(
         'min-h-11 flex-row items-center gap-2.5 rounded-field px-3.5',
         tintClasses[tone],
-        action && 'pr-1',
+        action && isActionInline && 'pr-1',
         className,
       )}
     >
@@ -56,8 +63,13 @@ export function Notice({
             {detail}
           </Text>
         ) : null}
+        {action && !isActionInline ? <View className="items-start">{action}</View> : null}
       </View>
-      {action}
+      {action && isActionInline ? <View className="max-w-[45%]">{action}</View> : null}
     </View>
   );
+}
+
+export function NoticeButton(props: { label: string; onPress: () => void }) {
+  return <Button {...props} variant="outline" size="small" className="my-1 mr-1" />;
 }

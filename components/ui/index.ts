@@ -16,7 +16,7 @@ export { Field, FieldError, type FieldProps } from './Field';
 export { Icon, IconBadge, type Tone } from './Icon';
 export { IconText } from './IconText';
 export { ListRow } from './ListRow';
-export { Notice } from './Notice';
+export { Notice, NoticeButton } from './Notice';
 export { Overlay, OverlayContent, OverlayHost } from './Overlay';
 export { closeOverlays, recordOpener } from './overlayStack';
 export { ProgressBar } from './ProgressBar';

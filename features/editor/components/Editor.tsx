@@ -8,6 +8,7 @@ import { formatDate } from '~/lib/format';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useEditor } from '../hooks/useEditor';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { Canvas } from './canvas/Canvas';
 import { CanvasMarkers } from './canvas/CanvasMarkers';
 import { EdgeLengthDialog } from './canvas/EdgeLengthDialog';
@@ -24,14 +25,16 @@ function EditorLayout() {
   const { language } = useTranslation();
   const { name, siteName, tripDate } = useEditor((state) => state.details);
   const [canvasSize, setCanvasSize] = useState<Size | null>(null);
+  const isNarrow = useIsNarrow();
+  const hasSiteName = siteName !== '' && !isNarrow;
   const dateText = formatDate(tripDate, language);
   useAndroidBack();
 
   return (
     <StackScreen
       title={name}
-      subtitle={siteName || dateText}
-      subtitleSuffix={siteName ? dateText : undefined}
+      subtitle={hasSiteName ? siteName : dateText}
+      subtitleSuffix={hasSiteName ? dateText : undefined}
       actions={<HeaderActions />}
     >
       <View

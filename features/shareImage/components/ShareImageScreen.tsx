@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Notice, ScrollScreen } from '~/components/ui';
+import { Button, compactFontScale, Notice, ScrollScreen } from '~/components/ui';
 import { useSetting } from '~/features/settings';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -50,7 +50,12 @@ export function ShareImageScreen({ subject, secondaryAction }: ShareImageScreenP
       footer={
         <>
           {error && (
-            <Notice icon={TriangleAlert} tone="destructive" message={t(`share.errors.${error}`)} />
+            <Notice
+              icon={TriangleAlert}
+              tone="destructive"
+              message={t(`share.errors.${error}`)}
+              maxFontSizeMultiplier={compactFontScale}
+            />
           )}
           <Button
             label={t('share.shareImage')}

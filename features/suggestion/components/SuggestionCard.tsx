@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
-import { compactFontScale, Icon, Text } from '~/components/ui';
+import { compactFontScale, Icon, prominentFontScale, Text } from '~/components/ui';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
@@ -39,8 +39,14 @@ export function SuggestionCard({ option, rank, onPress }: SuggestionCardProps) {
         </Text>
       </View>
       <View className="flex-1">
-        <Text className="font-bold">{title}</Text>
-        <Text variant="secondary" color="mutedForeground">
+        <Text maxFontSizeMultiplier={prominentFontScale} className="font-bold">
+          {title}
+        </Text>
+        <Text
+          variant="secondary"
+          color="mutedForeground"
+          maxFontSizeMultiplier={prominentFontScale}
+        >
           {detail}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import Tent from 'lucide-react-native/icons/tent';
 import { useCallback } from 'react';
 import { FlatList } from 'react-native';
 
-import { Button, Notice } from '~/components/ui';
+import { Notice, NoticeButton } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
 import { useTaskResult } from '~/hooks/useTaskResult';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -62,14 +62,7 @@ export function ExposureList({
             icon={Tent}
             tone="primary"
             message={t('sun.noItems.message')}
-            action={
-              <Button
-                label={t('sun.noItems.action')}
-                variant="ghost"
-                size="small"
-                onPress={onPlaceGear}
-              />
-            }
+            action={<NoticeButton label={t('sun.noItems.action')} onPress={onPlaceGear} />}
             className="mx-card my-1.5"
           />
         }

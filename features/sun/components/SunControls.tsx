@@ -51,7 +51,7 @@ function Caption({ text }: { text: string }) {
       color="mutedForeground"
       isTabular
       maxFontSizeMultiplier={compactFontScale}
-      className="shrink"
+      className="shrink text-center"
     >
       {text}
     </Text>

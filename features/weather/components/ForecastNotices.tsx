@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import History from 'lucide-react-native/icons/history';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { Button, Notice } from '~/components/ui';
+import { compactFontScale, Notice, NoticeButton } from '~/components/ui';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import { parseCalendarDate, toCalendarDate } from '~/lib/calendarDate';
@@ -21,12 +21,13 @@ export function OfflineNotice({ cache }: { cache: WeatherCache }) {
   const today = toCalendarDate(useServices().getNow());
   const time = formatDatedTime(new Date(cache.fetchedAt), today, language);
   return (
-    <Notice icon={WifiOff} message={t('weather.status.offline', { time })} className="min-h-0" />
+    <Notice
+      icon={WifiOff}
+      message={t('weather.status.offline', { time })}
+      maxFontSizeMultiplier={compactFontScale}
+      className="min-h-0"
+    />
   );
-}
-
-function NoticeButton(props: { label: string; onPress: () => void }) {
-  return <Button {...props} variant="outline" size="small" className="my-1 mr-1 max-w-[40%]" />;
 }
 
 interface CoverageNoticeProps {

@@ -37,9 +37,11 @@ function LoadingSkeleton() {
   useAnnouncement([t('weather.status.loading')]);
   return (
     <View className="gap-2">
-      <View className="min-h-[84px] flex-row items-center justify-center gap-2.5 rounded-field bg-background">
+      <View className="min-h-[84px] flex-row items-center justify-center gap-2.5 rounded-field bg-background px-3.5 py-2">
         <ActivityIndicator color={colors.primary} />
-        <Text color="mutedForeground">{t('weather.status.loading')}</Text>
+        <Text color="mutedForeground" className="shrink">
+          {t('weather.status.loading')}
+        </Text>
       </View>
       {skeletonRowOpacities.map((opacity) => (
         <View key={opacity} className="h-9 flex-row items-center gap-4 px-2.5" style={{ opacity }}>

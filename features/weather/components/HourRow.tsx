@@ -1,5 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { compactFontScale, Icon, Text } from '~/components/ui';
 import type { TextProps } from '~/components/ui/Text';
@@ -8,6 +8,7 @@ import { formatWindSpeed, useSetting } from '~/features/settings';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint, formatTime } from '~/lib/format';
 import { toScreenAngle } from '~/lib/geometry/angle';
+import { clamp } from '~/lib/math';
 import { cn } from '~/lib/theme/cn';
 import type { Hour } from '~/services';
 
@@ -19,16 +20,11 @@ import { ConditionIcon } from './ConditionIcon';
 
 export const hourRowHeightPx = 44;
 
+/** The window width that a row fills at a font scale of 1. */
+const minWindowWidthPx = 320;
+
 function Cell(textProps: TextProps) {
-  return (
-    <Text
-      isTabular
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={compactFontScale}
-      {...textProps}
-    />
-  );
+  return <Text isTabular numberOfLines={1} adjustsFontSizeToFit {...textProps} />;
 }
 
 interface HourRowProps extends Pick<Plan, 'tripDate' | 'northBearing'> {
@@ -40,6 +36,8 @@ interface HourRowProps extends Pick<Plan, 'tripDate' | 'northBearing'> {
 export function HourRow({ hour, tripDate, northBearing, isSelected, onWindChange }: HourRowProps) {
   const { t, language } = useTranslation();
   const windUnit = useSetting('windUnit');
+  const { width } = useWindowDimensions();
+  const cellProps = { maxFontSizeMultiplier: clamp(width / minWindowWidthPx, 1, compactFontScale) };
   const time = new Date(hour.time);
   const isWindy = hasWindWarning(hour.windSpeedMs);
   const isRainy = hasRainWarning(hour.rainMm);
@@ -62,12 +60,16 @@ export function HourRow({ hour, tripDate, northBearing, isSelected, onWindChange
         isSelected && 'bg-accent',
       )}
     >
-      <Cell className="flex-[18] font-bold">{formatTime(time)}</Cell>
+      <Cell {...cellProps} className="flex-[19] font-bold">
+        {formatTime(time)}
+      </Cell>
       <View className="flex-[21] flex-row items-center gap-1.5">
         <ConditionIcon symbol={hour.symbol} />
-        <Cell className="shrink">{formatTemperature(hour.tempC)}</Cell>
+        <Cell {...cellProps} className="shrink">
+          {formatTemperature(hour.tempC)}
+        </Cell>
       </View>
-      <View className="flex-[40] flex-row items-center gap-1">
+      <View className="flex-[39] flex-row items-center gap-1">
         {/* In the canvas's frame, so it is parallel to the arrow that a tap draws there. */}
         <View
           style={{ transform: [{ rotate: `${toScreenAngle(hour.windFromDeg, northBearing)}deg` }] }}
@@ -75,16 +77,18 @@ export function HourRow({ hour, tripDate, northBearing, isSelected, onWindChange
           <Icon icon={ArrowDown} color={isWindy ? 'warning' : 'wind'} size={15} strokeWidth={2.5} />
         </View>
         <Cell
+          {...cellProps}
           color={isWindy ? 'warning' : 'foreground'}
           className={cn('shrink', isWindy && 'font-bold')}
         >
           {formatWindSpeed(hour.windSpeedMs, windUnit, t)}
         </Cell>
-        <Cell variant="caption" color="mutedForeground">
+        <Cell {...cellProps} variant="caption" color="mutedForeground">
           {formatCompassPoint(hour.windFromDeg, t)}
         </Cell>
       </View>
       <Cell
+        {...cellProps}
         color={isRainy ? 'wind' : 'mutedForeground'}
         className={cn('flex-[22] text-right', isRainy && 'font-bold')}
       >

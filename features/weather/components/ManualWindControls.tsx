@@ -77,7 +77,7 @@ export function ManualWindControls({ wind, northBearing, onWindChange }: ManualW
   }
 
   return (
-    <View className="flex-row flex-wrap items-center justify-evenly gap-y-2">
+    <View className="-mx-3 flex-row flex-wrap items-center justify-evenly gap-y-2">
       <Dial
         label={t('weather.manual.direction')}
         valueDeg={toScreenAngle(fromDeg, northBearing)}
@@ -86,7 +86,7 @@ export function ManualWindControls({ wind, northBearing, onWindChange }: ManualW
         face={<CompassFace northBearing={northBearing} />}
         needle={<WindNeedle />}
       />
-      <View className="min-w-[168px] items-center">
+      <View className="min-w-[160px] items-center">
         <Text variant="secondary" color="mutedForeground">
           {t('weather.manual.direction')}
         </Text>

@@ -9,6 +9,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 import { toCalendarDate } from '~/lib/calendarDate';
+import { cn } from '~/lib/theme/cn';
 
 import type { Forecast } from '../hooks/useForecast';
 import { formatDatedTime } from '../util/formatWeather';
@@ -67,7 +68,11 @@ export function WeatherHeader(props: WeatherHeaderProps) {
   const { t } = useTranslation();
   return (
     <View className="-mr-2.5 -mt-2 min-h-11 flex-row items-center">
-      <CardTitle title={t('weather.title')} hasInitialFocus className="mr-auto max-w-[50%]" />
+      <CardTitle
+        title={t('weather.title')}
+        hasInitialFocus
+        className={cn('mr-auto', (isManual || forecast.cache) && 'max-w-[50%]')}
+      />
       {isManual ? (
         <Button
           label={t('weather.manual.showForecast')}

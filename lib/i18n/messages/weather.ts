@@ -23,7 +23,7 @@ export const weather = defineMessages({
       beyondForecastDetail: 'Check again from %{date}.',
       beyondOldForecastDetail: 'These hours end before your trip.',
       pastTrip: 'This trip is in the past',
-      pastTripDetail: 'The hours below are the site’s latest forecast.',
+      pastTripDetail: 'Showing the latest forecast.',
       changeDate: 'Change date',
       noCoordinates: 'Where is the campsite?',
       noCoordinatesDetail: 'Add its location for an hourly forecast, or set the wind by hand.',

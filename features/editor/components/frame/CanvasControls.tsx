@@ -11,6 +11,7 @@ import { NorthArrow, ScaleBar } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorActions, useEditorStore } from '../../hooks/useEditor';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { hasModeControl } from '../../util/viewportEdits';
 import { floatingShadow } from './floatingShadow';
 
@@ -24,14 +25,16 @@ function ModeControl() {
   const { t } = useTranslation();
   const { setMode } = useEditorActions();
   const mode = useEditor((state) => state.mode);
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-1 rounded-full border border-border bg-card" style={floatingShadow}>
       <SegmentedControl
         variant="prominent"
         label={t('editor.modes.label')}
-        options={modeIcons.map((option) => ({
-          ...option,
-          label: t(`editor.modes.${option.value}`),
+        options={modeIcons.map(({ value, icon }) => ({
+          value,
+          icon: isNarrow ? undefined : icon,
+          label: t(`editor.modes.${value}`),
         }))}
         value={mode}
         onChange={setMode}

@@ -7,7 +7,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Sunset from 'lucide-react-native/icons/sunset';
 import Tent from 'lucide-react-native/icons/tent';
 
-import { Notice, type Tone } from '~/components/ui';
+import { Notice, NoticeButton, type Tone } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
 import type { Blocker, EmptyReason } from '~/features/suggestion';
 import { PolarNotice } from '~/features/sun';
@@ -34,12 +34,18 @@ const emptyAppearances: Record<EmptyReason, { icon: LucideIcon; tone: Tone }> = 
 
 export function EmptyNotice({ reason, item }: NoticeProps<EmptyReason>) {
   const { t } = useTranslation();
+  const { setMode } = useEditorActions();
   const name = item ? getItemName(item, t) : '';
   return (
     <Notice
       {...emptyAppearances[reason]}
       message={t(`suggestion.notices.${reason}.title`, { name })}
       detail={t(`suggestion.notices.${reason}.message`)}
+      action={
+        reason === 'noLivingArea' && (
+          <NoticeButton label={t('suggestion.actions.place')} onPress={() => setMode('place')} />
+        )
+      }
       className="py-1"
     />
   );

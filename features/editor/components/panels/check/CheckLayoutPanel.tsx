@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { CardTitle, IconButton, Text } from '~/components/ui';
+import { CardTitle, compactFontScale, IconButton, Text } from '~/components/ui';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -52,7 +52,9 @@ export function CheckLayoutPanel() {
       <View className="flex-row items-center pb-1 pl-card pr-2">
         <View className="flex-1">
           <CardTitle title={t('panels.check.title')} hasInitialFocus />
-          <Text variant="subheading">{summary}</Text>
+          <Text variant="subheading" maxFontSizeMultiplier={compactFontScale}>
+            {summary}
+          </Text>
         </View>
         <IconButton
           label={t('common.close')}

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon, IconButton, recordOpener, Text } from '~/components/ui';
+import { compactFontScale, Icon, IconButton, recordOpener, Text } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
 import { useChangeAnnouncement, useInitialFocus } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -60,12 +60,22 @@ export function InspectorHeader({ item, onBack }: InspectorHeaderProps) {
         {!onBack && <ItemAvatar item={item} />}
         <View className="flex-1">
           <View className="flex-row items-center gap-1.5">
-            <Text variant="subheading" numberOfLines={1} className="shrink">
+            <Text
+              variant="subheading"
+              maxFontSizeMultiplier={compactFontScale}
+              numberOfLines={1}
+              className="shrink"
+            >
               {name}
             </Text>
             <Icon icon={Pencil} size={13} color="mutedForeground" />
           </View>
-          <Text variant="secondary" color="mutedForeground" numberOfLines={2}>
+          <Text
+            variant="secondary"
+            color="mutedForeground"
+            numberOfLines={2}
+            maxFontSizeMultiplier={compactFontScale}
+          >
             {description}
           </Text>
         </View>

@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { FormDialog, FormNumberField } from '~/components/form';
+import { FormDialog, FormNumberField, FormRowError } from '~/components/form';
 import { Chip, Field } from '~/components/ui';
 import { createRectangleOutline, maxCoordinateM } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -24,6 +24,7 @@ const commonSizes = [
   { width: 10, length: 10 },
   { width: 18, length: 10 },
 ];
+const sideNames = ['width', 'length'] as const;
 const sideSchema = z.number().min(1).max(maxCoordinateM);
 
 export function RectangleDialog({ onClose }: { onClose: () => void }) {
@@ -39,9 +40,7 @@ export function RectangleDialog({ onClose }: { onClose: () => void }) {
     resolver: zodResolver(z.object({ width: sideTextSchema, length: sideTextSchema })),
     defaultValues: toFormValues(initialSize),
   });
-  const [typedWidth, typedLength] = useWatch({ control, name: ['width', 'length'] }).map(
-    parseNumber,
-  );
+  const [typedWidth, typedLength] = useWatch({ control, name: sideNames }).map(parseNumber);
 
   const submit = handleSubmit(({ width, length }) => {
     // Keeping the top left corner keeps the placed items on the pitch.
@@ -63,7 +62,7 @@ export function RectangleDialog({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <View className="flex-row gap-2">
-        {(['width', 'length'] as const).map((name) => (
+        {sideNames.map((name) => (
           <FormNumberField
             key={name}
             control={control}
@@ -71,10 +70,12 @@ export function RectangleDialog({ onClose }: { onClose: () => void }) {
             label={t(`items.${name}`)}
             unit={t('common.units.metres')}
             onSubmitEditing={submit}
+            isErrorTextHidden
             className="flex-1"
           />
         ))}
       </View>
+      <FormRowError control={control} names={sideNames} />
       <Field label={t('panels.outline.commonSizes')}>
         <View
           role="radiogroup"

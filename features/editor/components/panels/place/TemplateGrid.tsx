@@ -8,25 +8,26 @@ import { formatFootprintSize } from '~/lib/format';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 import { getItemName } from '~/lib/items/itemName';
 
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { usePlacementPress } from '../../../hooks/usePlacementPress';
 
-const columnCount = 4;
 const previewSizePx = 40;
 /** The height of two rows of tiles at the default font scale. */
 const gridHeightPx = 204;
 
 interface TemplateTileProps {
   template: ItemTemplate;
+  columnCount: number;
   onPress: (template: ItemTemplate) => void;
 }
 
-function TemplateTile({ template, onPress }: TemplateTileProps) {
+function TemplateTile({ template, columnCount, onPress }: TemplateTileProps) {
   const { t } = useTranslation();
   const name = getItemName(template, t);
   const size = formatFootprintSize(template);
   const handlePress = usePlacementPress(template.kind, () => onPress(template));
   return (
-    <View className="w-1/4 p-[3px]">
+    <View className="p-[3px]" style={{ width: `${100 / columnCount}%` }}>
       <Pressable
         role="button"
         aria-label={name}
@@ -68,13 +69,18 @@ interface TemplateGridProps {
 /** Has the same height for any number of templates, so that a change of tab keeps the view still. */
 export function TemplateGrid({ templates, onPress, emptyState, footer }: TemplateGridProps) {
   const { fontScale } = useWindowDimensions();
+  const columnCount = useIsNarrow() ? 3 : 4;
   return (
     <FlatList
+      // A list cannot change its number of columns.
+      key={columnCount}
       data={templates}
       numColumns={columnCount}
       initialNumToRender={5}
       keyExtractor={({ gearId, variant, kind }) => gearId ?? variant ?? kind}
-      renderItem={({ item }) => <TemplateTile template={item} onPress={onPress} />}
+      renderItem={({ item }) => (
+        <TemplateTile template={item} columnCount={columnCount} onPress={onPress} />
+      )}
       ListEmptyComponent={emptyState}
       ListFooterComponent={footer}
       style={{ height: gridHeightPx * Math.min(fontScale, compactFontScale) }}
