@@ -8,3 +8,10 @@ export function roundTo(value: number, fractionDigits: number): number {
   const factor = 10 ** fractionDigits;
   return Math.round(value * factor) / factor + 0;
 }
+
+/** The multiples of `step` from `minimum` to `maximum`, both included. */
+export function getMultiples(minimum: number, maximum: number, step: number): number[] {
+  const firstIndex = Math.ceil(minimum / step);
+  const count = Math.floor(maximum / step) - firstIndex + 1;
+  return Array.from({ length: count }, (_, index) => (firstIndex + index) * step);
+}

@@ -119,7 +119,7 @@ export function StackScreen({
   );
 }
 
-export const footerPaddingPx = 12;
+const footerPaddingPx = 12;
 
 /** Holds a stack screen's main buttons above the home bar. */
 export function ScreenFooter({ children }: { children: ReactNode }) {

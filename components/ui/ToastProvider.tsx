@@ -10,7 +10,7 @@ import { ToastContext, type ToastOptions } from '~/hooks/useToast';
 import { prominentFontScale, Text } from './Text';
 import { ToastHeightContext } from './toastHeight';
 
-export const toastDurationMs = 3500;
+const toastDurationMs = 3500;
 export const actionToastDurationMs = 6000;
 /** A screen reader's user must first hear the message, then navigate to the action. */
 const spokenActionToastDurationMs = 30_000;

@@ -8,7 +8,7 @@ export {
   type PlanWind,
   type PlanWithItems,
 } from './model/plan';
-export { applyPlanChanges, unlinkGear } from './util/copyPlan';
+export { applyPlanChanges, unlinkGear } from './util/planEdits';
 export { createItem } from './util/createItem';
 export { getDraftOutlineError, getOutlineError, minVertexCount } from './util/outline';
 export { createRectangleOutline } from './util/outlineEdits';

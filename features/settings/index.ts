@@ -1,6 +1,6 @@
 export { CreditsCard } from './components/CreditsCard';
 export { PreferencesCard } from './components/PreferencesCard';
 export { PrivacyCard } from './components/PrivacyCard';
-export { settingsRecordType, type Settings, type WindUnit } from './model/settings';
+export { settingsRecordType, type Settings } from './model/settings';
 export { useIsTutorialSeen, useSetting, useUpdateSettings } from './store/useSettings';
 export { formatWindSpeed } from './util/windSpeed';

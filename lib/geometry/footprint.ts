@@ -13,6 +13,14 @@ export interface Footprint extends Point {
 
 const circleVertexCount = 32;
 
+/** A rectangle's corners in its own frame, clockwise from the back left. */
+export const cornerSigns: readonly Point[] = [
+  { x: -1, y: -1 },
+  { x: 1, y: -1 },
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
+];
+
 /** Converts from the footprint's frame (origin at its centre, +y to its front) to the plan's. */
 export function toPlanPoint(localPoint: Point, footprint: Footprint): Point {
   return addPoints(footprint, rotatePoint(localPoint, footprint.rotation));
@@ -22,21 +30,20 @@ export function toLocalPoint(planPoint: Point, footprint: Footprint): Point {
   return rotatePoint(subtractPoints(planPoint, footprint), -footprint.rotation);
 }
 
+/** `signs` is one of `cornerSigns`. */
+export function getCornerPoint(footprint: Footprint, signs: Point): Point {
+  const localPoint = { x: (signs.x * footprint.width) / 2, y: (signs.y * footprint.length) / 2 };
+  return toPlanPoint(localPoint, footprint);
+}
+
 /** Vertices in clockwise screen order. A circle is approximated by an inscribed polygon. */
 export function getFootprintPolygon(footprint: Footprint): Point[] {
-  const halfWidth = footprint.width / 2;
-  if (footprint.shape === 'circle') {
-    return Array.from({ length: circleVertexCount }, (_, index) =>
-      addPoints(footprint, scalePoint(getDirection((360 * index) / circleVertexCount), halfWidth)),
-    );
-  }
-  const halfLength = footprint.length / 2;
-  return [
-    { x: -halfWidth, y: -halfLength },
-    { x: halfWidth, y: -halfLength },
-    { x: halfWidth, y: halfLength },
-    { x: -halfWidth, y: halfLength },
-  ].map((corner) => toPlanPoint(corner, footprint));
+  if (footprint.shape === 'rect')
+    return cornerSigns.map((signs) => getCornerPoint(footprint, signs));
+  const radiusM = footprint.width / 2;
+  return Array.from({ length: circleVertexCount }, (_, index) =>
+    addPoints(footprint, scalePoint(getDirection((360 * index) / circleVertexCount), radiusM)),
+  );
 }
 
 export function getFootprintBounds({ shape, x, y, width, length, rotation }: Footprint): Bounds {

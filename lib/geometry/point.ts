@@ -24,6 +24,11 @@ export function getMidpoint(first: Point, second: Point): Point {
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
 }
 
+/** `start` at a `fraction` of 0, and `end` at 1. */
+export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
 export function getDotProduct(first: Point, second: Point): number {
   return first.x * second.x + first.y * second.y;
 }

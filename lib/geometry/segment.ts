@@ -1,9 +1,9 @@
+import { clamp } from '../math';
 import {
-  addPoints,
   getCrossProduct,
   getDistance,
   getDotProduct,
-  scalePoint,
+  interpolatePoint,
   subtractPoints,
   type Point,
 } from './point';
@@ -21,7 +21,7 @@ export function getClosestPointOnSegment(point: Point, { start, end }: Segment):
   const squaredLength = getDotProduct(direction, direction);
   if (squaredLength === 0) return start;
   const fraction = getDotProduct(subtractPoints(point, start), direction) / squaredLength;
-  return addPoints(start, scalePoint(direction, Math.min(1, Math.max(0, fraction))));
+  return interpolatePoint(start, end, clamp(fraction, 0, 1));
 }
 
 export function getDistanceToSegment(point: Point, segment: Segment): number {

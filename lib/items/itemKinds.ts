@@ -52,3 +52,7 @@ export interface ItemTemplate extends ItemDimensions {
   label?: string;
   gearId?: string;
 }
+
+export function isShelter({ kind }: { kind: ItemKind }): boolean {
+  return kind === 'tent' || kind === 'tarp';
+}

@@ -20,7 +20,7 @@ export interface Collection<Value> {
   remove(id: string): Promise<boolean>;
 }
 
-export const keyPrefix = 'sunpitch/';
+const keyPrefix = 'sunpitch/';
 
 export function getStorageKey(typeName: string, id: string): string {
   return `${keyPrefix}${typeName}/${id}`;

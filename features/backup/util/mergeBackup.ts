@@ -42,7 +42,7 @@ export interface Merge {
   copyCount: number;
 }
 
-function serialize<Value>(recordType: RecordType<Value>, value: Value): string {
+function serializeRecord<Value>(recordType: RecordType<Value>, value: Value): string {
   return JSON.stringify(encodeRecord(recordType, value));
 }
 
@@ -56,7 +56,7 @@ function getRestoredSettings({ settings: [source] }: BackupRecords, target: Merg
   const local = target.getCollection(settingsRecordType).get(settingsId) ?? defaultSettings;
   const restored = { ...source, tutorialSeen: source.tutorialSeen || local.tutorialSeen };
   const isIdentical =
-    serialize(settingsRecordType, local) === serialize(settingsRecordType, restored);
+    serializeRecord(settingsRecordType, local) === serializeRecord(settingsRecordType, restored);
   return isIdentical ? [] : [restored];
 }
 
@@ -77,12 +77,16 @@ export function mergeBackup({ records, photoLines }: Backup, target: MergeTarget
   }
 
   /** An earlier import stored `remapped`; the device that made the backup holds `source`. */
-  function compare<Value>(recordType: RecordType<Value>, source: Value, remapped = source) {
+  function compareWithLocal<Value>(
+    recordType: RecordType<Value>,
+    source: Value,
+    remapped = source,
+  ) {
     const id = recordType.getId(source);
     if (isIdFree(recordType, id)) return 'new';
     const local = target.getCollection(recordType).get(id);
-    const texts = [source, remapped].map((value) => serialize(recordType, value));
-    return local && texts.includes(serialize(recordType, local)) ? 'identical' : 'different';
+    const texts = [source, remapped].map((value) => serializeRecord(recordType, value));
+    return local && texts.includes(serializeRecord(recordType, local)) ? 'identical' : 'different';
   }
 
   function addIfAbsent<Name extends RecordTypeName>(
@@ -98,14 +102,18 @@ export function mergeBackup({ records, photoLines }: Backup, target: MergeTarget
   }
 
   function mergeGear(source: GearItem) {
-    const isCopy = compare(gearRecordType, source) === 'different';
-    const id = isCopy ? deriveId(serialize(gearRecordType, source)) : source.id;
+    const isCopy = compareWithLocal(gearRecordType, source) === 'different';
+    const id = isCopy ? deriveId(serializeRecord(gearRecordType, source)) : source.id;
     if (isCopy) gearIds.set(source.id, id);
     addIfAbsent('gear', { ...source, id }, isCopy);
   }
 
   function isChecklistConflicting(source: Checklist) {
-    const status = compare(checklistRecordType, source, remapChecklistGear(source, gearIds));
+    const status = compareWithLocal(
+      checklistRecordType,
+      source,
+      remapChecklistGear(source, gearIds),
+    );
     if (status !== 'new') return status === 'different';
     return localChecklists.some((checklist) => checklist.planId === source.planId);
   }
@@ -116,7 +124,7 @@ export function mergeBackup({ records, photoLines }: Backup, target: MergeTarget
     let record = remapPlanGear(source, gearIds);
     let checklist = sourceChecklist && remapChecklistGear(sourceChecklist, gearIds);
     const isCopy =
-      compare(planRecordType, source, record) === 'different' ||
+      compareWithLocal(planRecordType, source, record) === 'different' ||
       (sourceChecklist !== undefined && isChecklistConflicting(sourceChecklist));
     if (isCopy) {
       const planId = deriveId(JSON.stringify([source, sourceChecklist]));
@@ -129,10 +137,10 @@ export function mergeBackup({ records, photoLines }: Backup, target: MergeTarget
 
   function mergeDiaryEntry(source: DiaryEntry) {
     let entry = { ...source, planSnapshot: remapPlanGear(source.planSnapshot, gearIds) };
-    const status = compare(diaryRecordType, source, entry);
+    const status = compareWithLocal(diaryRecordType, source, entry);
     const isPhotoNameTaken = source.photoUris.some((name) => referencedPhotoNames.has(name));
     const isCopy = status === 'different' || (status === 'new' && isPhotoNameTaken);
-    if (isCopy) entry = copyDiaryEntry(entry, deriveId(serialize(diaryRecordType, source)));
+    if (isCopy) entry = copyDiaryEntry(entry, deriveId(serializeRecord(diaryRecordType, source)));
     addIfAbsent('diary', entry, isCopy);
 
     // An entry that is already stored gets back any photo file that it still lists but has lost.

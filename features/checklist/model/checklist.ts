@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { gearCategories, gearNameSchema, quantitySchema } from '~/features/gear/model/gearItem';
 import { idSchema, type RecordType } from '~/lib/storage/recordType';
 
-export const checklistEntrySchema = z.object({
+const checklistEntrySchema = z.object({
   id: idSchema,
   checklistId: idSchema,
   gearId: idSchema.optional(),
@@ -17,7 +17,7 @@ export type ChecklistEntry = z.infer<typeof checklistEntrySchema>;
 /** Keeps the record well below 2 MB, the largest value that Android can read back. */
 export const maxEntryCount = 2000;
 
-export const checklistSchema = z.object({
+const checklistSchema = z.object({
   id: idSchema,
   planId: idSchema,
   createdAt: z.iso.datetime(),

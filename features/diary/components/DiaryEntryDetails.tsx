@@ -15,6 +15,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate, formatTime } from '~/lib/format';
 
 import type { DiaryEntry } from '../model/diaryEntry';
+import { hasReview } from '../util/diaryEntries';
 import { PhotoGrid } from './PhotoGrid';
 import { RatingStars } from './Rating';
 
@@ -71,11 +72,10 @@ function SnapshotCard({ entry }: { entry: DiaryEntry }) {
 export function DiaryEntryDetails({ entry, onEdit }: { entry: DiaryEntry; onEdit: () => void }) {
   const { t } = useTranslation();
   const { rating, notes, photoUris } = entry;
-  const hasReview = rating !== undefined || notes !== '';
   return (
     <>
       <SnapshotCard entry={entry} />
-      {hasReview && (
+      {hasReview(entry) && (
         <Card className="gap-2">
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <CardTitle title={t(notes === '' ? 'diary.rating.label' : 'diary.form.notes')} />
@@ -90,7 +90,7 @@ export function DiaryEntryDetails({ entry, onEdit }: { entry: DiaryEntry; onEdit
           <PhotoGrid names={photoUris} />
         </Card>
       )}
-      {!hasReview && (
+      {!hasReview(entry) && (
         <Button
           label={t('diary.entry.addNotes')}
           icon={Pencil}

@@ -5,7 +5,7 @@ import { idSchema, type RecordType } from '~/lib/storage/recordType';
 
 export const maxNotesLength = 2000;
 export const maxPhotoCount = 6;
-export const maxRating = 5;
+const maxRating = 5;
 
 /** A bare file name, so it cannot address anything outside the photo directory. */
 export const photoNameSchema = z.string().regex(/^[\w-]{1,80}\.jpg$/);

@@ -35,3 +35,7 @@ export function searchEntries(entries: readonly DiaryEntry[], query: string): Di
     )
     .sort(compareEntries);
 }
+
+export function hasReview({ rating, notes }: DiaryEntry): boolean {
+  return rating !== undefined || notes !== '';
+}

@@ -3,7 +3,7 @@ import { getCoordinates, getGroundDistanceM } from '~/lib/coordinates';
 import { normalizeForSearch } from '~/lib/text';
 
 import type { DiaryEntry } from '../model/diaryEntry';
-import { compareEntries } from './diaryEntries';
+import { compareEntries, hasReview } from './diaryEntries';
 
 const sameSiteRadiusM = 200;
 
@@ -30,10 +30,10 @@ function isNearby(first: Trip, second: Trip): boolean {
 /** The entries with a rating or notes from other trips to the site of `trip`, latest first. */
 export function findReturnVisits(entries: readonly DiaryEntry[], trip: Trip): DiaryEntry[] {
   return entries
-    .filter(({ planSnapshot: { plan }, rating, notes }) => {
+    .filter(hasReview)
+    .filter(({ planSnapshot: { plan } }) => {
       const isSameTrip = plan.id === trip.id && plan.tripDate === trip.tripDate;
-      const hasReview = rating !== undefined || notes !== '';
-      return hasReview && !isSameTrip && (hasSameSiteName(trip, plan) || isNearby(trip, plan));
+      return !isSameTrip && (hasSameSiteName(trip, plan) || isNearby(trip, plan));
     })
     .sort(compareEntries);
 }

@@ -1,9 +1,8 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { toPlanPoint, type Footprint } from '~/lib/geometry/footprint';
-import { getDistance, getMidpoint, type Point } from '~/lib/geometry/point';
+import { cornerSigns, getCornerPoint, toPlanPoint, type Footprint } from '~/lib/geometry/footprint';
+import { getDistance, getMidpoint } from '~/lib/geometry/point';
 import type { Segment } from '~/lib/geometry/segment';
 
-import type { Corner } from '../model/gesture';
 import {
   edgeLengthLabelSizePx,
   minTargetSizePx,
@@ -15,28 +14,16 @@ import {
 // Drawing and hit testing both read these positions. `scale` is in pixels per metre, and every
 // result is in plan metres.
 
-const corners: readonly Corner[] = [
-  { x: -1, y: -1 },
-  { x: 1, y: -1 },
-  { x: 1, y: 1 },
-  { x: -1, y: 1 },
-];
-
 export function getSelectionFrame(item: Footprint, scale: number): Footprint {
   const paddingM = (2 * selectionPaddingPx) / scale;
   return { ...item, width: item.width + paddingM, length: item.length + paddingM };
-}
-
-export function getCornerPoint(footprint: Footprint, corner: Corner): Point {
-  const localPoint = { x: (corner.x * footprint.width) / 2, y: (corner.y * footprint.length) / 2 };
-  return toPlanPoint(localPoint, footprint);
 }
 
 /** None for an item so small on screen that handles would leave nothing to drag it by. */
 export function getResizeHandles(item: PlacedItem, scale: number) {
   if (item.locked || Math.max(item.width, item.length) * scale < minTargetSizePx) return [];
   const frame = getSelectionFrame(item, scale);
-  return corners.map((corner) => ({ corner, point: getCornerPoint(frame, corner) }));
+  return cornerSigns.map((corner) => ({ corner, point: getCornerPoint(frame, corner) }));
 }
 
 /** The stem from the back of the selection frame to the rotate handle, which is at its end. */

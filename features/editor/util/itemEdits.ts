@@ -6,6 +6,7 @@ import {
 } from '~/features/plan/model/placedItem';
 import { createItem } from '~/features/plan/util/createItem';
 import { findFreePosition } from '~/features/plan/util/freeGround';
+import { sortByZ } from '~/features/scene/util/stacking';
 import { roundDegrees } from '~/lib/geometry/angle';
 import { doBoundsOverlap, expandBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
@@ -54,10 +55,6 @@ function placeItem(state: EditorState, item: PlacedItem, viewBounds: Bounds): Ed
     ...commitChanges(state, { items: placedItems }),
     selectedItemId: item.id,
   });
-}
-
-function sortByZ(items: readonly PlacedItem[]): PlacedItem[] {
-  return [...items].sort((first, second) => first.z - second.z);
 }
 
 /** Sets each `z` to the item's index. Items that already have it keep their identity. */

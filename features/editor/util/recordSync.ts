@@ -1,5 +1,5 @@
 import type { Plan, PlanRecord } from '~/features/plan/model/plan';
-import { unlinkGear } from '~/features/plan/util/copyPlan';
+import { unlinkGear } from '~/features/plan/util/planEdits';
 import type { Size } from '~/features/scene/util/viewport';
 
 import type { EditorDocument, EditorMode, EditorState, PlanDetails } from '../model/editorState';

@@ -8,11 +8,11 @@ import { getFootprintPolygon, toPlanPoint } from '~/lib/geometry/footprint';
 import { subtractPoints, type Point } from '~/lib/geometry/point';
 import { getRectangleVertices } from '~/lib/geometry/polygon';
 import type { Translate } from '~/lib/i18n/translator';
+import { getTemplate } from '~/lib/items/itemTemplates';
 import { roundTo } from '~/lib/math';
 
 import type { Layout } from '../model/editorAction';
 import type { StarterItem, StarterLayout } from '../model/starterLayouts';
-import { getKindTemplate, getVariantTemplate } from './itemTemplates';
 
 interface StarterContext {
   planId: string;
@@ -25,8 +25,7 @@ const candidateRotationsDeg = [0, 90, 15, 345, 30, 330, 45, 315, 60, 300, 75, 28
 
 function createStarterItem(entry: StarterItem, z: number, context: StarterContext): PlacedItem {
   const { x, y, rotation = 0, color, householdNumber } = entry;
-  const template =
-    'variant' in entry ? getVariantTemplate(entry.variant) : getKindTemplate(entry.kind);
+  const template = getTemplate(entry);
   const { width = template.width, length = template.length } = entry;
   const label = householdNumber
     ? context.t('panels.starters.household', { number: householdNumber })

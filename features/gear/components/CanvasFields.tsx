@@ -14,7 +14,7 @@ import {
 } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { itemShapes, type ItemTemplate } from '~/lib/items/itemKinds';
-import { itemPresets, itemVariants } from '~/lib/items/itemPresets';
+import { getVariantsOfKind } from '~/lib/items/itemTemplates';
 
 import {
   applyCanvasType,
@@ -59,7 +59,7 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
     compute: (values: GearFormValues) => getGearTemplate(getPreviewFields(values)),
   });
   const { kind, shape } = template;
-  const variants = itemVariants.filter((variant) => itemPresets[variant].kind === kind);
+  const variants = getVariantsOfKind(kind);
   const sizeFieldProps = {
     control,
     unit: t('common.units.metres'),

@@ -1,6 +1,7 @@
 import { translators, type MessageKey, type Translate } from '~/lib/i18n/translator';
-import { defaultDimensions, type ItemTemplate } from '~/lib/items/itemKinds';
-import { itemPresets, type ItemVariant } from '~/lib/items/itemPresets';
+import type { ItemTemplate } from '~/lib/items/itemKinds';
+import type { ItemVariant } from '~/lib/items/itemPresets';
+import { getKindTemplate, getVariantTemplate } from '~/lib/items/itemTemplates';
 import { normalizeForSearch } from '~/lib/text';
 
 import { gearCategories, type GearCategory, type GearItem } from '../model/gearItem';
@@ -13,7 +14,7 @@ export interface StarterItem {
 }
 
 function createPresetItem(variant: ItemVariant): StarterItem {
-  return { nameKey: `items.variants.${variant}`, template: { ...itemPresets[variant], variant } };
+  return { nameKey: `items.variants.${variant}`, template: getVariantTemplate(variant) };
 }
 
 export const starterItems: Record<GearCategory, readonly StarterItem[]> = {
@@ -51,12 +52,12 @@ export const starterItems: Record<GearCategory, readonly StarterItem[]> = {
   furniture: [
     {
       nameKey: 'gear.starter.items.table',
-      template: { kind: 'table', ...defaultDimensions.table },
+      template: getKindTemplate('table'),
     },
     {
       nameKey: 'gear.starter.items.chair',
       quantity: 2,
-      template: { kind: 'chair', ...defaultDimensions.chair },
+      template: getKindTemplate('chair'),
     },
   ],
   lighting: [{ nameKey: 'gear.starter.items.lantern' }, { nameKey: 'gear.starter.items.headlamp' }],

@@ -22,7 +22,7 @@ const windFields = {
 };
 
 /** The wind that the user chose: set by hand, one forecast hour, or the trip day's prevailing wind. */
-export const planWindSchema = z.discriminatedUnion('source', [
+const planWindSchema = z.discriminatedUnion('source', [
   z.object({ source: z.literal('manual'), ...windFields }),
   z.object({ source: z.literal('hour'), ...windFields, time: timestampSchema }),
   z.object({ source: z.literal('day'), ...windFields }),

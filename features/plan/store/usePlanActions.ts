@@ -3,7 +3,8 @@ import { useCollection } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 
 import { planRecordType, type Plan, type PlanRecord, type PlanWithItems } from '../model/plan';
-import { applyPlanChanges, copyPlan } from '../util/copyPlan';
+import { copyPlan } from '../util/copyPlan';
+import { applyPlanChanges } from '../util/planEdits';
 import type { PlanDetails } from '../util/planForm';
 
 export function useCreatePlan(): (details: PlanDetails) => Plan {

@@ -1,9 +1,10 @@
 import { getDirection, toScreenAngle } from '~/lib/geometry/angle';
-import { toPlanPoint, type Footprint } from '~/lib/geometry/footprint';
+import { cornerSigns, toPlanPoint, type Footprint } from '~/lib/geometry/footprint';
 import { doesFootprintOverlapPolygon, doFootprintsOverlap } from '~/lib/geometry/overlap';
 import { addPoints, scalePoint, type Point } from '~/lib/geometry/point';
 import { isPointInOrOnPolygon } from '~/lib/geometry/polygon';
 import type { Segment } from '~/lib/geometry/segment';
+import { isShelter } from '~/lib/items/itemKinds';
 
 import type { PlacedItem } from '../model/placedItem';
 import type { Plan, PlanWind } from '../model/plan';
@@ -15,12 +16,6 @@ const fireWindLimitMs = 5;
 const smokeLengthM = 7;
 const smokeArcAnglesDeg = [-20, -10, 0, 10, 20];
 const circleGuyLineCount = 8;
-const cornerSigns = [
-  { x: -1, y: -1 },
-  { x: 1, y: -1 },
-  { x: 1, y: 1 },
-  { x: -1, y: 1 },
-];
 
 interface ClearanceWarnings {
   pegsOutsideIds: Set<string>;
@@ -93,7 +88,7 @@ export function getClearanceWarnings(
   items: readonly PlacedItem[],
 ): ClearanceWarnings {
   const firePits = items.filter(isFirePit);
-  const shelters = items.filter(({ kind }) => kind === 'tent' || kind === 'tarp');
+  const shelters = items.filter(isShelter);
   const clearances = firePits.map(getFireClearance);
   const smokePolygons = firePits.map((firePit) => getSmokePolygon(firePit, wind, northBearing));
 

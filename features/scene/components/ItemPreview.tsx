@@ -1,7 +1,5 @@
 import { G } from 'react-native-svg';
 
-import type { ItemColor } from '~/lib/items/itemKinds';
-
 import { getCenteredBounds } from '../util/bounds';
 import { getDrawingSize, type DrawableItem } from '../util/itemDrawing';
 import { ItemShape } from './ItemShape';
@@ -13,18 +11,15 @@ const fillFraction = 0.92;
 interface ItemPreviewProps {
   template: DrawableItem;
   sizePx: number;
-  color?: ItemColor;
 }
 
 /** One item, unrotated and fitted in a square. Decorative. */
-export function ItemPreview({ template, sizePx, color }: ItemPreviewProps) {
+export function ItemPreview({ template, sizePx }: ItemPreviewProps) {
   const { width, height } = getDrawingSize(template);
   return (
     <SceneSvg bounds={getCenteredBounds(sizePx, sizePx)}>
       <G transform={`scale(${(sizePx * fillFraction) / Math.max(width, height)})`}>
-        <ItemShape
-          item={{ ...template, color: color ?? template.color, x: 0, y: 0, rotation: 0 }}
-        />
+        <ItemShape item={{ ...template, x: 0, y: 0, rotation: 0 }} />
       </G>
     </SceneSvg>
   );

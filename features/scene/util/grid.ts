@@ -1,16 +1,11 @@
 import type { Bounds } from '~/lib/geometry/bounds';
+import { getMultiples } from '~/lib/math';
 
 import { getPixelsPerMetre } from './viewport';
 
 const minScaleBarLengthPx = 48;
 const roundLengthsM = [0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
 const maxScaleBarLengthM = 1000;
-
-function getMultiples(minimum: number, maximum: number, step: number): number[] {
-  const firstIndex = Math.ceil(minimum / step);
-  const count = Math.floor(maximum / step) - firstIndex + 1;
-  return Array.from({ length: count }, (_, index) => (firstIndex + index) * step);
-}
 
 /** A line at each multiple of `spacingM` within `bounds`, in plan metres. */
 export function getGridPath({ minX, minY, maxX, maxY }: Bounds, spacingM: number): string {

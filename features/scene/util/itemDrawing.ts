@@ -1,11 +1,4 @@
-import {
-  addPoints,
-  getDistance,
-  getMidpoint,
-  scalePoint,
-  subtractPoints,
-  type Point,
-} from '~/lib/geometry/point';
+import { getDistance, getMidpoint, interpolatePoint, type Point } from '~/lib/geometry/point';
 import type { ItemColor, ItemTemplate } from '~/lib/items/itemKinds';
 
 import { artworkSize, type Paint } from './artwork/artwork';
@@ -43,7 +36,7 @@ export function getDrawingSize({ shape, width, length }: DrawableItem): Size {
 
 function moveToward(start: Point, target: Point, distanceM: number): Point {
   const fraction = Math.min(0.5, distanceM / getDistance(start, target));
-  return addPoints(start, scalePoint(subtractPoints(target, start), fraction));
+  return interpolatePoint(start, target, fraction);
 }
 
 function getBody(item: DrawableItem): { vertices: Point[]; cornerRadiusM: number } {

@@ -8,7 +8,7 @@ export type WindUnit = (typeof windUnits)[number];
 
 export const appearances = ['system', 'light', 'dark'] as const;
 
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   windUnit: z.enum(windUnits),
   language: z.enum(['system', ...languages]),
   appearance: z.enum(appearances),

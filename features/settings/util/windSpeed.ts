@@ -3,7 +3,7 @@ import { roundTo } from '~/lib/math';
 
 import type { WindUnit } from '../model/settings';
 
-export const kmhPerMs = 3.6;
+const kmhPerMs = 3.6;
 
 /** "5.4 m/s" or "19 km/h". */
 export function formatWindSpeed(speedMs: number, windUnit: WindUnit, t: Translate): string {

@@ -15,7 +15,7 @@ import type { Legend } from './legend';
 // it is the same on every phone and known before the view is drawn.
 
 export const imageWidth = 360;
-export const minImageWidthPx = 1080;
+const minImageWidthPx = 1080;
 
 export const imageMetrics = {
   sceneInset: 9,

@@ -3,7 +3,7 @@ import { getScreenAngle, normalizeDegrees, roundDegrees } from '~/lib/geometry/a
 import { getBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getDistance, subtractPoints, type Point } from '~/lib/geometry/point';
 import { getEdges } from '~/lib/geometry/polygon';
-import { roundTo } from '~/lib/math';
+import { getMultiples, roundTo } from '~/lib/math';
 import type { Task } from '~/lib/runInBatches';
 
 import type { PlacementCheck } from './placementCheck';
@@ -69,10 +69,8 @@ function getPositionSteps(outline: readonly Point[]): number[] {
 }
 
 function getSteps(origin: number, minimum: number, maximum: number, stepM: number): number[] {
-  const firstIndex = Math.ceil((minimum - origin) / stepM);
-  const stepCount = Math.floor((maximum - origin) / stepM) - firstIndex + 1;
-  return Array.from({ length: stepCount }, (_, index) =>
-    roundTo(origin + (firstIndex + index) * stepM, 3),
+  return getMultiples(minimum - origin, maximum - origin, stepM).map((offsetM) =>
+    roundTo(origin + offsetM, 3),
   );
 }
 

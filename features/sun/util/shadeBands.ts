@@ -16,7 +16,7 @@ function blurValues(values: number[], stride: number): number[] {
   );
 }
 
-function toPlanPoint([column = 0, row = 0]: number[], grid: Grid): Point {
+function fromGridPosition([column = 0, row = 0]: number[], grid: Grid): Point {
   return { x: grid.originX + column * grid.cellSizeM, y: grid.originY + row * grid.cellSizeM };
 }
 
@@ -35,6 +35,6 @@ export function getShadeBands(shadeMap: ShadeMap, bandCount: number): ShadeBand[
     // A period without sun has no band above the first.
     const thresholdMinutes = (Math.max(periodMinutes, 1) * bandIndex) / bandCount;
     const rings = generator.contour(values, thresholdMinutes).coordinates.flat();
-    return rings.map((ring) => ring.map((position) => toPlanPoint(position, grid)));
+    return rings.map((ring) => ring.map((position) => fromGridPosition(position, grid)));
   });
 }

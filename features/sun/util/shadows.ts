@@ -27,7 +27,7 @@ export interface ShadowSweep {
 const maxShadowOffsetM = 200;
 
 /** Only a caster above this height shades a seated person. Lower shadows are drawn, not counted. */
-export const minShadeHeightM = 1.2;
+const minShadeHeightM = 1.2;
 
 /** Null when the sun is at or below the horizon, which casts no shadow. */
 export function getSunlight(solarPosition: SolarPosition, northBearing: number): Sunlight | null {

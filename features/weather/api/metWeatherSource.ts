@@ -26,7 +26,7 @@ interface CachedResponse {
 }
 
 /** The provider refuses coordinates with more than four decimals. */
-function formatCoordinate(degrees: number): string {
+function formatQueryCoordinate(degrees: number): string {
   return roundTo(degrees, 4).toFixed(4);
 }
 
@@ -87,7 +87,7 @@ export function createMetWeatherSource({
 
   return {
     async getHourly(lat, lon) {
-      const url = `${endpoint}?lat=${formatCoordinate(lat)}&lon=${formatCoordinate(lon)}`;
+      const url = `${endpoint}?lat=${formatQueryCoordinate(lat)}&lon=${formatQueryCoordinate(lon)}`;
       const nowMs = getNow().getTime();
       const cached = responsesByUrl.get(url);
       if (cached && nowMs < cached.expiresAtMs) return cached.hours;

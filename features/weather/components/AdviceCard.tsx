@@ -14,6 +14,7 @@ import type { PlacedItem, Plan, PlanWind } from '~/features/plan';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint } from '~/lib/format';
+import { isShelter } from '~/lib/items/itemKinds';
 
 import type { PeakWeather } from '../util/chosenWind';
 import {
@@ -27,7 +28,6 @@ import {
   getWindLevel,
   hasRainWarning,
   hasWindWarning,
-  isShelter,
   type ShelterRotation,
 } from '../util/windAdvice';
 

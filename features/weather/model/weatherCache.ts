@@ -12,7 +12,7 @@ export const hourSchema = z.object({
   symbol: z.string().min(1),
 });
 
-export const weatherCacheSchema = z.object({
+const weatherCacheSchema = z.object({
   planId: idSchema,
   /** The coordinates that `hours` belongs to; the cache is invalid for any others. */
   lat: z.number(),

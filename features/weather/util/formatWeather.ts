@@ -8,10 +8,11 @@ import { formatCompassPoint, formatDate, formatTime } from '~/lib/format';
 import type { Point } from '~/lib/geometry/point';
 import type { Language } from '~/lib/i18n/language';
 import { translators, type Translate } from '~/lib/i18n/translator';
+import { isShelter } from '~/lib/items/itemKinds';
 import { getItemName } from '~/lib/items/itemName';
 import { roundTo } from '~/lib/math';
 
-import { getWindAlignment, isShelter, type Wind } from './windAdvice';
+import { getWindAlignment, type Wind } from './windAdvice';
 
 /** "From NE, 5 m/s". */
 export function formatWind({ fromDeg, speedMs }: Wind, windUnit: WindUnit, t: Translate): string {

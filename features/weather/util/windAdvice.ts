@@ -1,5 +1,6 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { getAngleDifference, roundDegrees, toScreenAngle } from '~/lib/geometry/angle';
+import { isShelter } from '~/lib/items/itemKinds';
 
 export interface Wind {
   /** The compass bearing that the wind comes from. */
@@ -31,12 +32,6 @@ export function hasWindWarning(speedMs: number): boolean {
 /** `rainMm` is the amount in one hour. */
 export function hasRainWarning(rainMm: number): boolean {
   return rainMm >= minRainWarningMm;
-}
-
-export type Shelter = PlacedItem & { kind: 'tent' | 'tarp' };
-
-export function isShelter(item: PlacedItem): item is Shelter {
-  return item.kind === 'tent' || item.kind === 'tarp';
 }
 
 /**

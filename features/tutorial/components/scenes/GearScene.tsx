@@ -1,8 +1,9 @@
 import { PlanScene } from '~/features/scene';
 import { normalizeDegrees } from '~/lib/geometry/angle';
+import { interpolatePoint } from '~/lib/geometry/point';
 
 import { exampleItems, exampleOutline, getExampleViewport } from '../../util/exampleSite';
-import { getPhase, interpolatePoint } from '../../util/timeline';
+import { getPhase } from '../../util/timeline';
 import type { TutorialSceneProps } from './sceneProps';
 import { TouchMarker } from './TouchMarker';
 

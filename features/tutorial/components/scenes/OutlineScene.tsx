@@ -2,9 +2,10 @@ import { Circle, Polyline } from 'react-native-svg';
 
 import { PlanScene } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
+import { interpolatePoint } from '~/lib/geometry/point';
 
 import { exampleOutline, getExampleViewport } from '../../util/exampleSite';
-import { getPhase, interpolatePoint } from '../../util/timeline';
+import { getPhase } from '../../util/timeline';
 import type { TutorialSceneProps } from './sceneProps';
 import { TouchMarker } from './TouchMarker';
 

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import { Stepper, SwitchRow, Text } from '~/components/ui';
 import { getClearanceWarnings, type PlacedItem } from '~/features/plan';
-import { isShelter } from '~/features/weather';
 import { useTranslation } from '~/hooks/useTranslation';
-import { maxGuyLineMarginM } from '~/lib/items/itemKinds';
+import { isShelter, maxGuyLineMarginM } from '~/lib/items/itemKinds';
+import { getTypicalGuyLineMargin } from '~/lib/items/itemTemplates';
 
 import { useEditorActions, useEditorPlan } from '../../../hooks/useEditor';
-import { getTypicalGuyLineMargin } from '../../../util/itemTemplates';
 import { WarningBadges } from '../WarningBadges';
 
 const marginStepM = 0.25;

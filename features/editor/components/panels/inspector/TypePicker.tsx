@@ -6,9 +6,9 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { itemShapes, type ItemTemplate } from '~/lib/items/itemKinds';
 import { getItemTypeName } from '~/lib/items/itemName';
 import { getKnownVariant } from '~/lib/items/itemPresets';
+import { getTemplatesOfKind } from '~/lib/items/itemTemplates';
 
 import { useEditorActions } from '../../../hooks/useEditor';
-import { getTemplatesOfKind } from '../../../util/itemTemplates';
 
 interface Choice {
   label: string;

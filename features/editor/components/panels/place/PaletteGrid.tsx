@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { ActionMenu } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { itemKinds, itemShapes, type ItemTemplate } from '~/lib/items/itemKinds';
+import { getKindTemplate } from '~/lib/items/itemTemplates';
 
 import { useEditorActions } from '../../../hooks/useEditor';
-import { getKindTemplate } from '../../../util/itemTemplates';
 import { TemplateGrid } from './TemplateGrid';
 
 const paletteTemplates = itemKinds.map(getKindTemplate);

@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { SegmentedControl } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { itemVariants } from '~/lib/items/itemPresets';
+import { getVariantTemplate } from '~/lib/items/itemTemplates';
 
 import { useEditorActions } from '../../../hooks/useEditor';
-import { getVariantTemplate } from '../../../util/itemTemplates';
 import { StarterButton, useCanUseStarter } from '../starters/StarterButton';
 import { GearGrid } from './GearGrid';
 import { PaletteGrid } from './PaletteGrid';

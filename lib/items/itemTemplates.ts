@@ -1,12 +1,11 @@
-import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { defaultDimensions, type ItemKind, type ItemTemplate } from '~/lib/items/itemKinds';
+import { defaultDimensions, type ItemKind, type ItemTemplate } from './itemKinds';
 import {
   getKnownVariant,
   itemPresets,
   itemVariants,
   type ItemPreset,
   type ItemVariant,
-} from '~/lib/items/itemPresets';
+} from './itemPresets';
 
 const defaultGuyLineMarginM = 1;
 
@@ -19,13 +18,20 @@ export function getVariantTemplate(variant: ItemVariant): ItemTemplate {
   return { kind, variant, shape, width, length, heightM };
 }
 
-/** The kind's default followed by its presets. */
-export function getTemplatesOfKind(kind: ItemKind): ItemTemplate[] {
-  const variants = itemVariants.filter((variant) => itemPresets[variant].kind === kind);
-  return [getKindTemplate(kind), ...variants.map(getVariantTemplate)];
+export function getTemplate(type: { kind: ItemKind } | { variant: ItemVariant }): ItemTemplate {
+  return 'variant' in type ? getVariantTemplate(type.variant) : getKindTemplate(type.kind);
 }
 
-export function getTypicalGuyLineMargin(item: Pick<PlacedItem, 'kind' | 'variant'>): number {
+export function getVariantsOfKind(kind: ItemKind): ItemVariant[] {
+  return itemVariants.filter((variant) => itemPresets[variant].kind === kind);
+}
+
+/** The kind's default followed by its presets. */
+export function getTemplatesOfKind(kind: ItemKind): ItemTemplate[] {
+  return [getKindTemplate(kind), ...getVariantsOfKind(kind).map(getVariantTemplate)];
+}
+
+export function getTypicalGuyLineMargin(item: Pick<ItemTemplate, 'kind' | 'variant'>): number {
   const variant = getKnownVariant(item);
   const preset: ItemPreset | undefined = variant && itemPresets[variant];
   return preset?.typicalGuyLineMarginM ?? defaultGuyLineMarginM;
