@@ -1,7 +1,7 @@
 /** A long computation. It yields its progress, 0 to 1, wherever it can be paused. */
 export type Task<Result> = Generator<number, Result>;
 
-export interface BatchOptions {
+interface BatchOptions {
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
 }
@@ -36,11 +36,4 @@ export function* scaleProgress<Result>(
     if (step.done) return step.value;
     yield start + step.value * (end - start);
   }
-}
-
-/** Runs `task` at once, without yielding to the event loop. */
-export function runToCompletion<Result>(task: Task<Result>): Result {
-  let step = task.next();
-  while (!step.done) step = task.next();
-  return step.value;
 }

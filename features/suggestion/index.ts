@@ -10,4 +10,4 @@ export {
   type EmptyReason,
   type SuggestionOutcome,
 } from './util/suggestionOutcome';
-export { searchPlacements } from './util/suggestPlacements';
+export { searchPlacements } from './util/searchPlacements';

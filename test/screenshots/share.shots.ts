@@ -1,3 +1,5 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+
 import { createSampleData } from '~/dev/samples';
 import { defaultDimensions, itemColors, itemKinds } from '~/lib/items/itemKinds';
 import { itemPresets } from '~/lib/items/itemPresets';
@@ -9,9 +11,12 @@ import {
   buildPlanRecord,
   buildRectangle,
 } from '../builders';
+import { shareFile } from '../e2e/files';
 import { openApp, tap } from '../e2e/preview';
 import { readFixture } from '../readFixture';
 import { defineScenario } from './scenario';
+
+const imageDirectory = 'screenshots/images';
 
 async function openShare(page, t, record) {
   await openApp(page, { data: { plans: [record] } });
@@ -21,9 +26,9 @@ async function openShare(page, t, record) {
 }
 
 async function saveImage(page, t, name, language) {
-  const downloadPromise = page.waitForEvent('download');
-  await tap(page, t('share.shareImage'));
-  await (await downloadPromise).saveAs(`screenshots/images/${name}.${language}.png`);
+  const { content } = await shareFile(page, t('share.shareImage'));
+  await mkdir(imageDirectory, { recursive: true });
+  await writeFile(`${imageDirectory}/${name}.${language}.png`, content);
 }
 
 /** Every kind and preset, and enough named tents to make 60 items. */

@@ -1,11 +1,10 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { findOverlappingItems, isOutsideSite } from '~/features/plan/util/placementWarnings';
-import { translateBounds } from '~/features/scene/util/bounds';
 import { getLabelBounds, getLabelWidth, labelHeightPx } from '~/features/scene/util/labelLayout';
 import { getScaleBarBounds } from '~/features/scene/util/markerLayout';
 import { getPixelsPerMetre, toPixels } from '~/features/scene/util/viewport';
 import { formatFootprintSize } from '~/lib/format';
-import { doBoundsOverlap, type Bounds } from '~/lib/geometry/bounds';
+import { doBoundsOverlap, translateBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 import type { Translate } from '~/lib/i18n/translator';
 import { clamp } from '~/lib/math';

@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 
-import { doBoundsOverlap } from '~/lib/geometry/bounds';
+import { doBoundsOverlap, scaleBounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 import { buildItem } from '~/test/builders';
 
-import { scaleBounds } from '../util/bounds';
 import { layOutLabels } from '../util/labelLayout';
 import { ellipsizeText, estimateTextWidth } from '../util/textWidth';
 import { getPixelsPerMetre } from '../util/viewport';

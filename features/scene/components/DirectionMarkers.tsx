@@ -8,9 +8,8 @@ import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint } from '~/lib/format';
 import { getDirection, toScreenAngle } from '~/lib/geometry/angle';
-import type { Bounds } from '~/lib/geometry/bounds';
+import { uniteBounds, type Bounds } from '~/lib/geometry/bounds';
 
-import { uniteBounds } from '../util/bounds';
 import {
   centeredMarkerBounds,
   getStreaksPath,

@@ -1,6 +1,7 @@
 import { G } from 'react-native-svg';
 
-import { getCenteredBounds } from '../util/bounds';
+import { getCenteredBounds } from '~/lib/geometry/bounds';
+
 import { getDrawingSize, type DrawableItem } from '../util/itemDrawing';
 import { ItemShape } from './ItemShape';
 import { SceneSvg } from './SceneSvg';

@@ -3,9 +3,9 @@ import { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getDirection } from '~/lib/geometry/angle';
+import { getCenteredBounds } from '~/lib/geometry/bounds';
 import { scalePoint } from '~/lib/geometry/point';
 
-import { getCenteredBounds } from '../util/bounds';
 import { northArrowSizePx } from '../util/markerLayout';
 import { SceneSvg } from './SceneSvg';
 import { SceneText } from './SceneText';

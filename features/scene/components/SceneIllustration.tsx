@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { getCenteredBounds } from '../util/bounds';
+import { getCenteredBounds } from '~/lib/geometry/bounds';
+
 import { illustrations, type IllustrationSubject } from '../util/illustrations';
 import { fitViewport } from '../util/viewport';
 import { PlanScene } from './PlanScene';

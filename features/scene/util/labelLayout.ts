@@ -1,10 +1,15 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { doBoundsOverlap, expandBounds, type Bounds } from '~/lib/geometry/bounds';
+import {
+  doBoundsOverlap,
+  expandBounds,
+  getCenteredBounds,
+  scaleBounds,
+  type Bounds,
+} from '~/lib/geometry/bounds';
 import { getFootprintArea, getFootprintBounds } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
-import { getCenteredBounds, scaleBounds } from './bounds';
 import { ellipsizeText, estimateTextWidth } from './textWidth';
 import { getPixelsPerMetre } from './viewport';
 

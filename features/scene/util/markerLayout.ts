@@ -1,10 +1,15 @@
 import type { SolarPosition } from '~/features/sun/util/solarPosition';
 import { getDirection, rotatePoint, toScreenAngle } from '~/lib/geometry/angle';
-import { doBoundsOverlap, expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
+import {
+  containsBounds,
+  doBoundsOverlap,
+  expandBounds,
+  getBounds,
+  type Bounds,
+} from '~/lib/geometry/bounds';
 import { addPoints, scalePoint, type Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
-import { containsBounds } from './bounds';
 import { getScaleBarLength } from './grid';
 import { getLabelBounds, getLabelWidth, labelHeightPx } from './labelLayout';
 import { findClearestCandidate } from './obstacles';

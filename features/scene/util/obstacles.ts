@@ -1,8 +1,7 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import type { Bounds } from '~/lib/geometry/bounds';
+import { getOverlapArea, scaleBounds, translateBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
-import { getOverlapArea, scaleBounds, translateBounds } from './bounds';
 import { isSmall, layOutLabels } from './labelLayout';
 import { getPixelsPerMetre, type Viewport } from './viewport';
 

@@ -1,9 +1,7 @@
-import { getBounds, getBoundsCenter, type Bounds } from '~/lib/geometry/bounds';
+import { getBounds, getBoundsCenter, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
-
-import { uniteBounds } from './bounds';
 
 /** Screen pixels = plan metres × 40 × `zoom` + offset. */
 export interface Viewport {

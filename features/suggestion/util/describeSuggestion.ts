@@ -4,7 +4,7 @@ import type { Translate } from '~/lib/i18n/translator';
 import { minShadeGain, type Placement } from '../model/suggestion';
 import type { TarpAim } from './aimTarp';
 import type { ShadeRun } from './periodShade';
-import type { Suggestion } from './suggestPlacements';
+import type { Suggestion } from './searchPlacements';
 
 /** Shorter times are not worth stating. */
 const minStatedMinutes = 15;

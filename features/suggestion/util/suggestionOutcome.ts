@@ -9,7 +9,7 @@ import { getItemName } from '~/lib/items/itemName';
 import { maxSuggestionCount } from '../model/suggestion';
 import { aimTarp, type TarpAimFailure, type TarpAimInput } from './aimTarp';
 import { describeSuggestion, describeTarpAim, type DescribedPlacement } from './describeSuggestion';
-import type { Suggestion } from './suggestPlacements';
+import type { Suggestion } from './searchPlacements';
 
 /** What must change before a search makes sense. */
 export type Blocker = 'noCoordinates' | 'polarNight' | 'noOutline' | 'noItem' | 'locked';

@@ -1,13 +1,12 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { runToCompletion, type Task } from '~/lib/runInBatches';
+import type { Task } from '~/lib/runInBatches';
 
 import type { TimeInterval } from './daylight';
-import { getFieldShadeFraction, isInShade } from './shadeFraction';
+import { isInShade } from './shadeFraction';
 import { createShadowField, type ShadowField } from './shadowField';
 import type { ShadeReceiver, ShadowCaster } from './shadows';
-import type { SolarPosition } from './solarPosition';
 import {
   getSunSamples,
   sampleStepMinutes,
@@ -24,16 +23,6 @@ export interface ItemExposure {
 /** The shadows at one sample time, which stand until `end`. */
 export interface ShadowSample extends TimeInterval {
   field: ShadowField;
-}
-
-export function getShadeFraction(input: {
-  item: PlacedItem;
-  items: readonly PlacedItem[];
-  solarPosition: SolarPosition;
-  northBearing: number;
-}): number {
-  const field = createShadowField(input.items, input.solarPosition, input.northBearing);
-  return getFieldShadeFraction(field, input.item);
 }
 
 export function createShadowSample(
@@ -84,7 +73,7 @@ export function hasExposure(item: Pick<PlacedItem, 'kind'>): boolean {
   return item.kind !== 'shade';
 }
 
-/** `getDayExposure` as a task that can pause after each sample time and after each item. */
+/** When each item is in sun on the trip date. It can pause after each sample time and each item. */
 export function* computeDayExposure(
   site: SunSite,
   items: readonly PlacedItem[],
@@ -101,9 +90,4 @@ export function* computeDayExposure(
     yield exposures.length / receivers.length;
   }
   return exposures;
-}
-
-/** When each item is in sun on the trip date, in the order of `items`. */
-export function getDayExposure(plan: SunSite, items: readonly PlacedItem[]): ItemExposure[] {
-  return runToCompletion(computeDayExposure(plan, items));
 }

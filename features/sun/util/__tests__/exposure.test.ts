@@ -1,22 +1,31 @@
 import { createRandomScene } from '~/bench/randomScene';
 import { getReferenceShadeFraction } from '~/bench/referenceExposure';
 import { getReferenceFootprint, getReferenceShadows } from '~/bench/referenceShadows';
+import { runToCompletion } from '~/bench/runToCompletion';
 import { formatTime } from '~/lib/format';
 import { buildItem, buildPlan } from '~/test/builders';
 
-import { getDayExposure, getShadeFraction } from '../exposure';
-import { isInShade } from '../shadeFraction';
+import { computeDayExposure } from '../exposure';
+import { getFieldShadeFraction, isInShade } from '../shadeFraction';
 import { createShadowField } from '../shadowField';
 import { getSunSamples } from '../sunSamples';
 // Shade fractions from GEOS (shapely 2.2).
 import referenceScenes from './fixtures/shadeScenes.json';
+
+function getShadeFraction({ item, items, solarPosition, northBearing }) {
+  return getFieldShadeFraction(createShadowField(items, solarPosition, northBearing), item);
+}
+
+function getDayExposure(plan, items) {
+  return runToCompletion(computeDayExposure(plan, items));
+}
 
 function getFraction(item, casters, elevationDeg = 20) {
   const solarPosition = { azimuthDeg: 270, elevationDeg };
   return getShadeFraction({ item, items: [item, ...casters], solarPosition, northBearing: 0 });
 }
 
-describe('getShadeFraction', () => {
+describe('getFieldShadeFraction', () => {
   const wall = buildItem({ kind: 'custom', x: 1, length: 10, heightM: 5 });
 
   it.each(referenceScenes)('is within 0.05 of GEOS on the scene "$name"', (scene) => {
@@ -116,7 +125,7 @@ describe('isInShade', () => {
   });
 });
 
-describe('getDayExposure', () => {
+describe('computeDayExposure', () => {
   const tent = buildItem();
   const tree = buildItem({ kind: 'shade', x: 8 });
 
