@@ -7,6 +7,7 @@ import { colorsByScheme } from '~/lib/theme/tokens';
 
 import type { DatePickerProps } from '.';
 
+/** Stays open after a pick, because its month and year wheel reports each stop as one. */
 function InlineDatePicker({ value, language, colorScheme, onPick }: DatePickerProps) {
   return (
     <DateTimePicker
@@ -29,7 +30,10 @@ function DialogDatePicker({ value, onPick, onDismiss }: DatePickerProps) {
     DateTimePickerAndroid.open({
       mode: 'date',
       value: parseCalendarDate(value),
-      onValueChange: (_event, date) => handlePick(toCalendarDate(date)),
+      onValueChange: (_event, date) => {
+        handlePick(toCalendarDate(date));
+        handleDismiss();
+      },
       onDismiss: () => handleDismiss(),
       onError: () => handleDismiss(),
     });

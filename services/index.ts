@@ -46,6 +46,7 @@ export interface DatePickerProps {
   language: Language;
   colorScheme: ColorScheme;
   onPick(date: string): void;
+  /** A dialog calls it on closing, with or without a pick. An inline calendar never does. */
   onDismiss(): void;
 }
 

@@ -44,10 +44,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
           value={value}
           language={language}
           colorScheme={colorScheme}
-          onPick={(date) => {
-            setIsOpen(false);
-            onChange(date);
-          }}
+          onPick={onChange}
           onDismiss={() => setIsOpen(false)}
         />
       )}

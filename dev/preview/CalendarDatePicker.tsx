@@ -28,7 +28,7 @@ function getWeeks(month: Date): Date[][] {
   );
 }
 
-function MonthGrid({ value, language, onPick }: DatePickerProps) {
+function MonthGrid({ value, language, onPick, onDismiss }: DatePickerProps) {
   const [month, setMonth] = useState(() => startOfMonth(parseCalendarDate(value)));
   const weeks = getWeeks(month);
 
@@ -41,7 +41,10 @@ function MonthGrid({ value, language, onPick }: DatePickerProps) {
         key={date}
         role="button"
         aria-label={formatDate(day, language, 'full')}
-        onPress={() => onPick(date)}
+        onPress={() => {
+          onPick(date);
+          onDismiss();
+        }}
         className="h-11 flex-1 items-center justify-center active:opacity-60"
       >
         <View

@@ -50,6 +50,12 @@ describeOnPlatform('android', () => {
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
 
+  it('reports that the dialog closed after a pick', async () => {
+    (await renderNativeProps()).onValueChange({}, new Date(2027, 11, 4));
+
+    expect(props.onDismiss).toHaveBeenCalledTimes(1);
+  });
+
   it('reports a dismissed dialog', async () => {
     (await renderNativeProps()).onDismiss();
 

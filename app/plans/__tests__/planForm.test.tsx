@@ -94,6 +94,15 @@ describe('a new plan', () => {
 
     expect((await savePlan(services)).plan.tripDate).toBe('2027-12-04');
   });
+
+  it('keeps an inline date picker open while its month changes', async () => {
+    await openNewPlanForm();
+    await press(/^Trip date/);
+
+    await fillField('Date picker', '2027-12-26');
+
+    expect(screen.getByLabelText('Date picker')).toBeOnTheScreen();
+  });
 });
 
 describe('location', () => {
