@@ -58,9 +58,8 @@ export interface EditorStore extends StoreApi<EditorState> {
 /** True when `action` changed only the draft of a running drag, or the time of a running Play. */
 function isContinuingFrame(action: EditorAction, state: EditorState, nextState: EditorState) {
   if (action.type === 'movePointer') return nextState.gesture.kind === state.gesture.kind;
-  return (
-    action.type === 'setSweepTime' && action.sweepTimeMs !== null && state.sweepTimeMs !== null
-  );
+  const isPlaying = state.sweepTimeMs !== null && nextState.sweepTimeMs !== null;
+  return isPlaying && (action.type === 'setSweepTime' || action.type === 'setSunOffset');
 }
 
 export function createEditorStore(

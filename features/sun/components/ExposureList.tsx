@@ -1,6 +1,7 @@
 import Tent from 'lucide-react-native/icons/tent';
 import { useCallback } from 'react';
 import { FlatList } from 'react-native';
+import { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Notice, NoticeButton } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
@@ -8,6 +9,7 @@ import { useTaskResult } from '~/hooks/useTaskResult';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getItemName } from '~/lib/items/itemName';
 
+import { useDayPercent } from '../hooks/useDayPercent';
 import type { Daylight } from '../util/daylight';
 import { computeDayExposure } from '../util/exposure';
 import { getReadoutItems } from '../util/readout';
@@ -39,6 +41,8 @@ export function ExposureList({
   const { result } = useTaskResult(
     useCallback(() => computeDayExposure(site, items), [site, items]),
   );
+  const percent = useDayPercent(time, daylight);
+  const cursorStyle = useAnimatedStyle(() => ({ left: `${percent.get()}%` }));
   const intervalsByItemId = new Map(
     result?.map(({ itemId, sunIntervals }) => [itemId, sunIntervals]),
   );
@@ -48,7 +52,7 @@ export function ExposureList({
       <FlatList
         data={getReadoutItems(items)}
         initialNumToRender={6}
-        // Every mounted row moves its cursor at each slider step.
+        // Every mounted row checks its readout at each slider step.
         windowSize={3}
         alwaysBounceVertical={false}
         contentContainerClassName="pb-2"
@@ -71,6 +75,7 @@ export function ExposureList({
             name={getItemName(item, t)}
             daylight={daylight}
             sunIntervals={intervalsByItemId.get(item.id)}
+            cursorStyle={cursorStyle}
             isSelected={item.id === selectedItemId}
             onPress={() => onSelectItem(item.id === selectedItemId ? null : item.id)}
           />

@@ -1,5 +1,6 @@
 import { createContext } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 
 import { Text } from '~/components/ui';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
@@ -15,16 +16,6 @@ const sunColor = shadeMapColors[4];
 
 /** The chosen time. As a prop, it would re-render the list and each whole row at every step. */
 export const SunTimeContext = createContext<Date | null>(null);
-
-function TimeCursor({ daylight }: { daylight: TimeInterval }) {
-  const time = useRequiredContext(SunTimeContext, 'SunTimeContext');
-  return (
-    <View
-      className="absolute inset-y-0 -ml-px w-0.5 rounded-full bg-foreground"
-      style={{ left: `${getDayPercent(time, daylight)}%` }}
-    />
-  );
-}
 
 interface TimelineProps {
   daylight: TimeInterval;
@@ -54,6 +45,8 @@ interface ExposureRowProps {
   daylight: TimeInterval;
   /** Undefined while it is being computed. */
   sunIntervals: readonly TimeInterval[] | undefined;
+  /** Sets `left` to the chosen time. */
+  cursorStyle: AnimatedStyle<ViewStyle>;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -63,6 +56,7 @@ export function ExposureRow({
   name,
   daylight,
   sunIntervals,
+  cursorStyle,
   isSelected,
   onPress,
 }: ExposureRowProps) {
@@ -93,8 +87,14 @@ export function ExposureRow({
         <View className="h-2 overflow-hidden rounded-full bg-muted">
           {sunIntervals && <Timeline daylight={daylight} sunIntervals={sunIntervals} />}
         </View>
-        <TimeCursor daylight={daylight} />
+        <Animated.View style={[styles.cursor, cursorStyle]}>
+          <View className="w-0.5 flex-1 rounded-full bg-foreground" />
+        </Animated.View>
       </View>
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  cursor: { position: 'absolute', top: 0, bottom: 0, marginLeft: -1 },
+});

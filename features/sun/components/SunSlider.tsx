@@ -1,17 +1,17 @@
-import { closestTo } from 'date-fns/closestTo';
 import { isEqual } from 'date-fns/isEqual';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Polygon, Polyline } from 'react-native-svg';
 
 import { useAdjustableProps } from '~/hooks/useAdjustableProps';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
-import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Point } from '~/lib/geometry/point';
 
-import { getDayPercent } from '../util/readout';
+import { useDayPercent } from '../hooks/useDayPercent';
+import { useStepGesture } from '../hooks/useStepGesture';
 import type { SunDay } from '../util/sunDay';
 
 const heightPx = 56;
@@ -43,6 +43,30 @@ function ElevationCurve({ curve, widthPx }: { curve: readonly Point[]; widthPx: 
   );
 }
 
+/** The track and its thumb at `percent`, 0 to 100. */
+function Track({ percent }: { percent: SharedValue<number> }) {
+  const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
+  const thumbStyle = useAnimatedStyle(() => ({ left: `${percent.get()}%` }));
+  return (
+    <>
+      <View
+        className="absolute inset-x-0 overflow-hidden rounded-full bg-border"
+        style={{ top: trackCenterPx - trackHeightPx / 2, height: trackHeightPx }}
+      >
+        <Animated.View style={fillStyle}>
+          <View className="bg-sun" style={{ height: trackHeightPx }} />
+        </Animated.View>
+      </View>
+      <Animated.View style={[styles.thumbPosition, thumbStyle]}>
+        <View
+          className="rounded-full border-4 border-sun bg-card"
+          style={{ width: thumbSizePx, height: thumbSizePx }}
+        />
+      </Animated.View>
+    </>
+  );
+}
+
 interface SunSliderProps {
   day: SunDay;
   /** One of `day.steps`. */
@@ -55,32 +79,13 @@ interface SunSliderProps {
 /** Chooses one of the day's steps, under a curve of the sun's elevation. */
 export function SunSlider({ day, time, valueText, onChange }: SunSliderProps) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const { size, onLayout } = useLayoutSize();
-  const { daylight, steps } = day;
-  const stepIndex = steps.findIndex((step) => isEqual(step, time));
-  const percent = getDayPercent(time, daylight);
-
-  function handleTouch({ x }: Point) {
-    if (!size) return;
-    const startMs = daylight.start.getTime();
-    const step = closestTo(startMs + (daylight.end.getTime() - startMs) * (x / size.width), steps);
-    if (!step || isEqual(step, time)) return;
-    if (step.getMinutes() === 0) haptics.playTick();
-    onChange(step);
-  }
-
+  const percent = useDayPercent(time, day.daylight);
+  const gesture = useStepGesture(day, size?.width ?? 0, onChange);
   const adjustableProps = useAdjustableProps(t('sun.slider'), valueText, (sign) => {
-    const step = steps[stepIndex + sign];
+    const step = day.steps[day.steps.findIndex((other) => isEqual(other, time)) + sign];
     if (step) onChange(step);
   });
-
-  const gesture = Gesture.Pan()
-    .withTestId('sun-slider')
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(handleTouch)
-    .onUpdate(handleTouch);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -92,23 +97,13 @@ export function SunSlider({ day, time, valueText, onChange }: SunSliderProps) {
       >
         <View className="pointer-events-none absolute inset-0">
           {size && <ElevationCurve curve={day.elevationCurve} widthPx={size.width} />}
-          <View
-            className="absolute inset-x-0 overflow-hidden rounded-full bg-border"
-            style={{ top: trackCenterPx - trackHeightPx / 2, height: trackHeightPx }}
-          >
-            <View className="h-full bg-sun" style={{ width: `${percent}%` }} />
-          </View>
-          <View
-            className="absolute bottom-0 rounded-full border-4 border-sun bg-card"
-            style={{
-              left: `${percent}%`,
-              marginLeft: -thumbSizePx / 2,
-              width: thumbSizePx,
-              height: thumbSizePx,
-            }}
-          />
+          <Track percent={percent} />
         </View>
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbPosition: { position: 'absolute', bottom: 0, marginLeft: -thumbSizePx / 2 },
+});

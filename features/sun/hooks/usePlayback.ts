@@ -76,9 +76,13 @@ export function usePlayback({ steps, time, onTimeChange, onSweep }: PlaybackOpti
     });
   }
 
+  function stop() {
+    setPlayback(null);
+  }
+
   const handleBlur = useEffectEvent(pause);
   useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
   useAppStateChange(pause);
 
-  return { isPlaying: playback?.isPlaying ?? false, play, pause, stop: () => setPlayback(null) };
+  return { isPlaying: playback?.isPlaying ?? false, play, pause, stop };
 }

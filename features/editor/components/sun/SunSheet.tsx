@@ -15,7 +15,7 @@ import {
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
-import { useEditor, useEditorActions, useItems } from '../../hooks/useEditor';
+import { useEditor, useEditorActions, useEditorFrame, useItems } from '../../hooks/useEditor';
 import { SheetScrollView } from '../frame/SheetScrollView';
 import { LocationPrompt } from './SheetPrompt';
 import { useSunSite } from './useSunSite';
@@ -44,14 +44,14 @@ function SunDayView({ day }: { day: SunDay }) {
   const site = useSunSite();
   const items = useItems();
   const selectedItemId = useEditor((state) => state.selectedItemId);
-  const sunOffsetMinutes = useEditor((state) => state.sunOffsetMinutes);
+  const sunOffsetMinutes = useEditorFrame((state) => state.sunOffsetMinutes);
   const time = toSunTime(sunOffsetMinutes, day.daylight);
 
   function setTime(step: Date) {
     setSunOffset(toSunOffsetMinutes(step, day.daylight));
   }
 
-  const playback = usePlayback({
+  const { isPlaying, play, pause, stop } = usePlayback({
     steps: day.steps,
     time,
     onTimeChange: setTime,
@@ -63,13 +63,13 @@ function SunDayView({ day }: { day: SunDay }) {
       <SunControls
         day={day}
         time={time}
-        isPlaying={playback.isPlaying}
+        isPlaying={isPlaying}
         action={<ShadeMapButton />}
         onTimeChange={(step) => {
-          playback.stop();
+          stop();
           setTime(step);
         }}
-        onTogglePlay={playback.isPlaying ? playback.pause : playback.play}
+        onTogglePlay={isPlaying ? pause : play}
       />
       <ExposureList
         site={site}
