@@ -7,8 +7,12 @@ import { focusDelayMs } from '~/hooks/useScreenReader';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 
+import { DeferredMount } from './DeferredMount';
 import { pushOverlay, useOverlayStack } from './overlayStack';
 import { ThemeScope } from './ThemeScope';
+
+/** An overlay can open over Play or an export, which update the screen continuously. */
+const mountTimeoutMs = 250;
 
 /** Shows overlays above `children`, which a screen reader would otherwise still reach behind them. */
 export function OverlayHost({ children }: { children: ReactNode }) {
@@ -59,7 +63,7 @@ export function Overlay({ onClose, children }: { onClose: () => void; children: 
           colorScheme={colorScheme}
           className="pointer-events-auto absolute inset-0"
         >
-          {children}
+          <DeferredMount timeoutMs={mountTimeoutMs}>{children}</DeferredMount>
         </ThemeScope>
       </DialogPrimitive.Portal>
     </DialogPrimitive.Root>

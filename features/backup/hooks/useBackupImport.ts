@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getCopyName } from '~/features/plan';
 import { useDatabase } from '~/hooks/useDatabase';
@@ -30,7 +30,8 @@ export function useBackupImport(uri: string) {
 
   function startTransfer(status: 'checking' | 'restoring') {
     controllerRef.current = new AbortController();
-    const onProgress = (fraction: number) => setState({ status, fraction });
+    // An urgent update would restart the render that mounts the screen's body.
+    const onProgress = (fraction: number) => startTransition(() => setState({ status, fraction }));
     return { signal: controllerRef.current.signal, onProgress };
   }
 

@@ -81,6 +81,7 @@ export function CategoryList<Item extends CategorizedItem>({
       ListFooterComponent={<View style={{ paddingBottom: bottomPaddingPx }}>{footer}</View>}
       ListEmptyComponent={emptyContent}
       initialNumToRender={14}
+      maxToRenderPerBatch={3}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { G } from 'react-native-svg';
 
+import { DeferredMount } from '~/components/ui';
 import type { PlacedItem, PlacementWarnings } from '~/features/plan';
 import { useSetting } from '~/features/settings';
 import type { SolarPosition } from '~/features/sun';
@@ -157,7 +158,11 @@ export function FittedPlanScene(props: Omit<PlanSceneProps, 'size' | 'scale'>) {
   const { size, onLayout } = useLayoutSize();
   return (
     <View className="absolute inset-0 bg-ground" onLayout={onLayout}>
-      {size && <PlanScene {...props} size={size} />}
+      {size && (
+        <DeferredMount>
+          <PlanScene {...props} size={size} />
+        </DeferredMount>
+      )}
     </View>
   );
 }

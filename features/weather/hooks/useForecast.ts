@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import type { Plan } from '~/features/plan';
 import { useAppStateChange } from '~/hooks/useAppStateChange';
@@ -28,9 +28,11 @@ export function useForecast({ id: planId, lat, lon }: Plan): Forecast {
   const caches = useCollection(weatherCacheRecordType);
   const isConnected = useIsConnected();
   const coordinates = getCoordinates({ lat, lon });
-  const cache = useRecordSelector(weatherCacheRecordType, (records) =>
+  const storedCache = useRecordSelector(weatherCacheRecordType, (records) =>
     coordinates ? findCache(records.values(), coordinates) : undefined,
   );
+  // New hours are rendered in the background.
+  const cache = useDeferredValue(storedCache);
   const [attempt, setAttempt] = useState({ maxAgeMs: cacheLifetimeMs });
   const [result, setResult] = useState<LoadResult | null>(null);
 
@@ -50,6 +52,7 @@ export function useForecast({ id: planId, lat, lon }: Plan): Forecast {
 
   function getStatus(): ForecastStatus {
     if (!coordinates) return 'noCoordinates';
+    if (cache !== storedCache) return 'loading';
     return isConnected === false ? 'offline' : (result ?? 'loading');
   }
 
