@@ -141,6 +141,14 @@ describe('the focus', () => {
     expect(await getFocusedView(services)).toMatchObject(currentTarget);
   });
 
+  it('moves to the first control of the palette', async () => {
+    const services = await openSpokenEditor({ items: [] });
+
+    await press('Place', 'radio');
+
+    expect((await getFocusedView(services)).props.accessibilityLabel).toBe('Items');
+  });
+
   it('moves to the name of the inspected item', async () => {
     const services = await selectTent();
 

@@ -52,7 +52,14 @@ export function Dialog({ title, onClose, footer, children }: DialogProps) {
           className="flex-1"
           style={{ paddingHorizontal: marginPx, paddingBottom: insets.bottom + marginPx }}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1" />
+          {/* On iOS, `aria-hidden` hides a view's children but not the view itself. */}
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            className="flex-1"
+          />
           <OverlayContent>
             <Animated.View entering={FadeInDown.duration(180)}>
               <View

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, View } from 'react-native';
 
+import { useInitialFocus } from '~/hooks/useScreenReader';
 import { cn } from '~/lib/theme/cn';
 
 import { Icon } from './Icon';
@@ -23,6 +24,8 @@ interface SegmentedControlProps<Value extends string> {
   value: Value;
   onChange: (value: Value) => void;
   variant?: keyof typeof appearances;
+  /** For the first control of a panel that has no title: a screen reader continues from here. */
+  hasInitialFocus?: boolean;
   className?: string;
 }
 
@@ -32,9 +35,11 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   variant = 'subtle',
+  hasInitialFocus = false,
   className,
 }: SegmentedControlProps<Value>) {
   const appearance = appearances[variant];
+  const selectedRef = useInitialFocus<View>(hasInitialFocus);
   return (
     <View
       role="radiogroup"
@@ -47,6 +52,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Pressable
             key={option.value}
+            ref={isSelected ? selectedRef : undefined}
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}

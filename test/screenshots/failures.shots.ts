@@ -32,6 +32,8 @@ defineScenario('full disk', async ({ page, t, capture }) => {
 
 defineScenario('crash', async ({ page, t, capture }) => {
   await openApp(page, { data: { plans: [buildPlanRecord()] } });
+  const card = page.getByRole('button', { name: /^Midsummer,/ });
+  await card.waitFor();
   // Rendering the editor calls Math.cos, and React logs the error that its boundary catches.
   await page.evaluate(() => {
     console.error = () => {};
@@ -39,7 +41,7 @@ defineScenario('crash', async ({ page, t, capture }) => {
       throw new Error('Simulated render failure');
     };
   });
-  await page.getByRole('button', { name: /^Midsummer,/ }).tap();
+  await card.tap();
   await page.getByText(t('common.crash.title')).waitFor();
   await capture('failure-crash');
 });

@@ -32,6 +32,7 @@ export function PlacePanel() {
           label={t('panels.place.source')}
           options={tabs.map((value) => ({ value, label: t(`panels.place.tabs.${value}`) }))}
           value={tab}
+          hasInitialFocus
           onChange={setTab}
         />
       </View>
