@@ -70,6 +70,15 @@ describe('announcements', () => {
     expect(announcements).toEqual([refusal, refusal]);
   });
 
+  it('give the item count after an item is placed', async () => {
+    const services = await openSpokenEditor({ items: [] });
+    await press('Place', 'radio');
+
+    const announcements = await recordAnnouncements(services, () => press('Tent'));
+
+    expect(announcements).toEqual(['1 item']);
+  });
+
   it('give the position and warnings of a moved item', async () => {
     const services = await selectTent();
 

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '~/components/ui';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { itemVariants } from '~/lib/items/itemPresets';
 import { getVariantTemplate } from '~/lib/items/itemTemplates';
 
-import { useEditorActions } from '../../../hooks/useEditor';
+import { useEditor, useEditorActions } from '../../../hooks/useEditor';
 import { StarterButton, useCanUseStarter } from '../starters/StarterButton';
 import { GearGrid } from './GearGrid';
 import { PaletteGrid } from './PaletteGrid';
@@ -23,6 +24,8 @@ export function PlacePanel() {
   const canUseStarter = useCanUseStarter();
   const hasStarterSpace = useWindowDimensions().height >= minStarterWindowHeightPx;
   const [tab, setTab] = useState<(typeof tabs)[number]>('items');
+  const count = useEditor((state) => state.document.items.length);
+  useChangeAnnouncement([t('panels.select.itemCount', { count })]);
 
   return (
     <>
