@@ -30,7 +30,9 @@ export const PlanListItem = memo(function PlanListItem({
     <PlanCard
       plan={plan}
       today={today}
-      thumbnail={<PlanThumbnail plan={plan} items={items} />}
+      thumbnail={
+        <PlanThumbnail plan={plan} items={items} paddingPx={isNextTrip ? 14 : undefined} />
+      }
       checklistProgress={checklistProgress}
       footer={
         <ReturnVisitRow

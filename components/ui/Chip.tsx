@@ -27,12 +27,12 @@ export function Chip({ label, icon, isSelected, role = 'radio', onPress }: ChipP
     >
       <View
         className={cn(
-          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-card border px-3.5',
           isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
         )}
       >
         {icon && <Icon icon={icon} color={color} size={15} />}
-        <Text variant="secondary" color={color} className="shrink font-semibold">
+        <Text variant="secondary" color={color} className="shrink text-center font-semibold">
           {label}
         </Text>
       </View>

@@ -37,7 +37,7 @@ export function EmptyState({
       )}
     >
       {height / fontScale >= minIllustratedHeightPx && illustration}
-      <View className="max-w-[300px] gap-2">
+      <View className="max-w-[340px] gap-2">
         <Text
           role="heading"
           variant="heading"

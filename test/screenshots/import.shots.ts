@@ -9,16 +9,16 @@ const planText = readFixture('plan-v1.campplan');
 const backupText = readFixture('backup-v1.campbackup');
 const { plan } = JSON.parse(planText);
 
-/** Holds every read of a file until `page.evaluate(() => window.resumeReads())`. */
-function pauseReads(page) {
-  return page.evaluate(() => {
+/** After `allowedCount` reads, holds every read of a file until `page.evaluate(() => window.resumeReads())`. */
+function pauseReads(page, allowedCount = 0) {
+  return page.evaluate((remainingCount) => {
     const { arrayBuffer } = Blob.prototype;
     const resumed = new Promise((resolve) => (window.resumeReads = resolve));
     Blob.prototype.arrayBuffer = async function () {
-      await resumed;
+      if (remainingCount-- <= 0) await resumed;
       return arrayBuffer.call(this);
     };
-  });
+  }, allowedCount);
 }
 
 defineScenario('import a plan file', async ({ page, t, capture }) => {
@@ -47,6 +47,16 @@ defineScenario('import a past trip with long text', async ({ page, t, language, 
   await openApp(page, { data: {} });
   await pickFile(page, t('planFile.import.action'), text);
   await capture('import-plan-past-long-text');
+});
+
+defineScenario('read a file slowly', async ({ page, t, capture }) => {
+  for (const [kind, text] of Object.entries({ plan: planText, backup: backupText })) {
+    await openApp(page, { data: {} });
+    // The first read only chooses the import screen.
+    await pauseReads(page, 1);
+    await pickFile(page, t('planFile.import.action'), text);
+    await capture(`import-${kind}-loading`);
+  }
 });
 
 defineScenario('import a backup', async ({ page, t, capture }) => {

@@ -39,7 +39,7 @@ export const DiaryCard = memo(function DiaryCard({ entry, onOpen }: DiaryCardPro
       aria-label={labelParts.filter(Boolean).join(', ')}
       accessibilityHint={notes}
       onPress={() => onOpen(entry.id)}
-      className={`${cardClasses} p-2.5 pr-card active:opacity-70`}
+      className={`${cardClasses} p-2.5 pr-3 active:opacity-70`}
     >
       <ThumbnailRow thumbnail={coverName ? <Photo name={coverName} fallback={layout} /> : layout}>
         <Text variant="subheading" numberOfLines={2}>

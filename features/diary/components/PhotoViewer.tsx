@@ -101,7 +101,7 @@ function PhotoPager({ names, initialIndex, onClose }: PhotoViewerProps) {
 export function PhotoViewer(props: PhotoViewerProps) {
   return (
     <Overlay onClose={props.onClose}>
-      <ThemeScope colorScheme="dark" className="flex-1 overflow-hidden bg-background">
+      <ThemeScope colorScheme="dark" className="flex-1 bg-background">
         <StatusBar style="light" />
         <OverlayContent>
           <PhotoPager {...props} />

@@ -11,9 +11,11 @@ import { FittedPlanScene } from './PlanScene';
 export const PlanThumbnail = memo(function PlanThumbnail({
   plan,
   items,
+  paddingPx = 8,
 }: {
   plan: Plan;
   items: readonly PlacedItem[];
+  paddingPx?: number;
 }) {
   const { colors } = useTheme();
   const isEmpty = plan.outline.length === 0 && items.length === 0;
@@ -23,7 +25,7 @@ export const PlanThumbnail = memo(function PlanThumbnail({
       items={items}
       northBearing={plan.northBearing}
       solarPosition={getPlanSun(plan)?.solarPosition}
-      paddingPx={8}
+      paddingPx={paddingPx}
       showGrid={items.length === 0}
     >
       {isEmpty && (
