@@ -131,6 +131,6 @@ defineScenario('share an entry that is deleted meanwhile', async ({ page, t, cap
   await page.getByRole('heading', { name: t('plans.menu.edit') }).waitFor();
   await tap(page, t('common.back'));
   await tap(page, t('common.back'));
-  await page.getByText(t('diary.missing.title')).waitFor();
+  await page.getByRole('heading', { name: t('diary.missing.title') }).waitFor();
   await capture('share-deleted');
 });

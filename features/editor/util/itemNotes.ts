@@ -4,7 +4,7 @@ import { getLabelBounds, getLabelWidth, labelHeightPx } from '~/features/scene/u
 import { getScaleBarBounds } from '~/features/scene/util/markerLayout';
 import { getPixelsPerMetre, toPixels } from '~/features/scene/util/viewport';
 import { formatFootprintSize } from '~/lib/format';
-import { doBoundsOverlap, translateBounds, type Bounds } from '~/lib/geometry/bounds';
+import { doBoundsOverlap, expandBounds, translateBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 import type { Translate } from '~/lib/i18n/translator';
 import { clamp } from '~/lib/math';
@@ -26,9 +26,9 @@ export interface ItemNote {
 
 /** Moves a note to the right of the scale bar, which would be drawn across its text. */
 function moveOffScaleBar(bounds: Bounds, { viewport, visibleArea }: CanvasView): Bounds {
-  const scaleBar = getScaleBarBounds(visibleArea, viewport.zoom);
+  const scaleBar = expandBounds(getScaleBarBounds(visibleArea, viewport.zoom), 2 * noteGapPx);
   if (!doBoundsOverlap(bounds, scaleBar)) return bounds;
-  return translateBounds(bounds, scaleBar.maxX + 2 * noteGapPx - bounds.minX, 0);
+  return translateBounds(bounds, scaleBar.maxX - bounds.minX, 0);
 }
 
 /** A column below the item and its rotate handle, or else above them, or none without room. */

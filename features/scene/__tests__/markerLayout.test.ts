@@ -97,3 +97,12 @@ it("keeps a pin's label inside the area at a corner", () => {
 
   expect(Math.min(minX, minY)).toBeGreaterThanOrEqual(0);
 });
+
+it("puts a pin's label over an obstacle rather than under a control", () => {
+  const obstacle = { minX: 0, minY: 140, maxX: 340, maxY: 300 };
+  const control = { minX: 165, minY: 115, maxX: 170, maxY: 120 };
+
+  const bounds = layOutPinLabel('2 h', { x: 170, y: 150 }, area, [obstacle], [control]);
+
+  expect(doBoundsOverlap(bounds, control)).toBe(false);
+});

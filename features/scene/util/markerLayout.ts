@@ -108,6 +108,10 @@ function getMarkerLabelBounds(
   return getLabelBounds(text, { x, y });
 }
 
+function overlapsAny(bounds: Bounds, others: readonly Bounds[]): boolean {
+  return others.some((other) => doBoundsOverlap(bounds, other));
+}
+
 /** Moves aside for `obstacles`. Null when the sun is at or below the horizon. */
 export function layOutSunMarker(
   { azimuthDeg, elevationDeg }: SolarPosition,
@@ -146,22 +150,20 @@ export function layOutWindMarker(input: {
   }
 
   const [nearestShiftDeg = 0, ...otherShiftsDeg] = markerShiftsDeg.filter(
-    (shiftDeg) =>
-      !getCoveredBounds(shiftDeg).some((bounds) =>
-        reservedBounds.some((reserved) => doBoundsOverlap(bounds, reserved)),
-      ),
+    (shiftDeg) => !getCoveredBounds(shiftDeg).some((bounds) => overlapsAny(bounds, reservedBounds)),
   );
   return layOut(
     findClearestCandidate([nearestShiftDeg, ...otherShiftsDeg], getCoveredBounds, obstacles),
   );
 }
 
-/** The bounds of `text` above, below or beside `pin`, whichever is inside `area` and clearest. */
+/** The bounds of `text` above, below or beside `pin`, inside `area` and off `reservedBounds`. */
 export function layOutPinLabel(
   text: string,
   pin: Point,
   area: ScreenRect,
-  obstacles: readonly Bounds[],
+  obstacles: readonly Bounds[] = [],
+  reservedBounds: readonly Bounds[] = [],
 ): Bounds {
   const halfWidthPx = getLabelWidth(text) / 2;
   const offsetYPx = labelHeightPx / 2 + pinLabelGapPx;
@@ -175,7 +177,7 @@ export function layOutPinLabel(
     { x: pin.x - offsetXPx, y: pin.y },
   ]
     .map((center) => getLabelBounds(text, center))
-    .filter((bounds) => containsBounds(areaBounds, bounds));
+    .filter((bounds) => containsBounds(areaBounds, bounds) && !overlapsAny(bounds, reservedBounds));
   // The label of a pin that was panned out of view follows it.
   if (!first || !containsBounds(areaBounds, getBounds([pin]))) {
     return getLabelBounds(text, { x: pin.x, y: pin.y - offsetYPx });

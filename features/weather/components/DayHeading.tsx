@@ -1,10 +1,11 @@
 import { addHours } from 'date-fns/addHours';
 import { View } from 'react-native';
 
-import { compactFontScale, Text } from '~/components/ui';
+import { Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate, formatTime } from '~/lib/format';
 
+import { useMaxRowFontScale } from '../hooks/useMaxRowFontScale';
 import type { ForecastDay } from '../util/forecastDays';
 
 export const dayHeadingHeightPx = 28;
@@ -19,7 +20,7 @@ export function DayHeading({ day, isTripDay }: { day: ForecastDay; isTripDay: bo
   const [firstHour] = day.hours;
   const lastHour = day.hours.at(-1);
   const isPartialTripDay = isTripDay && day.hours.length < minFullDayHourCount;
-  const textProps = { variant: 'secondary', maxFontSizeMultiplier: compactFontScale } as const;
+  const textProps = { variant: 'secondary', maxFontSizeMultiplier: useMaxRowFontScale() } as const;
 
   return (
     <View

@@ -1,17 +1,17 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { compactFontScale, Icon, Text } from '~/components/ui';
+import { Icon, Text } from '~/components/ui';
 import type { TextProps } from '~/components/ui/Text';
 import type { Plan, PlanWind } from '~/features/plan';
 import { formatWindSpeed, useSetting } from '~/features/settings';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint, formatTime } from '~/lib/format';
 import { toScreenAngle } from '~/lib/geometry/angle';
-import { clamp } from '~/lib/math';
 import { cn } from '~/lib/theme/cn';
 import type { Hour } from '~/services';
 
+import { useMaxRowFontScale } from '../hooks/useMaxRowFontScale';
 import { formatDatedTime, formatRain, formatTemperature, formatWind } from '../util/formatWeather';
 import { parseSymbol } from '../util/parseSymbol';
 import { getHourWind } from '../util/summarizeHours';
@@ -19,9 +19,6 @@ import { hasRainWarning, hasWindWarning } from '../util/windAdvice';
 import { ConditionIcon } from './ConditionIcon';
 
 export const hourRowHeightPx = 44;
-
-/** The window width that a row fills at a font scale of 1. */
-const minWindowWidthPx = 320;
 
 function Cell(textProps: TextProps) {
   return <Text isTabular numberOfLines={1} adjustsFontSizeToFit {...textProps} />;
@@ -36,8 +33,7 @@ interface HourRowProps extends Pick<Plan, 'tripDate' | 'northBearing'> {
 export function HourRow({ hour, tripDate, northBearing, isSelected, onWindChange }: HourRowProps) {
   const { t, language } = useTranslation();
   const windUnit = useSetting('windUnit');
-  const { width } = useWindowDimensions();
-  const cellProps = { maxFontSizeMultiplier: clamp(width / minWindowWidthPx, 1, compactFontScale) };
+  const cellProps = { maxFontSizeMultiplier: useMaxRowFontScale() };
   const time = new Date(hour.time);
   const isWindy = hasWindWarning(hour.windSpeedMs);
   const isRainy = hasRainWarning(hour.rainMm);

@@ -59,8 +59,10 @@ export function CanvasControls() {
   const zoom = useEditor((state) => state.viewport.zoom);
   const height = useEditor((state) => state.visibleArea.height);
   const isModeControlShown = useEditor(hasModeControl);
-  // The button would cover a corner of a fitted plan.
-  const isFitButtonShown = useEditor((state) => !state.isFitted);
+  // The button would cover a corner of a fitted plan, or the loupe of a dragged vertex.
+  const isFitButtonShown = useEditor(
+    (state) => !state.isFitted && state.gesture.kind !== 'movingVertex',
+  );
 
   return (
     <View

@@ -58,7 +58,7 @@ export function SheetHandle({
       <View collapsable={false} style={styles.passThrough}>
         {/* The card's whole top edge drags. The button is narrow, as its upper half covers canvas. */}
         <View
-          className="absolute inset-x-0 bottom-0 rounded-t-card bg-card"
+          className="absolute inset-x-0 bottom-0 rounded-t-card border-t border-border bg-card"
           style={{ height: handleHeightPx }}
         />
         <Pressable

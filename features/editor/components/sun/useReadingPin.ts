@@ -15,12 +15,12 @@ export function useReadingPin() {
   const reading = useSunReading();
   const viewport = useEditor((state) => state.viewport);
   const area = useEditor((state) => state.visibleArea);
-  const obstacles = useMarkerObstacles(reading !== null)?.obstacles;
+  const { obstacles, controlBounds } = useMarkerObstacles(reading !== null) ?? {};
   if (!reading || reading.sunMinutes === null) return null;
 
   const text = formatSunMinutes(reading.sunMinutes, t);
   const center = toPixels(reading.point, viewport);
-  const labelBounds = layOutPinLabel(text, center, area, obstacles ?? []);
+  const labelBounds = layOutPinLabel(text, center, area, obstacles, controlBounds);
   const pinBounds = expandBounds(getBounds([center]), pinRadiusPx);
   return { text, center, labelBounds, coveredBounds: [pinBounds, labelBounds] };
 }
