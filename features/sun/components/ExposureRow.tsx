@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useMemo } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 
@@ -9,7 +9,7 @@ import { cn } from '~/lib/theme/cn';
 import { shadeMapColors } from '~/lib/theme/tokens';
 
 import type { TimeInterval } from '../util/daylight';
-import { formatReadout, formatSunIntervals, getDayPercent } from '../util/readout';
+import { formatReadout, formatSunIntervals, getDayPercent, getReadout } from '../util/readout';
 
 const shadeColor = shadeMapColors[1];
 const sunColor = shadeMapColors[4];
@@ -62,7 +62,9 @@ export function ExposureRow({
 }: ExposureRowProps) {
   const { t } = useTranslation();
   const time = useRequiredContext(SunTimeContext, 'SunTimeContext');
-  const readout = sunIntervals ? formatReadout(sunIntervals, time, t) : t('sun.readout.pending');
+  const { state, changeTime } = getReadout(sunIntervals, time);
+  // Most steps change neither value, and then format nothing.
+  const readout = useMemo(() => formatReadout({ state, changeTime }, t), [state, changeTime, t]);
   return (
     <Pressable
       role="button"

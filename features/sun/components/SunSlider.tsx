@@ -87,20 +87,18 @@ export function SunSlider({ day, time, valueText, onChange }: SunSliderProps) {
     if (step) onChange(step);
   });
 
+  // The detector is inside, so a new `valueText` does not make it reconfigure the gesture.
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        {...adjustableProps}
-        onLayout={onLayout}
-        collapsable={false}
-        style={{ height: heightPx }}
-      >
-        <View className="pointer-events-none absolute inset-0">
-          {size && <ElevationCurve curve={day.elevationCurve} widthPx={size.width} />}
-          <Track percent={percent} />
+    <View {...adjustableProps} onLayout={onLayout}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={{ height: heightPx }}>
+          <View className="pointer-events-none absolute inset-0">
+            {size && <ElevationCurve curve={day.elevationCurve} widthPx={size.width} />}
+            <Track percent={percent} />
+          </View>
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </View>
   );
 }
 

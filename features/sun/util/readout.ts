@@ -19,20 +19,28 @@ export function getReadoutItems(items: readonly PlacedItem[]): PlacedItem[] {
   ];
 }
 
-/** The state at `time` and when it began, such as "in sun from 07:10". */
-export function formatReadout(
-  sunIntervals: readonly TimeInterval[],
-  time: Date,
-  t: Translate,
-): string {
+export interface Readout {
+  state: 'pending' | 'shadeAllDay' | 'shadeUntil' | 'sunFrom' | 'shadeFrom';
+  /** When the state began, or for `shadeUntil` when it ends. */
+  changeTime?: Date;
+}
+
+/** The state at `time`. `sunIntervals` is undefined while it is being computed. */
+export function getReadout(sunIntervals: readonly TimeInterval[] | undefined, time: Date): Readout {
+  if (!sunIntervals) return { state: 'pending' };
   const [firstInterval] = sunIntervals;
-  if (!firstInterval) return t('sun.readout.shadeAllDay');
+  if (!firstInterval) return { state: 'shadeAllDay' };
+
   const latestInterval = sunIntervals.filter(({ start }) => start <= time).at(-1);
-  if (!latestInterval)
-    return t('sun.readout.shadeUntil', { time: formatTime(firstInterval.start) });
+  if (!latestInterval) return { state: 'shadeUntil', changeTime: firstInterval.start };
   return time < latestInterval.end
-    ? t('sun.readout.sunFrom', { time: formatTime(latestInterval.start) })
-    : t('sun.readout.shadeFrom', { time: formatTime(latestInterval.end) });
+    ? { state: 'sunFrom', changeTime: latestInterval.start }
+    : { state: 'shadeFrom', changeTime: latestInterval.end };
+}
+
+/** Such as "in sun from 07:10". */
+export function formatReadout({ state, changeTime }: Readout, t: Translate): string {
+  return t(`sun.readout.${state}`, changeTime && { time: formatTime(changeTime) });
 }
 
 /** The timeline in words, for a screen reader. Undefined for an item that gets no sun. */

@@ -11,7 +11,13 @@ import { roundTo } from '~/lib/math';
 import { useCenteredActiveItem, useEditor, useEditorFrame } from '../../hooks/useEditor';
 import { getResizeHandles, getRotateHandleStem, getSelectionFrame } from '../../util/handles';
 import { getActiveNotes, type ItemNote } from '../../util/itemNotes';
-import { getActiveItem, getCanvasView, getScale, isEditingOutline } from '../../util/selectors';
+import {
+  getActiveItem,
+  getCanvasView,
+  type CanvasView,
+  getScale,
+  isEditingOutline,
+} from '../../util/selectors';
 import { rotateHandleRadiusPx } from '../../util/touchTolerances';
 
 // In pixels about the centre of the disc.
@@ -87,14 +93,10 @@ const Note = memo(function Note({ text, tone, x, y }: ItemNote & Point) {
   );
 });
 
-/** The frame, handles and notes of the selected or dragged item, in screen pixels. */
-export function ItemHandles() {
+/** Separate from its parent, whose hooks a frame of a drag need not run. */
+function FrameHandles({ view, isRotating }: { view: CanvasView; isRotating: boolean }) {
   const { t } = useTranslation();
-  const item = useEditorFrame((state) =>
-    isEditingOutline(state) ? undefined : getActiveItem(state),
-  );
-  const isRotating = useEditor((state) => state.gesture.kind === 'rotating');
-  const view = useEditor(getCanvasView);
+  const item = useEditorFrame(getActiveItem);
   if (!item) return null;
 
   const center = toPixels(item, view.viewport);
@@ -107,4 +109,12 @@ export function ItemHandles() {
       })}
     </G>
   );
+}
+
+/** The frame, handles and notes of the selected or dragged item, in screen pixels. */
+export function ItemHandles() {
+  const isOutlineMode = useEditor(isEditingOutline);
+  const isRotating = useEditor((state) => state.gesture.kind === 'rotating');
+  const view = useEditor(getCanvasView);
+  return isOutlineMode ? null : <FrameHandles view={view} isRotating={isRotating} />;
 }
