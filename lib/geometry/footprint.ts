@@ -47,10 +47,15 @@ export function getFootprintPolygon(footprint: Footprint): Point[] {
 }
 
 export function getFootprintBounds({ shape, x, y, width, length, rotation }: Footprint): Bounds {
-  const cosine = Math.abs(Math.cos(toRadians(rotation)));
-  const sine = Math.abs(Math.sin(toRadians(rotation)));
-  const extentX = (shape === 'circle' ? width : width * cosine + length * sine) / 2;
-  const extentY = (shape === 'circle' ? width : width * sine + length * cosine) / 2;
+  let extentX = width / 2;
+  let extentY = width / 2;
+  if (shape === 'rect') {
+    const angleRad = toRadians(rotation);
+    const cosine = Math.abs(Math.cos(angleRad));
+    const sine = Math.abs(Math.sin(angleRad));
+    extentX = (width * cosine + length * sine) / 2;
+    extentY = (width * sine + length * cosine) / 2;
+  }
   return { minX: x - extentX, minY: y - extentY, maxX: x + extentX, maxY: y + extentY };
 }
 

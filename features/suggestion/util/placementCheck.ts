@@ -47,8 +47,8 @@ export function createPlacementCheck(
     canFitNear({ x, y }, distanceM) {
       // Every inscribed circle within `distanceM` covers this smaller one.
       const coreM = diameterM - 2 * distanceM;
-      const core = { x, y, width: coreM, length: coreM, rotation: 0 };
-      return coreM <= 0 || isFree({ ...core, kind, shape: 'circle' });
+      if (coreM <= 0) return true;
+      return isFree({ kind, shape: 'circle', x, y, width: coreM, length: coreM, rotation: 0 });
     },
   };
 }
