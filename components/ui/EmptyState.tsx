@@ -37,7 +37,7 @@ export function EmptyState({
       )}
     >
       {height / fontScale >= minIllustratedHeightPx && illustration}
-      <View className="max-w-[340px] gap-2">
+      <View className="items-center gap-2">
         <Text
           role="heading"
           variant="heading"
@@ -47,7 +47,7 @@ export function EmptyState({
           {title}
         </Text>
         {message ? (
-          <Text color="mutedForeground" className="text-center">
+          <Text color="mutedForeground" className="max-w-[300px] text-center">
             {message}
           </Text>
         ) : null}

@@ -10,7 +10,7 @@ import { Icon, tintClasses, type Tone } from './Icon';
 import { maxFontScale, Text } from './Text';
 
 /** Below this window width, in units of the text size, a button beside the text would squeeze it. */
-const minInlineActionWidthPx = 260;
+const minInlineActionWidthPx = 250;
 
 interface NoticeProps {
   icon: LucideIcon;

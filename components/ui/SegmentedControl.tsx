@@ -14,7 +14,7 @@ export interface Option<Value extends string> {
 }
 
 const appearances = {
-  subtle: { track: 'bg-muted', thumb: 'bg-card', color: 'foreground' },
+  subtle: { track: 'bg-muted', thumb: 'bg-raised', color: 'foreground' },
   prominent: { track: 'bg-card', thumb: 'bg-primary', color: 'onPrimary' },
 } as const;
 

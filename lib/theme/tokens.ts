@@ -3,6 +3,8 @@ export const lightColors = {
   card: '#FFFFFF',
   foreground: '#14211B',
   muted: '#E9EEE8',
+  /** A selected segment on a `muted` track: lighter than the track in both schemes. */
+  raised: '#FFFFFF',
   mutedForeground: '#5C6B63',
   primary: '#1B7550',
   onPrimary: '#FFFFFF',
@@ -35,6 +37,7 @@ const darkColors: ThemeColors = {
   card: '#18211D',
   foreground: '#F2F6F3',
   muted: '#232E29',
+  raised: '#46564E',
   mutedForeground: '#9AA9A0',
   primary: '#5FD19B',
   onPrimary: '#06281A',

@@ -79,5 +79,6 @@ defineScenario('starter set with everything owned', async ({ page, t, capture })
   await openApp(page, { data: { gear } });
   await tap(page, t('common.tabs.gear'), 'tab');
   await tap(page, t('gear.starter.open'));
+  await page.getByText(t('gear.starter.allOwned')).waitFor();
   await capture('gear-starter-all-owned');
 });

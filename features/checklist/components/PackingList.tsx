@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Chip, IconBadge, Text } from '~/components/ui';
+import { Button, Chip, IconBadge, prominentFontScale, Text } from '~/components/ui';
 import { CategoryList, sortByCategoryAndName } from '~/features/gear';
 import type { Plan } from '~/features/plan';
 import { useConfirm } from '~/hooks/useConfirm';
@@ -81,7 +81,11 @@ export function PackingList({ checklist, planStatus, onAddOneOff, onMarkReady }:
         emptyContent={
           <View className="items-center gap-3 py-10">
             <IconBadge icon={PartyPopper} isLarge />
-            <Text variant="heading" className="text-center">
+            <Text
+              variant="heading"
+              maxFontSizeMultiplier={prominentFontScale}
+              className="text-center"
+            >
               {t('checklist.nothingLeft')}
             </Text>
           </View>

@@ -80,7 +80,9 @@ export function NextTripCard(props: PlanCardProps) {
             <Badge label={countdownText} />
           </View>
           <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-            {plan.siteName !== '' && <IconText icon={MapPin} text={plan.siteName} />}
+            {plan.siteName !== '' && (
+              <IconText icon={MapPin} text={plan.siteName} numberOfLines={2} />
+            )}
             <IconText icon={Calendar} text={dateText} />
             {plan.status === 'ready' && <IconText icon={CircleCheck} text={statusText} />}
           </View>

@@ -78,7 +78,7 @@ export const backup = defineMessages({
       progress: '請不要關閉 App',
       omittedTitle: { one: '有 1 筆資料不會匯出', other: '有 %{count} 筆資料不會匯出' },
       omittedMessage: '這個版本無法讀取的資料，只會留在這支手機上。',
-      omittedConfirm: '匯出其餘資料',
+      omittedConfirm: '匯出',
     },
     import: {
       action: '匯入所有資料',

@@ -97,13 +97,13 @@ export const plans = defineMessages({
     },
   },
   'zh-TW': {
-    count: { one: '1 張配置圖', other: '%{count} 張配置圖' },
+    count: { one: '1 張', other: '%{count} 張' },
     create: '新增配置圖',
     copyName: '%{name} 副本',
     filterLabel: '篩選配置圖',
     filters: { active: '進行中', draft: '草稿', ready: '準備好了', archived: '已封存' },
     empty: {
-      title: '還沒有配置圖，來畫第一個營位吧',
+      title: '還沒有配置圖\n來畫第一個營位吧',
       active: { title: '沒有進行中的配置圖', message: '所有配置圖都已封存。' },
       draft: { title: '沒有草稿', message: '新的配置圖會先放在這裡，直到你標示為準備好了。' },
       ready: {

@@ -19,6 +19,7 @@ const backgroundsByTextColor = {
     'background',
     'card',
     'muted',
+    'raised',
     'accent',
     'warningTint',
     'destructiveTint',
