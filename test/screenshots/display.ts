@@ -1,5 +1,3 @@
-const layoutDurationMs = 500;
-
 /** Parses "320x568", or "320x568@2" for a system font scale of 2. */
 export function parseDisplay(name) {
   const [width, height, fontScale = 1] = name.split(/[x@]/).map(Number);
@@ -11,21 +9,25 @@ export function parseDisplay(name) {
  * component. An animation overrides the style without touching the attributes that React owns.
  */
 function scaleText(fontScale) {
-  function getMaxScale(element) {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+  // An element's own fiber may hold the previous render's props, so this starts at the root.
+  const maxScaleByElement = new Map();
+  function collectMaxScales(firstFiber, inheritedScale) {
+    for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-      if (allowFontScaling === false) return 1;
-      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+      const maxScale = allowFontScaling === false ? 1 : maxFontSizeMultiplier || inheritedScale;
+      maxScaleByElement.set(fiber.stateNode, maxScale);
+      collectMaxScales(fiber.child, maxScale);
     }
-    return Infinity;
   }
 
   window.textScaleAnimations?.forEach((animation) => animation.cancel());
   if (fontScale === 1) return;
+  const root = document.getElementById('root');
+  const rootKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
+  collectMaxScales(root[rootKey].stateNode.current, Infinity);
   const elements = [...document.querySelectorAll('[dir=auto], [dir=auto] span')];
   const keyframes = elements.map((element) => {
-    const scale = Math.min(fontScale, getMaxScale(element));
+    const scale = Math.min(fontScale, maxScaleByElement.get(element) ?? Infinity);
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scaleLength = (length) => length.replace(/[\d.]+/, (value) => value * scale);
     return { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) };
@@ -35,6 +37,21 @@ function scaleText(fontScale) {
   );
 }
 
+/** Waits until the page has not changed for a few frames. One that never rests gets a timeout. */
+export function waitUntilSettled(page) {
+  return page.evaluate(async () => {
+    const minQuietFrameCount = 10;
+    const deadlineMs = performance.now() + 3000;
+    let quietFrameCount = 0;
+    const observer = new MutationObserver(() => (quietFrameCount = 0));
+    observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+    while (quietFrameCount++ < minQuietFrameCount && performance.now() < deadlineMs) {
+      await new Promise(requestAnimationFrame);
+    }
+    observer.disconnect();
+  });
+}
+
 /** Resizes the viewport, scales the text and waits for the app's layout. */
 export async function applyDisplay(page, { width, height, fontScale }) {
   await page.setViewportSize({ width, height });
@@ -42,6 +59,8 @@ export async function applyDisplay(page, { width, height, fontScale }) {
     window.fontScale = scale;
     window.visualViewport.dispatchEvent(new Event('resize'));
   }, fontScale);
+  // The resize may mount other texts, which need the scale too.
+  if (fontScale !== 1) await waitUntilSettled(page);
   await page.evaluate(scaleText, fontScale);
-  await page.waitForTimeout(layoutDurationMs);
+  await waitUntilSettled(page);
 }

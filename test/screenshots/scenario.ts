@@ -4,7 +4,7 @@ import { translators } from '~/lib/i18n/translator';
 
 import { test } from '../e2e/preview';
 import { auditPage } from './auditPage';
-import { applyDisplay, parseDisplay } from './display';
+import { applyDisplay, parseDisplay, waitUntilSettled } from './display';
 
 /** A scenario is driven on the first display, and each state is captured on all of them. */
 const [mainDisplay, ...otherDisplays] = (process.env.SCREEN_SIZES ?? '390x844')
@@ -38,6 +38,7 @@ function scrollAboveKeyboard(field) {
 
 async function captureDisplays(page, fileName) {
   await page.waitForTimeout(animationDurationMs);
+  await waitUntilSettled(page);
   await saveScreenshot(page, `screenshots/${mainDisplay.name}/${fileName}`);
   if (otherDisplays.length === 0) return;
 

@@ -87,3 +87,14 @@ it('shortens long text to the given width', () => {
 it('does not split an emoji when it shortens text', () => {
   expect(ellipsizeText('🐶'.repeat(20), 10, 50)).toBe('🐶🐶🐶…');
 });
+
+it('puts a label off the centre of a tall item when every other position is taken', () => {
+  const obstacles = [-1.9, 0, 1.9].map((y) => ({
+    minX: -1,
+    minY: y - 0.1,
+    maxX: 1,
+    maxY: y + 0.1,
+  }));
+
+  expect(getLabels([buildItem({ x: 0, y: 0 })], 1, obstacles)).toHaveLength(1);
+});

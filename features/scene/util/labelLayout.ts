@@ -63,7 +63,10 @@ function getCandidateYs(item: PlacedItem, { minY, maxY }: Bounds): number[] {
   const offsetPx = labelHeightPx / 2 + labelGapPx;
   const outsideYs = [maxY + offsetPx, minY - offsetPx];
   if (item.kind === 'zone' || item.kind === 'tarp') return [maxY, minY, ...outsideYs];
-  return [(minY + maxY) / 2, ...outsideYs];
+  const centerY = (minY + maxY) / 2;
+  const isTall = maxY - minY >= 3 * labelHeightPx;
+  const offCenterYs = isTall ? [centerY - labelHeightPx, centerY + labelHeightPx] : [];
+  return [centerY, ...outsideYs, ...offCenterYs];
 }
 
 /** The user's names first, then larger items. */

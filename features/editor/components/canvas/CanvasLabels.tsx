@@ -27,7 +27,7 @@ import { useReadingPin } from '../sun/useReadingPin';
 import { useWindMarker } from '../weather/useWindMarker';
 import { ScreenSpace } from './ScreenSpace';
 
-/** The screen bounds of the controls, the markers and the selection. */
+/** The screen bounds of the sheet's edge, the controls, the markers and the selection. */
 function useOverlayBounds() {
   const { t } = useTranslation();
   const view = useEditor(getCanvasView);
@@ -36,7 +36,9 @@ function useOverlayBounds() {
   const windMarker = useWindMarker();
   const readingPin = useReadingPin();
   const previewItems = usePreviewItems();
+  const { width, height } = view.visibleArea;
   return [
+    { minX: 0, minY: height, maxX: width, maxY: height },
     ...getControlBounds(view, isFitted),
     ...(selectedItem ? getSelectionBounds(selectedItem, view, t) : []),
     ...(windMarker?.coveredBounds ?? []),

@@ -14,6 +14,8 @@ import type { Layout } from '../../../model/editorAction';
 import { starterLayouts, starterNames, type StarterName } from '../../../model/starterLayouts';
 import { createStarterLayout, fitLayoutToOutline } from '../../../util/starterPlacement';
 
+const noBreakSpace = '\u00a0';
+
 interface StarterCardProps {
   name: StarterName;
   plan: Plan;
@@ -38,7 +40,7 @@ function StarterCard({ name, plan, onChoose }: StarterCardProps) {
   });
   const description = layout
     ? t(`panels.starters.descriptions.${name}`)
-    : t('panels.starters.tooLarge', { size });
+    : t('panels.starters.tooLarge', { size: size.replace(/ /g, noBreakSpace) });
 
   return (
     <Pressable
