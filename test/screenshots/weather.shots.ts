@@ -17,6 +17,11 @@ async function openWeather({ page, t, language }, { changes = {}, query = {}, ca
   await tap(page, t('editor.toolbar.weather'));
 }
 
+async function waitUntilLoaded({ page, t }) {
+  await page.getByRole('heading', { name: t('weather.title') }).waitFor();
+  await page.getByText(t('weather.status.loading')).waitFor({ state: 'hidden' });
+}
+
 async function tapHour(page, time) {
   await page.getByRole('radio', { name: new RegExp(`^${time}`) }).tap();
 }
@@ -24,6 +29,7 @@ async function tapHour(page, time) {
 defineScenario('weather: forecast', async (context) => {
   const { page, t, capture } = context;
   await openWeather(context);
+  await waitUntilLoaded(context);
   await capture('weather-01-fresh');
   await tapHour(page, '15:00');
   await capture('weather-02-hour');
@@ -51,6 +57,7 @@ const states = {
 for (const [name, options] of Object.entries(states)) {
   defineScenario(`weather: ${name}`, async (context) => {
     await openWeather(context, options);
+    await waitUntilLoaded(context);
     await context.capture(`weather-${name}`);
   });
 }

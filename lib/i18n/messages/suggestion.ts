@@ -45,7 +45,7 @@ export const suggestion = defineMessages({
       },
       noLivingArea: {
         title: 'No living area to shade',
-        message: 'Place one, and the tarp can be aimed at it.',
+        message: 'Place one first.',
       },
       noShadow: {
         title: '%{name} gives no shade',

@@ -33,8 +33,8 @@ export function GuyLineOptions({ item }: { item: PlacedItem }) {
         onChange={(isOn) => setMargin(isOn ? getTypicalGuyLineMargin(item) : undefined)}
       />
       {marginM !== undefined && (
-        <View className="flex-row items-center gap-2 py-1 pl-8">
-          <Text variant="secondary" color="mutedForeground" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2 py-1 pl-8">
+          <Text variant="secondary" color="mutedForeground" className="min-w-[35%] flex-1">
             {t('panels.inspector.guyLineMargin')}
           </Text>
           <Stepper
