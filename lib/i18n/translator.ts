@@ -32,8 +32,19 @@ i18n.interpolate = (_i18n, message, parameters) =>
     String(parameters[name] ?? placeholder),
   );
 
+/** A message without parameters is looked up once, because the canvas asks for some on each frame. */
+function createTranslator(locale: Language): Translate {
+  const textByKey = new Map<MessageKey, string>();
+  return (key, parameters) => {
+    if (parameters) return i18n.t(key, { ...parameters, locale });
+    const text = textByKey.get(key) ?? i18n.t(key, { locale });
+    textByKey.set(key, text);
+    return text;
+  };
+}
+
 /** One function per language, so memoized components update when the language changes. */
 export const translators: Record<Language, Translate> = {
-  en: (key, parameters) => i18n.t(key, { ...parameters, locale: 'en' }),
-  'zh-TW': (key, parameters) => i18n.t(key, { ...parameters, locale: 'zh-TW' }),
+  en: createTranslator('en'),
+  'zh-TW': createTranslator('zh-TW'),
 };

@@ -20,6 +20,7 @@ import { HeaderActions } from './frame/HeaderActions';
 import { RejectionNotice } from './frame/RejectionNotice';
 import { SuggestionProvider } from './suggestion/SuggestionProvider';
 import { ShadeMapProvider } from './sun/ShadeMapProvider';
+import { WindMarkerProvider } from './weather/WindMarkerProvider';
 
 function EditorLayout() {
   const { language } = useTranslation();
@@ -45,8 +46,10 @@ function EditorLayout() {
         }}
         className="flex-1 overflow-hidden bg-ground"
       >
-        <Canvas />
-        <CanvasMarkers />
+        <WindMarkerProvider>
+          <Canvas />
+          <CanvasMarkers />
+        </WindMarkerProvider>
         <CanvasControls />
         <DockedSheet canvasSize={canvasSize} />
         <RejectionNotice />

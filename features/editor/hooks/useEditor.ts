@@ -24,9 +24,12 @@ export function useEditor<Selected>(select: (state: EditorState) => Selected): S
   return useStore(useEditorStore().settledStore, useShallow(select));
 }
 
-/** `useEditor` for a drag's draft and Play's time. `select` runs on every frame. */
+/**
+ * For a drag's draft and Play's time. `select` runs on every frame and its result is compared by
+ * identity, so wrap one that creates an array in `useShallow`.
+ */
 export function useEditorFrame<Selected>(select: (state: EditorState) => Selected): Selected {
-  return useStore(useEditorStore(), useShallow(select));
+  return useStore(useEditorStore(), select);
 }
 
 export function useEditorActions(): EditorActions {

@@ -46,10 +46,19 @@ function continueGesture(state: EditorState, gesture: Gesture, point: Point): Ge
         : continueGesture(state, beginDrag(gesture.target, gesture.startPoint), point);
     case 'movingItem':
       return { ...gesture, draftItem: getMovedItem(gesture.item, drag) };
-    case 'rotating':
-      return { ...gesture, draftItem: getRotatedItem(gesture.item, drag, state.isRotationSnapped) };
-    case 'resizing':
-      return { ...gesture, draftItem: getResizedItem(gesture.item, gesture.corner, drag) };
+    // Most moves of a snapped drag change nothing, and then keep the gesture's identity.
+    case 'rotating': {
+      const draftItem = getRotatedItem(gesture.item, drag, state.isRotationSnapped);
+      return draftItem.rotation === gesture.draftItem.rotation
+        ? gesture
+        : { ...gesture, draftItem };
+    }
+    case 'resizing': {
+      const draftItem = getResizedItem(gesture.item, gesture.corner, drag);
+      const { width, length } = gesture.draftItem;
+      const isSameSize = draftItem.width === width && draftItem.length === length;
+      return isSameSize ? gesture : { ...gesture, draftItem };
+    }
     case 'movingVertex': {
       const draftVertex = snapVertex(addPoints(gesture.vertex, getDisplacement(drag)));
       const isUnmoved = getDistance(draftVertex, gesture.draftVertex) === 0;

@@ -5,36 +5,44 @@ import type { Footprint } from '~/lib/geometry/footprint';
 
 import { getItemDrawing, type DrawableItem } from '../util/itemDrawing';
 
-interface ItemShapeProps {
-  item: DrawableItem & Footprint;
+interface Appearance {
   opacity?: number;
   /** Draws only the item's base path, for an item that is a few pixels wide. */
   isSimplified?: boolean;
 }
 
+/** Takes no position, so moving or turning an item does not render its paths again. */
+const ItemPaths = memo(function ItemPaths({
+  opacity = 1,
+  isSimplified,
+  ...item
+}: DrawableItem & Appearance) {
+  const paths = getItemDrawing(item).slice(0, isSimplified ? 1 : undefined);
+  // Opacity is set on each path: on a group, Android allocates a bitmap the size of the canvas.
+  return paths.map((path, index) => (
+    <Path
+      // iOS keeps a node's dashes when `strokeDasharray` is removed, so the node is replaced.
+      key={`${index}-${path.strokeDasharray ? 'dashed' : 'solid'}`}
+      {...path}
+      fillOpacity={path.fillOpacity * opacity}
+      strokeOpacity={opacity}
+    />
+  ));
+});
+
 /** One item at true size, in plan metres. */
 export const ItemShape = memo(function ItemShape({
   item,
-  opacity = 1,
-  isSimplified,
-}: ItemShapeProps) {
-  const paths = getItemDrawing(item).slice(0, isSimplified ? 1 : undefined);
-  // Opacity is set on each path: on a group, Android allocates a bitmap the size of the canvas.
+  ...appearance
+}: Appearance & { item: DrawableItem & Footprint }) {
+  const { kind, variant, shape, width, length, color } = item;
   return (
     <G
       transform={`translate(${item.x} ${item.y}) rotate(${item.rotation})`}
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      {paths.map((path, index) => (
-        <Path
-          // iOS keeps a node's dashes when `strokeDasharray` is removed, so the node is replaced.
-          key={`${index}-${path.strokeDasharray ? 'dashed' : 'solid'}`}
-          {...path}
-          fillOpacity={path.fillOpacity * opacity}
-          strokeOpacity={opacity}
-        />
-      ))}
+      <ItemPaths {...{ kind, variant, shape, width, length, color }} {...appearance} />
     </G>
   );
 });

@@ -24,7 +24,7 @@ import {
 import { rankBadgeRadiusPx } from '../suggestion/previewLayers';
 import { usePreviewItems } from '../suggestion/SuggestionProvider';
 import { useReadingPin } from '../sun/useReadingPin';
-import { useWindMarker } from '../weather/useWindMarker';
+import { useWindMarker } from '../weather/WindMarkerProvider';
 import { ScreenSpace } from './ScreenSpace';
 
 /** The screen bounds of the sheet's edge, the controls, the markers and the selection. */

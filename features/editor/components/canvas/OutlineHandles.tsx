@@ -1,4 +1,5 @@
 import { Circle, Path } from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getDraftOutlineError, getOutlineError } from '~/features/plan';
 import {
@@ -26,8 +27,8 @@ const vertexRadiusPx = 8;
 /** The outline's edges, lengths and vertices in Outline mode, in screen pixels. */
 export function OutlineHandles() {
   const { colors } = useTheme();
-  const vertices = useEditorFrame((state) =>
-    isEditingOutline(state) ? getLiveVertices(state) : null,
+  const vertices = useEditorFrame(
+    useShallow((state) => (isEditingOutline(state) ? getLiveVertices(state) : null)),
   );
   const isClosed = useEditor((state) => isOutlineClosed(state.document));
   const viewport = useEditor((state) => state.viewport);

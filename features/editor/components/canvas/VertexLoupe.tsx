@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
 
 import {
   getPixelsPerMetre,
@@ -21,7 +22,7 @@ const magnification = 1.5;
 
 function Loupe({ vertex, viewport }: { vertex: Point; viewport: Viewport }) {
   const { colors } = useTheme();
-  const vertices = useEditorFrame(getLiveVertices);
+  const vertices = useEditorFrame(useShallow(getLiveVertices));
   const isClosed = useEditor((state) => isOutlineClosed(state.document));
   const visibleArea = useEditor((state) => state.visibleArea);
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { G } from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
 
 import { findOverlappingItems, isOutsideSite, type PlacedItem } from '~/features/plan';
 import { ClearanceLayer, ItemShape, WarningLayer } from '~/features/scene';
@@ -40,10 +41,12 @@ function Overlays({ centeredItem }: { centeredItem: PlacedItem }) {
     const item = getDraftItem(state);
     return item !== undefined && isOutsideSite(outline, item);
   });
-  const overlappedItems = useEditorFrame((state) => {
-    const item = getDraftItem(state);
-    return item ? findOverlappingItems(item, state.document.items) : [];
-  });
+  const overlappedItems = useEditorFrame(
+    useShallow((state) => {
+      const item = getDraftItem(state);
+      return item ? findOverlappingItems(item, state.document.items) : [];
+    }),
+  );
 
   const outsideItems = overlappedItems.filter((item) => isOutsideSite(outline, item));
   const getIds = (items: PlacedItem[], hasDraggedItem: boolean) =>

@@ -1,3 +1,5 @@
+import { useShallow } from 'zustand/react/shallow';
+
 import { getPlacementWarnings } from '~/features/plan';
 import {
   ClearanceLayer,
@@ -26,8 +28,10 @@ import { getDraggedItemId, getLiveVertices, isOutlineClosed } from '../../util/s
 const gridMarginM = 90;
 
 export function CanvasSite() {
-  const outline = useEditorFrame((state) =>
-    isOutlineClosed(state.document) ? getLiveVertices(state) : state.document.outline,
+  const outline = useEditorFrame(
+    useShallow((state) =>
+      isOutlineClosed(state.document) ? getLiveVertices(state) : state.document.outline,
+    ),
   );
   return <SiteLayer outline={outline} zoom={useZoom()} />;
 }

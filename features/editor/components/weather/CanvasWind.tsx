@@ -2,7 +2,7 @@ import { WindMarker, WindStreaks } from '~/features/scene';
 
 import { useEditor } from '../../hooks/useEditor';
 import { getPlanArea } from '../../util/viewportEdits';
-import { useWindMarker } from './useWindMarker';
+import { useWindMarker } from './WindMarkerProvider';
 
 export function CanvasWind() {
   const marker = useWindMarker();

@@ -1,3 +1,5 @@
+import { createContext, use, type ReactNode } from 'react';
+
 import { layOutWindMarker, toPlanBounds } from '~/features/scene';
 import { useSetting } from '~/features/settings';
 import { formatWind } from '~/features/weather';
@@ -27,8 +29,7 @@ function coversEditedItem(state: EditorState, pixelBounds: Bounds): boolean {
   return doBoundsOverlap(toPlanBounds(pixelBounds, state.viewport), getFootprintBounds(item));
 }
 
-/** The `WindMarker`'s props and the screen pixels that it covers, or null while it is hidden. */
-export function useWindMarker() {
+function useWindMarkerLayout() {
   const { t } = useTranslation();
   const windUnit = useSetting('windUnit');
   const wind = useEditor((state) => (hasWindMarker(state) ? state.wind : null));
@@ -45,4 +46,16 @@ export function useWindMarker() {
     coveredBounds.some((bounds) => coversEditedItem(state, bounds)),
   );
   return wind && !isCoveringItem ? { props: { wind, ...placement }, coveredBounds } : null;
+}
+
+const WindMarkerContext = createContext<ReturnType<typeof useWindMarkerLayout>>(null);
+
+/** Finds the marker's position once, for both the marker and the labels that avoid it. */
+export function WindMarkerProvider({ children }: { children: ReactNode }) {
+  return <WindMarkerContext value={useWindMarkerLayout()}>{children}</WindMarkerContext>;
+}
+
+/** The `WindMarker`'s props and the screen pixels that it covers, or null while it is hidden. */
+export function useWindMarker() {
+  return use(WindMarkerContext);
 }
