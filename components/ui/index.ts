@@ -5,6 +5,7 @@ export { BottomBar } from './BottomBar';
 export { Button, IconButton } from './Button';
 export { Card, cardClasses, CardTitle } from './Card';
 export { Chip } from './Chip';
+export { ChipRow } from './ChipRow';
 export { ConfirmProvider } from './ConfirmProvider';
 export { DateField } from './DateField';
 export { DeferredMount } from './DeferredMount';

@@ -37,7 +37,7 @@ function createTranslator(locale: Language): Translate {
   const textByKey = new Map<MessageKey, string>();
   return (key, parameters) => {
     if (parameters) return i18n.t(key, { ...parameters, locale });
-    const text = textByKey.get(key) ?? i18n.t(key, { locale });
+    const text: string = textByKey.get(key) ?? i18n.t(key, { locale });
     textByKey.set(key, text);
     return text;
   };

@@ -15,7 +15,7 @@ export interface EditorDocument {
 }
 
 /** The plan's fields that the editor only reads. */
-export type PlanDetails = Omit<Plan, 'outline' | 'wind' | 'sunOffsetMinutes'>;
+export type ReadOnlyPlanFields = Omit<Plan, 'outline' | 'wind' | 'sunOffsetMinutes'>;
 
 export type EditorMode = 'outline' | 'place' | 'select';
 
@@ -32,7 +32,7 @@ export interface Rejection {
 export type ItemChanges = Partial<Omit<PlacedItem, 'id' | 'planId' | 'z'>>;
 
 export interface EditorState {
-  details: PlanDetails;
+  details: ReadOnlyPlanFields;
   wind: PlanWind | undefined;
   sunOffsetMinutes: number | undefined;
 

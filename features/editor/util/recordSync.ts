@@ -2,7 +2,12 @@ import type { Plan, PlanRecord } from '~/features/plan/model/plan';
 import { unlinkGear } from '~/features/plan/util/planEdits';
 import type { Size } from '~/features/scene/util/viewport';
 
-import type { EditorDocument, EditorMode, EditorState, PlanDetails } from '../model/editorState';
+import type {
+  EditorDocument,
+  EditorMode,
+  EditorState,
+  ReadOnlyPlanFields,
+} from '../model/editorState';
 import { idleGesture } from '../model/gesture';
 import { areDocumentsEqual, showDocument } from './history';
 import { fitPlan } from './viewportEdits';
@@ -11,7 +16,7 @@ function getDocument({ plan, draftVertices, items }: PlanRecord): EditorDocument
   return { outline: plan.outline, draftVertices, items };
 }
 
-function getDetails(plan: Plan): PlanDetails {
+function getDetails(plan: Plan): ReadOnlyPlanFields {
   const { outline: _outline, wind: _wind, sunOffsetMinutes: _sunOffsetMinutes, ...details } = plan;
   return details;
 }

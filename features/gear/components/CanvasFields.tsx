@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FormNumberField, FormRowError } from '~/components/form';
 import {
   Card,
   CardTitle,
   Chip,
+  ChipRow,
   compactFontScale,
-  Field,
   SegmentedControl,
   Text,
 } from '~/components/ui';
@@ -26,24 +26,6 @@ import { getGearTemplate } from '../util/gearTemplate';
 
 /** Trees and living areas are not gear. */
 const gearKinds = ['tent', 'tarp', 'table', 'chair', 'car', 'custom'] as const;
-
-function ChipRow({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <Field label={label}>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={label}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-card"
-        contentContainerClassName="gap-2 px-card"
-      >
-        {children}
-      </ScrollView>
-    </Field>
-  );
-}
 
 interface CanvasFieldsProps {
   form: UseFormReturn<GearFormValues, unknown, GearFields>;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { G } from 'react-native-svg';
 
 import { DeferredMount } from '~/components/ui';
-import type { PlacedItem, PlacementWarnings } from '~/features/plan';
+import type { PlacedItem } from '~/features/plan';
 import { useSetting } from '~/features/settings';
 import type { SolarPosition } from '~/features/sun';
 import { formatWind, type Wind } from '~/features/weather';
@@ -40,7 +40,6 @@ import { NorthArrow } from './NorthArrow';
 import { ScaleBar } from './ScaleBar';
 import { SceneScaleContext, SceneSvg } from './SceneSvg';
 import { ShadowPath } from './ShadowPath';
-import { WarningLayer } from './WarningLayer';
 
 const minDetailSizePx = 8;
 
@@ -56,7 +55,6 @@ export interface PlanSceneProps {
   paddingPx?: number;
   solarPosition?: SolarPosition | null;
   wind?: Wind | null;
-  warnings?: PlacementWarnings;
   showGrid?: boolean;
   showLabels?: boolean;
   /** The north arrow and the scale bar. */
@@ -69,7 +67,7 @@ export interface PlanSceneProps {
 
 /** Draws a plan from its props and handles no input. */
 export function PlanScene(props: PlanSceneProps) {
-  const { outline, items, northBearing, size, solarPosition, wind, warnings, children } = props;
+  const { outline, items, northBearing, size, solarPosition, wind, children } = props;
   const { scale = 1, paddingPx = 12 } = props;
   const { t } = useTranslation();
   const windUnit = useSetting('windUnit');
@@ -125,7 +123,6 @@ export function PlanScene(props: PlanSceneProps) {
           <G transform={transform}>
             <ItemsLayer items={items} minDetailSizeM={minDetailSizePx / getPixelsPerMetre(zoom)} />
             <ShadowPath path={itemPath} />
-            {warnings && <WarningLayer items={items} warnings={warnings} zoom={zoom} />}
             {children}
             {props.showLabels && (
               <LabelLayer

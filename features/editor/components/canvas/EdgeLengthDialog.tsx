@@ -28,15 +28,15 @@ function EdgeLengthForm({
     defaultValues: { lengthM: String(initialLengthM) },
   });
 
-  function close() {
+  function closeDialog() {
     store.dispatch({ type: 'closeEdgeLengthDialog' });
   }
 
-  const submit = handleSubmit(({ lengthM }) => {
-    if (lengthM === initialLengthM) return close();
+  const submitLength = handleSubmit(({ lengthM }) => {
+    if (lengthM === initialLengthM) return closeDialog();
     const isAccepted = store.dispatch({ type: 'setEdgeLength', edgeIndex, lengthM });
     const { rejection } = store.getState();
-    if (isAccepted || !rejection) return close();
+    if (isAccepted || !rejection) return closeDialog();
     // The dialog covers the canvas's notice, so the reason moves to the field.
     store.dispatch({ type: 'dismissRejection' });
     setError('lengthM', { message: Object.values(describeRejection(rejection, t)).join('\n') });
@@ -45,9 +45,9 @@ function EdgeLengthForm({
   return (
     <FormDialog
       title={t('editor.edgeLength.title')}
-      onClose={close}
+      onClose={closeDialog}
       control={control}
-      onSubmit={submit}
+      onSubmit={submitLength}
     >
       <FormNumberField
         control={control}
@@ -55,7 +55,7 @@ function EdgeLengthForm({
         label={t('editor.edgeLength.label')}
         unit={t('common.units.metres')}
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submitLength}
       />
     </FormDialog>
   );

@@ -66,11 +66,11 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
     store.dispatch({ type: 'setVisibleSize', size });
   }, [canvasSize, contentSize, drawnHeightPx, heightPx, store]);
 
-  function expand() {
+  function expandSheet() {
     if (canExpand) setDetent(detent === 'minimized' ? 'regular' : 'expanded');
   }
 
-  function shrink() {
+  function shrinkSheet() {
     if (detent === 'expanded') setDetent('regular');
     else if (store.getState().overlaySheet) store.actions.closeSheet();
     else setDetent('minimized');
@@ -78,8 +78,8 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
 
   function handleDragEnd(travelPx: number) {
     drawnHeightPx.set(withSpring(heightPx, springConfig));
-    if (travelPx < -detentTravelPx) expand();
-    if (travelPx > detentTravelPx) shrink();
+    if (travelPx < -detentTravelPx) expandSheet();
+    if (travelPx > detentTravelPx) shrinkSheet();
   }
 
   const animatedStyle = useAnimatedStyle(() => ({ height: drawnHeightPx.get() + overhangPx }));
@@ -95,7 +95,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
         label={t(canExpand ? 'editor.sheet.expand' : 'editor.sheet.shrink')}
         heightPx={drawnHeightPx}
         maxHeightPx={expandedLimitPx}
-        onPress={canExpand ? expand : shrink}
+        onPress={canExpand ? expandSheet : shrinkSheet}
         onDragEnd={handleDragEnd}
       />
       <View

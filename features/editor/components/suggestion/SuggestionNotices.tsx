@@ -57,7 +57,7 @@ export function BlockerPrompt({ reason, item }: NoticeProps<Blocker>) {
   if (reason === 'noCoordinates') return <LocationPrompt />;
   if (reason === 'polarNight') return <PolarNotice kind="polarNight" />;
 
-  const remedies = {
+  const actionsByReason = {
     noOutline: {
       icon: PenLine,
       actionLabel: t('suggestion.actions.outline'),
@@ -76,7 +76,7 @@ export function BlockerPrompt({ reason, item }: NoticeProps<Blocker>) {
   };
   return (
     <SheetPrompt
-      {...remedies[reason]}
+      {...actionsByReason[reason]}
       title={t(`suggestion.notices.${reason}.title`, { name: item ? getItemName(item, t) : '' })}
       message={t(`suggestion.notices.${reason}.message`)}
     />

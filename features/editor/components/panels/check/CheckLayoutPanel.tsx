@@ -5,6 +5,7 @@ import { FlatList, View } from 'react-native';
 import { CardTitle, compactFontScale, IconButton, Text } from '~/components/ui';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
+import { getCoordinates } from '~/lib/coordinates';
 
 import { useEditor, useEditorActions, useEditorPlan, useItems } from '../../../hooks/useEditor';
 import { formatWarningCount } from '../../../util/itemDescriptions';
@@ -23,7 +24,7 @@ function CheckLimits() {
   const { t } = useTranslation();
   const plan = useEditorPlan();
   const notes = [
-    (plan.lat === null || plan.lon === null) && t('panels.check.needsLocation'),
+    !getCoordinates(plan) && t('panels.check.needsLocation'),
     !plan.wind && t('panels.check.needsWind'),
     t('panels.check.disclaimer'),
   ].filter(Boolean);

@@ -1,6 +1,4 @@
-import { ScrollView } from 'react-native';
-
-import { Chip, Field } from '~/components/ui';
+import { Chip, ChipRow } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
 import { itemShapes, type ItemTemplate } from '~/lib/items/itemKinds';
@@ -9,31 +7,6 @@ import { getKnownVariant } from '~/lib/items/itemPresets';
 import { getTemplatesOfKind } from '~/lib/items/itemTemplates';
 
 import { useEditorActions } from '../../../hooks/useEditor';
-
-interface Choice {
-  label: string;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function ChoiceRow({ label, choices }: { label: string; choices: readonly Choice[] }) {
-  return (
-    <Field label={label} className="gap-0">
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={label}
-        showsHorizontalScrollIndicator={false}
-        className="-mx-card"
-        contentContainerClassName="gap-2 px-card"
-      >
-        {choices.map((choice) => (
-          <Chip key={choice.label} {...choice} />
-        ))}
-      </ScrollView>
-    </Field>
-  );
-}
 
 /** The presets of the item's kind, and the shape of a custom item or a living area. */
 export function TypePicker({ item }: { item: PlacedItem }) {
@@ -53,24 +26,28 @@ export function TypePicker({ item }: { item: PlacedItem }) {
   return (
     <>
       {templates.length > 1 && (
-        <ChoiceRow
-          label={t('panels.inspector.type')}
-          choices={templates.map((template) => ({
-            label: getItemTypeName(template, t),
-            isSelected: template.variant === currentVariant,
-            onPress: () => applyTemplate(template),
-          }))}
-        />
+        <ChipRow label={t('panels.inspector.type')}>
+          {templates.map((template) => (
+            <Chip
+              key={template.variant ?? template.kind}
+              label={getItemTypeName(template, t)}
+              isSelected={template.variant === currentVariant}
+              onPress={() => applyTemplate(template)}
+            />
+          ))}
+        </ChipRow>
       )}
       {hasShapeChoice && (
-        <ChoiceRow
-          label={t('panels.inspector.shape')}
-          choices={itemShapes.map((shape) => ({
-            label: t(`items.shapes.${shape}`),
-            isSelected: shape === item.shape,
-            onPress: () => updateItem(item.id, { shape }),
-          }))}
-        />
+        <ChipRow label={t('panels.inspector.shape')}>
+          {itemShapes.map((shape) => (
+            <Chip
+              key={shape}
+              label={t(`items.shapes.${shape}`)}
+              isSelected={shape === item.shape}
+              onPress={() => updateItem(item.id, { shape })}
+            />
+          ))}
+        </ChipRow>
       )}
     </>
   );
