@@ -143,6 +143,16 @@ it('warns about an overlap before the finger lifts', async () => {
   expect(getCanvasTexts()).toContain('Overlaps another item');
 });
 
+it('withdraws an overlap warning when the drag moves on', async () => {
+  await openEditor({ items: [tent, buildItem({ x: 8, y: 4 })] });
+  await fingers.down(toCanvasPixels(tent));
+  await fingers.move(toCanvasPixels({ x: 6, y: 4 }));
+
+  await fingers.move(toCanvasPixels({ x: 4, y: 4 }));
+
+  expect(getCanvasTexts()).not.toContain('Overlaps another item');
+});
+
 describe('in Outline mode', () => {
   async function openOutline(overrides) {
     const services = await openEditor(overrides);

@@ -162,6 +162,17 @@ describe('rotating', () => {
 
     expect(editor.items[0].rotation).toBe(90);
   });
+
+  it('changes nothing while the finger stays within one snap step', () => {
+    const editor = createEditorWithSelectedTent();
+    editor.press(getRotateHandleStem(editor.items[0], 40).end);
+    editor.move({ x: 10, y: 0 });
+    const { state } = editor;
+
+    editor.move({ x: 10.1, y: 0 });
+
+    expect(editor.state).toBe(state);
+  });
 });
 
 describe('resizing', () => {
