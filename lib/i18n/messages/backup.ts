@@ -111,7 +111,7 @@ export const backup = defineMessages({
     status: {
       ready: { title: '可以匯入了', message: '已儲存的資料不會被覆蓋或刪除。' },
       stopped: { title: '已停止匯入', message: '點「繼續」就會補上還沒匯入的部分。' },
-      failed: { title: '匯入沒有完成', message: '請清出儲存空間再繼續，資料不會重複。' },
+      failed: { title: '匯入沒有完成', message: '請清出空間再繼續，資料不會重複。' },
       upToDate: { title: '沒有新的資料', message: '這份備份的內容都已經在手機上了。' },
       done: { title: '匯入完成', message: '備份的內容都在這支手機上了。' },
     },

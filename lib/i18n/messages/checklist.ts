@@ -60,7 +60,7 @@ export const checklist = defineMessages({
     filters: { all: '全部', unpacked: '還沒打包' },
     empty: {
       title: '清單還是空的',
-      message: '從你的裝備建立清單，再加上只有這趟要帶的東西。',
+      message: '從裝備建立清單，再加上這趟的東西。',
     },
     picker: {
       title: '這趟要帶哪些？',
@@ -82,7 +82,7 @@ export const checklist = defineMessages({
     reset: {
       action: '重設',
       title: '要重設清單嗎？',
-      message: '所有勾選都會清除，項目會留在清單上。',
+      message: '會清除所有勾選，項目會保留。',
       confirm: '清除勾選',
     },
     delete: {

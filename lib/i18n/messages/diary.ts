@@ -79,7 +79,7 @@ export const diary = defineMessages({
     },
     noMatch: {
       title: '找不到符合的日記',
-      message: '換個營地名稱、配置圖名稱或心得裡的字詞試試。',
+      message: '換個營地、配置圖或心得裡的字試試。',
       action: '清除搜尋',
     },
     missing: { title: '找不到這筆資料', message: '它已經被刪除了。' },
@@ -130,7 +130,7 @@ export const diary = defineMessages({
     },
     reuse: {
       action: '沿用配置',
-      message: '這次哪天出發？日照和陰影會隨日期改變。',
+      message: '這次哪天出發？日照會隨日期改變。',
       confirm: '建立配置圖',
     },
     returnVisit: '你在%{date}來過',

@@ -121,7 +121,7 @@ export const gear = defineMessages({
     starter: {
       open: '從常見裝備挑選',
       title: '常見裝備',
-      message: '點選你有的裝備。尺寸是常見規格，之後都可以修改。',
+      message: '點選你有的裝備。尺寸是常見規格，之後可修改。',
       allOwned: '這些常見裝備你都有了。',
       pickSome: '請挑選裝備',
       add: { one: '加入 1 項', other: '加入 %{count} 項' },

@@ -140,7 +140,7 @@ export const plans = defineMessages({
     },
     location: {
       title: '位置',
-      purpose: '用來計算日照和查詢天氣，也可以之後再填。',
+      purpose: '用來算日照、查天氣，可以之後再填。',
       useCurrent: '使用目前位置',
       text: '地圖連結或座標',
       textPlaceholder: '在這裡貼上或輸入',
