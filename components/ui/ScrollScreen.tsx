@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenFooter, StackScreen, type StackScreenProps } from './Screen';
+import { prominentFontScale } from './Text';
 
-/** Room under a focused field for its error message. */
+/** Room under a focused field for two lines of its error message, at a font scale of 1. */
 const fieldClearancePx = 44;
 
 /** A stack screen of scrolling cards. The footer and the focused field stay above the keyboard. */
@@ -15,11 +16,12 @@ export function ScrollScreen({
   ...screenProps
 }: StackScreenProps & { footer?: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const errorScale = Math.min(useWindowDimensions().fontScale, prominentFontScale);
   const [footerHeightPx, setFooterHeightPx] = useState(insets.bottom);
   return (
     <StackScreen {...screenProps}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeightPx - insets.bottom + fieldClearancePx}
+        bottomOffset={footerHeightPx - insets.bottom + fieldClearancePx * errorScale}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}

@@ -30,9 +30,10 @@ async function saveScreenshot(page, basePath) {
   else await rm(`${basePath}.txt`, { force: true });
 }
 
-/** Runs in the page. Outside a dialog, a phone keeps 44 px under the field for its error. */
+/** Runs in the page. Outside a dialog, `ScrollScreen` keeps room under a field for its error. */
 function scrollAboveKeyboard(field) {
-  if (!field.closest('[role=dialog]')) field.style.scrollMarginBottom = '44px';
+  const clearancePx = 44 * Math.min(window.fontScale, 1.5);
+  if (!field.closest('[role=dialog]')) field.style.scrollMarginBottom = `${clearancePx}px`;
   field.scrollIntoView({ block: 'nearest' });
 }
 
