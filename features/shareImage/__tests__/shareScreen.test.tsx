@@ -42,6 +42,18 @@ it('remembers a toggle after a restart', async () => {
   expect(await screen.findByRole('switch', { name: 'Legend' })).not.toBeChecked();
 });
 
+it('says that the plan file includes the coordinates', async () => {
+  await openShare();
+
+  expect(screen.getByText(/includes the site’s coordinates/)).toBeOnTheScreen();
+});
+
+it('mentions no coordinates for a plan without a location', async () => {
+  await openShare({ lat: null, lon: null });
+
+  expect(screen.queryByText(/includes the site’s coordinates/)).toBeNull();
+});
+
 it('says why the wind toggle is unavailable for a plan without a wind', async () => {
   await openShare({ wind: undefined });
 

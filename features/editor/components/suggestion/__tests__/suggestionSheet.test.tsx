@@ -137,4 +137,12 @@ describe('Aim the tarp', () => {
 
     expect(screen.getByText('No living area to shade')).toBeOnTheScreen();
   });
+
+  it('leads to the palette when there is no living area', async () => {
+    await openSuggestions([tarp], {}, aimLabel);
+
+    await press('Place items');
+
+    expect(screen.getByRole('radio', { name: 'Place' })).toBeChecked();
+  });
 });
