@@ -40,13 +40,17 @@ function scaleText(fontScale) {
 /** Waits until the page has not changed for a few frames. One that never rests gets a timeout. */
 export function waitUntilSettled(page) {
   return page.evaluate(async () => {
-    const minQuietFrameCount = 10;
-    const deadlineMs = performance.now() + 3000;
+    const minQuietFrameCount = 6;
+    // A loading state must be captured before it ends.
+    const timeoutMs = document.querySelector('[role=progressbar]') ? 1000 : 8000;
+    const deadlineMs = performance.now() + timeoutMs;
     let quietFrameCount = 0;
     const observer = new MutationObserver(() => (quietFrameCount = 0));
     observer.observe(document.body, { attributes: true, childList: true, subtree: true });
     while (quietFrameCount++ < minQuietFrameCount && performance.now() < deadlineMs) {
       await new Promise(requestAnimationFrame);
+      // A background render changes nothing until it ends, but it leaves no idle time.
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
     }
     observer.disconnect();
   });
