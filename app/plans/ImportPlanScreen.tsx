@@ -3,7 +3,17 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Button, Card, DateField, Notice, ScrollScreen, StackScreen, Text } from '~/components/ui';
+import {
+  Button,
+  Card,
+  DateField,
+  EmptyState,
+  IconBadge,
+  Notice,
+  ScrollScreen,
+  StackScreen,
+  Text,
+} from '~/components/ui';
 import type { Plan, PlanWithItems } from '~/features/plan';
 import {
   describePlanFileRefusal,
@@ -85,7 +95,12 @@ export function ImportPlanScreen({ navigation, route }: StackRouteProps<'ImportP
       {result ? (
         <RefusedFile expectedKind="plan" {...describePlanFileRefusal(result, t)} />
       ) : (
-        <ActivityIndicator size="large" color={colors.primary} className="flex-1" />
+        <EmptyState
+          illustration={<IconBadge icon={Download} isLarge />}
+          title={t('backup.import.checking')}
+        >
+          <ActivityIndicator color={colors.primary} />
+        </EmptyState>
       )}
     </StackScreen>
   );
