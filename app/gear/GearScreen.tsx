@@ -3,7 +3,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import { Button, EmptyState, Fab, IconButton, TabScreen } from '~/components/ui';
+import { Button, EmptyState, IconButton, TabScreen } from '~/components/ui';
 import { GearList, StarterSetDialog, useGearLibrary, useUndoableDeletion } from '~/features/gear';
 import { ItemPreview, SceneIllustration } from '~/features/scene';
 import { useDatabase } from '~/hooks/useDatabase';
@@ -39,15 +39,13 @@ export function GearScreen() {
       }
     >
       {hasGear ? (
-        <>
-          <GearList
-            gearItems={gearItems}
-            renderIcon={(template, sizePx) => <ItemPreview template={template} sizePx={sizePx} />}
-            onEdit={({ id }) => navigation.navigate('GearForm', { gearId: id })}
-            onDelete={requestDeletion}
-          />
-          <Fab label={t('gear.add')} onPress={addGear} />
-        </>
+        <GearList
+          gearItems={gearItems}
+          renderIcon={(template, sizePx) => <ItemPreview template={template} sizePx={sizePx} />}
+          onAdd={addGear}
+          onEdit={({ id }) => navigation.navigate('GearForm', { gearId: id })}
+          onDelete={requestDeletion}
+        />
       ) : (
         <EmptyState
           illustration={<SceneIllustration subject="gear" />}

@@ -1,10 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ActionMenu, Button, EmptyState, IconBadge, SearchField } from '~/components/ui';
+import { ActionMenu, Button, EmptyState, Fab, IconBadge, SearchField } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { matchesSearch } from '~/lib/text';
 
@@ -15,13 +16,14 @@ import { GearRow, type RenderGearIcon } from './GearRow';
 interface GearListProps {
   gearItems: readonly GearItem[];
   renderIcon: RenderGearIcon;
+  onAdd: () => void;
   onEdit: (gearItem: GearItem) => void;
   onDelete: (gearItem: GearItem) => void;
 }
 
 const fabClearancePx = 84;
 
-export function GearList({ gearItems, renderIcon, onEdit, onDelete }: GearListProps) {
+export function GearList({ gearItems, renderIcon, onAdd, onEdit, onDelete }: GearListProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [menuItem, setMenuItem] = useState<GearItem | null>(null);
@@ -39,8 +41,8 @@ export function GearList({ gearItems, renderIcon, onEdit, onDelete }: GearListPr
           illustration={<IconBadge icon={SearchX} isLarge />}
           title={t('gear.noMatches.title')}
           message={t('gear.noMatches.message')}
-          isUnderFab
         >
+          <Button label={t('gear.add')} icon={Plus} onPress={onAdd} />
           <Button
             label={t('gear.noMatches.action')}
             variant="secondary"
@@ -62,6 +64,7 @@ export function GearList({ gearItems, renderIcon, onEdit, onDelete }: GearListPr
           )}
         />
       )}
+      {matchingItems.length > 0 && <Fab label={t('gear.add')} onPress={onAdd} />}
       {menuItem && (
         <ActionMenu
           title={menuItem.name}
