@@ -9,7 +9,7 @@ const optionsSchema = z.object({
   now: z.coerce.date().optional(),
   weather: z.enum(fakeWeatherModes).default('normal'),
   offline: z.stringbool().default(false),
-  location: z.enum(['denied', 'timeout', 'unavailable']).optional(),
+  location: z.enum(['denied', 'stalled', 'timeout', 'unavailable']).optional(),
   photos: z.literal('denied').optional(),
   /** `full` rejects every write; `unreadable` rejects the first load. */
   storage: z.enum(['full', 'unreadable']).optional(),

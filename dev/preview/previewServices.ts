@@ -47,6 +47,16 @@ function createStorage(fault: PreviewOptions['storage']): KeyValueStorage {
   };
 }
 
+function createLocation(fault: PreviewOptions['location']): Services['location'] {
+  if (fault === 'stalled') {
+    const neverSettle = () => new Promise<never>(() => {});
+    return { getCurrentCoordinates: neverSettle, getTrueHeading: neverSettle };
+  }
+  const location = createFakeLocation();
+  location.error = fault === 'denied' ? 'permissionDenied' : (fault ?? null);
+  return location;
+}
+
 function createNetworkServices(options: PreviewOptions, getNow: () => Date) {
   const { services, connect, disconnect } = createFakeNetwork(getNow);
   if (options.offline) disconnect();
@@ -70,14 +80,11 @@ export async function createPreviewServices(): Promise<Services> {
     await installData(storageServices, options.data === 'empty' ? null : data);
   }
 
-  const location = createFakeLocation();
-  location.error = options.location === 'denied' ? 'permissionDenied' : (options.location ?? null);
-
   return {
     ...createPreviewFileServices(launchFileText),
     ...createNetworkServices(options, getNow),
     keyValueStorage: createStorage(options.storage),
-    location,
+    location: createLocation(options.location),
     DatePicker: CalendarDatePicker,
     photoPicker: createPreviewPhotoPicker(options.photos === 'denied'),
     photoFiles,

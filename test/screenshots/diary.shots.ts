@@ -1,4 +1,5 @@
 import { buildDiaryEntry, buildItem, buildPlan, buildPlanRecord } from '../builders';
+import { pickFiles } from '../e2e/files';
 import { pickPhotos } from '../e2e/photos';
 import { fillField, openApp, tap } from '../e2e/preview';
 import { longNames } from './longText';
@@ -67,4 +68,22 @@ defineScenario('diary with long text', async ({ page, t, language, capture }) =>
   await capture('diary-list-long-text');
   await openFirstEntry(page);
   await capture('diary-entry-long-text');
+});
+
+defineScenario('photos that fail', async ({ page, t, capture }) => {
+  await openApp(page, { data: { diary: [buildDiaryEntry()] } });
+  await tap(page, t('common.tabs.diary'), 'tab');
+  await openFirstEntry(page);
+  await tap(page, t('common.edit'));
+  const textFile = { name: 'photo.png', mimeType: 'image/png', buffer: Buffer.from('text') };
+  await pickFiles(page, t('diary.photos.add'), [textFile]);
+  await page.getByText(t('diary.photos.pickFailed')).scrollIntoViewIfNeeded();
+  await capture('diary-form-photo-unreadable');
+
+  await page.evaluate(() => {
+    FileSystemFileHandle.prototype.createWritable = () => Promise.reject(new Error('Disk full'));
+  });
+  await pickPhotos(page, t('diary.photos.add'), 1);
+  await page.getByText(t('diary.photos.writeFailed')).scrollIntoViewIfNeeded();
+  await capture('diary-form-photo-disk-full');
 });

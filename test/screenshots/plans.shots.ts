@@ -91,3 +91,13 @@ defineScenario('return visit', async ({ page, t, capture }) => {
   await scrollTo(page, t('plans.location.title'));
   await capture('plan-form-return-visit');
 });
+
+defineScenario('slow location', async ({ page, t, capture }) => {
+  for (const location of ['stalled', 'timeout']) {
+    await openApp(page, { data: {}, query: { location } });
+    await tap(page, t('plans.create'));
+    await tap(page, t('plans.location.useCurrent'));
+    await scrollTo(page, t('plans.location.title'));
+    await capture(`plan-form-location-${location}`);
+  }
+});
