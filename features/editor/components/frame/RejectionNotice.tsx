@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
-import { Notice } from '~/components/ui';
+import { Notice, prominentFontScale } from '~/components/ui';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -40,6 +40,7 @@ export function RejectionNotice() {
         <Notice
           icon={CircleAlert}
           tone="destructive"
+          maxFontSizeMultiplier={prominentFontScale}
           isSilent
           {...describeRejection(rejection, t)}
         />
