@@ -1,6 +1,7 @@
+import { maxItemCount } from '~/features/plan/model/placedItem';
 import { itemPresets } from '~/lib/items/itemPresets';
 
-import { buildItem, buildPlanRecord } from '../builders';
+import { buildItem, buildPlanRecord, buildRectangle } from '../builders';
 import { createCanvasDriver, openPlan } from '../e2e/canvas';
 import { fillField, openApp, tap } from '../e2e/preview';
 import { defineScenario } from './scenario';
@@ -100,4 +101,16 @@ defineScenario('canvas: longest text', async ({ page, t, language, capture }) =>
 
   await tap(page, t('editor.toolbar.sun'));
   await capture('canvas-long-sun');
+});
+
+defineScenario('canvas: a full plan', async ({ page, t, capture }) => {
+  const items = Array.from({ length: maxItemCount }, (_, index) =>
+    buildItem({ kind: 'chair', x: 1 + (index % 25), y: 1 + Math.floor(index / 25) }),
+  );
+  const plans = [buildPlanRecord({ outline: buildRectangle(26, 21), items })];
+  await openApp(page, { data: { plans } });
+  await openPlan(page);
+  await tap(page, t('editor.modes.place'), 'radio');
+  await tap(page, t('items.kinds.tent'));
+  await capture('canvas-plan-full');
 });

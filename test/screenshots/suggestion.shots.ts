@@ -45,6 +45,9 @@ const states = {
   '09-nothing-fits': { items: [buildItem({ x: 1, y: 3 })], outline: buildRectangle(2, 6) },
   '10-no-coordinates': { items: [buildItem()], lat: null, lon: null },
   '11-no-living-area': { items: [buildItem({ kind: 'tarp' })] },
+  '12-no-outline': { items: [buildItem()], outline: [] },
+  '13-polar-night': { items: [buildItem()], lat: -80 },
+  '14-no-shadow': { items: [tarpItems[0], { ...tarpItems[1], castsShadow: false }] },
 };
 
 for (const [name, overrides] of Object.entries(states)) {
