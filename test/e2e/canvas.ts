@@ -1,5 +1,5 @@
 import { expect } from './preview';
-import { createTouchscreen } from './touch';
+import { createTouchscreen, waitForIdle } from './touch';
 
 /** Opens the plan with this name from the Plans list. */
 export async function openPlan(page, name = 'Midsummer') {
@@ -25,6 +25,8 @@ export async function createCanvasDriver(page) {
     await expect
       .poll(
         async () => {
+          // A refit follows the sheet, which mounts in the background.
+          await waitForIdle(page);
           views.push(JSON.stringify(await readView()));
           return views.length >= 3 && new Set(views.slice(-3)).size === 1;
         },

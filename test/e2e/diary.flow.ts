@@ -32,6 +32,8 @@ test('a trip goes from a new plan into the diary and is reused on a return visit
   await tap(page, 'Diary', 'tab');
   await page.getByRole('button', { name: /^Queenstown,.*2 photos/ }).tap();
   await tap(page, 'Photo 1 of 2');
+  await expect(page.getByTestId('zoomable-photo').first()).toBeVisible();
+  await waitForIdle(page);
   await touchscreen.drag({ x: 340, y: 420 }, { x: 40, y: 420 });
   await expect(page.getByText('2 / 2')).toBeVisible();
   await expect(page.getByText('Photo not found')).toHaveCount(0);
