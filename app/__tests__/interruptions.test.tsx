@@ -68,15 +68,16 @@ it('asks before an imported backup closes a form with typed text', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-it('offers no canvas for a plan that was deleted while its editor was covered', async () => {
+it('keeps a plan whose deletion was not yet confirmed when a file arrived', async () => {
   const services = await openEditor();
   await press('More actions');
   await press('Delete');
+
   await receiveFile(services, planFileText);
+  await screen.findByRole('button', { name: 'Import' });
 
-  await press('Delete');
-
-  expect(await screen.findByText('This plan was deleted')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
+  expect(await readStoredRecords(services, planRecordType)).toHaveLength(1);
 });
 
 it('previews a plan file that is picked in Settings', async () => {
