@@ -55,7 +55,12 @@ export async function getRestingCenter(locator, restDurationMs = 600) {
   }
 }
 
-/** Resolves once the page has run its pending renders. */
+/** Resolves once the page has run its pending renders. Chromium can withhold an idle period. */
 export function waitForIdle(page) {
-  return page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
+  return page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(() => resolve(), { timeout: 2000 })),
+      ),
+  );
 }
