@@ -62,14 +62,12 @@ function MarkerShape({ arrowAngleDeg, color, glyph }: MarkerShapeProps) {
 
 function useSunLabel(azimuthDeg: number): string {
   const { t } = useTranslation();
-  const compassBearingDeg = Math.round(azimuthDeg / 45) * 45;
+  const sunDirection = formatCompassPoint(azimuthDeg, t);
+  const shadowDirection = formatCompassPoint(azimuthDeg + 180, t);
+  // During Play the azimuth changes on every frame, but its compass point rarely does.
   return useMemo(
-    () =>
-      t('scene.sunMarker', {
-        sunDirection: formatCompassPoint(compassBearingDeg, t),
-        shadowDirection: formatCompassPoint(compassBearingDeg + 180, t),
-      }),
-    [compassBearingDeg, t],
+    () => t('scene.sunMarker', { sunDirection, shadowDirection }),
+    [sunDirection, shadowDirection, t],
   );
 }
 
