@@ -1,24 +1,20 @@
 import { useState } from 'react';
 
-import { StackScreen } from '~/components/ui';
 import { Editor } from '~/features/editor';
 import { planRecordType } from '~/features/plan';
-import { useCollection, useRecordSelector } from '~/hooks/useDatabase';
-import { useTranslation } from '~/hooks/useTranslation';
+import { useCollection } from '~/hooks/useDatabase';
 
 import type { StackRouteProps } from '../navigation/routes';
 import { PlanMenu } from './PlanMenu';
 
 function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
   const { planId } = route.params;
-  const { t } = useTranslation();
   const plans = useCollection(planRecordType);
   // Not a subscription: an autosave must not re-render the screen.
   const [initialRecord] = useState(() => plans.get(planId));
-  const isDeleted = useRecordSelector(planRecordType, (records) => !records.has(planId));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  if (!initialRecord || isDeleted) return <StackScreen title={t('editor.planDeleted')} />;
+  if (!initialRecord) throw new Error(`No plan has planId ${planId}`);
   return (
     <>
       <Editor

@@ -19,11 +19,11 @@ export const editor = defineMessages({
       planFull: 'This plan is full',
       tooManyItems: 'It holds up to %{max} items. Delete one to add another.',
     },
-    planDeleted: 'This plan was deleted',
   },
   'zh-TW': {
     canvas: '配置圖畫布',
-    canvasHint: '不用拖曳也能選取和移動物件：先選「選取」，再開啟「檢查配置」。',
+    canvasHint:
+      '不用拖曳也能選取和移動物件：先選「選取」，再開啟「檢查配置」。要調整營位形狀：先選「範圍」，畫出長方形，再選「列出頂點」。',
     redo: '重做',
     fit: '顯示整張配置圖',
     modes: { label: '模式', outline: '範圍', place: '擺放', select: '選取' },
