@@ -8,6 +8,7 @@ export { getPlanSun, getSliderSteps, toSunOffsetMinutes, toSunTime } from './uti
 export { formatSunMinutes } from './util/readout';
 export { getShadeBands } from './util/shadeBands';
 export { computeShadeMap, getSunMinutesAt, type ShadeMap } from './util/shadeMap';
+export { formatShadeSummary } from './util/shadeSummary';
 export { getSunlight } from './util/shadows';
 export { getSolarPosition, type SolarPosition } from './util/solarPosition';
 export { createSunDay, type SunDay } from './util/sunDay';

@@ -5,7 +5,13 @@ import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 
 import { Button, CardTitle, Icon, ProgressBar, Text } from '~/components/ui';
-import { formatSunMinutes, getDaylight, PolarNotice, ShadeLegend } from '~/features/sun';
+import {
+  formatShadeSummary,
+  formatSunMinutes,
+  getDaylight,
+  PolarNotice,
+  ShadeLegend,
+} from '~/features/sun';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
@@ -21,14 +27,18 @@ import { useSunSite } from './useSunSite';
 /** One row for the progress, the hint or the tapped value, so the sheet keeps its height. */
 function ShadeMapStatus() {
   const { t } = useTranslation();
-  const { progress } = useShadeMap();
+  const { progress, result: shadeMap } = useShadeMap();
+  const { outline } = useEditor((state) => state.document);
   const reading = useSunReading();
   const sunMinutes = reading?.sunMinutes ?? null;
   const text =
     sunMinutes === null
       ? t(reading ? 'sun.shadeMap.outsideSite' : 'sun.shadeMap.hint')
       : t('sun.shadeMap.reading', { value: formatSunMinutes(sunMinutes, t) });
-  useAnnouncement([progress === null ? text : undefined]);
+  const summary = shadeMap ? formatShadeSummary(shadeMap, outline, t) : undefined;
+  // A screen reader gets the summary in place of the hint to tap.
+  const spokenText = reading ? text : summary;
+  useAnnouncement([progress === null ? spokenText : undefined]);
 
   if (progress !== null) {
     return (
@@ -47,7 +57,12 @@ function ShadeMapStatus() {
   return (
     <View className="flex-row items-center gap-2">
       <Icon icon={Pointer} size={15} color={color} />
-      <Text variant="secondary" color={color} className="flex-1 font-semibold">
+      <Text
+        variant="secondary"
+        color={color}
+        aria-label={spokenText}
+        className="flex-1 font-semibold"
+      >
         {text}
       </Text>
     </View>

@@ -30,6 +30,12 @@ it('reads the hours of sun at a tapped spot, in the sheet and on the canvas', as
   expect(getCanvasTexts()).toContain('6 h 50 min of sun');
 });
 
+it('gives a screen reader a summary in place of the hint to tap', async () => {
+  await openShadeMap();
+
+  expect(screen.getByText(/^Tap the pitch/)).toHaveAccessibleName(/shadiest first\. Right: /);
+});
+
 it('reads less sun west of a tree in the morning', async () => {
   await openShadeMap();
   await tapCanvas(westOfTree);
