@@ -29,6 +29,11 @@ defineScenario('Outline and Place sheets', async ({ page, t, capture }) => {
   await capture('panels-outline-closed');
   await canvas.tap({ x: 10, y: 0 });
   await capture('panels-outline-corner');
+  await tap(page, t('panels.outline.listCorners'));
+  await tap(page, t('panels.outline.addCorner'));
+  await tap(page, t('panels.check.move.right'));
+  await capture('panels-outline-corner-list');
+  await tap(page, t('common.close'));
 
   await tap(page, t('common.done'));
   await capture('panels-place-items');

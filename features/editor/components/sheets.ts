@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Sheet } from '../model/editorState';
-import { CheckLayoutPanel, OutlinePanel, PlacePanel, SelectPanel } from './panels';
+import { CheckLayoutPanel, OutlinePanel, PlacePanel, SelectPanel, VertexList } from './panels';
 import { SuggestionSheet } from './suggestion/SuggestionSheet';
 import { ShadeMapSheet } from './sun/ShadeMapSheet';
 import { SunSheet } from './sun/SunSheet';
@@ -10,6 +10,7 @@ import { WeatherSheet } from './weather/WeatherSheet';
 /** The content of each sheet. The frame around it is `DockedSheet`. */
 export const sheetComponents: Record<Sheet, ComponentType> = {
   outline: OutlinePanel,
+  vertexList: VertexList,
   place: PlacePanel,
   select: SelectPanel,
   checkLayout: CheckLayoutPanel,

@@ -22,6 +22,8 @@ export type EditorAction =
   | { type: 'clearOutline' }
   | { type: 'closeOutline' }
   | { type: 'setEdgeLength'; edgeIndex: number; lengthM: number }
+  | { type: 'moveVertex'; vertexIndex: number; point: Point }
+  | { type: 'splitEdge'; edgeIndex: number }
   | { type: 'deleteVertex'; vertexIndex: number }
   | { type: 'undo' }
   | { type: 'redo' }
@@ -40,6 +42,7 @@ export type EditorAction =
   | { type: 'setMode'; mode: EditorMode }
   | { type: 'setOverlaySheet'; sheet: OverlaySheet | null }
   | { type: 'selectItem'; itemId: string | null }
+  | { type: 'selectVertex'; vertexIndex: number }
   | { type: 'setRotationSnapped'; isSnapped: boolean }
   | { type: 'setDayPeriod'; dayPeriod: DayPeriod }
   | { type: 'setSweepTime'; sweepTimeMs: number | null }

@@ -20,7 +20,8 @@ export type ReadOnlyPlanFields = Omit<Plan, 'outline' | 'wind' | 'sunOffsetMinut
 export type EditorMode = 'outline' | 'place' | 'select';
 
 /** A sheet that replaces the mode's own sheet until it is closed. */
-export type OverlaySheet = 'sun' | 'shadeMap' | 'suggestion' | 'weather' | 'checkLayout';
+export type OverlaySheet =
+  'sun' | 'shadeMap' | 'suggestion' | 'weather' | 'checkLayout' | 'vertexList';
 
 export type Sheet = EditorMode | OverlaySheet;
 

@@ -30,6 +30,9 @@ function createActions(dispatch: Dispatch, generateId: () => string) {
     setOutline: (vertices: Point[]) => dispatch({ type: 'setOutline', vertices }),
     clearOutline: () => dispatch({ type: 'clearOutline' }),
     closeOutline: () => dispatch({ type: 'closeOutline' }),
+    moveVertex: (vertexIndex: number, point: Point) =>
+      dispatch({ type: 'moveVertex', vertexIndex, point }),
+    splitEdge: (edgeIndex: number) => dispatch({ type: 'splitEdge', edgeIndex }),
     deleteVertex: (vertexIndex: number) => dispatch({ type: 'deleteVertex', vertexIndex }),
 
     setWind: (wind: PlanWind | undefined) => dispatch({ type: 'setWind', wind }),
@@ -40,6 +43,7 @@ function createActions(dispatch: Dispatch, generateId: () => string) {
     openSheet: (sheet: OverlaySheet) => dispatch({ type: 'setOverlaySheet', sheet }),
     closeSheet: () => dispatch({ type: 'setOverlaySheet', sheet: null }),
     selectItem: (itemId: string | null) => dispatch({ type: 'selectItem', itemId }),
+    selectVertex: (vertexIndex: number) => dispatch({ type: 'selectVertex', vertexIndex }),
     setDayPeriod: (dayPeriod: DayPeriod) => dispatch({ type: 'setDayPeriod', dayPeriod }),
     setSweepTime: (sweepTimeMs: number | null) => dispatch({ type: 'setSweepTime', sweepTimeMs }),
     setRotationSnapped: (isSnapped: boolean) => dispatch({ type: 'setRotationSnapped', isSnapped }),

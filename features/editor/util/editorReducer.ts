@@ -1,6 +1,13 @@
 import { maxItemCount } from '~/features/plan/model/placedItem';
 import { maxSunOffsetMinutes } from '~/features/plan/model/plan';
-import { closeOutline, deleteVertex, setEdgeLength } from '~/features/plan/util/outlineEdits';
+import {
+  closeOutline,
+  deleteVertex,
+  insertVertex,
+  moveVertex,
+  setEdgeLength,
+} from '~/features/plan/util/outlineEdits';
+import { getMidpoint } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
 import type { EditorAction, Layout } from '../model/editorAction';
@@ -16,7 +23,7 @@ import {
   updateItems,
 } from './itemEdits';
 import { syncRecord, unlinkDeletedGear } from './recordSync';
-import { findItem, getVertices, isOutlineClosed } from './selectors';
+import { findItem, getOutlineEdges, getVertices, isOutlineClosed } from './selectors';
 import { commitVertices } from './vertexEdits';
 import { fitPlan, hasModeControl, revealSelection, setVisibleSize } from './viewportEdits';
 
@@ -33,9 +40,9 @@ function fitIfEdited(state: EditorState, editedState: EditorState): EditorState 
   return editedState.document === state.document ? editedState : fitPlan(editedState);
 }
 
-function keepOutlineFitted(state: EditorState, restoredState: EditorState): EditorState {
-  const hasOtherVertices = getVertices(restoredState.document) !== getVertices(state.document);
-  return state.isFitted && hasOtherVertices ? fitPlan(restoredState) : restoredState;
+function keepOutlineFitted(state: EditorState, nextState: EditorState): EditorState {
+  const hasOtherVertices = getVertices(nextState.document) !== getVertices(state.document);
+  return state.isFitted && hasOtherVertices ? fitPlan(nextState) : nextState;
 }
 
 function setOverlaySheet(state: EditorState, overlaySheet: OverlaySheet | null): EditorState {
@@ -78,6 +85,16 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       const result = setEdgeLength(vertices, action.edgeIndex, action.lengthM, isClosed);
       return fitIfEdited(state, commitVertices(state, result));
     }
+    case 'moveVertex': {
+      const result = moveVertex(vertices, action.vertexIndex, action.point, isClosed);
+      return keepOutlineFitted(state, commitVertices(state, result));
+    }
+    case 'splitEdge': {
+      const edge = getOutlineEdges(vertices, isClosed)[action.edgeIndex];
+      if (!edge) return state;
+      const midpoint = getMidpoint(edge.start, edge.end);
+      return commitVertices(state, insertVertex(vertices, action.edgeIndex, midpoint, isClosed));
+    }
     case 'deleteVertex':
       return commitVertices(state, deleteVertex(vertices, action.vertexIndex, isClosed));
 
@@ -118,6 +135,8 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       if (!item) return { ...state, selectedItemId: null };
       return revealSelection({ ...cancelGesture(state), selectedItemId: item.id, mode: 'select' });
     }
+    case 'selectVertex':
+      return { ...state, selectedVertexIndex: action.vertexIndex };
     case 'setRotationSnapped':
       return { ...state, isRotationSnapped: action.isSnapped };
     case 'setDayPeriod':

@@ -9,11 +9,13 @@ export function showDocument(state: EditorState, document: EditorDocument): Edit
     document.outline === state.document.outline &&
     document.draftVertices === state.document.draftVertices;
   const hasSelectedItem = document.items.some((item) => item.id === state.selectedItemId);
+  const isVertexListEmpty = state.overlaySheet === 'vertexList' && document.outline.length === 0;
   return {
     ...state,
     document,
     gesture: idleGesture,
     rejection: null,
+    overlaySheet: isVertexListEmpty ? null : state.overlaySheet,
     selectedItemId: hasSelectedItem ? state.selectedItemId : null,
     selectedVertexIndex: hasSameVertices ? state.selectedVertexIndex : null,
     editedEdgeIndex: hasSameVertices ? state.editedEdgeIndex : null,

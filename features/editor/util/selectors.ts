@@ -12,7 +12,8 @@ export function getActiveSheet(state: EditorState): Sheet {
 
 /** While true, touches edit the outline; otherwise they edit items. */
 export function isEditingOutline(state: EditorState): boolean {
-  return getActiveSheet(state) === 'outline';
+  const sheet = getActiveSheet(state);
+  return sheet === 'outline' || sheet === 'vertexList';
 }
 
 export function isOutlineClosed(document: EditorDocument): boolean {

@@ -32,7 +32,7 @@ const maxOpenGroundZoom = 0.75;
 const revealMarginPx = 16;
 
 export function hasModeControl({ overlaySheet }: EditorState): boolean {
-  return overlaySheet === null || overlaySheet === 'checkLayout';
+  return overlaySheet === null || overlaySheet === 'checkLayout' || overlaySheet === 'vertexList';
 }
 
 /** The part of the canvas that neither the sheet nor the mode control covers. */

@@ -3,7 +3,8 @@ import { defineMessages } from '../defineMessages';
 export const editor = defineMessages({
   en: {
     canvas: 'Plan canvas',
-    canvasHint: 'To pick and move items without dragging, choose Select, then Check layout.',
+    canvasHint:
+      'To pick and move items without dragging, choose Select, then Check layout. To shape the site, choose Outline, draw a rectangle, then list the corners.',
     redo: 'Redo',
     fit: 'Fit the plan to the screen',
     modes: { label: 'Mode', outline: 'Outline', place: 'Place', select: 'Select' },
@@ -39,6 +40,5 @@ export const editor = defineMessages({
       planFull: '這張配置圖已經放滿了',
       tooManyItems: '最多可放 %{max} 個物件，請先刪除一個再新增。',
     },
-    planDeleted: '這張配置圖已刪除',
   },
 });

@@ -1,4 +1,5 @@
 export { CheckLayoutPanel } from './check/CheckLayoutPanel';
 export { OutlinePanel } from './outline/OutlinePanel';
+export { VertexList } from './outline/VertexList';
 export { PlacePanel } from './place/PlacePanel';
 export { SelectPanel } from './SelectPanel';

@@ -111,6 +111,10 @@ export const userActions = fc.oneof(
   defineAction([fc.nat(6), createNumbers(0, 40)], (editor, edgeIndex, lengthM) =>
     editor.dispatch('setEdgeLength', { edgeIndex, lengthM }),
   ),
+  defineAction([fc.nat(6), points], (editor, vertexIndex, point) =>
+    editor.dispatch('moveVertex', { vertexIndex, point }),
+  ),
+  defineAction([fc.nat(6)], (editor, edgeIndex) => editor.dispatch('splitEdge', { edgeIndex })),
   defineAction([fc.nat(6)], (editor, vertexIndex) =>
     editor.dispatch('deleteVertex', { vertexIndex }),
   ),

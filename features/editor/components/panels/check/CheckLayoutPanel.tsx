@@ -1,9 +1,7 @@
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
-import { CardTitle, compactFontScale, IconButton, Text } from '~/components/ui';
-import { useChangeAnnouncement } from '~/hooks/useScreenReader';
+import { Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
@@ -16,8 +14,10 @@ import {
   sortChecks,
 } from '../../../util/layoutWarnings';
 import { getSelectedItem } from '../../../util/selectors';
+import { NudgeBar } from '../nudge/NudgeBar';
+import { NudgeListHeading } from '../nudge/NudgeListHeading';
+import { getItemNudges } from '../nudge/nudges';
 import { ItemCheckRow } from './ItemCheckRow';
-import { NudgeBar } from './NudgeBar';
 
 /** What the check could not test, so that an empty result is never read as a guarantee. */
 function CheckLimits() {
@@ -37,7 +37,7 @@ function CheckLimits() {
 
 export function CheckLayoutPanel() {
   const { t } = useTranslation();
-  const { closeSheet } = useEditorActions();
+  const actions = useEditorActions();
   const selectedItem = useEditor(getSelectedItem);
   const plan = useEditorPlan();
   const items = useItems();
@@ -46,24 +46,14 @@ export function CheckLayoutPanel() {
   const [orderedIds] = useState(() => getIdsBySeverity(checks));
   const [hadWarnings] = useState(() => countWarnings(checks) > 0);
   const summary = formatWarningCount(countWarnings(checks), t);
-  useChangeAnnouncement([summary]);
 
   return (
     <>
-      <View className="flex-row items-center pb-1 pl-card pr-2">
-        <View className="flex-1">
-          <CardTitle title={t('panels.check.title')} hasInitialFocus />
-          <Text variant="subheading" maxFontSizeMultiplier={compactFontScale}>
-            {summary}
-          </Text>
-        </View>
-        <IconButton
-          label={t('common.close')}
-          icon={X}
-          color="mutedForeground"
-          onPress={closeSheet}
-        />
-      </View>
+      <NudgeListHeading
+        title={t('panels.check.title')}
+        summary={summary}
+        onClose={actions.closeSheet}
+      />
       <FlatList
         data={sortChecks(checks, orderedIds)}
         initialNumToRender={4}
@@ -75,7 +65,9 @@ export function CheckLayoutPanel() {
         ListFooterComponent={hadWarnings ? <CheckLimits /> : null}
         contentContainerClassName="gap-1 px-2.5 pb-3"
       />
-      {selectedItem && <NudgeBar item={selectedItem} />}
+      {selectedItem && (
+        <NudgeBar nudges={getItemNudges(selectedItem, actions, t)} disabled={selectedItem.locked} />
+      )}
     </>
   );
 }

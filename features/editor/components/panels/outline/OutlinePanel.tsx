@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
@@ -44,11 +45,18 @@ function OutlineHeading() {
 
 export function OutlinePanel() {
   const { t } = useTranslation();
-  const { clearOutline, closeOutline, deleteVertex, setMode } = useEditorActions();
+  const { clearOutline, closeOutline, deleteVertex, openSheet, selectVertex, setMode } =
+    useEditorActions();
   const hasVertices = useEditor((state) => getVertices(state.document).length > 0);
   const selectedVertexIndex = useEditor((state) => state.selectedVertexIndex);
+  const isClosed = useEditor((state) => isOutlineClosed(state.document));
   const canUseStarter = useCanUseStarter();
   const [isRectangleOpen, setIsRectangleOpen] = useState(false);
+
+  function openVertexList() {
+    openSheet('vertexList');
+    selectVertex(selectedVertexIndex ?? 0);
+  }
 
   function finishOutline() {
     if (closeOutline()) setMode('place');
@@ -56,7 +64,20 @@ export function OutlinePanel() {
 
   return (
     <SheetScrollView>
-      <OutlineHeading />
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <OutlineHeading />
+        </View>
+        {isClosed && (
+          <IconButton
+            label={t('panels.outline.listCorners')}
+            icon={ListOrdered}
+            color="primary"
+            onPress={openVertexList}
+            className="-mr-2.5 ml-1"
+          />
+        )}
+      </View>
       <View className="flex-row flex-wrap items-center gap-2">
         {hasVertices && (
           <IconButton
