@@ -9,17 +9,21 @@ import { prominentFontScale } from './Text';
 /** Room under a focused field for two lines of its error message, at a font scale of 1. */
 const fieldClearancePx = 44;
 
-/** A stack screen of scrolling cards. The footer and the focused field stay above the keyboard. */
-export function ScrollScreen({
-  footer,
-  children,
-  ...screenProps
-}: StackScreenProps & { footer?: ReactNode }) {
+interface ScrollBodyProps {
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/**
+ * Scrolling cards for a `StackScreen`. The footer and the focused field stay above the keyboard.
+ * A form renders this itself, so that its hooks are part of the screen's deferred body.
+ */
+export function ScrollBody({ footer, children }: ScrollBodyProps) {
   const insets = useSafeAreaInsets();
   const errorScale = Math.min(useWindowDimensions().fontScale, prominentFontScale);
   const [footerHeightPx, setFooterHeightPx] = useState(insets.bottom);
   return (
-    <StackScreen {...screenProps}>
+    <>
       <KeyboardAwareScrollView
         bottomOffset={footerHeightPx - insets.bottom + fieldClearancePx * errorScale}
         keyboardShouldPersistTaps="handled"
@@ -36,6 +40,18 @@ export function ScrollScreen({
           <ScreenFooter>{footer}</ScreenFooter>
         </KeyboardStickyView>
       )}
+    </>
+  );
+}
+
+export function ScrollScreen({
+  footer,
+  children,
+  ...screenProps
+}: StackScreenProps & ScrollBodyProps) {
+  return (
+    <StackScreen {...screenProps}>
+      <ScrollBody footer={footer}>{children}</ScrollBody>
     </StackScreen>
   );
 }

@@ -18,6 +18,7 @@ import { DockedSheet } from './frame/DockedSheet';
 import { EditorToolbar } from './frame/EditorToolbar';
 import { HeaderActions } from './frame/HeaderActions';
 import { RejectionNotice } from './frame/RejectionNotice';
+import { WesternSunProvider } from './panels/WesternSunProvider';
 import { SuggestionProvider } from './suggestion/SuggestionProvider';
 import { ShadeMapProvider } from './sun/ShadeMapProvider';
 import { WindMarkerProvider } from './weather/WindMarkerProvider';
@@ -65,7 +66,9 @@ export function Editor(props: Omit<EditorProviderProps, 'children'>) {
     <EditorProvider {...props}>
       <ShadeMapProvider>
         <SuggestionProvider>
-          <EditorLayout />
+          <WesternSunProvider>
+            <EditorLayout />
+          </WesternSunProvider>
         </SuggestionProvider>
       </ShadeMapProvider>
     </EditorProvider>

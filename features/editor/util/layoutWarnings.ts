@@ -2,7 +2,7 @@ import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan } from '~/features/plan/model/plan';
 import { getClearanceWarnings } from '~/features/plan/util/clearances';
 import { getPlacementWarnings } from '~/features/plan/util/placementWarnings';
-import { findWesternSun, type WesternSun } from '~/features/sun/util/westernSun';
+import type { WesternSun } from '~/features/sun/util/westernSun';
 import { getWindAlignment } from '~/features/weather/util/windAdvice';
 
 /** Most serious first. */
@@ -35,30 +35,15 @@ function getSeverityRank({ warnings: [warning] }: ItemCheck): number {
   return warning ? warningTypes.indexOf(warning.type) : warningTypes.length;
 }
 
-/** Item lists are immutable, so a result stays valid across selections, sheets and undo. */
-const westernSunByItems = new WeakMap<object, { siteKey: string; westernSun: WesternSun[] }>();
-
-function getCachedWesternSun(plan: Plan, items: readonly PlacedItem[]): WesternSun[] {
-  const siteKey = [plan.lat, plan.lon, plan.tripDate, plan.northBearing].join();
-  const entry = westernSunByItems.get(items);
-  if (entry?.siteKey === siteKey) return entry.westernSun;
-  const westernSun = findWesternSun(plan, items);
-  westernSunByItems.set(items, { siteKey, westernSun });
-  return westernSun;
-}
-
 /** Every warning of each of `checkedItems`, which are some or all of the plan's `items`. */
 export function checkItems(
   plan: Plan,
   items: readonly PlacedItem[],
+  westernSun: readonly WesternSun[],
   checkedItems = items,
 ): ItemCheck[] {
   const placement = getPlacementWarnings(plan.outline, items);
   const clearance = getClearanceWarnings(plan, items);
-  // The sun check costs the most, and only a living area can fail it.
-  const westernSun = checkedItems.some(({ kind }) => kind === 'zone')
-    ? getCachedWesternSun(plan, items)
-    : [];
 
   return checkedItems.map((item) => {
     const isIntoWind = getWindAlignment(item, plan.wind, plan.northBearing) === 'intoWind';

@@ -1,21 +1,18 @@
-import { createContext, useMemo } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Text } from '~/components/ui';
-import { useRequiredContext } from '~/hooks/useRequiredContext';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
 import { shadeMapColors } from '~/lib/theme/tokens';
 
+import { useSunStep } from '../hooks/useSunStep';
 import type { TimeInterval } from '../util/daylight';
 import { formatReadout, formatSunIntervals, getDayPercent, getReadout } from '../util/readout';
 
 const shadeColor = shadeMapColors[1];
 const sunColor = shadeMapColors[4];
-
-/** The chosen time. As a prop, it would re-render the list and each whole row at every step. */
-export const SunTimeContext = createContext<Date | null>(null);
 
 interface TimelineProps {
   daylight: TimeInterval;
@@ -61,10 +58,8 @@ export function ExposureRow({
   onPress,
 }: ExposureRowProps) {
   const { t } = useTranslation();
-  const time = useRequiredContext(SunTimeContext, 'SunTimeContext');
-  const { state, changeTime } = getReadout(sunIntervals, time);
-  // Most steps change neither value, and then format nothing.
-  const readout = useMemo(() => formatReadout({ state, changeTime }, t), [state, changeTime, t]);
+  const currentReadout = useSunStep(useShallow(({ time }) => getReadout(sunIntervals, time)));
+  const readout = formatReadout(currentReadout, t);
   return (
     <Pressable
       role="button"

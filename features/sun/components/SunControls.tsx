@@ -8,19 +8,26 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
 import { View, type Text as NativeText } from 'react-native';
 
-import { compactFontScale, Icon, IconButton, Text } from '~/components/ui';
+import { compactFontScale, Icon, IconButton, Text, type TextProps } from '~/components/ui';
 import { useInitialFocus } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatTime } from '~/lib/format';
 
+import { useSunStep } from '../hooks/useSunStep';
 import { isSolarMidnight, type Daylight } from '../util/daylight';
-import { formatSolarPosition } from '../util/readout';
-import { formatUtcOffset } from '../util/siteClock';
-import { getSolarPosition } from '../util/solarPosition';
 import type { SunDay } from '../util/sunDay';
+import type { SunStep } from '../util/sunStep';
 import { SunSlider } from './SunSlider';
 
 const eventIcons: Record<'sunrise' | 'sunset', LucideIcon> = { sunrise: Sunrise, sunset: Sunset };
+
+const captionProps = {
+  variant: 'secondary',
+  color: 'mutedForeground',
+  isTabular: true,
+  maxFontSizeMultiplier: compactFontScale,
+  className: 'shrink text-center',
+} as const;
 
 /** One end of the slider: the event, or solar midnight on a day without it. */
 function DayLimit({ daylight, event }: { daylight: Daylight; event: 'sunrise' | 'sunset' }) {
@@ -39,20 +46,17 @@ function DayLimit({ daylight, event }: { daylight: Daylight; event: 'sunrise' | 
         size={15}
         color="mutedForeground"
       />
-      <Caption text={formatTime(time)} />
+      <Text {...captionProps}>{formatTime(time)}</Text>
     </View>
   );
 }
 
-function Caption({ text }: { text: string }) {
+/** One of the step's texts. It renders nothing while that text is null. */
+function StepText({ name, ...textProps }: TextProps & { name: keyof SunStep['texts'] }) {
+  const text = useSunStep((step) => step.texts[name]);
+  if (text === null) return null;
   return (
-    <Text
-      variant="secondary"
-      color="mutedForeground"
-      isTabular
-      maxFontSizeMultiplier={compactFontScale}
-      className="shrink text-center"
-    >
+    <Text maxFontSizeMultiplier={compactFontScale} {...textProps}>
       {text}
     </Text>
   );
@@ -60,7 +64,6 @@ function Caption({ text }: { text: string }) {
 
 interface SunControlsProps {
   day: SunDay;
-  time: Date;
   isPlaying: boolean;
   /** A button at the end of the first row. */
   action: ReactNode;
@@ -71,7 +74,6 @@ interface SunControlsProps {
 /** Play, the time, the sun's direction and height, and the slider between sunrise and sunset. */
 export function SunControls({
   day,
-  time,
   isPlaying,
   action,
   onTimeChange,
@@ -79,11 +81,6 @@ export function SunControls({
 }: SunControlsProps) {
   const { t } = useTranslation();
   const headingRef = useInitialFocus<NativeText>();
-  const phoneTime = formatTime(time);
-  const siteTime = day.siteClock?.(time);
-  const isSameClock = siteTime === phoneTime;
-  const siteTimeText = siteTime && !isSameClock ? t('sun.siteTime', { time: siteTime }) : null;
-  const positionText = formatSolarPosition(getSolarPosition(time, day.coordinates), t);
 
   return (
     <View className="px-card pb-1">
@@ -96,51 +93,38 @@ export function SunControls({
         />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text
+            <StepText
+              name="phoneTime"
               ref={headingRef}
               accessible
               role="heading"
               variant="figure"
               isTabular
-              maxFontSizeMultiplier={compactFontScale}
-            >
-              {phoneTime}
-            </Text>
-            {siteTimeText ? (
-              <Text
-                variant="secondary"
-                color="warning"
-                isTabular
-                maxFontSizeMultiplier={compactFontScale}
-                className="font-semibold"
-              >
-                {siteTimeText}
-              </Text>
-            ) : null}
+            />
+            <StepText
+              name="siteTime"
+              variant="secondary"
+              color="warning"
+              isTabular
+              className="font-semibold"
+            />
           </View>
           {/* One line at every step, because a change of the sheet's height refits the plan. */}
-          <Text
+          <StepText
+            name="position"
             variant="secondary"
             color="mutedForeground"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={compactFontScale}
             className="h-5"
-          >
-            {positionText}
-          </Text>
+          />
         </View>
         {action}
       </View>
-      <SunSlider
-        day={day}
-        time={time}
-        valueText={[phoneTime, siteTimeText, positionText].filter(Boolean).join(', ')}
-        onChange={onTimeChange}
-      />
+      <SunSlider day={day} onChange={onTimeChange} />
       <View className="flex-row items-center justify-between gap-2 pt-0.5">
         <DayLimit daylight={day.daylight} event="sunrise" />
-        {!isSameClock && <Caption text={t('sun.phoneTime', { offset: formatUtcOffset(time) })} />}
+        <StepText name="phoneZone" {...captionProps} />
         <DayLimit daylight={day.daylight} event="sunset" />
       </View>
     </View>

@@ -1,7 +1,7 @@
 import { isEqual } from 'date-fns/isEqual';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Polygon, Polyline } from 'react-native-svg';
 
 import { useAdjustableProps } from '~/hooks/useAdjustableProps';
@@ -10,8 +10,8 @@ import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Point } from '~/lib/geometry/point';
 
-import { useDayPercent } from '../hooks/useDayPercent';
 import { useStepGesture } from '../hooks/useStepGesture';
+import { useDayPercent, useSunStep } from '../hooks/useSunStep';
 import type { SunDay } from '../util/sunDay';
 
 const heightPx = 56;
@@ -43,8 +43,9 @@ function ElevationCurve({ curve, widthPx }: { curve: readonly Point[]; widthPx: 
   );
 }
 
-/** The track and its thumb at `percent`, 0 to 100. */
-function Track({ percent }: { percent: SharedValue<number> }) {
+/** The track and its thumb. */
+function Track() {
+  const percent = useDayPercent();
   const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
   const thumbStyle = useAnimatedStyle(() => ({ left: `${percent.get()}%` }));
   return (
@@ -69,36 +70,35 @@ function Track({ percent }: { percent: SharedValue<number> }) {
 
 interface SunSliderProps {
   day: SunDay;
-  /** One of `day.steps`. */
-  time: Date;
-  /** What a screen reader says for `time`. */
-  valueText: string;
   onChange: (time: Date) => void;
 }
 
-/** Chooses one of the day's steps, under a curve of the sun's elevation. */
-export function SunSlider({ day, time, valueText, onChange }: SunSliderProps) {
+/** The slider as a screen reader sees it. It is the only part that a step re-renders. */
+function AdjustableView({ day, onChange, ...viewProps }: SunSliderProps & ViewProps) {
   const { t } = useTranslation();
-  const { size, onLayout } = useLayoutSize();
-  const percent = useDayPercent(time, day.daylight);
-  const gesture = useStepGesture(day, size?.width ?? 0, onChange);
-  const adjustableProps = useAdjustableProps(t('sun.slider'), valueText, (sign) => {
+  const { time, texts } = useSunStep((step) => step);
+  const adjustableProps = useAdjustableProps(t('sun.slider'), texts.sliderValue, (sign) => {
     const step = day.steps[day.steps.findIndex((other) => isEqual(other, time)) + sign];
     if (step) onChange(step);
   });
+  return <View {...adjustableProps} {...viewProps} />;
+}
 
-  // The detector is inside, so a new `valueText` does not make it reconfigure the gesture.
+/** Chooses one of the day's steps, under a curve of the sun's elevation. */
+export function SunSlider({ day, onChange }: SunSliderProps) {
+  const { size, onLayout } = useLayoutSize();
+  const gesture = useStepGesture(day, size?.width ?? 0, onChange);
   return (
-    <View {...adjustableProps} onLayout={onLayout}>
+    <AdjustableView day={day} onChange={onChange} onLayout={onLayout}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={{ height: heightPx }}>
           <View className="pointer-events-none absolute inset-0">
             {size && <ElevationCurve curve={day.elevationCurve} widthPx={size.width} />}
-            <Track percent={percent} />
+            <Track />
           </View>
         </View>
       </GestureDetector>
-    </View>
+    </AdjustableView>
   );
 }
 

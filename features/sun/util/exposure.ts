@@ -7,13 +7,7 @@ import type { TimeInterval } from './daylight';
 import { isInShade } from './shadeFraction';
 import { createShadowField, type ShadowField } from './shadowField';
 import type { ShadeReceiver, ShadowCaster } from './shadows';
-import {
-  getSunSamples,
-  sampleStepMinutes,
-  type DayPeriod,
-  type SunSample,
-  type SunSite,
-} from './sunSamples';
+import { getSunSamples, sampleStepMinutes, type SunSample, type SunSite } from './sunSamples';
 
 export interface ItemExposure {
   itemId: string;
@@ -37,15 +31,18 @@ export function createShadowSample(
   };
 }
 
-/** The shadows of `items` throughout the period, prepared once for any number of receivers. */
-export function getShadowSamples(
-  site: SunSite,
+/** The shadows of `items` at each of `sunSamples`, prepared once for any number of receivers. */
+export function* computeShadowSamples(
+  sunSamples: readonly SunSample[],
   items: readonly ShadowCaster[],
-  dayPeriod: DayPeriod,
-): ShadowSample[] {
-  return getSunSamples(site, dayPeriod).map((sample) =>
-    createShadowSample(sample, items, site.northBearing),
-  );
+  northBearing: number,
+): Task<ShadowSample[]> {
+  const samples: ShadowSample[] = [];
+  for (const sunSample of sunSamples) {
+    samples.push(createShadowSample(sunSample, items, northBearing));
+    yield 0;
+  }
+  return samples;
 }
 
 /** The runs of consecutive `samples` in which the receiver is in sun. */
@@ -78,11 +75,7 @@ export function* computeDayExposure(
   site: SunSite,
   items: readonly PlacedItem[],
 ): Task<ItemExposure[]> {
-  const samples: ShadowSample[] = [];
-  for (const sunSample of getSunSamples(site, 'day')) {
-    samples.push(createShadowSample(sunSample, items, site.northBearing));
-    yield 0;
-  }
+  const samples = yield* computeShadowSamples(getSunSamples(site, 'day'), items, site.northBearing);
   const receivers = items.filter(hasExposure);
   const exposures: ItemExposure[] = [];
   for (const item of receivers) {

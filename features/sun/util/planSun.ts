@@ -26,12 +26,16 @@ export function toSunOffsetMinutes(time: Date, daylight: Daylight): number {
 }
 
 /** The slider step nearest to a stored offset, or to mid-afternoon when there is none. */
-export function toSunTime(sunOffsetMinutes: number | undefined, daylight: Daylight): Date {
+export function toSunTime(
+  sunOffsetMinutes: number | undefined,
+  daylight: Daylight,
+  steps = getSliderSteps(daylight),
+): Date {
   const afternoonMinutes = toSunOffsetMinutes(daylight.end, daylight);
   const offsetMinutes =
     sunOffsetMinutes ?? Math.min(midAfternoonOffsetMinutes, afternoonMinutes / 2);
   const time = addMinutes(daylight.solarNoon, offsetMinutes);
-  return closestTo(time, getSliderSteps(daylight)) ?? time;
+  return closestTo(time, steps) ?? time;
 }
 
 /** The sun at the plan's chosen time. Null until the plan has coordinates. */

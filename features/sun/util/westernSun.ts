@@ -1,11 +1,11 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { toRadians } from '~/lib/geometry/angle';
+import type { Task } from '~/lib/runInBatches';
 
 import type { TimeInterval } from './daylight';
-import { getShadowSamples, getSunIntervals } from './exposure';
-import type { SunSite } from './sunSamples';
+import { computeShadowSamples, getSunIntervals } from './exposure';
+import { getSunSamples, type SunSite } from './sunSamples';
 
 export interface WesternSun {
   itemId: string;
@@ -15,7 +15,6 @@ export interface WesternSun {
 
 /** A sun this low no longer heats a pitch, and it reaches under every tarp. */
 const minElevationDeg = 10;
-const maxShadowLengthPerHeight = 1 / Math.tan(toRadians(minElevationDeg));
 const minDurationMinutes = 30;
 
 function isSustained({ start, end }: TimeInterval): boolean {
@@ -23,15 +22,17 @@ function isSustained({ start, end }: TimeInterval): boolean {
 }
 
 /** The living areas that get at least 30 minutes of unbroken afternoon sun from above 10°. */
-export function findWesternSun(site: SunSite, items: readonly PlacedItem[]): WesternSun[] {
-  const livingAreas = items.filter((item) => item.kind === 'zone');
-  if (livingAreas.length === 0) return [];
-  const samples = getShadowSamples(site, items, 'afternoon').filter(
-    ({ field }) =>
-      field.sunlight && field.sunlight.shadowLengthPerHeight <= maxShadowLengthPerHeight,
+export function* findWesternSun(site: SunSite, items: readonly PlacedItem[]): Task<WesternSun[]> {
+  const sunSamples = getSunSamples(site, 'afternoon').filter(
+    ({ solarPosition }) => solarPosition.elevationDeg >= minElevationDeg,
   );
-  return livingAreas.flatMap((item) => {
+  const samples = yield* computeShadowSamples(sunSamples, items, site.northBearing);
+  const livingAreas = items.filter((item) => item.kind === 'zone');
+  const westernSun: WesternSun[] = [];
+  for (const [index, item] of livingAreas.entries()) {
     const interval = getSunIntervals(samples, item).find(isSustained);
-    return interval ? [{ itemId: item.id, start: interval.start }] : [];
-  });
+    if (interval) westernSun.push({ itemId: item.id, start: interval.start });
+    yield (index + 1) / livingAreas.length;
+  }
+  return westernSun;
 }

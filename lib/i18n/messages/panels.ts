@@ -84,6 +84,7 @@ export const panels = defineMessages({
     check: {
       title: 'Check layout',
       warningCount: { one: '1 thing to check', other: '%{count} things to check' },
+      checking: 'Checking…',
       noWarnings: 'No warnings found',
       disclaimer: 'These are rules of thumb. Look at the ground and the weather on site.',
       needsLocation: 'Add a location to check for western sun.',
@@ -191,6 +192,7 @@ export const panels = defineMessages({
     check: {
       title: '檢查配置',
       warningCount: { one: '有 1 處要留意', other: '有 %{count} 處要留意' },
+      checking: '檢查中…',
       noWarnings: '目前沒有發現問題',
       disclaimer: '這些只是經驗法則，到現場仍要留意地形和天氣。',
       needsLocation: '加上營地位置後，就能檢查西曬。',

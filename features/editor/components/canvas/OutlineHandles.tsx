@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -11,6 +12,7 @@ import {
   toPixels,
 } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
+import type { Point } from '~/lib/geometry/point';
 
 import { useEditor, useEditorFrame } from '../../hooks/useEditor';
 import { formatEdgeLength, getEdgeLengthLabels } from '../../util/handles';
@@ -23,6 +25,39 @@ import {
 import { targetRadiusPx } from '../../util/touchTolerances';
 
 const vertexRadiusPx = 8;
+
+// Both take primitive props, so a drag re-renders one vertex and the labels of its two edges.
+
+const EdgeLabel = memo(function EdgeLabel({ text, x, y }: Point & { text: string }) {
+  const { colors } = useTheme();
+  return (
+    <SceneLabel
+      text={text}
+      bounds={getLabelBounds(text, { x, y })}
+      color={colors.foreground}
+      backgroundColor={colors.card}
+    />
+  );
+});
+
+const VertexHandle = memo(function VertexHandle({
+  x,
+  y,
+  color,
+  isActive,
+}: Point & { color: string; isActive: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <Circle
+      cx={x}
+      cy={y}
+      r={isActive ? vertexRadiusPx + 2 : vertexRadiusPx}
+      fill={isActive ? color : colors.card}
+      stroke={isActive ? colors.card : color}
+      strokeWidth={3}
+    />
+  );
+});
 
 /** The outline's edges, lengths and vertices in Outline mode, in screen pixels. */
 export function OutlineHandles() {
@@ -81,24 +116,10 @@ export function OutlineHandles() {
         />
       )}
       {labels.map(({ index, point, lengthM }) => (
-        <SceneLabel
-          key={index}
-          text={formatEdgeLength(lengthM)}
-          bounds={getLabelBounds(formatEdgeLength(lengthM), toPixels(point, viewport))}
-          color={colors.foreground}
-          backgroundColor={colors.card}
-        />
+        <EdgeLabel key={index} text={formatEdgeLength(lengthM)} {...toPixels(point, viewport)} />
       ))}
-      {points.map(({ x, y }, index) => (
-        <Circle
-          key={index}
-          cx={x}
-          cy={y}
-          r={index === activeIndex ? vertexRadiusPx + 2 : vertexRadiusPx}
-          fill={index === activeIndex ? color : colors.card}
-          stroke={index === activeIndex ? colors.card : color}
-          strokeWidth={3}
-        />
+      {points.map((point, index) => (
+        <VertexHandle key={index} color={color} isActive={index === activeIndex} {...point} />
       ))}
     </>
   );

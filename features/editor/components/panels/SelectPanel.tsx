@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import { Button, DeferredMount, ListRow } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useEditor, useEditorActions, useEditorPlan, useItems } from '../../hooks/useEditor';
-import { formatWarningCount } from '../../util/itemDescriptions';
-import { checkItems, countWarnings } from '../../util/layoutWarnings';
+import { useEditor, useEditorActions } from '../../hooks/useEditor';
 import { getSelectedItem } from '../../util/selectors';
 import { SheetScrollView } from '../frame/SheetScrollView';
 import { Inspector } from './inspector/Inspector';
 import { PanelHeading } from './PanelHeading';
 import { StarterButton, useCanUseStarter } from './starters/StarterButton';
+import { useLayoutCheck } from './useLayoutCheck';
 
 function EmptyLayoutActions() {
   const { t } = useTranslation();
@@ -33,14 +32,12 @@ function EmptyLayoutActions() {
 function CheckLayoutRow() {
   const { t } = useTranslation();
   const { openSheet } = useEditorActions();
-  const plan = useEditorPlan();
-  const items = useItems();
-  const warningCount = countWarnings(checkItems(plan, items));
+  const { warningCount, summary } = useLayoutCheck();
   return (
     <View className="rounded-tile bg-background px-3 py-1">
       <ListRow
         label={t('panels.check.title')}
-        description={formatWarningCount(warningCount, t)}
+        description={summary}
         icon={warningCount > 0 ? TriangleAlert : ListChecks}
         tone={warningCount > 0 ? 'warning' : 'primary'}
         hasChevron

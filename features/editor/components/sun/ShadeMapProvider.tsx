@@ -1,16 +1,17 @@
 import { createContext, useMemo, type ReactNode } from 'react';
 
-import { computeShadeMap, getSunMinutesAt, type ShadeMap } from '~/features/sun';
+import { computeBandedShadeMap, getSunMinutesAt, type BandedShadeMap } from '~/features/sun';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
 import { useTaskResult, type TaskState } from '~/hooks/useTaskResult';
 import { getCoordinates } from '~/lib/coordinates';
 import type { Point } from '~/lib/geometry/point';
 import { isPointInPolygon } from '~/lib/geometry/polygon';
+import { shadeMapColors } from '~/lib/theme/tokens';
 
 import { useEditor, useItems } from '../../hooks/useEditor';
 import { useSunSite } from './useSunSite';
 
-const ShadeMapContext = createContext<TaskState<ShadeMap> | null>(null);
+const ShadeMapContext = createContext<TaskState<BandedShadeMap> | null>(null);
 
 /** Computes the map while its sheet is open, once for both the sheet and the canvas. */
 export function ShadeMapProvider({ children }: { children: ReactNode }) {
@@ -22,13 +23,13 @@ export function ShadeMapProvider({ children }: { children: ReactNode }) {
 
   const createTask = useMemo(() => {
     if (!isOpen || outline.length === 0 || !getCoordinates(site)) return null;
-    return () => computeShadeMap({ site, outline, items, dayPeriod });
+    return () => computeBandedShadeMap({ site, outline, items, dayPeriod }, shadeMapColors.length);
   }, [isOpen, site, outline, items, dayPeriod]);
 
   return <ShadeMapContext value={useTaskResult(createTask)}>{children}</ShadeMapContext>;
 }
 
-export function useShadeMap(): TaskState<ShadeMap> {
+export function useShadeMap(): TaskState<BandedShadeMap> {
   return useRequiredContext(ShadeMapContext, 'ShadeMapContext');
 }
 

@@ -8,16 +8,16 @@ import {
   ExposureList,
   SunControls,
   toSunOffsetMinutes,
-  toSunTime,
   usePlayback,
   type SunDay,
 } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
-import { useEditor, useEditorActions, useEditorFrame, useItems } from '../../hooks/useEditor';
+import { useEditor, useEditorActions, useItems } from '../../hooks/useEditor';
 import { SheetScrollView } from '../frame/SheetScrollView';
 import { LocationPrompt } from './SheetPrompt';
+import { SunStepProvider } from './SunStepProvider';
 import { useSunSite } from './useSunSite';
 
 /** Below this window width, in units of the text size, the sun's position needs the label's space. */
@@ -44,8 +44,6 @@ function SunDayView({ day }: { day: SunDay }) {
   const site = useSunSite();
   const items = useItems();
   const selectedItemId = useEditor((state) => state.selectedItemId);
-  const sunOffsetMinutes = useEditorFrame((state) => state.sunOffsetMinutes);
-  const time = toSunTime(sunOffsetMinutes, day.daylight);
 
   function setTime(step: Date) {
     setSunOffset(toSunOffsetMinutes(step, day.daylight));
@@ -53,7 +51,6 @@ function SunDayView({ day }: { day: SunDay }) {
 
   const { isPlaying, play, pause, stop } = usePlayback({
     steps: day.steps,
-    time,
     onTimeChange: setTime,
     onSweep: setSweepTime,
   });
@@ -62,7 +59,6 @@ function SunDayView({ day }: { day: SunDay }) {
     <>
       <SunControls
         day={day}
-        time={time}
         isPlaying={isPlaying}
         action={<ShadeMapButton />}
         onTimeChange={(step) => {
@@ -75,7 +71,6 @@ function SunDayView({ day }: { day: SunDay }) {
         site={site}
         items={items}
         daylight={day.daylight}
-        time={time}
         selectedItemId={selectedItemId}
         onSelectItem={selectItem}
         onPlaceGear={() => setMode('place')}
@@ -92,7 +87,13 @@ export function SunSheet() {
     return coordinates && createSunDay(site.tripDate, coordinates);
   }, [site]);
 
-  if (day) return <SunDayView day={day} />;
+  if (day) {
+    return (
+      <SunStepProvider day={day}>
+        <SunDayView day={day} />
+      </SunStepProvider>
+    );
+  }
   return (
     <SheetScrollView>
       <CardTitle title={t('sun.title')} hasInitialFocus />

@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { getPixelsPerMetre, getPolygonPath, SceneLabel } from '~/features/scene';
-import { getShadeBands, type ShadeMap } from '~/features/sun';
+import type { ShadeBand } from '~/features/sun';
 import { useTheme } from '~/hooks/useTheme';
 import { shadeMapColors } from '~/lib/theme/tokens';
 
@@ -12,8 +12,8 @@ import { pinRadiusPx, useReadingPin } from './useReadingPin';
 
 const siteEdgeWidthPx = 2;
 
-function ShadeBands({ shadeMap }: { shadeMap: ShadeMap }) {
-  return getShadeBands(shadeMap, shadeMapColors.length).map((rings, index) => (
+function ShadeBands({ bands }: { bands: ShadeBand[] }) {
+  return bands.map((rings, index) => (
     <Path
       key={index}
       d={rings.map(getPolygonPath).join('')}
@@ -40,7 +40,7 @@ export function CanvasShadeMap() {
         </ClipPath>
       </Defs>
       <G testID="shade-map" clipPath={`url(#${clipId})`}>
-        <ShadeBands shadeMap={shadeMap} />
+        <ShadeBands bands={shadeMap.bands} />
       </G>
       <Path
         d={outlinePath}

@@ -15,10 +15,9 @@ function createLayout(name) {
   return createStarterLayout(starterLayouts[name], context);
 }
 
-/** Without coordinates, since western sun depends on the site and not on the layout. */
+/** Without western sun, which depends on the site and not on the layout. */
 function getWarnings({ outline, items }) {
-  const plan = buildPlan({ outline, lat: null, lon: null });
-  return checkItems(plan, items).flatMap(({ warnings }) => warnings);
+  return checkItems(buildPlan({ outline }), items, []).flatMap(({ warnings }) => warnings);
 }
 
 describe.each(starterNames)('the %s layout', (name) => {

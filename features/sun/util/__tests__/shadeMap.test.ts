@@ -4,7 +4,7 @@ import { runToCompletion } from '~/bench/runToCompletion';
 import { isPointInPolygon } from '~/lib/geometry/polygon';
 import { buildItem, buildPlan, buildRectangle } from '~/test/builders';
 
-import { getShadeBands } from '../shadeBands';
+import { computeBandedShadeMap } from '../shadeBands';
 import { computeShadeMap, getSunMinutesAt } from '../shadeMap';
 
 const tree = buildItem({ kind: 'shade', x: 5, y: 4, width: 3, length: 3 });
@@ -53,7 +53,9 @@ it('keeps the cell count of a 2 km site below 8,000', () => {
 });
 
 it('puts open ground in every band and the ground under a tree only in the first', () => {
-  const bands = getShadeBands(getShadeMap(buildPlan(), [tree], 'afternoon'), 5);
+  const site = buildPlan();
+  const input = { site, outline: site.outline, items: [tree], dayPeriod: 'afternoon' };
+  const { bands } = runToCompletion(computeBandedShadeMap(input, 5));
 
   const countBands = (point) =>
     bands.filter((rings) => rings.filter((ring) => isPointInPolygon(point, ring)).length % 2)

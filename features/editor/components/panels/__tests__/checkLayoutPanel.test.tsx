@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem } from '~/test/builders';
-import { leaveEditor, openEditor } from '~/test/canvas';
+import { dragCanvas, leaveEditor, openEditor, tapCanvas } from '~/test/canvas';
 import { press } from '~/test/interactions';
 
 async function openCheckLayout(overrides) {
@@ -25,6 +25,28 @@ it('counts the warnings while nothing is selected', async () => {
   expect(screen.getByText('2 things to check')).toBeOnTheScreen();
 });
 
+it('gives no count until the sun check has ended', async () => {
+  await openEditor({ items: [buildItem({ kind: 'zone', x: 5 })] });
+
+  await press('Select', 'radio');
+
+  expect(screen.getByText('Checking…')).toBeOnTheScreen();
+  expect(await screen.findByText('1 thing to check')).toBeOnTheScreen();
+});
+
+it('drops the western sun warning once the living area has moved into shade', async () => {
+  const livingArea = buildItem({ kind: 'zone', x: 2, y: 4, width: 2, length: 2 });
+  const tree = buildItem({ kind: 'shade', x: 7, y: 4, width: 5, length: 5, heightM: 8 });
+  await openEditor({ items: [livingArea, tree] });
+  await press('Select', 'radio');
+  await screen.findByText('1 thing to check');
+
+  await dragCanvas(livingArea, { x: 8, y: 4 });
+  await tapCanvas({ x: 1, y: 1 });
+
+  expect(await screen.findByText('No warnings found')).toBeOnTheScreen();
+});
+
 it('lists every item, the most serious warning first', async () => {
   await openCheckLayout({
     wind: { source: 'manual', fromDeg: 0, speedMs: 3 },
@@ -34,6 +56,7 @@ it('lists every item, the most serious warning first', async () => {
       buildItem({ x: 1, rotation: 180 }),
     ],
   });
+  await screen.findByText('3 things to check');
 
   expect(getRowLabels()).toEqual([
     'Tent, Outside site, Door faces into the wind',

@@ -5,18 +5,14 @@ import { Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
-import { useEditor, useEditorActions, useEditorPlan, useItems } from '../../../hooks/useEditor';
-import { formatWarningCount } from '../../../util/itemDescriptions';
-import {
-  checkItems,
-  countWarnings,
-  getIdsBySeverity,
-  sortChecks,
-} from '../../../util/layoutWarnings';
+import { useEditor, useEditorActions, useEditorPlan } from '../../../hooks/useEditor';
+import { getIdsBySeverity, sortChecks } from '../../../util/layoutWarnings';
 import { getSelectedItem } from '../../../util/selectors';
 import { NudgeBar } from '../nudge/NudgeBar';
 import { NudgeListHeading } from '../nudge/NudgeListHeading';
 import { getItemNudges } from '../nudge/nudges';
+import { useLayoutCheck } from '../useLayoutCheck';
+import { useWesternSun } from '../WesternSunProvider';
 import { ItemCheckRow } from './ItemCheckRow';
 
 /** What the check could not test, so that an empty result is never read as a guarantee. */
@@ -35,17 +31,14 @@ function CheckLimits() {
   );
 }
 
-export function CheckLayoutPanel() {
+function CheckList() {
   const { t } = useTranslation();
   const actions = useEditorActions();
   const selectedItem = useEditor(getSelectedItem);
-  const plan = useEditorPlan();
-  const items = useItems();
-  const checks = checkItems(plan, items);
+  const { checks, warningCount, summary } = useLayoutCheck();
   // Fixed while the list is open, so a row stays under the finger when its warning is resolved.
   const [orderedIds] = useState(() => getIdsBySeverity(checks));
-  const [hadWarnings] = useState(() => countWarnings(checks) > 0);
-  const summary = formatWarningCount(countWarnings(checks), t);
+  const [hadWarnings] = useState(warningCount > 0);
 
   return (
     <>
@@ -70,4 +63,9 @@ export function CheckLayoutPanel() {
       )}
     </>
   );
+}
+
+export function CheckLayoutPanel() {
+  // A list that opened before the first sun check ended takes its order again.
+  return <CheckList key={useWesternSun() ? 'checked' : 'checking'} />;
 }

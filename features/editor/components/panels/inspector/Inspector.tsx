@@ -13,6 +13,7 @@ import { checkItems } from '../../../util/layoutWarnings';
 import { SheetScrollView } from '../../frame/SheetScrollView';
 import { SuggestionButton } from '../../suggestion/SuggestionButton';
 import { WarningBadges } from '../WarningBadges';
+import { useWesternSun } from '../WesternSunProvider';
 import { InspectorHeader } from './InspectorHeader';
 import { ItemOptions } from './ItemOptions';
 import { RotationControls } from './RotationControls';
@@ -22,7 +23,8 @@ export function Inspector({ item }: { item: PlacedItem }) {
   const { t } = useTranslation();
   const plan = useEditorPlan();
   const items = useItems();
-  const warnings = checkItems(plan, items, [item])[0]?.warnings ?? [];
+  const westernSun = useWesternSun();
+  const warnings = checkItems(plan, items, westernSun ?? [], [item])[0]?.warnings ?? [];
   useAnnouncement(warnings.map((warning) => formatWarning(warning, t)));
   const [isOptionsPage, setIsOptionsPage] = useState(false);
 

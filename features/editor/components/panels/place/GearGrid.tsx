@@ -3,7 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import { Button, IconBadge, Text } from '~/components/ui';
-import { getGearTemplate, useGearLibrary } from '~/features/gear';
+import { gearRecordType, getGearTemplate, sortByCategoryAndName } from '~/features/gear';
+import { useRecords } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditorActions } from '../../../hooks/useEditor';
@@ -11,10 +12,11 @@ import { useEditorNavigation } from '../../../hooks/useEditorNavigation';
 import { TemplateGrid } from './TemplateGrid';
 
 export function GearGrid() {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { addItem } = useEditorActions();
   const { openGearForm } = useEditorNavigation();
-  const templates = useGearLibrary().map(getGearTemplate);
+  const library = useRecords(gearRecordType);
+  const templates = sortByCategoryAndName(library, language).map(getGearTemplate);
 
   return (
     <TemplateGrid
