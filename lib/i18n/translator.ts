@@ -26,20 +26,23 @@ const i18n = new I18n(
   ),
 );
 
-// The default interpolation rescans its own output, so it would expand "%{…}" in a user's text.
-i18n.interpolate = (_i18n, message, parameters) =>
-  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
+/** The library's interpolation rescans its own output, so it would expand "%{…}" in a user's text. */
+function interpolateMessage(message: string, parameters: Record<string, unknown>): string {
+  return message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
     String(parameters[name] ?? placeholder),
   );
+}
 
-/** A message without parameters is looked up once, because the canvas asks for some on each frame. */
+i18n.interpolate = (_i18n, message, parameters) => interpolateMessage(message, parameters);
+
+/** A message without plural forms is looked up once, because a drag and Play ask for some each frame. */
 function createTranslator(locale: Language): Translate {
-  const textByKey = new Map<MessageKey, string>();
+  const messageByKey = new Map<MessageKey, string>();
   return (key, parameters) => {
-    if (parameters) return i18n.t(key, { ...parameters, locale });
-    const text: string = textByKey.get(key) ?? i18n.t(key, { locale });
-    textByKey.set(key, text);
-    return text;
+    if (parameters && 'count' in parameters) return i18n.t(key, { ...parameters, locale });
+    const message: string = messageByKey.get(key) ?? i18n.t(key, { locale });
+    messageByKey.set(key, message);
+    return parameters ? interpolateMessage(message, parameters) : message;
   };
 }
 
