@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { StackScreen } from '~/components/ui';
 import { createEntry, DiaryForm, diaryRecordType } from '~/features/diary';
 import { planRecordType } from '~/features/plan';
 import { useRecord } from '~/hooks/useDatabase';
@@ -30,5 +31,9 @@ export function DiaryFormScreen({ navigation, route: { params } }: StackRoutePro
     }
   }
 
-  return <DiaryForm entry={entry} isNew={isNew} onSaved={leaveForm} />;
+  return (
+    <StackScreen title={t(isNew ? 'diary.form.createTitle' : 'diary.form.editTitle')}>
+      <DiaryForm entry={entry} onSaved={leaveForm} />
+    </StackScreen>
+  );
 }

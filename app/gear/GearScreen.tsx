@@ -4,9 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { Button, EmptyState, IconButton, TabScreen } from '~/components/ui';
-import { GearList, StarterSetDialog, useGearLibrary, useUndoableDeletion } from '~/features/gear';
+import { GearList, gearRecordType, StarterSetDialog, useUndoableDeletion } from '~/features/gear';
 import { ItemPreview, SceneIllustration } from '~/features/scene';
-import { useDatabase } from '~/hooks/useDatabase';
+import { useDatabase, useRecords } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { deleteGear } from '../actions/deleteGear';
@@ -18,7 +18,7 @@ export function GearScreen() {
   const database = useDatabase();
   const [isStarterSetOpen, setIsStarterSetOpen] = useState(false);
   const { pendingIds, requestDeletion } = useUndoableDeletion((id) => deleteGear(database, id));
-  const gearItems = useGearLibrary().filter(({ id }) => !pendingIds.includes(id));
+  const gearItems = useRecords(gearRecordType).filter(({ id }) => !pendingIds.includes(id));
   const hasGear = gearItems.length > 0;
   const openStarterSet = () => setIsStarterSetOpen(true);
   const addGear = () => navigation.navigate('GearForm');

@@ -1,3 +1,4 @@
+import { StackScreen } from '~/components/ui';
 import { ReturnVisitNotes } from '~/features/diary';
 import {
   PlanForm,
@@ -7,10 +8,12 @@ import {
   type PlanDetails,
 } from '~/features/plan';
 import { useRecord } from '~/hooks/useDatabase';
+import { useTranslation } from '~/hooks/useTranslation';
 
 import type { StackRouteProps } from '../navigation/routes';
 
 export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'>) {
+  const { t } = useTranslation();
   const plan = useRecord(planRecordType, route.params?.planId)?.plan;
   const createPlan = useCreatePlan();
   const updatePlan = useUpdatePlan();
@@ -25,16 +28,18 @@ export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'
   }
 
   return (
-    <PlanForm
-      plan={plan}
-      renderSiteNote={(site, field) => (
-        <ReturnVisitNotes
-          matchedBy={field}
-          trip={{ ...site, id: plan?.id }}
-          onOpenEntry={(entryId) => navigation.navigate('DiaryEntry', { entryId })}
-        />
-      )}
-      onSave={savePlan}
-    />
+    <StackScreen title={t(plan ? 'plans.menu.edit' : 'plans.create')}>
+      <PlanForm
+        plan={plan}
+        renderSiteNote={(site, field) => (
+          <ReturnVisitNotes
+            matchedBy={field}
+            trip={{ ...site, id: plan?.id }}
+            onOpenEntry={(entryId) => navigation.navigate('DiaryEntry', { entryId })}
+          />
+        )}
+        onSave={savePlan}
+      />
+    </StackScreen>
   );
 }

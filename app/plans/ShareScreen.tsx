@@ -1,10 +1,10 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 
-import { Button, compactFontScale, Text } from '~/components/ui';
+import { Button, compactFontScale, StackScreen, Text } from '~/components/ui';
 import { diaryRecordType } from '~/features/diary';
 import { planRecordType, type PlanWithItems } from '~/features/plan';
 import { useSharePlanFile } from '~/features/planFile';
-import { ShareImageScreen } from '~/features/shareImage';
+import { ShareImageForm } from '~/features/shareImage';
 import { useRecord } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
@@ -39,6 +39,7 @@ function SharePlanFileAction({ plan, items }: PlanWithItems) {
 }
 
 export function ShareScreen({ route: { params } }: StackRouteProps<'Share'>) {
+  const { t } = useTranslation();
   const planRecord = useRecord(planRecordType, 'planId' in params ? params.planId : undefined);
   const entry = useRecord(diaryRecordType, 'entryId' in params ? params.entryId : undefined);
   const source = planRecord ?? entry?.planSnapshot;
@@ -47,9 +48,11 @@ export function ShareScreen({ route: { params } }: StackRouteProps<'Share'>) {
 
   const { plan, items } = source;
   return (
-    <ShareImageScreen
-      subject={{ plan, items, date: entry?.visitDate ?? plan.tripDate }}
-      secondaryAction={<SharePlanFileAction plan={plan} items={items} />}
-    />
+    <StackScreen title={t('common.share')}>
+      <ShareImageForm
+        subject={{ plan, items, date: entry?.visitDate ?? plan.tripDate }}
+        secondaryAction={<SharePlanFileAction plan={plan} items={items} />}
+      />
+    </StackScreen>
   );
 }

@@ -6,7 +6,6 @@ export { QuantityText } from './components/QuantityText';
 export { StarterSetDialog } from './components/StarterSetDialog';
 export { useUndoableDeletion } from './hooks/useUndoableDeletion';
 export { gearRecordType, type GearItem } from './model/gearItem';
-export { useGearLibrary } from './store/useGearLibrary';
 export { createBasicFieldsSchema } from './util/gearForm';
 export { getGearTemplate } from './util/gearTemplate';
 export { sortByCategoryAndName } from './util/sortGear';

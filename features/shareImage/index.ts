@@ -1,1 +1,1 @@
-export { ShareImageScreen } from './components/ShareImageScreen';
+export { ShareImageForm } from './components/ShareImageForm';

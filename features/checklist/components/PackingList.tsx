@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Chip, IconBadge, prominentFontScale, Text } from '~/components/ui';
-import { CategoryList, sortByCategoryAndName } from '~/features/gear';
+import { CategoryList } from '~/features/gear';
 import type { Plan } from '~/features/plan';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -29,7 +29,7 @@ interface PackingListProps {
 const filters = ['all', 'unpacked'] as const;
 
 export function PackingList({ checklist, planStatus, onAddOneOff, onMarkReady }: PackingListProps) {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const confirm = useConfirm();
   const { planId } = checklist;
@@ -63,7 +63,7 @@ export function PackingList({ checklist, planStatus, onAddOneOff, onMarkReady }:
         onMarkReady={onMarkReady}
       />
       <CategoryList
-        items={sortByCategoryAndName(visibleEntries, language)}
+        items={visibleEntries}
         renderRow={renderRow}
         bottomPaddingPx={insets.bottom}
         header={

@@ -6,10 +6,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import { ActionMenu, Button, EmptyState, IconButton, StackScreen } from '~/components/ui';
-import { StarterSetDialog, useGearLibrary, type GearItem } from '~/features/gear';
+import { gearRecordType, StarterSetDialog, type GearItem } from '~/features/gear';
 import type { PlanRecord } from '~/features/plan';
 import { useConfirm } from '~/hooks/useConfirm';
-import { useCollection } from '~/hooks/useDatabase';
+import { useCollection, useRecords } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -35,7 +35,7 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
   const checklists = useCollection(checklistRecordType);
   const checklist = useChecklist(plan.id);
   const editChecklist = useEditChecklist(plan.id);
-  const library = useGearLibrary();
+  const library = useRecords(gearRecordType);
   const [isChoosingGear, setIsChoosingGear] = useState(false);
   const [dialog, setDialog] = useState<'menu' | 'oneOff' | 'starterSet' | null>(null);
   const isPickerVisible = library.length > 0 && (isChoosingGear || !checklist);

@@ -3,7 +3,7 @@ import { Controller, useForm, useFormState, useWatch, type Control } from 'react
 import { View } from 'react-native';
 
 import { FormDateField, FormTextField } from '~/components/form';
-import { Button, Card, CardTitle, ScrollScreen, Text, ThumbnailRow } from '~/components/ui';
+import { Button, Card, CardTitle, ScrollBody, Text, ThumbnailRow } from '~/components/ui';
 import { PlanThumbnail } from '~/features/scene';
 import { useDatabase } from '~/hooks/useDatabase';
 import { useDiscardGuard } from '~/hooks/useDiscardGuard';
@@ -40,13 +40,11 @@ function NotesCounter({ control }: { control: Control<DiaryFormValues> }) {
 
 interface DiaryFormProps {
   entry: DiaryEntry;
-  /** True when `entry` is not in the diary yet. */
-  isNew: boolean;
   /** Called at most once. It must leave the screen. */
   onSaved: () => void;
 }
 
-export function DiaryForm({ entry, isNew, onSaved }: DiaryFormProps) {
+export function DiaryForm({ entry, onSaved }: DiaryFormProps) {
   const { t } = useTranslation();
   const { photoFiles } = useServices();
   const database = useDatabase();
@@ -65,8 +63,7 @@ export function DiaryForm({ entry, isNew, onSaved }: DiaryFormProps) {
   });
 
   return (
-    <ScrollScreen
-      title={t(isNew ? 'diary.form.createTitle' : 'diary.form.editTitle')}
+    <ScrollBody
       footer={
         <Button
           label={t('common.save')}
@@ -105,6 +102,6 @@ export function DiaryForm({ entry, isNew, onSaved }: DiaryFormProps) {
         </View>
       </Card>
       <PhotosCard form={form} photoImport={photoImport} />
-    </ScrollScreen>
+    </ScrollBody>
   );
 }

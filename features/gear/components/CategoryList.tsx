@@ -6,9 +6,11 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
 
 import type { GearCategory } from '../model/gearItem';
+import { sortByCategoryAndName } from '../util/sortGear';
 
 interface CategorizedItem {
   id: string;
+  name: string;
   category: GearCategory;
 }
 
@@ -46,7 +48,6 @@ function CardSegment<Item extends CategorizedItem>({
 const MemoizedCardSegment = memo(CardSegment) as typeof CardSegment;
 
 interface CategoryListProps<Item> {
-  /** Sorted by category. */
   items: readonly Item[];
   /** While its identity is stable, only the rows of changed items re-render. */
   renderRow: (item: Item) => ReactNode;
@@ -56,7 +57,7 @@ interface CategoryListProps<Item> {
   bottomPaddingPx?: number;
 }
 
-/** A virtualized list with one card per gear category. */
+/** A virtualized list with one card per gear category, each sorted by name. */
 export function CategoryList<Item extends CategorizedItem>({
   items,
   renderRow,
@@ -65,15 +66,17 @@ export function CategoryList<Item extends CategorizedItem>({
   emptyContent,
   bottomPaddingPx = 0,
 }: CategoryListProps<Item>) {
+  const { language } = useTranslation();
+  const sortedItems = sortByCategoryAndName(items, language);
   return (
     <FlatList
-      data={items}
+      data={sortedItems}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <MemoizedCardSegment
           item={item}
-          isFirst={items[index - 1]?.category !== item.category}
-          isLast={items[index + 1]?.category !== item.category}
+          isFirst={sortedItems[index - 1]?.category !== item.category}
+          isLast={sortedItems[index + 1]?.category !== item.category}
           renderRow={renderRow}
         />
       )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormTextField } from '~/components/form';
-import { Button, Card, ScrollScreen } from '~/components/ui';
+import { Button, Card, ScrollBody } from '~/components/ui';
 import { useCollection } from '~/hooks/useDatabase';
 import { useDiscardGuard } from '~/hooks/useDiscardGuard';
 import { useServices } from '~/hooks/useServices';
@@ -40,8 +40,7 @@ export function GearForm({ gearItem, renderPreview, onSaved }: GearFormProps) {
   });
 
   return (
-    <ScrollScreen
-      title={t(gearItem ? 'gear.form.editTitle' : 'gear.form.newTitle')}
+    <ScrollBody
       footer={<Button label={t('common.save')} onPress={form.handleSubmit(saveGearItem)} />}
     >
       <Card className="gap-3">
@@ -57,6 +56,6 @@ export function GearForm({ gearItem, renderPreview, onSaved }: GearFormProps) {
           multiline
         />
       </Card>
-    </ScrollScreen>
+    </ScrollBody>
   );
 }

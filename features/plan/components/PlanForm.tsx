@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { FormDateField, FormTextField } from '~/components/form';
-import { Button, Card, CardTitle, ScrollScreen } from '~/components/ui';
+import { Button, Card, CardTitle, ScrollBody } from '~/components/ui';
 import { useDiscardGuard } from '~/hooks/useDiscardGuard';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -64,8 +64,7 @@ export function PlanForm({ plan, renderSiteNote, onSave }: PlanFormProps) {
   });
 
   return (
-    <ScrollScreen
-      title={t(plan ? 'plans.menu.edit' : 'plans.create')}
+    <ScrollBody
       footer={<Button label={t('common.save')} onPress={() => handleSubmit(saveDetails)()} />}
     >
       <Card className="gap-3">
@@ -94,6 +93,6 @@ export function PlanForm({ plan, renderSiteNote, onSave }: PlanFormProps) {
         footer={<SiteNote control={control} field="location" renderSiteNote={renderSiteNote} />}
       />
       <NorthCard form={form} />
-    </ScrollScreen>
+    </ScrollBody>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, compactFontScale, Notice, ScrollScreen } from '~/components/ui';
+import { Button, compactFontScale, Notice, ScrollBody } from '~/components/ui';
 import { useSetting } from '~/features/settings';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -19,13 +19,13 @@ const gutterPx = 14;
 const controlsHeightPx = 390;
 const minPreviewHeightPx = 300;
 
-interface ShareImageScreenProps {
+interface ShareImageFormProps {
   subject: ShareSubject;
   /** Shown below "Share image". */
   secondaryAction: ReactNode;
 }
 
-export function ShareImageScreen({ subject, secondaryAction }: ShareImageScreenProps) {
+export function ShareImageForm({ subject, secondaryAction }: ShareImageFormProps) {
   const { t, language } = useTranslation();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -45,8 +45,7 @@ export function ShareImageScreen({ subject, secondaryAction }: ShareImageScreenP
   const scales = getImageScales(layout.height, previewSize, window.scale);
 
   return (
-    <ScrollScreen
-      title={t('common.share')}
+    <ScrollBody
       footer={
         <>
           {error && (
@@ -71,6 +70,6 @@ export function ShareImageScreen({ subject, secondaryAction }: ShareImageScreenP
         <ImagePreview content={content} layout={layout} scales={scales} imageRef={imageRef} />
       </View>
       <ShareOptionsCard availableOptions={getAvailableOptions(subject)} />
-    </ScrollScreen>
+    </ScrollBody>
   );
 }
