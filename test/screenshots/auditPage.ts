@@ -47,6 +47,29 @@ export function auditPage() {
     ];
   }
 
+  function auditPlaceholder(input) {
+    const { fontWeight, fontSize, fontFamily, paddingLeft, paddingRight } = getComputedStyle(input);
+    const context = document.createElement('canvas').getContext('2d');
+    context.font = `${fontWeight} ${fontSize} ${fontFamily}`;
+    const contentWidthPx = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    const isClipped = context.measureText(input.placeholder).width > contentWidthPx;
+    return isClipped && `clipped placeholder: ${input.placeholder}`;
+  }
+
+  /** The Latin words and numbers that span two lines. */
+  function findBrokenWords(element) {
+    const textNodes = [...element.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE);
+    return textNodes.flatMap((node) =>
+      [...node.data.matchAll(/\w+/g)].flatMap(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+        return lineTops.size > 1 ? word : [];
+      }),
+    );
+  }
+
   function auditText(element) {
     const text = element.textContent;
     const { left, right } = element.getBoundingClientRect();
@@ -59,6 +82,7 @@ export function auditPage() {
     return [
       /\[missing |%\{/.test(text) && `untranslated: ${text}`,
       isTruncated && `truncated: ${text}`,
+      ...findBrokenWords(element).map((word) => `broken word: ${word}`),
       !canScrollHorizontally && (left < 0 || right > innerWidth) && `outside the viewport: ${text}`,
       getContrastRatio(element) < minContrastRatio && `low contrast: ${text}`,
     ];
@@ -66,6 +90,7 @@ export function auditPage() {
 
   const findings = [
     ...findVisible(controlSelector.join()).flatMap(auditControl),
+    ...findVisible('input:placeholder-shown').map(auditPlaceholder),
     ...findVisible('[dir=auto]:not(input, textarea)').flatMap(auditText),
   ];
   return [...new Set(findings.filter(Boolean))];

@@ -1,4 +1,7 @@
 import { maxItemCount } from '~/features/plan/model/placedItem';
+import { maxVertexCount } from '~/features/plan/util/outline';
+import { getDirection } from '~/lib/geometry/angle';
+import { scalePoint } from '~/lib/geometry/point';
 import { itemPresets } from '~/lib/items/itemPresets';
 
 import { buildItem, buildPlanRecord, buildRectangle } from '../builders';
@@ -46,6 +49,28 @@ defineScenario('canvas: drawing an outline', async ({ page, t, capture }) => {
   await fillField(page, t('editor.edgeLength.label'), '0');
   await tap(page, t('common.save'));
   await capture('canvas-edge-length');
+});
+
+defineScenario('canvas: too few vertices and zero area', async ({ page, t, capture }) => {
+  const draftVertices = [0, 4].map((x) => ({ x, y: 0 }));
+  await openApp(page, { data: { plans: [buildPlanRecord({ outline: [], draftVertices })] } });
+  await openPlan(page);
+  await tap(page, t('common.done'));
+  await capture('canvas-too-few-vertices');
+
+  await (await createCanvasDriver(page)).tap({ x: 5.5, y: 0 });
+  await tap(page, t('common.done'));
+  await capture('canvas-zero-area');
+});
+
+defineScenario('canvas: too many vertices', async ({ page, capture }) => {
+  const draftVertices = Array.from({ length: maxVertexCount }, (_, index) =>
+    scalePoint(getDirection(3 * index), 6),
+  );
+  await openApp(page, { data: { plans: [buildPlanRecord({ outline: [], draftVertices })] } });
+  await openPlan(page);
+  await (await createCanvasDriver(page)).tap({ x: 0, y: 0 });
+  await capture('canvas-too-many-vertices');
 });
 
 defineScenario('canvas: arranging items', async ({ page, t, capture }) => {

@@ -48,12 +48,22 @@ defineScenario('gear library', async ({ page, t, capture }) => {
 
 defineScenario('gear form', async ({ page, t, language, capture }) => {
   const name = language === 'en' ? 'Grandfather’s two-room canvas tunnel ten' : '帳'.repeat(40);
-  const gearItem = buildGearItem({ name, quantity: 99, notes: name, widthM: 30, lengthM: 12.25 });
+  const gearItem = buildGearItem({
+    name,
+    quantity: 99,
+    notes: name,
+    widthM: 30,
+    lengthM: 12.25,
+    kind: 'tent',
+    variant: 'tipi',
+  });
   await openApp(page, { data: { gear: [gearItem] } });
   await tap(page, t('common.tabs.gear'), 'tab');
   await capture('gear-longest-text');
   await tap(page, name);
   await capture('gear-form-edit');
+  await page.getByRole('radiogroup', { name: t('gear.form.shape') }).scrollIntoViewIfNeeded();
+  await capture('gear-form-chips');
   await tap(page, t('common.back'));
 
   await tap(page, t('gear.add'));

@@ -48,6 +48,13 @@ const states = {
   '12-no-outline': { items: [buildItem()], outline: [] },
   '13-polar-night': { items: [buildItem()], lat: -80 },
   '14-no-shadow': { items: [tarpItems[0], { ...tarpItems[1], castsShadow: false }] },
+  '15-no-room': { items: [buildItem({ x: 5, y: 3.5 }), ...tarpItems] },
+  '16-already-aimed': {
+    items: [
+      buildItem({ kind: 'zone', x: 7, width: 3, length: 3 }),
+      buildItem({ kind: 'tarp', x: 4.6 }),
+    ],
+  },
 };
 
 for (const [name, overrides] of Object.entries(states)) {
@@ -62,3 +69,12 @@ for (const [name, overrides] of Object.entries(states)) {
     await capture(`suggestion-${name}`);
   });
 }
+
+defineScenario('suggestion: 17-no-item', async ({ page, t, capture }) => {
+  await openApp(page, { data: { plans: [buildPlanRecord()] } });
+  await openPlan(page);
+  await tap(page, t('editor.toolbar.sun'));
+  await tap(page, t('sun.shadeMap.title'));
+  await tap(page, t('suggestion.findShade'));
+  await capture('suggestion-17-no-item');
+});
