@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem, buildRectangle } from '~/test/builders';
 import {
@@ -217,6 +217,15 @@ describe('in Outline mode', () => {
 
     expect(screen.getByText('Edges cross')).toBeOnTheScreen();
     expect(screen.getByText('An outline needs at least 3 corners.')).toBeOnTheScreen();
+  });
+
+  it('dismisses a refusal when it is tapped', async () => {
+    await openEditor({ outline: [], draftVertices: buildRectangle(6, 6).slice(0, 2) });
+    await tapCanvas({ x: 0, y: 0 });
+
+    await fireEvent.press(screen.getByText('Edges cross'));
+
+    expect(screen.queryByText('Edges cross')).not.toBeOnTheScreen();
   });
 
   it('plays a tick for a snap and another haptic for a rejection', async () => {

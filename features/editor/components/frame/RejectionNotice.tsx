@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { Notice, prominentFontScale } from '~/components/ui';
@@ -9,12 +9,14 @@ import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorStore } from '../../hooks/useEditor';
 import { describeRejection } from '../../util/describeRejection';
-import { topControlsHeightPx } from '../../util/viewportEdits';
 import { floatingShadow } from './floatingShadow';
 
 const rejectionDurationMs = 4000;
 
-/** Says why the latest edit was refused, until the next edit or a timeout. */
+/**
+ * Says why the latest edit was refused, until the next edit, a tap on it or a timeout. It covers the
+ * top controls rather than the drawing that it describes.
+ */
 export function RejectionNotice() {
   const { t } = useTranslation();
   const { screenReader } = useServices();
@@ -36,25 +38,25 @@ export function RejectionNotice() {
   if (!rejection) return null;
   return (
     <Animated.View entering={FadeInUp.duration(150)} style={styles.position}>
-      <View className="rounded-field" style={floatingShadow}>
+      <Pressable
+        accessible={false}
+        onPress={() => store.dispatch({ type: 'dismissRejection' })}
+        className="rounded-field"
+        style={floatingShadow}
+      >
         <Notice
           icon={CircleAlert}
           tone="destructive"
           maxFontSizeMultiplier={prominentFontScale}
           isSilent
+          className="min-h-[54px]"
           {...describeRejection(rejection, t)}
         />
-      </View>
+      </Pressable>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  position: {
-    position: 'absolute',
-    top: topControlsHeightPx,
-    left: 10,
-    right: 10,
-    pointerEvents: 'none',
-  },
+  position: { position: 'absolute', top: 6, left: 6, right: 6 },
 });
