@@ -8,8 +8,8 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { formatFootprintSize } from '~/lib/format';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
-/** Small gear stays at the maximum zoom, so the grid remains visible around it. */
-const fitOptions = { paddingPx: 30, zoomRange: [0, 1.75] } as const;
+/** The padding clears the badges. Small gear stays at the maximum zoom, with the grid around it. */
+const fitOptions = { paddingPx: 40, zoomRange: [0, 1.75] } as const;
 const placement = { id: 'preview', planId: 'preview', x: 0, y: 0, z: 0 };
 
 /** One item at true scale on the one-metre grid. */
@@ -24,7 +24,7 @@ export function FootprintPreview({ template }: { template: ItemTemplate }) {
       role="img"
       aria-label={t('gear.form.preview', { size: sizeText })}
       onLayout={onLayout}
-      className="h-44 overflow-hidden rounded-tile bg-ground"
+      className="h-48 overflow-hidden rounded-tile bg-ground"
     >
       {size && (
         <PlanScene

@@ -6,7 +6,7 @@ import { cn } from '~/lib/theme/cn';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   icon?: LucideIcon;
   isSelected: boolean;

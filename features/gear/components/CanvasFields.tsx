@@ -6,7 +6,6 @@ import { FormNumberField, FormRowError } from '~/components/form';
 import {
   Card,
   CardTitle,
-  Chip,
   ChipRow,
   compactFontScale,
   SegmentedControl,
@@ -47,7 +46,8 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
     unit: t('common.units.metres'),
     isErrorTextHidden: true,
     maxFontSizeMultiplier: compactFontScale,
-    className: 'flex-1',
+    // Wide enough for "12.25" and its unit at the largest scale.
+    className: 'min-w-[98px] flex-1',
   };
 
   function changeType(type: Parameters<typeof applyCanvasType>[1]) {
@@ -57,27 +57,23 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
   return (
     <Card className="gap-3">
       <CardTitle title={t('gear.form.canvasTitle')} />
-      <ChipRow label={t('gear.form.kind')}>
-        {gearKinds.map((gearKind) => (
-          <Chip
-            key={gearKind}
-            label={t(`items.kinds.${gearKind}`)}
-            isSelected={gearKind === kind}
-            onPress={() => changeType({ kind: gearKind })}
-          />
-        ))}
-      </ChipRow>
+      <ChipRow
+        label={t('gear.form.kind')}
+        chips={gearKinds.map((gearKind) => ({
+          label: t(`items.kinds.${gearKind}`),
+          isSelected: gearKind === kind,
+          onPress: () => changeType({ kind: gearKind }),
+        }))}
+      />
       {variants.length > 0 && (
-        <ChipRow label={t('gear.form.preset')}>
-          {variants.map((variant) => (
-            <Chip
-              key={variant}
-              label={t(`items.variants.${variant}`)}
-              isSelected={variant === template.variant}
-              onPress={() => changeType({ kind, variant })}
-            />
-          ))}
-        </ChipRow>
+        <ChipRow
+          label={t('gear.form.preset')}
+          chips={variants.map((variant) => ({
+            label: t(`items.variants.${variant}`),
+            isSelected: variant === template.variant,
+            onPress: () => changeType({ kind, variant }),
+          }))}
+        />
       )}
       {renderPreview(template)}
       <SegmentedControl
@@ -86,7 +82,7 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
         value={shape}
         onChange={(value) => form.setValue('shape', value, { shouldDirty: true })}
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <FormNumberField
           {...sizeFieldProps}
           name="widthM"

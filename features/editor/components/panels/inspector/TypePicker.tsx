@@ -1,4 +1,4 @@
-import { Chip, ChipRow } from '~/components/ui';
+import { ChipRow } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
 import { itemShapes, type ItemTemplate } from '~/lib/items/itemKinds';
@@ -26,28 +26,24 @@ export function TypePicker({ item }: { item: PlacedItem }) {
   return (
     <>
       {templates.length > 1 && (
-        <ChipRow label={t('panels.inspector.type')}>
-          {templates.map((template) => (
-            <Chip
-              key={template.variant ?? template.kind}
-              label={getItemTypeName(template, t)}
-              isSelected={template.variant === currentVariant}
-              onPress={() => applyTemplate(template)}
-            />
-          ))}
-        </ChipRow>
+        <ChipRow
+          label={t('panels.inspector.type')}
+          chips={templates.map((template) => ({
+            label: getItemTypeName(template, t),
+            isSelected: template.variant === currentVariant,
+            onPress: () => applyTemplate(template),
+          }))}
+        />
       )}
       {hasShapeChoice && (
-        <ChipRow label={t('panels.inspector.shape')}>
-          {itemShapes.map((shape) => (
-            <Chip
-              key={shape}
-              label={t(`items.shapes.${shape}`)}
-              isSelected={shape === item.shape}
-              onPress={() => updateItem(item.id, { shape })}
-            />
-          ))}
-        </ChipRow>
+        <ChipRow
+          label={t('panels.inspector.shape')}
+          chips={itemShapes.map((shape) => ({
+            label: t(`items.shapes.${shape}`),
+            isSelected: shape === item.shape,
+            onPress: () => updateItem(item.id, { shape }),
+          }))}
+        />
       )}
     </>
   );
