@@ -2,8 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
-import { Icon, IconBadge, type Tone } from './Icon';
+import { Icon, type Tone } from './Icon';
 import { recordOpener } from './overlayStack';
+import { RowBadge } from './RowBadge';
 import { Text } from './Text';
 
 export interface ListRowProps {
@@ -28,7 +29,7 @@ export function ListRow({ icon, label, description, tone, hasChevron, onPress }:
       }}
       className="min-h-[52px] flex-row items-center gap-3 py-1.5 active:opacity-60"
     >
-      <IconBadge icon={icon} tone={tone} />
+      <RowBadge icon={icon} tone={tone} />
       <View className="flex-1">
         <Text
           variant="subheading"

@@ -21,6 +21,7 @@ export { Notice, NoticeButton } from './Notice';
 export { Overlay, OverlayContent, OverlayHost } from './Overlay';
 export { closeOverlays, recordOpener } from './overlayStack';
 export { ProgressBar } from './ProgressBar';
+export { RowBadge } from './RowBadge';
 export { Screen, ScreenFooter, StackScreen, TabScreen } from './Screen';
 export { ScrollBody, ScrollScreen } from './ScrollScreen';
 export { SearchField } from './SearchField';

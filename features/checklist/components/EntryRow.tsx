@@ -2,8 +2,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 
 import { IconButton } from '~/components/ui';
+import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
+import { cn } from '~/lib/theme/cn';
 
 import type { ChecklistEntry } from '../model/checklist';
 import { useEditChecklist } from '../store/useChecklist';
@@ -19,6 +21,7 @@ interface EntryRowProps {
 export function EntryRow({ planId, entry, onEdit }: EntryRowProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const isStacked = useIsLayoutStacked();
   const editChecklist = useEditChecklist(planId);
 
   function togglePacked() {
@@ -27,7 +30,7 @@ export function EntryRow({ planId, entry, onEdit }: EntryRowProps) {
   }
 
   return (
-    <View className="flex-row items-center">
+    <View className={cn(!isStacked && 'flex-row items-center')}>
       <CheckRow
         variant="packing"
         name={entry.name}
@@ -41,7 +44,7 @@ export function EntryRow({ planId, entry, onEdit }: EntryRowProps) {
           label={t('checklist.editEntry', { name: entry.name })}
           icon={Pencil}
           color="mutedForeground"
-          className="-ml-card mr-1"
+          className={isStacked ? 'ml-11 self-start' : '-ml-card mr-1'}
           onPress={() => onEdit(entry)}
         />
       )}

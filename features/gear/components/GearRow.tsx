@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AdaptiveRow, IconBadge, IconButton, Text } from '~/components/ui';
+import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
@@ -25,9 +26,15 @@ interface GearRowProps {
 
 const iconSizePx = 40;
 
+function GearIcon({ gearItem, renderIcon }: Pick<GearRowProps, 'gearItem' | 'renderIcon'>) {
+  if (!hasFootprint(gearItem)) return <IconBadge icon={categoryIcons[gearItem.category]} />;
+  return renderIcon(getGearTemplate(gearItem), iconSizePx);
+}
+
 export function GearRow({ gearItem, renderIcon, onEdit, onOpenMenu, onDelete }: GearRowProps) {
   const { t } = useTranslation();
-  const { name, category, quantity, notes } = gearItem;
+  const isStacked = useIsLayoutStacked();
+  const { name, quantity, notes } = gearItem;
   const details = [formatGearSize(gearItem, t), notes].filter(Boolean).join(' · ');
   return (
     <SwipeToDelete testID={`swipe-${gearItem.id}`} onDelete={onDelete}>
@@ -41,11 +48,7 @@ export function GearRow({ gearItem, renderIcon, onEdit, onOpenMenu, onDelete }: 
             onPress={onEdit}
             className="min-h-14 flex-1 flex-row items-center gap-3 py-1.5 pl-card active:opacity-60"
           >
-            {hasFootprint(gearItem) ? (
-              renderIcon(getGearTemplate(gearItem), iconSizePx)
-            ) : (
-              <IconBadge icon={categoryIcons[category]} />
-            )}
+            {!isStacked && <GearIcon gearItem={gearItem} renderIcon={renderIcon} />}
             <AdaptiveRow trailing={<QuantityText quantity={quantity} />}>
               <Text variant="subheading" className="font-semibold">
                 {name}

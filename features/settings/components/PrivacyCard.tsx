@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { View } from 'react-native';
 
-import { Card, CardTitle, IconBadge, Text } from '~/components/ui';
+import { Card, CardTitle, RowBadge, Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
 const topics = [
@@ -21,7 +21,7 @@ export function PrivacyCard() {
       <CardTitle title={t('settings.privacy.title')} />
       {topics.map(({ name, icon }) => (
         <View key={name} className="flex-row gap-3">
-          <IconBadge icon={icon} />
+          <RowBadge icon={icon} />
           <View className="flex-1 gap-0.5">
             <Text variant="subheading" className="font-semibold">
               {t(`settings.privacy.${name}.title`)}

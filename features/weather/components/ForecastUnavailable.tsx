@@ -5,7 +5,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button, IconBadge, Text } from '~/components/ui';
+import { Button, RowBadge, Text } from '~/components/ui';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -71,7 +71,7 @@ function FailureMessage(props: ForecastUnavailableProps & { status: keyof typeof
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconBadge icon={icon} tone="wind" />
+        <RowBadge icon={icon} tone="wind" />
         <View className="flex-1">
           <Text variant="subheading">{t(title)}</Text>
           <Text variant="secondary" color="mutedForeground">

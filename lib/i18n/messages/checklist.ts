@@ -30,7 +30,7 @@ export const checklist = defineMessages({
     entry: {
       newTitle: 'One-off item',
       editTitle: 'Edit for this trip',
-      namePlaceholder: 'e.g. Marshmallows',
+      namePlaceholder: 'e.g. Snacks',
       add: 'Add',
       remove: 'Remove',
     },

@@ -41,9 +41,9 @@ export const plans = defineMessages({
     form: {
       trip: 'Trip',
       name: 'Name',
-      namePlaceholder: 'Weekend by the lake',
+      namePlaceholder: 'Lake weekend',
       siteName: 'Site name',
-      siteNamePlaceholder: 'Campground (optional)',
+      siteNamePlaceholder: 'Optional',
       tripDate: 'Trip date',
     },
     location: {
@@ -51,7 +51,7 @@ export const plans = defineMessages({
       purpose: 'Needed for sun and weather. You can add it later.',
       useCurrent: 'Use my location',
       text: 'Map link or coordinates',
-      textPlaceholder: 'Paste or type here',
+      textPlaceholder: 'Paste or type',
       lat: 'Latitude',
       lon: 'Longitude',
       signHint: 'South and west are negative.',
@@ -135,7 +135,7 @@ export const plans = defineMessages({
       name: '名稱',
       namePlaceholder: '湖畔週末團露',
       siteName: '營地名稱',
-      siteNamePlaceholder: '營區與營位（選填）',
+      siteNamePlaceholder: '選填',
       tripDate: '露營日期',
     },
     location: {
@@ -143,7 +143,7 @@ export const plans = defineMessages({
       purpose: '用來算日照、查天氣，可以之後再填。',
       useCurrent: '使用目前位置',
       text: '地圖連結或座標',
-      textPlaceholder: '在這裡貼上或輸入',
+      textPlaceholder: '貼上或輸入',
       lat: '緯度',
       lon: '經度',
       signHint: '南緯和西經請用負數。',

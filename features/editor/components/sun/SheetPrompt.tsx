@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { View } from 'react-native';
 
-import { Button, IconBadge, Text } from '~/components/ui';
+import { Button, RowBadge, Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
@@ -20,7 +20,7 @@ export function SheetPrompt({ icon, title, message, actionLabel, onPress }: Shee
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <IconBadge icon={icon} />
+        <RowBadge icon={icon} />
         <View className="flex-1">
           <Text variant="subheading">{title}</Text>
           <Text variant="secondary" color="mutedForeground">

@@ -2,7 +2,7 @@ import Backpack from 'lucide-react-native/icons/backpack';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
-import { Button, IconBadge, Text } from '~/components/ui';
+import { Button, RowBadge, Text } from '~/components/ui';
 import { gearRecordType, getGearTemplate, sortByCategoryAndName } from '~/features/gear';
 import { useRecords } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -24,7 +24,7 @@ export function GearGrid() {
       onPress={addItem}
       emptyState={
         <View className="mx-[3px] mt-[3px] flex-row items-center gap-3 rounded-tile bg-background p-3">
-          <IconBadge icon={Backpack} />
+          <RowBadge icon={Backpack} />
           <View className="flex-1">
             <Text variant="subheading">{t('panels.place.noGearTitle')}</Text>
             <Text variant="secondary" color="mutedForeground">

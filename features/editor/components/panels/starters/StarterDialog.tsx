@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Dialog, Text } from '~/components/ui';
 import type { Plan } from '~/features/plan';
 import { PlanThumbnail } from '~/features/scene';
+import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatFootprintSize } from '~/lib/format';
@@ -25,6 +26,7 @@ interface StarterCardProps {
 function StarterCard({ name, plan, onChoose }: StarterCardProps) {
   const { t } = useTranslation();
   const { generateId } = useServices();
+  const isStacked = useIsLayoutStacked();
   const starter = starterLayouts[name];
   const [ownLayout] = useState(() =>
     createStarterLayout(starter, { planId: plan.id, generateId, t }),
@@ -49,14 +51,21 @@ function StarterCard({ name, plan, onChoose }: StarterCardProps) {
       accessibilityHint={description}
       disabled={!layout}
       onPress={() => layout && onChoose(layout)}
-      className="flex-row items-center gap-3 rounded-tile bg-background p-2 active:opacity-70"
+      className={cn(
+        'gap-3 rounded-tile bg-background p-2 active:opacity-70',
+        !isStacked && 'flex-row items-center',
+      )}
     >
       <View
-        className={cn('h-[88px] w-[42%] overflow-hidden rounded-field', !layout && 'opacity-40')}
+        className={cn(
+          'h-[88px] overflow-hidden rounded-field',
+          !isStacked && 'w-[42%]',
+          !layout && 'opacity-40',
+        )}
       >
         <PlanThumbnail plan={{ ...plan, outline }} items={items} />
       </View>
-      <View className="flex-1 gap-0.5">
+      <View className={cn('gap-0.5', isStacked ? 'px-1' : 'flex-1')}>
         <Text variant="subheading" color={layout ? 'foreground' : 'mutedForeground'}>
           {title}
         </Text>
