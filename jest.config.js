@@ -29,6 +29,9 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test leaves garbage that V8 collects late. A worker with gigabytes of it needs more
+  // than the 500 ms that Jest allows for an exit, which Jest reports as a leaked timer.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       ...sharedConfig,
