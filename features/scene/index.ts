@@ -2,6 +2,7 @@ export {
   fitViewport,
   getPixelsPerMetre,
   getPlanBounds,
+  getRectBounds,
   getVisibleBounds,
   toPixels,
   toPlanBounds,
@@ -26,6 +27,7 @@ export { useShadowPaths } from './hooks/useShadowPaths';
 export { householdColors } from './util/palettes';
 export { SceneLabel } from './components/SceneText';
 export { layOutPinLabel, layOutWindMarker } from './util/markerLayout';
+export { markerBandPx } from './util/markerTrack';
 export { getLabelBounds } from './util/labelLayout';
 export { getWarningIconBounds } from './util/warningIcon';
 export { getMarkerObstacles } from './util/obstacles';

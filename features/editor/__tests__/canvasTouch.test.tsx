@@ -140,7 +140,7 @@ it('warns about an overlap before the finger lifts', async () => {
   await fingers.down(toCanvasPixels(tent));
   await fingers.move(toCanvasPixels({ x: 6, y: 4 }));
 
-  expect(getCanvasTexts()).toContain('Overlaps another item');
+  expect(getCanvasTexts()).toContain('Overlapping');
 });
 
 it('withdraws an overlap warning when the drag moves on', async () => {
@@ -150,7 +150,7 @@ it('withdraws an overlap warning when the drag moves on', async () => {
 
   await fingers.move(toCanvasPixels({ x: 4, y: 4 }));
 
-  expect(getCanvasTexts()).not.toContain('Overlaps another item');
+  expect(getCanvasTexts()).not.toContain('Overlapping');
 });
 
 describe('in Outline mode', () => {

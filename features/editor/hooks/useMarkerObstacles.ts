@@ -5,7 +5,8 @@ import { useTranslation } from '~/hooks/useTranslation';
 import type { Bounds } from '~/lib/geometry/bounds';
 import { getItemName } from '~/lib/items/itemName';
 
-import { getControlBounds, getSelectionBounds } from '../util/overlayBounds';
+import { getControlBounds } from '../util/controlBounds';
+import { getSelectionBounds } from '../util/itemNotes';
 import { getCanvasView, getSelectedItem } from '../util/selectors';
 import { useEditor } from './useEditor';
 

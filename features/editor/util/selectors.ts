@@ -63,9 +63,13 @@ export function getActiveItem(state: EditorState): PlacedItem | undefined {
   return getDraftItem(state) ?? getSelectedItem(state);
 }
 
-export type CanvasView = Pick<EditorState, 'document' | 'viewport' | 'visibleArea'>;
+export type CanvasView = Pick<
+  EditorState,
+  'document' | 'viewport' | 'visibleArea' | 'overlaySheet'
+>;
 
 /** What is drawn and where, at rest. No frame of a gesture changes it. */
-export function getCanvasView({ document, viewport, visibleArea }: EditorState): CanvasView {
-  return { document, viewport, visibleArea };
+export function getCanvasView(state: EditorState): CanvasView {
+  const { document, viewport, visibleArea, overlaySheet } = state;
+  return { document, viewport, visibleArea, overlaySheet };
 }

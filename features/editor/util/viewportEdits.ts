@@ -1,8 +1,11 @@
+import { markerBandPx } from '~/features/scene/util/markerTrack';
+import { clearSiteOfControls } from '~/features/scene/util/siteFit';
 import {
   fitViewport,
   getPlanBounds,
   getVisibleBounds,
   minZoom,
+  panIntoView,
   type ScreenRect,
   type Size,
 } from '~/features/scene/util/viewport';
@@ -12,6 +15,7 @@ import { getFootprintPolygon } from '~/lib/geometry/footprint';
 import type { EditorState } from '../model/editorState';
 import { getRotateHandleStem } from './handles';
 import {
+  getActiveSheet,
   getScale,
   getSelectedItem,
   getVertices,
@@ -30,6 +34,8 @@ const maxFitZoom = 1.5;
 const openGroundMarginM = 2;
 const maxOpenGroundZoom = 0.75;
 const revealMarginPx = 16;
+/** In a shorter plan area, the wind marker's band would leave too little room for editing. */
+const minWindMarkerAreaHeightPx = 220;
 
 export function hasModeControl({ overlaySheet }: EditorState): boolean {
   return overlaySheet === null || overlaySheet === 'checkLayout' || overlaySheet === 'vertexList';
@@ -46,30 +52,38 @@ export function getPlanAreaBounds(state: EditorState): Bounds {
   return getVisibleBounds(state.viewport, getPlanArea(state));
 }
 
+export function hasWindMarker(state: EditorState): boolean {
+  if (!state.wind) return false;
+  const sheet = getActiveSheet(state);
+  if (sheet === 'weather') return true;
+  const isEditingItems = sheet === 'select' || sheet === 'checkLayout';
+  return isEditingItems && getPlanArea(state).height >= minWindMarkerAreaHeightPx;
+}
+
+/** Weather has the band before a wind is chosen, so that choosing one does not move the plan. */
+function hasMarkerBand(state: EditorState): boolean {
+  return state.overlaySheet === 'sun' || state.overlaySheet === 'weather' || hasWindMarker(state);
+}
+
 export function fitPlan(state: EditorState): EditorState {
   const { document } = state;
+  const area = getPlanArea(state);
   const bounds = getPlanBounds(getVertices(document), document.items);
   const isClosed = isOutlineClosed(document);
-  const viewport = fitViewport(
+  const wholePlanViewport = fitViewport(
     isClosed ? bounds : expandBounds(bounds, openGroundMarginM),
-    getPlanArea(state),
+    area,
     {
       paddingPx: isEditingOutline(state) ? outlineFitPaddingPx : fitPaddingPx,
       zoomRange: [minZoom, isClosed ? maxFitZoom : maxOpenGroundZoom],
     },
   );
+  const viewport = clearSiteOfControls(wholePlanViewport, document, area, {
+    paddingPx: hasMarkerBand(state) ? markerBandPx : fitPaddingPx,
+    hasCornerControls: !hasModeControl(state),
+    minZoom,
+  });
   return { ...state, viewport, isFitted: true };
-}
-
-/**
- * The smallest shift that brings a range into view. A range that is longer than the view stays
- * where it is while enough of it shows, and is centred otherwise.
- */
-function getRevealShift(min: number, max: number, viewMin: number, viewMax: number): number {
-  const viewLength = viewMax - viewMin;
-  if (max - min <= viewLength) return Math.max(0, viewMin - min) + Math.min(0, viewMax - max);
-  const shownLength = Math.min(max, viewMax) - Math.max(min, viewMin);
-  return shownLength >= viewLength / 2 ? 0 : (viewMin + viewMax - min - max) / 2;
 }
 
 /** Pans just far enough that the selection and its handles are clear of the sheet and the screen's edges. */
@@ -82,16 +96,8 @@ export function revealSelection(state: EditorState): EditorState {
     getBounds([...getFootprintPolygon(item), handle]),
     revealMarginPx / scale,
   );
-  const view = getPlanAreaBounds(state);
-  const shiftXM = getRevealShift(bounds.minX, bounds.maxX, view.minX, view.maxX);
-  const shiftYM = getRevealShift(bounds.minY, bounds.maxY, view.minY, view.maxY);
-  if (shiftXM === 0 && shiftYM === 0) return state;
-
-  const { zoom, offsetX, offsetY } = state.viewport;
-  return {
-    ...state,
-    viewport: { zoom, offsetX: offsetX + shiftXM * scale, offsetY: offsetY + shiftYM * scale },
-  };
+  const viewport = panIntoView(state.viewport, bounds, getPlanArea(state));
+  return viewport === state.viewport ? state : { ...state, viewport };
 }
 
 export function setVisibleSize(state: EditorState, { width, height }: Size): EditorState {

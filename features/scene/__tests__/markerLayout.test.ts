@@ -44,7 +44,10 @@ it("keeps the wind's text off the north arrow from every direction", () => {
 
   expect(
     bearingsDeg.filter((fromDeg) =>
-      doBoundsOverlap(layOutWind(fromDeg).labelBounds, northArrowBounds),
+      doBoundsOverlap(
+        layOutWind(fromDeg, { reservedBounds: [northArrowBounds] }).labelBounds,
+        northArrowBounds,
+      ),
     ),
   ).toEqual([]);
 });

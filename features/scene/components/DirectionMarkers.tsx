@@ -16,8 +16,8 @@ import {
   layOutSunMarker,
   layOutWindMarker,
   markerArrowPath,
-  markerRadiusPx,
 } from '../util/markerLayout';
+import { markerRadiusPx } from '../util/markerTrack';
 import { getCirclePath } from '../util/svgPath';
 import { getRectBounds, type ScreenRect } from '../util/viewport';
 import { SceneSvg } from './SceneSvg';

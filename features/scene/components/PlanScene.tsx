@@ -13,12 +13,8 @@ import type { Point } from '~/lib/geometry/point';
 import { getItemName } from '~/lib/items/itemName';
 
 import { useShadowPaths } from '../hooks/useShadowPaths';
-import {
-  compassInsetPx,
-  getCompassBounds,
-  layOutSunMarker,
-  layOutWindMarker,
-} from '../util/markerLayout';
+import { getCompassBounds, layOutSunMarker, layOutWindMarker } from '../util/markerLayout';
+import { compassInsetPx } from '../util/markerTrack';
 import { getMarkerObstacles } from '../util/obstacles';
 import {
   fitViewport,

@@ -4,6 +4,8 @@ import { getMultiples } from '~/lib/math';
 import { getPixelsPerMetre } from './viewport';
 
 const minScaleBarLengthPx = 48;
+/** A round length is at most 2.5 times the one before it. */
+export const maxScaleBarLengthPx = 2.5 * minScaleBarLengthPx;
 const roundLengthsM = [0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
 const maxScaleBarLengthM = 1000;
 

@@ -11,7 +11,7 @@ import type { Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
 import { ellipsizeText, estimateTextWidth } from './textWidth';
-import { getPixelsPerMetre } from './viewport';
+import { getPixelsPerMetre, type Size } from './viewport';
 
 export const labelFontSizePx = 11;
 export const labelHeightPx = 20;
@@ -34,6 +34,10 @@ export function getLabelWidth(text: string): number {
   return estimateTextWidth(text, labelFontSizePx) + 2 * labelPaddingPx;
 }
 
+export function getLabelSize(text: string): Size {
+  return { width: getLabelWidth(text), height: labelHeightPx };
+}
+
 export function getLabelBounds(text: string, center: Point): Bounds {
   const halfWidthPx = getLabelWidth(text) / 2;
   return {
@@ -54,7 +58,7 @@ function needsLabel(item: PlacedItem): boolean {
 }
 
 /** True when a label would hide most of an item with these pixel bounds. */
-export function isSmall({ minX, minY, maxX, maxY }: Bounds): boolean {
+function isSmall({ minX, minY, maxX, maxY }: Bounds): boolean {
   return maxY - minY < 2 * labelHeightPx || maxX - minX < 1.5 * labelHeightPx;
 }
 
@@ -80,7 +84,7 @@ function compareLabelPriority(first: PlacedItem, second: PlacedItem): number {
 export interface LabelConstraints {
   /** Areas to keep free of labels, in plan metres. */
   obstacles?: readonly Bounds[];
-  /** The area that labels stay within, in plan metres. */
+  /** The area that labels stay within, in plan metres. An item outside it has no label. */
   container?: Bounds;
 }
 
@@ -91,7 +95,8 @@ export function layOutLabels(
 ): Label[] {
   const { zoom, getName, obstacles = [], container = unlimitedBounds } = options;
   const scale = getPixelsPerMetre(zoom);
-  const { minX, minY, maxX, maxY } = expandBounds(scaleBounds(container, scale), -labelGapPx);
+  const innerBounds = expandBounds(scaleBounds(container, scale), -labelGapPx);
+  const { minX, minY, maxX, maxY } = innerBounds;
   const entries = items.map((item) => ({
     item,
     itemBounds: scaleBounds(getFootprintBounds(item), scale),
@@ -101,7 +106,7 @@ export function layOutLabels(
     ...entries.map(({ itemBounds }) => itemBounds).filter(isSmall),
   ];
   const labelledEntries = entries
-    .filter(({ item }) => needsLabel(item))
+    .filter(({ item, itemBounds }) => needsLabel(item) && doBoundsOverlap(itemBounds, innerBounds))
     .filter(({ item }) => Math.max(item.width, item.length) * scale >= minLabelledSizePx)
     .sort((first, second) => compareLabelPriority(first.item, second.item));
 

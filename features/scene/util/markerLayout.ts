@@ -1,17 +1,12 @@
 import type { SolarPosition } from '~/features/sun/util/solarPosition';
 import { getDirection, rotatePoint, toScreenAngle } from '~/lib/geometry/angle';
-import {
-  containsBounds,
-  doBoundsOverlap,
-  expandBounds,
-  getBounds,
-  type Bounds,
-} from '~/lib/geometry/bounds';
+import { expandBounds, getBounds, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
 import { addPoints, scalePoint, type Point } from '~/lib/geometry/point';
-import { clamp } from '~/lib/math';
 
+import { findClearestBounds, getAdjacentBounds, overlapsAny, type Side } from './annotationLayout';
 import { getScaleBarLength } from './grid';
-import { getLabelBounds, getLabelWidth, labelHeightPx } from './labelLayout';
+import { getLabelBounds, getLabelSize } from './labelLayout';
+import { compassInsetPx, getTrackPoint, markerRadiusPx } from './markerTrack';
 import { findClearestCandidate } from './obstacles';
 import { formatPoint } from './svgPath';
 import { getRectBounds, type ScreenRect } from './viewport';
@@ -19,20 +14,17 @@ import { getRectBounds, type ScreenRect } from './viewport';
 // Everything here is in screen pixels. A source angle is the screen angle that the sunlight or the
 // wind comes from.
 
-export const markerRadiusPx = 15;
 export const northArrowSizePx = 44;
 export const scaleBarHeightPx = 24;
-/** The distance of the north arrow and the scale bar from the edges of the scene. */
-export const compassInsetPx = 10;
 
-const arrowLengthPx = 46;
+const arrowLengthPx = 36;
 const arrowHeadSizePx = 7;
-const markerInsetXPx = 26;
-/** Leaves room for the wind's text above or below its marker. */
-const markerInsetYPx = 48;
-/** How far a marker may move along its ellipse to clear an obstacle, nearest first. */
+/** A circle this far from the disc's centre, with this radius, contains the arrowhead's stroke. */
+const arrowHeadCircle = { distancePx: arrowLengthPx - 6, radiusPx: 10.5 };
+/** How far a marker may move along its track to clear an obstacle, nearest first. */
 const markerShiftsDeg = [0, 9, -9, 18, -18, 27, -27, 36, -36, 45, -45] as const;
-const pinLabelGapPx = 12;
+const labelInsetPx = 6;
+const pinClearancePx = 8;
 const streakSpacingPx = 54;
 const streakLengthPx = 20;
 
@@ -60,16 +52,10 @@ export const markerArrowPath = getArrowPath(
 );
 
 /** Contains a marker at the origin, whichever way its arrow points. */
-export const centeredMarkerBounds = expandBounds(getBounds([{ x: 0, y: 0 }]), arrowLengthPx + 4);
+export const centeredMarkerBounds = getBoundsAround({ x: 0, y: 0 }, arrowLengthPx + 4);
 
-/** The point at `angleDeg` from the centre on the ellipse that the markers move along. */
-function getMarkerCenter(angleDeg: number, area: ScreenRect): Point {
-  const direction = getDirection(angleDeg);
-  const radiusX = Math.max(1, area.width / 2 - markerInsetXPx);
-  const radiusY = Math.max(1, area.height / 2 - markerInsetYPx);
-  const distancePx = 1 / Math.hypot(direction.x / radiusX, direction.y / radiusY);
-  const areaCenter = { x: area.x + area.width / 2, y: area.y + area.height / 2 };
-  return addPoints(areaCenter, scalePoint(direction, distancePx));
+function getBoundsAround(center: Point, radiusPx: number): Bounds {
+  return expandBounds(getBounds([center]), radiusPx);
 }
 
 /**
@@ -77,39 +63,14 @@ function getMarkerCenter(angleDeg: number, area: ScreenRect): Point {
  * moves the disc, and the arrow keeps its direction.
  */
 function layOutMarker(sourceAngleDeg: number, shiftDeg: number, area: ScreenRect): MarkerLayout {
-  const center = getMarkerCenter(sourceAngleDeg + shiftDeg, area);
+  const center = getTrackPoint(sourceAngleDeg + shiftDeg, area);
   const arrowAngleDeg = sourceAngleDeg + 180;
-  const headCenter = addPoints(center, scalePoint(getDirection(arrowAngleDeg), arrowLengthPx - 10));
-  const marginPx = markerRadiusPx + 2;
-  return {
-    center,
-    arrowAngleDeg,
-    bounds: expandBounds(getBounds([center, headCenter]), marginPx),
-  };
-}
-
-/** On the side of the disc that the arrow leaves free, inside `area` and clear of the north arrow. */
-function getMarkerLabelBounds(
-  text: string,
-  { center }: MarkerLayout,
-  sourceAngleDeg: number,
-  area: ScreenRect,
-): Bounds {
-  const isAbove = getDirection(sourceAngleDeg).y < 0.01;
-  const y = center.y + (isAbove ? -1 : 1) * (markerRadiusPx + labelHeightPx / 2 + 5);
-  const northArrowExtentPx = compassInsetPx + northArrowSizePx + 4;
-  const isBesideNorthArrow = y - labelHeightPx / 2 < area.y + northArrowExtentPx;
-  const halfWidthPx = getLabelWidth(text) / 2;
-  const x = clamp(
-    center.x,
-    area.x + halfWidthPx + (isBesideNorthArrow ? northArrowExtentPx : 6),
-    area.x + area.width - halfWidthPx - 6,
+  const headOffset = scalePoint(getDirection(arrowAngleDeg), arrowHeadCircle.distancePx);
+  const bounds = uniteBounds(
+    getBoundsAround(center, markerRadiusPx + 2),
+    getBoundsAround(addPoints(center, headOffset), arrowHeadCircle.radiusPx),
   );
-  return getLabelBounds(text, { x, y });
-}
-
-function overlapsAny(bounds: Bounds, others: readonly Bounds[]): boolean {
-  return others.some((other) => doBoundsOverlap(bounds, other));
+  return { center, arrowAngleDeg, bounds };
 }
 
 /** Moves aside for `obstacles`. Null when the sun is at or below the horizon. */
@@ -122,9 +83,36 @@ export function layOutSunMarker(
   if (elevationDeg <= 0) return null;
   const layOut = (shiftDeg: number) =>
     layOutMarker(toScreenAngle(azimuthDeg, northBearing), shiftDeg, area);
+  if (obstacles.length === 0) return layOut(0);
   return layOut(
-    findClearestCandidate(markerShiftsDeg, (shiftDeg) => [layOut(shiftDeg).bounds], obstacles),
+    findClearestCandidate(markerShiftsDeg, (shiftDeg) => layOut(shiftDeg).bounds, obstacles),
   );
+}
+
+/** Beside the marker, or else in the middle of the top or the bottom band, which a fit keeps clear. */
+function layOutMarkerLabel(
+  text: string,
+  marker: MarkerLayout,
+  area: ScreenRect,
+  obstacles: readonly Bounds[],
+  reservedBounds: readonly Bounds[],
+): Bounds {
+  const container = expandBounds(getRectBounds(area), -labelInsetPx);
+  const size = getLabelSize(text);
+  const { minX, minY, maxX, maxY } = marker.bounds;
+  // In line with the disc, and past the arrow on the side that it points to.
+  const disc = getBoundsAround(marker.center, markerRadiusPx);
+  const topCenterBounds = getLabelBounds(text, getTrackPoint(0, area));
+  const candidates = [
+    getAdjacentBounds(size, { ...disc, minY }, 'top', container),
+    getAdjacentBounds(size, { ...disc, minX }, 'left', container),
+    getAdjacentBounds(size, { ...disc, maxX }, 'right', container),
+    getAdjacentBounds(size, { ...disc, maxY }, 'bottom', container),
+    topCenterBounds,
+    getLabelBounds(text, getTrackPoint(180, area)),
+  ];
+  const constraints = { container, obstacles, reservedBounds: [...reservedBounds, marker.bounds] };
+  return findClearestBounds(candidates, constraints) ?? topCenterBounds;
 }
 
 /** Moves aside for `obstacles`, and covers any of them rather than `reservedBounds`. */
@@ -137,24 +125,20 @@ export function layOutWindMarker(input: {
   reservedBounds?: readonly Bounds[];
 }): MarkerLayout & { labelBounds: Bounds } {
   const { fromDeg, text, northBearing, area, obstacles = [], reservedBounds = [] } = input;
-  const sourceAngleDeg = toScreenAngle(fromDeg, northBearing);
-
-  function layOut(shiftDeg: number) {
-    const layout = layOutMarker(sourceAngleDeg, shiftDeg, area);
-    return { ...layout, labelBounds: getMarkerLabelBounds(text, layout, sourceAngleDeg, area) };
-  }
-
-  function getCoveredBounds(shiftDeg: number) {
-    const { bounds, labelBounds } = layOut(shiftDeg);
-    return [bounds, labelBounds];
-  }
-
-  const [nearestShiftDeg = 0, ...otherShiftsDeg] = markerShiftsDeg.filter(
-    (shiftDeg) => !getCoveredBounds(shiftDeg).some((bounds) => overlapsAny(bounds, reservedBounds)),
+  const layOut = (shiftDeg: number) =>
+    layOutMarker(toScreenAngle(fromDeg, northBearing), shiftDeg, area);
+  const [nearestMarker = layOut(0), ...otherMarkers] = markerShiftsDeg
+    .map(layOut)
+    .filter(({ bounds }) => !overlapsAny(bounds, reservedBounds));
+  const marker = findClearestCandidate(
+    [nearestMarker, ...otherMarkers],
+    ({ bounds }) => bounds,
+    obstacles,
   );
-  return layOut(
-    findClearestCandidate([nearestShiftDeg, ...otherShiftsDeg], getCoveredBounds, obstacles),
-  );
+  return {
+    ...marker,
+    labelBounds: layOutMarkerLabel(text, marker, area, obstacles, reservedBounds),
+  };
 }
 
 /** The bounds of `text` above, below or beside `pin`, inside `area` and off `reservedBounds`. */
@@ -165,24 +149,12 @@ export function layOutPinLabel(
   obstacles: readonly Bounds[] = [],
   reservedBounds: readonly Bounds[] = [],
 ): Bounds {
-  const halfWidthPx = getLabelWidth(text) / 2;
-  const offsetYPx = labelHeightPx / 2 + pinLabelGapPx;
-  const offsetXPx = halfWidthPx + pinLabelGapPx;
-  const x = clamp(pin.x, area.x + halfWidthPx + 6, area.x + area.width - halfWidthPx - 6);
-  const areaBounds = getRectBounds(area);
-  const [first, ...others] = [
-    { x, y: pin.y - offsetYPx },
-    { x, y: pin.y + offsetYPx },
-    { x: pin.x + offsetXPx, y: pin.y },
-    { x: pin.x - offsetXPx, y: pin.y },
-  ]
-    .map((center) => getLabelBounds(text, center))
-    .filter((bounds) => containsBounds(areaBounds, bounds) && !overlapsAny(bounds, reservedBounds));
+  const container = expandBounds(getRectBounds(area), -labelInsetPx);
+  const pinBounds = getBoundsAround(pin, pinClearancePx);
+  const layOut = (side: Side) => getAdjacentBounds(getLabelSize(text), pinBounds, side, container);
+  const candidates = (['top', 'bottom', 'right', 'left'] as const).map(layOut);
   // The label of a pin that was panned out of view follows it.
-  if (!first || !containsBounds(areaBounds, getBounds([pin]))) {
-    return getLabelBounds(text, { x: pin.x, y: pin.y - offsetYPx });
-  }
-  return findClearestCandidate([first, ...others], (bounds) => [bounds], obstacles);
+  return findClearestBounds(candidates, { container, obstacles, reservedBounds }) ?? layOut('top');
 }
 
 export function getScaleBarBounds({ x, y, height }: ScreenRect, zoom: number): Bounds {

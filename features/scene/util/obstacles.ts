@@ -1,40 +1,42 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { getOverlapArea, scaleBounds, translateBounds, type Bounds } from '~/lib/geometry/bounds';
+import { getOverlapArea, translateBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
-import { isSmall, layOutLabels } from './labelLayout';
-import { getPixelsPerMetre, type Viewport } from './viewport';
+import { layOutLabels } from './labelLayout';
+import { toScreenBounds, type Viewport } from './viewport';
 
 const minAreaGainPx2 = 1;
 
-/** The screen bounds of what a marker must not cover: the labels, tents and small gear. */
+/** The screen bounds of the items. Trees and living areas stay recognisable when partly covered. */
+export function getGearBounds(items: readonly PlacedItem[], viewport: Viewport): Bounds[] {
+  return items
+    .filter(({ kind }) => kind !== 'shade' && kind !== 'zone')
+    .map((item) => toScreenBounds(getFootprintBounds(item), viewport));
+}
+
+/** The screen bounds of what a marker must not cover: the labels and the gear. */
 export function getMarkerObstacles(
   items: readonly PlacedItem[],
-  { zoom, offsetX, offsetY }: Viewport,
+  viewport: Viewport,
   getName: (item: PlacedItem) => string,
 ): Bounds[] {
-  const scale = getPixelsPerMetre(zoom);
+  const { zoom, offsetX, offsetY } = viewport;
+  const labels = layOutLabels(items, { zoom, getName });
   return [
-    ...layOutLabels(items, { zoom, getName }).map(({ bounds }) => bounds),
-    ...items.flatMap((item) => {
-      const bounds = scaleBounds(getFootprintBounds(item), scale);
-      return item.kind === 'tent' || (item.kind !== 'shade' && isSmall(bounds)) ? bounds : [];
-    }),
-  ].map((bounds) => translateBounds(bounds, offsetX, offsetY));
+    ...labels.map(({ bounds }) => translateBounds(bounds, offsetX, offsetY)),
+    ...getGearBounds(items, viewport),
+  ];
 }
 
 /** The first of the candidates whose bounds cover the least area of `obstacles`. */
 export function findClearestCandidate<Candidate>(
   [first, ...others]: readonly [Candidate, ...Candidate[]],
-  getCoveredBounds: (candidate: Candidate) => readonly Bounds[],
+  getCoveredBounds: (candidate: Candidate) => Bounds,
   obstacles: readonly Bounds[],
 ): Candidate {
   function getCoveredArea(candidate: Candidate): number {
-    let area = 0;
-    for (const bounds of getCoveredBounds(candidate)) {
-      for (const obstacle of obstacles) area += getOverlapArea(bounds, obstacle);
-    }
-    return area;
+    const bounds = getCoveredBounds(candidate);
+    return obstacles.reduce((area, obstacle) => area + getOverlapArea(bounds, obstacle), 0);
   }
 
   let best = { candidate: first, area: getCoveredArea(first) };

@@ -1,6 +1,14 @@
-import { getBounds, getBoundsCenter, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
+import {
+  getBounds,
+  getBoundsCenter,
+  scaleBounds,
+  translateBounds,
+  uniteBounds,
+  type Bounds,
+} from '~/lib/geometry/bounds';
 import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
+import { toleranceM } from '~/lib/geometry/segment';
 import { clamp } from '~/lib/math';
 
 /** Screen pixels = plan metres × 40 × `zoom` + offset. */
@@ -53,6 +61,11 @@ export function toPlanBounds({ minX, minY, maxX, maxY }: Bounds, viewport: Viewp
   ]);
 }
 
+/** Converts bounds in plan metres to screen pixels. */
+export function toScreenBounds(bounds: Bounds, { zoom, offsetX, offsetY }: Viewport): Bounds {
+  return translateBounds(scaleBounds(bounds, getPixelsPerMetre(zoom)), offsetX, offsetY);
+}
+
 /** The part of the plan, in metres, that `rect` shows. */
 export function getVisibleBounds(viewport: Viewport, rect: ScreenRect): Bounds {
   return toPlanBounds(getRectBounds(rect), viewport);
@@ -87,4 +100,28 @@ export function fitViewport(
     offsetX: rect.x + rect.width / 2 - center.x * getPixelsPerMetre(zoom),
     offsetY: rect.y + rect.height / 2 - center.y * getPixelsPerMetre(zoom),
   };
+}
+
+/**
+ * The smallest shift that brings a range into view. A range that is longer than the view stays
+ * where it is while enough of it shows, and is centred otherwise.
+ */
+function getRevealShift(min: number, max: number, viewMin: number, viewMax: number): number {
+  const viewLength = viewMax - viewMin;
+  if (max - min <= viewLength + toleranceM)
+    return Math.max(0, viewMin - min) + Math.min(0, viewMax - max);
+  const shownLength = Math.min(max, viewMax) - Math.max(min, viewMin);
+  return shownLength >= viewLength / 2 ? 0 : (viewMin + viewMax - min - max) / 2;
+}
+
+/** Pans just far enough that `rect` shows `bounds`. Returns `viewport` itself if it already does. */
+export function panIntoView(viewport: Viewport, bounds: Bounds, rect: ScreenRect): Viewport {
+  const view = getVisibleBounds(viewport, rect);
+  const shiftXM = getRevealShift(bounds.minX, bounds.maxX, view.minX, view.maxX);
+  const shiftYM = getRevealShift(bounds.minY, bounds.maxY, view.minY, view.maxY);
+  if (shiftXM === 0 && shiftYM === 0) return viewport;
+
+  const { zoom, offsetX, offsetY } = viewport;
+  const scale = getPixelsPerMetre(zoom);
+  return { zoom, offsetX: offsetX + shiftXM * scale, offsetY: offsetY + shiftYM * scale };
 }

@@ -1,3 +1,5 @@
+import { cornerControlExtentPx, markerBandPx } from '~/features/scene/util/markerTrack';
+import { clearSiteOfControls } from '~/features/scene/util/siteFit';
 import { estimateTextWidth } from '~/features/scene/util/textWidth';
 import {
   fitViewport,
@@ -95,12 +97,15 @@ function layOutScene({ plan, items }: ImageContent) {
   const bounds = getPlanBounds(plan.outline, items);
   const width = (imageWidth - 2 * imageMetrics.sceneInset) / imageMetrics.sceneScale;
   const aspectRatio = (bounds.maxY - bounds.minY) / (bounds.maxX - bounds.minX);
-  const fittedHeight = (width - 2 * scenePadding) * aspectRatio + 2 * scenePadding;
+  const verticalPadding = cornerControlExtentPx + markerBandPx;
+  const fittedHeight = (width - 2 * markerBandPx) * aspectRatio + verticalPadding;
   const sceneSize = { width, height: Math.round(clamp(fittedHeight, ...sceneHeightRange)) };
-  const viewport = fitViewport(
-    bounds,
-    { x: 0, y: 0, ...sceneSize },
-    { paddingPx: scenePadding, zoomRange: [0, maxZoom] },
+  const area = { x: 0, y: 0, ...sceneSize };
+  const viewport = clearSiteOfControls(
+    fitViewport(bounds, area, { paddingPx: scenePadding, zoomRange: [0, maxZoom] }),
+    { outline: plan.outline, items },
+    area,
+    { paddingPx: markerBandPx, hasCornerControls: true, minZoom: 0 },
   );
   return { sceneSize, viewport };
 }

@@ -11,11 +11,12 @@ export const editor = defineMessages({
     toolbar: { sun: 'Sun', weather: 'Weather', saveToDiary: 'Save to Diary' },
     sheet: { expand: 'Enlarge the panel', shrink: 'Shrink the panel', close: 'Close the panel' },
     edgeLength: { title: 'Length of this edge', label: 'Length' },
+    overlapNote: 'Overlapping',
     rejection: {
       edgesCross: 'Edges cross',
       tooFewVertices: 'An outline needs at least %{min} corners.',
       tooManyVertices: 'An outline can have up to %{max} corners.',
-      zeroArea: 'The corners lie in one line, so they enclose no ground.',
+      zeroArea: 'The corners are all in one line.',
       outOfRange: 'That corner is too far from the middle of the plan.',
       planFull: 'This plan is full',
       tooManyItems: 'It holds up to %{max} items. Delete one to add another.',
@@ -31,6 +32,7 @@ export const editor = defineMessages({
     toolbar: { sun: '日照', weather: '天氣', saveToDiary: '存入日記' },
     sheet: { expand: '展開面板', shrink: '縮小面板', close: '關閉面板' },
     edgeLength: { title: '這一邊的長度', label: '長度' },
+    overlapNote: '物件重疊',
     rejection: {
       edgesCross: '邊線交叉了',
       tooFewVertices: '營位範圍至少要有 %{min} 個頂點。',

@@ -2,8 +2,10 @@ import { useMemo } from 'react';
 
 import { getPlacementWarnings } from '~/features/plan';
 import {
+  getRectBounds,
   getWarningIconBounds,
   LabelLayer,
+  markerBandPx,
   SceneLabel,
   toPixels,
   toPlanBounds,
@@ -13,13 +15,14 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { expandBounds, getBounds } from '~/lib/geometry/bounds';
 
 import { useEditor, useItems } from '../../hooks/useEditor';
-import { layOutNotes } from '../../util/itemNotes';
-import { getControlBounds, getSelectionBounds } from '../../util/overlayBounds';
+import { getControlBounds } from '../../util/controlBounds';
+import { getSelectionBounds, layOutNotes } from '../../util/itemNotes';
 import {
   getCanvasView,
   getDraggedItemId,
   getSelectedItem,
   isEditingOutline,
+  type CanvasView,
 } from '../../util/selectors';
 import { rankBadgeRadiusPx } from '../suggestion/previewLayers';
 import { usePreviewItems } from '../suggestion/SuggestionProvider';
@@ -49,6 +52,11 @@ function useOverlayBounds() {
   ];
 }
 
+/** In plan metres, what the sun marker's band encloses. */
+function getInnerBounds({ viewport, visibleArea }: CanvasView) {
+  return toPlanBounds(expandBounds(getRectBounds(visibleArea), -markerBandPx), viewport);
+}
+
 /** The names and "Outside site" notes of every item but the active one, which has its own notes. */
 export function CanvasLabels() {
   const { t } = useTranslation();
@@ -57,6 +65,7 @@ export function CanvasLabels() {
   const view = useEditor(getCanvasView);
   const activeItemId = useEditor((state) => getDraggedItemId(state) ?? state.selectedItemId);
   const isOutlineMode = useEditor(isEditingOutline);
+  const isPlaying = useEditor((state) => state.sweepTimeMs !== null);
   const overlayBounds = useOverlayBounds();
   const { document, viewport } = view;
   const { outsideSiteIds, overlappingIds } = useMemo(
@@ -68,7 +77,7 @@ export function CanvasLabels() {
 
   const outsideText = t('panels.warnings.outsideSite');
   const outsideItems = items.filter(({ id }) => id !== activeItemId && outsideSiteIds.has(id));
-  const noteBounds = layOutNotes(outsideItems, outsideText, view);
+  const noteBounds = layOutNotes(outsideItems, outsideText, view, overlayBounds);
   const obstacles = [
     ...[...noteBounds, ...overlayBounds].map((bounds) => toPlanBounds(bounds, viewport)),
     ...items
@@ -83,6 +92,8 @@ export function CanvasLabels() {
         zoom={viewport.zoom}
         hiddenItemId={activeItemId}
         obstacles={obstacles}
+        // During Play the sun marker cannot move aside for a label, so the labels leave its band.
+        container={isPlaying ? getInnerBounds(view) : undefined}
       />
       <ScreenSpace>
         {noteBounds.map((bounds, index) => (

@@ -10,11 +10,12 @@ import { roundTo } from '~/lib/math';
 
 import { useCenteredActiveItem, useEditor, useEditorFrame } from '../../hooks/useEditor';
 import { getResizeHandles, getRotateHandleStem, getSelectionFrame } from '../../util/handles';
-import { getActiveNotes, type ItemNote } from '../../util/itemNotes';
+import { getDraggedNotes, getSelectedNotes, type ItemNote } from '../../util/itemNotes';
 import {
   getActiveItem,
   getCanvasView,
   type CanvasView,
+  getDraggedItemId,
   getScale,
   isEditingOutline,
 } from '../../util/selectors';
@@ -94,16 +95,20 @@ const Note = memo(function Note({ text, tone, x, y }: ItemNote & Point) {
 });
 
 /** Separate from its parent, whose hooks a frame of a drag need not run. */
-function FrameHandles({ view, isRotating }: { view: CanvasView; isRotating: boolean }) {
+function FrameHandles(props: { view: CanvasView; isDragged: boolean; isRotating: boolean }) {
+  const { view, isDragged, isRotating } = props;
   const { t } = useTranslation();
   const item = useEditorFrame(getActiveItem);
   if (!item) return null;
 
   const center = toPixels(item, view.viewport);
+  const notes = isDragged
+    ? getDraggedNotes(item, view, t, isRotating)
+    : getSelectedNotes(item, view, t);
   return (
     <G transform={[1, 0, 0, 1, center.x, center.y]}>
       <SelectionFrame />
-      {getActiveNotes(item, view, t, isRotating).map(({ text, tone, bounds }) => {
+      {notes.map(({ text, tone, bounds }) => {
         const { x, y } = subtractPoints(getBoundsCenter(bounds), center);
         return <Note key={tone} text={text} tone={tone} x={roundTo(x, 1)} y={roundTo(y, 1)} />;
       })}
@@ -114,7 +119,10 @@ function FrameHandles({ view, isRotating }: { view: CanvasView; isRotating: bool
 /** The frame, handles and notes of the selected or dragged item, in screen pixels. */
 export function ItemHandles() {
   const isOutlineMode = useEditor(isEditingOutline);
+  const isDragged = useEditor((state) => getDraggedItemId(state) !== undefined);
   const isRotating = useEditor((state) => state.gesture.kind === 'rotating');
   const view = useEditor(getCanvasView);
-  return isOutlineMode ? null : <FrameHandles view={view} isRotating={isRotating} />;
+  return isOutlineMode ? null : (
+    <FrameHandles view={view} isDragged={isDragged} isRotating={isRotating} />
+  );
 }

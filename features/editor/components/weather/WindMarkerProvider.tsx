@@ -10,18 +10,8 @@ import { getFootprintBounds } from '~/lib/geometry/footprint';
 import { useEditor } from '../../hooks/useEditor';
 import { useMarkerObstacles } from '../../hooks/useMarkerObstacles';
 import type { EditorState } from '../../model/editorState';
-import { getActiveSheet, getSelectedItem } from '../../util/selectors';
-import { getPlanArea } from '../../util/viewportEdits';
-
-/** In a shorter plan area, the marker would cover much of the plan. */
-const minEditingAreaHeightPx = 220;
-
-function hasWindMarker(state: EditorState): boolean {
-  const sheet = getActiveSheet(state);
-  if (sheet === 'weather') return true;
-  const isEditingItems = sheet === 'select' || sheet === 'checkLayout';
-  return isEditingItems && getPlanArea(state).height >= minEditingAreaHeightPx;
-}
+import { getSelectedItem } from '../../util/selectors';
+import { getPlanArea, hasWindMarker } from '../../util/viewportEdits';
 
 function coversEditedItem(state: EditorState, pixelBounds: Bounds): boolean {
   const item = getSelectedItem(state);

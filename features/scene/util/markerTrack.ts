@@ -1,0 +1,53 @@
+import { getDirection } from '~/lib/geometry/angle';
+import { getBoundsCenter } from '~/lib/geometry/bounds';
+import { addPoints, getDistance, scalePoint, type Point } from '~/lib/geometry/point';
+import { clamp } from '~/lib/math';
+
+import { maxScaleBarLengthPx } from './grid';
+import { getRectBounds, type ScreenRect } from './viewport';
+
+// The sun and wind markers move along a track just inside the edges of the scene. It has a gap at
+// each corner, where the controls are. Everything here is in screen pixels.
+
+export const markerRadiusPx = 15;
+/** The width of the band along each edge that contains a marker's disc, and the scale bar. */
+export const markerBandPx = 37;
+/** The distance of the north arrow and the scale bar from the edges of the scene. */
+export const compassInsetPx = 10;
+/** How far a round control reaches from the two edges at its corner, with a gap. */
+export const cornerControlExtentPx = 58;
+
+const trackInsetPx = 19;
+const cornerGapPx = cornerControlExtentPx + trackInsetPx;
+const scaleBarGapPx = compassInsetPx + maxScaleBarLengthPx + trackInsetPx;
+
+/** Where the ray from the centre of `area` at the screen angle `angleDeg` meets the track's lines. */
+function getRayEnd(angleDeg: number, area: ScreenRect, center: Point): Point {
+  const direction = getDirection(angleDeg);
+  const distancePx = Math.min(
+    Math.max(1, area.width / 2 - trackInsetPx) / Math.abs(direction.x),
+    Math.max(1, area.height / 2 - trackInsetPx) / Math.abs(direction.y),
+  );
+  return addPoints(center, scalePoint(direction, distancePx));
+}
+
+/** The point of the track that is nearest to the screen angle `angleDeg` from the centre of `area`. */
+export function getTrackPoint(angleDeg: number, area: ScreenRect): Point {
+  const bounds = getRectBounds(area);
+  const { minX, minY, maxX, maxY } = bounds;
+  const center = getBoundsCenter(bounds);
+  const target = getRayEnd(angleDeg, area, center);
+  const isUpperHalf = target.y < center.y;
+  const verticalGapPx = Math.min(cornerGapPx, area.height / 2);
+  const horizontalEdgePoint = {
+    x: clamp(target.x, minX + (isUpperHalf ? cornerGapPx : scaleBarGapPx), maxX - cornerGapPx),
+    y: isUpperHalf ? minY + trackInsetPx : maxY - trackInsetPx,
+  };
+  const verticalEdgePoint = {
+    x: target.x < center.x ? minX + trackInsetPx : maxX - trackInsetPx,
+    y: clamp(target.y, minY + verticalGapPx, maxY - verticalGapPx),
+  };
+  return getDistance(target, horizontalEdgePoint) < getDistance(target, verticalEdgePoint)
+    ? horizontalEdgePoint
+    : verticalEdgePoint;
+}

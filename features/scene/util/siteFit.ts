@@ -1,0 +1,58 @@
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import type { Point } from '~/lib/geometry/point';
+import { clamp } from '~/lib/math';
+
+import { cornerControlExtentPx } from './markerTrack';
+import {
+  fitViewport,
+  getPlanBounds,
+  getVisibleBounds,
+  panIntoView,
+  type ScreenRect,
+  type Viewport,
+} from './viewport';
+
+interface SiteClearance {
+  /** From each edge of the area. */
+  paddingPx: number;
+  /** Whether controls occupy the area's top corners. */
+  hasCornerControls: boolean;
+  minZoom: number;
+}
+
+function insetRect(area: ScreenRect, topPx: number, sidePx: number, bottomPx: number): ScreenRect {
+  return {
+    x: area.x + sidePx,
+    y: area.y + topPx,
+    width: area.width - 2 * sidePx,
+    height: area.height - topPx - bottomPx,
+  };
+}
+
+/**
+ * Zooms out from `viewport` and pans, as little as it takes for the outline and the gear to clear
+ * the edges of `area`. They go below the corner controls or between them, whichever shows them
+ * larger. Trees are scenery and may lie under a marker or a control.
+ */
+export function clearSiteOfControls(
+  viewport: Viewport,
+  { outline, items }: { outline: readonly Point[]; items: readonly PlacedItem[] },
+  area: ScreenRect,
+  { paddingPx, hasCornerControls, minZoom }: SiteClearance,
+): Viewport {
+  const gear = items.filter(({ kind }) => kind !== 'shade');
+  if (outline.length === 0 && gear.length === 0) return viewport;
+
+  const siteBounds = getPlanBounds(outline, gear);
+  const cornerPx = hasCornerControls ? cornerControlExtentPx : paddingPx;
+  const rectBelow = insetRect(area, cornerPx, paddingPx, paddingPx);
+  const rectBetween = insetRect(area, paddingPx, cornerPx, paddingPx);
+  const getMaxZoom = (rect: ScreenRect) => fitViewport(siteBounds, rect).zoom;
+  const clearRect = getMaxZoom(rectBelow) > getMaxZoom(rectBetween) ? rectBelow : rectBetween;
+
+  const zoom = clamp(getMaxZoom(clearRect), minZoom, viewport.zoom);
+  const zoomedViewport = fitViewport(getVisibleBounds(viewport, area), area, {
+    zoomRange: [zoom, zoom],
+  });
+  return panIntoView(zoomedViewport, siteBounds, clearRect);
+}
