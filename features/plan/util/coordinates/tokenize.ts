@@ -3,6 +3,8 @@ export const separatorToken = ',';
 /** Applied in order to lower-case text, so the upper-case markers that they write are unique. */
 const notationRules: [pattern: RegExp, replacement: string][] = [
   [/(\d)。(?=\d)/g, '$1.'],
+  // A keyboard's space after both decimal points, whose fractions would otherwise be minutes.
+  [/(?<![\d.])(\d+)\. (\d+\D{1,20}\d+)\. (?=\d+(?![\d.]))/g, '$1.$2.'],
   [/(\d)\s*d\s*(\d+)\s*m\s*([\d.]+)\s*s/g, `$1°$2'$3"`],
   [/(\d)\s*(?:度|deg(?:rees?)?)/g, '$1°'],
   [/(\d)\s*(?:分|min(?:utes?)?)/g, "$1'"],
