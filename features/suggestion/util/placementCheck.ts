@@ -1,9 +1,10 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { doItemsOverlap, isOutsideSite } from '~/features/plan/util/placementWarnings';
-import { doBoundsOverlap } from '~/lib/geometry/bounds';
+import { containsBounds, doBoundsOverlap, expandBounds, getBounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap } from '~/lib/geometry/overlap';
 import type { Point } from '~/lib/geometry/point';
+import { toleranceM } from '~/lib/geometry/segment';
 
 import type { Placement } from '../model/suggestion';
 
@@ -29,15 +30,25 @@ export function createPlacementCheck(
 ): PlacementCheck {
   const { kind, shape, width, length } = item;
   const diameterM = shape === 'circle' ? width : Math.min(width, length);
-  const obstacles = otherItems
+  let obstacles = otherItems
     .filter((other) => kind !== 'zone' || blocksLivingArea(other))
     .map((other) => ({ other, bounds: getFootprintBounds(other) }));
   const doOverlap = kind === 'zone' ? doFootprintsOverlap : doItemsOverlap;
+  const siteBounds = outline.length > 0 ? expandBounds(getBounds(outline), toleranceM) : null;
 
   function isFree(footprint: Footprint & Pick<PlacedItem, 'kind'>): boolean {
     const footprintBounds = getFootprintBounds(footprint);
-    for (const { other, bounds } of obstacles) {
-      if (doBoundsOverlap(footprintBounds, bounds) && doOverlap(footprint, other)) return false;
+    if (siteBounds && !containsBounds(siteBounds, footprintBounds)) return false;
+    for (const obstacle of obstacles) {
+      if (
+        doBoundsOverlap(footprintBounds, obstacle.bounds) &&
+        doOverlap(footprint, obstacle.other)
+      ) {
+        // The next placement is close to this one, so the same obstacle is the likeliest to block it.
+        if (obstacle !== obstacles[0])
+          obstacles = [obstacle, ...obstacles.filter((entry) => entry !== obstacle)];
+        return false;
+      }
     }
     return !isOutsideSite(outline, footprint);
   }

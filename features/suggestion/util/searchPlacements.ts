@@ -1,6 +1,6 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan } from '~/features/plan/model/plan';
-import { createShadowSample, type ShadowSample } from '~/features/sun/util/exposure';
+import { computeShadowSamples, type ShadowSample } from '~/features/sun/util/exposure';
 import { computeShadeMap } from '~/features/sun/util/shadeMap';
 import { canShade } from '~/features/sun/util/shadows';
 import { getSunSamples, type DayPeriod } from '~/features/sun/util/sunSamples';
@@ -16,7 +16,7 @@ import { findLattice, getCandidateRotations } from './searchSpace';
 import { prepareShadeEstimators } from './shadeEstimate';
 
 /** The map only picks the shortlist, which is then measured on every sample. */
-const sampleStride = 3;
+const sampleStride = 7;
 const coarseChordCount = 6;
 const fineChordCount = 20;
 const minSeparationM = 2;
@@ -76,16 +76,6 @@ function* findShortlist(context: SearchContext): Task<Placement[]> {
   return yield* scaleProgress(findCandidates(search), 0.5, 1);
 }
 
-function* prepareSamples({ plan, dayPeriod, casters }: SearchContext): Task<ShadowSample[]> {
-  const sunSamples = getSunSamples(plan, dayPeriod);
-  const samples: ShadowSample[] = [];
-  for (const sunSample of sunSamples) {
-    samples.push(createShadowSample(sunSample, casters, plan.northBearing));
-    yield samples.length / sunSamples.length;
-  }
-  return samples;
-}
-
 /** Measures the exact shade, at the preferred rotation when that fits and costs no shade. */
 function measurePlacement(context: SearchContext, samples: ShadowSample[], placement: Placement) {
   const { item, check, preferredRotation } = context;
@@ -123,7 +113,9 @@ export function* searchPlacements(input: SuggestionInput): Task<Suggestion[]> {
 
   const shortlist = yield* scaleProgress(findShortlist(context), 0, 0.8);
   if (shortlist.length === 0) return [];
-  const samples = yield* scaleProgress(prepareSamples(context), 0.8, 0.95);
+  const sunSamples = getSunSamples(plan, input.dayPeriod);
+  const sampling = computeShadowSamples(sunSamples, context.casters, plan.northBearing);
+  const samples = yield* scaleProgress(sampling, 0.8, 0.95);
   const currentShade = getPeriodShade(samples, item);
   const isCurrentValid = context.check.isValid(item);
   const suggestions: Suggestion[] = [];

@@ -46,9 +46,9 @@ export function* computeShadeMap(input: ShadeMapInput): Task<ShadeMap> {
   const casters = items
     .filter(isShadeCaster)
     .map((caster) => ({ caster, footprintPolygon: getFootprintPolygon(caster) }));
-  const sunlights = getSunSamples(site, dayPeriod)
-    .filter((_, index) => index % sampleStride === (sampleStride - 1) / 2)
-    .flatMap(({ solarPosition }) => getSunlight(solarPosition, site.northBearing) ?? []);
+  const sunlights = getSunSamples(site, dayPeriod, sampleStride).flatMap(
+    ({ solarPosition }) => getSunlight(solarPosition, site.northBearing) ?? [],
+  );
   const cellCount = grid.columnCount * grid.rowCount;
   // One more than the cells, for a span that ends with the last row.
   const changes = new Int32Array(cellCount + 1);

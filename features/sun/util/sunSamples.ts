@@ -31,8 +31,11 @@ export function getClockSteps({ start, end }: TimeInterval, stepMinutes: number)
   return Array.from({ length: stepCount }, (_, index) => new Date((firstStep + index) * stepMs));
 }
 
-/** The sun at every sample time of the period. Empty without coordinates and in polar night. */
-export function getSunSamples(site: SunSite, dayPeriod: DayPeriod): SunSample[] {
+/**
+ * The sun at every sample time of the period, or at the middle one of each `stride` times, an odd
+ * number. Empty without coordinates and in polar night.
+ */
+export function getSunSamples(site: SunSite, dayPeriod: DayPeriod, stride = 1): SunSample[] {
   const coordinates = getCoordinates(site);
   if (!coordinates) return [];
   const daylight = getDaylight(site.tripDate, coordinates);
@@ -43,5 +46,6 @@ export function getSunSamples(site: SunSite, dayPeriod: DayPeriod): SunSample[] 
       const halfDay = time.getTime() < daylight.solarNoon.getTime() ? 'morning' : 'afternoon';
       return dayPeriod === 'day' || dayPeriod === halfDay;
     })
+    .filter((_, index) => index % stride === (stride - 1) / 2)
     .map((time) => ({ time, solarPosition: getSolarPosition(time, coordinates) }));
 }
