@@ -6,8 +6,8 @@ interface BatchOptions {
   onProgress?: (fraction: number) => void;
 }
 
-/** Shorter than one frame, so touches are handled between batches. */
-const batchDurationMs = 12;
+/** Half a frame, so touches are handled between batches even when a last step overruns. */
+const batchDurationMs = 8;
 
 /** Runs `task` in short batches, yielding to the event loop before each. Rejects once aborted. */
 export async function runInBatches<Result>(

@@ -52,9 +52,9 @@ function setOverlaySheet(state: EditorState, overlaySheet: OverlaySheet | null):
     tappedPoint: null,
     selectedVertexIndex: null,
   };
-  // Sun and Weather describe the whole plan, so they show all of it.
-  const shouldFit = state.isFitted || !hasModeControl(nextState);
-  return shouldFit ? revealSelection(fitPlan(nextState)) : nextState;
+  // Sun and Weather describe the whole plan, so they show all of it. The fit itself waits for the
+  // `setVisibleSize` that follows the new sheet's layout.
+  return { ...nextState, isFitted: state.isFitted || !hasModeControl(nextState) };
 }
 
 export function reduceEditor(state: EditorState, action: EditorAction): EditorState {

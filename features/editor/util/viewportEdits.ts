@@ -100,8 +100,8 @@ export function revealSelection(state: EditorState): EditorState {
   return viewport === state.viewport ? state : { ...state, viewport };
 }
 
+/** Refits even at an unchanged size, because each sheet has its own controls over the plan. */
 export function setVisibleSize(state: EditorState, { width, height }: Size): EditorState {
-  if (width === state.visibleArea.width && height === state.visibleArea.height) return state;
   const resizedState = { ...state, visibleArea: { x: 0, y: 0, width, height } };
   // The ground must not move under a finger.
   if (state.gesture.kind !== 'idle') return resizedState;

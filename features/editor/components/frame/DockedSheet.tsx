@@ -4,7 +4,6 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { DeferredMount } from '~/components/ui';
 import type { Size } from '~/features/scene';
-import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorStore } from '../../hooks/useEditor';
@@ -47,7 +46,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const store = useEditorStore();
   const sheet = useEditor(getActiveSheet);
   const [detent, setDetent] = useDetent();
-  const { size: contentSize, onLayout } = useLayoutSize();
+  const [contentSize, setContentSize] = useState<Size | null>(null);
   const drawnHeightPx = useSharedValue(handleHeightPx);
 
   const canvasHeightPx = canvasSize?.height ?? 0;
@@ -99,8 +98,12 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
         onDragEnd={handleDragEnd}
       />
       <View
+        // A new view reports its layout even when it is as tall as the previous sheet.
+        key={sheet}
         testID="sheet-content"
-        onLayout={onLayout}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.height > 0) setContentSize({ width: layout.width, height: layout.height });
+        }}
         className="absolute inset-x-0"
         style={{
           top: minTargetSizePx,
@@ -109,7 +112,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
         }}
       >
         {/* The sheet keeps its height until the new content has mounted. */}
-        <DeferredMount key={sheet}>
+        <DeferredMount>
           <Content />
         </DeferredMount>
       </View>

@@ -56,6 +56,26 @@ it('refits the plan into the space above a taller sheet', () => {
   expect(editor.document.outline.every((vertex) => isInArea(vertex, editor.state))).toBe(true);
 });
 
+it('shows the whole of a panned plan once the Sun sheet is laid out', () => {
+  const editor = createEditor();
+  editor.dispatch('setViewport', { viewport: { zoom: 3, offsetX: 0, offsetY: 200 } });
+
+  editor.dispatch('setOverlaySheet', { sheet: 'sun' });
+  editor.dispatch('setVisibleSize', { size: editor.state.visibleArea });
+
+  expect(editor.document.outline.every((vertex) => isInArea(vertex, editor.state))).toBe(true);
+});
+
+it('does not move the plan before a new sheet is laid out', () => {
+  const editor = createEditor();
+  editor.dispatch('fitViewport');
+  const { viewport } = editor.state;
+
+  editor.dispatch('setOverlaySheet', { sheet: 'sun' });
+
+  expect(editor.state.viewport).toBe(viewport);
+});
+
 it("keeps the user's zoom and pans the selection clear of a taller sheet", () => {
   const tent = buildItem({ x: 3, y: 7 });
   const editor = createEditor({ items: [tent] });
