@@ -18,14 +18,15 @@ export function useEditorStore(): EditorStore {
 
 /**
  * Re-renders when the selected value changes. An array or object is compared one level deep.
- * It sees a drag or Play start and end, but not the frames between: those need `useEditorFrame`.
+ * It sees a drag or Play start and end, but neither the frames between nor the sun slider's steps:
+ * those need `useEditorFrame`.
  */
 export function useEditor<Selected>(select: (state: EditorState) => Selected): Selected {
   return useStore(useEditorStore().settledStore, useShallow(select));
 }
 
 /**
- * For a drag's draft and Play's time. `select` runs on every frame and its result is compared by
+ * For a drag's draft and the sun's time. `select` runs on every frame and its result is compared by
  * identity, so wrap one that creates an array in `useShallow`.
  */
 export function useEditorFrame<Selected>(select: (state: EditorState) => Selected): Selected {

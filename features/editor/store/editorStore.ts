@@ -55,15 +55,16 @@ export type EditorActions = ReturnType<typeof createActions>;
 export interface EditorStore extends StoreApi<EditorState> {
   dispatch: Dispatch;
   actions: EditorActions;
-  /** Skips the frames that continue a drag or Play, so its subscribers cost those frames nothing. */
+  /** Skips the frames that continue a drag, Play or the sun slider, which then run no subscriber. */
   settledStore: StoreApi<EditorState>;
 }
 
-/** True when `action` changed only the draft of a running drag, or the time of a running Play. */
+/** True when `action` changed only the draft of a running drag, or the time in the Sun sheet. */
 function isContinuingFrame(action: EditorAction, state: EditorState, nextState: EditorState) {
   if (action.type === 'movePointer') return nextState.gesture.kind === state.gesture.kind;
+  if (action.type === 'setSunOffset') return state.overlaySheet === 'sun';
   const isPlaying = state.sweepTimeMs !== null && nextState.sweepTimeMs !== null;
-  return isPlaying && (action.type === 'setSweepTime' || action.type === 'setSunOffset');
+  return isPlaying && action.type === 'setSweepTime';
 }
 
 export function createEditorStore(

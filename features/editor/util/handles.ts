@@ -14,20 +14,22 @@ import {
 // Drawing and hit testing both read these positions. `scale` is in pixels per metre, and every
 // result is in plan metres.
 
+export type LockableFootprint = Footprint & Pick<PlacedItem, 'locked'>;
+
 export function getSelectionFrame(item: Footprint, scale: number): Footprint {
   const paddingM = (2 * selectionPaddingPx) / scale;
   return { ...item, width: item.width + paddingM, length: item.length + paddingM };
 }
 
 /** None for an item so small on screen that handles would leave nothing to drag it by. */
-export function getResizeHandles(item: PlacedItem, scale: number) {
+export function getResizeHandles(item: LockableFootprint, scale: number) {
   if (item.locked || Math.max(item.width, item.length) * scale < minTargetSizePx) return [];
   const frame = getSelectionFrame(item, scale);
   return cornerSigns.map((corner) => ({ corner, point: getCornerPoint(frame, corner) }));
 }
 
 /** The stem from the back of the selection frame to the rotate handle, which is at its end. */
-export function getRotateHandleStem(item: PlacedItem, scale: number): Segment | null {
+export function getRotateHandleStem(item: LockableFootprint, scale: number): Segment | null {
   if (item.locked) return null;
   const frameDistanceM = getSelectionFrame(item, scale).length / 2;
   const handleDistanceM = Math.max(

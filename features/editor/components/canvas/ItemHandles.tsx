@@ -9,7 +9,12 @@ import { scalePoint, subtractPoints, type Point } from '~/lib/geometry/point';
 import { roundTo } from '~/lib/math';
 
 import { useCenteredActiveItem, useEditor, useEditorFrame } from '../../hooks/useEditor';
-import { getResizeHandles, getRotateHandleStem, getSelectionFrame } from '../../util/handles';
+import {
+  getResizeHandles,
+  getRotateHandleStem,
+  getSelectionFrame,
+  type LockableFootprint,
+} from '../../util/handles';
 import { getDraggedNotes, getSelectedNotes, type ItemNote } from '../../util/itemNotes';
 import {
   getActiveItem,
@@ -44,13 +49,13 @@ function GlyphDisc({ center, path }: { center: Point; path: string }) {
   );
 }
 
-/** The frame and handles of the active item, in pixels about its centre. */
-function SelectionFrame() {
+/** Takes no position or rotation, so moving or turning the item does not render it again. */
+const UprightFrame = memo(function UprightFrame(
+  size: Omit<LockableFootprint, 'x' | 'y' | 'rotation'>,
+) {
   const { colors } = useTheme();
-  const item = useCenteredActiveItem();
   const scale = useEditor(getScale);
-  if (!item) return null;
-
+  const item = { ...size, x: 0, y: 0, rotation: 0 };
   const frame = getSelectionFrame(item, scale);
   const [widthPx, lengthPx] = [frame.width * scale, frame.length * scale];
   const stem = getRotateHandleStem(item, scale);
@@ -62,7 +67,6 @@ function SelectionFrame() {
         <Rect
           // iOS keeps a node's dashes when `strokeDasharray` is removed, so the node is replaced.
           key={item.locked ? 'dashed' : 'solid'}
-          transform={`rotate(${item.rotation})`}
           x={-widthPx / 2}
           y={-lengthPx / 2}
           width={widthPx}
@@ -76,7 +80,23 @@ function SelectionFrame() {
           return <Circle key={index} cx={x} cy={y} r={6} fill={colors.card} />;
         })}
       </G>
-      <GlyphDisc center={stemPx?.end ?? item} path={stemPx ? rotateGlyphPath : lockGlyphPath} />
+      {stemPx && <GlyphDisc center={stemPx.end} path={rotateGlyphPath} />}
+    </>
+  );
+});
+
+/** The frame and handles of the active item, in pixels about its centre. */
+function SelectionFrame() {
+  const item = useCenteredActiveItem();
+  if (!item) return null;
+
+  const { shape, width, length, locked } = item;
+  return (
+    <>
+      <G transform={`rotate(${item.rotation})`}>
+        <UprightFrame {...{ shape, width, length, locked }} />
+      </G>
+      {locked && <GlyphDisc center={item} path={lockGlyphPath} />}
     </>
   );
 }

@@ -2,8 +2,15 @@ import { useMemo, type ComponentProps, type ReactNode } from 'react';
 
 import type { PlacedItem } from '~/features/plan';
 import { ShadowPath, SunMarker, useShadowPaths } from '~/features/scene';
-import { getDaylight, getSolarPosition, toSunTime, type SolarPosition } from '~/features/sun';
-import { getCoordinates, type Coordinates } from '~/lib/coordinates';
+import {
+  getDaylight,
+  getSliderSteps,
+  getSolarPosition,
+  toSunTime,
+  type SolarPosition,
+  type SunDay,
+} from '~/features/sun';
+import { getCoordinates } from '~/lib/coordinates';
 
 import { useEditor, useEditorFrame, useRestingItems } from '../../hooks/useEditor';
 import { useMarkerObstacles } from '../../hooks/useMarkerObstacles';
@@ -12,51 +19,44 @@ import { useSunSite } from './useSunSite';
 
 // Each layer is split in two, so that a frame of Play or of a drag runs only the inner part's hooks.
 
-interface ChosenSun {
-  time: Date;
-  coordinates: Coordinates;
-}
+type DrawnDay = Pick<SunDay, 'coordinates' | 'daylight' | 'steps'>;
 
-/** The slider's time at the site. Null unless Sun is open. */
-function useChosenSun(): ChosenSun | null {
+/** The trip's day at the site. Null unless Sun is open. */
+function useDrawnDay(): DrawnDay | null {
   const site = useSunSite();
   const isSunOpen = useEditor((state) => state.overlaySheet === 'sun');
-  const sunOffsetMinutes = useEditor((state) => state.sunOffsetMinutes);
-  const day = useMemo(() => {
-    const coordinates = isSunOpen && getCoordinates(site);
-    return coordinates && { coordinates, daylight: getDaylight(site.tripDate, coordinates) };
+  return useMemo(() => {
+    const coordinates = getCoordinates(site);
+    if (!isSunOpen || !coordinates) return null;
+    const daylight = getDaylight(site.tripDate, coordinates);
+    return { coordinates, daylight, steps: getSliderSteps(daylight) };
   }, [isSunOpen, site]);
-  return useMemo(
-    () =>
-      day
-        ? { time: toSunTime(sunOffsetMinutes, day.daylight), coordinates: day.coordinates }
-        : null,
-    [day, sunOffsetMinutes],
-  );
 }
 
 /** The sun at the chosen time, or between two steps during Play. */
-function useDrawnSun(sun: ChosenSun | null): SolarPosition | null {
+function useDrawnSun(day: DrawnDay | null): SolarPosition | null {
   const sweepTimeMs = useEditorFrame((state) => state.sweepTimeMs);
-  return useMemo(
-    () => sun && getSolarPosition(new Date(sweepTimeMs ?? sun.time), sun.coordinates),
-    [sun, sweepTimeMs],
-  );
+  const sunOffsetMinutes = useEditorFrame((state) => state.sunOffsetMinutes);
+  return useMemo(() => {
+    if (!day) return null;
+    const time = sweepTimeMs ?? toSunTime(sunOffsetMinutes, day.daylight, day.steps);
+    return getSolarPosition(new Date(time), day.coordinates);
+  }, [day, sweepTimeMs, sunOffsetMinutes]);
 }
 
 interface FrameProps {
-  sun: ChosenSun | null;
+  day: DrawnDay | null;
   northBearing: number;
 }
 
 function FrameShadows({
-  sun,
+  day,
   northBearing,
   items,
   children,
 }: FrameProps & { items: PlacedItem[]; children: ReactNode }) {
-  const solarPosition = useDrawnSun(sun);
-  const draggedItem = useEditorFrame((state) => (sun ? getDraftItem(state) : undefined));
+  const solarPosition = useDrawnSun(day);
+  const draggedItem = useEditorFrame((state) => (day ? getDraftItem(state) : undefined));
   const paths = useShadowPaths({ items, draggedItem, solarPosition, northBearing });
   return (
     <>
@@ -69,30 +69,30 @@ function FrameShadows({
 
 /** Draws the shadows on the ground under `children`, and the shade on the items over them. */
 export function CanvasShadows({ children }: { children: ReactNode }) {
-  const sun = useChosenSun();
+  const day = useDrawnDay();
   const items = useRestingItems();
   const northBearing = useEditor((state) => state.details.northBearing);
   return (
-    <FrameShadows sun={sun} northBearing={northBearing} items={items}>
+    <FrameShadows day={day} northBearing={northBearing} items={items}>
       {children}
     </FrameShadows>
   );
 }
 
 function FrameSunMarker({
-  sun,
+  day,
   ...markerProps
 }: FrameProps & Omit<ComponentProps<typeof SunMarker>, 'solarPosition'>) {
-  const solarPosition = useDrawnSun(sun);
+  const solarPosition = useDrawnSun(day);
   return solarPosition && <SunMarker solarPosition={solarPosition} {...markerProps} />;
 }
 
 export function CanvasSunMarker() {
-  const sun = useChosenSun();
+  const day = useDrawnDay();
   const northBearing = useEditor((state) => state.details.northBearing);
   const area = useEditor((state) => state.visibleArea);
   // During Play the marker sweeps evenly and avoids nothing.
   const isResting = useEditor((state) => state.sweepTimeMs === null);
-  const obstacles = useMarkerObstacles(sun !== null && isResting)?.obstacles;
-  return <FrameSunMarker sun={sun} northBearing={northBearing} area={area} obstacles={obstacles} />;
+  const obstacles = useMarkerObstacles(day !== null && isResting)?.obstacles;
+  return <FrameSunMarker day={day} northBearing={northBearing} area={area} obstacles={obstacles} />;
 }

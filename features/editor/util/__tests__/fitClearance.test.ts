@@ -19,8 +19,8 @@ describe.each([
 ])('a %d × %d m site fitted to %d × %d px', (widthM, lengthM, width, height) => {
   function fitSite(sheet) {
     const editor = createEditor({ outline: buildRectangle(widthM, lengthM) });
-    editor.dispatch('setVisibleSize', { size: { width, height } });
     editor.dispatch('setOverlaySheet', { sheet });
+    editor.dispatch('setVisibleSize', { size: { width, height } });
     const { document, viewport, visibleArea } = editor.state;
     return {
       area: visibleArea,
