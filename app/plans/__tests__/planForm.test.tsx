@@ -131,6 +131,16 @@ describe('location', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
+  it('keeps no truncated coordinates after the text is erased character by character', async () => {
+    await openNewPlanForm();
+
+    for (const text of ['24.5, 121', '24.5, 12', '24.5, 1', '24.5, ', '']) {
+      await fillField(locationLabel, text);
+    }
+
+    expect(getCoordinateTexts()).toEqual(['', '']);
+  });
+
   it('saves typed coordinates after a refused link', async () => {
     const services = await openEditForm();
     await fillField(locationLabel, 'https://maps.app.goo.gl/Ab3dE9');

@@ -52,9 +52,9 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
     () => getValues(axes).join(),
   );
 
-  function setCoordinates(coordinates: Coordinates) {
+  function setCoordinates(coordinates: Coordinates | null) {
     for (const axis of axes) {
-      setValue(axis, formatCoordinate(roundTo(coordinates[axis], fractionDigits)), {
+      setValue(axis, formatCoordinate(coordinates && roundTo(coordinates[axis], fractionDigits)), {
         shouldDirty: true,
       });
     }
@@ -72,9 +72,11 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
     setCoordinates(reading.coordinates);
   }
 
-  function handleLocationTextEdit(text: string, isPasted: boolean) {
+  function handleLocationTextEdit(text: string, isPasted: boolean, previousText: string) {
     const result = parseCoordinates(text);
     if (result.ok) setCoordinates(result);
+    // Erasing "24.5, 121" passes through "24.5, 1", whose coordinates must not stay behind.
+    else if (result.reason !== 'empty' && parseCoordinates(previousText).ok) setCoordinates(null);
     // Half-typed text is validated on blur, and pasted text at once.
     if (result.ok || isPasted) void trigger('locationText');
   }

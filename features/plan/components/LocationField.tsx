@@ -14,7 +14,7 @@ interface LocationFieldProps extends TextFieldProps {
   control: PlanFormApi['control'];
   name: Axis | 'locationText';
   /** Called after the form has taken `text`. */
-  onEdit: (text: string, isPasted: boolean) => void;
+  onEdit: (text: string, isPasted: boolean, previousText: string) => void;
 }
 
 export function LocationField({ onEdit, ...fieldProps }: LocationFieldProps) {
@@ -23,7 +23,7 @@ export function LocationField({ onEdit, ...fieldProps }: LocationFieldProps) {
       {...fieldProps}
       autoCapitalize="none"
       autoCorrect={false}
-      onEdit={(text, previousText) => onEdit(text, isPaste(previousText, text))}
+      onEdit={(text, previousText) => onEdit(text, isPaste(previousText, text), previousText)}
     />
   );
 }
