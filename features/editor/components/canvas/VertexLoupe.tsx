@@ -1,37 +1,33 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 
-import {
-  getPixelsPerMetre,
-  getSegmentPath,
-  GridLayer,
-  SiteLayer,
-  toPixels,
-  type Viewport,
-} from '~/features/scene';
+import { getPixelsPerMetre, getPolygonPath, getSegmentPath, toPixels } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
-import { expandBounds, getBounds } from '~/lib/geometry/bounds';
-import type { Point } from '~/lib/geometry/point';
 
-import { useEditor, useEditorFrame } from '../../hooks/useEditor';
+import { useEditor, useEditorFrame, useZoom } from '../../hooks/useEditor';
+import type { EditorState } from '../../model/editorState';
 import { getLoupeCenter, loupeRadiusPx } from '../../util/loupeLayout';
 import { getLiveVertices, getOutlineEdges, isOutlineClosed } from '../../util/selectors';
+import { CanvasGrid } from './sceneLayers';
 
 const magnification = 1.5;
+const diameterPx = 2 * loupeRadiusPx;
 
-function Loupe({ vertex, viewport }: { vertex: Point; viewport: Viewport }) {
-  const { colors } = useTheme();
-  const vertices = useEditorFrame(useShallow(getLiveVertices));
-  const isClosed = useEditor((state) => isOutlineClosed(state.document));
-  const visibleArea = useEditor((state) => state.visibleArea);
+function getDraftVertex({ gesture }: EditorState) {
+  return gesture.kind === 'movingVertex' ? gesture.draftVertex : null;
+}
 
-  const center = getLoupeCenter(toPixels(vertex, viewport), visibleArea);
-  const zoom = viewport.zoom * magnification;
-  const pixelM = 1 / getPixelsPerMetre(zoom);
-  const radiusM = loupeRadiusPx * pixelM;
-  const bounds = expandBounds(getBounds([vertex]), radiusM);
-
+/** The lens beside the finger. A move re-renders it, but not its `children`. */
+function Lens({ children }: { children: ReactNode }) {
+  const center = useEditorFrame(
+    useShallow((state) => {
+      const vertex = getDraftVertex(state);
+      return vertex && getLoupeCenter(toPixels(vertex, state.viewport), state.visibleArea);
+    }),
+  );
+  if (!center) return null;
   return (
     <View
       testID="vertex-loupe"
@@ -39,33 +35,56 @@ function Loupe({ vertex, viewport }: { vertex: Point; viewport: Viewport }) {
       style={{
         left: center.x - loupeRadiusPx,
         top: center.y - loupeRadiusPx,
-        width: 2 * loupeRadiusPx,
-        height: 2 * loupeRadiusPx,
+        width: diameterPx,
+        height: diameterPx,
       }}
     >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`${bounds.minX} ${bounds.minY} ${2 * radiusM} ${2 * radiusM}`}
-      >
-        {isClosed && <SiteLayer outline={vertices} zoom={zoom} />}
-        <GridLayer bounds={bounds} zoom={zoom} />
-        <Path
-          d={getOutlineEdges(vertices, isClosed).map(getSegmentPath).join('')}
-          stroke={colors.primary}
-          strokeWidth={2.5 * pixelM}
-        />
-        <Circle cx={vertex.x} cy={vertex.y} r={5 * pixelM} fill={colors.primary} />
-      </Svg>
+      {children}
     </View>
+  );
+}
+
+/** The outline and the grid in pixels, with the dragged vertex at the origin. */
+function MagnifiedGround() {
+  const { colors } = useTheme();
+  const vertex = useEditorFrame(getDraftVertex);
+  const vertices = useEditorFrame(useShallow(getLiveVertices));
+  const isClosed = useEditor((state) => isOutlineClosed(state.document));
+  const zoom = useZoom();
+  if (!vertex) return null;
+
+  const scale = getPixelsPerMetre(zoom * magnification);
+  return (
+    <G transform={[scale, 0, 0, scale, -vertex.x * scale, -vertex.y * scale]}>
+      <Path
+        d={
+          isClosed
+            ? getPolygonPath(vertices)
+            : getOutlineEdges(vertices, false).map(getSegmentPath).join('')
+        }
+        fill={colors.site}
+        stroke={colors.primary}
+        strokeWidth={2.5 / scale}
+        strokeLinejoin="round"
+      />
+      <CanvasGrid magnification={magnification} />
+    </G>
   );
 }
 
 /** A magnified copy of the ground under the finger that drags a vertex. */
 export function VertexLoupe() {
-  const vertex = useEditorFrame(({ gesture }) =>
-    gesture.kind === 'movingVertex' ? gesture.draftVertex : null,
+  const { colors } = useTheme();
+  return (
+    <Lens>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`${-loupeRadiusPx} ${-loupeRadiusPx} ${diameterPx} ${diameterPx}`}
+      >
+        <MagnifiedGround />
+        <Circle r={5} fill={colors.primary} />
+      </Svg>
+    </Lens>
   );
-  const viewport = useEditor((state) => state.viewport);
-  return vertex && <Loupe vertex={vertex} viewport={viewport} />;
 }

@@ -36,11 +36,12 @@ export function CanvasSite() {
   return <SiteLayer outline={outline} zoom={useZoom()} />;
 }
 
-export function CanvasGrid() {
+export function CanvasGrid({ magnification = 1 }: { magnification?: number }) {
   const bounds = useEditor(({ viewport, visibleArea }) =>
     expandBounds(getVisibleBounds(viewport, visibleArea), gridMarginM),
   );
-  return <GridLayer bounds={bounds} zoom={useZoom()} />;
+  const zoom = useZoom();
+  return <GridLayer bounds={bounds} zoom={zoom * magnification} />;
 }
 
 export function CanvasZones() {

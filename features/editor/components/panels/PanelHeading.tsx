@@ -1,11 +1,21 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CardTitle, compactFontScale, Text } from '~/components/ui';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 
+export function PanelFigure({ text }: { text: string }) {
+  return (
+    <Text variant="subheading" isTabular maxFontSizeMultiplier={compactFontScale}>
+      {text}
+    </Text>
+  );
+}
+
 interface PanelHeadingProps {
   title: string;
-  figure?: string;
+  /** A `PanelFigure`. */
+  figure?: ReactNode;
   hint: string;
   hintClassName?: string;
 }
@@ -16,11 +26,7 @@ export function PanelHeading({ title, figure, hint, hintClassName }: PanelHeadin
     <View className="gap-1">
       <View className="min-h-6 flex-row items-center justify-between gap-3">
         <CardTitle title={title} hasInitialFocus className="shrink" />
-        {figure ? (
-          <Text variant="subheading" isTabular maxFontSizeMultiplier={compactFontScale}>
-            {figure}
-          </Text>
-        ) : null}
+        {figure}
       </View>
       <Text variant="secondary" color="mutedForeground" className={hintClassName}>
         {hint}

@@ -9,7 +9,7 @@ import { useEditor, useEditorActions } from '../../hooks/useEditor';
 import { getSelectedItem } from '../../util/selectors';
 import { SheetScrollView } from '../frame/SheetScrollView';
 import { Inspector } from './inspector/Inspector';
-import { PanelHeading } from './PanelHeading';
+import { PanelFigure, PanelHeading } from './PanelHeading';
 import { StarterButton, useCanUseStarter } from './starters/StarterButton';
 import { useLayoutCheck } from './useLayoutCheck';
 
@@ -63,7 +63,7 @@ export function SelectPanel() {
     <SheetScrollView>
       <PanelHeading
         title={t('panels.select.title')}
-        figure={count > 0 ? t('panels.select.itemCount', { count }) : undefined}
+        figure={count > 0 && <PanelFigure text={t('panels.select.itemCount', { count })} />}
         hint={t(count > 0 ? 'panels.select.hint' : 'panels.select.emptyHint')}
       />
       {count > 0 ? <CheckLayoutRow /> : <EmptyLayoutActions />}

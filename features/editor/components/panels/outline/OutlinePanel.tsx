@@ -16,7 +16,7 @@ import { useEditor, useEditorActions, useEditorFrame } from '../../../hooks/useE
 import type { EditorState } from '../../../model/editorState';
 import { getLiveVertices, getVertices, isOutlineClosed } from '../../../util/selectors';
 import { SheetScrollView } from '../../frame/SheetScrollView';
-import { PanelHeading } from '../PanelHeading';
+import { PanelFigure, PanelHeading } from '../PanelHeading';
 import { StarterButton, useCanUseStarter } from '../starters/StarterButton';
 import { RectangleDialog } from './RectangleDialog';
 
@@ -28,14 +28,19 @@ function getOutlinePhase({ document, selectedVertexIndex }: EditorState) {
 }
 
 /** Separate from the panel because the area follows every frame of a vertex drag. */
+function AreaFigure() {
+  const { t } = useTranslation();
+  const areaM2 = useEditorFrame((state) => roundTo(getPolygonArea(getLiveVertices(state)), 1));
+  return areaM2 > 0 && <PanelFigure text={t('panels.outline.area', { area: areaM2 })} />;
+}
+
 function OutlineHeading() {
   const { t } = useTranslation();
   const phase = useEditor(getOutlinePhase);
-  const areaM2 = useEditorFrame((state) => roundTo(getPolygonArea(getLiveVertices(state)), 1));
   return (
     <PanelHeading
       title={t('panels.outline.title')}
-      figure={areaM2 > 0 ? t('panels.outline.area', { area: areaM2 }) : undefined}
+      figure={<AreaFigure />}
       hint={t(`panels.outline.hints.${phase}`)}
       // Two lines high for every hint, so that the canvas does not move between two taps.
       hintClassName="min-h-9"
