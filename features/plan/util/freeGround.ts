@@ -1,6 +1,6 @@
 import { doBoundsOverlap, getBoundsCenter, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
-import { doFootprintsOverlap, isFootprintInPolygon } from '~/lib/geometry/overlap';
+import { doFootprintsOverlap } from '~/lib/geometry/overlap';
 import { getDistance, type Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
@@ -33,10 +33,15 @@ function getCandidatePositions(footprint: Footprint, viewBounds: Bounds): Point[
     .map(({ x, y }) => ({ x, y }));
 }
 
+/** A living area or a tree's crown may lie over one without a warning, but makes it hard to see. */
+function doesCoverTentOrCar(item: ItemFootprint, other: ItemFootprint): boolean {
+  return (other.kind === 'tent' || other.kind === 'car') && doFootprintsOverlap(item, other);
+}
+
 /**
  * Where a new item lands, as near to the centre of `viewBounds` as possible. In order of
- * preference: on empty ground in the site, where it gives no warning, on empty ground outside the
- * site, and at the centre.
+ * preference: on empty ground without a warning, off every tent and car without a warning, anywhere
+ * without a warning, on empty ground outside the site, and at the centre.
  */
 export function findFreePosition(input: {
   item: Omit<ItemFootprint, 'x' | 'y' | 'rotation'> & { rotation?: number };
@@ -61,8 +66,8 @@ export function findFreePosition(input: {
     return !isBlocked({ ...item, ...paddedSize, ...position }, doFootprintsOverlap);
   }
 
-  function isEmptyGroundInSite(position: Point): boolean {
-    return isFootprintInPolygon({ ...item, ...position }, outline) && isEmptyGround(position);
+  function isPermittedEmptyGround(position: Point): boolean {
+    return !isOutsideSite(outline, { ...item, ...position }) && isEmptyGround(position);
   }
 
   function hasNoWarning(position: Point): boolean {
@@ -70,12 +75,14 @@ export function findFreePosition(input: {
     return !isOutsideSite(outline, candidate) && !isBlocked(candidate, doItemsOverlap);
   }
 
+  function isOffTentsAndCars(position: Point): boolean {
+    return !isBlocked({ ...item, ...position }, doesCoverTentOrCar);
+  }
+
   const positions = getCandidatePositions(item, viewBounds);
-  const preferredPosition = positions.find(
-    outline.length > 0 ? isEmptyGroundInSite : isEmptyGround,
-  );
   return (
-    preferredPosition ??
+    positions.find(isPermittedEmptyGround) ??
+    positions.find((position) => isOffTentsAndCars(position) && hasNoWarning(position)) ??
     positions.find(hasNoWarning) ??
     positions.find(isEmptyGround) ??
     positions[0] ?? { x: 0, y: 0 }

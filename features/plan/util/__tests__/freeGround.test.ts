@@ -31,6 +31,19 @@ it('prefers ground under a tarp to ground outside the site', () => {
   expect(placeItem('table', { items: [tarp] })).toMatchObject({ x: 5, y: 4 });
 });
 
+it('prefers ground outside the site to ground over a tarp for a tree', () => {
+  const tarp = buildItem({ kind: 'tarp', x: 5, y: 4, width: 6, length: 6 });
+
+  expect(doFootprintsOverlap(placeItem('shade', { items: [tarp] }), tarp)).toBe(false);
+});
+
+it('prefers ground under a tarp to ground under a tent for a living area', () => {
+  const tent = buildItem({ x: 2.5, y: 4 });
+  const tarp = buildItem({ kind: 'tarp', x: 7, y: 4 });
+
+  expect(doFootprintsOverlap(placeItem('zone', { items: [tent, tarp] }), tent)).toBe(false);
+});
+
 it('uses empty ground outside a full site', () => {
   const tent = buildItem({ x: 5, y: 4, width: 10, length: 8 });
 
