@@ -39,6 +39,11 @@ it.each([
   ['sunTooLow', 'the tarp would be outside the site', { elevationDeg: 10 }],
   ['sunTooLow', 'the sun is down', { elevationDeg: -1 }],
   ['noRoom', 'a tent is in the way', { obstacles: [buildItem({ x: 6, y: 6 })] }],
+  [
+    'noRoom',
+    'a fire pit is too close',
+    { obstacles: [buildItem({ kind: 'custom', variant: 'firePit', x: 6, y: 9 })] },
+  ],
   ['noShadow', 'the tarp casts none', { tarpChanges: { castsShadow: false } }],
   ['alreadyAimed', 'the tarp is there', { tarpChanges: { x: 6, y: 6 } }],
 ])('fails with %s when %s', (reason, _description, options) => {

@@ -1,15 +1,17 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { getFireClearance, isFirePit } from '~/features/plan/util/clearances';
 import { doItemsOverlap, isOutsideSite } from '~/features/plan/util/placementWarnings';
 import { containsBounds, doBoundsOverlap, expandBounds, getBounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap } from '~/lib/geometry/overlap';
 import type { Point } from '~/lib/geometry/point';
 import { toleranceM } from '~/lib/geometry/segment';
+import { isShelter } from '~/lib/items/itemKinds';
 
 import type { Placement } from '../model/suggestion';
 
 export interface PlacementCheck {
-  /** True when the item is inside the outline there and overlaps nothing. */
+  /** True when the item is inside the outline there, overlaps nothing and is not near a fire. */
   isValid(placement: Placement): boolean;
   /** False when the item's inscribed circle fits nowhere that near, so that no rotation can. */
   canFitNear(position: Point, distanceM: number): boolean;
@@ -34,6 +36,7 @@ export function createPlacementCheck(
     .filter((other) => kind !== 'zone' || blocksLivingArea(other))
     .map((other) => ({ other, bounds: getFootprintBounds(other) }));
   const doOverlap = kind === 'zone' ? doFootprintsOverlap : doItemsOverlap;
+  const fireClearances = isShelter(item) ? otherItems.filter(isFirePit).map(getFireClearance) : [];
   const siteBounds = outline.length > 0 ? expandBounds(getBounds(outline), toleranceM) : null;
 
   function isFree(footprint: Footprint & Pick<PlacedItem, 'kind'>): boolean {
@@ -50,6 +53,7 @@ export function createPlacementCheck(
         return false;
       }
     }
+    if (fireClearances.some((circle) => doFootprintsOverlap(circle, footprint))) return false;
     return !isOutsideSite(outline, footprint);
   }
 
