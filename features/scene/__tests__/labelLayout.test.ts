@@ -98,3 +98,11 @@ it('puts a label off the centre of a tall item when every other position is take
 
   expect(getLabels([buildItem({ x: 0, y: 0 })], 1, obstacles)).toHaveLength(1);
 });
+
+it('moves a label as wide as its tent off the door at the side', () => {
+  const tent = buildItem({ label: 'The Lin family', x: 0, y: 0, rotation: 90 });
+
+  const [{ bounds }] = getLabels([tent], 0.6);
+
+  expect(bounds.maxY).toBeLessThan(0);
+});

@@ -2,11 +2,12 @@ import type { PlacedItem } from '~/features/plan/model/placedItem';
 import {
   doBoundsOverlap,
   expandBounds,
+  getBounds,
   getCenteredBounds,
   scaleBounds,
   type Bounds,
 } from '~/lib/geometry/bounds';
-import { getFootprintArea, getFootprintBounds } from '~/lib/geometry/footprint';
+import { getFootprintArea, getFootprintBounds, toPlanPoint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
@@ -21,6 +22,8 @@ const maxTextWidthPx = 104;
 const labelGapPx = 2;
 /** An item narrower than this on screen has no label, so labels drop out as the view zooms out. */
 const minLabelledSizePx = 18;
+/** The door mark's outer part lies between these distances from the tent's centre, as fractions of its depth. */
+const doorMarkFractions = [0.42, 0.5];
 const unlimitedBounds = getCenteredBounds(Infinity, Infinity);
 
 /** In pixels from the plan's origin. */
@@ -70,7 +73,16 @@ function getCandidateYs(item: PlacedItem, { minY, maxY }: Bounds): number[] {
   const centerY = (minY + maxY) / 2;
   const isTall = maxY - minY >= 3 * labelHeightPx;
   const offCenterYs = isTall ? [centerY - labelHeightPx, centerY + labelHeightPx] : [];
-  return [centerY, ...outsideYs, ...offCenterYs];
+  return [centerY, ...offCenterYs, ...outsideYs];
+}
+
+/** The pixel bounds of a tent's door mark, which shows where the tent faces. */
+function getDoorBounds(tent: PlacedItem, scale: number): Bounds {
+  const depthM = tent.shape === 'circle' ? tent.width : tent.length;
+  const points = doorMarkFractions.map((fraction) =>
+    toPlanPoint({ x: 0, y: fraction * depthM }, tent),
+  );
+  return expandBounds(scaleBounds(getBounds(points), scale), labelGapPx);
 }
 
 /** The user's names first, then larger items. */
@@ -115,10 +127,16 @@ export function layOutLabels(
     const text = ellipsizeText(getName(item), labelFontSizePx, maxTextWidthPx);
     const halfWidthPx = getLabelWidth(text) / 2;
     const x = clamp(item.x * scale, minX + halfWidthPx, maxX - halfWidthPx);
-    const bounds = getCandidateYs(item, itemBounds)
+    const candidates = getCandidateYs(item, itemBounds)
       .map((y) => getLabelBounds(text, { x, y }))
-      .filter((candidate) => candidate.minY >= minY && candidate.maxY <= maxY)
-      .find((candidate) => !occupiedBounds.some((other) => doBoundsOverlap(candidate, other)));
+      .filter((candidate) => candidate.minY >= minY && candidate.maxY <= maxY);
+    const isFree = (candidate: Bounds) =>
+      !occupiedBounds.some((other) => doBoundsOverlap(candidate, other));
+    const coversDoor = (candidate: Bounds) =>
+      item.kind === 'tent' && doBoundsOverlap(candidate, getDoorBounds(item, scale));
+    const bounds =
+      candidates.find((candidate) => !coversDoor(candidate) && isFree(candidate)) ??
+      candidates.find((candidate) => coversDoor(candidate) && isFree(candidate));
     if (!bounds) continue;
     labels.push({ itemId: item.id, text, bounds });
     occupiedBounds.push(expandBounds(bounds, labelGapPx));

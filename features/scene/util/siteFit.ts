@@ -2,7 +2,7 @@ import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
-import { cornerControlExtentPx } from './markerTrack';
+import { cornerControlExtentPx, markerBandPx } from './markerTrack';
 import {
   fitViewport,
   getPlanBounds,
@@ -11,6 +11,9 @@ import {
   type ScreenRect,
   type Viewport,
 } from './viewport';
+
+/** A shorter area cannot spare a band for the scale bar, whose halo keeps it legible on the site. */
+const minScaleBarAreaHeightPx = 300;
 
 interface SiteClearance {
   /** From each edge of the area. */
@@ -45,8 +48,9 @@ export function clearSiteOfControls(
 
   const siteBounds = getPlanBounds(outline, gear);
   const cornerPx = hasCornerControls ? cornerControlExtentPx : paddingPx;
-  const rectBelow = insetRect(area, cornerPx, paddingPx, paddingPx);
-  const rectBetween = insetRect(area, paddingPx, cornerPx, paddingPx);
+  const bottomPx = area.height >= minScaleBarAreaHeightPx ? markerBandPx : paddingPx;
+  const rectBelow = insetRect(area, cornerPx, paddingPx, bottomPx);
+  const rectBetween = insetRect(area, paddingPx, cornerPx, bottomPx);
   const getMaxZoom = (rect: ScreenRect) => fitViewport(siteBounds, rect).zoom;
   const clearRect = getMaxZoom(rectBelow) > getMaxZoom(rectBetween) ? rectBelow : rectBetween;
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { getScaleBarBounds } from '~/features/scene/util/markerLayout';
 import { toMetres, toPixels } from '~/features/scene/util/viewport';
 import { getDistance } from '~/lib/geometry/point';
 import { buildItem, buildRectangle } from '~/test/builders';
@@ -74,6 +75,17 @@ it('does not move the plan before a new sheet is laid out', () => {
   editor.dispatch('setOverlaySheet', { sheet: 'sun' });
 
   expect(editor.state.viewport).toBe(viewport);
+});
+
+it('fits a tall site above the scale bar', () => {
+  const editor = createEditor({ outline: buildRectangle(6, 12) });
+
+  editor.dispatch('setVisibleSize', { size: phoneSize });
+
+  const { viewport, visibleArea } = editor.state;
+  expect(toPixels({ x: 0, y: 12 }, viewport).y).toBeLessThan(
+    getScaleBarBounds(visibleArea, viewport.zoom).minY,
+  );
 });
 
 it("keeps the user's zoom and pans the selection clear of a taller sheet", () => {
