@@ -126,7 +126,10 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
 
     case 'setMode': {
       const selectedItemId = action.mode === 'outline' ? null : state.selectedItemId;
-      return setOverlaySheet({ ...state, mode: action.mode, selectedItemId }, null);
+      // Drawing holds the ground still, so the next sheet could otherwise hide the finished site.
+      const hasFinishedOutline = state.mode === 'outline' && action.mode !== 'outline' && isClosed;
+      const isFitted = state.isFitted || hasFinishedOutline;
+      return setOverlaySheet({ ...state, mode: action.mode, selectedItemId, isFitted }, null);
     }
     case 'setOverlaySheet':
       return setOverlaySheet(state, action.sheet);

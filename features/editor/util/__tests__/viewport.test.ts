@@ -127,6 +127,17 @@ it('keeps the ground still when the sheet resizes while an outline is being draw
   expect(editor.state.viewport).toBe(viewport);
 });
 
+it('shows the whole of a drawn outline above the Place sheet', () => {
+  const editor = createEditor({ outline: [] });
+  const vertices = buildRectangle(10, 8);
+  for (const vertex of [...vertices, vertices[0]]) editor.tap(vertex);
+
+  editor.dispatch('setMode', { mode: 'place' });
+  editor.dispatch('setVisibleSize', { size: phoneSize });
+
+  expect(vertices.every((vertex) => isInArea(vertex, editor.state))).toBe(true);
+});
+
 it('shows the loupe on screen and clear of the finger wherever a vertex is dragged', () => {
   const fingerRadiusPx = 40;
   const vertices = fc.record({ x: fc.nat(phoneSize.width), y: fc.nat(phoneSize.height) });
