@@ -9,7 +9,7 @@ import WindIcon from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { Button, Icon, IconBadge, IconButton, Text, type Tone } from '~/components/ui';
+import { Button, Icon, RowBadge, IconButton, Text, type Tone } from '~/components/ui';
 import type { PlacedItem, Plan, PlanWind } from '~/features/plan';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -158,7 +158,7 @@ export function AdviceCard({ peak, onClear, ...shelterProps }: AdviceCardProps) 
   return (
     <View className="gap-1 rounded-tile bg-background px-2.5 pb-2.5 pt-2">
       <View className="-mr-2.5 flex-row items-center">
-        <IconBadge icon={WindIcon} tone="wind" />
+        <RowBadge icon={WindIcon} tone="wind" />
         <Headline wind={wind} tripDate={plan.tripDate} isCalm={isCalm} />
         <IconButton
           label={t('weather.advice.clear')}
