@@ -3,7 +3,8 @@ export interface TransferOptions {
   onProgress: (fraction: number) => void;
 }
 
-const renderIntervalMs = 50;
+/** One frame, so that Cancel responds at once. */
+const renderIntervalMs = 16;
 
 /**
  * Await the returned function between steps; it rejects once `signal` is aborted. The device's file
