@@ -112,7 +112,7 @@ export function StackScreen({
             </View>
           ) : null}
         </View>
-        {actions}
+        {actions ? <DeferredMount>{actions}</DeferredMount> : null}
       </View>
       <ScreenBody>{children}</ScreenBody>
     </Screen>

@@ -23,10 +23,31 @@ import { SuggestionProvider } from './suggestion/SuggestionProvider';
 import { ShadeMapProvider } from './sun/ShadeMapProvider';
 import { WindMarkerProvider } from './weather/WindMarkerProvider';
 
+function CanvasArea() {
+  const [canvasSize, setCanvasSize] = useState<Size | null>(null);
+  return (
+    <View
+      testID="canvas-area"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that another one covers may be measured as empty.
+        if (layout.height > 0) setCanvasSize({ width: layout.width, height: layout.height });
+      }}
+      className="flex-1 overflow-hidden bg-ground"
+    >
+      <WindMarkerProvider>
+        <Canvas />
+        <CanvasMarkers />
+      </WindMarkerProvider>
+      <CanvasControls />
+      <DockedSheet canvasSize={canvasSize} />
+      <RejectionNotice />
+    </View>
+  );
+}
+
 function EditorLayout() {
   const { language } = useTranslation();
   const { name, siteName, tripDate } = useEditor((state) => state.details);
-  const [canvasSize, setCanvasSize] = useState<Size | null>(null);
   const isNarrow = useIsNarrow();
   const hasSiteName = siteName !== '' && !isNarrow;
   const dateText = formatDate(tripDate, language);
@@ -39,22 +60,13 @@ function EditorLayout() {
       subtitleSuffix={hasSiteName ? dateText : undefined}
       actions={<HeaderActions />}
     >
-      <View
-        testID="canvas-area"
-        onLayout={({ nativeEvent: { layout } }) => {
-          // A screen that another one covers may be measured as empty.
-          if (layout.height > 0) setCanvasSize({ width: layout.width, height: layout.height });
-        }}
-        className="flex-1 overflow-hidden bg-ground"
-      >
-        <WindMarkerProvider>
-          <Canvas />
-          <CanvasMarkers />
-        </WindMarkerProvider>
-        <CanvasControls />
-        <DockedSheet canvasSize={canvasSize} />
-        <RejectionNotice />
-      </View>
+      <ShadeMapProvider>
+        <SuggestionProvider>
+          <WesternSunProvider>
+            <CanvasArea />
+          </WesternSunProvider>
+        </SuggestionProvider>
+      </ShadeMapProvider>
       <EditorToolbar />
       <EdgeLengthDialog />
     </StackScreen>
@@ -64,13 +76,7 @@ function EditorLayout() {
 export function Editor(props: Omit<EditorProviderProps, 'children'>) {
   return (
     <EditorProvider {...props}>
-      <ShadeMapProvider>
-        <SuggestionProvider>
-          <WesternSunProvider>
-            <EditorLayout />
-          </WesternSunProvider>
-        </SuggestionProvider>
-      </ShadeMapProvider>
+      <EditorLayout />
     </EditorProvider>
   );
 }
