@@ -141,6 +141,14 @@ describe('location', () => {
     expect(getCoordinateTexts()).toEqual(['', '']);
   });
 
+  it('keeps the saved coordinates after a typed pair is erased', async () => {
+    const services = await openEditForm();
+
+    for (const text of ['35.4, 13', '35.4, 1', '35.4, ', '']) await fillField(locationLabel, text);
+
+    expect((await savePlan(services)).plan).toMatchObject({ lat: 24, lon: 121 });
+  });
+
   it('saves typed coordinates after a refused link', async () => {
     const services = await openEditForm();
     await fillField(locationLabel, 'https://maps.app.goo.gl/Ab3dE9');

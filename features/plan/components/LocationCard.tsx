@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
@@ -17,6 +17,8 @@ import { parseCoordinates } from '../util/parseCoordinates';
 import { formatCoordinate, parseAxisField } from '../util/planForm';
 import { LocationField } from './LocationField';
 import { SensorNotice } from './SensorNotice';
+
+type AxisTexts = Record<Axis, string>;
 
 const axes = ['lat', 'lon'] as const;
 
@@ -52,13 +54,19 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
     () => getValues(axes).join(),
   );
 
-  function setCoordinates(coordinates: Coordinates | null) {
-    for (const axis of axes) {
-      setValue(axis, formatCoordinate(coordinates && roundTo(coordinates[axis], fractionDigits)), {
-        shouldDirty: true,
-      });
-    }
+  /** What the axis fields held before the location text filled them. */
+  const replacedTextsRef = useRef<AxisTexts>({ lat: '', lon: '' });
+
+  function setAxisTexts(texts: AxisTexts) {
+    for (const axis of axes) setValue(axis, texts[axis], { shouldDirty: true });
     void trigger(axes);
+  }
+
+  function setCoordinates({ lat, lon }: Coordinates) {
+    setAxisTexts({
+      lat: formatCoordinate(roundTo(lat, fractionDigits)),
+      lon: formatCoordinate(roundTo(lon, fractionDigits)),
+    });
   }
 
   function clearLocationText() {
@@ -74,9 +82,14 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
 
   function handleLocationTextEdit(text: string, isPasted: boolean, previousText: string) {
     const result = parseCoordinates(text);
-    if (result.ok) setCoordinates(result);
-    // Erasing "24.5, 121" passes through "24.5, 1", whose coordinates must not stay behind.
-    else if (result.reason !== 'empty' && parseCoordinates(previousText).ok) setCoordinates(null);
+    const wasValid = parseCoordinates(previousText).ok;
+    if (result.ok) {
+      if (!wasValid) replacedTextsRef.current = { lat: getValues('lat'), lon: getValues('lon') };
+      setCoordinates(result);
+    } else if (wasValid && result.reason !== 'empty') {
+      // Erasing "24.5, 121" passes through "24.5, 1", whose coordinates must not stay behind.
+      setAxisTexts(replacedTextsRef.current);
+    }
     // Half-typed text is validated on blur, and pasted text at once.
     if (result.ok || isPasted) void trigger('locationText');
   }
