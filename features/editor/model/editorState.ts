@@ -65,4 +65,6 @@ export interface EditorState {
   visibleArea: ScreenRect;
   /** While true, the plan refits when `visibleArea` changes. A pan, pinch or vertex edit ends it. */
   isFitted: boolean;
+  /** True when `visibleArea` was set during a touch, whose release then refits the plan. */
+  isFitPending: boolean;
 }

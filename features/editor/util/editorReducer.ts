@@ -25,7 +25,13 @@ import {
 import { syncRecord, unlinkDeletedGear } from './recordSync';
 import { findItem, getOutlineEdges, getVertices, isOutlineClosed } from './selectors';
 import { commitVertices } from './vertexEdits';
-import { fitPlan, hasModeControl, revealSelection, setVisibleSize } from './viewportEdits';
+import {
+  applyPendingFit,
+  fitPlan,
+  hasModeControl,
+  revealSelection,
+  setVisibleSize,
+} from './viewportEdits';
 
 function replaceLayout(state: EditorState, layout: Layout): EditorState {
   if (layout.items.length > maxItemCount)
@@ -108,7 +114,7 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
     case 'movePointer':
       return movePointer(state, action.screenPoint);
     case 'releasePointer':
-      return releasePointer(state);
+      return applyPendingFit(releasePointer(state));
     case 'cancelGesture':
       return cancelGesture(state);
 

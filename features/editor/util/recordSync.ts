@@ -49,6 +49,7 @@ export function createEditorState(record: PlanRecord, visibleSize: Size): Editor
     viewport: { zoom: 1, offsetX: 0, offsetY: 0 },
     visibleArea: { x: 0, y: 0, width: visibleSize.width, height: visibleSize.height },
     isFitted: true,
+    isFitPending: false,
   });
 }
 

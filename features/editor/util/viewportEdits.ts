@@ -83,7 +83,7 @@ export function fitPlan(state: EditorState): EditorState {
     hasCornerControls: !hasModeControl(state),
     minZoom,
   });
-  return { ...state, viewport, isFitted: true };
+  return { ...state, viewport, isFitted: true, isFitPending: false };
 }
 
 /** Pans just far enough that the selection and its handles are clear of the sheet and the screen's edges. */
@@ -104,6 +104,14 @@ export function revealSelection(state: EditorState): EditorState {
 export function setVisibleSize(state: EditorState, { width, height }: Size): EditorState {
   const resizedState = { ...state, visibleArea: { x: 0, y: 0, width, height } };
   // The ground must not move under a finger.
-  if (state.gesture.kind !== 'idle') return resizedState;
+  if (state.gesture.kind !== 'idle') return { ...resizedState, isFitPending: true };
   return revealSelection(state.isFitted ? fitPlan(resizedState) : resizedState);
+}
+
+/**
+ * Performs the fit that `setVisibleSize` skipped during a touch, once the finger has lifted. It must
+ * not follow `cancelGesture`, which also starts a pan or a pinch.
+ */
+export function applyPendingFit(state: EditorState): EditorState {
+  return state.isFitted && state.isFitPending ? revealSelection(fitPlan(state)) : state;
 }

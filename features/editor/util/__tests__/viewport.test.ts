@@ -77,6 +77,39 @@ it('does not move the plan before a new sheet is laid out', () => {
   expect(editor.state.viewport).toBe(viewport);
 });
 
+describe('a sheet that is laid out during a touch', () => {
+  function resizeDuringPress() {
+    const editor = createEditor();
+    editor.dispatch('fitViewport');
+    const { viewport } = editor.state;
+    editor.press({ x: 1, y: 1 });
+    editor.dispatch('setVisibleSize', { size: { width: 390, height: 250 } });
+    return { editor, viewport };
+  }
+
+  it('does not move the ground under the finger', () => {
+    const { editor, viewport } = resizeDuringPress();
+
+    expect(editor.state.viewport).toBe(viewport);
+  });
+
+  it('does not move the ground when the touch becomes a pan', () => {
+    const { editor, viewport } = resizeDuringPress();
+
+    editor.dispatch('cancelGesture');
+
+    expect(editor.state.viewport).toBe(viewport);
+  });
+
+  it('refits the plan when the finger lifts', () => {
+    const { editor } = resizeDuringPress();
+
+    editor.dispatch('releasePointer');
+
+    expect(editor.document.outline.every((vertex) => isInArea(vertex, editor.state))).toBe(true);
+  });
+});
+
 it('fits a tall site above the scale bar', () => {
   const editor = createEditor({ outline: buildRectangle(6, 12) });
 
