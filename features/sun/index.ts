@@ -8,7 +8,7 @@ export { getDaylight } from './util/daylight';
 export { getPlanSun, getSliderSteps, toSunOffsetMinutes, toSunTime } from './util/planSun';
 export { formatSunMinutes } from './util/readout';
 export { computeBandedShadeMap, type BandedShadeMap, type ShadeBand } from './util/shadeBands';
-export { getSunMinutesAt, type ShadeMap } from './util/shadeMap';
+export { getSunMinutesAt } from './util/shadeMap';
 export { formatShadeSummary } from './util/shadeSummary';
 export { getSunlight } from './util/shadows';
 export { getSolarPosition, type SolarPosition } from './util/solarPosition';

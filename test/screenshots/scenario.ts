@@ -30,7 +30,7 @@ async function saveScreenshot(page, basePath) {
   else await rm(`${basePath}.txt`, { force: true });
 }
 
-/** Runs in the page. Outside a dialog, `ScrollScreen` keeps room under a field for its error. */
+/** Runs in the page. Outside a dialog, `ScrollBody` keeps room under a field for its error. */
 function scrollAboveKeyboard(field) {
   const clearancePx = 44 * Math.min(window.fontScale, 1.5);
   if (!field.closest('[role=dialog]')) field.style.scrollMarginBottom = `${clearancePx}px`;

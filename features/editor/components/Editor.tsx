@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { StackScreen } from '~/components/ui';
-import type { Size } from '~/features/scene';
+import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate } from '~/lib/format';
 
@@ -24,16 +23,9 @@ import { ShadeMapProvider } from './sun/ShadeMapProvider';
 import { WindMarkerProvider } from './weather/WindMarkerProvider';
 
 function CanvasArea() {
-  const [canvasSize, setCanvasSize] = useState<Size | null>(null);
+  const { size: canvasSize, onLayout } = useLayoutSize();
   return (
-    <View
-      testID="canvas-area"
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that another one covers may be measured as empty.
-        if (layout.height > 0) setCanvasSize({ width: layout.width, height: layout.height });
-      }}
-      className="flex-1 overflow-hidden bg-ground"
-    >
+    <View testID="canvas-area" onLayout={onLayout} className="flex-1 overflow-hidden bg-ground">
       <WindMarkerProvider>
         <Canvas />
         <CanvasMarkers />

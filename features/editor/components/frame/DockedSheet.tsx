@@ -46,6 +46,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const store = useEditorStore();
   const sheet = useEditor(getActiveSheet);
   const [detent, setDetent] = useDetent();
+  // Not `useLayoutSize`, which ignores an unchanged size: each new sheet's layout must refit the plan.
   const [contentSize, setContentSize] = useState<Size | null>(null);
   const drawnHeightPx = useSharedValue(handleHeightPx);
 
