@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem } from '~/test/builders';
 import { dragCanvas, leaveEditor, openEditor, tapCanvas } from '~/test/canvas';
-import { press } from '~/test/interactions';
+import { fillField, press } from '~/test/interactions';
 
 async function openCheckLayout(overrides) {
   const services = await openEditor(overrides);
@@ -43,6 +43,18 @@ it('drops the western sun warning once the living area has moved into shade', as
 
   await dragCanvas(livingArea, { x: 8, y: 4 });
   await tapCanvas({ x: 1, y: 1 });
+
+  expect(await screen.findByText('No warnings found')).toBeOnTheScreen();
+});
+
+it('checks for western sun again when the location changes', async () => {
+  await openEditor({ items: [buildItem({ kind: 'zone', x: 5 })] });
+  await screen.findByText('1 thing to check');
+
+  await press('More actions');
+  await press('Edit details');
+  await fillField('Latitude', '-80');
+  await press('Save');
 
   expect(await screen.findByText('No warnings found')).toBeOnTheScreen();
 });
