@@ -13,6 +13,7 @@ export { createItem } from './util/createItem';
 export { getDraftOutlineError, getOutlineError, minVertexCount } from './util/outline';
 export { createRectangleOutline } from './util/outlineEdits';
 export {
+  fireClearanceM,
   getClearanceWarnings,
   getFireClearance,
   getGuyLines,

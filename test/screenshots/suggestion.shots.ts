@@ -55,6 +55,20 @@ const states = {
       buildItem({ kind: 'tarp', x: 4.6 }),
     ],
   },
+  '18-near-fire': {
+    items: [
+      buildItem({
+        kind: 'custom',
+        variant: 'firePit',
+        shape: 'circle',
+        x: 5,
+        width: 0.6,
+        length: 0.6,
+      }),
+      buildItem({ x: 2 }),
+    ],
+    outline: buildRectangle(8, 8),
+  },
 };
 
 for (const [name, overrides] of Object.entries(states)) {

@@ -64,6 +64,7 @@ export const suggestion = defineMessages({
         message: 'No free spot shades more of the living area at this time.',
       },
     },
+    fireClearance: '%{message} Tents and tarps also stay %{clearance}\u00a0m from a fire.',
     actions: { place: 'Place items', outline: 'Draw the outline', unlock: 'Unlock' },
   },
   'zh-TW': {
@@ -117,6 +118,7 @@ export const suggestion = defineMessages({
         message: '這個時間沒有其他空位能遮住更多客廳區。',
       },
     },
+    fireClearance: '%{message}帳篷和天幕也要離焚火台 %{clearance}\u00a0m 以上。',
     actions: { place: '擺放物件', outline: '畫出營位範圍', unlock: '解除鎖定' },
   },
 });

@@ -8,13 +8,14 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import Tent from 'lucide-react-native/icons/tent';
 
 import { Notice, NoticeButton, type Tone } from '~/components/ui';
-import type { PlacedItem } from '~/features/plan';
+import { fireClearanceM, isFirePit, type PlacedItem } from '~/features/plan';
 import type { Blocker, EmptyReason } from '~/features/suggestion';
 import { PolarNotice } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
+import { isShelter } from '~/lib/items/itemKinds';
 import { getItemName } from '~/lib/items/itemName';
 
-import { useEditorActions } from '../../hooks/useEditor';
+import { useEditorActions, useItems } from '../../hooks/useEditor';
 import { LocationPrompt, SheetPrompt } from '../sun/SheetPrompt';
 
 interface NoticeProps<Reason> {
@@ -35,12 +36,20 @@ const emptyAppearances: Record<EmptyReason, { icon: LucideIcon; tone: Tone }> = 
 export function EmptyNotice({ reason, item }: NoticeProps<EmptyReason>) {
   const { t } = useTranslation();
   const { setMode } = useEditorActions();
+  const hasFirePit = useItems().some(isFirePit);
   const name = item ? getItemName(item, t) : '';
+  const message = t(`suggestion.notices.${reason}.message`);
+  const lacksRoom = reason === 'nothingFits' || reason === 'noRoom';
+  // Ground near a fire looks free, so the notice names the rule that excludes it.
+  const detail =
+    lacksRoom && hasFirePit && item && isShelter(item)
+      ? t('suggestion.fireClearance', { message, clearance: fireClearanceM })
+      : message;
   return (
     <Notice
       {...emptyAppearances[reason]}
       message={t(`suggestion.notices.${reason}.title`, { name })}
-      detail={t(`suggestion.notices.${reason}.message`)}
+      detail={detail}
       action={
         reason === 'noLivingArea' && (
           <NoticeButton label={t('suggestion.actions.place')} onPress={() => setMode('place')} />

@@ -93,6 +93,21 @@ describe('Best spot', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('names the fire when its clearance leaves no spot', async () => {
+    const firePit = buildItem({
+      kind: 'custom',
+      variant: 'firePit',
+      x: 5,
+      y: 4,
+      width: 0.6,
+      length: 0.6,
+    });
+
+    await openSuggestions([tent, firePit], { outline: buildRectangle(8, 8) });
+
+    expect(await screen.findByText(/stay 3 m from a fire/)).toBeOnTheScreen();
+  });
+
   it('asks for an outline when there is none', async () => {
     await openEditor({ items: [tent], outline: [] });
     await press('Select', 'radio');
