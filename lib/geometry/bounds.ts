@@ -33,6 +33,11 @@ export function expandBounds(bounds: Bounds, margin: number): Bounds {
   };
 }
 
+/** The square that reaches `radius` from `center` on each side. */
+export function getBoundsAround(center: Point, radius: number): Bounds {
+  return expandBounds(getBounds([center]), radius);
+}
+
 /** Boxes that only touch do not overlap. */
 export function doBoundsOverlap(first: Bounds, second: Bounds): boolean {
   return (
@@ -41,6 +46,10 @@ export function doBoundsOverlap(first: Bounds, second: Bounds): boolean {
     first.minY < second.maxY &&
     second.minY < first.maxY
   );
+}
+
+export function overlapsAny(bounds: Bounds, others: readonly Bounds[]): boolean {
+  return others.some((other) => doBoundsOverlap(bounds, other));
 }
 
 /** Centred on the origin. */

@@ -1,7 +1,7 @@
 import { getCompassBounds } from '~/features/scene/util/markerLayout';
 import { compassInsetPx } from '~/features/scene/util/markerTrack';
 import type { ScreenRect } from '~/features/scene/util/viewport';
-import { expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
+import { getBoundsAround, type Bounds } from '~/lib/geometry/bounds';
 
 import type { CanvasView } from './selectors';
 
@@ -11,7 +11,7 @@ const floatingButtonRadiusPx = 23;
 
 function getButtonBounds({ width }: ScreenRect, centerY: number): Bounds {
   const center = { x: width - compassInsetPx - floatingButtonRadiusPx, y: centerY };
-  return expandBounds(getBounds([center]), floatingButtonRadiusPx);
+  return getBoundsAround(center, floatingButtonRadiusPx);
 }
 
 /** The north arrow, the scale bar, the Close button and, unless `isFitted`, the Fit button. */

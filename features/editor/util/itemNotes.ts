@@ -4,7 +4,6 @@ import {
   findClearestBounds,
   getAdjacentBounds,
   isInContainer,
-  overlapsAny,
 } from '~/features/scene/util/annotationLayout';
 import {
   getLabelBounds,
@@ -27,8 +26,9 @@ import { formatFootprintSize } from '~/lib/format';
 import {
   doBoundsOverlap,
   expandBounds,
-  getBounds,
+  getBoundsAround,
   getBoundsCenter,
+  overlapsAny,
   translateBounds,
   uniteBounds,
   type Bounds,
@@ -51,7 +51,7 @@ const maxNoteCount = 12;
 /** In order of preference. */
 const noteSides = ['bottom', 'top', 'right', 'left'] as const;
 
-export interface ItemNote {
+interface ItemNote {
   text: string;
   tone: 'primary' | 'destructive' | 'warning';
 }
@@ -79,7 +79,7 @@ function getIconBounds(item: PlacedItem, { viewport }: CanvasView): Bounds {
 
 function getRotateHandleBounds(item: PlacedItem, { viewport }: CanvasView): Bounds {
   const center = getRotateHandleStem(item, getPixelsPerMetre(viewport.zoom))?.end ?? item;
-  return expandBounds(getBounds([toPixels(center, viewport)]), rotateHandleRadiusPx);
+  return getBoundsAround(toPixels(center, viewport), rotateHandleRadiusPx);
 }
 
 /** Contains the active item and its handles. */
@@ -91,7 +91,7 @@ function getFrameBounds(item: PlacedItem, view: CanvasView): Bounds {
 }
 
 /** The item's size, or its angle while it turns, and then its warning if it has one. */
-function describeItem(item: PlacedItem, view: CanvasView, t: Translate, isRotating: boolean) {
+function getItemNotes(item: PlacedItem, view: CanvasView, t: Translate, isRotating: boolean) {
   const { outline, items } = view.document;
   const notes: ItemNote[] = [
     { text: isRotating ? `${item.rotation}°` : formatFootprintSize(item), tone: 'primary' },
@@ -142,7 +142,7 @@ export function getDraggedNotes(
   t: Translate,
   isRotating: boolean,
 ) {
-  const notes = describeItem(item, view, t, isRotating);
+  const notes = getItemNotes(item, view, t, isRotating);
   const size = getColumnSize(notes);
   const frameBounds = getFrameBounds(item, view);
   const container = getNoteContainer(view);
@@ -155,7 +155,7 @@ export function getDraggedNotes(
 
 /** At rest, on the side where they cover least. Short of room, a warning goes without the size. */
 export function getSelectedNotes(item: PlacedItem, view: CanvasView, t: Translate) {
-  const notes = describeItem(item, view, t, false);
+  const notes = getItemNotes(item, view, t, false);
   const warnings = notes.slice(1);
   const frameBounds = getFrameBounds(item, view);
   const anchor =

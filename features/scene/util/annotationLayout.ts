@@ -1,8 +1,8 @@
 import {
   containsBounds,
-  doBoundsOverlap,
   expandBounds,
   getBoundsCenter,
+  overlapsAny,
   type Bounds,
 } from '~/lib/geometry/bounds';
 import { clamp } from '~/lib/math';
@@ -50,10 +50,6 @@ export function getAdjacentBounds(
 /** The margin admits bounds that were clamped to `container`, despite rounding error. */
 export function isInContainer(bounds: Bounds, container: Bounds): boolean {
   return containsBounds(expandBounds(container, 0.5), bounds);
-}
-
-export function overlapsAny(bounds: Bounds, others: readonly Bounds[]): boolean {
-  return others.some((other) => doBoundsOverlap(bounds, other));
 }
 
 /** The first of the permitted `candidates` that covers least. Undefined when none is permitted. */

@@ -4,6 +4,7 @@ import {
   expandBounds,
   getBounds,
   getCenteredBounds,
+  overlapsAny,
   scaleBounds,
   type Bounds,
 } from '~/lib/geometry/bounds';
@@ -130,8 +131,7 @@ export function layOutLabels(
     const candidates = getCandidateYs(item, itemBounds)
       .map((y) => getLabelBounds(text, { x, y }))
       .filter((candidate) => candidate.minY >= minY && candidate.maxY <= maxY);
-    const isFree = (candidate: Bounds) =>
-      !occupiedBounds.some((other) => doBoundsOverlap(candidate, other));
+    const isFree = (candidate: Bounds) => !overlapsAny(candidate, occupiedBounds);
     const coversDoor = (candidate: Bounds) =>
       item.kind === 'tent' && doBoundsOverlap(candidate, getDoorBounds(item, scale));
     const bounds =

@@ -1,9 +1,15 @@
 import type { SolarPosition } from '~/features/sun/util/solarPosition';
 import { getDirection, rotatePoint, toScreenAngle } from '~/lib/geometry/angle';
-import { expandBounds, getBounds, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
+import {
+  expandBounds,
+  getBoundsAround,
+  overlapsAny,
+  uniteBounds,
+  type Bounds,
+} from '~/lib/geometry/bounds';
 import { addPoints, scalePoint, type Point } from '~/lib/geometry/point';
 
-import { findClearestBounds, getAdjacentBounds, overlapsAny, type Side } from './annotationLayout';
+import { findClearestBounds, getAdjacentBounds, type Side } from './annotationLayout';
 import { getScaleBarLength } from './grid';
 import { getLabelBounds, getLabelSize } from './labelLayout';
 import { compassInsetPx, getTrackPoint, markerRadiusPx } from './markerTrack';
@@ -53,10 +59,6 @@ export const markerArrowPath = getArrowPath(
 
 /** Contains a marker at the origin, whichever way its arrow points. */
 export const centeredMarkerBounds = getBoundsAround({ x: 0, y: 0 }, arrowLengthPx + 4);
-
-function getBoundsAround(center: Point, radiusPx: number): Bounds {
-  return expandBounds(getBounds([center]), radiusPx);
-}
 
 /**
  * A disc on the source's side of `area`, with an arrow that points away from the source. `shiftDeg`

@@ -1,4 +1,4 @@
-import { expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
+import { getBoundsAround, type Bounds } from '~/lib/geometry/bounds';
 import { toPlanPoint, type Footprint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
 
@@ -16,5 +16,5 @@ export function getWarningIconCenter(item: Footprint, zoom: number): Point {
 /** In plan metres. */
 export function getWarningIconBounds(item: Footprint, zoom: number): Bounds {
   const radiusM = warningIconRadiusPx / getPixelsPerMetre(zoom);
-  return expandBounds(getBounds([getWarningIconCenter(item, zoom)]), radiusM);
+  return getBoundsAround(getWarningIconCenter(item, zoom), radiusM);
 }

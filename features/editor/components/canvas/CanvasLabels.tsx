@@ -12,7 +12,7 @@ import {
 } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
-import { expandBounds, getBounds } from '~/lib/geometry/bounds';
+import { expandBounds, getBoundsAround } from '~/lib/geometry/bounds';
 
 import { useEditor, useItems } from '../../hooks/useEditor';
 import { getControlBounds } from '../../util/controlBounds';
@@ -47,7 +47,7 @@ function useOverlayBounds() {
     ...(windMarker?.coveredBounds ?? []),
     ...(readingPin?.coveredBounds ?? []),
     ...previewItems.map((item) =>
-      expandBounds(getBounds([toPixels(item, view.viewport)]), rankBadgeRadiusPx),
+      getBoundsAround(toPixels(item, view.viewport), rankBadgeRadiusPx),
     ),
   ];
 }

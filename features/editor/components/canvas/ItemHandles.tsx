@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { getLabelBounds, getSegmentPath, SceneLabel, toPixels } from '~/features/scene';
+import { getSegmentPath, toPixels } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getBoundsCenter } from '~/lib/geometry/bounds';
@@ -15,7 +15,7 @@ import {
   getSelectionFrame,
   type LockableFootprint,
 } from '../../util/handles';
-import { getDraggedNotes, getSelectedNotes, type ItemNote } from '../../util/itemNotes';
+import { getDraggedNotes, getSelectedNotes } from '../../util/itemNotes';
 import {
   getActiveItem,
   getCanvasView,
@@ -25,6 +25,7 @@ import {
   isEditingOutline,
 } from '../../util/selectors';
 import { rotateHandleRadiusPx } from '../../util/touchTolerances';
+import { CenteredLabel } from './CenteredLabel';
 
 // In pixels about the centre of the disc.
 const rotateGlyphPath = 'M6 0A6 6 0 1 1 4.2 -4.3L6 -2.5M6 -6V-2.5H2.5';
@@ -101,22 +102,10 @@ function SelectionFrame() {
   );
 }
 
-/** `x` and `y` are pixels from the item's centre, which a move usually leaves unchanged. */
-const Note = memo(function Note({ text, tone, x, y }: ItemNote & Point) {
-  const { colors } = useTheme();
-  return (
-    <SceneLabel
-      text={text}
-      bounds={getLabelBounds(text, { x, y })}
-      color={colors.card}
-      backgroundColor={colors[tone]}
-    />
-  );
-});
-
 /** Separate from its parent, whose hooks a frame of a drag need not run. */
 function FrameHandles(props: { view: CanvasView; isDragged: boolean; isRotating: boolean }) {
   const { view, isDragged, isRotating } = props;
+  const { colors } = useTheme();
   const { t } = useTranslation();
   const item = useEditorFrame(getActiveItem);
   if (!item) return null;
@@ -129,8 +118,18 @@ function FrameHandles(props: { view: CanvasView; isDragged: boolean; isRotating:
     <G transform={[1, 0, 0, 1, center.x, center.y]}>
       <SelectionFrame />
       {notes.map(({ text, tone, bounds }) => {
+        // Relative to the item's centre, which a move usually leaves unchanged.
         const { x, y } = subtractPoints(getBoundsCenter(bounds), center);
-        return <Note key={tone} text={text} tone={tone} x={roundTo(x, 1)} y={roundTo(y, 1)} />;
+        return (
+          <CenteredLabel
+            key={tone}
+            text={text}
+            color={colors.card}
+            backgroundColor={colors[tone]}
+            x={roundTo(x, 1)}
+            y={roundTo(y, 1)}
+          />
+        );
       })}
     </G>
   );

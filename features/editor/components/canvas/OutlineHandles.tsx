@@ -3,14 +3,7 @@ import { Circle, Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getDraftOutlineError, getOutlineError } from '~/features/plan';
-import {
-  getLabelBounds,
-  getPixelsPerMetre,
-  getPolygonPath,
-  getSegmentPath,
-  SceneLabel,
-  toPixels,
-} from '~/features/scene';
+import { getPixelsPerMetre, getPolygonPath, getSegmentPath, toPixels } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import type { Point } from '~/lib/geometry/point';
 
@@ -23,23 +16,11 @@ import {
   isOutlineClosed,
 } from '../../util/selectors';
 import { targetRadiusPx } from '../../util/touchTolerances';
+import { CenteredLabel } from './CenteredLabel';
 
 const vertexRadiusPx = 8;
 
-// Both take primitive props, so a drag re-renders one vertex and the labels of its two edges.
-
-const EdgeLabel = memo(function EdgeLabel({ text, x, y }: Point & { text: string }) {
-  const { colors } = useTheme();
-  return (
-    <SceneLabel
-      text={text}
-      bounds={getLabelBounds(text, { x, y })}
-      color={colors.foreground}
-      backgroundColor={colors.card}
-    />
-  );
-});
-
+/** Takes primitive props, so a drag re-renders only its own vertex. */
 const VertexHandle = memo(function VertexHandle({
   x,
   y,
@@ -116,7 +97,13 @@ export function OutlineHandles() {
         />
       )}
       {labels.map(({ index, point, lengthM }) => (
-        <EdgeLabel key={index} text={formatEdgeLength(lengthM)} {...toPixels(point, viewport)} />
+        <CenteredLabel
+          key={index}
+          text={formatEdgeLength(lengthM)}
+          color={colors.foreground}
+          backgroundColor={colors.card}
+          {...toPixels(point, viewport)}
+        />
       ))}
       {points.map((point, index) => (
         <VertexHandle key={index} color={color} isActive={index === activeIndex} {...point} />

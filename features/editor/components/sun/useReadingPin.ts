@@ -1,7 +1,7 @@
 import { layOutPinLabel, toPixels } from '~/features/scene';
 import { formatSunMinutes } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
-import { expandBounds, getBounds } from '~/lib/geometry/bounds';
+import { getBoundsAround } from '~/lib/geometry/bounds';
 
 import { useEditor } from '../../hooks/useEditor';
 import { useMarkerObstacles } from '../../hooks/useMarkerObstacles';
@@ -21,6 +21,6 @@ export function useReadingPin() {
   const text = formatSunMinutes(reading.sunMinutes, t);
   const center = toPixels(reading.point, viewport);
   const labelBounds = layOutPinLabel(text, center, area, obstacles, controlBounds);
-  const pinBounds = expandBounds(getBounds([center]), pinRadiusPx);
+  const pinBounds = getBoundsAround(center, pinRadiusPx);
   return { text, center, labelBounds, coveredBounds: [pinBounds, labelBounds] };
 }

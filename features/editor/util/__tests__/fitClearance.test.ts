@@ -1,8 +1,7 @@
-import { overlapsAny } from '~/features/scene/util/annotationLayout';
 import { layOutSunMarker, layOutWindMarker } from '~/features/scene/util/markerLayout';
 import { markerRadiusPx } from '~/features/scene/util/markerTrack';
 import { toScreenBounds } from '~/features/scene/util/viewport';
-import { expandBounds, getBounds } from '~/lib/geometry/bounds';
+import { getBounds, getBoundsAround, overlapsAny } from '~/lib/geometry/bounds';
 import { buildRectangle } from '~/test/builders';
 
 import { getControlBounds } from '../controlBounds';
@@ -48,7 +47,7 @@ describe.each([
 
     const overlappingBearings = bearingsDeg.filter((azimuthDeg) => {
       const { center } = layOutSunMarker({ azimuthDeg, elevationDeg: 30 }, 0, area);
-      return overlapsAny(expandBounds(getBounds([center]), markerRadiusPx), [site, ...controls]);
+      return overlapsAny(getBoundsAround(center, markerRadiusPx), [site, ...controls]);
     });
 
     expect(overlappingBearings).toEqual([]);
