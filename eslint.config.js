@@ -5,12 +5,13 @@ const globals = require('globals');
 /** A feature may import only the features of an earlier layer. */
 const featureLayers = [
   ['settings'],
-  ['gear'],
+  ['gear', 'gazetteer'],
   ['plan'],
   ['sun', 'weather', 'checklist'],
+  ['layoutCheck'],
   ['scene', 'suggestion'],
   ['editor', 'diary', 'shareImage', 'tutorial'],
-  ['planFile', 'backup'],
+  ['sunTool', 'weatherTool', 'suggestionTool', 'planFile', 'backup'],
 ];
 
 const testFiles = ['test/**', '**/__tests__/**'];

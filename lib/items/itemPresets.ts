@@ -46,7 +46,7 @@ export function getKnownVariant(item: {
   kind: ItemKind;
   variant?: string;
 }): ItemVariant | undefined {
-  return itemVariants.find(
-    (variant) => variant === item.variant && itemPresets[variant].kind === item.kind,
-  );
+  if (item.variant === undefined || !Object.hasOwn(itemPresets, item.variant)) return undefined;
+  const variant = item.variant as ItemVariant;
+  return itemPresets[variant].kind === item.kind ? variant : undefined;
 }

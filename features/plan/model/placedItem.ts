@@ -30,6 +30,8 @@ export const placedItemSchema = z.object({
   length: sizeSchema,
   rotation: z.number().min(0).max(359),
   heightM: heightSchema,
+  /** The height of a tree's lowest leaves. Absent means a quarter of `heightM`. */
+  crownBaseM: heightSchema.optional(),
   castsShadow: z.boolean(),
   z: z.int(),
   /** A key of `itemPresets`. An unknown value is kept, and the item is drawn as its kind. */

@@ -8,6 +8,9 @@ import { coordinateSchema, maxItemCount, placedItemSchema } from './placedItem';
 export const maxNameLength = 60;
 export const maxWindSpeedMs = 120;
 export const maxSunOffsetMinutes = 720;
+export const maxNightCount = 14;
+export const horizonPointCount = 16;
+export const maxHorizonDeg = 60;
 
 export const planStatuses = ['draft', 'ready', 'archived'] as const;
 export type PlanStatus = (typeof planStatuses)[number];
@@ -37,6 +40,8 @@ export const planSchema = z.object({
   lon: z.number().min(-180).max(180).nullable(),
   /** A calendar date, YYYY-MM-DD, in no time zone. */
   tripDate: z.iso.date(),
+  /** The nights of the stay that starts on `tripDate`. Absent means 0. */
+  nightCount: z.int().min(0).max(maxNightCount).optional(),
   /** Degrees clockwise from screen-up to true north. */
   northBearing: z.int().min(0).max(359),
   outline: z
@@ -47,6 +52,8 @@ export const planSchema = z.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   status: z.enum(planStatuses),
+  /** The skyline's elevation at true bearings 0°, 22.5° … 337.5°. Absent means an open horizon. */
+  horizonDeg: z.array(z.number().min(0).max(maxHorizonDeg)).length(horizonPointCount).optional(),
   wind: planWindSchema.optional(),
   /** The chosen sun time as minutes after solar noon, so it stays meaningful on another date. */
   sunOffsetMinutes: z.number().min(-maxSunOffsetMinutes).max(maxSunOffsetMinutes).optional(),

@@ -1,0 +1,56 @@
+import type { ItemKind } from './itemKinds';
+import { getKnownVariant, type ItemVariant } from './itemPresets';
+
+/** What a kind or variant does. Other modules read these and compare no kind or variant names. */
+export interface ItemTraits {
+  /** Part of the site: it may lie outside the outline, and no suggestion moves it. */
+  isScenery: boolean;
+  /** A flat area, drawn under shadows and other items. */
+  isGround: boolean;
+  isLivingArea: boolean;
+  /** Fabric that is turned to the wind and kept away from a fire. */
+  isShelter: boolean;
+  /** Has a door on its front edge. */
+  hasDoor: boolean;
+  /** Open underneath, so furniture may stand under it. */
+  isRoof: boolean;
+  isFurniture: boolean;
+  isVehicle: boolean;
+  isFire: boolean;
+  /** Occupies only the ground under its trunk. */
+  hasTrunk: boolean;
+}
+
+const defaultTraits: ItemTraits = {
+  isScenery: false,
+  isGround: false,
+  isLivingArea: false,
+  isShelter: false,
+  hasDoor: false,
+  isRoof: false,
+  isFurniture: false,
+  isVehicle: false,
+  isFire: false,
+  hasTrunk: false,
+};
+
+const traitsByKind: Record<ItemKind, ItemTraits> = {
+  tent: { ...defaultTraits, isShelter: true, hasDoor: true },
+  tarp: { ...defaultTraits, isShelter: true, isRoof: true },
+  shade: { ...defaultTraits, isScenery: true, hasTrunk: true },
+  table: { ...defaultTraits, isFurniture: true },
+  chair: { ...defaultTraits, isFurniture: true },
+  car: { ...defaultTraits, isVehicle: true },
+  zone: { ...defaultTraits, isGround: true, isLivingArea: true },
+  custom: { ...defaultTraits, isFurniture: true },
+};
+
+/** A variant without a row has the traits of its kind. */
+const traitsByVariant: Partial<Record<ItemVariant, ItemTraits>> = {
+  firePit: { ...traitsByKind.custom, isFire: true },
+};
+
+export function getItemTraits(item: { kind: ItemKind; variant?: string }): ItemTraits {
+  const variant = getKnownVariant(item);
+  return (variant && traitsByVariant[variant]) ?? traitsByKind[item.kind];
+}
