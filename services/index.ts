@@ -30,14 +30,13 @@ export interface Connectivity {
 
 export type LocationError = 'permissionDenied' | 'timeout' | 'unavailable';
 
+export type SensorResult<Reading> = ({ ok: true } & Reading) | { ok: false; reason: LocationError };
+
+/** Aborting `signal` stops the sensor. The result is then meaningless. */
 export interface Location {
-  getCurrentCoordinates(): Promise<
-    { ok: true; coordinates: Coordinates } | { ok: false; reason: LocationError }
-  >;
-  /** The bearing of the phone's top edge from true north, in [0, 360). */
-  getTrueHeading(): Promise<
-    { ok: true; headingDeg: number } | { ok: false; reason: LocationError }
-  >;
+  getCurrentCoordinates(signal: AbortSignal): Promise<SensorResult<{ coordinates: Coordinates }>>;
+  /** The bearing of the phone's top edge from true north, in [0, 360), once it is held still. */
+  getTrueHeading(signal: AbortSignal): Promise<SensorResult<{ headingDeg: number }>>;
 }
 
 export interface DatePickerProps {

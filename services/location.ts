@@ -1,52 +1,103 @@
 import * as ExpoLocation from 'expo-location';
+import { Platform } from 'react-native';
 
-import { normalizeDegrees } from '~/lib/geometry/angle';
+import type { Coordinates } from '~/lib/coordinates';
+import { getAngleDifference, getMeanAngle } from '~/lib/geometry/angle';
 import { runWithTimeout, TimeoutError } from '~/lib/runWithTimeout';
 
-import type { Location, LocationError } from '.';
+import type { Location, SensorResult } from '.';
 
-export const locationTimeoutMs = 15_000;
+/** A cold satellite fix without a network takes 30 s or more. */
+export const positionTimeoutMs = 60_000;
+export const headingTimeoutMs = 20_000;
 
+/** The system first delivers its cached position, which can be from another place. */
+const maxPositionAgeMs = 60_000;
+const headingWindowMs = 1000;
+/** A larger change means that the phone is still turning, and restarts the averaging window. */
+const maxHeadingChangeDeg = 10;
 /** Reported until the phone has a position, from which it derives the magnetic declination. */
 const unknownHeadingDeg = -1;
-const uncalibratedAccuracy = 0;
 
-/** The timeout starts after the permission prompt, which the user may leave open. */
-async function readSensor<Reading>(
-  read: (signal: AbortSignal) => Promise<Reading>,
-): Promise<({ ok: true } & Reading) | { ok: false; reason: LocationError }> {
+type Watch<Reading> = (
+  resolve: (reading: Reading) => void,
+  reject: (error: unknown) => void,
+) => Promise<ExpoLocation.LocationSubscription>;
+
+/** Runs `watch` until it settles, `signal` aborts or `timeoutMs` passes, then stops the sensor. */
+async function watchSensor<Reading>(watch: Watch<Reading>, timeoutMs: number, signal: AbortSignal) {
+  if (signal.aborted) throw new Error('signal was aborted before the sensor started');
+  let subscription: ReturnType<Watch<Reading>> | undefined;
+  const read = () =>
+    new Promise<Reading>((resolve, reject) => {
+      signal.addEventListener('abort', reject);
+      subscription = watch(resolve, reject);
+      subscription.catch(reject);
+    });
+  try {
+    return await runWithTimeout(read, timeoutMs);
+  } finally {
+    // A rejected `subscription` has already rejected `read`.
+    subscription?.then((active) => active.remove()).catch(() => {});
+  }
+}
+
+/** `getCurrentPositionAsync` is not used: it cannot be aborted, and has the system's timeout. */
+const watchPosition: Watch<Coordinates> = (resolve, reject) =>
+  ExpoLocation.watchPositionAsync(
+    // High accuracy uses satellites; a campsite often has no network to locate by.
+    { accuracy: ExpoLocation.Accuracy.High, distanceInterval: 0 },
+    ({ coords, timestamp }) => {
+      if (Date.now() - timestamp > maxPositionAgeMs) return;
+      resolve({ lat: coords.latitude, lon: coords.longitude });
+    },
+    reject,
+  );
+
+function isHeadingValid({ trueHeading, accuracy }: ExpoLocation.LocationHeadingObject): boolean {
+  // Android's `accuracy` is that of whichever sensor reported last, not the magnetometer's.
+  return trueHeading !== unknownHeadingDeg && (Platform.OS === 'android' || accuracy > 0);
+}
+
+/** A timer ends the window, because a phone that is held still emits no further heading. */
+const watchSteadyHeading: Watch<number> = (resolve, reject) => {
+  let samplesDeg: number[] = [];
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return ExpoLocation.watchHeadingAsync((heading) => {
+    const [firstDeg = heading.trueHeading] = samplesDeg;
+    const isValid = isHeadingValid(heading);
+    if (!isValid || getAngleDifference(firstDeg, heading.trueHeading) > maxHeadingChangeDeg) {
+      clearTimeout(timer);
+      samplesDeg = [];
+    }
+    if (!isValid) return;
+    samplesDeg.push(heading.trueHeading);
+    if (samplesDeg.length > 1) return;
+    timer = setTimeout(() => resolve(getMeanAngle(samplesDeg)), headingWindowMs);
+  }, reject);
+};
+
+/** `read` and its timeout start after the permission prompt, which the user may leave open. */
+async function readWithPermission<Reading>(
+  read: () => Promise<Reading>,
+): Promise<SensorResult<Reading>> {
   try {
     const { granted } = await ExpoLocation.requestForegroundPermissionsAsync();
     if (!granted) return { ok: false, reason: 'permissionDenied' };
-    return { ok: true, ...(await runWithTimeout(read, locationTimeoutMs)) };
+    return { ok: true, ...(await read()) };
   } catch (error) {
     return { ok: false, reason: error instanceof TimeoutError ? 'timeout' : 'unavailable' };
   }
 }
 
-async function readCoordinates() {
-  // High accuracy uses satellites; a campsite often has no network to locate by.
-  const { coords } = await ExpoLocation.getCurrentPositionAsync({
-    accuracy: ExpoLocation.Accuracy.High,
-  });
-  return { coordinates: { lat: coords.latitude, lon: coords.longitude } };
-}
-
-/** `getHeadingAsync` is not used, because it can return the unknown heading and cannot be aborted. */
-function readTrueHeading(signal: AbortSignal): Promise<{ headingDeg: number }> {
-  let subscription: Promise<ExpoLocation.LocationSubscription>;
-  return new Promise<{ headingDeg: number }>((resolve, reject) => {
-    signal.addEventListener('abort', reject);
-    subscription = ExpoLocation.watchHeadingAsync(({ trueHeading, accuracy }) => {
-      if (trueHeading === unknownHeadingDeg || accuracy <= uncalibratedAccuracy) return;
-      // Android returns other negative values just west of north.
-      resolve({ headingDeg: normalizeDegrees(trueHeading) });
-    }, reject);
-    subscription.catch(reject);
-  }).finally(async () => (await subscription).remove());
-}
-
 export const location: Location = {
-  getCurrentCoordinates: () => readSensor(readCoordinates),
-  getTrueHeading: () => readSensor(readTrueHeading),
+  getCurrentCoordinates: (signal) =>
+    readWithPermission(async () => ({
+      coordinates: await watchSensor(watchPosition, positionTimeoutMs, signal),
+    })),
+  getTrueHeading: (signal) =>
+    readWithPermission(async () => {
+      await watchSensor(watchPosition, positionTimeoutMs, signal);
+      return { headingDeg: await watchSensor(watchSteadyHeading, headingTimeoutMs, signal) };
+    }),
 };

@@ -47,6 +47,15 @@ export function getScreenAngle(vector: Point): number {
   return normalizeDegrees(toDegrees(Math.atan2(vector.x, -vector.y)));
 }
 
+/** The circular mean in [0, 360): that of 350° and 10° is 0°. */
+export function getMeanAngle(anglesDeg: readonly number[]): number {
+  const directions = anglesDeg.map(getDirection);
+  return getScreenAngle({
+    x: directions.reduce((sum, { x }) => sum + x, 0),
+    y: directions.reduce((sum, { y }) => sum + y, 0),
+  });
+}
+
 /** Rotates clockwise on screen about the origin. */
 export function rotatePoint(point: Point, angleDeg: number): Point {
   const cosine = Math.cos(toRadians(angleDeg));

@@ -49,8 +49,8 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
   const { fontScale } = useWindowDimensions();
   const { location } = useServices();
   const { control, getValues, setValue, trigger } = form;
-  const { isPending, error, requestReading } = useSensorRequest(
-    () => location.getCurrentCoordinates(),
+  const request = useSensorRequest(
+    (signal) => location.getCurrentCoordinates(signal),
     () => getValues(axes).join(),
   );
 
@@ -74,7 +74,7 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
   }
 
   async function fillCurrentLocation() {
-    const reading = await requestReading();
+    const reading = await request.requestReading();
     if (!reading) return;
     clearLocationText();
     setCoordinates(reading.coordinates);
@@ -113,10 +113,10 @@ export function LocationCard({ form, footer }: { form: PlanFormApi; footer: Reac
         label={t('plans.location.useCurrent')}
         icon={LocateFixed}
         variant="secondary"
-        isBusy={isPending}
+        isBusy={request.isPending}
         onPress={() => void fillCurrentLocation()}
       />
-      {error && <SensorNotice sensor="location" error={error} />}
+      <SensorNotice sensor="location" request={request} />
       <LocationField
         control={control}
         name="locationText"

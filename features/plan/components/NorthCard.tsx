@@ -45,8 +45,8 @@ export function NorthCard({ form: { control, getValues, setValue } }: { form: Pl
   const { t } = useTranslation();
   const { location, haptics } = useServices();
   const isStacked = useIsLayoutStacked();
-  const { isPending, error, requestReading } = useSensorRequest(
-    () => location.getTrueHeading(),
+  const request = useSensorRequest(
+    (signal) => location.getTrueHeading(signal),
     () => getValues('northBearing'),
   );
   const bearingDeg = roundDegrees(parseNumber(useWatch({ control, name: 'northBearing' })) ?? 0);
@@ -56,7 +56,7 @@ export function NorthCard({ form: { control, getValues, setValue } }: { form: Pl
   }
 
   async function setBearingFromCompass() {
-    const reading = await requestReading();
+    const reading = await request.requestReading();
     if (!reading) return;
     // The phone points at the plan's top, so north lies that far anticlockwise from screen-up.
     setBearing(roundDegrees(-reading.headingDeg));
@@ -92,12 +92,11 @@ export function NorthCard({ form: { control, getValues, setValue } }: { form: Pl
         label={t('plans.north.useCompass')}
         icon={Compass}
         variant="secondary"
-        isBusy={isPending}
+        isBusy={request.isPending}
         onPress={() => void setBearingFromCompass()}
       />
-      {error ? (
-        <SensorNotice sensor="north" error={error} />
-      ) : (
+      <SensorNotice sensor="north" request={request} />
+      {!request.isPending && !request.error && (
         <Text variant="secondary" color="mutedForeground" className="px-1">
           {t('plans.north.compassHint')}
         </Text>

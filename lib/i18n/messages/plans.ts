@@ -50,6 +50,8 @@ export const plans = defineMessages({
       title: 'Location',
       purpose: 'Needed for sun and weather. You can add it later.',
       useCurrent: 'Use my location',
+      pending: 'Finding your location…',
+      pendingHint: 'Stand under open sky. It can take a minute.',
       text: 'Map link or coordinates',
       textPlaceholder: 'Paste or type',
       lat: 'Latitude',
@@ -87,12 +89,17 @@ export const plans = defineMessages({
       dial: 'North dial',
       bearing: 'North bearing',
       useCompass: 'Use compass',
+      pending: 'Hold the phone flat and still',
+      pendingHint:
+        'Point it at the top edge of your drawing, away from metal. It can take a minute.',
       compassHint:
         'On site? Hold the phone flat, point it at the top edge of your drawing, then use the compass.',
       errors: {
         permissionDenied: 'The compass needs location access to find true north.',
-        timeout: 'The compass didn’t settle. Step away from metal and try again.',
-        unavailable: 'The compass isn’t available. Set north with the dial.',
+        timeout:
+          'The compass didn’t settle. Step into the open, away from metal, wave the phone in a figure 8 and try again.',
+        unavailable:
+          'The compass isn’t available. Turn on location services, or set north with the dial.',
       },
     },
   },
@@ -142,6 +149,8 @@ export const plans = defineMessages({
       title: '位置',
       purpose: '用來算日照、查天氣，可以之後再填。',
       useCurrent: '使用目前位置',
+      pending: '正在定位…',
+      pendingHint: '請站到空曠處，可能需要一分鐘。',
       text: '地圖連結或座標',
       textPlaceholder: '貼上或輸入',
       lat: '緯度',
@@ -178,11 +187,13 @@ export const plans = defineMessages({
       dial: '北方轉盤',
       bearing: '北方角度',
       useCompass: '使用指南針',
+      pending: '請把手機平放，保持不動',
+      pendingHint: '頂端朝向圖的上緣，並遠離金屬，可能需要一分鐘。',
       compassHint: '人在營地嗎？把手機平放，頂端朝向圖的上緣，再按「使用指南針」。',
       errors: {
         permissionDenied: '指南針需要定位權限才能找到正北。',
-        timeout: '指南針讀數不穩定，請遠離金屬物品再試一次。',
-        unavailable: '無法使用指南針，請用轉盤設定北方。',
+        timeout: '指南針讀數不穩定。請到空曠處、遠離金屬，拿手機畫幾次 8 字再試一次。',
+        unavailable: '無法使用指南針。請開啟定位服務，或用轉盤設定北方。',
       },
     },
   },
