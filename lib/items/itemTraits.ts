@@ -19,6 +19,11 @@ export interface ItemTraits {
   isFire: boolean;
   /** Occupies only the ground under its trunk. */
   hasTrunk: boolean;
+  /** Ground that vehicles or people pass along. */
+  isRoad: boolean;
+  isWetGround: boolean;
+  /** Too large to step around when it stands before a door. */
+  blocksDoor: boolean;
 }
 
 const defaultTraits: ItemTraits = {
@@ -32,15 +37,18 @@ const defaultTraits: ItemTraits = {
   isVehicle: false,
   isFire: false,
   hasTrunk: false,
+  isRoad: false,
+  isWetGround: false,
+  blocksDoor: false,
 };
 
 const traitsByKind: Record<ItemKind, ItemTraits> = {
-  tent: { ...defaultTraits, isShelter: true, hasDoor: true },
+  tent: { ...defaultTraits, isShelter: true, hasDoor: true, blocksDoor: true },
   tarp: { ...defaultTraits, isShelter: true, isRoof: true },
-  shade: { ...defaultTraits, isScenery: true, hasTrunk: true },
+  shade: { ...defaultTraits, isScenery: true, hasTrunk: true, blocksDoor: true },
   table: { ...defaultTraits, isFurniture: true },
   chair: { ...defaultTraits, isFurniture: true },
-  car: { ...defaultTraits, isVehicle: true },
+  car: { ...defaultTraits, isVehicle: true, blocksDoor: true },
   zone: { ...defaultTraits, isGround: true, isLivingArea: true },
   custom: { ...defaultTraits, isFurniture: true },
 };

@@ -1,9 +1,9 @@
+import { getWindAlignment } from '~/features/layoutCheck/util/wind';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan } from '~/features/plan/model/plan';
 import { getClearanceWarnings } from '~/features/plan/util/clearances';
 import { getPlacementWarnings } from '~/features/plan/util/placementWarnings';
 import type { WesternSun } from '~/features/sun/util/westernSun';
-import { getWindAlignment } from '~/features/weather/util/windAdvice';
 
 /** Most serious first. */
 const warningTypes = [

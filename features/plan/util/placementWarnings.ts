@@ -2,12 +2,12 @@ import { doBoundsOverlap } from '~/lib/geometry/bounds';
 import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap, isFootprintInPolygon } from '~/lib/geometry/overlap';
 import type { Point } from '~/lib/geometry/point';
-import type { ItemKind } from '~/lib/items/itemKinds';
+import { getItemTraits, type ItemTraits } from '~/lib/items/itemTraits';
 
 import type { PlacedItem } from '../model/placedItem';
 
 /** The fields of an item that its placement warnings depend on. */
-export type ItemFootprint = Footprint & { kind: ItemKind };
+export type ItemFootprint = Footprint & Pick<PlacedItem, 'kind' | 'variant'>;
 
 export interface PlacementWarnings {
   outsideSiteIds: Set<string>;
@@ -15,32 +15,33 @@ export interface PlacementWarnings {
 }
 
 const trunkDiameterM = 0.5;
-const kindsAllowedUnderTarp: readonly ItemKind[] = ['table', 'chair', 'custom'];
 
-/** A tree occupies only the ground under its trunk. */
-function getOccupiedFootprint(item: ItemFootprint): Footprint {
-  if (item.kind !== 'shade') return item;
+/** The ground that no other item can use: a tree's trunk, or any other item's whole footprint. */
+export function getOccupiedFootprint(item: ItemFootprint): Footprint {
+  if (!getItemTraits(item).hasTrunk) return item;
   return { ...item, shape: 'circle', width: trunkDiameterM, length: trunkDiameterM };
 }
 
-function canShareGround(first: ItemKind, second: ItemKind): boolean {
+function canShareGround(first: ItemTraits, second: ItemTraits): boolean {
   return (
-    first === 'zone' ||
-    second === 'zone' ||
-    (first === 'tarp' && kindsAllowedUnderTarp.includes(second)) ||
-    (second === 'tarp' && kindsAllowedUnderTarp.includes(first))
+    first.isGround ||
+    second.isGround ||
+    (first.isRoof && second.isFurniture) ||
+    (second.isRoof && first.isFurniture)
   );
 }
 
-/** False for a tree, which is scenery, and for every item while `outline` is empty. */
+/** False for scenery, and for every item while `outline` is empty. */
 export function isOutsideSite(outline: readonly Point[], item: ItemFootprint): boolean {
-  return outline.length > 0 && item.kind !== 'shade' && !isFootprintInPolygon(item, outline);
+  return (
+    outline.length > 0 && !getItemTraits(item).isScenery && !isFootprintInPolygon(item, outline)
+  );
 }
 
 /** True when the two items overlap in a way that gives a warning. */
 export function doItemsOverlap(first: ItemFootprint, second: ItemFootprint): boolean {
   return (
-    !canShareGround(first.kind, second.kind) &&
+    !canShareGround(getItemTraits(first), getItemTraits(second)) &&
     doFootprintsOverlap(getOccupiedFootprint(first), getOccupiedFootprint(second))
   );
 }

@@ -1,10 +1,10 @@
+import { getDownwindRotation } from '~/features/layoutCheck/util/wind';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan } from '~/features/plan/model/plan';
 import { computeShadowSamples, type ShadowSample } from '~/features/sun/util/exposure';
 import { computeShadeMap } from '~/features/sun/util/shadeMap';
 import { canShade } from '~/features/sun/util/shadows';
 import { getSunSamples, type DayPeriod } from '~/features/sun/util/sunSamples';
-import { getDownwindRotation } from '~/features/weather/util/windAdvice';
 import { clamp } from '~/lib/math';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
 

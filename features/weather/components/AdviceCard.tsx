@@ -10,6 +10,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { Button, Icon, RowBadge, IconButton, Text, type Tone } from '~/components/ui';
+import { getWindLevel, hasWindWarning } from '~/features/layoutCheck';
 import type { PlacedItem, Plan, PlanWind } from '~/features/plan';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -23,13 +24,7 @@ import {
   formatShelterWarnings,
   formatWindSource,
 } from '../util/formatWeather';
-import {
-  getShelterRotations,
-  getWindLevel,
-  hasRainWarning,
-  hasWindWarning,
-  type ShelterRotation,
-} from '../util/windAdvice';
+import { getShelterRotations, hasRainWarning, type ShelterRotation } from '../util/windAdvice';
 
 function AdviceLine({ icon, tone, text }: { icon: LucideIcon; tone: Tone; text: string }) {
   useAnnouncement([text]);

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, Text } from '~/components/ui';
 import type { TextProps } from '~/components/ui/Text';
+import { hasWindWarning } from '~/features/layoutCheck';
 import type { Plan, PlanWind } from '~/features/plan';
 import { formatWindSpeed, useSetting } from '~/features/settings';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -15,7 +16,7 @@ import { useMaxRowFontScale } from '../hooks/useMaxRowFontScale';
 import { formatDatedTime, formatRain, formatTemperature, formatWind } from '../util/formatWeather';
 import { parseSymbol } from '../util/parseSymbol';
 import { getHourWind } from '../util/summarizeHours';
-import { hasRainWarning, hasWindWarning } from '../util/windAdvice';
+import { hasRainWarning } from '../util/windAdvice';
 import { ConditionIcon } from './ConditionIcon';
 
 export const hourRowHeightPx = 44;

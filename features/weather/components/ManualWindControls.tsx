@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Circle, Path, Text as SvgText } from 'react-native-svg';
 
 import { Dial, Stepper, Text } from '~/components/ui';
+import type { Wind } from '~/features/layoutCheck';
 import type { PlanWind } from '~/features/plan';
 import { formatWindSpeed, useSetting } from '~/features/settings';
 import { useTheme } from '~/hooks/useTheme';
@@ -9,8 +10,6 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint } from '~/lib/format';
 import { getDirection, roundDegrees, toBearing, toScreenAngle } from '~/lib/geometry/angle';
 import { fontFamily } from '~/lib/theme/tokens';
-
-import type { Wind } from '../util/windAdvice';
 
 const maxSpeedMs = 30;
 const cardinalBearingsDeg = [0, 90, 180, 270];

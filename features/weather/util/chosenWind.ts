@@ -1,9 +1,9 @@
+import type { Wind } from '~/features/layoutCheck/util/wind';
 import type { PlanWind } from '~/features/plan/model/plan';
 import type { Hour } from '~/services';
 
 import type { ForecastDay } from './forecastDays';
 import { getHourWind, summarizeHours, type WeatherSummary } from './summarizeHours';
-import type { Wind } from './windAdvice';
 
 function isSameWind(first: Wind, second: Wind): boolean {
   return first.fromDeg === second.fromDeg && first.speedMs === second.speedMs;

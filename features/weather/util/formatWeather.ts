@@ -1,3 +1,4 @@
+import { getWindAlignment, type Wind } from '~/features/layoutCheck/util/wind';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { PlanWind } from '~/features/plan/model/plan';
 import { getPlacementWarnings } from '~/features/plan/util/placementWarnings';
@@ -11,8 +12,6 @@ import { translators, type Translate } from '~/lib/i18n/translator';
 import { isShelter } from '~/lib/items/itemKinds';
 import { getItemName } from '~/lib/items/itemName';
 import { roundTo } from '~/lib/math';
-
-import { getWindAlignment, type Wind } from './windAdvice';
 
 /** "From NE, 5 m/s". */
 export function formatWind({ fromDeg, speedMs }: Wind, windUnit: WindUnit, t: Translate): string {

@@ -1,3 +1,4 @@
+import { getWindLevel, type Wind } from '~/features/layoutCheck/util/wind';
 import {
   getAngleDifference,
   getDirection,
@@ -7,8 +8,6 @@ import {
 import { addPoints, scalePoint } from '~/lib/geometry/point';
 import { roundTo } from '~/lib/math';
 import type { Hour } from '~/services';
-
-import { getWindLevel, type Wind } from './windAdvice';
 
 const maxSteadyTurnDeg = 90;
 

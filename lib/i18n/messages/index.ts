@@ -5,6 +5,7 @@ export { diary } from './diary';
 export { editor } from './editor';
 export { gear } from './gear';
 export { items } from './items';
+export { layoutCheck } from './layoutCheck';
 export { panels } from './panels';
 export { planFile } from './planFile';
 export { plans } from './plans';

@@ -1,0 +1,22 @@
+export type {
+  LayoutConditions,
+  LayoutSite,
+  LayoutWarning,
+  WarningSeverity,
+  WarningType,
+} from './model/layoutWarning';
+export {
+  checkLayout,
+  findAddedWarnings,
+  getSeverityByItem,
+  getWarningKey,
+  groupWarningsByItem,
+} from './util/checkLayout';
+export { layoutRules } from './util/rules';
+export {
+  getDownwindRotation,
+  getWindAlignment,
+  getWindLevel,
+  hasWindWarning,
+  type Wind,
+} from './util/wind';

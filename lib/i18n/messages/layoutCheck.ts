@@ -1,0 +1,36 @@
+import { defineMessages } from '../defineMessages';
+
+export const layoutCheck = defineMessages({
+  en: {
+    outsideSite: 'Outside site',
+    nearFire: 'Less than %{clearance} from %{other}',
+    windyFire: 'Too windy for a fire',
+    overlap: 'Overlaps %{other}',
+    onRoad: 'On %{other}',
+    onLivingArea: 'On %{other}',
+    doorBlocked: 'Door blocked by %{other}',
+    onWetGround: 'On %{other}',
+    inSmoke: 'In the smoke of %{other}',
+    strongWind: 'Needs guy lines in strong wind',
+    doorIntoWind: 'Door faces into the wind',
+    openSideIntoWind: 'Open side faces into the wind',
+    westernSun: 'Western sun from %{time}',
+    pegsOutside: 'Pegs fall outside the site',
+  },
+  'zh-TW': {
+    outsideSite: '超出營位',
+    nearFire: '離「%{other}」不到 %{clearance}',
+    windyFire: '風太大，不適合生火',
+    overlap: '和「%{other}」重疊',
+    onRoad: '擋到「%{other}」',
+    onLivingArea: '佔到「%{other}」',
+    doorBlocked: '帳門被「%{other}」擋住',
+    onWetGround: '在「%{other}」上',
+    inSmoke: '會被「%{other}」的煙燻到',
+    strongWind: '風勢強，營繩要拉好',
+    doorIntoWind: '帳門迎風',
+    openSideIntoWind: '天幕開口迎風',
+    westernSun: '%{time} 起西曬',
+    pegsOutside: '營釘超出營位',
+  },
+});
