@@ -17,6 +17,8 @@ const dateFormats = {
     weekday: 'EEE d MMM',
     full: 'EEE d MMM yyyy',
     month: 'MMM yyyy',
+    rangeStart: 'd',
+    rangeEnd: 'd MMM',
   },
   'zh-TW': {
     locale: zhTW,
@@ -24,6 +26,8 @@ const dateFormats = {
     weekday: 'M月d日 EEE',
     full: 'yyyy年M月d日 EEE',
     month: 'yyyy年M月',
+    rangeStart: 'M月d日',
+    rangeEnd: 'd日',
   },
 };
 
@@ -31,7 +35,7 @@ const dateFormats = {
 export function formatDate(
   date: string | Date,
   language: Language,
-  style: 'short' | 'weekday' | 'full' | 'month' = 'weekday',
+  style: Exclude<keyof typeof dateFormats.en, 'locale'> = 'weekday',
 ): string {
   const { locale, [style]: pattern } = dateFormats[language];
   return format(typeof date === 'string' ? parseCalendarDate(date) : date, pattern, { locale });

@@ -5,6 +5,7 @@ import type { Coordinates } from '~/lib/coordinates';
 import type { Language } from '~/lib/i18n/language';
 import type { KeyValueStorage } from '~/lib/storage/keyValueStorage';
 import type { ColorScheme } from '~/lib/theme/tokens';
+import type { RegionalSettings } from '~/lib/units';
 
 export type Unsubscribe = () => void;
 
@@ -133,6 +134,7 @@ export interface System {
   appVersion: string;
   /** The user's preferred languages as BCP 47 tags, most preferred first. */
   getLanguageTags(): string[];
+  getRegionalSettings(): RegionalSettings;
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   hideSplashScreen(): void;

@@ -20,6 +20,7 @@ import { ShareScreen } from '../plans/ShareScreen';
 import { AboutScreen } from '../settings/AboutScreen';
 import { ImportBackupScreen } from '../settings/ImportBackupScreen';
 import { TutorialScreen } from '../settings/TutorialScreen';
+import { UnitsScreen } from '../settings/UnitsScreen';
 import { HomeTabs } from './HomeTabs';
 import type { StackParams } from './routes';
 import { useIncomingFiles } from './useIncomingFiles';
@@ -62,6 +63,7 @@ export function RootNavigator() {
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="ImportPlan" component={ImportPlanScreen} />
         <Stack.Screen name="ImportBackup" component={ImportBackupScreen} />
+        <Stack.Screen name="Units" component={UnitsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>

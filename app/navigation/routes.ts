@@ -24,6 +24,7 @@ export type StackParams = {
   Share: { planId: string } | { entryId: string };
   ImportPlan: { uri: string };
   ImportBackup: { uri: string };
+  Units: undefined;
   About: undefined;
 };
 

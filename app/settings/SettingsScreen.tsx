@@ -20,7 +20,7 @@ export function SettingsScreen() {
   return (
     <TabScreen title={t('common.tabs.settings')}>
       <ScrollView contentContainerClassName="gap-3 px-gutter pb-5 pt-1">
-        <PreferencesCard />
+        <PreferencesCard onOpenUnits={() => navigation.navigate('Units')} />
         <Card className="gap-1 pb-3">
           <CardTitle title={t('settings.data')} />
           <ListRow

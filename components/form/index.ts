@@ -3,3 +3,4 @@ export { FormDateField } from './FormDateField';
 export { FormNumberField, FormTextField } from './FormTextField';
 export { FormDialog } from './FormDialog';
 export { FormRowError } from './FormRowError';
+export { FormLengthRow, type LengthField } from './FormLengthRow';

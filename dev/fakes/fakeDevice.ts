@@ -1,5 +1,6 @@
 import type { HostInstance } from 'react-native';
 
+import type { RegionalSettings } from '~/lib/units';
 import type {
   Connectivity,
   Haptics,
@@ -88,10 +89,16 @@ export function createFakeSystem() {
   const system = {
     appVersion: '1.0.0',
     languageTags: ['en-GB'],
+    regionalSettings: {
+      measurementSystem: 'metric',
+      temperatureUnit: 'c',
+      uses24HourClock: true,
+    } as RegionalSettings,
     openedUrls: [] as string[],
     openSettingsCount: 0,
     isSplashScreenHidden: false,
     getLanguageTags: (): string[] => system.languageTags,
+    getRegionalSettings: (): RegionalSettings => system.regionalSettings,
     async openSettings() {
       system.openSettingsCount++;
     },

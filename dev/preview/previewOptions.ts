@@ -8,6 +8,8 @@ const optionsSchema = z.object({
   /** Stops the clock at this ISO 8601 time. */
   now: z.coerce.date().optional(),
   weather: z.enum(fakeWeatherModes).default('normal'),
+  /** `us` reports feet, °F and a 12-hour clock as the phone's regional settings. */
+  region: z.literal('us').optional(),
   offline: z.stringbool().default(false),
   location: z.enum(['denied', 'stalled', 'timeout', 'unavailable']).optional(),
   photos: z.literal('denied').optional(),

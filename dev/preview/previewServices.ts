@@ -94,6 +94,13 @@ export async function createPreviewServices(): Promise<Services> {
     system: {
       ...createFakeSystem(),
       getLanguageTags: () => [...navigator.languages],
+      ...(options.region === 'us' && {
+        getRegionalSettings: () => ({
+          measurementSystem: 'us',
+          temperatureUnit: 'f',
+          uses24HourClock: false,
+        }),
+      }),
       openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
     },
     getNow,

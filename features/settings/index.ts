@@ -1,6 +1,7 @@
 export { CreditsCard } from './components/CreditsCard';
+export { PreferenceRow } from './components/PreferenceRow';
 export { PreferencesCard } from './components/PreferencesCard';
 export { PrivacyCard } from './components/PrivacyCard';
 export { settingsRecordType, type Settings } from './model/settings';
-export { useIsTutorialSeen, useSetting, useUpdateSettings } from './store/useSettings';
+export { useIsTutorialSeen, useSetting, useUnits, useUpdateSettings } from './store/useSettings';
 export { formatWindSpeed } from './util/windSpeed';

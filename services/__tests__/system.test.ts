@@ -7,7 +7,16 @@ jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), openURL: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'zh-Hant-TW', languageCode: 'zh' }, { languageTag: 'en-GB' }],
+  getLocales: () => [
+    {
+      languageTag: 'zh-Hant-TW',
+      languageCode: 'zh',
+      measurementSystem: 'us',
+      temperatureUnit: 'fahrenheit',
+    },
+    { languageTag: 'en-GB' },
+  ],
+  getCalendars: () => [{ uses24hourClock: false }],
 }));
 
 it('takes the version from the app config', () => {
@@ -16,6 +25,14 @@ it('takes the version from the app config', () => {
 
 it('returns whole language tags, which carry the Chinese script', () => {
   expect(system.getLanguageTags()).toEqual(['zh-Hant-TW', 'en-GB']);
+});
+
+it('reads the regional settings of the first locale and calendar', () => {
+  expect(system.getRegionalSettings()).toEqual({
+    measurementSystem: 'us',
+    temperatureUnit: 'f',
+    uses24HourClock: false,
+  });
 });
 
 it('opens the app’s system settings', async () => {

@@ -16,11 +16,35 @@ async function openSettings(data = {}, services = createFakeServices()) {
 it('stores the wind unit', async () => {
   const services = await openSettings();
 
+  await press('Units');
   await press('km/h', 'radio');
 
   expect(await readStoredRecords(services, settingsRecordType)).toMatchObject([
     { windUnit: 'kmh' },
   ]);
+});
+
+const usSettings = { measurementSystem: 'us', temperatureUnit: 'f', uses24HourClock: false };
+
+it('stores the units of the phone’s region on a new install', async () => {
+  const services = createFakeServices();
+  services.system.regionalSettings = usSettings;
+  await renderApp(null, services);
+
+  await press('Skip');
+
+  expect(await readStoredRecords(services, settingsRecordType)).toMatchObject([
+    { lengthUnit: 'ft', temperatureUnit: 'f', windUnit: 'mph' },
+  ]);
+});
+
+it('keeps stored units in another region', async () => {
+  const services = createFakeServices();
+  services.system.regionalSettings = usSettings;
+
+  await openSettings({ settings: { windUnit: 'kmh' } }, services);
+
+  expect(await screen.findByText('Metres · °C · km/h')).toBeOnTheScreen();
 });
 
 it('follows the device language at first', async () => {

@@ -1,47 +1,30 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Languages from 'lucide-react-native/icons/languages';
+import Ruler from 'lucide-react-native/icons/ruler';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import Wind from 'lucide-react-native/icons/wind';
-import { View } from 'react-native';
 
-import { Card, CardTitle, Icon, SegmentedControl, Text, type Option } from '~/components/ui';
-import { useTranslation } from '~/hooks/useTranslation';
+import { Card, CardTitle, ListRow } from '~/components/ui';
+import { useFormatter } from '~/hooks/useFormatter';
 
-import { appearances, windUnits } from '../model/settings';
+import { appearances } from '../model/settings';
 import { useSetting, useUpdateSettings } from '../store/useSettings';
+import { PreferenceRow } from './PreferenceRow';
 
-interface PreferenceRowProps<Value extends string> {
-  icon: LucideIcon;
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-function PreferenceRow<Value extends string>({ icon, ...controlProps }: PreferenceRowProps<Value>) {
-  return (
-    <View className="gap-2">
-      <View className="flex-row items-center gap-2">
-        <Icon icon={icon} color="mutedForeground" size={18} />
-        <Text className="flex-1 font-semibold">{controlProps.label}</Text>
-      </View>
-      <SegmentedControl {...controlProps} />
-    </View>
-  );
-}
-
-export function PreferencesCard() {
-  const { t } = useTranslation();
+export function PreferencesCard({ onOpenUnits }: { onOpenUnits: () => void }) {
+  const { t, units } = useFormatter();
   const updateSettings = useUpdateSettings();
   return (
     <Card className="gap-3.5">
       <CardTitle title={t('settings.preferences')} />
-      <PreferenceRow
-        icon={Wind}
-        label={t('settings.windUnit')}
-        options={windUnits.map((value) => ({ value, label: t(`common.units.${value}`) }))}
-        value={useSetting('windUnit')}
-        onChange={(windUnit) => updateSettings({ windUnit })}
+      <ListRow
+        icon={Ruler}
+        label={t('units.title')}
+        description={[
+          t(`units.names.${units.lengthUnit}`),
+          t(`units.symbols.${units.temperatureUnit}`),
+          t(`units.symbols.${units.windUnit}`),
+        ].join(' · ')}
+        hasChevron
+        onPress={onOpenUnits}
       />
       <PreferenceRow
         icon={Languages}

@@ -2,13 +2,15 @@ import { z } from 'zod';
 
 import { languages } from '~/lib/i18n/language';
 import type { RecordType } from '~/lib/storage/recordType';
+import { lengthUnits, metricUnits, temperatureUnits, windUnits } from '~/lib/units';
 
-export const windUnits = ['ms', 'kmh'] as const;
-export type WindUnit = (typeof windUnits)[number];
+export type { WindUnit } from '~/lib/units';
 
 export const appearances = ['system', 'light', 'dark'] as const;
 
 const settingsSchema = z.object({
+  lengthUnit: z.enum(lengthUnits).default('m'),
+  temperatureUnit: z.enum(temperatureUnits).default('c'),
   windUnit: z.enum(windUnits),
   language: z.enum(['system', ...languages]),
   appearance: z.enum(appearances),
@@ -18,7 +20,7 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const defaultSettings: Settings = {
-  windUnit: 'ms',
+  ...metricUnits,
   language: 'system',
   appearance: 'system',
   tutorialSeen: false,
@@ -29,7 +31,7 @@ export const settingsId = 'device';
 
 export const settingsRecordType: RecordType<Settings> = {
   name: 'settings',
-  version: 1,
+  version: 2,
   schema: settingsSchema,
   getId: () => settingsId,
   hasFallback: true,

@@ -1,4 +1,8 @@
+import { useShallow } from 'zustand/react/shallow';
+
 import { useCollection, useRecordSelector } from '~/hooks/useDatabase';
+import { useServices } from '~/hooks/useServices';
+import { getRegionalUnits, type Units } from '~/lib/units';
 
 import { defaultSettings, settingsId, settingsRecordType, type Settings } from '../model/settings';
 
@@ -9,10 +13,28 @@ export function useSetting<Name extends keyof Settings>(name: Name): Settings[Na
   );
 }
 
+/** Undefined on a new install, whose units follow the phone's region until settings are stored. */
+export function useUnits(): Units | undefined {
+  return useRecordSelector(
+    settingsRecordType,
+    useShallow((records) => {
+      const settings = records.get(settingsId);
+      if (!settings) return undefined;
+      const { lengthUnit, temperatureUnit, windUnit } = settings;
+      return { lengthUnit, temperatureUnit, windUnit };
+    }),
+  );
+}
+
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const collection = useCollection(settingsRecordType);
+  const { system } = useServices();
   return (changes) => {
-    void collection.save({ ...(collection.get(settingsId) ?? defaultSettings), ...changes });
+    const settings = collection.get(settingsId) ?? {
+      ...defaultSettings,
+      ...getRegionalUnits(system.getRegionalSettings()),
+    };
+    void collection.save({ ...settings, ...changes });
   };
 }
 

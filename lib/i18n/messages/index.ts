@@ -16,4 +16,5 @@ export { suggestion } from './suggestion';
 export { sun } from './sun';
 export { transfer } from './transfer';
 export { tutorial } from './tutorial';
+export { units } from './units';
 export { weather } from './weather';

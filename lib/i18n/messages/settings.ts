@@ -3,7 +3,6 @@ import { defineMessages } from '../defineMessages';
 export const settings = defineMessages({
   en: {
     preferences: 'Preferences',
-    windUnit: 'Wind speed',
     language: 'Language',
     deviceLanguage: 'Automatic',
     appearance: 'Appearance',
@@ -48,7 +47,6 @@ export const settings = defineMessages({
   },
   'zh-TW': {
     preferences: '偏好設定',
-    windUnit: '風速單位',
     language: '語言',
     deviceLanguage: '自動',
     appearance: '外觀',
