@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakeHours } from '~/dev/fakes/fakeWeatherSource';
-import { defaultDimensions } from '~/lib/items/itemKinds';
+import { defaultDimensions, itemColors } from '~/lib/items/itemKinds';
 
 export const defaultPlanId = '11111111-1111-4111-8111-111111111111';
 
@@ -45,6 +45,16 @@ export function buildItem({ kind = 'tent', ...overrides } = {}) {
     z: 0,
     ...overrides,
   };
+}
+
+/** One household for each of `names`, numbered from 1. */
+export function buildHouseholds(names) {
+  return names.map((name, index) => ({
+    id: randomUUID(),
+    name,
+    number: index + 1,
+    color: itemColors[index % itemColors.length],
+  }));
 }
 
 /** Takes the plan's field overrides together with `items` and `draftVertices`. */

@@ -9,6 +9,15 @@ export {
   type PlanWithItems,
 } from './model/plan';
 export { applyPlanChanges, unlinkGear } from './util/planEdits';
+export { maxHouseholdCount, type GroupGearRow, type Household } from './model/household';
+export {
+  createHousehold,
+  findHousehold,
+  getGroupGear,
+  getHouseholdName,
+  getHouseholds,
+  getItemColor,
+} from './util/households';
 export { createItem } from './util/createItem';
 export { getDraftOutlineError, getOutlineError, minVertexCount } from './util/outline';
 export { createRectangleOutline } from './util/outlineEdits';

@@ -37,6 +37,8 @@ export const placedItemSchema = z.object({
   /** A key of `itemPresets`. An unknown value is kept, and the item is drawn as its kind. */
   variant: z.string().max(40).optional(),
   color: z.enum(itemColors).optional(),
+  /** An id of `plan.households`. The household's colour takes precedence over `color`. */
+  householdId: idSchema.optional(),
   guyLineMarginM: z.number().positive().max(maxGuyLineMarginM).optional(),
   locked: z.boolean().optional(),
 });

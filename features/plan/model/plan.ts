@@ -3,6 +3,12 @@ import { z } from 'zod';
 import { idSchema, type RecordType } from '~/lib/storage/recordType';
 
 import { getOutlineError, maxVertexCount } from '../util/outline';
+import {
+  groupGearRowSchema,
+  householdSchema,
+  maxGroupGearRowCount,
+  maxHouseholdCount,
+} from './household';
 import { coordinateSchema, maxItemCount, placedItemSchema } from './placedItem';
 
 export const maxNameLength = 60;
@@ -57,6 +63,10 @@ export const planSchema = z.object({
   wind: planWindSchema.optional(),
   /** The chosen sun time as minutes after solar noon, so it stays meaningful on another date. */
   sunOffsetMinutes: z.number().min(-maxSunOffsetMinutes).max(maxSunOffsetMinutes).optional(),
+  households: z.array(householdSchema).max(maxHouseholdCount).optional(),
+  /** The household of this device's user. */
+  myHouseholdId: idSchema.optional(),
+  groupGear: z.array(groupGearRowSchema).max(maxGroupGearRowCount).optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
 

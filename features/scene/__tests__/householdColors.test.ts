@@ -1,5 +1,6 @@
 import { itemColors } from '~/lib/items/itemKinds';
 
+import * as tents from '../util/artwork/tents';
 import { householdColors } from '../util/palettes';
 
 // Linear RGB matrices at full severity: Machado, Oliveira and Fernandes (2009).
@@ -31,22 +32,28 @@ function toLinearRgb(hexColor) {
     .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
 }
 
-function getPerceivedLab(color, visionMatrix) {
-  const rgb = multiplyMatrix(visionMatrix, toLinearRgb(householdColors[color].main)).map((value) =>
+function getPerceivedLab(palette, visionMatrix) {
+  const rgb = multiplyMatrix(visionMatrix, toLinearRgb(palette.main)).map((value) =>
     Math.min(1, Math.max(0, value)),
   );
   const [x, y, z] = multiplyMatrix(relativeXyzMatrix, rgb).map(Math.cbrt);
   return [116 * y - 16, 500 * (x - y), 200 * (y - z)];
 }
 
+function getDifference(lab, otherLab) {
+  return Math.hypot(...lab.map((value, axis) => value - otherLab[axis]));
+}
+
 it.each(Object.keys(visionMatrices))(
   'keeps every pair of colours distinct with %s vision',
   (vision) => {
-    const labs = itemColors.map((color) => getPerceivedLab(color, visionMatrices[vision]));
+    const labs = itemColors.map((color) =>
+      getPerceivedLab(householdColors[color], visionMatrices[vision]),
+    );
 
     const similarPairs = labs.flatMap((lab, index) =>
       labs.slice(0, index).flatMap((otherLab, otherIndex) => {
-        const difference = Math.hypot(...lab.map((value, axis) => value - otherLab[axis]));
+        const difference = getDifference(lab, otherLab);
         return difference < minColorDifference
           ? [[itemColors[otherIndex], itemColors[index], difference]]
           : [];
@@ -56,3 +63,13 @@ it.each(Object.keys(visionMatrices))(
     expect(similarPairs).toEqual([]);
   },
 );
+
+it.each(itemColors)('keeps %s distinct from every uncoloured tent', (color) => {
+  const lab = getPerceivedLab(householdColors[color], visionMatrices.typical);
+
+  const differences = Object.values(tents).map(({ palette }) =>
+    getDifference(lab, getPerceivedLab(palette, visionMatrices.typical)),
+  );
+
+  expect(Math.min(...differences)).toBeGreaterThan(1.5 * minColorDifference);
+});

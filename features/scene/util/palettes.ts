@@ -20,12 +20,13 @@ export const householdColors: Record<ItemColor, Palette> = {
 };
 
 export const materials = {
-  rustNylon: { light: '#F3A469', main: '#DF7739', dark: '#A54B17' },
-  limeNylon: { light: '#AECB7D', main: '#84A952', dark: '#4E7029' },
-  tealNylon: { light: '#7DB8C6', main: '#4C93A4', dark: '#28626F' },
-  redNylon: { light: '#E88B7B', main: '#CE5D4D', dark: '#8C3226' },
+  // Tent fabrics have low saturation, so that a tent without a household resembles no household's.
+  khakiNylon: { light: '#CDB08E', main: '#A98863', dark: '#6B4F30' },
+  greyNylon: { light: '#B9BFBD', main: '#8F9896', dark: '#515A58' },
+  brownNylon: { light: '#B08F7E', main: '#8A6756', dark: '#52382B' },
   oliveNylon: { light: '#B8B47E', main: '#96925A', dark: '#5D5A2F' },
   cotton: { light: '#F8EFDC', main: '#E2CFA8', dark: '#A08755' },
+  tealNylon: { light: '#7DB8C6', main: '#4C93A4', dark: '#28626F' },
   tarp: { light: '#F1DDB0', main: '#DDBD7E', dark: '#966A24' },
   whiteTarp: { light: '#FAF8F0', main: '#D9D8CB', dark: '#7F8377' },
   foliage: { light: '#6FB378', main: '#549A63', dark: '#3F8353' },

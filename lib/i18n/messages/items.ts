@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const items = defineMessages({
   en: {
+    householdName: 'Household %{number}',
     width: 'Width',
     length: 'Length',
     diameter: 'Diameter',
@@ -48,6 +49,7 @@ export const items = defineMessages({
     },
   },
   'zh-TW': {
+    householdName: '第 %{number} 家',
     width: '寬度',
     length: '長度',
     diameter: '直徑',

@@ -15,7 +15,7 @@ import {
 // In each tent, the dark triangle on the front edge is the door mark.
 
 export const squareTent: Artwork = {
-  palette: materials.rustNylon,
+  palette: materials.khakiNylon,
   body: squareBody,
   cornerRadius: 0.06,
   parts: [
@@ -27,7 +27,7 @@ export const squareTent: Artwork = {
 };
 
 export const domeTent4: Artwork = {
-  palette: materials.limeNylon,
+  palette: materials.greyNylon,
   body: squareBody,
   cornerRadius: 0.26,
   parts: [
@@ -43,7 +43,7 @@ export const domeTent4: Artwork = {
 };
 
 export const domeTent2: Artwork = {
-  palette: materials.redNylon,
+  palette: materials.brownNylon,
   body: squareBody,
   cornerRadius: 0.22,
   parts: [
@@ -78,7 +78,7 @@ export const soloTent: Artwork = {
 };
 
 export const vestibuleTent: Artwork = {
-  palette: materials.rustNylon,
+  palette: materials.khakiNylon,
   body: createPolygon([-50, -50], [50, -50], [50, 12], [34, 50], [-34, 50], [-50, 12]),
   cornerRadius: 0.1,
   parts: [
@@ -94,7 +94,7 @@ export const vestibuleTent: Artwork = {
 };
 
 export const tunnelTent: Artwork = {
-  palette: materials.tealNylon,
+  palette: materials.greyNylon,
   body: squareBody,
   cornerRadius: 0.22,
   parts: [
@@ -127,7 +127,7 @@ function createConicalTent(palette: Palette, panelCount: number, details: Artwor
   };
 }
 
-export const roundTent = createConicalTent(materials.rustNylon, 8, []);
+export const roundTent = createConicalTent(materials.khakiNylon, 8, []);
 
 export const bellTent = createConicalTent(materials.cotton, 12, []);
 
