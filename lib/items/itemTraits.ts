@@ -1,5 +1,6 @@
 import type { ItemKind } from './itemKinds';
 import { getKnownVariant, type ItemVariant } from './itemPresets';
+import type { SolidName } from './itemSolids';
 
 /** What a kind or variant does. Other modules read these and compare no kind or variant names. */
 export interface ItemTraits {
@@ -19,6 +20,10 @@ export interface ItemTraits {
   isFire: boolean;
   /** Occupies only the ground under its trunk. */
   hasTrunk: boolean;
+  /** The shape that casts its shadow. */
+  solid: SolidName;
+  /** Its shade is measured and drawn at this share of its height. 0 is the ground. */
+  shadePlaneShare: number;
   /** Ground that vehicles or people pass along. */
   isRoad: boolean;
   isWetGround: boolean;
@@ -37,6 +42,8 @@ const defaultTraits: ItemTraits = {
   isVehicle: false,
   isFire: false,
   hasTrunk: false,
+  solid: 'box',
+  shadePlaneShare: 0,
   isRoad: false,
   isWetGround: false,
   blocksDoor: false,
@@ -44,7 +51,7 @@ const defaultTraits: ItemTraits = {
 
 const traitsByKind: Record<ItemKind, ItemTraits> = {
   tent: { ...defaultTraits, isShelter: true, hasDoor: true, blocksDoor: true },
-  tarp: { ...defaultTraits, isShelter: true, isRoof: true },
+  tarp: { ...defaultTraits, isShelter: true, isRoof: true, solid: 'roof' },
   shade: { ...defaultTraits, isScenery: true, hasTrunk: true, blocksDoor: true },
   table: { ...defaultTraits, isFurniture: true },
   chair: { ...defaultTraits, isFurniture: true },
@@ -55,6 +62,8 @@ const traitsByKind: Record<ItemKind, ItemTraits> = {
 
 /** A variant without a row has the traits of its kind. */
 const traitsByVariant: Partial<Record<ItemVariant, ItemTraits>> = {
+  tunnelTent: { ...traitsByKind.tent, solid: 'tunnel' },
+  hexaTarp: { ...traitsByKind.tarp, solid: 'hexaRoof' },
   firePit: { ...traitsByKind.custom, isFire: true },
 };
 
