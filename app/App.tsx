@@ -6,9 +6,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmProvider, OverlayHost, ToastProvider } from '~/components/ui';
-import { removeOrphanedPhotos } from '~/features/diary';
 import { DatabaseContext } from '~/hooks/useDatabase';
 import { ServicesContext } from '~/hooks/useServices';
+import { removeOrphanedFiles } from '~/lib/storage/recordFiles';
 import type { Services } from '~/services';
 
 import { removeOrphanedPlanRecords } from './actions/deletePlan';
@@ -30,7 +30,7 @@ function AppContent({ services }: { services: Services }) {
   useEffect(() => {
     if (state.status !== 'open') return;
     removeOrphanedPlanRecords(state.database);
-    void removeOrphanedPhotos(state.database, services.photoFiles);
+    void removeOrphanedFiles(state.database, services.photoFiles);
   }, [state, services]);
 
   if (state.status === 'loading') return null;

@@ -1,11 +1,16 @@
 import { useRef } from 'react';
 
-/** Lets `submit` run once, for a form that closes on it. A double tap then saves one record. */
-export function useSubmitLock<Values>(submit: (values: Values) => void): (values: Values) => void {
+/**
+ * Lets `submit` succeed once, for a form that closes on it, so a double tap saves one record. When
+ * `submit` resolves to false, the form stays open and can be submitted again.
+ */
+export function useSubmitLock<Values>(
+  submit: (values: Values) => Promise<boolean> | void,
+): (values: Values) => Promise<void> {
   const isLockedRef = useRef(false);
-  return (values) => {
+  return async (values) => {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
-    submit(values);
+    isLockedRef.current = (await submit(values)) !== false;
   };
 }

@@ -20,7 +20,7 @@ it('reports a corrupt record and still opens', async () => {
 
 it('asks for an update when a record has a newer version', async () => {
   const services = createFakeServices();
-  services.keyValueStorage.values.set('sunpitch/plan/future', '{"version":2,"data":{}}');
+  services.keyValueStorage.values.set('sunpitch/plan/future', '{"version":99,"data":{}}');
 
   await renderApp({}, services);
 
@@ -49,7 +49,7 @@ it('does not repeat the tutorial when the settings cannot be read', async () => 
 
 it('keeps a preference across a restart when the settings cannot be read', async () => {
   const services = createFakeServices();
-  services.keyValueStorage.values.set('sunpitch/settings/device', '{"version":2,"data":{}}');
+  services.keyValueStorage.values.set('sunpitch/settings/device', '{"version":99,"data":{}}');
   await renderApp(null, services);
   await openTab('Settings');
   await press('km/h', 'radio');
@@ -62,7 +62,7 @@ it('keeps a preference across a restart when the settings cannot be read', async
 
 it('keeps the checklist of a plan that cannot be read', async () => {
   const services = createFakeServices();
-  services.keyValueStorage.values.set(`sunpitch/plan/${defaultPlanId}`, '{"version":2,"data":{}}');
+  services.keyValueStorage.values.set(`sunpitch/plan/${defaultPlanId}`, '{"version":99,"data":{}}');
 
   await renderApp({ checklists: [buildChecklist()] }, services);
   await screen.findByText(/from a newer Sunpitch/);

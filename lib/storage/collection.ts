@@ -1,13 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { RecordChange } from './recordChange';
 import { encodeRecord, type RecordType } from './recordType';
-import type { WriteQueue } from './writeQueue';
+import type { MemoryWrite, TransactionWrite, WriteQueue } from './writeQueue';
 
 export type RecordsById<Value> = ReadonlyMap<string, Value>;
 
 /**
- * All records of one type. `save` and `remove` change memory at once and resolve to whether the
- * change reached storage; a failed write is reported by the database and retried.
+ * All records of one type. `save` and `remove` are for edits that report no success: autosave, a
+ * tick, a switch, a cache. They change memory at once and resolve to whether the change reached
+ * storage; a failed write is reported by the database and retried. Actions use `Database.commit`.
  */
 export interface Collection<Value> {
   store: StoreApi<{ records: RecordsById<Value> }>;
@@ -18,6 +20,12 @@ export interface Collection<Value> {
   /** Throws when `value` violates the record type's schema. */
   save(value: Value): Promise<boolean>;
   remove(id: string): Promise<boolean>;
+}
+
+/** A collection with the members that only the database calls. */
+export interface TransactionalCollection<Value> extends Collection<Value> {
+  isWritable(id: string): boolean;
+  prepareWrite(change: RecordChange<Value>): TransactionWrite;
 }
 
 const keyPrefix = 'sunpitch/';
@@ -35,39 +43,70 @@ export function createCollection<Value>(options: {
   records: RecordsById<Value>;
   unreadableKeys: ReadonlySet<string>;
   writeQueue: WriteQueue;
-}): Collection<Value> {
+}): TransactionalCollection<Value> {
   const { recordType, unreadableKeys, writeQueue } = options;
   const store = createStore(() => ({ records: options.records }));
+
+  function get(id: string) {
+    return store.getState().records.get(id);
+  }
 
   function isUnreadable(id: string) {
     return unreadableKeys.has(getStorageKey(recordType.name, id));
   }
 
-  async function writeRecord(id: string, text: string | null) {
-    if (isUnreadable(id) && !recordType.hasFallback) return false;
+  function isWritable(id: string) {
+    return !isUnreadable(id) || recordType.hasFallback === true;
+  }
+
+  function serializeValue(value: Value | undefined) {
+    return value === undefined ? null : JSON.stringify(encodeRecord(recordType, value));
+  }
+
+  // Memory keeps `value` itself, so its unchanged parts keep their identity for memoization.
+  function setValue(id: string, value: Value | undefined) {
+    const records = new Map(store.getState().records);
+    if (value === undefined) records.delete(id);
+    else records.set(id, value);
+    store.setState({ records });
+  }
+
+  function createMemoryWrite(id: string, getText = () => serializeValue(get(id))): MemoryWrite {
     const key = getStorageKey(recordType.name, id);
-    return writeQueue.write(isUnreadable(id) ? getFallbackKey(key) : key, text, {
+    return {
+      key: isUnreadable(id) ? getFallbackKey(key) : key,
+      getText,
       shouldRetry: !recordType.isDisposable,
-    });
+    };
+  }
+
+  function saveValue(id: string, value: Value | undefined) {
+    const text = serializeValue(value);
+    setValue(id, value);
+    if (!isWritable(id)) return Promise.resolve(false);
+    const getText = () => (get(id) === value ? text : serializeValue(get(id)));
+    return writeQueue.write(createMemoryWrite(id, getText));
+  }
+
+  function prepareWrite({ id, getNextValue }: RecordChange<Value>): TransactionWrite {
+    const baseValue = get(id);
+    const nextValue = getNextValue(baseValue);
+    return {
+      text: serializeValue(nextValue),
+      rollback: createMemoryWrite(id),
+      // After a `save` during the transaction, that call's queued write stores the merged value.
+      onCommit: () => setValue(id, get(id) === baseValue ? nextValue : getNextValue(get(id))),
+    };
   }
 
   return {
     store,
-    isUnreadable,
-    get: (id) => store.getState().records.get(id),
+    get,
     getAll: () => [...store.getState().records.values()],
-    save(value) {
-      const id = recordType.getId(value);
-      const text = JSON.stringify(encodeRecord(recordType, value));
-      // Memory keeps `value` itself, so its unchanged parts keep their identity for memoization.
-      store.setState(({ records }) => ({ records: new Map(records).set(id, value) }));
-      return writeRecord(id, text);
-    },
-    remove(id) {
-      const records = new Map(store.getState().records);
-      records.delete(id);
-      store.setState({ records });
-      return writeRecord(id, null);
-    },
+    isUnreadable,
+    isWritable,
+    save: (value) => saveValue(recordType.getId(value), value),
+    remove: (id) => saveValue(id, undefined),
+    prepareWrite,
   };
 }

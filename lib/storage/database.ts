@@ -1,86 +1,84 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createCollection, getFallbackKey, getStorageKey, type Collection } from './collection';
+import { createCollection, type Collection, type TransactionalCollection } from './collection';
 import type { KeyValueStorage } from './keyValueStorage';
-import { decodeRecord, type DecodeResult, type RecordType } from './recordType';
+import { loadRecords, type UnreadableRecord } from './loadRecords';
+import type { RecordChange } from './recordChange';
+import type { RecordType } from './recordType';
 import { createWriteQueue } from './writeQueue';
 
-export interface UnreadableRecord {
-  key: string;
-  typeName: string;
-  reason: 'corrupt' | 'newerVersion';
-}
-
 export interface Database {
+  recordTypes: readonly RecordType<unknown>[];
   getCollection<Value>(recordType: RecordType<Value>): Collection<Value>;
+  /**
+   * Stores `changes`, at most one for each record, and only then applies them to memory. After a
+   * failed write it restores the earlier ones and resolves to false. The app can be stopped between
+   * two writes, so order `changes` such that every prefix is a valid state.
+   */
+  commit(changes: readonly RecordChange[]): Promise<boolean>;
   /** Records that were left untouched in storage because they could not be loaded. */
   unreadableRecords: readonly UnreadableRecord[];
+  /** `failedWriteCount` is the number of records whose value in storage is behind memory. */
   writeStatus: StoreApi<{ failedWriteCount: number }>;
   retryFailedWrites(): Promise<void>;
   close(): void;
 }
 
-async function readRecord<Value>(
-  storage: KeyValueStorage,
-  recordType: RecordType<Value>,
-  key: string,
-): Promise<DecodeResult<Value>> {
-  try {
-    return decodeRecord(recordType, JSON.parse((await storage.getItem(key)) ?? ''));
-  } catch {
-    return { ok: false, reason: 'corrupt' };
-  }
-}
-
 /**
- * Loads every record into memory. Writes need the result, so none can start before loading ends.
- * Rejects when the keys cannot be listed.
+ * Loads every record into memory at its current version. Writes need the result, so none can start
+ * before loading ends. Rejects when the keys cannot be listed.
  */
 export async function openDatabase(
   storage: KeyValueStorage,
   recordTypes: readonly RecordType<unknown>[],
 ): Promise<Database> {
   const allKeys = await storage.getAllKeys();
+  const loadResults = await Promise.all(
+    recordTypes.map(async (recordType) => ({
+      recordType,
+      ...(await loadRecords(storage, recordType, allKeys)),
+    })),
+  );
   const writeStatus = createStore(() => ({ failedWriteCount: 0 }));
   const writeQueue = createWriteQueue(storage, (failedWriteCount) =>
     writeStatus.setState({ failedWriteCount }),
   );
-  const unreadableRecords: UnreadableRecord[] = [];
 
-  async function loadCollection(recordType: RecordType<unknown>) {
-    const keys = allKeys.filter((key) => key.startsWith(getStorageKey(recordType.name, '')));
-    const results = await Promise.all(
-      keys.map(async (key) => ({ key, result: await readRecord(storage, recordType, key) })),
-    );
-    const records = new Map<string, unknown>();
-    const unreadableKeys = new Set<string>();
-    for (const { key, result } of results) {
-      if (result.ok) {
-        records.set(recordType.getId(result.value), result.value);
-      } else if (recordType.isDisposable) {
-        void writeQueue.write(key, null, { shouldRetry: false });
-      } else {
-        unreadableKeys.add(key);
-        unreadableRecords.push({ key, typeName: recordType.name, reason: result.reason });
-      }
-    }
-    for (const key of recordType.hasFallback ? unreadableKeys : []) {
-      const fallback = await readRecord(storage, recordType, getFallbackKey(key));
-      if (fallback.ok) records.set(recordType.getId(fallback.value), fallback.value);
-    }
-    const collection = createCollection({ recordType, records, unreadableKeys, writeQueue });
-    return [recordType.name, collection] as const;
+  // A failure needs no retry: the old value stays in storage, and the next launch handles it again.
+  await Promise.all(
+    loadResults
+      .flatMap(({ outdatedKeys }) => outdatedKeys)
+      .map(({ key, text }) => writeQueue.write({ key, getText: () => text, shouldRetry: false })),
+  );
+
+  const collections = new Map(
+    loadResults.map(({ recordType, records, unreadableRecords }) => {
+      const unreadableKeys = new Set(unreadableRecords.map(({ key }) => key));
+      const collection = createCollection({ recordType, records, unreadableKeys, writeQueue });
+      return [recordType.name, collection];
+    }),
+  );
+
+  function getCollection<Value>(recordType: RecordType<Value>) {
+    const collection = collections.get(recordType.name);
+    if (!collection) throw new Error(`Record type "${recordType.name}" is not in recordTypes`);
+    return collection as TransactionalCollection<Value>;
   }
 
-  const collections = new Map(await Promise.all(recordTypes.map(loadCollection)));
+  async function commit(changes: readonly RecordChange[]) {
+    if (!changes.every(({ recordType, id }) => getCollection(recordType).isWritable(id))) {
+      return false;
+    }
+    return writeQueue.runTransaction(() =>
+      changes.map((change) => getCollection(change.recordType).prepareWrite(change)),
+    );
+  }
 
   return {
-    getCollection<Value>(recordType: RecordType<Value>) {
-      const collection = collections.get(recordType.name);
-      if (!collection) throw new Error(`Record type "${recordType.name}" is not in recordTypes`);
-      return collection as Collection<Value>;
-    },
-    unreadableRecords,
+    recordTypes,
+    getCollection,
+    commit,
+    unreadableRecords: loadResults.flatMap(({ unreadableRecords }) => unreadableRecords),
     writeStatus,
     retryFailedWrites: writeQueue.retryFailedWrites,
     close: writeQueue.close,

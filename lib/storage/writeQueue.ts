@@ -2,27 +2,47 @@ import type { KeyValueStorage } from './keyValueStorage';
 
 export const retryIntervalMs = 5000;
 
+/** Null removes the key. */
+type StoredText = string | null;
+
+/** A key whose value in storage follows memory. `getText` is called when the write starts. */
+export interface MemoryWrite {
+  key: string;
+  getText(): StoredText;
+  shouldRetry: boolean;
+}
+
+/** Writes `text` in place of what `rollback` holds in memory. */
+export interface TransactionWrite {
+  text: StoredText;
+  rollback: MemoryWrite;
+  /** Called once every write of the transaction has succeeded. */
+  onCommit(): void;
+}
+
 export interface WriteQueue {
-  /** Stores `text`, or removes the key for null. Resolves to whether this attempt succeeded. */
-  write(key: string, text: string | null, options: { shouldRetry: boolean }): Promise<boolean>;
+  /** Resolves to whether this attempt succeeded. */
+  write(memoryWrite: MemoryWrite): Promise<boolean>;
+  /** Stores every write, or rolls back at the first failure and resolves to false. */
+  runTransaction(getWrites: () => TransactionWrite[]): Promise<boolean>;
   retryFailedWrites(): Promise<void>;
   /** Stops the retry timer. */
   close(): void;
 }
 
-/** Runs writes one at a time, in call order, and retries the latest failed write of each key. */
+/** Runs writes one at a time, in call order, and retries each key that is behind memory. */
 export function createWriteQueue(
   storage: KeyValueStorage,
   onFailedCountChange: (failedCount: number) => void,
 ): WriteQueue {
-  const failedWrites = new Map<string, string | null>();
+  const failedWrites = new Map<string, MemoryWrite>();
   let lastTask: Promise<unknown> = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = lastTask.then(task).finally(reportFailures);
-    lastTask = result;
+    lastTask = Promise.allSettled([result]);
     return result;
   }
 
@@ -30,30 +50,47 @@ export function createWriteQueue(
     onFailedCountChange(failedWrites.size);
     clearTimeout(retryTimer);
     if (failedWrites.size > 0 && !isClosed) {
-      retryTimer = setTimeout(retryFailedWrites, retryIntervalMs);
+      retryTimer = setTimeout(() => enqueueTask(attemptFailedWrites), retryIntervalMs);
     }
   }
 
-  async function attemptWrite(key: string, text: string | null, shouldRetry: boolean) {
+  async function storeText(key: string, text: StoredText) {
     try {
       await (text === null ? storage.removeItem(key) : storage.setItem(key, text));
       failedWrites.delete(key);
       return true;
     } catch {
-      if (shouldRetry) failedWrites.set(key, text);
       return false;
     }
   }
 
-  function retryFailedWrites() {
-    return enqueueTask(async () => {
-      for (const [key, text] of [...failedWrites]) await attemptWrite(key, text, true);
-    });
+  async function attemptWrite(memoryWrite: MemoryWrite) {
+    const isStored = await storeText(memoryWrite.key, memoryWrite.getText());
+    if (!isStored && memoryWrite.shouldRetry) failedWrites.set(memoryWrite.key, memoryWrite);
+    return isStored;
+  }
+
+  async function attemptFailedWrites() {
+    for (const memoryWrite of [...failedWrites.values()]) await attemptWrite(memoryWrite);
+  }
+
+  async function attemptTransaction(getWrites: () => TransactionWrite[]) {
+    // Completes the rollback of an earlier attempt, whose records this one would duplicate.
+    await attemptFailedWrites();
+    const writes = getWrites();
+    for (const [index, { text, rollback }] of writes.entries()) {
+      if (await storeText(rollback.key, text)) continue;
+      for (const stored of writes.slice(0, index).reverse()) await attemptWrite(stored.rollback);
+      return false;
+    }
+    for (const { onCommit } of writes) onCommit();
+    return true;
   }
 
   return {
-    write: (key, text, { shouldRetry }) => enqueueTask(() => attemptWrite(key, text, shouldRetry)),
-    retryFailedWrites,
+    write: (memoryWrite) => enqueueTask(() => attemptWrite(memoryWrite)),
+    runTransaction: (getWrites) => enqueueTask(() => attemptTransaction(getWrites)),
+    retryFailedWrites: () => enqueueTask(attemptFailedWrites),
     close() {
       isClosed = true;
       clearTimeout(retryTimer);

@@ -102,7 +102,7 @@ it('saves an entry with its photo on a retry after a full disk', async () => {
 
 it('keeps every photo file at launch while an entry is unreadable', async () => {
   const services = createFakeServices();
-  services.keyValueStorage.values.set('sunpitch/diary/future', '{"version":2,"data":{}}');
+  services.keyValueStorage.values.set('sunpitch/diary/future', '{"version":99,"data":{}}');
   services.photoFiles.contents.set('a.jpg', 'AAAA');
 
   await renderApp({}, services);

@@ -35,11 +35,11 @@ it.each(
   [
     ['an empty file', 'notBackup', ''],
     ['a plan file', 'notBackup', readFixture('plan-v1.campplan')],
-    ['a newer file version', 'newerVersion', fixtureText.replace('"version":1', '"version":2')],
+    ['a newer file version', 'newerVersion', fixtureText.replace('"version":1', '"version":99')],
     [
       'a newer record version',
       'newerVersion',
-      fixtureText.replace('"gear","version":1', '"gear","version":2'),
+      fixtureText.replace('"gear","version":1', '"gear","version":99'),
     ],
     ['a missing closing line', 'incomplete', `${lines.slice(0, -1).join('\n')}\n`],
     ['a cut in the middle of a line', 'incomplete', fixtureText.slice(0, 2000)],

@@ -1,6 +1,7 @@
 import { toCalendarDate } from '~/lib/calendarDate';
 import { fileTypes } from '~/lib/fileTypes';
 import type { Database } from '~/lib/storage/database';
+import { listReferencedFiles } from '~/lib/storage/recordFiles';
 import { encodeRecord } from '~/lib/storage/recordType';
 import type { Services } from '~/services';
 
@@ -23,7 +24,7 @@ export async function exportBackup(
   const records = collectRecords((name) =>
     database.getCollection(recordTypesByName[name]).getAll(),
   );
-  const referencedNames = new Set(records.diary.flatMap((entry) => entry.photoUris));
+  const referencedNames = listReferencedFiles(database);
   const photoNames = (await photoFiles.listNames()).filter((name) => referencedNames.has(name));
   const counts = {
     ...Object.fromEntries(recordTypeNames.map((name) => [name, records[name].length])),

@@ -1,18 +1,14 @@
 import { z } from 'zod';
 
 import { checklistRecordType, type Checklist } from '~/features/checklist/model/checklist';
-import {
-  diaryRecordType,
-  photoNameSchema,
-  type DiaryEntry,
-} from '~/features/diary/model/diaryEntry';
+import { diaryRecordType, type DiaryEntry } from '~/features/diary/model/diaryEntry';
 import { gearRecordType, type GearItem } from '~/features/gear/model/gearItem';
 import { planRecordType, type PlanRecord } from '~/features/plan/model/plan';
 import { settingsRecordType, type Settings } from '~/features/settings/model/settings';
-import type { RecordType } from '~/lib/storage/recordType';
+import { fileNameSchema, type RecordType } from '~/lib/storage/recordType';
 
 export const backupFormat = 'campbackup';
-export const backupVersion = 1;
+export const backupVersion = 2;
 
 /** A photo line is about 0.5 MB, and 200 trips with six photos each are about 2,000 lines. */
 export const maxLineSizeMb = 8;
@@ -48,7 +44,7 @@ export function collectRecords(getValues: (name: RecordTypeName) => unknown[]): 
 
 export const headerSchema = z.object({
   format: z.literal(backupFormat),
-  version: z.int().min(backupVersion),
+  version: z.int().positive(),
   createdAt: z.iso.datetime({ offset: true }).nullish(),
 });
 
@@ -60,7 +56,7 @@ const base64Schema = z
 
 export const photoLineSchema = z.object({
   type: z.literal('photo'),
-  name: photoNameSchema,
+  name: fileNameSchema,
   base64: base64Schema,
 });
 

@@ -42,8 +42,9 @@ export interface Merge {
   copyCount: number;
 }
 
+/** `version` is constant: the ids of copies derive from this text and must survive an upgrade. */
 function serializeRecord<Value>(recordType: RecordType<Value>, value: Value): string {
-  return JSON.stringify(encodeRecord(recordType, value));
+  return JSON.stringify({ version: 1, data: encodeRecord(recordType, value).data });
 }
 
 /** Empty unless the device holds no other record and its settings differ from the backup's. */

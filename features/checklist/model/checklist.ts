@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { gearCategories, gearNameSchema, quantitySchema } from '~/features/gear/model/gearItem';
-import { idSchema, type RecordType } from '~/lib/storage/recordType';
+import { idSchema, keepData, type RecordType } from '~/lib/storage/recordType';
 
 const checklistEntrySchema = z.object({
   id: idSchema,
@@ -27,7 +27,8 @@ export type Checklist = z.infer<typeof checklistSchema>;
 
 export const checklistRecordType: RecordType<Checklist> = {
   name: 'checklist',
-  version: 1,
+  version: 2,
+  migrations: { 2: keepData },
   schema: checklistSchema,
   getId: (checklist) => checklist.id,
 };

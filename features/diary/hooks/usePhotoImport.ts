@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useDatabase } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
+import { removeUnreferencedFiles } from '~/lib/storage/recordFiles';
 
-import { removeUnusedPhotos } from '../store/diaryActions';
 import { usePhotoPermission } from './usePhotoPermission';
 
 export type PhotoImport = ReturnType<typeof usePhotoImport>;
@@ -25,7 +25,7 @@ export function usePhotoImport() {
     session.isOpen = true;
     return () => {
       session.isOpen = false;
-      void removeUnusedPhotos(database, photoFiles, session.fileNames);
+      void removeUnreferencedFiles(database, photoFiles, session.fileNames);
     };
   }, [database, photoFiles]);
 
@@ -40,7 +40,7 @@ export function usePhotoImport() {
         return name;
       }),
     );
-    if (!session.isOpen) await removeUnusedPhotos(database, photoFiles, session.fileNames);
+    if (!session.isOpen) await removeUnreferencedFiles(database, photoFiles, session.fileNames);
     if (results.some(({ status }) => status === 'rejected')) setError('writeFailed');
     return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
   }

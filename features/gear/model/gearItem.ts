@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { heightSchema, itemKinds, itemShapes, sizeSchema } from '~/lib/items/itemKinds';
-import { idSchema, type RecordType } from '~/lib/storage/recordType';
+import { idSchema, keepData, type RecordType } from '~/lib/storage/recordType';
 
 export const gearCategories = [
   'shelter',
@@ -38,7 +38,8 @@ export type GearItem = z.infer<typeof gearItemSchema>;
 
 export const gearRecordType: RecordType<GearItem> = {
   name: 'gear',
-  version: 1,
+  version: 2,
+  migrations: { 2: keepData },
   schema: gearItemSchema,
   getId: (gearItem) => gearItem.id,
 };

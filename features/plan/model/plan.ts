@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, type RecordType } from '~/lib/storage/recordType';
+import { idSchema, keepData, type RecordType } from '~/lib/storage/recordType';
 
 import { getOutlineError, maxVertexCount } from '../util/outline';
 import {
@@ -83,9 +83,13 @@ export const planRecordSchema = planWithItemsSchema.extend({
 });
 export type PlanRecord = z.infer<typeof planRecordSchema>;
 
+/** Diary snapshots use these too, so a new plan version needs a new diary version. */
+export const planMigrations = { 2: keepData };
+
 export const planRecordType: RecordType<PlanRecord> = {
   name: 'plan',
-  version: 1,
+  version: 2,
+  migrations: planMigrations,
   schema: planRecordSchema,
   getId: (record) => record.plan.id,
 };

@@ -41,6 +41,8 @@ export const common = defineMessages({
     },
     storage: {
       writeFailed: 'Couldn’t save. Your changes are still here – free up space on your phone.',
+      actionFailed:
+        'Couldn’t save, so nothing was changed. Free up space on your phone and try again.',
       loadFailedTitle: 'Couldn’t open your data',
       loadFailedMessage: 'Nothing has been changed or deleted. Try again, or restart your phone.',
       corrupt: {
@@ -98,6 +100,7 @@ export const common = defineMessages({
     },
     storage: {
       writeFailed: '無法儲存。你的變更都還在，請清出手機的儲存空間。',
+      actionFailed: '無法儲存，資料沒有變更。請清出手機空間後再試一次。',
       loadFailedTitle: '無法開啟你的資料',
       loadFailedMessage: '資料沒有被更動或刪除。請再試一次，或重新啟動手機。',
       corrupt: {
