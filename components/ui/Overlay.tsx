@@ -7,12 +7,9 @@ import { focusDelayMs } from '~/hooks/useScreenReader';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 
-import { DeferredMount } from './DeferredMount';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import { pushOverlay, useOverlayStack } from './overlayStack';
 import { ThemeScope } from './ThemeScope';
-
-/** An overlay can open over Play or an export, which update the screen continuously. */
-const mountTimeoutMs = 250;
 
 /** Shows overlays above `children`, which a screen reader would otherwise still reach behind them. */
 export function OverlayHost({ children }: { children: ReactNode }) {
@@ -50,6 +47,7 @@ export function Overlay({ onClose, children }: { onClose: () => void; children: 
     overlays.slice(0, -1).some((overlay) => overlay.id === id),
   );
   const requestClose = useEffectEvent(onClose);
+  useDoubleTapGuard();
 
   useEffect(() => pushOverlay({ id, requestClose: () => requestClose() }), [id]);
 
@@ -63,7 +61,7 @@ export function Overlay({ onClose, children }: { onClose: () => void; children: 
           colorScheme={colorScheme}
           className="pointer-events-auto absolute inset-0"
         >
-          <DeferredMount timeoutMs={mountTimeoutMs}>{children}</DeferredMount>
+          {children}
         </ThemeScope>
       </DialogPrimitive.Portal>
     </DialogPrimitive.Root>

@@ -8,7 +8,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 
 import { Badge } from './Badge';
 import { IconButton } from './Button';
-import { DeferredMount } from './DeferredMount';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import { compactFontScale, Text } from './Text';
 
 interface ScreenProps {
@@ -21,21 +21,13 @@ interface ScreenProps {
 /** Clears the status bar. The bottom inset is left to the tab bar, footer or list inside. */
 export function Screen({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  useDoubleTapGuard();
   return (
     <View
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {children}
-    </View>
-  );
-}
-
-/** Follows the header, so that a tap starts the screen's transition without waiting for it. */
-function ScreenBody({ children }: { children: ReactNode }) {
-  return (
-    <View className="flex-1">
-      <DeferredMount>{children}</DeferredMount>
     </View>
   );
 }
@@ -56,7 +48,7 @@ export function TabScreen({ title, badge, actions, children }: ScreenProps & { b
         {badge ? <Badge label={badge} /> : null}
         {actions}
       </View>
-      <ScreenBody>{children}</ScreenBody>
+      <View className="flex-1">{children}</View>
     </Screen>
   );
 }
@@ -112,9 +104,9 @@ export function StackScreen({
             </View>
           ) : null}
         </View>
-        {actions ? <DeferredMount>{actions}</DeferredMount> : null}
+        {actions}
       </View>
-      <ScreenBody>{children}</ScreenBody>
+      <View className="flex-1">{children}</View>
     </Screen>
   );
 }
@@ -124,6 +116,7 @@ const footerPaddingPx = 12;
 /** Holds a stack screen's main buttons above the home bar. */
 export function ScreenFooter({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  useDoubleTapGuard();
   return (
     <View
       className="gap-2 border-t border-border bg-card px-gutter"

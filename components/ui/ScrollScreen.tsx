@@ -14,10 +14,7 @@ interface ScrollBodyProps {
   children?: ReactNode;
 }
 
-/**
- * Scrolling cards for a `StackScreen`. The footer and the focused field stay above the keyboard.
- * A form renders this itself, so that its hooks are part of the screen's deferred body.
- */
+/** Scrolling cards for a `StackScreen`. The footer and the focused field stay above the keyboard. */
 export function ScrollBody({ footer, children }: ScrollBodyProps) {
   const insets = useSafeAreaInsets();
   const errorScale = Math.min(useWindowDimensions().fontScale, prominentFontScale);

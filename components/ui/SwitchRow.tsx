@@ -1,9 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Pressable, Switch, View } from 'react-native';
 
 import { useTheme } from '~/hooks/useTheme';
-import { cn } from '~/lib/theme/cn';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -39,23 +37,13 @@ export function SwitchRow({ label, description, icon, value, onChange, disabled 
           </Text>
         ) : null}
       </View>
-      <View
-        className={cn(
-          'w-12 rounded-full p-[3px]',
-          value ? 'bg-primary' : 'bg-control-border',
-          disabled && 'opacity-40',
-        )}
-      >
-        <Animated.View
-          style={{
-            width: 22,
-            height: 22,
-            borderRadius: 11,
-            backgroundColor: colors.card,
-            transform: [{ translateX: value ? 20 : 0 }],
-            transitionProperty: 'transform',
-            transitionDuration: 120,
-          }}
+      <View aria-hidden collapsable={false} className="pointer-events-none">
+        <Switch
+          value={value}
+          disabled={disabled}
+          trackColor={{ false: colors.controlBorder, true: colors.primary }}
+          ios_backgroundColor={colors.controlBorder}
+          thumbColor={colors.card}
         />
       </View>
     </Pressable>

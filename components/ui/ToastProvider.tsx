@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '~/hooks/useServices';
 import { ToastContext, type ToastOptions } from '~/hooks/useToast';
 
+import { blockSecondTap } from './DoubleTapGuard';
 import { prominentFontScale, Text } from './Text';
 import { ToastHeightContext } from './toastHeight';
 
@@ -30,6 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const [heightPx, setHeightPx] = useState(0);
 
   function showToast(options: ToastOptions) {
+    if (options.actionLabel) blockSecondTap();
     return new Promise<boolean>((resolve) =>
       setToast((replacedToast) => {
         replacedToast?.resolve(false);
@@ -83,6 +85,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
                 role="button"
                 aria-label={toast.actionLabel}
                 onPress={() => {
+                  blockSecondTap();
                   toast.resolve(true);
                   setToast(null);
                 }}

@@ -11,6 +11,7 @@ export { DateField } from './DateField';
 export { DeferredMount } from './DeferredMount';
 export { Dial } from './Dial';
 export { Dialog } from './Dialog';
+export { DoubleTapGuard, useDoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { Fab } from './Fab';
 export { Field, FieldError, type FieldProps } from './Field';
