@@ -8,6 +8,7 @@ import { fileTypes, genericMimeType } from './lib/fileTypes';
 import { colorsByScheme, fontFamily } from './lib/theme/tokens';
 import { version } from './package.json';
 import { withAsyncStorageLimit } from './plugins/withAsyncStorageLimit';
+import { withLaunchIntentReset } from './plugins/withLaunchIntentReset';
 
 /** Both stores refuse an upload unless this is higher than in the previous one. */
 const buildNumber = 1;
@@ -26,25 +27,34 @@ function getVariant() {
     const names = Object.keys(variants).join(', ');
     throw new Error(`APP_VARIANT is "${variantName}"; expected one of ${names}`);
   }
-  if (variantName === 'production' && !process.env.EXPO_PUBLIC_WEATHER_CONTACT?.trim()) {
+  if (variant !== variants.development && !process.env.EXPO_PUBLIC_WEATHER_CONTACT?.trim()) {
     throw new Error(
-      'APP_VARIANT=production requires EXPO_PUBLIC_WEATHER_CONTACT: an email address or website ' +
-        "for the User-Agent header, which MET Norway's terms require",
+      `APP_VARIANT=${variantName} requires EXPO_PUBLIC_WEATHER_CONTACT: an email address or ` +
+        "website for the User-Agent header, which MET Norway's terms require",
     );
   }
   return variant;
 }
 
-/** Android words its own prompts. */
+/** App Store Connect requires one for each protected API that is linked. Android has its own text. */
 const permissionPrompts = {
   en: {
     NSLocationWhenInUseUsageDescription:
       'Sunpitch uses your location to fill in the campsite’s coordinates and to find true north.',
-    NSPhotoLibraryUsageDescription: 'Sunpitch adds the photos you choose to your camping diary.',
+    NSPhotoLibraryUsageDescription:
+      'Sunpitch adds the pictures you choose to your camping diary, or under a plan as a site map.',
+    NSPhotoLibraryAddUsageDescription: 'Sunpitch saves the picture of your plan to your photos.',
+    NSCameraUsageDescription: 'Sunpitch uses the camera to photograph a site map for you to trace.',
+    NSMotionUsageDescription:
+      'Sunpitch uses the phone’s tilt to measure how high the hills around your campsite rise.',
   },
   'zh-Hant': {
     NSLocationWhenInUseUsageDescription: 'Sunpitch 會用你的位置填入營地座標，並找出正北方。',
-    NSPhotoLibraryUsageDescription: 'Sunpitch 會把你挑選的照片加進露營日記。',
+    NSPhotoLibraryUsageDescription:
+      'Sunpitch 會把你挑選的照片加進露營日記，或當作配置圖的營區地圖。',
+    NSPhotoLibraryAddUsageDescription: 'Sunpitch 會把配置圖的圖片儲存到你的相簿。',
+    NSCameraUsageDescription: 'Sunpitch 會用相機拍下營區地圖，讓你照著描出營位。',
+    NSMotionUsageDescription: 'Sunpitch 會用手機的傾斜角度，測量營地周圍的山有多高。',
   },
 };
 
@@ -52,7 +62,8 @@ const permissionPrompts = {
 const blockedPermissions = [
   'ACCESS_BACKGROUND_LOCATION',
   'ACCESS_WIFI_STATE',
-  'CAMERA',
+  // expo-sensors needs it to count steps, but not to read the accelerometer.
+  'ACTIVITY_RECOGNITION',
   'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
@@ -97,6 +108,8 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         ...permissionPrompts.en,
+        // iCloud always backs up the photo files. Without their records, they would be orphans.
+        RCTAsyncStorageExcludeFromBackup: false,
         LSSupportsOpeningDocumentsInPlace: false,
         UTExportedTypeDeclarations: documentTypes.map(({ uti, description, extension }) => ({
           UTTypeIdentifier: uti,
@@ -131,6 +144,8 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       ],
     },
     plugins: [
+      // iOS 27 asserts at launch unless the app adopts the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-dev-client', { addGeneratedScheme: variant === variants.development }],
       [
         'expo-font',
@@ -149,18 +164,24 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
         },
       ],
       ['expo-localization', { supportedLocales: { ios: Object.keys(permissionPrompts) } }],
-      ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: permissionPrompts.en.NSCameraUsageDescription,
+          microphonePermission: false,
+        },
+      ],
       [
         'expo-location',
         {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: permissionPrompts.en.NSMotionUsageDescription,
         },
       ],
       ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: receivedMimeTypes } }],
     ],
     experiments: { reactCompiler: true },
   };
-  return withAsyncStorageLimit(config, { sizeMb: 200 });
+  return withAsyncStorageLimit(withLaunchIntentReset(config), { sizeMb: 200 });
 }

@@ -9,13 +9,24 @@ interface BatchOptions {
 /** Half a frame, so touches are handled between batches even when a last step overruns. */
 const batchDurationMs = 8;
 
+/**
+ * Resolves after pending touches and renders. On a phone, `setTimeout(0)` would also wait for the
+ * next frame. Node has no `requestIdleCallback`.
+ */
+function yieldToEventLoop(): Promise<unknown> {
+  return new Promise((resolve) => {
+    if (typeof requestIdleCallback === 'function') requestIdleCallback(resolve, { timeout: 1 });
+    else setTimeout(resolve, 0);
+  });
+}
+
 /** Runs `task` in short batches, yielding to the event loop before each. Rejects once aborted. */
 export async function runInBatches<Result>(
   task: Task<Result>,
   { signal, onProgress }: BatchOptions = {},
 ): Promise<Result> {
   for (;;) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     if (signal?.aborted) throw new Error('The task was aborted through options.signal');
     const batchEndMs = performance.now() + batchDurationMs;
     let step = task.next();

@@ -13,12 +13,17 @@ export function getTemporaryFile(name: string): File {
   return new File(directory, name);
 }
 
-/** Call at launch. A shared file cannot be deleted sooner: the receiving app reads it later. */
+/**
+ * Call at launch. A shared file cannot be deleted sooner: the receiving app reads it later.
+ * expo-image-picker's directory holds full-size copies if the app was stopped during a pick.
+ */
 export function clearTemporaryFiles(): void {
-  try {
-    getTemporaryDirectory().delete();
-  } catch {
-    // The directory does not exist until the first transfer.
+  for (const directory of [getTemporaryDirectory(), new Directory(Paths.cache, 'ImagePicker')]) {
+    try {
+      directory.delete();
+    } catch {
+      // The directory does not exist until its first use.
+    }
   }
 }
 

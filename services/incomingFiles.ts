@@ -33,7 +33,7 @@ async function copyToTemporaryFile(sourceUri: string): Promise<string> {
   return copy.uri;
 }
 
-/** Create one for each Android activity, since each has its own launch intent. */
+/** Create one for each Android activity. `withLaunchIntentReset` discards a repeated intent. */
 export function createIncomingFiles(): IncomingFiles {
   let isLaunchUrlHandled = false;
   return {

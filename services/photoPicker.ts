@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { PhotoPicker } from '.';
 import { downscalePhoto } from './downscalePhoto';
+import { files } from './files';
 
 // Android's system picker grants access to each chosen photo, so the app holds no permission there.
 const needsPermission = Platform.OS === 'ios';
@@ -16,10 +17,15 @@ async function pickAndDownscalePhotos(maxCount: number): Promise<string[]> {
     selectionLimit: maxCount,
     orderedSelection: true,
   });
-  const uris = [];
-  // Older Android pickers ignore the limit. One at a time, because each decodes a full-size bitmap.
-  for (const asset of assets?.slice(0, maxCount) ?? []) uris.push(await downscalePhoto(asset));
-  return uris;
+  try {
+    const uris = [];
+    // Older Android pickers ignore the limit. One at a time, because each decodes a full-size bitmap.
+    for (const asset of assets?.slice(0, maxCount) ?? []) uris.push(await downscalePhoto(asset));
+    return uris;
+  } finally {
+    // Each asset is a full-size copy in the cache, with the original's GPS tags.
+    for (const { uri } of assets ?? []) await files.remove(uri);
+  }
 }
 
 export const photoPicker: PhotoPicker = {

@@ -54,7 +54,10 @@ function TouchBlocker() {
 
   if (!point) return null;
   return (
-    <View testID="touch-blocker" style={[styles.blocker, { left: point.pageX, top: point.pageY }]} />
+    <View
+      testID="touch-blocker"
+      style={[styles.blocker, { left: point.pageX, top: point.pageY }]}
+    />
   );
 }
 

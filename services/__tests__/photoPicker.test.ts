@@ -1,6 +1,8 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { clearTemporaryFiles } from '../files';
 import { photoPicker } from '../photoPicker';
 import { describeOnPlatform } from './platforms';
 
@@ -77,6 +79,37 @@ it('reports a photo that cannot be saved', async () => {
   image.saveAsync.mockRejectedValue(new Error('No space left'));
 
   expect(await photoPicker.pickPhotos(1)).toEqual({ ok: false, reason: 'failed' });
+});
+
+describe('the picker’s full-size copies', () => {
+  let copies;
+
+  beforeEach(() => {
+    copies = ['a.heic', 'b.heic'].map((name) => new File(Paths.cache, 'ImagePicker', name));
+    for (const copy of copies) copy.create({ intermediates: true, overwrite: true });
+    const assets = copies.map(({ uri }) => ({ uri, width: 800, height: 600 }));
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
+  });
+
+  it('are deleted, including those beyond the count', async () => {
+    await photoPicker.pickPhotos(1);
+
+    expect(copies.map((copy) => copy.exists)).toEqual([false, false]);
+  });
+
+  it('are deleted when downscaling fails', async () => {
+    image.saveAsync.mockRejectedValue(new Error('No space left'));
+
+    await photoPicker.pickPhotos(2);
+
+    expect(copies.map((copy) => copy.exists)).toEqual([false, false]);
+  });
+
+  it('are deleted at launch after an interrupted pick', () => {
+    clearTemporaryFiles();
+
+    expect(copies.map((copy) => copy.exists)).toEqual([false, false]);
+  });
 });
 
 describeOnPlatform('ios', () => {

@@ -6,6 +6,9 @@ export async function createTouchscreen(page) {
   const session = await page.context().newCDPSession(page);
 
   async function dispatch(type, points) {
+    // A locator's `tap` waits for the double-tap guard by itself; a raw touch would land on it.
+    if (type === 'touchStart')
+      await page.getByTestId('touch-blocker').waitFor({ state: 'detached' });
     const touchPoints = points.map((point, id) => ({ id, ...point }));
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
@@ -29,8 +32,16 @@ export async function createTouchscreen(page) {
     await dispatch('touchEnd', []);
   }
 
+  /** The second touch does not wait for the double-tap guard. */
+  async function doubleTap(point, intervalMs = 200) {
+    await swipe([point], [point], 0);
+    await page.waitForTimeout(intervalMs);
+    await page.touchscreen.tap(point.x, point.y);
+  }
+
   return {
     dispatch,
+    doubleTap,
     slide,
     tap: (point) => swipe([point], [point], 0),
     drag: (start, end, stepCount) => swipe([start], [end], stepCount),

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 
-import { Icon, recordOpener } from '~/components/ui';
+import { Icon, recordOpener, useDoubleTapGuard } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { Photo } from './Photo';
@@ -22,6 +22,7 @@ interface PhotoGridProps {
 export function PhotoGrid({ names, onRemove, lastCell }: PhotoGridProps) {
   const { t } = useTranslation();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+  useDoubleTapGuard(names.length);
   return (
     <View className="-m-1 flex-row flex-wrap">
       {names.map((name, index) => (

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { CardTitle } from '~/components/ui';
+import { CardTitle, useDoubleTapGuard } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
 
@@ -67,6 +67,7 @@ export function CategoryList<Item extends CategorizedItem>({
   bottomPaddingPx = 0,
 }: CategoryListProps<Item>) {
   const { language } = useTranslation();
+  useDoubleTapGuard(items.length);
   const sortedItems = sortByCategoryAndName(items, language);
   return (
     <FlatList
