@@ -7,12 +7,14 @@ import { CompactPlanCard, NextTripCard, type PlanRecord } from '~/features/plan'
 import { PlanThumbnail } from '~/features/scene';
 
 import type { TabRouteProps } from '../navigation/routes';
+import { TripDiaryRow } from './TripDiaryRow';
 
 interface PlanListItemProps {
   record: PlanRecord;
   /** YYYY-MM-DD. */
   today: string;
   isNextTrip: boolean;
+  isPastTrip: boolean;
   onOpenMenu: (planId: string) => void;
 }
 
@@ -21,11 +23,13 @@ export const PlanListItem = memo(function PlanListItem({
   record: { plan, items },
   today,
   isNextTrip,
+  isPastTrip,
   onOpenMenu,
 }: PlanListItemProps) {
   const navigation = useNavigation<TabRouteProps<'Plans'>['navigation']>();
   const checklistProgress = useChecklistProgress(plan.id);
   const PlanCard = isNextTrip ? NextTripCard : CompactPlanCard;
+  const openEntry = (entryId: string) => navigation.navigate('DiaryEntry', { entryId });
   return (
     <PlanCard
       plan={plan}
@@ -35,10 +39,15 @@ export const PlanListItem = memo(function PlanListItem({
       }
       checklistProgress={checklistProgress}
       footer={
-        <ReturnVisitRow
-          trip={plan}
-          onOpenEntry={(entryId) => navigation.navigate('DiaryEntry', { entryId })}
-        />
+        isPastTrip ? (
+          <TripDiaryRow
+            plan={plan}
+            onOpenEntry={openEntry}
+            onCreateEntry={() => navigation.navigate('DiaryForm', { planId: plan.id })}
+          />
+        ) : (
+          <ReturnVisitRow trip={plan} onOpenEntry={openEntry} />
+        )
       }
       onOpen={() => navigation.navigate('Editor', { planId: plan.id })}
       onOpenMenu={() => onOpenMenu(plan.id)}

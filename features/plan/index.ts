@@ -37,10 +37,8 @@ export {
 } from './util/placementWarnings';
 export { CompactPlanCard } from './components/CompactPlanCard';
 export { NextTripCard } from './components/NextTripCard';
-export { PlanFilterBar } from './components/PlanFilterBar';
-export { PlanFilterEmptyState } from './components/PlanFilterEmptyState';
 export { PlanForm } from './components/PlanForm';
 export { useCopyPlan, useCreatePlan, useUpdatePlan } from './store/usePlanActions';
 export { getCopyName } from './util/copyName';
 export { getDefaultTripDate, type PlanDetails } from './util/planForm';
-export { isUpcomingTrip, selectPlans, type PlanFilter } from './util/planList';
+export { groupPlans } from './util/planList';

@@ -44,10 +44,16 @@ defineScenario('plans with long text', async ({ page, t, language, capture }) =>
   await menuButton.tap();
   await tap(page, t('plans.menu.edit'));
   await capture('plan-form-edit');
-  await tap(page, t('common.back'));
+});
 
-  await tap(page, t('plans.filters.archived'), 'radio');
-  await capture('plans-filter-empty');
+defineScenario('past and archived plans', async ({ page, t, capture }) => {
+  const plans = [{ tripDate: '2027-05-01', nightCount: 2 }, { status: 'archived' }].map(
+    (fields, index) =>
+      buildPlanRecord({ id: `22222222-2222-4222-8222-22222222222${index}`, ...fields }),
+  );
+  await openApp(page, { data: { plans } });
+  await tap(page, t('plans.groups.archived', { count: 1 }));
+  await capture('plans-past-and-archived');
 });
 
 defineScenario('plans without an outline', async ({ page, capture }) => {

@@ -7,6 +7,9 @@ defineScenario('settings', async ({ page, t, capture }) => {
   await openApp(page, { data: {} });
   await tap(page, t('common.tabs.settings'), 'tab');
   await capture('settings');
+  await tap(page, t('units.title'));
+  await capture('settings-units');
+  await tap(page, t('common.back'));
   await tap(page, t('settings.about.title'));
   await capture('settings-about');
   await page.getByRole('button', { name: 'Lucide' }).scrollIntoViewIfNeeded();

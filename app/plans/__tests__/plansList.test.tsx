@@ -67,24 +67,53 @@ it('duplicates an outline that is not closed yet', async () => {
   expect(copy.draftVertices).toEqual(draftVertices);
 });
 
-it('moves an archived plan from Active to Archived', async () => {
+it('hides an archived plan', async () => {
   await renderApp({ plans: [buildPlanRecord()] });
 
   await chooseMenuAction('Archive');
-  expect(screen.getByText('No active plans')).toBeOnTheScreen();
-  await press('Show archived plans');
+
+  await screen.findByText('1 archived plan');
+  expect(screen.queryByText('Midsummer')).not.toBeOnTheScreen();
+});
+
+it('lists archived plans on request', async () => {
+  await renderApp({ plans: [buildPlanRecord({ status: 'archived' })] });
+
+  await press('1 archived plan');
 
   expect(screen.getByRole('button', { name: /^Midsummer,.*Archived/ })).toBeOnTheScreen();
 });
 
-it('lists a plan under Ready once it is marked as ready', async () => {
-  await renderApp({ plans: [buildPlanRecord(), buildOtherPlan({ name: 'Coast' })] });
+it('shows that a plan is ready once it is marked as ready', async () => {
+  await renderApp({ plans: [buildPlanRecord()] });
 
   await chooseMenuAction('Mark as ready');
-  await press('Ready', 'radio');
 
-  expect(screen.getByText('Midsummer')).toBeOnTheScreen();
-  expect(screen.queryByText('Coast')).not.toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Midsummer,.*Ready/ })).toBeOnTheScreen();
+});
+
+it('shows the date range of a stay that has begun', async () => {
+  await renderApp({ plans: [buildPlanRecord({ tripDate: '2027-06-18', nightCount: 2 })] });
+
+  expect(await screen.findByRole('button', { name: /18–20 Jun, Under way/ })).toBeOnTheScreen();
+});
+
+it('opens the diary form from a past trip without an entry', async () => {
+  await renderApp({ plans: [buildPlanRecord({ tripDate: '2027-06-01' })] });
+
+  await press('How was it? Save to Diary, Midsummer');
+
+  expect(await screen.findByLabelText('Notes')).toBeOnTheScreen();
+});
+
+it('opens the diary entry of a past trip', async () => {
+  const { plan, items, draftVertices } = buildPlanRecord({ tripDate: '2027-06-01' });
+  const entry = buildDiaryEntry({ planSnapshot: { plan, items }, notes: 'Windy' });
+  await renderApp({ plans: [{ plan, items, draftVertices }], diary: [entry] });
+
+  await press('Open the diary entry, Midsummer');
+
+  expect(await screen.findByText('Windy')).toBeOnTheScreen();
 });
 
 it('keeps the plan when its deletion is cancelled', async () => {

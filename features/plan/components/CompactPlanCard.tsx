@@ -11,16 +11,15 @@ import {
   Text,
   ThumbnailRow,
 } from '~/components/ui';
-import { useTranslation } from '~/hooks/useTranslation';
-import { formatNearbyDate } from '~/lib/format';
+import { useFormatter } from '~/hooks/useFormatter';
 
 import { getChecklistLabel, type PlanCardProps } from './planCardProps';
 
 export function CompactPlanCard(props: PlanCardProps) {
   const { plan, today, thumbnail, checklistProgress, footer } = props;
-  const { t, language } = useTranslation();
-  const dateText = formatNearbyDate(plan.tripDate, today, language);
-  const statusText = t(`plans.filters.${plan.status}`);
+  const { t, formatStay } = useFormatter();
+  const dateText = formatStay(plan, today);
+  const statusText = t(`plans.statuses.${plan.status}`);
   const details = [plan.siteName, dateText].filter(Boolean);
   const checklistColor = checklistProgress ? 'primary' : 'mutedForeground';
 

@@ -8,9 +8,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { Pressable, View } from 'react-native';
 
 import { Badge, cardClasses, Icon, IconButton, IconText, ProgressBar, Text } from '~/components/ui';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { parseCalendarDate } from '~/lib/calendarDate';
-import { formatNearbyDate } from '~/lib/format';
 
 import { getChecklistLabel, type PlanCardProps } from './planCardProps';
 
@@ -48,15 +48,17 @@ function ChecklistRow(props: PlanCardProps) {
 /** The large card of the soonest upcoming trip. */
 export function NextTripCard(props: PlanCardProps) {
   const { plan, today, thumbnail, footer } = props;
-  const { t, language } = useTranslation();
+  const { t, formatStay } = useFormatter();
   const dayCount = differenceInCalendarDays(
     parseCalendarDate(plan.tripDate),
     parseCalendarDate(today),
   );
   const countdownText =
-    dayCount === 0 ? t('plans.card.today') : t('plans.card.daysUntil', { count: dayCount });
-  const dateText = formatNearbyDate(plan.tripDate, today, language);
-  const statusText = t(`plans.filters.${plan.status}`);
+    dayCount > 0
+      ? t('plans.card.daysUntil', { count: dayCount })
+      : t(dayCount === 0 ? 'plans.card.today' : 'plans.card.underWay');
+  const dateText = formatStay(plan, today);
+  const statusText = t(`plans.statuses.${plan.status}`);
 
   return (
     <View className={`${cardClasses} overflow-hidden`}>

@@ -1,34 +1,32 @@
+import { getDepartureDate } from '~/lib/stay';
 import { compareCodeUnits } from '~/lib/text';
 
-import { planStatuses, type Plan, type PlanRecord } from '../model/plan';
+import type { Plan, PlanRecord } from '../model/plan';
 
-export const planFilters = ['active', ...planStatuses] as const;
-export type PlanFilter = (typeof planFilters)[number];
+export type PlanGroup = 'upcoming' | 'past' | 'archived';
 
-function matchesFilter({ status }: Plan, filter: PlanFilter): boolean {
-  return filter === 'active' ? status !== 'archived' : status === filter;
+/** A stay is upcoming through its departure date. `today` is YYYY-MM-DD. */
+function getPlanGroup(plan: Plan, today: string): PlanGroup {
+  if (plan.status === 'archived') return 'archived';
+  return getDepartureDate(plan) >= today ? 'upcoming' : 'past';
 }
 
-/** Upcoming trips, soonest first, then past trips, latest first. `today` is YYYY-MM-DD. */
-export function selectPlans(
+/** Upcoming trips are soonest first, and the other groups latest first. */
+export function groupPlans(
   records: readonly PlanRecord[],
-  filter: PlanFilter,
   today: string,
-): PlanRecord[] {
-  const sortedRecords = records
-    .filter(({ plan }) => matchesFilter(plan, filter))
-    .sort(
-      ({ plan: first }, { plan: second }) =>
-        compareCodeUnits(first.tripDate, second.tripDate) ||
-        compareCodeUnits(first.createdAt, second.createdAt) ||
-        compareCodeUnits(first.id, second.id),
-    );
-  return [
-    ...sortedRecords.filter(({ plan }) => plan.tripDate >= today),
-    ...sortedRecords.filter(({ plan }) => plan.tripDate < today).reverse(),
-  ];
-}
-
-export function isUpcomingTrip(plan: Plan, today: string): boolean {
-  return plan.status !== 'archived' && plan.tripDate >= today;
+): Record<PlanGroup, PlanRecord[]> {
+  const sortedRecords = [...records].sort(
+    ({ plan: first }, { plan: second }) =>
+      compareCodeUnits(first.tripDate, second.tripDate) ||
+      compareCodeUnits(first.createdAt, second.createdAt) ||
+      compareCodeUnits(first.id, second.id),
+  );
+  const selectGroup = (group: PlanGroup) =>
+    sortedRecords.filter(({ plan }) => getPlanGroup(plan, today) === group);
+  return {
+    upcoming: selectGroup('upcoming'),
+    past: selectGroup('past').reverse(),
+    archived: selectGroup('archived').reverse(),
+  };
 }

@@ -1,27 +1,33 @@
 import { buildPlanRecord } from '~/test/builders';
 
-import { selectPlans } from '../planList';
+import { groupPlans } from '../planList';
 
 const today = '2027-06-19';
 
-it('orders upcoming trips soonest first, then past trips latest first', () => {
-  const dates = ['2026-01-01', '2027-09-15', '2027-06-18', today];
-  const records = dates.map((tripDate) => buildPlanRecord({ tripDate }));
+function getGroupDates(plans, group) {
+  return groupPlans(plans.map(buildPlanRecord), today)[group].map(({ plan }) => plan.tripDate);
+}
 
-  const sortedDates = selectPlans(records, 'active', today).map(({ plan }) => plan.tripDate);
+it('orders upcoming trips soonest first', () => {
+  const plans = [{ tripDate: '2027-09-15' }, { tripDate: today }];
 
-  expect(sortedDates).toEqual([today, '2027-09-15', '2027-06-18', '2026-01-01']);
+  expect(getGroupDates(plans, 'upcoming')).toEqual([today, '2027-09-15']);
 });
 
-it.each([
-  ['active', ['draft', 'ready']],
-  ['draft', ['draft']],
-  ['ready', ['ready']],
-  ['archived', ['archived']],
-])('selects for the %s filter the statuses %j', (filter, expectedStatuses) => {
-  const records = ['draft', 'ready', 'archived'].map((status) => buildPlanRecord({ status }));
+it('orders past trips latest first', () => {
+  const plans = [{ tripDate: '2026-01-01' }, { tripDate: '2027-06-18' }];
 
-  const statuses = selectPlans(records, filter, today).map(({ plan }) => plan.status);
+  expect(getGroupDates(plans, 'past')).toEqual(['2027-06-18', '2026-01-01']);
+});
 
-  expect(statuses).toEqual(expectedStatuses);
+it('counts a stay as upcoming on its departure date', () => {
+  expect(getGroupDates([{ tripDate: '2027-06-17', nightCount: 2 }], 'upcoming')).toEqual([
+    '2027-06-17',
+  ]);
+});
+
+it('puts an archived plan in no other group', () => {
+  const record = buildPlanRecord({ status: 'archived' });
+
+  expect(groupPlans([record], today)).toEqual({ upcoming: [], past: [], archived: [record] });
 });

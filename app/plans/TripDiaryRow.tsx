@@ -1,0 +1,42 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import BookPlus from 'lucide-react-native/icons/book-plus';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Pressable } from 'react-native';
+
+import { Icon, Text } from '~/components/ui';
+import { diaryRecordType } from '~/features/diary';
+import type { Plan } from '~/features/plan';
+import { useRecords } from '~/hooks/useDatabase';
+import { useTranslation } from '~/hooks/useTranslation';
+
+interface TripDiaryRowProps {
+  plan: Plan;
+  onOpenEntry: (entryId: string) => void;
+  onCreateEntry: () => void;
+}
+
+/** The last row of a past trip's card: its diary entry, or an invitation to write one. */
+export function TripDiaryRow({ plan, onOpenEntry, onCreateEntry }: TripDiaryRowProps) {
+  const { t } = useTranslation();
+  const entry = useRecords(diaryRecordType).find(
+    ({ planSnapshot, sourceImported }) =>
+      !sourceImported &&
+      planSnapshot.plan.id === plan.id &&
+      planSnapshot.plan.tripDate === plan.tripDate,
+  );
+  const text = t(entry ? 'plans.card.openDiary' : 'plans.card.writeDiary');
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${text}, ${plan.name}`}
+      onPress={entry ? () => onOpenEntry(entry.id) : onCreateEntry}
+      className="min-h-11 flex-row items-center gap-2 border-t border-border py-1.5 pl-card pr-4 active:opacity-60"
+    >
+      <Icon icon={entry ? BookOpen : BookPlus} color="primary" size={16} />
+      <Text variant="secondary" color="primary" className="flex-1 font-semibold">
+        {text}
+      </Text>
+      <Icon icon={ChevronRight} color="mutedForeground" size={18} />
+    </Pressable>
+  );
+}
