@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ConfirmProvider, OverlayHost, ToastProvider } from '~/components/ui';
+import { ConfirmProvider, DoubleTapGuard, OverlayHost, ToastProvider } from '~/components/ui';
 import { DatabaseContext } from '~/hooks/useDatabase';
 import { ServicesContext } from '~/hooks/useServices';
 import { removeOrphanedFiles } from '~/lib/storage/recordFiles';
@@ -66,7 +66,9 @@ export function App({ services }: { services: Services }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <AppContent services={services} />
+            <DoubleTapGuard>
+              <AppContent services={services} />
+            </DoubleTapGuard>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
