@@ -12,6 +12,7 @@ export {
   getWarningKey,
   groupWarningsByItem,
 } from './util/checkLayout';
+export { formatWarning } from './util/formatWarning';
 export { layoutRules } from './util/rules';
 export {
   getDownwindRotation,

@@ -6,6 +6,7 @@ import {
   type ItemPreset,
   type ItemVariant,
 } from './itemPresets';
+import { getItemTraits } from './itemTraits';
 
 const defaultGuyLineMarginM = 1;
 
@@ -22,8 +23,14 @@ export function getTemplate(type: { kind: ItemKind } | { variant: ItemVariant })
   return 'variant' in type ? getVariantTemplate(type.variant) : getKindTemplate(type.kind);
 }
 
+/** The presets of `kind`, without the site features that are stored as `custom`. */
 export function getVariantsOfKind(kind: ItemKind): ItemVariant[] {
-  return itemVariants.filter((variant) => itemPresets[variant].kind === kind);
+  const { isScenery } = getItemTraits({ kind });
+  return itemVariants.filter(
+    (variant) =>
+      itemPresets[variant].kind === kind &&
+      getItemTraits({ kind, variant }).isScenery === isScenery,
+  );
 }
 
 /** The kind's default followed by its presets. */

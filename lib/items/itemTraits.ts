@@ -29,6 +29,10 @@ export interface ItemTraits {
   isWetGround: boolean;
   /** Too large to step around when it stands before a door. */
   blocksDoor: boolean;
+  /** Its label is its content. It occupies no ground. */
+  isNote: boolean;
+  /** May be a rectangle or a circle. */
+  hasShapeChoice: boolean;
 }
 
 const defaultTraits: ItemTraits = {
@@ -47,6 +51,8 @@ const defaultTraits: ItemTraits = {
   isRoad: false,
   isWetGround: false,
   blocksDoor: false,
+  isNote: false,
+  hasShapeChoice: false,
 };
 
 const traitsByKind: Record<ItemKind, ItemTraits> = {
@@ -56,18 +62,36 @@ const traitsByKind: Record<ItemKind, ItemTraits> = {
   table: { ...defaultTraits, isFurniture: true },
   chair: { ...defaultTraits, isFurniture: true },
   car: { ...defaultTraits, isVehicle: true, blocksDoor: true },
-  zone: { ...defaultTraits, isGround: true, isLivingArea: true },
-  custom: { ...defaultTraits, isFurniture: true },
+  zone: { ...defaultTraits, isGround: true, isLivingArea: true, hasShapeChoice: true },
+  custom: { ...defaultTraits, isFurniture: true, hasShapeChoice: true },
 };
+
+const sceneryTraits: ItemTraits = { ...defaultTraits, isScenery: true };
 
 /** A variant without a row has the traits of its kind. */
 const traitsByVariant: Partial<Record<ItemVariant, ItemTraits>> = {
   tunnelTent: { ...traitsByKind.tent, solid: 'tunnel' },
   hexaTarp: { ...traitsByKind.tarp, solid: 'hexaRoof' },
-  firePit: { ...traitsByKind.custom, isFire: true },
+  firePit: { ...traitsByKind.table, isFire: true },
+  cot: traitsByKind.table,
+  cooler: traitsByKind.table,
+  building: { ...sceneryTraits, blocksDoor: true },
+  wall: { ...sceneryTraits, blocksDoor: true },
+  road: { ...sceneryTraits, isGround: true, isRoad: true },
+  deck: { ...sceneryTraits, isGround: true },
+  waterTap: sceneryTraits,
+  powerPoint: sceneryTraits,
+  wetGround: { ...sceneryTraits, isGround: true, isWetGround: true },
+  note: { ...sceneryTraits, isNote: true },
 };
 
 export function getItemTraits(item: { kind: ItemKind; variant?: string }): ItemTraits {
   const variant = getKnownVariant(item);
   return (variant && traitsByVariant[variant]) ?? traitsByKind[item.kind];
+}
+
+/** False for an item that has no height to show, edit or cast a shadow with. */
+export function hasHeight(item: { kind: ItemKind; variant?: string }): boolean {
+  const { isGround, isNote } = getItemTraits(item);
+  return !isGround && !isNote;
 }

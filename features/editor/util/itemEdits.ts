@@ -1,11 +1,14 @@
 import {
+  findFreePlacement,
+  getPreferredPosition,
+} from '~/features/layoutCheck/util/findFreePlacement';
+import {
   maxCoordinateM,
   maxItemCount,
   maxLabelLength,
   type PlacedItem,
 } from '~/features/plan/model/placedItem';
 import { createItem } from '~/features/plan/util/createItem';
-import { findFreePosition } from '~/features/plan/util/freeGround';
 import { sortByZ } from '~/features/scene/util/stacking';
 import { roundDegrees } from '~/lib/geometry/angle';
 import { doBoundsOverlap, expandBounds, type Bounds } from '~/lib/geometry/bounds';
@@ -45,12 +48,12 @@ export function normalizeItem(item: PlacedItem): PlacedItem {
   return normalizedItem;
 }
 
-/** Adds `item` above all others, on free ground within `viewBounds`, and selects it. */
+/** Adds `item` above all others, at the free position nearest to its own, and selects it. */
 function placeItem(state: EditorState, item: PlacedItem, viewBounds: Bounds): EditorState {
   const { outline, items } = state.document;
   if (items.length >= maxItemCount) return { ...state, rejection: { reason: 'tooManyItems' } };
-  const position = findFreePosition({ item, outline, items, viewBounds });
-  const placedItems = restackItems([...sortByZ(items), { ...item, ...position }]);
+  const placedItem = findFreePlacement(item, { ...state.details, outline }, items, viewBounds);
+  const placedItems = restackItems([...sortByZ(items), placedItem]);
   return revealSelection({
     ...commitChanges(state, { items: placedItems }),
     selectedItemId: item.id,
@@ -64,7 +67,9 @@ function restackItems(items: readonly PlacedItem[]): PlacedItem[] {
 
 export function addItem(state: EditorState, template: ItemTemplate, id: string): EditorState {
   const item = createItem(template, { id, planId: state.details.id, x: 0, y: 0, z: 0 });
-  return placeItem(state, normalizeItem(item), getPlanAreaBounds(state));
+  const viewBounds = getPlanAreaBounds(state);
+  const position = getPreferredPosition(item, state.document.outline, viewBounds);
+  return placeItem(state, normalizeItem({ ...item, ...position }), viewBounds);
 }
 
 export function duplicateItem(state: EditorState, itemId: string, id: string): EditorState {

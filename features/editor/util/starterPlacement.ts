@@ -1,14 +1,14 @@
+import { findFreePlacement } from '~/features/layoutCheck/util/findFreePlacement';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { createItem } from '~/features/plan/util/createItem';
-import { findFreePosition } from '~/features/plan/util/freeGround';
-import { isOutsideSite, type ItemFootprint } from '~/features/plan/util/placementWarnings';
+import { isOutsideSite } from '~/features/plan/util/placementWarnings';
 import { roundDegrees } from '~/lib/geometry/angle';
 import { getBounds, getBoundsCenter } from '~/lib/geometry/bounds';
 import { getFootprintPolygon, toPlanPoint } from '~/lib/geometry/footprint';
 import { subtractPoints, type Point } from '~/lib/geometry/point';
 import { getRectangleVertices } from '~/lib/geometry/polygon';
 import type { Translate } from '~/lib/i18n/translator';
-import { getTemplate } from '~/lib/items/itemTemplates';
+import { getKindTemplate, getTemplate } from '~/lib/items/itemTemplates';
 import { roundTo } from '~/lib/math';
 
 import type { Layout } from '../model/editorAction';
@@ -56,13 +56,12 @@ export function fitLayoutToOutline(layout: Layout, outline: Point[]): Layout | n
   const bounds = getBounds(items.flatMap(getFootprintPolygon));
   const size = { width: bounds.maxX - bounds.minX, length: bounds.maxY - bounds.minY };
   const viewBounds = getBounds(outline);
+  const site = { outline, northBearing: 0 };
+  const placement = { id: '', planId: '', z: 0, ...getBoundsCenter(viewBounds) };
+  const area = createItem({ ...getKindTemplate('zone'), ...size }, placement);
 
   for (const rotation of candidateRotationsDeg) {
-    const item = { kind: 'zone', shape: 'rect', ...size, rotation } as const;
-    const block: ItemFootprint = {
-      ...item,
-      ...findFreePosition({ item, outline, items: [], viewBounds }),
-    };
+    const block = findFreePlacement({ ...area, rotation }, site, [], viewBounds);
     if (isOutsideSite(outline, block)) continue;
     const movedItems = items.map((original) => {
       const { x, y } = toPlanPoint(subtractPoints(original, getBoundsCenter(bounds)), block);

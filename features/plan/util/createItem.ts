@@ -1,5 +1,6 @@
 import type { Point } from '~/lib/geometry/point';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
+import { hasHeight } from '~/lib/items/itemTraits';
 
 import type { PlacedItem } from '../model/placedItem';
 
@@ -16,7 +17,7 @@ export function createItem(
     length,
     heightM,
     rotation: 0,
-    castsShadow: kind !== 'zone',
+    castsShadow: hasHeight({ kind, variant }),
     ...(variant && { variant }),
     ...(gearId && { gearId }),
   };

@@ -1,7 +1,8 @@
+import { toRadians } from '~/lib/geometry/angle';
 import {
   addPoints,
-  getCrossProduct,
   getDistance,
+  getDotProduct,
   scalePoint,
   subtractPoints,
   type Point,
@@ -18,6 +19,10 @@ export type OutlineEditError = OutlineError | 'outOfRange';
 export type OutlineEditResult =
   { ok: true; vertices: Point[] } | { ok: false; reason: OutlineEditError };
 
+const minParallelCosine = Math.cos(toRadians(1));
+/** Consecutive edges that turn by less than 30° form one side. */
+const minSameSideCosine = Math.cos(toRadians(30));
+
 function isInRange({ x, y }: Point): boolean {
   return Math.abs(x) <= maxCoordinateM && Math.abs(y) <= maxCoordinateM;
 }
@@ -30,8 +35,12 @@ function validateVertices(points: readonly Point[], isClosed: boolean): OutlineE
   return reason ? { ok: false, reason } : { ok: true, vertices };
 }
 
-function getUnitVector({ start, end }: Segment): Point {
-  return scalePoint(subtractPoints(end, start), 1 / getDistance(start, end));
+function getLength({ start, end }: Segment): number {
+  return getDistance(start, end);
+}
+
+function getUnitVector(edge: Segment): Point {
+  return scalePoint(subtractPoints(edge.end, edge.start), 1 / getLength(edge));
 }
 
 export function appendVertex(draftVertices: readonly Point[], point: Point): OutlineEditResult {
@@ -79,8 +88,35 @@ export function deleteVertex(
 }
 
 /**
+ * The share of the offset of a resized edge's end that each vertex takes, starting at that end.
+ * `laterEdges` are the closed outline's other edges, in order.
+ */
+function getOffsetShares(
+  laterEdges: readonly Segment[],
+  direction: Point,
+  changeM: number,
+): number[] {
+  // An opposite edge changes by the same length, so the outline keeps every angle.
+  const oppositeIndex = laterEdges.findIndex(
+    (edge) =>
+      getDotProduct(direction, getUnitVector(edge)) < -minParallelCosine &&
+      getLength(edge) + changeM > toleranceM,
+  );
+  if (oppositeIndex !== -1) return laterEdges.slice(0, oppositeIndex + 1).map(() => 1);
+
+  // Otherwise the next side pivots on its far corner, with the vertices that lie along it.
+  const sideDirection = laterEdges[0] ? getUnitVector(laterEdges[0]) : direction;
+  const cornerIndex = laterEdges.findIndex(
+    (edge) => getDotProduct(sideDirection, getUnitVector(edge)) < minSameSideCosine,
+  );
+  const lengthsM = laterEdges.slice(0, Math.max(1, cornerIndex)).map(getLength);
+  const sumFrom = (index: number) => lengthsM.slice(index).reduce((sum, next) => sum + next, 0);
+  return lengthsM.map((_, index) => sumFrom(index) / sumFrom(0));
+}
+
+/**
  * Moves the edge's end along the edge. In a draft, the later vertices move with it. In a closed
- * outline, so does the next vertex when that keeps every angle, so a rectangle stays a rectangle.
+ * outline, so does the whole next side, so a rectangle stays a rectangle.
  */
 export function setEdgeLength(
   vertices: readonly Point[],
@@ -93,20 +129,17 @@ export function setEdgeLength(
   if (!edge || !(lengthM > 0)) return { ok: false, reason: 'outOfRange' };
 
   const direction = getUnitVector(edge);
-  const offset = scalePoint(direction, lengthM - getDistance(edge.start, edge.end));
-  const oppositeEdge = edges[(edgeIndex + 2) % edges.length] ?? edge;
-  const isOppositeParallel =
-    Math.abs(getCrossProduct(direction, getUnitVector(oppositeEdge))) < toleranceM;
-
-  function shouldMove(vertex: Point, index: number): boolean {
-    if (!isClosed) return index > edgeIndex;
-    return vertex === edge?.end || (isOppositeParallel && vertex === oppositeEdge.start);
-  }
+  const changeM = lengthM - getLength(edge);
+  const laterEdges = [...edges.slice(edgeIndex + 1), ...edges.slice(0, edgeIndex)];
+  const shares = isClosed
+    ? getOffsetShares(laterEdges, direction, changeM)
+    : vertices.slice(edgeIndex + 1).map(() => 1);
 
   return validateVertices(
-    vertices.map((vertex, index) =>
-      shouldMove(vertex, index) ? addPoints(vertex, offset) : vertex,
-    ),
+    vertices.map((vertex, index) => {
+      const share = shares[(index - edgeIndex - 1 + vertices.length) % vertices.length] ?? 0;
+      return addPoints(vertex, scalePoint(direction, changeM * share));
+    }),
     isClosed,
   );
 }

@@ -22,13 +22,18 @@ export function getOccupiedFootprint(item: ItemFootprint): Footprint {
   return { ...item, shape: 'circle', width: trunkDiameterM, length: trunkDiameterM };
 }
 
-function canShareGround(first: ItemTraits, second: ItemTraits): boolean {
+function canBeUnder(lower: ItemTraits, upper: ItemTraits): boolean {
   return (
-    first.isGround ||
-    second.isGround ||
-    (first.isRoof && second.isFurniture) ||
-    (second.isRoof && first.isFurniture)
+    lower.isGround ||
+    upper.isNote ||
+    (lower.isFurniture && upper.isRoof) ||
+    // Site features join each other, as two walls do, and a tree may grow on a bank.
+    (lower.isScenery && upper.isScenery && !lower.hasTrunk)
   );
+}
+
+function canShareGround(first: ItemTraits, second: ItemTraits): boolean {
+  return canBeUnder(first, second) || canBeUnder(second, first);
 }
 
 /** False for scenery, and for every item while `outline` is empty. */

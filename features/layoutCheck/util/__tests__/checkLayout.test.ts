@@ -141,6 +141,37 @@ describe('a fire pit', () => {
   });
 });
 
+describe('a site feature', () => {
+  it.each([
+    ['deck', []],
+    ['note', []],
+    ['road', ['onRoad']],
+    ['wetGround', ['onWetGround']],
+    ['building', ['overlap']],
+    ['waterTap', ['overlap']],
+  ])('such as a %s gives a tent on it the warnings %j', (variant, expected) => {
+    expect(getTypes([buildItem(getVariantTemplate(variant)), buildItem()])).toEqual(expected);
+  });
+
+  it('lets a car stand on a road', () => {
+    expect(getTypes([buildItem(getVariantTemplate('road')), buildItem({ kind: 'car' })])).toEqual(
+      [],
+    );
+  });
+
+  it('may lie outside the outline', () => {
+    const building = buildItem({ ...getVariantTemplate('building'), x: -9 });
+
+    expect(getTypes([building], { outline: buildRectangle(10, 8) })).toEqual([]);
+  });
+
+  it('may cross another one', () => {
+    const walls = [0, 90].map((rotation) => buildItem({ ...getVariantTemplate('wall'), rotation }));
+
+    expect(getTypes(walls)).toEqual([]);
+  });
+});
+
 it('warns a tent of a strong peak wind', () => {
   expect(getTypes([buildItem()], {}, { peak: { windSpeedMs: 8 } })).toEqual(['strongWind']);
 });

@@ -20,6 +20,10 @@ import {
 const rectangle = buildRectangle(10, 8);
 const triangle = rectangle.slice(0, 3);
 
+function buildOutline(...coordinates) {
+  return coordinates.map(([x, y]) => ({ x, y }));
+}
+
 function buildRegularPolygon(vertexCount) {
   return Array.from({ length: vertexCount }, (_, index) =>
     scalePoint(getDirection((360 * index) / vertexCount), 20),
@@ -97,6 +101,30 @@ describe('deleteVertex', () => {
 describe('setEdgeLength', () => {
   it('keeps a rectangle rectangular', () => {
     expect(setEdgeLength(rectangle, 0, 12.5).vertices).toEqual(buildRectangle(12.5, 8));
+  });
+
+  it('moves a corner on the top edge with that edge when the left side is typed', () => {
+    const outline = buildOutline([0, 0], [4, 0], [10, 0], [10, 8], [0, 8]);
+
+    expect(setEdgeLength(outline, 4, 12).vertices).toEqual(
+      buildOutline([0, -4], [4, -4], [10, -4], [10, 8], [0, 8]),
+    );
+  });
+
+  it('keeps the right angles of an L shape', () => {
+    const outline = buildOutline([0, 0], [10, 0], [10, 4], [6, 4], [6, 8], [0, 8]);
+
+    expect(setEdgeLength(outline, 0, 5).vertices).toEqual(
+      buildOutline([0, 0], [5, 0], [5, 4], [1, 4], [1, 8], [0, 8]),
+    );
+  });
+
+  it('keeps the next side straight when no edge is parallel', () => {
+    const outline = buildOutline([0, 0], [5, 0], [10, 0], [13, 8], [0, 8]);
+
+    expect(setEdgeLength(outline, 4, 12).vertices).toEqual(
+      buildOutline([0, -4], [5, -2], [10, 0], [13, 8], [0, 8]),
+    );
   });
 
   it('keeps the lengths of the later edges of a draft', () => {

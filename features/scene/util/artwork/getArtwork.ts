@@ -3,6 +3,7 @@ import { getKnownVariant, itemPresets, type ItemVariant } from '~/lib/items/item
 
 import type { Artwork } from './artwork';
 import * as furniture from './furniture';
+import * as siteFeatures from './siteFeatures';
 import * as tarps from './tarps';
 import * as tents from './tents';
 import * as terrain from './terrain';
@@ -32,6 +33,7 @@ const artworkByVariant: Record<ItemVariant, Artwork> = {
   hexaTarp: tarps.hexaTarp,
   groupTarp: tarps.groupTarp,
   canopy: tarps.canopy,
+  awning: tarps.awning,
   kitchenStand: furniture.kitchenStand,
   cot: furniture.cot,
   cooler: furniture.cooler,
@@ -39,6 +41,15 @@ const artworkByVariant: Record<ItemVariant, Artwork> = {
   smallCar: vehicles.smallCar,
   suv: vehicles.suv,
   van: vehicles.van,
+  rooftopTentCar: vehicles.rooftopTentCar,
+  building: siteFeatures.building,
+  wall: siteFeatures.wall,
+  road: siteFeatures.road,
+  deck: siteFeatures.deck,
+  waterTap: siteFeatures.waterTap,
+  powerPoint: siteFeatures.powerPoint,
+  wetGround: siteFeatures.wetGround,
+  note: siteFeatures.note,
 };
 
 /** An unknown variant, or a preset changed to the other shape, is drawn as its kind. */

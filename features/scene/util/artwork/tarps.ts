@@ -75,6 +75,17 @@ export const canopy = createTarp(
   materials.whiteTarp,
 );
 
+/** The heavy back edge is the case that mounts on a vehicle. */
+export const awning = createTarp(
+  {
+    sheet: 'M-50 -50L50 -50L50 50Q37 44 25 50Q12 44 0 50Q-12 44 -25 50Q-37 44 -50 50Z',
+    darkPanels: 'M-50 -50L-25 -50L-25 50Q-37 44 -50 50ZM0 -50L25 -50L25 50Q12 44 0 50Z',
+    seams: 'M-25 -50L-25 50M0 -50L0 50M25 -50L25 50',
+    lowEdge: 'M-50 -50L50 -50',
+  },
+  materials.oliveNylon,
+);
+
 const roundTarpTips = createRegularPolygon(8);
 
 export const roundTarp = createTarp({

@@ -52,6 +52,24 @@ export const van = createVehicle(materials.whitePaint, 0.22, {
   trim: 'M-26 -42L-26 1M-9 -42L-9 1M9 -42L9 1M26 -42L26 1',
 });
 
+export const rooftopTentCar: Artwork = {
+  palette: materials.greyPaint,
+  body: squareBody,
+  cornerRadius: 0.28,
+  parts: [
+    { fill: 'main', stroke: 'dark', lineWeight: 0.7 },
+    { path: 'M-34 12L34 12L41 24Q0 31 -41 24Z', fill: glassColor },
+    { path: getBoxPath(-42, -43, 42, 10), fill: materials.khakiNylon.main },
+    {
+      path: 'M-42 -43L0 -33L0 0L-42 10ZM-42 -43L42 -43M42 -43L0 -33M42 -43L42 10M42 10L0 0M42 10L-42 10',
+      fill: materials.khakiNylon.light,
+      stroke: materials.khakiNylon.dark,
+      lineWeight: 0.8,
+    },
+    { path: headlightsPath, fill: '#FFF3C4' },
+  ],
+};
+
 export const roundCar: Artwork = {
   palette: materials.whitePaint,
   body: roundBody,
