@@ -11,7 +11,8 @@ const featureLayers = [
   ['sun', 'weather', 'checklist'],
   ['scene', 'suggestion'],
   ['editor', 'diary', 'shareImage', 'tutorial'],
-  ['sunTool', 'weatherTool', 'suggestionTool', 'planFile', 'backup'],
+  ['sunTool', 'weatherTool', 'planFile', 'backup'],
+  ['suggestionTool'],
 ];
 
 const testFiles = ['test/**', '**/__tests__/**'];

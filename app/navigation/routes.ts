@@ -14,7 +14,8 @@ export type StackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   /** Without `planId`, the form creates a plan. */
   PlanForm: { planId: string } | undefined;
-  Editor: { planId: string };
+  /** `sheetId` names a tool's sheet to open at first. */
+  Editor: { planId: string; sheetId?: string };
   Checklist: { planId: string };
   /** Without `gearId`, the form creates a gear item. */
   GearForm: { gearId: string } | undefined;

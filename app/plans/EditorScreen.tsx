@@ -1,11 +1,16 @@
 import { useState } from 'react';
 
-import { Editor } from '~/features/editor';
+import { Editor, type EditorTool } from '~/features/editor';
 import { planRecordType } from '~/features/plan';
+import { suggestionTool } from '~/features/suggestionTool';
+import { sunTool } from '~/features/sunTool';
+import { weatherTool } from '~/features/weatherTool';
 import { useCollection } from '~/hooks/useDatabase';
 
 import type { StackRouteProps } from '../navigation/routes';
 import { PlanMenu } from './PlanMenu';
+
+const tools: EditorTool[] = [sunTool, weatherTool, suggestionTool];
 
 function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
   const { planId } = route.params;
@@ -19,6 +24,8 @@ function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
     <>
       <Editor
         initialRecord={initialRecord}
+        initialSheetId={route.params.sheetId}
+        tools={tools}
         navigation={{
           openPlanForm: () => navigation.navigate('PlanForm', { planId }),
           openGearForm: () => navigation.navigate('GearForm'),

@@ -1,1 +1,19 @@
 export { Editor } from './components/Editor';
+export { LocationPrompt, SheetPrompt } from './components/frame/SheetPrompt';
+export { SheetScrollView } from './components/frame/SheetScrollView';
+export type { EditorTool } from './components/tools';
+export {
+  useCanvasTap,
+  useEditor,
+  useEditorActions,
+  useEditorPlan,
+  useItems,
+  useNonDraggedItems,
+  useZoom,
+} from './hooks/useEditor';
+export { useEditorNavigation } from './hooks/useEditorNavigation';
+export { useMarkerObstacles } from './hooks/useMarkerObstacles';
+export { ToolOutputProvider, useToolOutput, type ToolOutput } from './hooks/useToolOutput';
+export type { EditorState } from './model/editorState';
+export { getActiveSheet, getDraftItem, getSelectedItem, isOutlineClosed } from './util/selectors';
+export { getPlanArea } from './util/viewportEdits';

@@ -9,27 +9,27 @@ import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useEditor } from '../hooks/useEditor';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { Canvas } from './canvas/Canvas';
-import { CanvasMarkers } from './canvas/CanvasMarkers';
 import { EdgeLengthDialog } from './canvas/EdgeLengthDialog';
+import { VertexLoupe } from './canvas/VertexLoupe';
 import { EditorProvider, type EditorProviderProps } from './EditorProvider';
 import { CanvasControls } from './frame/CanvasControls';
 import { DockedSheet } from './frame/DockedSheet';
 import { EditorToolbar } from './frame/EditorToolbar';
 import { HeaderActions } from './frame/HeaderActions';
 import { RejectionNotice } from './frame/RejectionNotice';
-import { WesternSunProvider } from './panels/WesternSunProvider';
-import { SuggestionProvider } from './suggestion/SuggestionProvider';
-import { ShadeMapProvider } from './sun/ShadeMapProvider';
-import { WindMarkerProvider } from './weather/WindMarkerProvider';
+import { ToolProviders, ToolSlot, useOpenToolSheet } from './tools';
 
 function CanvasArea() {
   const { size: canvasSize, onLayout } = useLayoutSize();
+  const TouchLayer = useOpenToolSheet()?.TouchLayer;
   return (
     <View testID="canvas-area" onLayout={onLayout} className="flex-1 overflow-hidden bg-ground">
-      <WindMarkerProvider>
-        <Canvas />
-        <CanvasMarkers />
-      </WindMarkerProvider>
+      <Canvas />
+      <View className="pointer-events-none absolute inset-0">
+        <ToolSlot name="FixedLayer" />
+        <VertexLoupe />
+      </View>
+      {TouchLayer && <TouchLayer />}
       <CanvasControls />
       <DockedSheet canvasSize={canvasSize} />
       <RejectionNotice />
@@ -52,13 +52,9 @@ function EditorLayout() {
       subtitleSuffix={hasSiteName ? dateText : undefined}
       actions={<HeaderActions />}
     >
-      <ShadeMapProvider>
-        <SuggestionProvider>
-          <WesternSunProvider>
-            <CanvasArea />
-          </WesternSunProvider>
-        </SuggestionProvider>
-      </ShadeMapProvider>
+      <ToolProviders>
+        <CanvasArea />
+      </ToolProviders>
       <EditorToolbar />
       <EdgeLengthDialog />
     </StackScreen>

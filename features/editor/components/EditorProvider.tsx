@@ -13,6 +13,7 @@ import { createAutosave } from '../store/autosave';
 import { createEditorStore } from '../store/editorStore';
 import { playHaptics } from '../store/playHaptics';
 import { createEditorState } from '../util/recordSync';
+import { EditorToolsContext, type EditorTool } from './tools';
 
 /** The share of the window above the sheet, assumed until the first layout measures it. */
 const estimatedVisibleFraction = 0.55;
@@ -20,17 +21,27 @@ const estimatedVisibleFraction = 0.55;
 export interface EditorProviderProps {
   /** Read once. Later changes to the record reach the store through the autosave. */
   initialRecord: PlanRecord;
+  /** The id of a tool's sheet to open at first. */
+  initialSheetId?: string;
+  tools: readonly EditorTool[];
   navigation: EditorNavigation;
   children: ReactNode;
 }
 
-export function EditorProvider({ initialRecord, navigation, children }: EditorProviderProps) {
+export function EditorProvider({
+  initialRecord,
+  initialSheetId,
+  tools,
+  navigation,
+  children,
+}: EditorProviderProps) {
   const { generateId, getNow, haptics } = useServices();
   const database = useDatabase();
   const { width, height } = useWindowDimensions();
   const [{ store, autosave }] = useState(() => {
     const visibleSize = { width, height: height * estimatedVisibleFraction };
     const store = createEditorStore(createEditorState(initialRecord, visibleSize), generateId);
+    if (initialSheetId) store.actions.openSheet(initialSheetId);
     return { store, autosave: createAutosave(store, database, getNow) };
   });
 
@@ -67,7 +78,9 @@ export function EditorProvider({ initialRecord, navigation, children }: EditorPr
 
   return (
     <EditorStoreContext value={store}>
-      <EditorNavigationContext value={savingNavigation}>{children}</EditorNavigationContext>
+      <EditorNavigationContext value={savingNavigation}>
+        <EditorToolsContext value={tools}>{children}</EditorToolsContext>
+      </EditorNavigationContext>
     </EditorStoreContext>
   );
 }

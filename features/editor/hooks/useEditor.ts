@@ -1,13 +1,15 @@
-import { createContext, useMemo } from 'react';
+import { createContext, useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { PlacedItem, Plan } from '~/features/plan';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
+import type { Point } from '~/lib/geometry/point';
 
 import type { EditorState } from '../model/editorState';
 import type { EditorActions, EditorStore } from '../store/editorStore';
-import { getActiveItem, getDraggedItemId } from '../util/selectors';
+import { getActiveItem, getDraggedItemId, getDrawnItems } from '../util/selectors';
+import { useToolOutput } from './useToolOutput';
 
 export const EditorStoreContext = createContext<EditorStore | null>(null);
 
@@ -16,21 +18,9 @@ export function useEditorStore(): EditorStore {
   return useRequiredContext(EditorStoreContext, 'EditorStoreContext');
 }
 
-/**
- * Re-renders when the selected value changes. An array or object is compared one level deep.
- * It sees a drag or Play start and end, but neither the frames between nor the sun slider's steps:
- * those need `useEditorFrame`.
- */
+/** Re-renders when the selected value changes. An array or object is compared one level deep. */
 export function useEditor<Selected>(select: (state: EditorState) => Selected): Selected {
-  return useStore(useEditorStore().settledStore, useShallow(select));
-}
-
-/**
- * For a drag's draft and the sun's time. `select` runs on every frame and its result is compared by
- * identity, so wrap one that creates an array in `useShallow`.
- */
-export function useEditorFrame<Selected>(select: (state: EditorState) => Selected): Selected {
-  return useStore(useEditorStore(), select);
+  return useStore(useEditorStore(), useShallow(select));
 }
 
 export function useEditorActions(): EditorActions {
@@ -39,10 +29,12 @@ export function useEditorActions(): EditorActions {
 
 /** The plan as edited so far, but without `sunOffsetMinutes`, so a slider step does not change it. */
 export function useEditorPlan(): Plan {
-  return useEditor(({ details, document, wind }) => ({
+  const { wind } = useToolOutput();
+  return useEditor(({ details, document }) => ({
     ...details,
     outline: document.outline,
-    wind,
+    wind: wind ?? details.wind,
+    sunOffsetMinutes: undefined,
   }));
 }
 
@@ -51,9 +43,9 @@ export function useItems(): PlacedItem[] {
   return useEditor((state) => state.document.items);
 }
 
-/** The items that a drag leaves where they are. */
-export function useRestingItems(): PlacedItem[] {
-  const items = useItems();
+/** The items that the canvas draws, previewed ones included, except those being dragged. */
+export function useNonDraggedItems(): PlacedItem[] {
+  const items = useEditor(getDrawnItems);
   const draggedItemId = useEditor(getDraggedItemId);
   return useMemo(
     () => (draggedItemId ? items.filter(({ id }) => id !== draggedItemId) : items),
@@ -66,7 +58,7 @@ export function useRestingItems(): PlacedItem[] {
  * translated without being rendered again.
  */
 export function useCenteredActiveItem(): PlacedItem | undefined {
-  const item = useEditorFrame((state) =>
+  const item = useEditor((state) =>
     state.gesture.kind === 'movingItem' ? state.gesture.item : getActiveItem(state),
   );
   return useMemo(() => item && { ...item, x: 0, y: 0 }, [item]);
@@ -74,4 +66,17 @@ export function useCenteredActiveItem(): PlacedItem | undefined {
 
 export function useZoom(): number {
   return useEditor((state) => state.viewport.zoom);
+}
+
+/** Calls `onTap`, with a point in plan metres, for each canvas tap while an overlay sheet is open. */
+export function useCanvasTap(onTap: (point: Point) => void): void {
+  const store = useEditorStore();
+  const handleTap = useEffectEvent(onTap);
+  useEffect(
+    () =>
+      store.subscribe(({ tappedPoint }, previousState) => {
+        if (tappedPoint && tappedPoint !== previousState.tappedPoint) handleTap(tappedPoint);
+      }),
+    [store],
+  );
 }

@@ -1,10 +1,16 @@
-import type { PlanRecord, PlanWind } from '~/features/plan/model/plan';
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import type { PlanRecord } from '~/features/plan/model/plan';
 import type { Size, Viewport } from '~/features/scene/util/viewport';
-import type { DayPeriod } from '~/features/sun/util/sunSamples';
 import type { Point } from '~/lib/geometry/point';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
-import type { EditorDocument, EditorMode, ItemChanges, OverlaySheet } from './editorState';
+import type {
+  EditorDocument,
+  EditorMode,
+  ItemChanges,
+  PlanDetails,
+  RecordExtras,
+} from './editorState';
 
 export type ItemUpdate = { id: string } & ItemChanges;
 
@@ -33,21 +39,19 @@ export type EditorAction =
   | { type: 'releasePointer' }
   | { type: 'cancelGesture' }
   // Saved with the plan, but not in the history.
-  | { type: 'setWind'; wind: PlanWind | undefined }
-  | { type: 'setSunOffset'; sunOffsetMinutes: number }
+  | { type: 'updateRecord'; details?: Partial<PlanDetails>; extras?: Partial<RecordExtras> }
   // Changes that other screens make while the editor is mounted.
   | { type: 'syncRecord'; record: PlanRecord; previousRecord: PlanRecord }
   | { type: 'unlinkDeletedGear'; existingGearIds: ReadonlySet<string> }
   // Not saved.
   | { type: 'setMode'; mode: EditorMode }
-  | { type: 'setOverlaySheet'; sheet: OverlaySheet | null }
+  | { type: 'setOverlaySheet'; sheet: string | null }
+  | { type: 'setPreviewItems'; items: PlacedItem[] | null }
   | { type: 'selectItem'; itemId: string | null }
   | { type: 'selectVertex'; vertexIndex: number }
   | { type: 'setRotationSnapped'; isSnapped: boolean }
-  | { type: 'setDayPeriod'; dayPeriod: DayPeriod }
-  | { type: 'setSweepTime'; sweepTimeMs: number | null }
   | { type: 'closeEdgeLengthDialog' }
   | { type: 'dismissRejection' }
   | { type: 'setViewport'; viewport: Viewport }
-  | { type: 'setVisibleSize'; size: Size }
+  | { type: 'setVisibleSize'; size: Size; hasMarkerBand?: boolean }
   | { type: 'fitViewport' };

@@ -1,8 +1,7 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import type { Plan, PlanWind } from '~/features/plan/model/plan';
+import type { Plan, PlanRecord } from '~/features/plan/model/plan';
 import type { OutlineEditError } from '~/features/plan/util/outlineEdits';
 import type { ScreenRect, Viewport } from '~/features/scene/util/viewport';
-import type { DayPeriod } from '~/features/sun/util/sunSamples';
 import type { Point } from '~/lib/geometry/point';
 
 import type { Gesture } from './gesture';
@@ -14,16 +13,13 @@ export interface EditorDocument {
   items: PlacedItem[];
 }
 
-/** The plan's fields that the editor only reads. */
-export type ReadOnlyPlanFields = Omit<Plan, 'outline' | 'wind' | 'sunOffsetMinutes'>;
+/** The plan's fields that are saved without an undo step. */
+export type PlanDetails = Omit<Plan, 'outline'>;
+
+/** The record's fields beside the plan and the document, also saved without an undo step. */
+export type RecordExtras = Omit<PlanRecord, 'plan' | keyof EditorDocument>;
 
 export type EditorMode = 'outline' | 'place' | 'select';
-
-/** A sheet that replaces the mode's own sheet until it is closed. */
-export type OverlaySheet =
-  'sun' | 'shadeMap' | 'suggestion' | 'weather' | 'checkLayout' | 'vertexList';
-
-export type Sheet = EditorMode | OverlaySheet;
 
 /** Why the latest edit was refused. Each refusal is a new object. */
 export interface Rejection {
@@ -33,9 +29,8 @@ export interface Rejection {
 export type ItemChanges = Partial<Omit<PlacedItem, 'id' | 'planId' | 'z'>>;
 
 export interface EditorState {
-  details: ReadOnlyPlanFields;
-  wind: PlanWind | undefined;
-  sunOffsetMinutes: number | undefined;
+  details: PlanDetails;
+  extras: RecordExtras;
 
   document: EditorDocument;
   /** Oldest first. */
@@ -46,7 +41,10 @@ export interface EditorState {
   rejection: Rejection | null;
 
   mode: EditorMode;
-  overlaySheet: OverlaySheet | null;
+  /** The id of the sheet that replaces the mode's own: 'checkLayout', 'vertexList' or a tool's. */
+  overlaySheet: string | null;
+  /** Drawn instead of `document.items`, and not editable, until the overlay sheet changes. */
+  previewItems: PlacedItem[] | null;
   selectedItemId: string | null;
   selectedVertexIndex: number | null;
   /** The edge whose length dialog is open. */
@@ -54,15 +52,13 @@ export interface EditorState {
   /** The latest tap, in plan metres, since the overlay sheet opened. */
   tappedPoint: Point | null;
   isRotationSnapped: boolean;
-  /** The period that the shade map and the best-spot search describe. */
-  dayPeriod: DayPeriod;
-  /** While Play runs, the drawn sun's time in epoch milliseconds, which lies between slider steps. */
-  sweepTimeMs: number | null;
 
   /** Changes when a pan or pinch ends, never during one. */
   viewport: Viewport;
   /** The part of the canvas above the sheet. */
   visibleArea: ScreenRect;
+  /** True when the open sheet needs a margin around the plan for a marker. */
+  hasMarkerBand: boolean;
   /** While true, the plan refits when `visibleArea` changes. A pan, pinch or vertex edit ends it. */
   isFitted: boolean;
   /** True when `visibleArea` was set during a touch, whose release then refits the plan. */

@@ -2,7 +2,7 @@ import { gearRecordType } from '~/features/gear';
 import { planRecordType, type PlanRecord } from '~/features/plan';
 import type { Database } from '~/lib/storage/database';
 
-import { applyEdits, hasUnsavedEdits } from '../util/recordSync';
+import { hasUnsavedEdits, toRecord } from '../util/recordSync';
 import type { EditorStore } from './editorStore';
 
 const autosaveDelayMs = 1000;
@@ -32,7 +32,7 @@ export function createAutosave(
     const record = plans.get(planId);
     // A plan that was deleted meanwhile stays deleted.
     if (!record || !hasUnsavedEdits(store.getState(), record)) return;
-    knownRecord = applyEdits(store.getState(), record, getNow());
+    knownRecord = toRecord(store.getState(), getNow());
     void plans.save(knownRecord);
   }
 
@@ -50,8 +50,8 @@ export function createAutosave(
       store.subscribe((state, previousState) => {
         const isEdit =
           state.document !== previousState.document ||
-          state.wind !== previousState.wind ||
-          state.sunOffsetMinutes !== previousState.sunOffsetMinutes;
+          state.details !== previousState.details ||
+          state.extras !== previousState.extras;
         if (!isEdit) return;
         clearTimeout(timer);
         timer = setTimeout(flush, autosaveDelayMs);

@@ -1,12 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { PlanWind } from '~/features/plan';
-import type { DayPeriod } from '~/features/sun';
+import type { PlacedItem } from '~/features/plan';
 import type { Point } from '~/lib/geometry/point';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
 import type { EditorAction, ItemUpdate, Layout } from '../model/editorAction';
-import type { EditorMode, EditorState, ItemChanges, OverlaySheet } from '../model/editorState';
+import type {
+  EditorMode,
+  EditorState,
+  ItemChanges,
+  PlanDetails,
+  RecordExtras,
+} from '../model/editorState';
 import { reduceEditor } from '../util/editorReducer';
 
 /** Returns false when the reducer refused the action; the canvas then shows the reason. */
@@ -35,17 +40,16 @@ function createActions(dispatch: Dispatch, generateId: () => string) {
     splitEdge: (edgeIndex: number) => dispatch({ type: 'splitEdge', edgeIndex }),
     deleteVertex: (vertexIndex: number) => dispatch({ type: 'deleteVertex', vertexIndex }),
 
-    setWind: (wind: PlanWind | undefined) => dispatch({ type: 'setWind', wind }),
-    setSunOffset: (sunOffsetMinutes: number) =>
-      dispatch({ type: 'setSunOffset', sunOffsetMinutes }),
+    /** Saved without an undo step. An optional field is cleared by passing it as undefined. */
+    updateRecord: ({ plan, ...extras }: { plan?: Partial<PlanDetails> } & Partial<RecordExtras>) =>
+      dispatch({ type: 'updateRecord', details: plan, extras }),
 
     setMode: (mode: EditorMode) => dispatch({ type: 'setMode', mode }),
-    openSheet: (sheet: OverlaySheet) => dispatch({ type: 'setOverlaySheet', sheet }),
+    openSheet: (sheet: string) => dispatch({ type: 'setOverlaySheet', sheet }),
     closeSheet: () => dispatch({ type: 'setOverlaySheet', sheet: null }),
     selectItem: (itemId: string | null) => dispatch({ type: 'selectItem', itemId }),
     selectVertex: (vertexIndex: number) => dispatch({ type: 'selectVertex', vertexIndex }),
-    setDayPeriod: (dayPeriod: DayPeriod) => dispatch({ type: 'setDayPeriod', dayPeriod }),
-    setSweepTime: (sweepTimeMs: number | null) => dispatch({ type: 'setSweepTime', sweepTimeMs }),
+    setPreviewItems: (items: PlacedItem[] | null) => dispatch({ type: 'setPreviewItems', items }),
     setRotationSnapped: (isSnapped: boolean) => dispatch({ type: 'setRotationSnapped', isSnapped }),
   };
 }
@@ -55,16 +59,6 @@ export type EditorActions = ReturnType<typeof createActions>;
 export interface EditorStore extends StoreApi<EditorState> {
   dispatch: Dispatch;
   actions: EditorActions;
-  /** Skips the frames that continue a drag, Play or the sun slider, which then run no subscriber. */
-  settledStore: StoreApi<EditorState>;
-}
-
-/** True when `action` changed only the draft of a running drag, or the time in the Sun sheet. */
-function isContinuingFrame(action: EditorAction, state: EditorState, nextState: EditorState) {
-  if (action.type === 'movePointer') return nextState.gesture.kind === state.gesture.kind;
-  if (action.type === 'setSunOffset') return state.overlaySheet === 'sun';
-  const isPlaying = state.sweepTimeMs !== null && nextState.sweepTimeMs !== null;
-  return isPlaying && action.type === 'setSweepTime';
 }
 
 export function createEditorStore(
@@ -72,15 +66,13 @@ export function createEditorStore(
   generateId: () => string,
 ): EditorStore {
   const store = createStore(() => initialState);
-  const settledStore = createStore(() => initialState);
 
   function dispatch(action: EditorAction): boolean {
     const state = store.getState();
     const nextState = reduceEditor(state, action);
-    if (!isContinuingFrame(action, state, nextState)) settledStore.setState(nextState, true);
     store.setState(nextState, true);
     return nextState.rejection === null || nextState.rejection === state.rejection;
   }
 
-  return { ...store, settledStore, dispatch, actions: createActions(dispatch, generateId) };
+  return { ...store, dispatch, actions: createActions(dispatch, generateId) };
 }

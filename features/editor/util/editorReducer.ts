@@ -1,5 +1,4 @@
 import { maxItemCount } from '~/features/plan/model/placedItem';
-import { maxSunOffsetMinutes } from '~/features/plan/model/plan';
 import {
   closeOutline,
   deleteVertex,
@@ -8,10 +7,9 @@ import {
   setEdgeLength,
 } from '~/features/plan/util/outlineEdits';
 import { getMidpoint } from '~/lib/geometry/point';
-import { clamp } from '~/lib/math';
 
 import type { EditorAction, Layout } from '../model/editorAction';
-import type { EditorState, OverlaySheet } from '../model/editorState';
+import type { EditorState } from '../model/editorState';
 import { cancelGesture, movePointer, pressPointer, releasePointer } from './gestures';
 import { commitChanges, redoStep, undoStep } from './history';
 import {
@@ -51,10 +49,11 @@ function keepOutlineFitted(state: EditorState, nextState: EditorState): EditorSt
   return state.isFitted && hasOtherVertices ? fitPlan(nextState) : nextState;
 }
 
-function setOverlaySheet(state: EditorState, overlaySheet: OverlaySheet | null): EditorState {
+function setOverlaySheet(state: EditorState, overlaySheet: string | null): EditorState {
   const nextState = {
     ...cancelGesture(state),
     overlaySheet,
+    previewItems: null,
     tappedPoint: null,
     selectedVertexIndex: null,
   };
@@ -118,12 +117,11 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
     case 'cancelGesture':
       return cancelGesture(state);
 
-    case 'setWind':
-      return { ...state, wind: action.wind };
-    case 'setSunOffset':
+    case 'updateRecord':
       return {
         ...state,
-        sunOffsetMinutes: clamp(action.sunOffsetMinutes, -maxSunOffsetMinutes, maxSunOffsetMinutes),
+        details: { ...state.details, ...action.details },
+        extras: { ...state.extras, ...action.extras },
       };
     case 'syncRecord':
       return syncRecord(state, action.record, action.previousRecord);
@@ -148,10 +146,8 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       return { ...state, selectedVertexIndex: action.vertexIndex };
     case 'setRotationSnapped':
       return { ...state, isRotationSnapped: action.isSnapped };
-    case 'setDayPeriod':
-      return { ...state, dayPeriod: action.dayPeriod };
-    case 'setSweepTime':
-      return { ...state, sweepTimeMs: action.sweepTimeMs };
+    case 'setPreviewItems':
+      return { ...cancelGesture(state), previewItems: action.items, selectedItemId: null };
     case 'closeEdgeLengthDialog':
       return { ...state, editedEdgeIndex: null };
     case 'dismissRejection':
@@ -160,7 +156,10 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
     case 'setViewport':
       return { ...cancelGesture(state), viewport: action.viewport, isFitted: false };
     case 'setVisibleSize':
-      return setVisibleSize(state, action.size);
+      return setVisibleSize(
+        { ...state, hasMarkerBand: action.hasMarkerBand ?? false },
+        action.size,
+      );
     case 'fitViewport':
       return fitPlan(cancelGesture(state));
   }

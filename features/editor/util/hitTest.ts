@@ -105,6 +105,7 @@ function findOutlineTargetAt(state: EditorState, point: Point): HitTarget | unde
 }
 
 function findItemTargetAt(state: EditorState, point: Point): HitTarget | undefined {
+  if (state.previewItems) return undefined;
   const scale = getScale(state);
   const selectedItem = getSelectedItem(state);
   const handle = selectedItem && findHandleAt(selectedItem, point, scale);

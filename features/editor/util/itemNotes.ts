@@ -57,8 +57,8 @@ interface ItemNote {
 }
 
 /** Below the top controls and, while the sun marker moves in its band, inside that band. */
-function getNoteContainer({ visibleArea, overlaySheet }: CanvasView): Bounds {
-  const insetPx = overlaySheet === 'sun' ? markerBandPx : noteGapPx;
+function getNoteContainer({ visibleArea, hasMarkerBand }: CanvasView): Bounds {
+  const insetPx = hasMarkerBand ? markerBandPx : noteGapPx;
   return { ...expandBounds(getRectBounds(visibleArea), -insetPx), minY: topControlsHeightPx };
 }
 

@@ -1,13 +1,8 @@
-import type { Plan, PlanRecord } from '~/features/plan/model/plan';
+import type { PlanRecord } from '~/features/plan/model/plan';
 import { unlinkGear } from '~/features/plan/util/planEdits';
 import type { Size } from '~/features/scene/util/viewport';
 
-import type {
-  EditorDocument,
-  EditorMode,
-  EditorState,
-  ReadOnlyPlanFields,
-} from '../model/editorState';
+import type { EditorDocument, EditorMode, EditorState } from '../model/editorState';
 import { idleGesture } from '../model/gesture';
 import { areDocumentsEqual, showDocument } from './history';
 import { fitPlan } from './viewportEdits';
@@ -16,9 +11,19 @@ function getDocument({ plan, draftVertices, items }: PlanRecord): EditorDocument
   return { outline: plan.outline, draftVertices, items };
 }
 
-function getDetails(plan: Plan): ReadOnlyPlanFields {
-  const { outline: _outline, wind: _wind, sunOffsetMinutes: _sunOffsetMinutes, ...details } = plan;
-  return details;
+function getFields(record: PlanRecord): Pick<EditorState, 'details' | 'extras'> {
+  const { plan, items: _items, draftVertices: _draftVertices, ...extras } = record;
+  const { outline: _outline, ...details } = plan;
+  return { details, extras };
+}
+
+/** The fields of `next` that differ from `previous`. A removed field has the value undefined. */
+function getChanges<Fields extends object>(previous: Fields, next: Fields): Partial<Fields> {
+  const changes: Partial<Fields> = {};
+  for (const key in { ...previous, ...next }) {
+    if (next[key] !== previous[key]) changes[key] = next[key];
+  }
+  return changes;
 }
 
 function getInitialMode({ plan, draftVertices, items }: PlanRecord): EditorMode {
@@ -29,9 +34,7 @@ function getInitialMode({ plan, draftVertices, items }: PlanRecord): EditorMode 
 
 export function createEditorState(record: PlanRecord, visibleSize: Size): EditorState {
   return fitPlan({
-    details: getDetails(record.plan),
-    wind: record.plan.wind,
-    sunOffsetMinutes: record.plan.sunOffsetMinutes,
+    ...getFields(record),
     document: getDocument(record),
     past: [],
     future: [],
@@ -44,8 +47,8 @@ export function createEditorState(record: PlanRecord, visibleSize: Size): Editor
     editedEdgeIndex: null,
     tappedPoint: null,
     isRotationSnapped: true,
-    dayPeriod: 'afternoon',
-    sweepTimeMs: null,
+    previewItems: null,
+    hasMarkerBand: false,
     viewport: { zoom: 1, offsetX: 0, offsetY: 0 },
     visibleArea: { x: 0, y: 0, width: visibleSize.width, height: visibleSize.height },
     isFitted: true,
@@ -54,22 +57,18 @@ export function createEditorState(record: PlanRecord, visibleSize: Size): Editor
 }
 
 export function hasUnsavedEdits(state: EditorState, record: PlanRecord): boolean {
-  return (
-    state.wind !== record.plan.wind ||
-    state.sunOffsetMinutes !== record.plan.sunOffsetMinutes ||
-    !areDocumentsEqual(state.document, getDocument(record))
-  );
+  const { details, extras } = getFields(record);
+  const changes = {
+    ...getChanges(details, { ...state.details, updatedAt: details.updatedAt }),
+    ...getChanges(extras, state.extras),
+  };
+  return Object.keys(changes).length > 0 || !areDocumentsEqual(state.document, getDocument(record));
 }
 
-/** `record` with the fields that the editor owns replaced by the state's. */
-export function applyEdits(state: EditorState, record: PlanRecord, now: Date): PlanRecord {
-  const { wind, sunOffsetMinutes } = state;
-  const { outline, draftVertices, items } = state.document;
-  return {
-    plan: { ...record.plan, outline, wind, sunOffsetMinutes, updatedAt: now.toISOString() },
-    items,
-    draftVertices,
-  };
+export function toRecord({ details, extras, document }: EditorState, now: Date): PlanRecord {
+  const { outline, draftVertices, items } = document;
+  const plan = { ...details, outline, updatedAt: now.toISOString() };
+  return { ...extras, plan, items, draftVertices };
 }
 
 /** Adopts what another screen changed in the record. An unsaved layout edit takes precedence. */
@@ -78,19 +77,15 @@ export function syncRecord(
   record: PlanRecord,
   previousRecord: PlanRecord,
 ): EditorState {
-  const { plan } = record;
-  const { plan: previousPlan } = previousRecord;
+  const fields = getFields(record);
+  const previousFields = getFields(previousRecord);
   const shouldAdoptDocument =
     areDocumentsEqual(state.document, getDocument(previousRecord)) &&
     !areDocumentsEqual(state.document, getDocument(record));
   return {
     ...(shouldAdoptDocument ? showDocument(state, getDocument(record)) : state),
-    details: getDetails(plan),
-    wind: plan.wind === previousPlan.wind ? state.wind : plan.wind,
-    sunOffsetMinutes:
-      plan.sunOffsetMinutes === previousPlan.sunOffsetMinutes
-        ? state.sunOffsetMinutes
-        : plan.sunOffsetMinutes,
+    details: { ...state.details, ...getChanges(previousFields.details, fields.details) },
+    extras: { ...state.extras, ...getChanges(previousFields.extras, fields.extras) },
   };
 }
 

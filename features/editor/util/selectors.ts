@@ -4,9 +4,9 @@ import type { Point } from '~/lib/geometry/point';
 import { getEdges, getOpenEdges } from '~/lib/geometry/polygon';
 import type { Segment } from '~/lib/geometry/segment';
 
-import type { EditorDocument, EditorState, Sheet } from '../model/editorState';
+import type { EditorDocument, EditorState } from '../model/editorState';
 
-export function getActiveSheet(state: EditorState): Sheet {
+export function getActiveSheet(state: EditorState): string {
   return state.overlaySheet ?? state.mode;
 }
 
@@ -37,6 +37,10 @@ export function getLiveVertices({ document, gesture }: EditorState): Point[] {
   );
 }
 
+export function getDrawnItems(state: EditorState): PlacedItem[] {
+  return state.previewItems ?? state.document.items;
+}
+
 export function findItem(state: EditorState, itemId: string | null): PlacedItem | undefined {
   return state.document.items.find((item) => item.id === itemId);
 }
@@ -65,11 +69,11 @@ export function getActiveItem(state: EditorState): PlacedItem | undefined {
 
 export type CanvasView = Pick<
   EditorState,
-  'document' | 'viewport' | 'visibleArea' | 'overlaySheet'
+  'document' | 'viewport' | 'visibleArea' | 'hasMarkerBand'
 >;
 
 /** What is drawn and where, at rest. No frame of a gesture changes it. */
 export function getCanvasView(state: EditorState): CanvasView {
-  const { document, viewport, visibleArea, overlaySheet } = state;
-  return { document, viewport, visibleArea, overlaySheet };
+  const { document, viewport, visibleArea, hasMarkerBand } = state;
+  return { document, viewport, visibleArea, hasMarkerBand };
 }

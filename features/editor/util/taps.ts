@@ -32,6 +32,7 @@ function tapOutline(state: EditorState, target: HitTarget, point: Point): Editor
 }
 
 function tapItems(state: EditorState, target: HitTarget, point: Point): EditorState {
+  if (state.previewItems) return { ...state, tappedPoint: point };
   // A handle only responds to a drag, so a tap reaches an item that lies beneath it.
   const item =
     findItemAt(state.document.items, point, getScale(state)) ??

@@ -34,8 +34,6 @@ const maxFitZoom = 1.5;
 const openGroundMarginM = 2;
 const maxOpenGroundZoom = 0.75;
 const revealMarginPx = 16;
-/** In a shorter plan area, the wind marker's band would leave too little room for editing. */
-const minWindMarkerAreaHeightPx = 220;
 
 export function hasModeControl({ overlaySheet }: EditorState): boolean {
   return overlaySheet === null || overlaySheet === 'checkLayout' || overlaySheet === 'vertexList';
@@ -52,17 +50,11 @@ export function getPlanAreaBounds(state: EditorState): Bounds {
   return getVisibleBounds(state.viewport, getPlanArea(state));
 }
 
-export function hasWindMarker(state: EditorState): boolean {
-  if (!state.wind) return false;
-  const sheet = getActiveSheet(state);
-  if (sheet === 'weather') return true;
-  const isEditingItems = sheet === 'select' || sheet === 'checkLayout';
-  return isEditingItems && getPlanArea(state).height >= minWindMarkerAreaHeightPx;
-}
-
-/** Weather has the band before a wind is chosen, so that choosing one does not move the plan. */
+/** A plan with a wind shows its marker in Select mode too. */
 function hasMarkerBand(state: EditorState): boolean {
-  return state.overlaySheet === 'sun' || state.overlaySheet === 'weather' || hasWindMarker(state);
+  return (
+    state.hasMarkerBand || (state.details.wind !== undefined && getActiveSheet(state) === 'select')
+  );
 }
 
 export function fitPlan(state: EditorState): EditorState {

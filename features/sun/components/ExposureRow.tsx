@@ -1,6 +1,5 @@
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -58,7 +57,7 @@ export function ExposureRow({
   onPress,
 }: ExposureRowProps) {
   const { t } = useTranslation();
-  const currentReadout = useSunStep(useShallow(({ time }) => getReadout(sunIntervals, time)));
+  const currentReadout = getReadout(sunIntervals, useSunStep().time);
   const readout = formatReadout(currentReadout, t);
   return (
     <Pressable

@@ -53,7 +53,7 @@ function DayLimit({ daylight, event }: { daylight: Daylight; event: 'sunrise' | 
 
 /** One of the step's texts. It renders nothing while that text is null. */
 function StepText({ name, ...textProps }: TextProps & { name: keyof SunStep['texts'] }) {
-  const text = useSunStep((step) => step.texts[name]);
+  const text = useSunStep().texts[name];
   if (text === null) return null;
   return (
     <Text maxFontSizeMultiplier={compactFontScale} {...textProps}>

@@ -73,10 +73,10 @@ interface SunSliderProps {
   onChange: (time: Date) => void;
 }
 
-/** The slider as a screen reader sees it. It is the only part that a step re-renders. */
+/** The slider as a screen reader sees it. */
 function AdjustableView({ day, onChange, ...viewProps }: SunSliderProps & ViewProps) {
   const { t } = useTranslation();
-  const { time, texts } = useSunStep((step) => step);
+  const { time, texts } = useSunStep();
   const adjustableProps = useAdjustableProps(t('sun.slider'), texts.sliderValue, (sign) => {
     const step = day.steps[day.steps.findIndex((other) => isEqual(other, time)) + sign];
     if (step) onChange(step);

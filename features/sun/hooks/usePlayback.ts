@@ -6,10 +6,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAppStateChange } from '~/hooks/useAppStateChange';
 
 import { getPlaybackFrame } from '../util/playback';
-import { useSunStepStore } from './useSunStep';
 
 interface PlaybackOptions {
   steps: readonly Date[];
+  /** The chosen step. */
+  time: Date;
   onTimeChange: (time: Date) => void;
   /** Receives the time to draw on each frame, in epoch milliseconds, and null when Play stops. */
   onSweep: (timeMs: number | null) => void;
@@ -26,9 +27,8 @@ interface Playback {
 }
 
 /** Plays the day from its first step. A pause keeps the current step, and Play resumes from it. */
-export function usePlayback({ steps, onTimeChange, onSweep }: PlaybackOptions) {
+export function usePlayback({ steps, time, onTimeChange, onSweep }: PlaybackOptions) {
   const navigation = useNavigation();
-  const stepStore = useSunStepStore();
   const isMotionReduced = useReducedMotion();
   const [latestPlayback, setPlayback] = useState<Playback | null>(null);
   // The plan's date or location can change during a pause.
@@ -42,7 +42,7 @@ export function usePlayback({ steps, onTimeChange, onSweep }: PlaybackOptions) {
       onTimeChange(returnTime);
       return false;
     }
-    if (!isEqual(frame.step, stepStore.getState().time)) onTimeChange(frame.step);
+    if (!isEqual(frame.step, time)) onTimeChange(frame.step);
     onSweep(frame.timeMs);
     return true;
   });
@@ -67,7 +67,6 @@ export function usePlayback({ steps, onTimeChange, onSweep }: PlaybackOptions) {
   }
 
   function play() {
-    const { time } = stepStore.getState();
     const stepIndex = steps.findIndex((step) => isEqual(step, time));
     setPlayback({
       steps,

@@ -7,27 +7,24 @@ import {
   LabelLayer,
   markerBandPx,
   SceneLabel,
-  toPixels,
   toPlanBounds,
 } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
-import { expandBounds, getBoundsAround } from '~/lib/geometry/bounds';
+import { expandBounds } from '~/lib/geometry/bounds';
 
-import { useEditor, useItems } from '../../hooks/useEditor';
+import { useEditor } from '../../hooks/useEditor';
 import { getControlBounds } from '../../util/controlBounds';
 import { getSelectionBounds, layOutNotes } from '../../util/itemNotes';
 import {
   getCanvasView,
   getDraggedItemId,
+  getDrawnItems,
   getSelectedItem,
   isEditingOutline,
   type CanvasView,
 } from '../../util/selectors';
-import { rankBadgeRadiusPx } from '../suggestion/previewLayers';
-import { usePreviewItems } from '../suggestion/SuggestionProvider';
-import { useReadingPin } from '../sun/useReadingPin';
-import { useWindMarker } from '../weather/WindMarkerProvider';
+import { useToolOutput } from '../../hooks/useToolOutput';
 import { ScreenSpace } from './ScreenSpace';
 
 /** The screen bounds of the sheet's edge, the controls, the markers and the selection. */
@@ -36,19 +33,13 @@ function useOverlayBounds() {
   const view = useEditor(getCanvasView);
   const isFitted = useEditor((state) => state.isFitted);
   const selectedItem = useEditor(getSelectedItem);
-  const windMarker = useWindMarker();
-  const readingPin = useReadingPin();
-  const previewItems = usePreviewItems();
+  const { coveredBounds = [] } = useToolOutput();
   const { width, height } = view.visibleArea;
   return [
     { minX: 0, minY: height, maxX: width, maxY: height },
     ...getControlBounds(view, isFitted),
     ...(selectedItem ? getSelectionBounds(selectedItem, view, t) : []),
-    ...(windMarker?.coveredBounds ?? []),
-    ...(readingPin?.coveredBounds ?? []),
-    ...previewItems.map((item) =>
-      getBoundsAround(toPixels(item, view.viewport), rankBadgeRadiusPx),
-    ),
+    ...coveredBounds,
   ];
 }
 
@@ -61,11 +52,10 @@ function getInnerBounds({ viewport, visibleArea }: CanvasView) {
 export function CanvasLabels() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const items = useItems();
+  const items = useEditor(getDrawnItems);
   const view = useEditor(getCanvasView);
   const activeItemId = useEditor((state) => getDraggedItemId(state) ?? state.selectedItemId);
   const isOutlineMode = useEditor(isEditingOutline);
-  const isPlaying = useEditor((state) => state.sweepTimeMs !== null);
   const overlayBounds = useOverlayBounds();
   const { document, viewport } = view;
   const { outsideSiteIds, overlappingIds } = useMemo(
@@ -92,8 +82,8 @@ export function CanvasLabels() {
         zoom={viewport.zoom}
         hiddenItemId={activeItemId}
         obstacles={obstacles}
-        // During Play the sun marker cannot move aside for a label, so the labels leave its band.
-        container={isPlaying ? getInnerBounds(view) : undefined}
+        // The sun marker moves through its band during Play, so the labels stay inside the band.
+        container={view.hasMarkerBand ? getInnerBounds(view) : undefined}
       />
       <ScreenSpace>
         {noteBounds.map((bounds, index) => (

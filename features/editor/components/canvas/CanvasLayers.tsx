@@ -1,6 +1,4 @@
-import { CanvasPreviewRanks, CanvasPreviews } from '../suggestion/previewLayers';
-import { CanvasShadeMap, CanvasSunReading } from '../sun/shadeMapLayers';
-import { CanvasShadows } from '../sun/sunLayers';
+import { ToolSlot } from '../tools';
 import { CanvasLabels } from './CanvasLabels';
 import { DraggedItem, DraggedItemOverlays } from './draggedItemLayers';
 import { ItemHandles } from './ItemHandles';
@@ -20,26 +18,26 @@ import { UnfinishedOutline } from './UnfinishedOutline';
 export function CanvasLayers() {
   return (
     <>
+      <ToolSlot name="UnderGround" />
       <CanvasSite />
-      <CanvasShadeMap />
+      <ToolSlot name="OnGround" />
       <CanvasGrid />
       <UnfinishedOutline />
       <CanvasZones />
       <DraggedItem isZone />
-      <CanvasShadows>
-        <CanvasClearances />
-        <CanvasItems />
-        <DraggedItem />
-      </CanvasShadows>
+      <ToolSlot name="UnderItems" />
+      <CanvasClearances />
+      <CanvasItems />
+      <DraggedItem />
+      <ToolSlot name="OverItems" />
       <CanvasWarnings />
       <DraggedItemOverlays />
-      <CanvasPreviews />
+
       <CanvasLabels />
       <ScreenSpace testID="canvas-handles">
         <OutlineHandles />
         <ItemHandles />
-        <CanvasSunReading />
-        <CanvasPreviewRanks />
+        <ToolSlot name="ScreenLayer" />
       </ScreenSpace>
     </>
   );

@@ -8,7 +8,7 @@ import { getBoundsCenter } from '~/lib/geometry/bounds';
 import { scalePoint, subtractPoints, type Point } from '~/lib/geometry/point';
 import { roundTo } from '~/lib/math';
 
-import { useCenteredActiveItem, useEditor, useEditorFrame } from '../../hooks/useEditor';
+import { useCenteredActiveItem, useEditor } from '../../hooks/useEditor';
 import {
   getResizeHandles,
   getRotateHandleStem,
@@ -107,7 +107,7 @@ function FrameHandles(props: { view: CanvasView; isDragged: boolean; isRotating:
   const { view, isDragged, isRotating } = props;
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const item = useEditorFrame(getActiveItem);
+  const item = useEditor(getActiveItem);
   if (!item) return null;
 
   const center = toPixels(item, view.viewport);

@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { Circle, Path } from 'react-native-svg';
-import { useShallow } from 'zustand/react/shallow';
 
 import { getDraftOutlineError, getOutlineError } from '~/features/plan';
 import { getPixelsPerMetre, getPolygonPath, getSegmentPath, toPixels } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import type { Point } from '~/lib/geometry/point';
 
-import { useEditor, useEditorFrame } from '../../hooks/useEditor';
+import { useEditor } from '../../hooks/useEditor';
 import { formatEdgeLength, getEdgeLengthLabels } from '../../util/handles';
 import {
   getLiveVertices,
@@ -43,9 +42,7 @@ const VertexHandle = memo(function VertexHandle({
 /** The outline's edges, lengths and vertices in Outline mode, in screen pixels. */
 export function OutlineHandles() {
   const { colors } = useTheme();
-  const vertices = useEditorFrame(
-    useShallow((state) => (isEditingOutline(state) ? getLiveVertices(state) : null)),
-  );
+  const vertices = useEditor((state) => (isEditingOutline(state) ? getLiveVertices(state) : null));
   const isClosed = useEditor((state) => isOutlineClosed(state.document));
   const viewport = useEditor((state) => state.viewport);
   const activeIndex = useEditor(({ gesture, selectedVertexIndex }) =>

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { useShallow } from 'zustand/react/shallow';
 
 import { getPixelsPerMetre, getPolygonPath, getSegmentPath, toPixels } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 
-import { useEditor, useEditorFrame, useZoom } from '../../hooks/useEditor';
+import { useEditor, useZoom } from '../../hooks/useEditor';
 import type { EditorState } from '../../model/editorState';
 import { getLoupeCenter, loupeRadiusPx } from '../../util/loupeLayout';
 import { getLiveVertices, getOutlineEdges, isOutlineClosed } from '../../util/selectors';
@@ -21,12 +20,10 @@ function getDraftVertex({ gesture }: EditorState) {
 
 /** The lens beside the finger. A move re-renders it, but not its `children`. */
 function Lens({ children }: { children: ReactNode }) {
-  const center = useEditorFrame(
-    useShallow((state) => {
-      const vertex = getDraftVertex(state);
-      return vertex && getLoupeCenter(toPixels(vertex, state.viewport), state.visibleArea);
-    }),
-  );
+  const center = useEditor((state) => {
+    const vertex = getDraftVertex(state);
+    return vertex && getLoupeCenter(toPixels(vertex, state.viewport), state.visibleArea);
+  });
   if (!center) return null;
   return (
     <View
@@ -47,8 +44,8 @@ function Lens({ children }: { children: ReactNode }) {
 /** The outline and the grid in pixels, with the dragged vertex at the origin. */
 function MagnifiedGround() {
   const { colors } = useTheme();
-  const vertex = useEditorFrame(getDraftVertex);
-  const vertices = useEditorFrame(useShallow(getLiveVertices));
+  const vertex = useEditor(getDraftVertex);
+  const vertices = useEditor(getLiveVertices);
   const isClosed = useEditor((state) => isOutlineClosed(state.document));
   const zoom = useZoom();
   if (!vertex) return null;

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { G } from 'react-native-svg';
-import { useShallow } from 'zustand/react/shallow';
 
 import { findOverlappingItems, isOutsideSite, type PlacedItem } from '~/features/plan';
 import { ClearanceLayer, ItemShape, WarningLayer } from '~/features/scene';
 
-import { useCenteredActiveItem, useEditor, useEditorFrame, useZoom } from '../../hooks/useEditor';
+import { useCenteredActiveItem, useEditor, useZoom } from '../../hooks/useEditor';
 import { getDraftItem } from '../../util/selectors';
 
 /** Translates `children` from the origin to the dragged item. A move re-renders only this group. */
 function DraftPosition({ children }: { children: ReactNode }) {
-  const item = useEditorFrame(getDraftItem);
+  const item = useEditor(getDraftItem);
   return item ? <G transform={[1, 0, 0, 1, item.x, item.y]}>{children}</G> : null;
 }
 
@@ -34,19 +33,17 @@ export function DraggedItem({ isZone = false }: { isZone?: boolean }) {
 
 function Overlays({ centeredItem }: { centeredItem: PlacedItem }) {
   const outline = useEditor((state) => state.document.outline);
-  const wind = useEditor((state) => state.wind);
+  const wind = useEditor((state) => state.details.wind);
   const northBearing = useEditor((state) => state.details.northBearing);
   const zoom = useZoom();
-  const isOutside = useEditorFrame((state) => {
+  const isOutside = useEditor((state) => {
     const item = getDraftItem(state);
     return item !== undefined && isOutsideSite(outline, item);
   });
-  const overlappedItems = useEditorFrame(
-    useShallow((state) => {
-      const item = getDraftItem(state);
-      return item ? findOverlappingItems(item, state.document.items) : [];
-    }),
-  );
+  const overlappedItems = useEditor((state) => {
+    const item = getDraftItem(state);
+    return item ? findOverlappingItems(item, state.document.items) : [];
+  });
 
   const outsideItems = overlappedItems.filter((item) => isOutsideSite(outline, item));
   const getIds = (items: PlacedItem[], hasDraggedItem: boolean) =>

@@ -1,5 +1,3 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import { getPlacementWarnings } from '~/features/plan';
 import {
   ClearanceLayer,
@@ -12,14 +10,13 @@ import {
 } from '~/features/scene';
 import { expandBounds } from '~/lib/geometry/bounds';
 
+import { useEditor, useNonDraggedItems, useZoom } from '../../hooks/useEditor';
 import {
-  useEditor,
-  useEditorFrame,
-  useItems,
-  useRestingItems,
-  useZoom,
-} from '../../hooks/useEditor';
-import { getDraggedItemId, getLiveVertices, isOutlineClosed } from '../../util/selectors';
+  getDraggedItemId,
+  getDrawnItems,
+  getLiveVertices,
+  isOutlineClosed,
+} from '../../util/selectors';
 
 // Each layer of the scene, connected to the store. The dragged item has components of its own, so
 // a frame of a drag re-renders nothing else.
@@ -28,10 +25,8 @@ import { getDraggedItemId, getLiveVertices, isOutlineClosed } from '../../util/s
 const gridMarginM = 90;
 
 export function CanvasSite() {
-  const outline = useEditorFrame(
-    useShallow((state) =>
-      isOutlineClosed(state.document) ? getLiveVertices(state) : state.document.outline,
-    ),
+  const outline = useEditor((state) =>
+    isOutlineClosed(state.document) ? getLiveVertices(state) : state.document.outline,
   );
   return <SiteLayer outline={outline} zoom={useZoom()} />;
 }
@@ -45,22 +40,22 @@ export function CanvasGrid({ magnification = 1 }: { magnification?: number }) {
 }
 
 export function CanvasZones() {
-  return <ZonesLayer items={useItems()} hiddenItemId={useEditor(getDraggedItemId)} />;
+  return <ZonesLayer items={useEditor(getDrawnItems)} hiddenItemId={useEditor(getDraggedItemId)} />;
 }
 
 export function CanvasItems() {
-  return <ItemsLayer items={useItems()} hiddenItemId={useEditor(getDraggedItemId)} />;
+  return <ItemsLayer items={useEditor(getDrawnItems)} hiddenItemId={useEditor(getDraggedItemId)} />;
 }
 
 export function CanvasClearances() {
-  const items = useRestingItems();
-  const wind = useEditor((state) => state.wind);
+  const items = useNonDraggedItems();
+  const wind = useEditor((state) => state.details.wind);
   const northBearing = useEditor((state) => state.details.northBearing);
   return <ClearanceLayer items={items} wind={wind} northBearing={northBearing} zoom={useZoom()} />;
 }
 
 export function CanvasWarnings() {
-  const items = useRestingItems();
+  const items = useNonDraggedItems();
   const outline = useEditor((state) => state.document.outline);
   const zoom = useZoom();
   return <WarningLayer items={items} warnings={getPlacementWarnings(outline, items)} zoom={zoom} />;

@@ -1,23 +1,29 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { DeferredMount } from '~/components/ui';
 import type { Size } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorStore } from '../../hooks/useEditor';
 import { getActiveSheet } from '../../util/selectors';
 import { minTargetSizePx } from '../../util/touchTolerances';
-import { sheetComponents } from '../sheets';
+import { CheckLayoutPanel, OutlinePanel, PlacePanel, SelectPanel, VertexList } from '../panels';
+import { useOpenToolSheet } from '../tools';
 import { floatingShadow } from './floatingShadow';
 import { handleHeightPx, SheetHandle } from './SheetHandle';
+
+const panelsBySheetId: Record<string, ComponentType> = {
+  outline: OutlinePanel,
+  vertexList: VertexList,
+  place: PlacePanel,
+  select: SelectPanel,
+  checkLayout: CheckLayoutPanel,
+};
 
 type Detent = 'minimized' | 'regular' | 'expanded';
 
 const regularHeightFraction = 0.48;
-/** Fits Weather's advice with its hours, and the shade map's button on a small phone. */
-const tallHeightFraction = 0.56;
 /** Even an expanded sheet leaves this much canvas, so the selection stays in view. */
 const minCanvasHeightPx = 170;
 const detentTravelPx = 40;
@@ -51,8 +57,8 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const drawnHeightPx = useSharedValue(handleHeightPx);
 
   const canvasHeightPx = canvasSize?.height ?? 0;
-  const isTall = sheet === 'weather' || sheet === 'shadeMap';
-  const heightFraction = isTall ? tallHeightFraction : regularHeightFraction;
+  const toolSheet = useOpenToolSheet();
+  const { heightFraction = regularHeightFraction, hasMarkerBand } = toolSheet ?? {};
   const regularLimitPx = canvasHeightPx * heightFraction;
   const expandedLimitPx = Math.max(regularLimitPx, canvasHeightPx - minCanvasHeightPx);
   const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
@@ -63,8 +69,8 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
     drawnHeightPx.set(withSpring(heightPx, springConfig));
     if (!canvasSize || !contentSize) return;
     const size = { width: canvasSize.width, height: Math.max(0, canvasSize.height - heightPx) };
-    store.dispatch({ type: 'setVisibleSize', size });
-  }, [canvasSize, contentSize, drawnHeightPx, heightPx, store]);
+    store.dispatch({ type: 'setVisibleSize', size, hasMarkerBand });
+  }, [hasMarkerBand, canvasSize, contentSize, drawnHeightPx, heightPx, store]);
 
   function expandSheet() {
     if (canExpand) setDetent(detent === 'minimized' ? 'regular' : 'expanded');
@@ -83,7 +89,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   }
 
   const animatedStyle = useAnimatedStyle(() => ({ height: drawnHeightPx.get() + overhangPx }));
-  const Content = sheetComponents[sheet];
+  const Content = toolSheet?.Content ?? panelsBySheetId[sheet];
 
   return (
     <Animated.View style={[styles.frame, animatedStyle]}>
@@ -112,10 +118,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
           display: detent === 'minimized' ? 'none' : 'flex',
         }}
       >
-        {/* The sheet keeps its height until the new content has mounted. */}
-        <DeferredMount>
-          <Content />
-        </DeferredMount>
+        {Content && <Content />}
       </View>
     </Animated.View>
   );

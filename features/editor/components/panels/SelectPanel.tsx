@@ -8,6 +8,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { useEditor, useEditorActions } from '../../hooks/useEditor';
 import { getSelectedItem } from '../../util/selectors';
 import { SheetScrollView } from '../frame/SheetScrollView';
+import { ToolSlot } from '../tools';
 import { Inspector } from './inspector/Inspector';
 import { PanelFigure, PanelHeading } from './PanelHeading';
 import { StarterButton, useCanUseStarter } from './starters/StarterButton';
@@ -67,6 +68,7 @@ export function SelectPanel() {
         hint={t(count > 0 ? 'panels.select.hint' : 'panels.select.emptyHint')}
       />
       {count > 0 ? <CheckLayoutRow /> : <EmptyLayoutActions />}
+      <ToolSlot name="SelectActions" />
     </SheetScrollView>
   );
 }

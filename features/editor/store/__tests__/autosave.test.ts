@@ -47,8 +47,8 @@ async function startEditing(planOverrides = {}) {
 it('saves the wind and the sun time', async () => {
   const { actions, leave } = await startEditing();
 
-  actions.setWind(forecastWind);
-  actions.setSunOffset(90);
+  actions.updateRecord({ plan: { wind: forecastWind } });
+  actions.updateRecord({ plan: { sunOffsetMinutes: 90 } });
 
   expect(leave().plan).toMatchObject({ wind: forecastWind, sunOffsetMinutes: 90 });
 });
@@ -64,7 +64,7 @@ it('stamps the record with the time of the save', async () => {
 it('keeps both a pending edit and details that another screen saved', async () => {
   const { actions, changePlanElsewhere, leave } = await startEditing();
   actions.updateItem(tent.id, { x: 5 });
-  actions.setSunOffset(90);
+  actions.updateRecord({ plan: { sunOffsetMinutes: 90 } });
 
   await changePlanElsewhere({ name: 'Renamed' });
 

@@ -19,7 +19,10 @@ describe.each([
   function fitSite(sheet) {
     const editor = createEditor({ outline: buildRectangle(widthM, lengthM) });
     editor.dispatch('setOverlaySheet', { sheet });
-    editor.dispatch('setVisibleSize', { size: { width, height } });
+    editor.dispatch('setVisibleSize', {
+      size: { width, height },
+      hasMarkerBand: sheet === 'sun' || sheet === 'weather',
+    });
     const { document, viewport, visibleArea } = editor.state;
     return {
       area: visibleArea,

@@ -12,7 +12,7 @@ import { NudgeBar } from '../nudge/NudgeBar';
 import { NudgeListHeading } from '../nudge/NudgeListHeading';
 import { getItemNudges } from '../nudge/nudges';
 import { useLayoutCheck } from '../useLayoutCheck';
-import { useWesternSun } from '../WesternSunProvider';
+import { useToolOutput } from '../../../hooks/useToolOutput';
 import { ItemCheckRow } from './ItemCheckRow';
 
 /** What the check could not test, so that an empty result is never read as a guarantee. */
@@ -67,5 +67,5 @@ function CheckList() {
 
 export function CheckLayoutPanel() {
   // A list that opened before the first sun check ended takes its order again.
-  return <CheckList key={useWesternSun() ? 'checked' : 'checking'} />;
+  return <CheckList key={useToolOutput().westernSun ? 'checked' : 'checking'} />;
 }

@@ -8,12 +8,12 @@ import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditorPlan, useItems } from '../../../hooks/useEditor';
+import { useToolOutput } from '../../../hooks/useToolOutput';
 import { formatWarning } from '../../../util/itemDescriptions';
 import { checkItems } from '../../../util/layoutWarnings';
 import { SheetScrollView } from '../../frame/SheetScrollView';
-import { SuggestionButton } from '../../suggestion/SuggestionButton';
+import { ToolInspectorActions } from '../../tools';
 import { WarningBadges } from '../WarningBadges';
-import { useWesternSun } from '../WesternSunProvider';
 import { InspectorHeader } from './InspectorHeader';
 import { ItemOptions } from './ItemOptions';
 import { RotationControls } from './RotationControls';
@@ -23,7 +23,7 @@ export function Inspector({ item }: { item: PlacedItem }) {
   const { t } = useTranslation();
   const plan = useEditorPlan();
   const items = useItems();
-  const westernSun = useWesternSun();
+  const { westernSun } = useToolOutput();
   const warnings = checkItems(plan, items, westernSun ?? [], [item])[0]?.warnings ?? [];
   useAnnouncement(warnings.map((warning) => formatWarning(warning, t)));
   const [isOptionsPage, setIsOptionsPage] = useState(false);
@@ -52,7 +52,7 @@ export function Inspector({ item }: { item: PlacedItem }) {
         />
       </View>
       <WarningBadges warnings={warnings} />
-      <SuggestionButton item={item} />
+      <ToolInspectorActions item={item} />
     </SheetScrollView>
   );
 }

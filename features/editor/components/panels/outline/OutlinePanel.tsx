@@ -12,10 +12,11 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { getPolygonArea } from '~/lib/geometry/polygon';
 import { roundTo } from '~/lib/math';
 
-import { useEditor, useEditorActions, useEditorFrame } from '../../../hooks/useEditor';
+import { useEditor, useEditorActions } from '../../../hooks/useEditor';
 import type { EditorState } from '../../../model/editorState';
 import { getLiveVertices, getVertices, isOutlineClosed } from '../../../util/selectors';
 import { SheetScrollView } from '../../frame/SheetScrollView';
+import { ToolSlot } from '../../tools';
 import { PanelFigure, PanelHeading } from '../PanelHeading';
 import { StarterButton, useCanUseStarter } from '../starters/StarterButton';
 import { RectangleDialog } from './RectangleDialog';
@@ -30,7 +31,7 @@ function getOutlinePhase({ document, selectedVertexIndex }: EditorState) {
 /** Separate from the panel because the area follows every frame of a vertex drag. */
 function AreaFigure() {
   const { t } = useTranslation();
-  const areaM2 = useEditorFrame((state) => roundTo(getPolygonArea(getLiveVertices(state)), 1));
+  const areaM2 = useEditor((state) => roundTo(getPolygonArea(getLiveVertices(state)), 1));
   return areaM2 > 0 && <PanelFigure text={t('panels.outline.area', { area: areaM2 })} />;
 }
 
@@ -119,6 +120,7 @@ export function OutlinePanel() {
         )}
         {!hasVertices && canUseStarter && <StarterButton className="flex-auto px-2" />}
       </View>
+      <ToolSlot name="OutlineActions" />
       {isRectangleOpen && <RectangleDialog onClose={() => setIsRectangleOpen(false)} />}
     </SheetScrollView>
   );

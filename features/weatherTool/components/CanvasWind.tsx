@@ -1,7 +1,6 @@
+import { getPlanArea, useEditor } from '~/features/editor';
 import { WindMarker, WindStreaks } from '~/features/scene';
 
-import { useEditor } from '../../hooks/useEditor';
-import { getPlanArea } from '../../util/viewportEdits';
 import { useWindMarker } from './WindMarkerProvider';
 
 export function CanvasWind() {

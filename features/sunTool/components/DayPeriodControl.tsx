@@ -2,12 +2,11 @@ import { SegmentedControl } from '~/components/ui';
 import { dayPeriods } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useEditor, useEditorActions } from '../../hooks/useEditor';
+import { useDayPeriod } from './ShadeMapProvider';
 
 export function DayPeriodControl() {
   const { t } = useTranslation();
-  const { setDayPeriod } = useEditorActions();
-  const dayPeriod = useEditor((state) => state.dayPeriod);
+  const [dayPeriod, setDayPeriod] = useDayPeriod();
   return (
     <SegmentedControl
       label={t('sun.shadeMap.period')}

@@ -1,13 +1,11 @@
+import { useEditorActions, useEditorNavigation, useEditorPlan, useItems } from '~/features/editor';
 import { WeatherPanel } from '~/features/weather';
 import { useServices } from '~/hooks/useServices';
-
-import { useEditorActions, useEditorPlan, useItems } from '../../hooks/useEditor';
-import { useEditorNavigation } from '../../hooks/useEditorNavigation';
 
 export function WeatherSheet() {
   const plan = useEditorPlan();
   const items = useItems();
-  const { setWind, updateItems } = useEditorActions();
+  const { updateItems, updateRecord } = useEditorActions();
   const { openPlanForm } = useEditorNavigation();
   const { haptics } = useServices();
 
@@ -15,7 +13,7 @@ export function WeatherSheet() {
     <WeatherPanel
       plan={plan}
       items={items}
-      onWindChange={setWind}
+      onWindChange={(wind) => updateRecord({ plan: { wind } })}
       onRotateItems={(rotations) => {
         if (updateItems(rotations)) haptics.playSuccess();
       }}

@@ -6,6 +6,14 @@ import { View } from 'react-native';
 
 import { Button, CardTitle, Icon, ProgressBar, Text } from '~/components/ui';
 import {
+  LocationPrompt,
+  SheetPrompt,
+  SheetScrollView,
+  isOutlineClosed,
+  useEditor,
+  useEditorActions,
+} from '~/features/editor';
+import {
   formatShadeSummary,
   formatSunMinutes,
   getDaylight,
@@ -16,13 +24,9 @@ import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
-import { useEditor, useEditorActions } from '../../hooks/useEditor';
-import { isOutlineClosed } from '../../util/selectors';
-import { SheetScrollView } from '../frame/SheetScrollView';
 import { DayPeriodControl } from './DayPeriodControl';
 import { useShadeMap, useSunReading } from './ShadeMapProvider';
-import { LocationPrompt, SheetPrompt } from './SheetPrompt';
-import { useSunSite } from './useSunSite';
+import { useSunSite } from '../hooks/useSunSite';
 
 /** One row for the progress, the hint or the tapped value, so the sheet keeps its height. */
 function ShadeMapStatus() {

@@ -1,11 +1,10 @@
+import { useEditor, useMarkerObstacles } from '~/features/editor';
 import { layOutPinLabel, toPixels } from '~/features/scene';
 import { formatSunMinutes } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getBoundsAround } from '~/lib/geometry/bounds';
 
-import { useEditor } from '../../hooks/useEditor';
-import { useMarkerObstacles } from '../../hooks/useMarkerObstacles';
-import { useSunReading } from './ShadeMapProvider';
+import { useSunReading } from '../components/ShadeMapProvider';
 
 export const pinRadiusPx = 6;
 

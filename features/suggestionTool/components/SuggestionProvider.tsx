@@ -1,6 +1,14 @@
 import { createContext, useMemo, useState, type ReactNode } from 'react';
 
+import {
+  getSelectedItem,
+  ToolOutputProvider,
+  useEditor,
+  useEditorPlan,
+  useItems,
+} from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
+import { toPixels } from '~/features/scene';
 import {
   findBlocker,
   findDefaultItem,
@@ -11,12 +19,13 @@ import {
   type SuggestionOutcome,
 } from '~/features/suggestion';
 import { getPlanSun } from '~/features/sun';
+import { useDayPeriod } from '~/features/sunTool';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
 import { useTaskResult } from '~/hooks/useTaskResult';
 import { useTranslation } from '~/hooks/useTranslation';
+import { getBoundsAround } from '~/lib/geometry/bounds';
 
-import { useEditor, useEditorPlan, useItems } from '../../hooks/useEditor';
-import { getSelectedItem } from '../../util/selectors';
+export const rankBadgeRadiusPx = 12;
 
 interface SuggestionState {
   /** The item that would move. */
@@ -54,8 +63,11 @@ export function SuggestionProvider({ children }: { children: ReactNode }) {
   const plan = useEditorPlan();
   const items = useItems();
   const isOpen = useEditor((state) => state.overlaySheet === 'suggestion');
-  const dayPeriod = useEditor((state) => state.dayPeriod);
-  const sunOffsetMinutes = useEditor((state) => (isOpen ? state.sunOffsetMinutes : undefined));
+  const [dayPeriod] = useDayPeriod();
+  const viewport = useEditor((state) => state.viewport);
+  const sunOffsetMinutes = useEditor((state) =>
+    isOpen ? state.details.sunOffsetMinutes : undefined,
+  );
   const item = useTargetItem(isOpen, items);
   const blocker = isOpen ? findBlocker(plan, item) : null;
   const itemId = !blocker && item?.kind !== 'tarp' ? item?.id : undefined;
@@ -80,7 +92,14 @@ export function SuggestionProvider({ children }: { children: ReactNode }) {
   }
 
   const state = isOpen ? { item, outcome: getOutcome() } : closedState;
-  return <SuggestionContext value={state}>{children}</SuggestionContext>;
+  const coveredBounds = getPreviewItems(state).map((previewItem) =>
+    getBoundsAround(toPixels(previewItem, viewport), rankBadgeRadiusPx),
+  );
+  return (
+    <SuggestionContext value={state}>
+      <ToolOutputProvider value={{ coveredBounds }}>{children}</ToolOutputProvider>
+    </SuggestionContext>
+  );
 }
 
 export function useSuggestions(): SuggestionState {
@@ -89,7 +108,10 @@ export function useSuggestions(): SuggestionState {
 
 /** The item in each suggested placement, best first. */
 export function usePreviewItems(): PlacedItem[] {
-  const { item, outcome } = useSuggestions();
+  return getPreviewItems(useSuggestions());
+}
+
+function getPreviewItems({ item, outcome }: SuggestionState): PlacedItem[] {
   if (!item || outcome.kind !== 'found') return [];
   return outcome.options.map(({ placement }) => ({ ...item, ...placement }));
 }

@@ -1,5 +1,14 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 
+import {
+  getPlanArea,
+  getSelectedItem,
+  getActiveSheet,
+  ToolOutputProvider,
+  type EditorState,
+  useEditor,
+  useMarkerObstacles,
+} from '~/features/editor';
 import { layOutWindMarker, toPlanBounds } from '~/features/scene';
 import { useSetting } from '~/features/settings';
 import { formatWind } from '~/features/weather';
@@ -7,11 +16,15 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { doBoundsOverlap, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
-import { useEditor } from '../../hooks/useEditor';
-import { useMarkerObstacles } from '../../hooks/useMarkerObstacles';
-import type { EditorState } from '../../model/editorState';
-import { getSelectedItem } from '../../util/selectors';
-import { getPlanArea, hasWindMarker } from '../../util/viewportEdits';
+/** In a shorter plan area, the marker would leave too little room for editing. */
+const minAreaHeightPx = 220;
+
+function hasWindMarker(state: EditorState): boolean {
+  const sheet = getActiveSheet(state);
+  if (sheet === 'weather') return true;
+  const isEditingItems = sheet === 'select' || sheet === 'checkLayout';
+  return isEditingItems && getPlanArea(state).height >= minAreaHeightPx;
+}
 
 function coversEditedItem(state: EditorState, pixelBounds: Bounds): boolean {
   const item = getSelectedItem(state);
@@ -22,7 +35,7 @@ function coversEditedItem(state: EditorState, pixelBounds: Bounds): boolean {
 function useWindMarkerLayout() {
   const { t } = useTranslation();
   const windUnit = useSetting('windUnit');
-  const wind = useEditor((state) => (hasWindMarker(state) ? state.wind : null));
+  const wind = useEditor((state) => (hasWindMarker(state) ? state.details.wind : null));
   const northBearing = useEditor((state) => state.details.northBearing);
   const area = useEditor(getPlanArea);
   const { obstacles, controlBounds } = useMarkerObstacles(Boolean(wind)) ?? {};
@@ -42,7 +55,13 @@ const WindMarkerContext = createContext<ReturnType<typeof useWindMarkerLayout>>(
 
 /** Finds the marker's position once, for both the marker and the labels that avoid it. */
 export function WindMarkerProvider({ children }: { children: ReactNode }) {
-  return <WindMarkerContext value={useWindMarkerLayout()}>{children}</WindMarkerContext>;
+  const marker = useWindMarkerLayout();
+  const output = useMemo(() => ({ coveredBounds: marker?.coveredBounds }), [marker]);
+  return (
+    <WindMarkerContext value={marker}>
+      <ToolOutputProvider value={output}>{children}</ToolOutputProvider>
+    </WindMarkerContext>
+  );
 }
 
 /** The `WindMarker`'s props and the screen pixels that it covers, or null while it is hidden. */

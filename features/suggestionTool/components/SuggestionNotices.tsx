@@ -8,15 +8,13 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import Tent from 'lucide-react-native/icons/tent';
 
 import { Notice, NoticeButton, type Tone } from '~/components/ui';
+import { LocationPrompt, SheetPrompt, useEditorActions, useItems } from '~/features/editor';
 import { fireClearanceM, isFirePit, type PlacedItem } from '~/features/plan';
 import type { Blocker, EmptyReason } from '~/features/suggestion';
 import { PolarNotice } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
 import { isShelter } from '~/lib/items/itemKinds';
 import { getItemName } from '~/lib/items/itemName';
-
-import { useEditorActions, useItems } from '../../hooks/useEditor';
-import { LocationPrompt, SheetPrompt } from '../sun/SheetPrompt';
 
 interface NoticeProps<Reason> {
   reason: Reason;

@@ -1,16 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
 import { CardTitle, ProgressBar, Text } from '~/components/ui';
+import { SheetScrollView, useCanvasTap, useEditorActions } from '~/features/editor';
 import { SuggestionCard, type Placement } from '~/features/suggestion';
+import { DayPeriodControl } from '~/features/sunTool';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getDistanceToFootprint } from '~/lib/geometry/footprint';
-import type { Point } from '~/lib/geometry/point';
 
-import { useEditorStore } from '../../hooks/useEditor';
-import { SheetScrollView } from '../frame/SheetScrollView';
-import { DayPeriodControl } from '../sun/DayPeriodControl';
 import { ItemChooser, SunTimeStepper } from './SuggestionControls';
 import { BlockerPrompt, EmptyNotice } from './SuggestionNotices';
 import { usePreviewItems, useSuggestions } from './SuggestionProvider';
@@ -31,33 +28,25 @@ function SearchProgress({ progress }: { progress: number }) {
 export function SuggestionSheet() {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const store = useEditorStore();
+  const { closeSheet, selectItem, updateItem } = useEditorActions();
   const { item, outcome } = useSuggestions();
   const previewItems = usePreviewItems();
   const isTarp = item?.kind === 'tarp';
 
   function applyPlacement({ x, y, rotation }: Placement) {
     if (!item) return;
-    store.actions.updateItem(item.id, { x, y, rotation });
-    store.actions.selectItem(item.id);
-    store.actions.closeSheet();
+    updateItem(item.id, { x, y, rotation });
+    selectItem(item.id);
+    closeSheet();
     haptics.playSuccess();
   }
 
-  const handleCanvasTap = useEffectEvent((point: Point) => {
+  useCanvasTap((point) => {
     const preview = previewItems.find(
       (candidate) => getDistanceToFootprint(point, candidate) === 0,
     );
     if (preview) applyPlacement(preview);
   });
-
-  useEffect(
-    () =>
-      store.subscribe(({ tappedPoint }, previousState) => {
-        if (tappedPoint && tappedPoint !== previousState.tappedPoint) handleCanvasTap(tappedPoint);
-      }),
-    [store],
-  );
 
   return (
     <SheetScrollView>

@@ -1,14 +1,14 @@
 import { useId } from 'react';
 import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
+import { useEditor, useZoom } from '~/features/editor';
 import { getPixelsPerMetre, getPolygonPath, SceneLabel } from '~/features/scene';
 import type { ShadeBand } from '~/features/sun';
 import { useTheme } from '~/hooks/useTheme';
 import { shadeMapColors } from '~/lib/theme/tokens';
 
-import { useEditor, useZoom } from '../../hooks/useEditor';
 import { useShadeMap } from './ShadeMapProvider';
-import { pinRadiusPx, useReadingPin } from './useReadingPin';
+import { pinRadiusPx, useReadingPin } from '../hooks/useReadingPin';
 
 const siteEdgeWidthPx = 2;
 

@@ -1,11 +1,10 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 
 import { Button } from '~/components/ui';
+import { useEditorActions } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
 import { hasSuggestions } from '~/features/suggestion';
 import { useTranslation } from '~/hooks/useTranslation';
-
-import { useEditorActions } from '../../hooks/useEditor';
 
 /** The inspector's way into the suggestions. Renders nothing for an item that has none. */
 export function SuggestionButton({ item }: { item: PlacedItem }) {

@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Chip, compactFontScale, Stepper, Text } from '~/components/ui';
+import { useEditor, useEditorActions, useItems } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
 import { hasSuggestions } from '~/features/suggestion';
-import { getDaylight, getSliderSteps, toSunOffsetMinutes, toSunTime } from '~/features/sun';
+import { getDaylight, getSliderSteps, toSunTime } from '~/features/sun';
+import { useSetSunTime } from '~/features/sunTool';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 import { formatTime } from '~/lib/format';
 import { getItemName } from '~/lib/items/itemName';
 import { truncateText } from '~/lib/text';
-
-import { useEditor, useEditorActions, useItems } from '../../hooks/useEditor';
 
 const maxChipLength = 24;
 
@@ -49,9 +49,9 @@ export function ItemChooser({ item }: { item: PlacedItem }) {
 /** Steps the Sun sheet's time, at which the tarp is aimed. */
 export function SunTimeStepper() {
   const { t } = useTranslation();
-  const { setSunOffset } = useEditorActions();
+  const setSunTime = useSetSunTime();
   const details = useEditor((state) => state.details);
-  const sunOffsetMinutes = useEditor((state) => state.sunOffsetMinutes);
+  const sunOffsetMinutes = useEditor((state) => state.details.sunOffsetMinutes);
   const coordinates = getCoordinates(details);
   if (!coordinates) return null;
 
@@ -69,7 +69,7 @@ export function SunTimeStepper() {
         valueText={formatTime(time)}
         min={0}
         max={steps.length - 1}
-        onChange={(index) => setSunOffset(toSunOffsetMinutes(steps[index] ?? time, daylight))}
+        onChange={(index) => setSunTime(steps[index] ?? time, daylight)}
       />
     </View>
   );

@@ -1,17 +1,16 @@
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState } from 'react';
 
+import { useItems } from '~/features/editor';
 import { findWesternSun, type WesternSun } from '~/features/sun';
 import { useTaskResult } from '~/hooks/useTaskResult';
 import { getCoordinates } from '~/lib/coordinates';
 
-import { useItems } from '../../hooks/useEditor';
-import { useSunSite } from '../sun/useSunSite';
+import { useSunSite } from './useSunSite';
 
-const WesternSunContext = createContext<readonly WesternSun[] | null>(null);
 const noWesternSun: readonly WesternSun[] = [];
 
-/** Runs the layout's only slow check in the background, once for every panel. */
-export function WesternSunProvider({ children }: { children: ReactNode }) {
+/** The result of the latest finished background check. Null until the first one ends. */
+export function useWesternSun(): readonly WesternSun[] | null {
   const site = useSunSite();
   const items = useItems();
   const createTask = useMemo(() => {
@@ -25,10 +24,5 @@ export function WesternSunProvider({ children }: { children: ReactNode }) {
   const currentResult = createTask ? (result ?? latestResult) : noWesternSun;
   if (currentResult !== latestResult) setLatestResult(currentResult);
 
-  return <WesternSunContext value={currentResult}>{children}</WesternSunContext>;
-}
-
-/** The result of the latest finished check. Null until the first one ends. */
-export function useWesternSun(): readonly WesternSun[] | null {
-  return use(WesternSunContext);
+  return currentResult;
 }

@@ -1,6 +1,12 @@
-import { createContext, useMemo, type ReactNode } from 'react';
+import { createContext, useMemo, useState, type ReactNode } from 'react';
 
-import { computeBandedShadeMap, getSunMinutesAt, type BandedShadeMap } from '~/features/sun';
+import { useEditor, useItems } from '~/features/editor';
+import {
+  computeBandedShadeMap,
+  getSunMinutesAt,
+  type BandedShadeMap,
+  type DayPeriod,
+} from '~/features/sun';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
 import { useTaskResult, type TaskState } from '~/hooks/useTaskResult';
 import { getCoordinates } from '~/lib/coordinates';
@@ -8,17 +14,18 @@ import type { Point } from '~/lib/geometry/point';
 import { isPointInPolygon } from '~/lib/geometry/polygon';
 import { shadeMapColors } from '~/lib/theme/tokens';
 
-import { useEditor, useItems } from '../../hooks/useEditor';
-import { useSunSite } from './useSunSite';
+import { useSunSite } from '../hooks/useSunSite';
 
 const ShadeMapContext = createContext<TaskState<BandedShadeMap> | null>(null);
+const DayPeriodContext = createContext<[DayPeriod, (dayPeriod: DayPeriod) => void] | null>(null);
 
 /** Computes the map while its sheet is open, once for both the sheet and the canvas. */
 export function ShadeMapProvider({ children }: { children: ReactNode }) {
   const site = useSunSite();
   const items = useItems();
   const { outline } = useEditor((state) => state.document);
-  const dayPeriod = useEditor((state) => state.dayPeriod);
+  const dayPeriodState = useState<DayPeriod>('afternoon');
+  const [dayPeriod] = dayPeriodState;
   const isOpen = useEditor((state) => state.overlaySheet === 'shadeMap');
 
   const createTask = useMemo(() => {
@@ -26,7 +33,18 @@ export function ShadeMapProvider({ children }: { children: ReactNode }) {
     return () => computeBandedShadeMap({ site, outline, items, dayPeriod }, shadeMapColors.length);
   }, [isOpen, site, outline, items, dayPeriod]);
 
-  return <ShadeMapContext value={useTaskResult(createTask)}>{children}</ShadeMapContext>;
+  const shadeMap = useTaskResult(createTask);
+
+  return (
+    <DayPeriodContext value={dayPeriodState}>
+      <ShadeMapContext value={shadeMap}>{children}</ShadeMapContext>
+    </DayPeriodContext>
+  );
+}
+
+/** The period that the shade map and the best-spot search describe, and its setter. */
+export function useDayPeriod() {
+  return useRequiredContext(DayPeriodContext, 'DayPeriodContext');
 }
 
 export function useShadeMap(): TaskState<BandedShadeMap> {

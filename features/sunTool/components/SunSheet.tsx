@@ -4,21 +4,28 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button, CardTitle, IconButton } from '~/components/ui';
 import {
+  LocationPrompt,
+  SheetScrollView,
+  useEditor,
+  useEditorActions,
+  useItems,
+} from '~/features/editor';
+import {
   createSunDay,
+  describeSunStep,
   ExposureList,
   SunControls,
-  toSunOffsetMinutes,
+  SunStepContext,
+  toSunTime,
   usePlayback,
   type SunDay,
 } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
-import { useEditor, useEditorActions, useItems } from '../../hooks/useEditor';
-import { SheetScrollView } from '../frame/SheetScrollView';
-import { LocationPrompt } from './SheetPrompt';
-import { SunStepProvider } from './SunStepProvider';
-import { useSunSite } from './useSunSite';
+import { useSetSunTime } from '../hooks/useSetSunTime';
+import { useSetSweepTime } from './SunProvider';
+import { useSunSite } from '../hooks/useSunSite';
 
 /** Below this window width, in units of the text size, the sun's position needs the label's space. */
 const minLabelledButtonWidthPx = 385;
@@ -40,23 +47,29 @@ function ShadeMapButton() {
 }
 
 function SunDayView({ day }: { day: SunDay }) {
-  const { setSunOffset, setSweepTime, selectItem, setMode } = useEditorActions();
+  const { t } = useTranslation();
+  const { selectItem, setMode } = useEditorActions();
+  const setSunTime = useSetSunTime();
+  const setSweepTime = useSetSweepTime();
+  const sunOffsetMinutes = useEditor((state) => state.details.sunOffsetMinutes);
+  const time = toSunTime(sunOffsetMinutes, day.daylight, day.steps);
   const site = useSunSite();
   const items = useItems();
   const selectedItemId = useEditor((state) => state.selectedItemId);
 
   function setTime(step: Date) {
-    setSunOffset(toSunOffsetMinutes(step, day.daylight));
+    setSunTime(step, day.daylight);
   }
 
   const { isPlaying, play, pause, stop } = usePlayback({
     steps: day.steps,
+    time,
     onTimeChange: setTime,
     onSweep: setSweepTime,
   });
 
   return (
-    <>
+    <SunStepContext value={describeSunStep(day, time, t)}>
       <SunControls
         day={day}
         isPlaying={isPlaying}
@@ -75,7 +88,7 @@ function SunDayView({ day }: { day: SunDay }) {
         onSelectItem={selectItem}
         onPlaceGear={() => setMode('place')}
       />
-    </>
+    </SunStepContext>
   );
 }
 
@@ -87,13 +100,7 @@ export function SunSheet() {
     return coordinates && createSunDay(site.tripDate, coordinates);
   }, [site]);
 
-  if (day) {
-    return (
-      <SunStepProvider day={day}>
-        <SunDayView day={day} />
-      </SunStepProvider>
-    );
-  }
+  if (day) return <SunDayView day={day} />;
   return (
     <SheetScrollView>
       <CardTitle title={t('sun.title')} hasInitialFocus />

@@ -1,6 +1,5 @@
+import { useEditor } from '~/features/editor';
 import type { SunSite } from '~/features/sun';
-
-import { useEditor } from '../../hooks/useEditor';
 
 /** Keeps its identity until the location, the date or north changes. */
 export function useSunSite(): SunSite {

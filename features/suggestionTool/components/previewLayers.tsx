@@ -1,5 +1,6 @@
 import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
+import { useEditor, useZoom } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
 import {
   getPixelsPerMetre,
@@ -14,15 +15,13 @@ import { useTheme } from '~/hooks/useTheme';
 import { getFootprintPolygon } from '~/lib/geometry/footprint';
 import { fontFamily } from '~/lib/theme/tokens';
 
-import { useEditor, useZoom } from '../../hooks/useEditor';
-import { usePreviewItems } from './SuggestionProvider';
+import { rankBadgeRadiusPx, usePreviewItems } from './SuggestionProvider';
 
 const previewOpacity = 0.5;
-export const rankBadgeRadiusPx = 12;
 
 function TarpShadows({ tarps }: { tarps: PlacedItem[] }) {
   const details = useEditor((state) => state.details);
-  const sunOffsetMinutes = useEditor((state) => state.sunOffsetMinutes);
+  const sunOffsetMinutes = useEditor((state) => state.details.sunOffsetMinutes);
   const { groundPath } = useShadowPaths({
     items: tarps,
     solarPosition: getPlanSun({ ...details, sunOffsetMinutes })?.solarPosition,

@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { createContext, use, type ComponentType, type ReactNode } from 'react';
+
+import type { PlacedItem } from '~/features/plan';
+import type { MessageKey } from '~/lib/i18n/translator';
+
+import { useEditor } from '../hooks/useEditor';
+
+export interface ToolSheet {
+  Content: ComponentType;
+  /** The sheet's height limit as a fraction of the canvas height. */
+  heightFraction?: number;
+  /** Fits the plan with a margin for a sun or wind marker. */
+  hasMarkerBand?: boolean;
+  /** A view that covers the canvas while the sheet is open, and receives its touches. */
+  TouchLayer?: ComponentType;
+}
+
+/** Every slot is rendered whether or not a sheet of its tool is open. */
+interface ToolSlots {
+  // SVG elements in plan metres, bottom to top.
+  UnderGround?: ComponentType;
+  /** Above the site's fill and below the grid. */
+  OnGround?: ComponentType;
+  UnderItems?: ComponentType;
+  OverItems?: ComponentType;
+  /** SVG elements in screen pixels. They follow a pan or pinch. */
+  ScreenLayer?: ComponentType;
+  /** Views over the canvas that neither pan nor zoom, and receive no touches. */
+  FixedLayer?: ComponentType;
+  // Controls inside the editor's own panels.
+  SelectActions?: ComponentType;
+  OutlineActions?: ComponentType;
+}
+
+export interface EditorTool extends ToolSlots {
+  /** By the id that `openSheet` takes, which must be unique among all tools. */
+  sheets: Record<string, ToolSheet>;
+  /** Highlighted while any of `sheets` is open. */
+  toolbarEntry?: { label: MessageKey; icon: LucideIcon; sheetId: string };
+  /** Holds the tool's state. It wraps the editor and the providers of later tools. */
+  Provider?: ComponentType<{ children: ReactNode }>;
+  InspectorActions?: ComponentType<{ item: PlacedItem }>;
+}
+
+export const EditorToolsContext = createContext<readonly EditorTool[]>([]);
+
+export function useTools(): readonly EditorTool[] {
+  return use(EditorToolsContext);
+}
+
+export function useOpenToolSheet(): ToolSheet | undefined {
+  const sheetId = useEditor((state) => state.overlaySheet);
+  const tools = useTools();
+  return sheetId === null
+    ? undefined
+    : tools.find((tool) => sheetId in tool.sheets)?.sheets[sheetId];
+}
+
+export function ToolProviders({ children }: { children: ReactNode }) {
+  return useTools().reduceRight(
+    (content, { Provider }) => (Provider ? <Provider>{content}</Provider> : content),
+    children,
+  );
+}
+
+export function ToolSlot({ name }: { name: keyof ToolSlots }) {
+  return useTools().map(({ [name]: Slot }, index) => Slot && <Slot key={index} />);
+}
+
+export function ToolInspectorActions({ item }: { item: PlacedItem }) {
+  return useTools().map(
+    ({ InspectorActions }, index) =>
+      InspectorActions && <InspectorActions key={index} item={item} />,
+  );
+}

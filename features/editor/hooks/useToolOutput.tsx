@@ -1,0 +1,38 @@
+import { createContext, use, useMemo, type ReactNode } from 'react';
+
+import type { PlanWind } from '~/features/plan';
+import type { Bounds } from '~/lib/geometry/bounds';
+
+/** Values that tools compute and the editor reads. */
+export interface ToolOutput {
+  /** Null until the first check ends. */
+  westernSun?: readonly { itemId: string; start: Date }[] | null;
+  /** Replaces the plan's stored wind on the canvas and in warnings. It is not saved. */
+  wind?: PlanWind;
+  /** The worst forecast values of the stay. */
+  peakWeather?: { windSpeedMs: number; rainMm: number };
+  /** The screen bounds of what tools draw, which labels avoid. Those of all tools are combined. */
+  coveredBounds?: readonly Bounds[];
+}
+
+const ToolOutputContext = createContext<ToolOutput>({});
+
+export function useToolOutput(): ToolOutput {
+  return use(ToolOutputContext);
+}
+
+/** Render it in a tool's `Provider` to add `value`, which should be memoized, to the output. */
+export function ToolOutputProvider({
+  value,
+  children,
+}: {
+  value: ToolOutput;
+  children: ReactNode;
+}) {
+  const outer = useToolOutput();
+  const output = useMemo(() => {
+    const coveredBounds = [...(outer.coveredBounds ?? []), ...(value.coveredBounds ?? [])];
+    return { ...outer, ...value, coveredBounds };
+  }, [outer, value]);
+  return <ToolOutputContext value={output}>{children}</ToolOutputContext>;
+}

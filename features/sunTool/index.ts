@@ -1,0 +1,27 @@
+import Sun from 'lucide-react-native/icons/sun';
+
+import type { EditorTool } from '~/features/editor';
+
+import { CanvasShadeMap, CanvasSunReading } from './components/shadeMapLayers';
+import { ShadeMapSheet } from './components/ShadeMapSheet';
+import { CanvasSunMarker, GroundShadows, ItemShade } from './components/sunLayers';
+import { SunProvider } from './components/SunProvider';
+import { SunSheet } from './components/SunSheet';
+
+export { DayPeriodControl } from './components/DayPeriodControl';
+export { useDayPeriod } from './components/ShadeMapProvider';
+export { useSetSunTime } from './hooks/useSetSunTime';
+
+export const sunTool: EditorTool = {
+  toolbarEntry: { label: 'editor.toolbar.sun', icon: Sun, sheetId: 'sun' },
+  sheets: {
+    sun: { Content: SunSheet, hasMarkerBand: true },
+    shadeMap: { Content: ShadeMapSheet, heightFraction: 0.56 },
+  },
+  Provider: SunProvider,
+  OnGround: CanvasShadeMap,
+  UnderItems: GroundShadows,
+  OverItems: ItemShade,
+  ScreenLayer: CanvasSunReading,
+  FixedLayer: CanvasSunMarker,
+};

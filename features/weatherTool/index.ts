@@ -1,0 +1,15 @@
+import CloudSunRain from 'lucide-react-native/icons/cloud-sun-rain';
+
+import type { EditorTool } from '~/features/editor';
+
+import { CanvasWind } from './components/CanvasWind';
+import { WeatherSheet } from './components/WeatherSheet';
+import { WindMarkerProvider } from './components/WindMarkerProvider';
+
+export const weatherTool: EditorTool = {
+  toolbarEntry: { label: 'editor.toolbar.weather', icon: CloudSunRain, sheetId: 'weather' },
+  // The band is reserved before a wind is chosen, so that choosing one does not move the plan.
+  sheets: { weather: { Content: WeatherSheet, heightFraction: 0.56, hasMarkerBand: true } },
+  Provider: WindMarkerProvider,
+  FixedLayer: CanvasWind,
+};
