@@ -9,8 +9,8 @@ export type { WindUnit } from '~/lib/units';
 export const appearances = ['system', 'light', 'dark'] as const;
 
 const settingsSchema = z.object({
-  lengthUnit: z.enum(lengthUnits).default('m'),
-  temperatureUnit: z.enum(temperatureUnits).default('c'),
+  lengthUnit: z.enum(lengthUnits),
+  temperatureUnit: z.enum(temperatureUnits),
   windUnit: z.enum(windUnits),
   language: z.enum(['system', ...languages]),
   appearance: z.enum(appearances),
@@ -32,6 +32,8 @@ export const settingsId = 'device';
 export const settingsRecordType: RecordType<Settings> = {
   name: 'settings',
   version: 2,
+  // Version 1 showed only metres and °C.
+  migrations: { 2: (data) => ({ ...data, lengthUnit: 'm', temperatureUnit: 'c' }) },
   schema: settingsSchema,
   getId: () => settingsId,
   hasFallback: true,
