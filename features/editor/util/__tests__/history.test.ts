@@ -120,7 +120,7 @@ describe('10,000 random actions', () => {
 
   it('keep the outline valid and every value in range', () => {
     const invalidEdit = getEdits().find(({ after }) => {
-      const record = toRecord(after, editor.record, new Date(0));
+      const record = toRecord(after, new Date(0));
       return (
         !planRecordSchema.safeParse(record).success || getDraftOutlineError(record.draftVertices)
       );
