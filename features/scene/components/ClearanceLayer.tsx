@@ -5,14 +5,15 @@ import {
   getFireClearance,
   getGuyLines,
   getSmokePolygon,
-  isFirePit,
   type PlacedItem,
 } from '~/features/plan';
 import type { Wind } from '~/features/weather';
 import { useTheme } from '~/hooks/useTheme';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
+import { Smoke } from './Smoke';
 import { flameColors } from '../util/palettes';
-import { getCirclePath, getPolygonPath, getSegmentPath } from '../util/svgPath';
+import { getCirclePath, getSegmentPath } from '../util/svgPath';
 import { getPixelsPerMetre } from '../util/viewport';
 
 const maxPegRadiusPx = 2.5;
@@ -25,7 +26,7 @@ interface ClearanceLayerProps {
   zoom: number;
 }
 
-/** Guy lines with their pegs, and each fire pit's clearance and smoke: four paths at most. */
+/** Guy lines with their pegs, and each fire pit's clearance and smoke. */
 export const ClearanceLayer = memo(function ClearanceLayer({
   items,
   wind,
@@ -36,10 +37,7 @@ export const ClearanceLayer = memo(function ClearanceLayer({
   const pixelM = 1 / getPixelsPerMetre(zoom);
   const pegRadiusM = Math.min(maxPegRadiusM, maxPegRadiusPx * pixelM);
   const guyLines = items.flatMap(getGuyLines);
-  const firePits = items.filter(isFirePit);
-  const smokePath = firePits
-    .map((firePit) => getPolygonPath(getSmokePolygon(firePit, wind ?? undefined, northBearing)))
-    .join('');
+  const firePits = items.filter((item) => getItemTraits(item).isFire);
 
   return (
     <>
@@ -58,7 +56,9 @@ export const ClearanceLayer = memo(function ClearanceLayer({
           strokeLinecap="round"
         />
       )}
-      {smokePath !== '' && <Path d={smokePath} fill={colors.mutedForeground} fillOpacity={0.24} />}
+      {firePits.map((firePit) => (
+        <Smoke key={firePit.id} polygon={getSmokePolygon(firePit, wind ?? undefined, northBearing)} lineWidth={1.5 * pixelM} />
+      ))}
       {guyLines.length > 0 && (
         <>
           <Path

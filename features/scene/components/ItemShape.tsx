@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import type { Footprint } from '~/lib/geometry/footprint';
+import type { ItemColor } from '~/lib/items/itemKinds';
 
 import { getItemDrawing, type DrawableItem } from '../util/itemDrawing';
 
@@ -33,9 +34,10 @@ const ItemPaths = memo(function ItemPaths({
 /** One item at true size, in plan metres. */
 export const ItemShape = memo(function ItemShape({
   item,
+  color = item.color,
   ...appearance
-}: Appearance & { item: DrawableItem & Footprint }) {
-  const { kind, variant, shape, width, length, color } = item;
+}: Appearance & { item: DrawableItem & Footprint; color?: ItemColor }) {
+  const { kind, variant, shape, width, length } = item;
   return (
     <G
       transform={`translate(${item.x} ${item.y}) rotate(${item.rotation})`}

@@ -23,10 +23,12 @@ export const PlanThumbnail = memo(function PlanThumbnail({
     <FittedPlanScene
       outline={plan.outline}
       items={items}
+      households={plan.households}
       northBearing={plan.northBearing}
       solarPosition={getPlanSun(plan)?.solarPosition}
       paddingPx={paddingPx}
       showGrid={items.length === 0}
+      isThumbnail
     >
       {isEmpty && (
         <Rect

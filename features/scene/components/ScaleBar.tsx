@@ -1,10 +1,10 @@
 import { Path } from 'react-native-svg';
 
+import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
-import { useTranslation } from '~/hooks/useTranslation';
 
 import { getScaleBarLength } from '../util/grid';
-import { scaleBarHeightPx } from '../util/markerLayout';
+import { scaleBarHeightPx } from '../util/markerTrack';
 import { SceneSvg } from './SceneSvg';
 import { SceneText } from './SceneText';
 
@@ -12,9 +12,9 @@ const textProps = { x: 0, y: -14, textAnchor: 'start' } as const;
 
 export function ScaleBar({ zoom }: { zoom: number }) {
   const { colors } = useTheme();
-  const { t } = useTranslation();
+  const { t, formatLength } = useFormatter();
   const { lengthM, lengthPx } = getScaleBarLength(zoom);
-  const length = `${lengthM} ${t('common.units.metres')}`;
+  const length = formatLength(lengthM);
   return (
     <SceneSvg
       bounds={{ minX: -2, minY: 2 - scaleBarHeightPx, maxX: lengthPx + 2, maxY: 2 }}

@@ -1,9 +1,10 @@
-import { getDirection } from '~/lib/geometry/angle';
-import { getBoundsCenter } from '~/lib/geometry/bounds';
+import { getDirection, toScreenAngle } from '~/lib/geometry/angle';
+import { getBoundsAround, getBoundsCenter, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
 import { addPoints, getDistance, scalePoint, type Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
-import { maxScaleBarLengthPx } from './grid';
+import type { DirectionMarker } from '../model/overlay';
+import { getScaleBarLength, maxScaleBarLengthPx } from './grid';
 import { getRectBounds, type ScreenRect } from './viewport';
 
 // The sun and wind markers move along a track just inside the edges of the scene. It has a gap at
@@ -14,9 +15,15 @@ export const markerRadiusPx = 15;
 export const markerBandPx = 37;
 /** The distance of the north arrow and the scale bar from the edges of the scene. */
 export const compassInsetPx = 10;
-/** How far a round control reaches from the two edges at its corner, with a gap. */
+export const markerArrowLengthPx = 36;
+export const northArrowSizePx = 44;
+export const scaleBarHeightPx = 24;
+/** The extent of a round control from the two edges at its corner, including a gap. */
 export const cornerControlExtentPx = 58;
 
+/** A circle at this distance from the disc's centre, with this radius, contains the arrowhead. */
+const arrowHeadCircle = { distancePx: markerArrowLengthPx - 6, radiusPx: 10.5 };
+const markerShiftsDeg = [0, 9, -9, 18, -18, 27, -27, 36, -36, 45, -45];
 const trackInsetPx = 19;
 const cornerGapPx = cornerControlExtentPx + trackInsetPx;
 const scaleBarGapPx = compassInsetPx + maxScaleBarLengthPx + trackInsetPx;
@@ -50,4 +57,37 @@ export function getTrackPoint(angleDeg: number, area: ScreenRect): Point {
   return getDistance(target, horizontalEdgePoint) < getDistance(target, verticalEdgePoint)
     ? horizontalEdgePoint
     : verticalEdgePoint;
+}
+
+/** Positions on the track, nearest to the source first. The arrow points away from the source. */
+export function getMarkerPositions(sourceBearingDeg: number, northBearing: number, area: ScreenRect): DirectionMarker[] {
+  const sourceAngleDeg = toScreenAngle(sourceBearingDeg, northBearing);
+  const arrowAngleDeg = sourceAngleDeg + 180;
+  const headOffset = scalePoint(getDirection(arrowAngleDeg), arrowHeadCircle.distancePx);
+  return markerShiftsDeg.map((shiftDeg) => {
+    const center = getTrackPoint(sourceAngleDeg + shiftDeg, area);
+    const bounds = uniteBounds(
+      getBoundsAround(center, markerRadiusPx + 2),
+      getBoundsAround(addPoints(center, headOffset), arrowHeadCircle.radiusPx),
+    );
+    return { center, sourceBearingDeg, arrowAngleDeg, bounds };
+  });
+}
+
+/** The north arrow (top left), the scale bar (bottom left) and the buttons in the right corners. */
+export function getControlBounds(area: ScreenRect, zoom: number): Bounds[] {
+  const { minX, minY, maxX, maxY } = getRectBounds(area);
+  const radiusPx = northArrowSizePx / 2;
+  const insetPx = compassInsetPx + radiusPx;
+  return [
+    getBoundsAround({ x: minX + insetPx, y: minY + insetPx }, radiusPx),
+    getBoundsAround({ x: maxX - insetPx, y: minY + insetPx }, radiusPx),
+    getBoundsAround({ x: maxX - insetPx, y: maxY - insetPx }, radiusPx),
+    {
+      minX: minX + compassInsetPx,
+      minY: maxY - compassInsetPx - scaleBarHeightPx,
+      maxX: minX + compassInsetPx + getScaleBarLength(zoom).lengthPx,
+      maxY: maxY - compassInsetPx,
+    },
+  ];
 }

@@ -1,5 +1,6 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Point } from '~/lib/geometry/point';
+import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
 
 import { cornerControlExtentPx, markerBandPx } from './markerTrack';
@@ -12,7 +13,7 @@ import {
   type Viewport,
 } from './viewport';
 
-/** A shorter area cannot spare a band for the scale bar, whose halo keeps it legible on the site. */
+/** In a shorter area no band is reserved for the scale bar, which is then drawn over the site. */
 const minScaleBarAreaHeightPx = 300;
 
 interface SiteClearance {
@@ -33,9 +34,9 @@ function insetRect(area: ScreenRect, topPx: number, sidePx: number, bottomPx: nu
 }
 
 /**
- * Zooms out from `viewport` and pans, as little as it takes for the outline and the gear to clear
- * the edges of `area`. They go below the corner controls or between them, whichever shows them
- * larger. Trees are scenery and may lie under a marker or a control.
+ * Zooms out from `viewport` and pans, by the minimum that keeps the outline and the gear clear of
+ * the edges of `area`. They are placed below the corner controls or between them, whichever shows them
+ * larger. Scenery may lie under a marker or a control.
  */
 export function clearSiteOfControls(
   viewport: Viewport,
@@ -43,7 +44,7 @@ export function clearSiteOfControls(
   area: ScreenRect,
   { paddingPx, hasCornerControls, minZoom }: SiteClearance,
 ): Viewport {
-  const gear = items.filter(({ kind }) => kind !== 'shade');
+  const gear = items.filter((item) => !getItemTraits(item).isScenery);
   if (outline.length === 0 && gear.length === 0) return viewport;
 
   const siteBounds = getPlanBounds(outline, gear);

@@ -2,6 +2,7 @@ import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { doBoundsOverlap, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap } from '~/lib/geometry/overlap';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 /** Bottom first. Items with equal `z` keep their order. */
 export function sortByZ(items: readonly PlacedItem[]): PlacedItem[] {
@@ -14,7 +15,7 @@ export function findCoveringTreeIds(stackedItems: readonly PlacedItem[]): Set<st
   const lowerGear: { item: PlacedItem; bounds: Bounds }[] = [];
   for (const item of stackedItems) {
     const bounds = getFootprintBounds(item);
-    if (item.kind !== 'shade') {
+    if (!getItemTraits(item).hasTrunk) {
       lowerGear.push({ item, bounds });
     } else if (
       lowerGear.some(

@@ -1,3 +1,10 @@
+import type { Size } from './viewport';
+
+export const labelFontSizePx = 11;
+export const labelHeightPx = 20;
+
+const labelPaddingPx = 7;
+
 /** Advance widths in em, rounded up from Figtree SemiBold and the system's fallback fonts. */
 const widthClasses: [pattern: RegExp, widthEm: number][] = [
   [/[\u0300-\u036F\u200D\uFE0F]|\uD83C[\uDFFB-\uDFFF]/, 0],
@@ -27,6 +34,10 @@ export function estimateTextWidth(text: string, fontSizePx: number): number {
   let widthEm = 0;
   for (const character of text) widthEm += getCharacterWidthEm(character);
   return widthEm * fontSizePx;
+}
+
+export function getLabelSize(text: string): Size {
+  return { width: estimateTextWidth(text, labelFontSizePx) + 2 * labelPaddingPx, height: labelHeightPx };
 }
 
 /** One line that fits `maxWidthPx`, ending in an ellipsis when `text` does not. */

@@ -66,6 +66,19 @@ export function toScreenBounds(bounds: Bounds, { zoom, offsetX, offsetY }: Viewp
   return translateBounds(scaleBounds(bounds, getPixelsPerMetre(zoom)), offsetX, offsetY);
 }
 
+/** Converts a footprint in plan metres to screen pixels. A circle's `length` becomes its diameter. */
+export function toScreenFootprint(footprint: Footprint, viewport: Viewport): Footprint {
+  const { shape, width, length, rotation } = footprint;
+  const scale = getPixelsPerMetre(viewport.zoom);
+  return {
+    ...toPixels(footprint, viewport),
+    shape,
+    width: width * scale,
+    length: (shape === 'circle' ? width : length) * scale,
+    rotation,
+  };
+}
+
 /** The part of the plan, in metres, that `rect` shows. */
 export function getVisibleBounds(viewport: Viewport, rect: ScreenRect): Bounds {
   return toPlanBounds(getRectBounds(rect), viewport);

@@ -1,6 +1,7 @@
 import { PlanScene } from '~/features/scene';
 import { normalizeDegrees } from '~/lib/geometry/angle';
 import { interpolatePoint } from '~/lib/geometry/point';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { exampleItems, exampleOutline, getExampleViewport } from '../../util/exampleSite';
 import { getPhase } from '../../util/timeline';
@@ -11,8 +12,8 @@ import { TouchMarker } from './TouchMarker';
 const dragOrigin = { x: 5.5, y: 19 };
 const turnAngleDeg = 50;
 
-const trees = exampleItems.filter(({ kind }) => kind === 'shade');
-const gearItems = exampleItems.filter(({ kind }) => kind !== 'shade');
+const trees = exampleItems.filter((item) => getItemTraits(item).isScenery);
+const gearItems = exampleItems.filter((item) => !getItemTraits(item).isScenery);
 
 /** A finger drags each item onto the site and turns it. */
 export function GearScene({ size, progress }: TutorialSceneProps) {

@@ -1,0 +1,84 @@
+import type { WarningSeverity } from '~/features/layoutCheck/model/layoutWarning';
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import type { SolarPosition } from '~/features/sun/util/solarPosition';
+import type { Bounds } from '~/lib/geometry/bounds';
+import type { Footprint } from '~/lib/geometry/footprint';
+import type { Point } from '~/lib/geometry/point';
+import type { Segment } from '~/lib/geometry/segment';
+import type { ItemColor } from '~/lib/items/itemKinds';
+
+import type { ScreenRect, Viewport } from '../util/viewport';
+
+/** The colour token of a label's background. */
+export type LabelTone = 'destructive' | 'warning' | 'card' | 'foreground' | 'primary' | 'siteEdge' | 'wind';
+
+/** What identifies an item. `number` replaces `name` where the name does not fit. */
+export interface Caption {
+  name?: string;
+  number: number;
+  /** Present when `number` is a household's. Such a number is also shown beside the name. */
+  householdColor?: ItemColor;
+}
+
+/** Text that is shown whenever its anchor is visible, even if it must cover an item. */
+export interface Note {
+  text: string;
+  tone: LabelTone;
+  /** In plan metres. A note is centred on a segment, and points to a footprint or a point. */
+  anchor: Footprint | Point | Segment;
+  /** The clearance around the anchor, such as for its handles. A note that sets it has no pointer. */
+  marginPx?: number;
+}
+
+export interface OverlayInput {
+  items: readonly PlacedItem[];
+  viewport: Viewport;
+  /** The visible part of the scene. Nothing is laid out beyond it. */
+  area: ScreenRect;
+  /** By item id. */
+  captions?: ReadonlyMap<string, Caption>;
+  /** By item id. */
+  severities?: ReadonlyMap<string, WarningSeverity>;
+  notes?: readonly Note[];
+  /** Needed only with `sun` or `wind`. */
+  northBearing?: number;
+  /** A sun at or below the horizon has no marker. */
+  sun?: SolarPosition;
+  wind?: { fromDeg: number; text: string };
+  /** Areas to keep clear besides the corner controls, in screen pixels. */
+  reservedBounds?: readonly Bounds[];
+  /** A thumbnail has no controls, and shows only the household numbers that fit on their items. */
+  isThumbnail?: boolean;
+}
+
+// The result is in screen pixels.
+
+export interface MarkPosition {
+  bounds: Bounds;
+  /** From `bounds` to the item, for a mark that is not on its item. */
+  pointer?: Segment;
+}
+
+export type MarkContent =
+  | { type: 'label'; text: string; tone: LabelTone }
+  | ({ type: 'badge' } & Caption)
+  | { type: 'warningIcon'; severity: WarningSeverity };
+
+export type Mark = MarkContent & MarkPosition & { itemId?: string };
+
+export interface DirectionMarker {
+  center: Point;
+  /** The compass bearing that the sunlight or the wind comes from. */
+  sourceBearingDeg: number;
+  /** The screen angle of the arrow. */
+  arrowAngleDeg: number;
+  /** Contains the disc and the arrow. */
+  bounds: Bounds;
+}
+
+export interface Overlay {
+  warningBorders: { itemId: string; severity: WarningSeverity; polygon: Point[] }[];
+  marks: Mark[];
+  sunMarker?: DirectionMarker;
+  windMarker?: DirectionMarker & { text: string; labelBounds: Bounds };
+}
