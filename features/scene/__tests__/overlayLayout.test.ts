@@ -16,7 +16,13 @@ import { getCaptions } from '../util/captions';
 import { getControlBounds } from '../util/markerTrack';
 import { toFootprint } from '../util/markPositions';
 import { layOutOverlay } from '../util/overlayLayout';
-import { fitViewport, getPlanBounds, getRectBounds, toScreenFootprint } from '../util/viewport';
+import {
+  fitViewport,
+  getPlanBounds,
+  getRectBounds,
+  toPixels,
+  toScreenFootprint,
+} from '../util/viewport';
 
 const area = { x: 0, y: 0, width: 390, height: 440 };
 const outline = buildRectangle(20, 15);
@@ -170,14 +176,18 @@ describe('names and numbers', () => {
 
     const [{ bounds }] = layOut([tent]).marks;
 
-    expect(bounds.minY < area.height / 2 && bounds.maxY > area.height / 2).toBe(false);
+    const door = toPixels({ x: 8.8, y: 7.5 }, viewport);
+    expect(getDistanceToFootprint(door, toFootprint(bounds))).toBeGreaterThan(0);
   });
 
   it('shows only household numbers on a thumbnail', () => {
     const households = buildHouseholds(['Lin']);
     const tent = buildItem({ householdId: households[0].id, ...center });
 
-    const { marks } = layOut([tent, buildItem({ label: 'Chen' })], { households, isThumbnail: true });
+    const { marks } = layOut([tent, buildItem({ label: 'Chen' })], {
+      households,
+      isThumbnail: true,
+    });
 
     expect(marks).toMatchObject([{ itemId: tent.id, number: 1 }]);
   });
@@ -251,7 +261,10 @@ describe('direction markers', () => {
 
   it('keeps the wind off the controls and off a sun in the same direction', () => {
     const overlappingBearings = bearingsDeg.filter((bearingDeg) => {
-      const { sunMarker, windMarker } = layOut([], { sun: getSun(bearingDeg), wind: getWind(bearingDeg) });
+      const { sunMarker, windMarker } = layOut([], {
+        sun: getSun(bearingDeg),
+        wind: getWind(bearingDeg),
+      });
       return [sunMarker.bounds, ...getControlBounds(area, viewport.zoom)].some(
         (bounds) =>
           doBoundsOverlap(bounds, windMarker.bounds) ||

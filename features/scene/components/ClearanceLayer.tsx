@@ -1,12 +1,7 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
-import {
-  getFireClearance,
-  getGuyLines,
-  getSmokePolygon,
-  type PlacedItem,
-} from '~/features/plan';
+import { getFireClearance, getGuyLines, getSmokePolygon, type PlacedItem } from '~/features/plan';
 import type { Wind } from '~/features/weather';
 import { useTheme } from '~/hooks/useTheme';
 import { getItemTraits } from '~/lib/items/itemTraits';
@@ -57,7 +52,11 @@ export const ClearanceLayer = memo(function ClearanceLayer({
         />
       )}
       {firePits.map((firePit) => (
-        <Smoke key={firePit.id} polygon={getSmokePolygon(firePit, wind ?? undefined, northBearing)} lineWidth={1.5 * pixelM} />
+        <Smoke
+          key={firePit.id}
+          polygon={getSmokePolygon(firePit, wind ?? undefined, northBearing)}
+          lineWidth={1.5 * pixelM}
+        />
       ))}
       {guyLines.length > 0 && (
         <>

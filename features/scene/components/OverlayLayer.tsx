@@ -23,7 +23,13 @@ const exclamationPath = 'M0 -3.5V0.8M0 4V4.1';
  * A household's number is round and any other number is square. Like the gear that it lies on, a
  * badge has the same colours in both colour schemes.
  */
-function Badge({ bounds, number, name, householdColor, isFilled }: Caption & { bounds: Bounds; isFilled?: boolean }) {
+function Badge({
+  bounds,
+  number,
+  name,
+  householdColor,
+  isFilled,
+}: Caption & { bounds: Bounds; isFilled?: boolean }) {
   const { minX, minY, maxX, maxY } = bounds;
   const height = maxY - minY;
   const y = minY + height / 2;
@@ -32,7 +38,13 @@ function Badge({ bounds, number, name, householdColor, isFilled }: Caption & { b
   const shapeProps = { x: minX, y: minY, height, rx: height * (householdColor ? 0.5 : 0.25) };
   return (
     <>
-      <Rect {...shapeProps} width={maxX - minX} fill={lightColors.card} stroke={color} strokeWidth={height / 18} />
+      <Rect
+        {...shapeProps}
+        width={maxX - minX}
+        fill={lightColors.card}
+        stroke={color}
+        strokeWidth={height / 18}
+      />
       {isNumberInverted && <Rect {...shapeProps} width={height} fill={color} />}
       <SceneText
         x={minX + height / 2}
@@ -68,7 +80,14 @@ function Pointer({ segment }: { segment: Segment }) {
   return (
     <>
       <Path d={getSegmentPath(segment)} stroke={colors.foreground} strokeWidth={1.25} />
-      <Circle cx={x} cy={y} r={2.25} fill={colors.foreground} stroke={colors.card} strokeWidth={0.75} />
+      <Circle
+        cx={x}
+        cy={y}
+        r={2.25}
+        fill={colors.foreground}
+        stroke={colors.card}
+        strokeWidth={0.75}
+      />
     </>
   );
 }
@@ -107,7 +126,14 @@ export function OverlayLayer({ overlay, hiddenItemIds = [] }: OverlayLayerProps)
           .map(({ polygon }) => getPolygonPath(polygon))
           .join('');
         return path === '' ? null : (
-          <Path key={severity} d={path} fill={color} fillOpacity={0.14} stroke={color} strokeWidth={2.5} />
+          <Path
+            key={severity}
+            d={path}
+            fill={color}
+            fillOpacity={0.14}
+            stroke={color}
+            strokeWidth={2.5}
+          />
         );
       })}
       {overlay.marks.filter(isShown).map((mark, index) => (

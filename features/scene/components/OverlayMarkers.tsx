@@ -65,7 +65,11 @@ export function DirectionMarkers({ overlay: { sunMarker, windMarker } }: { overl
           <G transform={[1, 0, 0, 1, windMarker.center.x, windMarker.center.y]}>
             <MarkerShape marker={windMarker} source="wind" />
           </G>
-          <CenteredLabel text={windMarker.text} tone="wind" {...getBoundsCenter(windMarker.labelBounds)} />
+          <CenteredLabel
+            text={windMarker.text}
+            tone="wind"
+            {...getBoundsCenter(windMarker.labelBounds)}
+          />
         </SceneSvg>
       )}
     </>

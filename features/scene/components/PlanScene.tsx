@@ -73,7 +73,9 @@ export function PlanScene(props: PlanSceneProps) {
   });
   const { overlay = defaultOverlay } = props;
   const layerProps = { items, households, zoom };
-  const inPlanUnits = (layer: ReactNode) => <G transform={getViewportTransform(viewport)}>{layer}</G>;
+  const inPlanUnits = (layer: ReactNode) => (
+    <G transform={getViewportTransform(viewport)}>{layer}</G>
+  );
 
   return (
     <SceneScaleContext value={scale}>
@@ -92,7 +94,10 @@ export function PlanScene(props: PlanSceneProps) {
             )}
             groundShadows={inPlanUnits(<ShadowPath path={groundPath} />)}
             items={inPlanUnits(
-              <ItemsLayer {...layerProps} clearances={props.showClearances ? { wind, northBearing } : undefined} />,
+              <ItemsLayer
+                {...layerProps}
+                clearances={props.showClearances ? { wind, northBearing } : undefined}
+              />,
             )}
             itemShadows={inPlanUnits(<ShadowPath path={itemPath} />)}
             foreground={inPlanUnits(props.children)}

@@ -17,12 +17,7 @@ const coveringTreeOpacity = 0.4;
 const minDetailSizePx = 8;
 
 type SceneLayerName =
-  | 'ground'
-  | 'groundShadows'
-  | 'items'
-  | 'itemShadows'
-  | 'foreground'
-  | 'overlay';
+  'ground' | 'groundShadows' | 'items' | 'itemShadows' | 'foreground' | 'overlay';
 
 /** The layer order of every drawing of a plan, bottom first. */
 export function SceneStack(layers: Partial<Record<SceneLayerName, ReactNode>>) {
@@ -91,7 +86,11 @@ interface ItemsLayerProps extends LayerProps {
 }
 
 /** Every item that is not flat, in plan metres. */
-export const ItemsLayer = memo(function ItemsLayer({ items, clearances, ...props }: ItemsLayerProps) {
+export const ItemsLayer = memo(function ItemsLayer({
+  items,
+  clearances,
+  ...props
+}: ItemsLayerProps) {
   return (
     <>
       {clearances && <ClearanceLayer items={items} zoom={props.zoom ?? 1} {...clearances} />}

@@ -10,7 +10,8 @@ import type { ItemColor } from '~/lib/items/itemKinds';
 import type { ScreenRect, Viewport } from '../util/viewport';
 
 /** The colour token of a label's background. */
-export type LabelTone = 'destructive' | 'warning' | 'card' | 'foreground' | 'primary' | 'siteEdge' | 'wind';
+export type LabelTone =
+  'destructive' | 'warning' | 'card' | 'foreground' | 'primary' | 'siteEdge' | 'wind';
 
 /** What identifies an item. `number` replaces `name` where the name does not fit. */
 export interface Caption {

@@ -5,6 +5,7 @@ import {
   doBoundsOverlap,
   expandBounds,
   getBounds,
+  getBoundsAround,
   overlapsAny,
   type Bounds,
 } from '~/lib/geometry/bounds';
@@ -76,8 +77,8 @@ function coversItem(bounds: Bounds, item: ScreenItem): boolean {
 }
 
 function coversDoor(bounds: Bounds, { traits, footprint }: ScreenItem): boolean {
-  const door = toPlanPoint({ x: 0, y: 0.44 * footprint.length }, footprint);
-  return traits.hasDoor && containsBounds(bounds, getBounds([door]));
+  const door = toPlanPoint({ x: 0, y: 0.4 * footprint.length }, footprint);
+  return traits.hasDoor && doBoundsOverlap(bounds, getBoundsAround(door, 0.1 * footprint.length));
 }
 
 function isWithinItem(bounds: Bounds, { footprint }: ScreenItem): boolean {
@@ -145,7 +146,9 @@ export function createItemMarks(item: ScreenItem, obstacles: ScreenItem[], conta
       }
       if (size.width > maxNameWidthPx) return [];
       const isNarrow = size.width <= maxOverhangRatio * (item.bounds.maxX - item.bounds.minX);
-      const inner = isNarrow ? getInner(size).filter(({ bounds }) => !coversDoor(bounds, item)) : [];
+      const inner = isNarrow
+        ? getInner(size).filter(({ bounds }) => !coversDoor(bounds, item))
+        : [];
       const positions = [...inner, ...getOuter(size)].filter(isClear);
       return toMarks({ type: 'label', text: name, tone: 'card' }, positions);
     },

@@ -60,7 +60,11 @@ export function getTrackPoint(angleDeg: number, area: ScreenRect): Point {
 }
 
 /** Positions on the track, nearest to the source first. The arrow points away from the source. */
-export function getMarkerPositions(sourceBearingDeg: number, northBearing: number, area: ScreenRect): DirectionMarker[] {
+export function getMarkerPositions(
+  sourceBearingDeg: number,
+  northBearing: number,
+  area: ScreenRect,
+): DirectionMarker[] {
   const sourceAngleDeg = toScreenAngle(sourceBearingDeg, northBearing);
   const arrowAngleDeg = sourceAngleDeg + 180;
   const headOffset = scalePoint(getDirection(arrowAngleDeg), arrowHeadCircle.distancePx);

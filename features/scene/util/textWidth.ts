@@ -37,7 +37,10 @@ export function estimateTextWidth(text: string, fontSizePx: number): number {
 }
 
 export function getLabelSize(text: string): Size {
-  return { width: estimateTextWidth(text, labelFontSizePx) + 2 * labelPaddingPx, height: labelHeightPx };
+  return {
+    width: estimateTextWidth(text, labelFontSizePx) + 2 * labelPaddingPx,
+    height: labelHeightPx,
+  };
 }
 
 /** One line that fits `maxWidthPx`, ending in an ellipsis when `text` does not. */
