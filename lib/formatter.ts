@@ -39,6 +39,12 @@ export function createFormatter(options: FormatterOptions) {
       : `${formatLengthValue(width)} × ${formatLength(length)}`;
   }
 
+  /** "80.5 m²" or "866 ft²". */
+  function formatArea(areaM2: number): string {
+    const area = areaM2 * convertFromMetric(1, units.lengthUnit) ** 2;
+    return `${roundTo(area, units.lengthUnit === 'm' ? 1 : 0)} ${units.lengthUnit}²`;
+  }
+
   /** "24°". */
   function formatTemperature(tempC: number): string {
     return `${roundTo(convertFromMetric(tempC, units.temperatureUnit), 0)}°`;
@@ -110,6 +116,7 @@ export function createFormatter(options: FormatterOptions) {
     formatLengthValue,
     formatLength,
     formatSize,
+    formatArea,
     formatTemperature,
     formatWindSpeed,
     formatTime,

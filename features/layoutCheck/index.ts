@@ -18,6 +18,7 @@ export {
   getDownwindRotation,
   getWindAlignment,
   getWindLevel,
+  hasRainWarning,
   hasWindWarning,
   type Wind,
 } from './util/wind';

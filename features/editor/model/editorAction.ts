@@ -19,6 +19,7 @@ export type Layout = Pick<EditorDocument, 'outline' | 'items'>;
 export type EditorAction =
   // Each of these is at most one undo step.
   | { type: 'addItem'; template: ItemTemplate; newItemId: string }
+  | { type: 'addItems'; items: readonly PlacedItem[] }
   | { type: 'duplicateItem'; itemId: string; newItemId: string }
   | { type: 'updateItems'; updates: readonly ItemUpdate[] }
   | { type: 'deleteItem'; itemId: string }

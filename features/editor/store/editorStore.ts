@@ -21,6 +21,7 @@ function createActions(dispatch: Dispatch, generateId: () => string) {
   return {
     addItem: (template: ItemTemplate) =>
       dispatch({ type: 'addItem', template, newItemId: generateId() }),
+    addItems: (items: readonly PlacedItem[]) => dispatch({ type: 'addItems', items }),
     duplicateItem: (itemId: string) =>
       dispatch({ type: 'duplicateItem', itemId, newItemId: generateId() }),
     /** An optional field is cleared by passing it as undefined. */

@@ -14,6 +14,7 @@ import { cancelGesture, movePointer, pressPointer, releasePointer } from './gest
 import { commitChanges, redoStep, undoStep } from './history';
 import {
   addItem,
+  addItems,
   deleteItem,
   duplicateItem,
   normalizeItem,
@@ -69,6 +70,8 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
   switch (action.type) {
     case 'addItem':
       return addItem(state, action.template, action.newItemId);
+    case 'addItems':
+      return fitIfEdited(state, addItems(state, action.items));
     case 'duplicateItem':
       return duplicateItem(state, action.itemId, action.newItemId);
     case 'updateItems':

@@ -72,6 +72,13 @@ export function addItem(state: EditorState, template: ItemTemplate, id: string):
   return placeItem(state, normalizeItem({ ...item, ...position }), viewBounds);
 }
 
+/** Adds `newItems` above all others, each at its own position. */
+export function addItems(state: EditorState, newItems: readonly PlacedItem[]): EditorState {
+  const items = [...sortByZ(state.document.items), ...newItems.map(normalizeItem)];
+  if (items.length > maxItemCount) return { ...state, rejection: { reason: 'tooManyItems' } };
+  return commitChanges(state, { items: restackItems(items) });
+}
+
 export function duplicateItem(state: EditorState, itemId: string, id: string): EditorState {
   const original = findItem(state, itemId);
   if (!original) return state;

@@ -13,6 +13,7 @@ const minAdviceSpeedMs = 1.5;
 export const fireWindLimitMs = 5;
 const minStrongSpeedMs = 8;
 const minSevereSpeedMs = 10;
+const minRainWarningMm = 1;
 
 export const maxAlignedAngleDeg = 45;
 const minIntoWindAngleDeg = 120;
@@ -28,6 +29,11 @@ export function getWindLevel(speedMs: number): WindLevel {
 
 export function hasWindWarning(speedMs: number): boolean {
   return speedMs >= minStrongSpeedMs;
+}
+
+/** `rainMm` is the amount in one hour. */
+export function hasRainWarning(rainMm: number): boolean {
+  return rainMm >= minRainWarningMm;
 }
 
 /**
