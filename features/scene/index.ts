@@ -10,10 +10,9 @@ export {
   type Viewport,
 } from './util/viewport';
 export { ClearanceLayer } from './components/ClearanceLayer';
-export { SunMarker, WindMarker, WindStreaks } from './components/DirectionMarkers';
 export { GridLayer, SiteLayer } from './components/GroundLayers';
 export { GroundLayer, ItemsLayer, SceneStack, ZonesLayer } from './components/SceneStack';
-export { DirectionMarkers } from './components/OverlayMarkers';
+export { DirectionMarkers, WindStreaks } from './components/DirectionMarkers';
 export { NumberBadge, OverlayLayer } from './components/OverlayLayer';
 export { useOverlay } from './hooks/useOverlay';
 export type { Caption, LabelTone, Note, Overlay } from './model/overlay';
@@ -31,7 +30,6 @@ export { WarningLayer } from './components/WarningLayer';
 export { useShadowPaths } from './hooks/useShadowPaths';
 export { householdColors } from './util/palettes';
 export { CenteredLabel, SceneLabel } from './components/SceneText';
-export { layOutPinLabel, layOutWindMarker } from './util/markerLayout';
 export { markerBandPx } from './util/markerTrack';
 export { getLabelBounds } from './util/labelLayout';
 export { getWarningIconBounds } from './util/warningIcon';

@@ -23,7 +23,7 @@ import {
 } from '../util/viewport';
 import { NorthArrow } from './NorthArrow';
 import { OverlayLayer } from './OverlayLayer';
-import { DirectionMarkers } from './OverlayMarkers';
+import { DirectionMarkers } from './DirectionMarkers';
 import { ScaleBar } from './ScaleBar';
 import { GroundLayer, ItemsLayer, SceneStack } from './SceneStack';
 import { SceneScaleContext, SceneSvg } from './SceneSvg';

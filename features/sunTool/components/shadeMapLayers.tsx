@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { useEditor, useZoom } from '~/features/editor';
-import { getPixelsPerMetre, getPolygonPath, SceneLabel } from '~/features/scene';
+import { getPixelsPerMetre, getPolygonPath, OverlayLayer } from '~/features/scene';
 import type { ShadeBand } from '~/features/sun';
 import { useTheme } from '~/hooks/useTheme';
 import { shadeMapColors } from '~/lib/theme/tokens';
@@ -69,12 +69,7 @@ export function CanvasSunReading() {
         stroke={colors.card}
         strokeWidth={2.5}
       />
-      <SceneLabel
-        text={pin.text}
-        bounds={pin.labelBounds}
-        color={colors.card}
-        backgroundColor={colors.foreground}
-      />
+      <OverlayLayer overlay={pin.overlay} />
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { useEditor, useMarkerObstacles } from '~/features/editor';
-import { ShadowPath, SunMarker } from '~/features/scene';
+import { useEditor, useItems } from '~/features/editor';
+import { DirectionMarkers, ShadowPath, useOverlay } from '~/features/scene';
 
 import { useDrawnSun } from './SunProvider';
 
@@ -15,7 +15,16 @@ export function CanvasSunMarker() {
   const { solarPosition, isPlaying } = useDrawnSun();
   const northBearing = useEditor((state) => state.details.northBearing);
   const area = useEditor((state) => state.visibleArea);
-  // During Play the marker moves evenly and avoids no obstacle.
-  const obstacles = useMarkerObstacles(solarPosition !== null && !isPlaying)?.obstacles;
-  return solarPosition && <SunMarker {...{ solarPosition, northBearing, area, obstacles }} />;
+  const viewport = useEditor((state) => state.viewport);
+  const items = useItems();
+  const overlay = useOverlay({
+    // During Play the marker moves evenly and avoids no item.
+    items: solarPosition && !isPlaying ? items : [],
+    viewport,
+    area,
+    northBearing,
+    solarPosition,
+    showCaptions: false,
+  });
+  return <DirectionMarkers overlay={overlay} />;
 }

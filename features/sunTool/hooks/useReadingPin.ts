@@ -1,5 +1,5 @@
-import { useEditor, useMarkerObstacles } from '~/features/editor';
-import { layOutPinLabel, toPixels } from '~/features/scene';
+import { useEditor, useItems } from '~/features/editor';
+import { toPixels, useOverlay, type Note } from '~/features/scene';
 import { formatSunMinutes } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getBoundsAround } from '~/lib/geometry/bounds';
@@ -12,14 +12,28 @@ export const pinRadiusPx = 6;
 export function useReadingPin() {
   const { t } = useTranslation();
   const reading = useSunReading();
+  const items = useItems();
   const viewport = useEditor((state) => state.viewport);
   const area = useEditor((state) => state.visibleArea);
-  const { obstacles, controlBounds } = useMarkerObstacles(reading !== null) ?? {};
-  if (!reading || reading.sunMinutes === null) return null;
+  const note: Note | null =
+    reading && reading.sunMinutes !== null
+      ? {
+          text: formatSunMinutes(reading.sunMinutes, t),
+          tone: 'foreground',
+          anchor: reading.point,
+          marginPx: pinRadiusPx + 4,
+        }
+      : null;
+  const overlay = useOverlay({
+    items: note ? items : [],
+    viewport,
+    area,
+    notes: note ? [note] : [],
+    showCaptions: false,
+  });
+  if (!reading || !note) return null;
 
-  const text = formatSunMinutes(reading.sunMinutes, t);
   const center = toPixels(reading.point, viewport);
-  const labelBounds = layOutPinLabel(text, center, area, obstacles, controlBounds);
-  const pinBounds = getBoundsAround(center, pinRadiusPx);
-  return { text, center, labelBounds, coveredBounds: [pinBounds, labelBounds] };
+  const labelBounds = overlay.marks.map(({ bounds }) => bounds);
+  return { center, overlay, coveredBounds: [getBoundsAround(center, pinRadiusPx), ...labelBounds] };
 }

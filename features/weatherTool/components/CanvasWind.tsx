@@ -1,5 +1,5 @@
 import { getPlanArea, useEditor } from '~/features/editor';
-import { WindMarker, WindStreaks } from '~/features/scene';
+import { DirectionMarkers, WindStreaks } from '~/features/scene';
 
 import { useWindMarker } from './WindMarkerProvider';
 
@@ -11,8 +11,10 @@ export function CanvasWind() {
 
   return (
     <>
-      {isWeatherOpen && <WindStreaks {...marker.props} area={planArea} />}
-      <WindMarker {...marker.props} />
+      {isWeatherOpen && (
+        <WindStreaks arrowAngleDeg={marker.windMarker.arrowAngleDeg} area={planArea} />
+      )}
+      <DirectionMarkers overlay={marker.overlay} />
     </>
   );
 }

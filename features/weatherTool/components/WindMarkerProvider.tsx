@@ -7,12 +7,9 @@ import {
   ToolOutputProvider,
   type EditorState,
   useEditor,
-  useMarkerObstacles,
+  useItems,
 } from '~/features/editor';
-import { layOutWindMarker, toPlanBounds } from '~/features/scene';
-import { useSetting } from '~/features/settings';
-import { formatWind } from '~/features/weather';
-import { useTranslation } from '~/hooks/useTranslation';
+import { toPlanBounds, useOverlay } from '~/features/scene';
 import { doBoundsOverlap, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
@@ -33,22 +30,19 @@ function coversEditedItem(state: EditorState, pixelBounds: Bounds): boolean {
 }
 
 function useWindMarkerLayout() {
-  const { t } = useTranslation();
-  const windUnit = useSetting('windUnit');
   const wind = useEditor((state) => (hasWindMarker(state) ? state.details.wind : null));
   const northBearing = useEditor((state) => state.details.northBearing);
+  const viewport = useEditor((state) => state.viewport);
   const area = useEditor(getPlanArea);
-  const { obstacles, controlBounds } = useMarkerObstacles(Boolean(wind)) ?? {};
+  const items = useItems();
+  const overlay = useOverlay({ items, viewport, area, northBearing, wind, showCaptions: false });
 
-  const placement = { northBearing, area, obstacles, reservedBounds: controlBounds };
-  const layout =
-    wind &&
-    layOutWindMarker({ fromDeg: wind.fromDeg, text: formatWind(wind, windUnit, t), ...placement });
-  const coveredBounds = layout ? [layout.bounds, layout.labelBounds] : [];
+  const { windMarker } = overlay;
+  const coveredBounds = windMarker ? [windMarker.bounds, windMarker.labelBounds] : [];
   const isCoveringItem = useEditor((state) =>
     coveredBounds.some((bounds) => coversEditedItem(state, bounds)),
   );
-  return wind && !isCoveringItem ? { props: { wind, ...placement }, coveredBounds } : null;
+  return windMarker && !isCoveringItem ? { overlay, windMarker, coveredBounds } : null;
 }
 
 const WindMarkerContext = createContext<ReturnType<typeof useWindMarkerLayout>>(null);
@@ -64,7 +58,7 @@ export function WindMarkerProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** The `WindMarker`'s props and the screen pixels that it covers, or null while it is hidden. */
+/** The wind marker's layout and the screen pixels that it covers, or null while it is hidden. */
 export function useWindMarker() {
   return use(WindMarkerContext);
 }
