@@ -21,7 +21,10 @@ const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${untranspiledPackages.join('|')}))`],
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.js', '^~/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '\\.(css|tsv)$': '<rootDir>/test/emptyModule.js',
+    '^~/(.*)$': '<rootDir>/$1',
+  },
   modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupJest.js'],

@@ -1,7 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('tsv');
+
+module.exports = withNativeWind(config, {
   input: './global.css',
   inlineRem: 16,
   disableTypeScriptGeneration: true,

@@ -4,9 +4,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const repositoryRoot = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('tsv');
 
 module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders: [repositoryRoot] },
+  { ...config, watchFolders: [repositoryRoot] },
   {
     input: path.join(repositoryRoot, 'global.css'),
     inlineRem: 16,

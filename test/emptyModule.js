@@ -1,2 +1,2 @@
-// Jest maps style sheets to this module.
+// Jest maps style sheets and the gazetteer asset to this module.
 module.exports = {};

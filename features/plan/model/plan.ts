@@ -12,6 +12,7 @@ import {
 import { coordinateSchema, maxItemCount, placedItemSchema } from './placedItem';
 
 export const maxNameLength = 60;
+export const maxPlaceNameLength = 120;
 export const maxWindSpeedMs = 120;
 export const maxSunOffsetMinutes = 720;
 export const maxNightCount = 14;
@@ -44,6 +45,10 @@ export const planSchema = z.object({
   siteName: z.string().max(maxNameLength),
   lat: z.number().min(-90).max(90).nullable(),
   lon: z.number().min(-180).max(180).nullable(),
+  /** The town that `lat` and `lon` were chosen by, with its region. */
+  placeName: z.string().max(maxPlaceNameLength).optional(),
+  /** True while `lat` and `lon` are the centre of `placeName`, not the pitch. */
+  isLocationApproximate: z.boolean().optional(),
   /** A calendar date, YYYY-MM-DD, in no time zone. */
   tripDate: z.iso.date(),
   /** The nights of the stay that starts on `tripDate`. Absent means 0. */
