@@ -24,12 +24,18 @@ function createZoneFormat(timeZone: string): Intl.DateTimeFormat | null {
   }
 }
 
+/** The lookup table is lossy, and puts Tutuila in Samoa's zone, across the date line at 171° W. */
+function getTimeZone({ lat, lon }: Coordinates): string {
+  const timeZone = lookUpTimeZone(lat, lon);
+  return timeZone === 'Pacific/Apia' && lon > -171 ? 'Pacific/Pago_Pago' : timeZone;
+}
+
 /**
  * The campsite's clock minus UTC at `time`. Null when the runtime does not know the site's time
  * zone, as some iOS versions do not.
  */
-export function getSiteOffsetMinutes(time: Date, { lat, lon }: Coordinates): number | null {
-  const timeZone = lookUpTimeZone(lat, lon);
+export function getSiteOffsetMinutes(time: Date, coordinates: Coordinates): number | null {
+  const timeZone = getTimeZone(coordinates);
   if (!formatByTimeZone.has(timeZone)) formatByTimeZone.set(timeZone, createZoneFormat(timeZone));
   const text = formatByTimeZone.get(timeZone)?.format(time);
   const [, weekdayName, hours, minutes] = text?.match(/([A-Z][a-z]{2})\D+(\d+):(\d+)/) ?? [];

@@ -56,12 +56,19 @@ const defaultTraits: ItemTraits = {
 };
 
 const traitsByKind: Record<ItemKind, ItemTraits> = {
-  tent: { ...defaultTraits, isShelter: true, hasDoor: true, blocksDoor: true },
+  tent: {
+    ...defaultTraits,
+    isShelter: true,
+    hasDoor: true,
+    blocksDoor: true,
+    solid: 'dome',
+    shadePlaneShare: 1 / 3,
+  },
   tarp: { ...defaultTraits, isShelter: true, isRoof: true, solid: 'roof' },
-  shade: { ...defaultTraits, isScenery: true, hasTrunk: true, blocksDoor: true },
+  shade: { ...defaultTraits, isScenery: true, hasTrunk: true, blocksDoor: true, solid: 'crown' },
   table: { ...defaultTraits, isFurniture: true },
   chair: { ...defaultTraits, isFurniture: true },
-  car: { ...defaultTraits, isVehicle: true, blocksDoor: true },
+  car: { ...defaultTraits, isVehicle: true, blocksDoor: true, shadePlaneShare: 1 / 3 },
   zone: { ...defaultTraits, isGround: true, isLivingArea: true, hasShapeChoice: true },
   custom: { ...defaultTraits, isFurniture: true, hasShapeChoice: true },
 };

@@ -12,19 +12,19 @@ it('has the tent in the shadow of a tree to its east at 07:00', async () => {
   await slideTo('07:00');
 
   expect(screen.getByRole('heading', { name: '07:00' })).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Tent in shade from 05:40' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Tent in shade from 06:35' })).toBeOnTheScreen();
 });
 
 it('has the tent in sun at 16:00', async () => {
   await slideTo('16:00');
 
-  expect(await screen.findByRole('button', { name: 'Tent in sun from 10:25' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Tent in sun from 09:35' })).toBeOnTheScreen();
 });
 
 it('points the shadows east at 16:00', async () => {
   await slideTo('16:00');
 
   expect(screen.getByRole('img', { name: /shadows pointing E$/ })).toBeOnTheScreen();
-  // From the tent's west edge to 8 m / tan(35°) beyond the tree's east edge.
-  expect(getShadowRange()).toEqual({ minX: 1.5, maxX: expect.closeTo(21, 0) });
+  // From the tent's west edge to the crown's top, 8 m / tan(35°) beyond the trunk.
+  expect(getShadowRange()).toEqual({ minX: 1.5, maxX: expect.closeTo(20, 0) });
 });

@@ -12,12 +12,12 @@ test('slides through the day, moves a tent into the shade and reads the shade ma
   await openPlan(page);
   const canvas = await createCanvasDriver(page);
   await tap(page, 'Sun');
-  await expect(page.getByRole('button', { name: 'Tent in sun from 10:25' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Tent in sun from 09:35' })).toBeVisible();
 
   await canvas.getView();
   const center = await getCenter(page.getByRole('slider', { name: 'Time of day' }));
   await canvas.touchscreen.drag(center, { x: center.x - 120, y: center.y });
-  await expect(page.getByRole('button', { name: 'Tent in shade from 05:40' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Tent in shade from 06:35' })).toBeVisible();
 
   await tap(page, 'Play the day');
   await expect(page.getByRole('img', { name: /shadows pointing E$/ })).toBeVisible();

@@ -1,17 +1,22 @@
 import { getSunlight } from '~/features/sun/util/shadows';
 import { getBounds } from '~/lib/geometry/bounds';
+import { isPointInPolygon } from '~/lib/geometry/polygon';
 import { buildItem } from '~/test/builders';
 
-import { getItemShadePolygons, getShadows } from '../util/shadowPaths';
+import {
+  castItemShadows,
+  getGroundShadowPolygons,
+  getItemShadePolygons,
+} from '../util/shadowPaths';
 
 const westernSunlight = getSunlight({ azimuthDeg: 270, elevationDeg: 45 }, 0);
 
 function getShade(items) {
-  return getItemShadePolygons(items, getShadows(items, westernSunlight));
+  return getItemShadePolygons(items, castItemShadows(items, westernSunlight));
 }
 
-it("shades a tent up to the end of a taller caster's shadow", () => {
-  const wall = buildItem({ kind: 'custom', x: -4.5, y: 0, length: 10, heightM: 4 });
+it('shades a tent up to the end of a shadow on its plane', () => {
+  const wall = buildItem({ kind: 'custom', x: -4.5, y: 0, length: 10, heightM: 4.6 });
 
   const [polygon] = getShade([wall, buildItem({ x: 0, y: 0 })]);
 
@@ -23,10 +28,17 @@ it("shades a tent up to the end of a taller caster's shadow", () => {
   });
 });
 
-it('does not shade a tent with a lower caster', () => {
-  expect(getShade([buildItem({ kind: 'car', x: -2.5, y: 0 }), buildItem({ x: 0, y: 0 })])).toEqual(
-    [],
-  );
+it('does not shade a tent with its own shadow', () => {
+  expect(getShade([buildItem()])).toEqual([]);
+});
+
+it('draws the shadow of a trunk between a tree and the shadow of its crown', () => {
+  const tree = buildItem({ kind: 'shade', x: 0, y: 0, crownBaseM: 5 });
+
+  const polygons = getGroundShadowPolygons([tree], westernSunlight);
+
+  const isShaded = (point) => polygons.some((polygon) => isPointInPolygon(point, polygon));
+  expect([isShaded({ x: 2, y: 0.01 }), isShaded({ x: 2, y: 1 })]).toEqual([true, false]);
 });
 
 it('does not shade a living area a second time over its ground shadow', () => {
@@ -36,7 +48,7 @@ it('does not shade a living area a second time over its ground shadow', () => {
 });
 
 it('casts no shadow when the sun is below the horizon', () => {
-  expect(getShadows([buildItem()], getSunlight({ azimuthDeg: 0, elevationDeg: -1 }, 0))).toEqual(
-    [],
-  );
+  expect(
+    getGroundShadowPolygons([buildItem()], getSunlight({ azimuthDeg: 0, elevationDeg: -1 }, 0)),
+  ).toEqual([]);
 });

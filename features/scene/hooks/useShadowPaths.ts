@@ -3,7 +3,12 @@ import { useMemo } from 'react';
 import type { PlacedItem } from '~/features/plan';
 import { getSunlight, type SolarPosition } from '~/features/sun';
 
-import { getGroundShadowPath, getItemShadePath, getShadows } from '../util/shadowPaths';
+import {
+  castItemShadows,
+  getGroundShadowPolygons,
+  getItemShadePolygons,
+  getShadowPath,
+} from '../util/shadowPaths';
 
 interface ShadowInput {
   items: readonly PlacedItem[];
@@ -15,27 +20,27 @@ interface ShadowInput {
 
 /**
  * `groundPath` goes under the items and `itemPath` over them, so a change of the sun re-renders no
- * item. Both are empty without a sun above the horizon.
+ * item. Both are empty without a sun above the skyline.
  */
 export function useShadowPaths({ items, draggedItem, solarPosition, northBearing }: ShadowInput) {
-  const resting = useMemo(() => {
+  const nonDragged = useMemo(() => {
     const sunlight = solarPosition ? getSunlight(solarPosition, northBearing) : null;
-    const shadows = getShadows(items, sunlight);
+    const field = castItemShadows(items, sunlight);
     return {
-      sunlight,
-      shadows,
-      groundPath: getGroundShadowPath(shadows),
-      itemPath: getItemShadePath(items, shadows),
+      field,
+      groundPath: getShadowPath(getGroundShadowPolygons(items, sunlight)),
+      itemPath: getShadowPath(getItemShadePolygons(items, field)),
     };
   }, [items, solarPosition, northBearing]);
-  if (!draggedItem) return { groundPath: resting.groundPath, itemPath: resting.itemPath };
+  const { field, groundPath, itemPath } = nonDragged;
+  if (!draggedItem) return { groundPath, itemPath };
 
-  const draggedShadows = getShadows([draggedItem], resting.sunlight);
+  const draggedField = castItemShadows([draggedItem], field.sunlight);
   return {
-    groundPath: resting.groundPath + getGroundShadowPath(draggedShadows),
+    groundPath: groundPath + getShadowPath(getGroundShadowPolygons([draggedItem], field.sunlight)),
     itemPath:
-      resting.itemPath +
-      getItemShadePath([draggedItem], resting.shadows) +
-      getItemShadePath(items, draggedShadows),
+      itemPath +
+      getShadowPath(getItemShadePolygons([draggedItem], field)) +
+      getShadowPath(getItemShadePolygons(items, draggedField)),
   };
 }

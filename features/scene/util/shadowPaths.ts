@@ -1,16 +1,26 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { canShade, getShadowPolygon, hasShadow, type Sunlight } from '~/features/sun/util/shadows';
-import { doBoundsOverlap, getBounds, type Bounds } from '~/lib/geometry/bounds';
+import { castShadows, visitShadows, type ShadowField } from '~/features/sun/util/shadowField';
+import {
+  getShadePlane,
+  getShadowPolygon,
+  hasShadow,
+  type Sunlight,
+} from '~/features/sun/util/shadows';
+import { createSolid, createTrunkSolid, getFootprintFrame } from '~/features/sun/util/solid';
 import { intersectConvexPolygons } from '~/lib/geometry/convexClip';
-import { getFootprintBounds, getFootprintPolygon, toPlanPoint } from '~/lib/geometry/footprint';
+import { toPlanPoint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { getSilhouette } from './itemDrawing';
 
 /** Shadow paths are in whole millimetres, because integers are formatted and parsed fastest. */
 export const shadowPathUnitM = 0.001;
 
-function getPolygonsPath(polygons: readonly (readonly Point[])[]): string {
+type Polygon = readonly Point[];
+
+/** Every polygon is clockwise, so a nonzero fill paints their union and overlaps are not darker. */
+export function getShadowPath(polygons: readonly Polygon[]): string {
   let path = '';
   for (const polygon of polygons) {
     let command = 'M';
@@ -23,66 +33,64 @@ function getPolygonsPath(polygons: readonly (readonly Point[])[]): string {
   return path;
 }
 
-/** Items are immutable, so a polygon stays valid while the sun moves. */
-function cacheByItem(getPolygon: (item: PlacedItem) => Point[]) {
-  const polygonsByItem = new WeakMap<PlacedItem, Point[]>();
+/** Items are immutable, so a value stays valid while the sun moves. */
+function cacheByItem<Value>(getValue: (item: PlacedItem) => Value) {
+  const valuesByItem = new WeakMap<PlacedItem, Value>();
   return (item: PlacedItem) => {
-    const polygon = polygonsByItem.get(item) ?? getPolygon(item);
-    polygonsByItem.set(item, polygon);
-    return polygon;
+    const value = valuesByItem.get(item) ?? getValue(item);
+    valuesByItem.set(item, value);
+    return value;
   };
 }
 
-const getCachedFootprintPolygon = cacheByItem(getFootprintPolygon);
-const getPlanSilhouette = cacheByItem((item) =>
-  getSilhouette(item).map((point) => toPlanPoint(point, item)),
-);
+const getSolid = cacheByItem(createSolid);
+const getTrunkSolid = cacheByItem(createTrunkSolid);
+const getSurface = cacheByItem((item) => ({
+  frame: getFootprintFrame(item),
+  plane: getShadePlane(item),
+  silhouette: getSilhouette(item).map((point) => toPlanPoint(point, item)),
+}));
 
-/** The ground shadow shows through a living area and a tarp, and a tree's crown is drawn lit. */
-function isShadeDrawnOn({ kind }: PlacedItem): boolean {
-  return kind !== 'zone' && kind !== 'tarp' && kind !== 'shade';
+/** The ground shadow shows on flat areas and through a roof, and scenery is drawn lit. */
+function isShadeDrawnOn(item: PlacedItem): boolean {
+  const { isGround, isRoof, isScenery } = getItemTraits(item);
+  return !isGround && !isRoof && !isScenery;
 }
 
-export interface Shadow {
-  caster: PlacedItem;
-  polygon: Point[];
-  bounds: Bounds;
+export function castItemShadows(
+  items: readonly PlacedItem[],
+  sunlight: Sunlight | null,
+): ShadowField {
+  return castShadows(items.filter(hasShadow).map(getSolid), sunlight);
 }
 
-/** Empty without `sunlight`, when the sun is below the horizon. */
-export function getShadows(items: readonly PlacedItem[], sunlight: Sunlight | null): Shadow[] {
+/** Includes the shadows that are drawn but not counted: those of trunks and of low items. */
+export function getGroundShadowPolygons(
+  items: readonly PlacedItem[],
+  sunlight: Sunlight | null,
+): Polygon[] {
   if (!sunlight) return [];
-  return items.filter(hasShadow).map((caster) => {
-    const polygon = getShadowPolygon(caster, sunlight, getCachedFootprintPolygon(caster));
-    return { caster, polygon, bounds: getBounds(polygon) };
-  });
+  const casters = items.filter(hasShadow);
+  const trees = casters.filter((item) => getItemTraits(item).hasTrunk);
+  return [...casters.map(getSolid), ...trees.map(getTrunkSolid)].map((solid) =>
+    getShadowPolygon(solid, sunlight),
+  );
 }
 
-/** Every polygon is clockwise, so a nonzero fill paints their union and overlaps are not darker. */
-export function getGroundShadowPath(shadows: readonly Shadow[]): string {
-  return getPolygonsPath(shadows.map(({ polygon }) => polygon));
-}
-
-/** The parts of `receivers` that taller casters shade, as clockwise polygons in plan metres. */
+/** The parts of `receivers` in the shadows that their readouts count, in plan metres. */
 export function getItemShadePolygons(
   receivers: readonly PlacedItem[],
-  shadows: readonly Shadow[],
-): (readonly Point[])[] {
-  return receivers.filter(isShadeDrawnOn).flatMap((receiver) => {
-    const receiverBounds = getFootprintBounds(receiver);
-    return shadows
-      .filter(
-        ({ caster, bounds }) =>
-          canShade(caster, receiver) && doBoundsOverlap(bounds, receiverBounds),
-      )
-      .map(({ polygon }) => intersectConvexPolygons(getPlanSilhouette(receiver), polygon))
-      .filter((polygon) => polygon.length > 0);
-  });
-}
-
-export function getItemShadePath(
-  receivers: readonly PlacedItem[],
-  shadows: readonly Shadow[],
-): string {
-  return getPolygonsPath(getItemShadePolygons(receivers, shadows));
+  field: ShadowField,
+): Polygon[] {
+  const polygons: Polygon[] = [];
+  for (const receiver of receivers.filter(isShadeDrawnOn)) {
+    const { frame, plane, silhouette } = getSurface(receiver);
+    visitShadows(field, frame, plane, (shadowPolygon) => {
+      const polygon = intersectConvexPolygons(silhouette, shadowPolygon);
+      if (polygon.length > 0) polygons.push(polygon);
+      // A shadow that leaves the silhouette unclipped covers all of it.
+      return polygon !== silhouette;
+    });
+  }
+  return polygons;
 }

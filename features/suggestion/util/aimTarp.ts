@@ -3,7 +3,7 @@ import type { Plan } from '~/features/plan/model/plan';
 import { isOutsideSite } from '~/features/plan/util/placementWarnings';
 import { getFieldShadeFraction } from '~/features/sun/util/shadeFraction';
 import { createShadowField } from '~/features/sun/util/shadowField';
-import { getShadowSweep, getSunlight, isShadeCaster } from '~/features/sun/util/shadows';
+import { getShadowOffsetM, getSunlight, groundPlane } from '~/features/sun/util/shadows';
 import type { SolarPosition } from '~/features/sun/util/solarPosition';
 import { scalePoint, subtractPoints } from '~/lib/geometry/point';
 import { isPointInPolygon } from '~/lib/geometry/polygon';
@@ -50,7 +50,8 @@ export function aimTarp(
   input: TarpAimInput,
 ): { ok: true; aim: TarpAim } | { ok: false; reason: TarpAimFailure } {
   const { plan, items, tarp, livingArea, solarPosition } = input;
-  if (!isShadeCaster(tarp)) return { ok: false, reason: 'noShadow' };
+  if (!tarp.castsShadow || tarp.heightM <= groundPlane.minCasterHeightM)
+    return { ok: false, reason: 'noShadow' };
   const sunlight = getSunlight(solarPosition, plan.northBearing);
   if (!sunlight) return { ok: false, reason: 'sunTooLow' };
 
@@ -59,7 +60,7 @@ export function aimTarp(
     return getFieldShadeFraction(field, livingArea);
   }
 
-  const shadowOffset = scalePoint(sunlight.direction, getShadowSweep(tarp, sunlight).endOffsetM);
+  const shadowOffset = scalePoint(sunlight.direction, getShadowOffsetM(tarp.heightM, sunlight));
   const ideal = { ...subtractPoints(livingArea, shadowOffset), rotation: tarp.rotation };
   const minCoverage = getCoverage(ideal) * (1 - maxCoverageLoss);
   const radiusM = Math.max(tarp.width, tarp.length, livingArea.width, livingArea.length) / 2;

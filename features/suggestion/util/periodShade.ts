@@ -1,7 +1,7 @@
 import type { TimeInterval } from '~/features/sun/util/daylight';
 import type { ShadowSample } from '~/features/sun/util/exposure';
-import { getFieldShadeFraction, inShadeFraction } from '~/features/sun/util/shadeFraction';
-import type { ShadeReceiver } from '~/features/sun/util/shadows';
+import { createReceiver, inShadeFraction, measureShade } from '~/features/sun/util/shadeFraction';
+import type { SolidItem } from '~/features/sun/util/solid';
 import { sampleStepMinutes } from '~/features/sun/util/sunSamples';
 
 /** The longest unbroken time in shade, and whether it reaches either end of the period. */
@@ -19,17 +19,15 @@ export interface PeriodShade {
   longestRun: ShadeRun | null;
 }
 
-export function getPeriodShade(
-  samples: readonly ShadowSample[],
-  receiver: ShadeReceiver,
-): PeriodShade {
+export function getPeriodShade(samples: readonly ShadowSample[], item: SolidItem): PeriodShade {
+  const receiver = createReceiver(item);
   let fractionSum = 0;
   let sunMinutes = 0;
   let openRun: ShadeRun | null = null;
   let longestRun: ShadeRun | null = null;
 
   for (const [index, { start, end, field }] of samples.entries()) {
-    const fraction = getFieldShadeFraction(field, receiver);
+    const fraction = measureShade(field, receiver);
     fractionSum += fraction;
     if (fraction < inShadeFraction) {
       sunMinutes += sampleStepMinutes;

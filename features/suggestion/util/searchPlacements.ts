@@ -3,7 +3,7 @@ import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan } from '~/features/plan/model/plan';
 import { computeShadowSamples, type ShadowSample } from '~/features/sun/util/exposure';
 import { computeShadeMap } from '~/features/sun/util/shadeMap';
-import { canShade } from '~/features/sun/util/shadows';
+import { getShadePlane } from '~/features/sun/util/shadows';
 import { getSunSamples, type DayPeriod } from '~/features/sun/util/sunSamples';
 import { clamp } from '~/lib/math';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
@@ -41,7 +41,7 @@ export interface Suggestion extends Placement {
 
 interface SearchContext extends SuggestionInput {
   item: PlacedItem;
-  /** The other items that can shade `item`. */
+  /** Every item but `item`. */
   casters: PlacedItem[];
   check: PlacementCheck;
   /** Door downwind for a tent in a wind; otherwise the item's present rotation. */
@@ -63,7 +63,15 @@ function* findShortlist(context: SearchContext): Task<Placement[]> {
 
   const { siteBounds } = lattice;
   const resolution = getMapResolution(item);
-  const mapInput = { site: plan, outline, items: casters, dayPeriod, resolution, sampleStride };
+  const mapInput = {
+    site: plan,
+    outline,
+    items: casters,
+    plane: getShadePlane(item),
+    dayPeriod,
+    resolution,
+    sampleStride,
+  };
   const shadeMap = yield* scaleProgress(computeShadeMap(mapInput), 0, 0.5);
   const createEstimator = prepareShadeEstimators(shadeMap, siteBounds, item);
   const search = {
@@ -106,7 +114,7 @@ export function* searchPlacements(input: SuggestionInput): Task<Suggestion[]> {
   const context: SearchContext = {
     ...input,
     item,
-    casters: otherItems.filter((other) => canShade(other, item)),
+    casters: otherItems,
     check: createPlacementCheck(plan.outline, item, otherItems),
     preferredRotation: downwindRotation ?? item.rotation,
   };

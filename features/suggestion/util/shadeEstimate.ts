@@ -1,8 +1,8 @@
-import { getRayEntry, getRayExit, projectFootprint } from '~/features/sun/util/lightFrame';
 import type { ShadeMap } from '~/features/sun/util/shadeMap';
 import type { Bounds } from '~/lib/geometry/bounds';
-import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
+import { getFootprintBounds, getFootprintPolygon, type Footprint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
+import { getEdges } from '~/lib/geometry/polygon';
 import { toleranceM } from '~/lib/geometry/segment';
 
 /** Estimates the mean shade fraction of an item at one rotation. */
@@ -19,26 +19,26 @@ interface Chord {
   cellCount: number;
 }
 
-/** Rays in this direction are the map's rows: `along` is x, and `across` is −y. */
-const rowDirection = { angleDeg: 90, direction: { x: 1, y: 0 } };
-
 /** Evenly spaced chords of a footprint at the origin, each rounded to whole cells. */
 function getChords(footprint: Footprint, chordCount: number, cellSizeM: number): Chord[] {
-  const projection = projectFootprint(footprint, rowDirection);
-  const spacingM = (projection.maxAcross - projection.minAcross) / chordCount;
+  const { minY, maxY } = getFootprintBounds(footprint);
+  const edges = getEdges(getFootprintPolygon(footprint));
   return Array.from({ length: chordCount }, (_, index) => {
-    const across = projection.minAcross + (index + 0.5) * spacingM;
-    const start = getRayEntry(projection, across) / cellSizeM;
-    const end = getRayExit(projection, across) / cellSizeM;
+    const y = minY + ((index + 0.5) * (maxY - minY)) / chordCount;
+    const crossings = edges
+      .filter(({ start, end }) => start.y > y !== end.y > y)
+      .map(({ start, end }) => start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y));
+    const start = Math.min(...crossings) / cellSizeM;
+    const end = Math.max(...crossings) / cellSizeM;
     const cellCount = Math.max(1, Math.round(end - start));
     // The centre of the run's first cell.
     const columnOffset = (start + end - cellCount + 1) / 2;
-    return { rowOffset: -across / cellSizeM, columnOffset, cellCount };
+    return { rowOffset: y / cellSizeM, columnOffset, cellCount };
   });
 }
 
 /** Element `i` is the sum of the first `i` values. */
-function getPrefixSums(values: readonly number[]): Float64Array {
+function getPrefixSums(values: ArrayLike<number>): Float64Array {
   const sums = new Float64Array(values.length + 1);
   let sum = 0;
   for (let index = 0; index < values.length; index++) sums[index + 1] = sum += values[index] ?? 0;

@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
 
 import type { Coordinates } from '~/lib/coordinates';
 import { normalizeDegrees } from '~/lib/geometry/angle';
+import { getSiteDate } from '~/lib/siteClock';
 
 import { getSolarCoordinates } from './solarCoordinates';
 import { getGeometricPosition, horizonElevationDeg } from './solarPosition';
@@ -20,10 +21,21 @@ export type Daylight = DaylightKind & TimeInterval & { solarNoon: Date };
 
 const millisecondsPerDegree = millisecondsInDay / 360;
 
-function getSolarNoonMs(tripDate: string, lon: number): number {
-  const meanNoonMs = Date.parse(`${tripDate}T12:00:00Z`) - lon * millisecondsPerDegree;
+/** Every time zone that lies across the date line from its longitude is beyond this one. */
+const dateLineZoneLon = 145;
+
+/** The mean solar noon that falls on `tripDate` by the campsite's calendar. */
+function getMeanNoonMs(tripDate: string, coordinates: Coordinates): number {
+  const noonMs = Date.parse(`${tripDate}T12:00:00Z`) - coordinates.lon * millisecondsPerDegree;
+  if (Math.abs(coordinates.lon) < dateLineZoneLon) return noonMs;
+  const siteDate = getSiteDate(new Date(noonMs), coordinates);
+  return noonMs + Date.parse(tripDate) - Date.parse(siteDate);
+}
+
+function getSolarNoonMs(tripDate: string, coordinates: Coordinates): number {
+  const meanNoonMs = getMeanNoonMs(tripDate, coordinates);
   const { greenwichHourAngleDeg } = getSolarCoordinates(meanNoonMs);
-  const hourAngleDeg = normalizeDegrees(greenwichHourAngleDeg + lon + 180) - 180;
+  const hourAngleDeg = normalizeDegrees(greenwichHourAngleDeg + coordinates.lon + 180) - 180;
   return Math.round(meanNoonMs - hourAngleDeg * millisecondsPerDegree);
 }
 
@@ -45,11 +57,11 @@ function findDaylightLimit(sunUpMs: number, midnightMs: number, coordinates: Coo
 }
 
 /**
- * The site's solar day on `tripDate` (YYYY-MM-DD), which depends on no time zone. A day with only
+ * The site's solar day on `tripDate` (YYYY-MM-DD), in any time zone of the device. A day with only
  * one of sunrise and sunset has solar midnight in place of the other.
  */
 export function getDaylight(tripDate: string, coordinates: Coordinates): Daylight {
-  const noonMs = getSolarNoonMs(tripDate, coordinates.lon);
+  const noonMs = getSolarNoonMs(tripDate, coordinates);
   const startMs = noonMs - millisecondsInDay / 2;
   const endMs = noonMs + millisecondsInDay / 2;
   const solarNoon = new Date(noonMs);

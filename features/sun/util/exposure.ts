@@ -1,12 +1,13 @@
-import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { getItemTraits } from '~/lib/items/itemTraits';
 import type { Task } from '~/lib/runInBatches';
 
 import type { TimeInterval } from './daylight';
-import { isInShade } from './shadeFraction';
-import { createShadowField, type ShadowField } from './shadowField';
-import type { ShadeReceiver, ShadowCaster } from './shadows';
+import { createReceiver, isInShade } from './shadeFraction';
+import { castShadows, createSolids, type ShadowField } from './shadowField';
+import { getSunlight } from './shadows';
+import type { SolidItem } from './solid';
 import { getSunSamples, sampleStepMinutes, type SunSample, type SunSite } from './sunSamples';
 
 export interface ItemExposure {
@@ -19,68 +20,86 @@ export interface ShadowSample extends TimeInterval {
   field: ShadowField;
 }
 
-export function createShadowSample(
-  { time, solarPosition }: SunSample,
-  items: readonly ShadowCaster[],
-  northBearing: number,
-): ShadowSample {
-  return {
-    start: time,
-    end: addMinutes(time, sampleStepMinutes),
-    field: createShadowField(items, solarPosition, northBearing),
-  };
+function getSampleEnd(time: Date): Date {
+  return new Date(time.getTime() + sampleStepMinutes * millisecondsInMinute);
 }
 
-/** The shadows of `items` at each of `sunSamples`, prepared once for any number of receivers. */
+/** Extends the last of `intervals` if it ends at `start`, and otherwise adds an interval. */
+function appendInterval(intervals: TimeInterval[], start: Date, end: Date): void {
+  const lastInterval = intervals[intervals.length - 1];
+  if (lastInterval?.end.getTime() === start.getTime()) lastInterval.end = end;
+  else intervals.push({ start, end });
+}
+
+/** Scenery has no readout. */
+export function hasExposure(item: Pick<SolidItem, 'kind' | 'variant'>): boolean {
+  return !getItemTraits(item).isScenery;
+}
+
+/** When each of `receiverItems` is in sun among `items`. It can pause after every measurement. */
+export function* computeExposure(
+  sunSamples: readonly SunSample[],
+  northBearing: number,
+  items: readonly SolidItem[],
+  receiverItems: readonly SolidItem[],
+): Task<ItemExposure[]> {
+  const solids = createSolids(items);
+  yield 0;
+  const entries = receiverItems.map((item) => ({
+    receiver: createReceiver(item),
+    exposure: { itemId: item.id, sunIntervals: [] },
+  }));
+  for (const [sampleIndex, { time, solarPosition }] of sunSamples.entries()) {
+    const field = castShadows(solids, getSunlight(solarPosition, northBearing));
+    const end = getSampleEnd(time);
+    const progress = sampleIndex / sunSamples.length;
+    for (const { receiver, exposure } of entries) {
+      if (!isInShade(field, receiver)) appendInterval(exposure.sunIntervals, time, end);
+      yield progress;
+    }
+  }
+  return entries.map(({ exposure }) => exposure);
+}
+
+/** When each item that has a readout is in sun on the site's `tripDate`. */
+export function* computeDayExposure(
+  site: SunSite,
+  items: readonly SolidItem[],
+): Task<ItemExposure[]> {
+  const sunSamples = getSunSamples(site, 'day');
+  return yield* computeExposure(sunSamples, site.northBearing, items, items.filter(hasExposure));
+}
+
+/** The shadows of `items` at each of `sunSamples`, for measuring many candidate placements. */
 export function* computeShadowSamples(
   sunSamples: readonly SunSample[],
-  items: readonly ShadowCaster[],
+  items: readonly SolidItem[],
   northBearing: number,
 ): Task<ShadowSample[]> {
+  const solids = createSolids(items);
   const samples: ShadowSample[] = [];
-  for (const sunSample of sunSamples) {
-    samples.push(createShadowSample(sunSample, items, northBearing));
-    yield 0;
+  for (const { time, solarPosition } of sunSamples) {
+    const field = castShadows(solids, getSunlight(solarPosition, northBearing));
+    samples.push({ start: time, end: getSampleEnd(time), field });
+    yield samples.length / sunSamples.length;
   }
   return samples;
 }
 
-/** The runs of consecutive `samples` in which the receiver is in sun. */
-export function getSunIntervals(
-  samples: readonly ShadowSample[],
-  receiver: ShadeReceiver,
-): TimeInterval[] {
+/** The runs of `samples` in which `item` is in sun. A solid with the item's `id` is the item itself. */
+export function getSunIntervals(samples: readonly ShadowSample[], item: SolidItem): TimeInterval[] {
+  const receiver = createReceiver(item);
   const intervals: TimeInterval[] = [];
-  let openInterval: TimeInterval | null = null;
   for (const { start, end, field } of samples) {
-    if (isInShade(field, receiver)) {
-      openInterval = null;
-    } else if (openInterval) {
-      openInterval.end = end;
-    } else {
-      openInterval = { start, end };
-      intervals.push(openInterval);
-    }
+    if (!isInShade(field, receiver)) appendInterval(intervals, start, end);
   }
   return intervals;
 }
 
-/** Trees are scenery, so they have no readout. */
-export function hasExposure(item: Pick<PlacedItem, 'kind'>): boolean {
-  return item.kind !== 'shade';
-}
-
-/** When each item is in sun on the trip date. It can pause after each sample time and each item. */
-export function* computeDayExposure(
-  site: SunSite,
-  items: readonly PlacedItem[],
-): Task<ItemExposure[]> {
-  const samples = yield* computeShadowSamples(getSunSamples(site, 'day'), items, site.northBearing);
-  const receivers = items.filter(hasExposure);
-  const exposures: ItemExposure[] = [];
-  for (const item of receivers) {
-    exposures.push({ itemId: item.id, sunIntervals: getSunIntervals(samples, item) });
-    yield exposures.length / receivers.length;
-  }
-  return exposures;
+export function getTotalMinutes(intervals: readonly TimeInterval[]): number {
+  const totalMs = intervals.reduce(
+    (sum, { start, end }) => sum + end.getTime() - start.getTime(),
+    0,
+  );
+  return totalMs / millisecondsInMinute;
 }

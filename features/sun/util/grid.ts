@@ -16,18 +16,25 @@ export interface GridResolution {
   minCellSizeM: number;
 }
 
+/** Wider cells lose the shadow of a tree between their centres. */
+const maxCellSizeM = 1;
+/** Bounds memory and time, and overrides `maxCellSizeM` on a site over 700 m square. */
+const maxCellCount = 500_000;
 const defaultResolution: GridResolution = { targetCellCount: 6400, minCellSizeM: 0.1 };
 /** Keeps the closing edge of each contour outside the outline. */
 const marginCellCount = 2;
 
-/** A grid over the outline whose cell count does not grow with the site's area. */
+/** A grid over the outline with `targetCellCount` cells, within the limits of the cell size. */
 export function createGrid(
   outline: readonly Point[],
   { targetCellCount, minCellSizeM }: GridResolution = defaultResolution,
 ): Grid {
   const { minX, minY, maxX, maxY } = getBounds(outline);
   const areaM2 = (maxX - minX) * (maxY - minY);
-  const cellSizeM = Math.max(minCellSizeM, Math.sqrt(areaM2 / targetCellCount));
+  const cellSizeM = Math.max(
+    clamp(Math.sqrt(areaM2 / targetCellCount), minCellSizeM, maxCellSizeM),
+    Math.sqrt(areaM2 / maxCellCount),
+  );
   return {
     originX: minX - marginCellCount * cellSizeM,
     originY: minY - marginCellCount * cellSizeM,

@@ -7,8 +7,7 @@ import type { Plan } from '~/features/plan/model/plan';
 import { getCoordinates } from '~/lib/coordinates';
 
 import { getDaylight, type Daylight } from './daylight';
-import { getSolarPosition } from './solarPosition';
-import { getClockSteps, type SunSample } from './sunSamples';
+import { getClockSteps, getSunSample, type SunSample } from './sunSamples';
 
 const sliderStepMinutes = 15;
 const midAfternoonOffsetMinutes = 180;
@@ -40,10 +39,10 @@ export function toSunTime(
 
 /** The sun at the plan's chosen time. Null until the plan has coordinates. */
 export function getPlanSun(
-  plan: Pick<Plan, 'lat' | 'lon' | 'tripDate' | 'sunOffsetMinutes'>,
+  plan: Pick<Plan, 'lat' | 'lon' | 'tripDate' | 'sunOffsetMinutes' | 'horizonDeg'>,
 ): SunSample | null {
   const coordinates = getCoordinates(plan);
   if (!coordinates) return null;
   const time = toSunTime(plan.sunOffsetMinutes, getDaylight(plan.tripDate, coordinates));
-  return { time, solarPosition: getSolarPosition(time, coordinates) };
+  return getSunSample(time, coordinates, plan.horizonDeg);
 }

@@ -1,110 +1,115 @@
-import { projectFootprint, type ProjectedFootprint } from './lightFrame';
+import type { Point } from '~/lib/geometry/point';
+
 import {
-  getShadowSweep,
+  canShade,
+  getShadowOffsetM,
+  getShadowPolygon,
   getSunlight,
-  isShadeCaster,
-  type ShadowCaster,
-  type ShadowSweep,
+  hasShadow,
+  type ShadePlane,
   type Sunlight,
 } from './shadows';
 import type { SolarPosition } from './solarPosition';
+import { createSolid, type FootprintFrame, type Solid, type SolidItem } from './solid';
 
-export interface ProjectedShadow extends ShadowSweep {
-  footprint: ProjectedFootprint;
-  heightM: number;
+/** A footprint's box in metres. `along` grows where shadows fall, and `across` is perpendicular. */
+interface LightBox {
+  minAcross: number;
+  maxAcross: number;
   minAlong: number;
   maxAlong: number;
-  firstBucketIndex: number;
-  lastBucketIndex: number;
 }
 
-/** The shadows that count as shade at one sun position, indexed for many queries. */
+interface FieldShadow {
+  solid: Solid;
+  /** The box of the solid's footprint. */
+  box: LightBox;
+  /** The polygon last asked for, and the height of its plane. */
+  cached: { planeHeightM: number; polygon: Point[] } | null;
+}
+
+/** The shadows at one sun position, prepared for many queries. */
 export interface ShadowField {
-  /** Null when the sun is down. */
+  /** Null when the sun is down or behind the skyline. */
   sunlight: Sunlight | null;
-  /** Each bucket is a band parallel to the light, and lists the shadows that touch it, tallest first. */
-  buckets: Map<number, ProjectedShadow[]>;
+  shadows: FieldShadow[];
 }
 
-type CoverTest = (
-  latestShadow: ProjectedShadow,
-  receiver: ProjectedFootprint,
-  shadows: ProjectedShadow[],
-) => boolean;
+function getLightBox(frame: FootprintFrame, { direction }: Sunlight): LightBox {
+  const { center, axisX, axisY } = frame;
+  const { x, y } = direction;
+  const across = center.x * y - center.y * x;
+  const along = center.x * x + center.y * y;
+  const xAcross = Math.abs(axisX.x * y - axisX.y * x);
+  const xAlong = Math.abs(axisX.x * x + axisX.y * y);
+  const extentAcross = frame.isCircle
+    ? Math.hypot(xAcross, xAlong)
+    : xAcross + Math.abs(axisY.x * y - axisY.y * x);
+  const extentAlong = frame.isCircle ? extentAcross : xAlong + Math.abs(axisY.x * x + axisY.y * y);
+  return {
+    minAcross: across - extentAcross,
+    maxAcross: across + extentAcross,
+    minAlong: along - extentAlong,
+    maxAlong: along + extentAlong,
+  };
+}
 
-const bucketWidthM = 4;
+/** The solids of the items that cast a shadow. The tallest, which shade most, come first. */
+export function createSolids(items: readonly SolidItem[]): Solid[] {
+  return items
+    .filter(hasShadow)
+    .map(createSolid)
+    .sort((first, second) => second.topM - first.topM);
+}
 
-function getBucketIndex(across: number): number {
-  return Math.floor(across / bucketWidthM);
+export function castShadows(solids: readonly Solid[], sunlight: Sunlight | null): ShadowField {
+  if (!sunlight) return { sunlight, shadows: [] };
+  const shadows = solids.map((solid) => ({
+    solid,
+    box: getLightBox(solid.frame, sunlight),
+    cached: null,
+  }));
+  return { sunlight, shadows };
 }
 
 export function createShadowField(
-  items: readonly ShadowCaster[],
+  items: readonly SolidItem[],
   solarPosition: SolarPosition,
   northBearing: number,
 ): ShadowField {
-  const sunlight = getSunlight(solarPosition, northBearing);
-  const buckets = new Map<number, ProjectedShadow[]>();
-  if (!sunlight) return { sunlight, buckets };
+  return castShadows(createSolids(items), getSunlight(solarPosition, northBearing));
+}
 
-  const casters = items
-    .filter(isShadeCaster)
-    .sort((first, second) => second.heightM - first.heightM);
-  for (const caster of casters) {
-    const footprint = projectFootprint(caster, sunlight);
-    const { startOffsetM, endOffsetM } = getShadowSweep(caster, sunlight);
-    const firstBucketIndex = getBucketIndex(footprint.minAcross);
-    const lastBucketIndex = getBucketIndex(footprint.maxAcross);
-    const shadow = {
-      footprint,
-      heightM: caster.heightM,
-      startOffsetM,
-      endOffsetM,
-      minAlong: footprint.minAlong + startOffsetM,
-      maxAlong: footprint.maxAlong + endOffsetM,
-      firstBucketIndex,
-      lastBucketIndex,
-    };
-    for (let index = firstBucketIndex; index <= lastBucketIndex; index++) {
-      const bucket = buckets.get(index);
-      if (bucket) bucket.push(shadow);
-      else buckets.set(index, [shadow]);
-    }
+function getPolygon(shadow: FieldShadow, sunlight: Sunlight, planeHeightM: number): Point[] {
+  if (shadow.cached?.planeHeightM !== planeHeightM) {
+    const polygon = getShadowPolygon(shadow.solid, sunlight, planeHeightM);
+    shadow.cached = { planeHeightM, polygon };
   }
-  return { sunlight, buckets };
+  return shadow.cached.polygon;
 }
 
 /**
- * The shadows of casters taller than `thresholdM` whose box in the light's frame overlaps the
- * receiver's. The search stops with 'covered' as soon as `doesCover` is true for the latest shadow
- * or for all so far, so it starts with the likeliest: the tallest at the receiver's centre.
+ * Calls `visit` with each shadow that counts on `plane` and whose box overlaps that of `frame`,
+ * until `visit` returns false.
  */
-export function findNearbyShadows(
-  field: ShadowField,
-  receiver: ProjectedFootprint,
-  thresholdM: number,
-  doesCover: CoverTest,
-): ProjectedShadow[] | 'covered' {
-  const { minAcross, maxAcross, minAlong, maxAlong } = receiver;
-  const shadows: ProjectedShadow[] = [];
-  const firstIndex = getBucketIndex(minAcross);
-  const bucketCount = getBucketIndex(maxAcross) - firstIndex + 1;
-  const centerIndex = getBucketIndex(receiver.centerAcross);
-  for (let step = 0; step < bucketCount; step++) {
-    const index = firstIndex + ((centerIndex - firstIndex + step) % bucketCount);
-    const bucket = field.buckets.get(index) ?? [];
-    for (let shadowIndex = 0; shadowIndex < bucket.length; shadowIndex++) {
-      const shadow = bucket[shadowIndex];
-      if (!shadow || shadow.heightM <= thresholdM) break;
-      if (shadow.minAlong >= maxAlong || shadow.maxAlong <= minAlong) continue;
-      // A shadow that spans several buckets is taken from the one nearest to the centre.
-      if (index > centerIndex && index !== shadow.firstBucketIndex) continue;
-      if (index < centerIndex && index !== shadow.lastBucketIndex) continue;
-      const { footprint } = shadow;
-      if (footprint.minAcross >= maxAcross || footprint.maxAcross <= minAcross) continue;
-      shadows.push(shadow);
-      if (doesCover(shadow, receiver, shadows)) return 'covered';
-    }
+export function visitShadows(
+  { sunlight, shadows }: ShadowField,
+  frame: FootprintFrame,
+  plane: ShadePlane,
+  visit: (polygon: Point[]) => boolean,
+): void {
+  if (!sunlight) return;
+  const { minAcross, maxAcross, minAlong, maxAlong } = getLightBox(frame, sunlight);
+  // This loop runs for every pair of items, and without a JIT an index is faster than an iterator.
+  for (let index = 0, shadow = shadows[0]; shadow; shadow = shadows[++index]) {
+    const { box } = shadow;
+    if (box.minAcross >= maxAcross || box.maxAcross <= minAcross || box.minAlong >= maxAlong)
+      continue;
+    const { solid } = shadow;
+    const isInRange =
+      canShade(solid, plane) &&
+      box.maxAlong + getShadowOffsetM(solid.topM - plane.heightM, sunlight) > minAlong &&
+      box.minAlong + getShadowOffsetM(solid.baseM - plane.heightM, sunlight) < maxAlong;
+    if (isInRange && !visit(getPolygon(shadow, sunlight, plane.heightM))) return;
   }
-  return shadows;
 }

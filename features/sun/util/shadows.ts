@@ -1,99 +1,104 @@
-import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { getDirection, toRadians, toScreenAngle } from '~/lib/geometry/angle';
-import { getFootprintPolygon, type Footprint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
-import type { SolarPosition } from './solarPosition';
+import { isSunVisible, type SolarPosition } from './solarPosition';
+import { getSectionsAbove, type Solid, type SolidItem } from './solid';
 
-/** What decides whether an item is in shade. It need not be on the plan. */
-export type ShadeReceiver = Footprint & Pick<PlacedItem, 'kind' | 'heightM'>;
-export type ShadowCaster = ShadeReceiver & Pick<PlacedItem, 'castsShadow'>;
-
-/** The light of a sun above the horizon, in the plan's frame. */
+/** The light of a visible sun, in the plan's frame. */
 export interface Sunlight {
-  /** The screen angle toward which shadows fall. */
-  angleDeg: number;
-  /** The unit vector of `angleDeg`. */
+  /** The unit vector toward which shadows fall. */
   direction: Point;
   shadowLengthPerHeight: number;
 }
 
-/** A shadow is the caster's footprint swept along the light from one offset to the other. */
-export interface ShadowSweep {
-  startOffsetM: number;
-  endOffsetM: number;
+/** Where an item's shade is measured, and which solids count there. */
+export interface ShadePlane {
+  heightM: number;
+  /** A solid counts if its top is above this height. */
+  minCasterHeightM: number;
+  /** The item whose own solid does not count. */
+  excludedItemId: string | null;
 }
 
 const maxShadowOffsetM = 200;
 
-/** Only a caster above this height shades a seated person. Lower shadows are drawn, not counted. */
-const minShadeHeightM = 1.2;
+/** Only a solid above 1.2 m shades a seated person. Lower shadows are drawn, not counted. */
+export const groundPlane: ShadePlane = { heightM: 0, minCasterHeightM: 1.2, excludedItemId: null };
 
-/** Null when the sun is at or below the horizon, which casts no shadow. */
+/** Null when the sun is at or below the skyline, where it casts no shadow. */
 export function getSunlight(solarPosition: SolarPosition, northBearing: number): Sunlight | null {
-  if (solarPosition.elevationDeg <= 0) return null;
-  const angleDeg = toScreenAngle(solarPosition.azimuthDeg + 180, northBearing);
+  if (!isSunVisible(solarPosition)) return null;
   return {
-    angleDeg,
-    direction: getDirection(angleDeg),
+    direction: getDirection(toScreenAngle(solarPosition.azimuthDeg + 180, northBearing)),
     shadowLengthPerHeight: 1 / Math.tan(toRadians(solarPosition.elevationDeg)),
   };
 }
 
-export function hasShadow(item: ShadowCaster): boolean {
+export function hasShadow(item: SolidItem): boolean {
   return item.castsShadow && item.heightM > 0;
 }
 
-/** True when the item's shadow counts as shade on open ground. */
-export function isShadeCaster(item: ShadowCaster): boolean {
-  return item.castsShadow && item.heightM > minShadeHeightM;
+/** A roof stands for the ground under it, which its own shadow covers too. */
+export function getShadePlane(item: SolidItem): ShadePlane {
+  const { shadePlaneShare, isRoof } = getItemTraits(item);
+  if (isRoof) return groundPlane;
+  if (shadePlaneShare === 0) return { ...groundPlane, excludedItemId: item.id };
+  const heightM = item.heightM * shadePlaneShare;
+  return { heightM, minCasterHeightM: heightM, excludedItemId: item.id };
 }
 
-/** A caster must be taller than this to shade `receiver`. A tarp stands for the ground under it. */
-export function getShadeHeightThreshold(receiver: ShadeReceiver): number {
-  return receiver.kind === 'tarp' ? minShadeHeightM : Math.max(minShadeHeightM, receiver.heightM);
+/** True when the solid's shadow counts as shade on `plane`. */
+export function canShade(solid: Solid, plane: ShadePlane): boolean {
+  return solid.topM > plane.minCasterHeightM && solid.itemId !== plane.excludedItemId;
 }
 
-/** True when the caster's shadow counts toward the receiver's shade fraction wherever they meet. */
-export function canShade(caster: ShadowCaster, receiver: ShadeReceiver): boolean {
-  return caster.castsShadow && caster.heightM > getShadeHeightThreshold(receiver);
-}
-
-/** A tarp is a roof, so light passes under it. Every other item is solid down to the ground. */
-export function getShadowSweep(caster: ShadowCaster, sunlight: Sunlight): ShadowSweep {
-  const endOffsetM = Math.min(maxShadowOffsetM, caster.heightM * sunlight.shadowLengthPerHeight);
-  return { startOffsetM: caster.kind === 'tarp' ? endOffsetM : 0, endOffsetM };
+/** How far the shadow of a point `heightM` above a plane lands from the point's foot. */
+export function getShadowOffsetM(heightM: number, sunlight: Sunlight): number {
+  const offsetM = heightM * sunlight.shadowLengthPerHeight;
+  return offsetM < maxShadowOffsetM ? offsetM : maxShadowOffsetM;
 }
 
 /**
- * The caster's shadow on the ground: convex, and clockwise on screen like every footprint.
- * A caller that casts many shadows of one item can pass its `footprintPolygon`.
+ * The solid's shadow on a horizontal plane: the convex hull of its offset sections, clockwise on
+ * screen. Empty when the plane is above the solid.
+ *
+ * All sections have parallel edges, so the hull needs no sort. For each edge of the outline it takes
+ * the section that reaches furthest along the edge's normal, and at each corner it steps through
+ * the sections between those of the two adjacent edges.
  */
-export function getShadowPolygon(
-  caster: ShadowCaster,
-  sunlight: Sunlight,
-  footprintPolygon: readonly Point[] = getFootprintPolygon(caster),
-): Point[] {
-  const { startOffsetM, endOffsetM } = getShadowSweep(caster, sunlight);
-  const { direction } = sunlight;
+export function getShadowPolygon(solid: Solid, sunlight: Sunlight, planeHeightM = 0): Point[] {
+  const { x: directionX, y: directionY } = sunlight.direction;
+  const sections = getSectionsAbove(solid, planeHeightM).map(({ heightM, scale }) => ({
+    scale,
+    offsetM: getShadowOffsetM(heightM - planeHeightM, sunlight),
+  }));
 
-  // An edge that faces away from the sun moves to the shadow's end; the others bound its start.
-  const getEdgeOffset = (start: Point, end: Point) =>
-    (end.y - start.y) * direction.x > (end.x - start.x) * direction.y ? endOffsetM : startOffsetM;
-  const offsetVertex = ({ x, y }: Point, offsetM: number) => ({
-    x: x + direction.x * offsetM,
-    y: y + direction.y * offsetM,
+  const outerIndexes = solid.corners.map(({ normal, normalOffset }) => {
+    const normalAlong = normal.x * directionX + normal.y * directionY;
+    let outerIndex = 0;
+    let maxReach = -Infinity;
+    for (let index = 0, section = sections[0]; section; section = sections[++index]) {
+      const reach = section.scale * normalOffset + section.offsetM * normalAlong;
+      if (reach <= maxReach) continue;
+      maxReach = reach;
+      outerIndex = index;
+    }
+    return outerIndex;
   });
 
   const polygon: Point[] = [];
-  let incomingOffsetM: number | undefined;
-  footprintPolygon.forEach((vertex, index) => {
-    incomingOffsetM ??= getEdgeOffset(footprintPolygon.at(-1) ?? vertex, vertex);
-    const nextVertex = footprintPolygon[(index + 1) % footprintPolygon.length] ?? vertex;
-    const outgoingOffsetM = getEdgeOffset(vertex, nextVertex);
-    polygon.push(offsetVertex(vertex, incomingOffsetM));
-    if (outgoingOffsetM !== incomingOffsetM) polygon.push(offsetVertex(vertex, outgoingOffsetM));
-    incomingOffsetM = outgoingOffsetM;
+  let index = outerIndexes.at(-1) ?? 0;
+  solid.corners.forEach(({ anchor, offset }, cornerIndex) => {
+    const endIndex = outerIndexes[cornerIndex] ?? index;
+    for (let section = sections[index]; section; section = sections[index]) {
+      polygon.push({
+        x: anchor.x + section.scale * offset.x + section.offsetM * directionX,
+        y: anchor.y + section.scale * offset.y + section.offsetM * directionY,
+      });
+      if (index === endIndex) break;
+      index += index < endIndex ? 1 : -1;
+    }
   });
   return polygon;
 }

@@ -7,6 +7,13 @@ export interface SolarPosition {
   /** Clockwise from true north, in [0, 360). */
   azimuthDeg: number;
   elevationDeg: number;
+  /** The skyline's elevation at `azimuthDeg`. Absent means an open horizon. */
+  horizonDeg?: number;
+}
+
+/** False while the sun is at or below the skyline. */
+export function isSunVisible({ elevationDeg, horizonDeg = 0 }: SolarPosition): boolean {
+  return elevationDeg > horizonDeg;
 }
 
 /** The geometric elevation at which the sun's upper edge appears on a level horizon. */

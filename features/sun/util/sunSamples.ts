@@ -1,16 +1,17 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Plan } from '~/features/plan/model/plan';
-import { getCoordinates } from '~/lib/coordinates';
+import { getCoordinates, type Coordinates } from '~/lib/coordinates';
 
 import { getDaylight, type TimeInterval } from './daylight';
+import { getSkylineElevationDeg } from './skyline';
 import { getSolarPosition, type SolarPosition } from './solarPosition';
 
 export const dayPeriods = ['morning', 'afternoon', 'day'] as const;
 export type DayPeriod = (typeof dayPeriods)[number];
 
 /** The fields of a plan that decide where its sun is during the day. */
-export type SunSite = Pick<Plan, 'lat' | 'lon' | 'tripDate' | 'northBearing'>;
+export type SunSite = Pick<Plan, 'lat' | 'lon' | 'tripDate' | 'northBearing' | 'horizonDeg'>;
 
 export interface SunSample {
   time: Date;
@@ -19,6 +20,17 @@ export interface SunSample {
 
 /** Each sample stands for this many minutes, starting at its time. */
 export const sampleStepMinutes = 5;
+
+/** The sun at `time`, together with the skyline in its direction. */
+export function getSunSample(
+  time: Date,
+  coordinates: Coordinates,
+  horizonDeg: Plan['horizonDeg'],
+): SunSample {
+  const { azimuthDeg, elevationDeg } = getSolarPosition(time, coordinates);
+  const skylineDeg = getSkylineElevationDeg(horizonDeg, azimuthDeg);
+  return { time, solarPosition: { azimuthDeg, elevationDeg, horizonDeg: skylineDeg } };
+}
 
 /**
  * The multiples of `stepMinutes` in the interval. Every UTC offset in use is a multiple of
@@ -47,5 +59,5 @@ export function getSunSamples(site: SunSite, dayPeriod: DayPeriod, stride = 1): 
       return dayPeriod === 'day' || dayPeriod === halfDay;
     })
     .filter((_, index) => index % stride === (stride - 1) / 2)
-    .map((time) => ({ time, solarPosition: getSolarPosition(time, coordinates) }));
+    .map((time) => getSunSample(time, coordinates, site.horizonDeg));
 }

@@ -54,7 +54,7 @@ it('does not recompute the day on a slider step', async () => {
 
   await slideTo('07:00');
 
-  expect(screen.getByText('in shade from 05:40')).toBeOnTheScreen();
+  expect(screen.getByText('in shade from 06:35')).toBeOnTheScreen();
   expect(computeDay).not.toHaveBeenCalled();
 });
 

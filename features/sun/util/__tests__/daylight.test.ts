@@ -50,11 +50,17 @@ it.each(['America/Los_Angeles', 'Asia/Kathmandu', 'Pacific/Kiritimati'])(
   },
 );
 
-it('starts a date one day later just east of the date line', () => {
-  const west = getDaylight('2027-06-21', { lat: -16.8, lon: 180 });
-  const east = getDaylight('2027-06-21', { lat: -16.8, lon: -180 });
+it.each([
+  ['Kiritimati', 1.87, -157.4, 'Pacific/Kiritimati'],
+  ['Samoa', -13.83, -171.76, 'Pacific/Apia'],
+  ['Chatham', -43.95, -176.56, 'Pacific/Chatham'],
+  ['American Samoa', -14.28, -170.7, 'Pacific/Pago_Pago'],
+  ['Fiji', -17.8, 178, 'Pacific/Fiji'],
+  ['Attu', 52.9, 173.1, 'America/Adak'],
+])('has its noon on the trip date by the calendar of %s', (_name, lat, lon, timeZone) => {
+  const { solarNoon } = getDaylight('2027-06-21', { lat, lon });
 
-  expect((east.sunrise - west.sunrise) / 3_600_000).toBeCloseTo(24, 1);
+  expect(solarNoon.toLocaleDateString('en-CA', { timeZone })).toBe('2027-06-21');
 });
 
 it('ends at solar midnight on the day when the midnight sun begins', () => {
