@@ -5,12 +5,12 @@ import { useRef } from 'react';
  * `submit` resolves to false, the form stays open and can be submitted again.
  */
 export function useSubmitLock<Values>(
-  submit: (values: Values) => Promise<boolean> | void,
+  submit: (values: Values) => Promise<boolean>,
 ): (values: Values) => Promise<void> {
   const isLockedRef = useRef(false);
   return async (values) => {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
-    isLockedRef.current = (await submit(values)) !== false;
+    isLockedRef.current = await submit(values);
   };
 }

@@ -2,22 +2,22 @@ import { checklistRecordType, findChecklist } from '~/features/checklist';
 import { planRecordType } from '~/features/plan';
 import { weatherCacheRecordType } from '~/features/weather';
 import type { Database } from '~/lib/storage/database';
+import { deleteRecord, type RecordChange } from '~/lib/storage/recordChange';
 
 /**
- * Deletes a plan with its checklist and weather cache. Diary entries hold snapshots and stay.
- * The plan goes first, so that a stop at any write never leaves a plan without its checklist.
+ * The changes that delete a plan with its checklist and weather cache. Diary entries hold snapshots
+ * and stay. The plan goes first, so that a stop never leaves a plan without its checklist.
  */
-export async function deletePlan(database: Database, planId: string): Promise<void> {
-  const isPlanRemoved = await database.getCollection(planRecordType).remove(planId);
-  if (!isPlanRemoved) return;
-
-  const checklists = database.getCollection(checklistRecordType);
-  const checklist = findChecklist(checklists.getAll(), planId);
-  if (checklist) await checklists.remove(checklist.id);
-  await database.getCollection(weatherCacheRecordType).remove(planId);
+export function getPlanDeletion(database: Database, planId: string): RecordChange[] {
+  const checklist = findChecklist(database.getCollection(checklistRecordType).getAll(), planId);
+  return [
+    deleteRecord(planRecordType, planId),
+    ...(checklist ? [deleteRecord(checklistRecordType, checklist.id)] : []),
+    deleteRecord(weatherCacheRecordType, planId),
+  ];
 }
 
-/** Removes the checklists and weather caches that an interrupted `deletePlan` left behind. */
+/** Removes the checklists and weather caches that an interrupted plan deletion left behind. */
 export function removeOrphanedPlanRecords(database: Database): void {
   const plans = database.getCollection(planRecordType);
   const checklists = database.getCollection(checklistRecordType);

@@ -6,28 +6,30 @@ import { useState } from 'react';
 
 import { Button, IconButton, ScrollScreen } from '~/components/ui';
 import {
-  deleteEntry,
   DiaryEntryDetails,
   diaryRecordType,
   getEntryTitle,
   ReuseLayoutDialog,
+  useDiaryActions,
   type DiaryEntry,
 } from '~/features/diary';
 import { useConfirm } from '~/hooks/useConfirm';
-import { useDatabase, useRecord } from '~/hooks/useDatabase';
-import { useServices } from '~/hooks/useServices';
+import { useRecord } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
 
+import { useDuplicatePlan } from '../actions/useDuplicatePlan';
 import type { StackRouteProps } from '../navigation/routes';
 import { MissingRecordScreen } from './MissingRecordScreen';
 
 export function DiaryEntryScreen({ navigation, route }: StackRouteProps<'DiaryEntry'>) {
   const { entryId } = route.params;
   const { t } = useTranslation();
-  const { photoFiles } = useServices();
-  const database = useDatabase();
+  const { deleteEntry } = useDiaryActions();
+  const duplicatePlan = useDuplicatePlan();
   const confirm = useConfirm();
-  const entry = useRecord(diaryRecordType, entryId);
+  // Keeps the entry on screen while the screen closes after its deletion.
+  const [deletedEntry, setDeletedEntry] = useState<DiaryEntry>();
+  const entry = useRecord(diaryRecordType, entryId) ?? deletedEntry;
   const [isReuseDialogOpen, setIsReuseDialogOpen] = useState(false);
   if (!entry) return <MissingRecordScreen />;
 
@@ -35,7 +37,7 @@ export function DiaryEntryScreen({ navigation, route }: StackRouteProps<'DiaryEn
     navigation.navigate('DiaryForm', { entryId });
   }
 
-  async function confirmDeletion(deletedEntry: DiaryEntry) {
+  async function confirmDeletion(shownEntry: DiaryEntry) {
     const isConfirmed = await confirm({
       title: t('diary.entry.deleteTitle'),
       message: t('diary.entry.deleteMessage'),
@@ -43,8 +45,18 @@ export function DiaryEntryScreen({ navigation, route }: StackRouteProps<'DiaryEn
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    navigation.goBack();
-    await deleteEntry(database, photoFiles, deletedEntry);
+    setDeletedEntry(shownEntry);
+    if (await deleteEntry(shownEntry.id)) navigation.goBack();
+    else setDeletedEntry(undefined);
+  }
+
+  async function reuseLayout({ planSnapshot }: DiaryEntry, tripDate: string) {
+    const plan = await duplicatePlan(planSnapshot, { tripDate });
+    if (!plan) return false;
+    setIsReuseDialogOpen(false);
+    // Replaces any editor below, so Back never leads to an earlier plan of the same name.
+    navigation.popTo('Editor', { planId: plan.id });
+    return true;
   }
 
   return (
@@ -77,9 +89,7 @@ export function DiaryEntryScreen({ navigation, route }: StackRouteProps<'DiaryEn
       />
       {isReuseDialogOpen && (
         <ReuseLayoutDialog
-          entry={entry}
-          // Replaces any editor below, so Back never leads to an earlier plan of the same name.
-          onCreated={(planId) => navigation.popTo('Editor', { planId })}
+          onConfirm={(tripDate) => reuseLayout(entry, tripDate)}
           onClose={() => setIsReuseDialogOpen(false)}
         />
       )}

@@ -4,21 +4,23 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { Button, EmptyState, IconButton, TabScreen } from '~/components/ui';
-import { GearList, gearRecordType, StarterSetDialog, useUndoableDeletion } from '~/features/gear';
+import { GearList, gearRecordType, StarterSetDialog } from '~/features/gear';
 import { ItemPreview, SceneIllustration } from '~/features/scene';
-import { useDatabase, useRecords } from '~/hooks/useDatabase';
+import { useCommit } from '~/hooks/useCommit';
+import { useRecords } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
+import { putRecord } from '~/lib/storage/recordChange';
 
-import { deleteGear } from '../actions/deleteGear';
+import { useDeleteGear } from '../actions/deleteGear';
 import type { TabRouteProps } from '../navigation/routes';
 
 export function GearScreen() {
   const navigation = useNavigation<TabRouteProps<'Gear'>['navigation']>();
   const { t } = useTranslation();
-  const database = useDatabase();
+  const commit = useCommit();
+  const deleteGear = useDeleteGear();
   const [isStarterSetOpen, setIsStarterSetOpen] = useState(false);
-  const { pendingIds, requestDeletion } = useUndoableDeletion((id) => deleteGear(database, id));
-  const gearItems = useRecords(gearRecordType).filter(({ id }) => !pendingIds.includes(id));
+  const gearItems = useRecords(gearRecordType);
   const hasGear = gearItems.length > 0;
   const openStarterSet = () => setIsStarterSetOpen(true);
   const addGear = () => navigation.navigate('GearForm');
@@ -44,7 +46,7 @@ export function GearScreen() {
           renderIcon={(template, sizePx) => <ItemPreview template={template} sizePx={sizePx} />}
           onAdd={addGear}
           onEdit={({ id }) => navigation.navigate('GearForm', { gearId: id })}
-          onDelete={requestDeletion}
+          onDelete={deleteGear}
         />
       ) : (
         <EmptyState
@@ -61,7 +63,12 @@ export function GearScreen() {
           />
         </EmptyState>
       )}
-      {isStarterSetOpen && <StarterSetDialog onClose={() => setIsStarterSetOpen(false)} />}
+      {isStarterSetOpen && (
+        <StarterSetDialog
+          onAdd={(items) => commit(items.map((item) => putRecord(gearRecordType, item)))}
+          onClose={() => setIsStarterSetOpen(false)}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -15,9 +15,8 @@ export function ChecklistScreen({ route }: StackRouteProps<'Checklist'>) {
   const planRecord = useRecord(planRecordType, planId);
   const updatePlan = useUpdatePlan();
 
-  function markPlanReady() {
-    updatePlan(planId, { status: 'ready' });
-    haptics.playSuccess();
+  async function markPlanReady() {
+    if (await updatePlan(planId, { status: 'ready' })) haptics.playSuccess();
   }
 
   if (!planRecord) return <StackScreen title={t('checklist.title')} />;

@@ -38,6 +38,7 @@ function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
         <PlanMenu
           planId={planId}
           onClose={() => setIsMenuOpen(false)}
+          onDuplicate={(copyId) => navigation.replace('Editor', { planId: copyId })}
           onDelete={navigation.goBack}
         />
       )}

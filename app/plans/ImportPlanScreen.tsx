@@ -40,7 +40,11 @@ function ImportPreview({ source, onImported }: ImportPreviewProps) {
   const { history, importPlan } = useImportPlan(source);
   const isPastTrip = source.plan.tripDate < useToday();
   const [tripDate, setTripDate] = useState(source.plan.tripDate);
-  const importOnce = useSubmitLock<void>(() => onImported(importPlan(tripDate)));
+  const importOnce = useSubmitLock<void>(async () => {
+    const plan = await importPlan(tripDate);
+    if (plan) onImported(plan);
+    return plan !== null;
+  });
   const isDuplicate = history === 'sameVersion' || history === 'ownPlan';
   return (
     <ScrollScreen

@@ -18,13 +18,14 @@ export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'
   const createPlan = useCreatePlan();
   const updatePlan = useUpdatePlan();
 
-  function savePlan(details: PlanDetails) {
-    if (plan) {
-      updatePlan(plan.id, details);
-      navigation.goBack();
-    } else {
-      navigation.replace('Editor', { planId: createPlan(details).id });
-    }
+  async function savePlan(details: PlanDetails) {
+    if (!plan) return createPlan(details);
+    return (await updatePlan(plan.id, details)) ? plan : null;
+  }
+
+  function leaveForm(planId: string) {
+    if (plan) navigation.goBack();
+    else navigation.replace('Editor', { planId });
   }
 
   return (
@@ -39,6 +40,7 @@ export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'
           />
         )}
         onSave={savePlan}
+        onSaved={leaveForm}
       />
     </StackScreen>
   );

@@ -13,17 +13,18 @@ import {
   getCopyName,
   planRecordType,
   planStatuses,
-  useCopyPlan,
   useUpdatePlan,
   type PlanRecord,
   type PlanStatus,
 } from '~/features/plan';
+import { useCommit } from '~/hooks/useCommit';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useDatabase, useRecord } from '~/hooks/useDatabase';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { deletePlan } from '../actions/deletePlan';
+import { getPlanDeletion } from '../actions/deletePlan';
+import { useDuplicatePlan } from '../actions/useDuplicatePlan';
 import type { StackParams } from '../navigation/routes';
 
 const statusIcons = { draft: PencilRuler, ready: CircleCheck, archived: Archive };
@@ -31,29 +32,40 @@ const statusIcons = { draft: PencilRuler, ready: CircleCheck, archived: Archive 
 interface PlanMenuProps {
   planId: string;
   onClose: () => void;
-  /** Called once the user has confirmed, just before the plan is deleted. */
+  /** Called once the copy is stored. */
+  onDuplicate?: (copyId: string) => void;
+  /** Called once the deletion is stored. */
   onDelete?: () => void;
 }
 
 /** Open while mounted. It acts on the saved record, so save pending edits before showing it. */
-export function PlanMenu({ planId, onClose, onDelete }: PlanMenuProps) {
+export function PlanMenu({ planId, onClose, onDuplicate, onDelete }: PlanMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
   const database = useDatabase();
   const confirm = useConfirm();
   const showToast = useToast();
   const updatePlan = useUpdatePlan();
-  const copyPlan = useCopyPlan();
+  const duplicatePlan = useDuplicatePlan();
+  const commit = useCommit();
   const record = useRecord(planRecordType, planId);
   if (!record) return null;
 
-  function changeStatus(status: PlanStatus) {
-    updatePlan(planId, { status });
+  async function changeStatus(status: PlanStatus) {
+    if (!(await updatePlan(planId, { status }))) return;
     void showToast({ message: t(`plans.menu.statusChanged.${status}`) });
   }
 
-  function duplicatePlan(source: PlanRecord) {
-    const { name } = copyPlan(source, { name: getCopyName(source.plan.name, t) });
+  async function createDuplicate(source: PlanRecord) {
+    const plans = database.getCollection(planRecordType).getAll();
+    const name = getCopyName(
+      source.plan.name,
+      t,
+      plans.map(({ plan }) => plan.name),
+    );
+    const copy = await duplicatePlan(source, { name });
+    if (!copy) return;
+    onDuplicate?.(copy.id);
     void showToast({ message: t('plans.menu.duplicated', { name }) });
   }
 
@@ -64,9 +76,7 @@ export function PlanMenu({ planId, onClose, onDelete }: PlanMenuProps) {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    onDelete?.();
-    await deletePlan(database, planId);
+    if (isConfirmed && (await commit(getPlanDeletion(database, planId)))) onDelete?.();
   }
 
   const actions: MenuAction[] = [
@@ -80,13 +90,13 @@ export function PlanMenu({ planId, onClose, onDelete }: PlanMenuProps) {
       icon: ListChecks,
       onPress: () => navigation.navigate('Checklist', { planId }),
     },
-    { label: t('common.duplicate'), icon: Copy, onPress: () => duplicatePlan(record) },
+    { label: t('common.duplicate'), icon: Copy, onPress: () => void createDuplicate(record) },
     ...planStatuses
       .filter((status) => status !== record.plan.status)
       .map((status) => ({
         label: t(`plans.menu.setStatus.${status}`),
         icon: statusIcons[status],
-        onPress: () => changeStatus(status),
+        onPress: () => void changeStatus(status),
       })),
     {
       label: t('common.delete'),

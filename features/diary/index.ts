@@ -4,5 +4,5 @@ export { DiaryEntryDetails } from './components/DiaryEntryDetails';
 export { DiaryForm } from './components/DiaryForm';
 export { ReturnVisitNotes, ReturnVisitRow } from './components/ReturnVisit';
 export { ReuseLayoutDialog } from './components/ReuseLayoutDialog';
-export { deleteEntry } from './store/diaryActions';
+export { useDiaryActions } from './store/useDiaryActions';
 export { createEntry, getEntryTitle, searchEntries } from './util/diaryEntries';

@@ -4,7 +4,6 @@ export { GearForm } from './components/GearForm';
 export { GearList } from './components/GearList';
 export { QuantityText } from './components/QuantityText';
 export { StarterSetDialog } from './components/StarterSetDialog';
-export { useUndoableDeletion } from './hooks/useUndoableDeletion';
 export { gearRecordType, type GearItem } from './model/gearItem';
 export { createBasicFieldsSchema } from './util/gearForm';
 export { getGearTemplate } from './util/gearTemplate';

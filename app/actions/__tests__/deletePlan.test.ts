@@ -4,7 +4,7 @@ import { seedStorage } from '~/dev/seed';
 import { openDatabase } from '~/lib/storage/database';
 import { buildChecklist, buildDiaryEntry, buildPlanRecord, defaultPlanId } from '~/test/builders';
 
-import { deletePlan } from '../deletePlan';
+import { getPlanDeletion } from '../deletePlan';
 
 const otherPlanId = '22222222-2222-4222-8222-222222222222';
 const writeIndexes = [0, 1, 2];
@@ -27,7 +27,7 @@ async function runDeletion(shouldFailWrite = (_writeIndex) => false) {
   Object.assign(storage, { writeCount: 0, shouldFailWrite });
 
   const database = await openDatabase(storage, recordTypes);
-  await deletePlan(database, defaultPlanId);
+  await database.commit(getPlanDeletion(database, defaultPlanId));
   database.close();
   return { storage, otherValues, allValues };
 }

@@ -94,7 +94,7 @@ it('saves an entry with its photo on a retry after a full disk', async () => {
   await press('Save');
 
   endFault();
-  await press('Try again');
+  await press('Save');
 
   const [entry] = await expectConsistentRestart(services);
   expect(entry.photoUris).toHaveLength(1);

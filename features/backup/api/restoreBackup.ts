@@ -1,4 +1,5 @@
 import type { Database } from '~/lib/storage/database';
+import { putRecord } from '~/lib/storage/recordChange';
 import type { Services } from '~/services';
 
 import { photoLineSchema, recordTypeNames, recordTypesByName, type Backup } from '../model/backup';
@@ -34,11 +35,10 @@ export async function restoreBackup(
 
   for (const typeName of recordTypeNames) {
     if (typeName === 'diary') await writePhotos();
-    const collection = database.getCollection(recordTypesByName[typeName]);
     for (const value of merge.records[typeName]) {
       await reportProgress(writtenCount++ / writeCount);
-      const isSaved = await collection.save(value);
-      if (!isSaved) throw new Error(`A record of type "${typeName}" did not reach storage`);
+      const isStored = await database.commit([putRecord(recordTypesByName[typeName], value)]);
+      if (!isStored) throw new Error(`A record of type "${typeName}" did not reach storage`);
     }
   }
 }

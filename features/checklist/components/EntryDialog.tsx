@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormDialog } from '~/components/form';
 import { Button } from '~/components/ui';
 import { BasicFields, createBasicFieldsSchema } from '~/features/gear';
 import { useServices } from '~/hooks/useServices';
+import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import type { ChecklistEntry } from '../model/checklist';
+import type { Checklist, ChecklistEntry } from '../model/checklist';
 import { useEditChecklist } from '../store/useChecklist';
 import { addEntry, removeEntry, updateEntry, type EntryFields } from '../util/checklistEdits';
 
@@ -23,8 +23,6 @@ export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
   const { t } = useTranslation();
   const { generateId } = useServices();
   const editChecklist = useEditChecklist(planId);
-  // Fixed for the dialog's lifetime, so a double tap on Add writes one entry.
-  const [id] = useState(() => entry?.id ?? generateId());
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createBasicFieldsSchema(t)),
     defaultValues: {
@@ -34,18 +32,18 @@ export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
     },
   });
 
-  function saveEntry(fields: EntryFields) {
-    const isAccepted = editChecklist((checklist) =>
-      checklist.entries.some((other) => other.id === id)
-        ? updateEntry(checklist, id, fields)
-        : addEntry(checklist, { ...fields, id }),
-    );
-    if (isAccepted) onClose();
-  }
+  const commitEdit = useSubmitLock(async (edit: (checklist: Checklist) => Checklist) => {
+    const isStored = await editChecklist(edit);
+    if (isStored) onClose();
+    return isStored;
+  });
 
-  function deleteEntry() {
-    editChecklist((checklist) => removeEntry(checklist, id));
-    onClose();
+  function saveEntry(fields: EntryFields) {
+    return commitEdit((checklist) =>
+      entry
+        ? updateEntry(checklist, entry.id, fields)
+        : addEntry(checklist, { ...fields, id: generateId() }),
+    );
   }
 
   return (
@@ -62,7 +60,11 @@ export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
         autoFocus={!entry}
       />
       {entry && (
-        <Button label={t('checklist.entry.remove')} variant="destructive" onPress={deleteEntry} />
+        <Button
+          label={t('checklist.entry.remove')}
+          variant="destructive"
+          onPress={() => commitEdit((checklist) => removeEntry(checklist, entry.id))}
+        />
       )}
     </FormDialog>
   );

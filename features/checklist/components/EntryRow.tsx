@@ -8,8 +8,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
 
 import type { ChecklistEntry } from '../model/checklist';
-import { useEditChecklist } from '../store/useChecklist';
-import { updateEntry } from '../util/checklistEdits';
+import { useSetPacked } from '../store/useChecklist';
 import { CheckRow } from './CheckRow';
 
 interface EntryRowProps {
@@ -22,10 +21,10 @@ export function EntryRow({ planId, entry, onEdit }: EntryRowProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const isStacked = useIsLayoutStacked();
-  const editChecklist = useEditChecklist(planId);
+  const setPacked = useSetPacked(planId);
 
   function togglePacked() {
-    editChecklist((checklist) => updateEntry(checklist, entry.id, { packed: !entry.packed }));
+    setPacked(entry.id, !entry.packed);
     haptics.playTick();
   }
 

@@ -6,6 +6,7 @@ import { CategoryList, type GearItem } from '~/features/gear';
 import type { PlanRecord } from '~/features/plan';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useServices } from '~/hooks/useServices';
+import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import type { Checklist } from '../model/checklist';
@@ -53,13 +54,14 @@ export function GearPicker({ planRecord, library, checklist, onDone }: GearPicke
     setSelectedIds(ids);
   }
 
-  function saveSelection() {
+  const saveSelection = useSubmitLock(async () => {
     const deselectedGear = library.filter(({ id }) => !selectedIds.has(id));
-    const isAccepted = editChecklist((current) =>
+    const isStored = await editChecklist((current) =>
       applyGearSelection(current, { selectedGear, deselectedGear }, generateId),
     );
-    if (isAccepted) onDone();
-  }
+    if (isStored) onDone();
+    return isStored;
+  });
 
   return (
     <>

@@ -8,10 +8,12 @@ import { useState, type ReactNode } from 'react';
 import { ActionMenu, Button, EmptyState, IconButton, StackScreen } from '~/components/ui';
 import { gearRecordType, StarterSetDialog, type GearItem } from '~/features/gear';
 import type { PlanRecord } from '~/features/plan';
+import { useCommit } from '~/hooks/useCommit';
 import { useConfirm } from '~/hooks/useConfirm';
-import { useCollection, useRecords } from '~/hooks/useDatabase';
+import { useRecords } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
+import { deleteRecord, putRecord } from '~/lib/storage/recordChange';
 
 import { checklistRecordType } from '../model/checklist';
 import { useChecklist, useEditChecklist } from '../store/useChecklist';
@@ -32,7 +34,7 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
   const { generateId } = useServices();
   const confirm = useConfirm();
   const { plan } = planRecord;
-  const checklists = useCollection(checklistRecordType);
+  const commit = useCommit();
   const checklist = useChecklist(plan.id);
   const editChecklist = useEditChecklist(plan.id);
   const library = useRecords(gearRecordType);
@@ -50,8 +52,9 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
   }
 
   function addStarterGear(selectedGear: GearItem[]) {
-    editChecklist((current) =>
-      applyGearSelection(current, { selectedGear, deselectedGear: [] }, generateId),
+    return editChecklist(
+      (current) => applyGearSelection(current, { selectedGear, deselectedGear: [] }, generateId),
+      selectedGear.map((gearItem) => putRecord(gearRecordType, gearItem)),
     );
   }
 
@@ -62,7 +65,7 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && checklist) void checklists.remove(checklist.id);
+    if (isConfirmed && checklist) await commit([deleteRecord(checklistRecordType, checklist.id)]);
   }
 
   function renderContent() {
@@ -136,7 +139,7 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
       )}
       {dialog === 'oneOff' && <EntryDialog planId={plan.id} onClose={() => setDialog(null)} />}
       {dialog === 'starterSet' && (
-        <StarterSetDialog onAdded={addStarterGear} onClose={() => setDialog(null)} />
+        <StarterSetDialog onAdd={addStarterGear} onClose={() => setDialog(null)} />
       )}
     </StackScreen>
   );

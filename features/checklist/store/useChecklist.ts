@@ -1,9 +1,12 @@
+import { useCommit } from '~/hooks/useCommit';
 import { useCollection, useRecordSelector } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
+import { putRecord, type RecordChange } from '~/lib/storage/recordChange';
 
 import { checklistRecordType, maxEntryCount, type Checklist } from '../model/checklist';
+import { updateEntry } from '../util/checklistEdits';
 import {
   findChecklist,
   getChecklistProgress,
@@ -23,16 +26,21 @@ export function useChecklistProgress(planId: string): ChecklistProgress | null {
 }
 
 /**
- * The returned function applies `edit` to the plan's checklist, or to a new empty one, and saves at
- * once. It shows a refusal and returns false when the result exceeds `maxEntryCount`.
+ * The returned function applies `edit` to the plan's checklist, or to a new empty one, and commits
+ * it after `precedingChanges`. It shows the cause and resolves to false when a write fails or the
+ * result exceeds `maxEntryCount`.
  */
 export function useEditChecklist(planId: string) {
   const checklists = useCollection(checklistRecordType);
   const { generateId, getNow } = useServices();
   const { t } = useTranslation();
   const showToast = useToast();
+  const commit = useCommit();
 
-  return function editChecklist(edit: (checklist: Checklist) => Checklist): boolean {
+  return async function editChecklist(
+    edit: (checklist: Checklist) => Checklist,
+    precedingChanges: readonly RecordChange[] = [],
+  ): Promise<boolean> {
     const checklist = findChecklist(checklists.getAll(), planId) ?? {
       id: generateId(),
       planId,
@@ -44,7 +52,15 @@ export function useEditChecklist(planId: string) {
       void showToast({ message: t('checklist.tooManyEntries', { max: maxEntryCount }) });
       return false;
     }
-    void checklists.save(editedChecklist);
-    return true;
+    return commit([...precedingChanges, putRecord(checklistRecordType, editedChecklist)]);
+  };
+}
+
+/** A tick shows at once, like an edit on the canvas. A failed write is reported and retried. */
+export function useSetPacked(planId: string): (entryId: string, packed: boolean) => void {
+  const checklists = useCollection(checklistRecordType);
+  return (entryId, packed) => {
+    const checklist = findChecklist(checklists.getAll(), planId);
+    if (checklist) void checklists.save(updateEntry(checklist, entryId, { packed }));
   };
 }

@@ -55,13 +55,18 @@ export function applyGearSelection(
     );
 }
 
-/** Entries of that gear keep their names and ticks, as one-off items. */
-export function unlinkChecklistGear(checklist: Checklist, gearId: string): Checklist {
-  return {
-    ...checklist,
-    entries: checklist.entries.map((entry) => {
-      const { gearId: linkedGearId, ...unlinkedEntry } = entry;
-      return linkedGearId === gearId ? unlinkedEntry : entry;
-    }),
-  };
+/** The same entries for a new plan, none of them packed. */
+export function duplicateChecklist(
+  checklist: Checklist,
+  plan: { id: string; createdAt: string },
+  generateId: () => string,
+): Checklist {
+  const id = generateId();
+  const entries = checklist.entries.map((entry) => ({
+    ...entry,
+    id: generateId(),
+    checklistId: id,
+    packed: false,
+  }));
+  return { ...checklist, id, planId: plan.id, createdAt: plan.createdAt, entries };
 }

@@ -5,15 +5,13 @@ import { View } from 'react-native';
 import { FormDateField, FormTextField } from '~/components/form';
 import { Button, Card, CardTitle, ScrollBody, Text, ThumbnailRow } from '~/components/ui';
 import { PlanThumbnail } from '~/features/scene';
-import { useDatabase } from '~/hooks/useDatabase';
 import { useDiscardGuard } from '~/hooks/useDiscardGuard';
-import { useServices } from '~/hooks/useServices';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { usePhotoImport } from '../hooks/usePhotoImport';
 import { maxNotesLength, type DiaryEntry } from '../model/diaryEntry';
-import { saveEntry } from '../store/diaryActions';
+import { useDiaryActions } from '../store/useDiaryActions';
 import { getEntryTitle } from '../util/diaryEntries';
 import {
   applyDiaryFormValues,
@@ -46,8 +44,7 @@ interface DiaryFormProps {
 
 export function DiaryForm({ entry, onSaved }: DiaryFormProps) {
   const { t } = useTranslation();
-  const { photoFiles } = useServices();
-  const database = useDatabase();
+  const { saveEntry } = useDiaryActions();
   const photoImport = usePhotoImport();
   const form = useForm({
     resolver: zodResolver(createDiaryFormSchema(t)),
@@ -56,10 +53,11 @@ export function DiaryForm({ entry, onSaved }: DiaryFormProps) {
   });
   const { control, handleSubmit } = form;
   const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
-  const saveValues = useSubmitLock((values: DiaryFormValues) => {
-    void saveEntry(database, photoFiles, applyDiaryFormValues(entry, values));
+  const saveValues = useSubmitLock(async (values: DiaryFormValues) => {
+    if (!(await saveEntry(applyDiaryFormValues(entry, values)))) return false;
     markSaved();
     onSaved();
+    return true;
   });
 
   return (

@@ -1,30 +1,23 @@
 import { useState } from 'react';
 
 import { Button, DateField, Dialog, Text } from '~/components/ui';
-import { getDefaultTripDate, useCopyPlan } from '~/features/plan';
+import { getDefaultTripDate } from '~/features/plan';
 import { useServices } from '~/hooks/useServices';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import type { DiaryEntry } from '../model/diaryEntry';
-
 interface ReuseLayoutDialogProps {
-  entry: DiaryEntry;
-  onCreated: (planId: string) => void;
+  /** Creates the plan, and resolves to whether it is stored. */
+  onConfirm: (tripDate: string) => Promise<boolean>;
   onClose: () => void;
 }
 
-/** Asks for the new trip's date, then copies the entry's snapshot into a draft plan. */
-export function ReuseLayoutDialog({ entry, onCreated, onClose }: ReuseLayoutDialogProps) {
+/** Asks for the new trip's date. */
+export function ReuseLayoutDialog({ onConfirm, onClose }: ReuseLayoutDialogProps) {
   const { t } = useTranslation();
   const { getNow } = useServices();
-  const copyPlan = useCopyPlan();
   const [tripDate, setTripDate] = useState(() => getDefaultTripDate(getNow()));
-  const createPlan = useSubmitLock(() => {
-    const plan = copyPlan(entry.planSnapshot, { tripDate });
-    onClose();
-    onCreated(plan.id);
-  });
+  const createPlan = useSubmitLock(() => onConfirm(tripDate));
 
   return (
     <Dialog

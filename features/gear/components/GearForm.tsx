@@ -4,12 +4,13 @@ import { useForm } from 'react-hook-form';
 
 import { FormTextField } from '~/components/form';
 import { Button, Card, ScrollBody } from '~/components/ui';
-import { useCollection } from '~/hooks/useDatabase';
+import { useCommit } from '~/hooks/useCommit';
 import { useDiscardGuard } from '~/hooks/useDiscardGuard';
 import { useServices } from '~/hooks/useServices';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
+import { putRecord } from '~/lib/storage/recordChange';
 
 import { gearRecordType, type GearItem } from '../model/gearItem';
 import { createGearFormSchema, getGearFormValues, type GearFields } from '../util/gearForm';
@@ -26,17 +27,19 @@ interface GearFormProps {
 export function GearForm({ gearItem, renderPreview, onSaved }: GearFormProps) {
   const { t } = useTranslation();
   const { generateId } = useServices();
-  const gear = useCollection(gearRecordType);
+  const commit = useCommit();
   const form = useForm({
     resolver: zodResolver(createGearFormSchema(t)),
     defaultValues: getGearFormValues(gearItem),
   });
   const markSaved = useDiscardGuard(form.formState.isDirty);
 
-  const saveGearItem = useSubmitLock((fields: GearFields) => {
-    void gear.save({ ...fields, id: gearItem?.id ?? generateId() });
+  const saveGearItem = useSubmitLock(async (fields: GearFields) => {
+    const id = gearItem?.id ?? generateId();
+    if (!(await commit([putRecord(gearRecordType, { ...fields, id })]))) return false;
     markSaved();
     onSaved();
+    return true;
   });
 
   return (

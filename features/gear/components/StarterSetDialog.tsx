@@ -16,12 +16,12 @@ import {
 } from '../util/starterGear';
 
 interface StarterSetDialogProps {
-  /** Called with the picked items once they are in the library. */
-  onAdded?: (gearItems: GearItem[]) => void;
+  /** Stores the picked items, and resolves to whether that succeeded. */
+  onAdd: (gearItems: GearItem[]) => Promise<boolean>;
   onClose: () => void;
 }
 
-export function StarterSetDialog({ onAdded, onClose }: StarterSetDialogProps) {
+export function StarterSetDialog({ onAdd, onClose }: StarterSetDialogProps) {
   const { t } = useTranslation();
   const { generateId } = useServices();
   const gear = useCollection(gearRecordType);
@@ -35,15 +35,15 @@ export function StarterSetDialog({ onAdded, onClose }: StarterSetDialogProps) {
     );
   }
 
-  const addSelectedItems = useSubmitLock(() => {
+  const addSelectedItems = useSubmitLock(async () => {
     const gearItems = groups.flatMap(({ category, items }) =>
       items
         .filter((item) => selectedItems.includes(item))
         .map((item) => createStarterGearItem(item, { id: generateId(), category }, t)),
     );
-    for (const gearItem of gearItems) void gear.save(gearItem);
-    onAdded?.(gearItems);
-    onClose();
+    const isStored = await onAdd(gearItems);
+    if (isStored) onClose();
+    return isStored;
   });
 
   if (groups.length === 0) {

@@ -49,18 +49,23 @@ interface PlanFormProps {
   plan: Plan | undefined;
   /** Shown below each field that identifies a site, for the site as entered so far. */
   renderSiteNote: RenderSiteNote;
+  /** Resolves to the stored plan, or to null after a failed write. */
+  onSave: (details: PlanDetails) => Promise<Plan | null>;
   /** Called at most once. It must leave the screen. */
-  onSave: (details: PlanDetails) => void;
+  onSaved: (planId: string) => void;
 }
 
-export function PlanForm({ plan, renderSiteNote, onSave }: PlanFormProps) {
+export function PlanForm({ plan, renderSiteNote, onSave, onSaved }: PlanFormProps) {
   const { t } = useTranslation();
   const form = usePlanForm(plan);
   const { control, handleSubmit, setFocus } = form;
   const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
-  const saveDetails = useSubmitLock((details: PlanDetails) => {
+  const saveDetails = useSubmitLock(async (details: PlanDetails) => {
+    const savedPlan = await onSave(details);
+    if (!savedPlan) return false;
     markSaved();
-    onSave(details);
+    onSaved(savedPlan.id);
+    return true;
   });
 
   return (

@@ -1,16 +1,20 @@
 import { gearRecordType } from '~/features/gear';
+import { useCommit } from '~/hooks/useCommit';
 import { useCollection } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
+import { putRecord, updateRecord, type RecordChange } from '~/lib/storage/recordChange';
 
 import { planRecordType, type Plan, type PlanRecord, type PlanWithItems } from '../model/plan';
 import { copyPlan } from '../util/copyPlan';
 import { applyPlanChanges } from '../util/planEdits';
 import type { PlanDetails } from '../util/planForm';
 
-export function useCreatePlan(): (details: PlanDetails) => Plan {
-  const plans = useCollection(planRecordType);
+// Each returned function resolves to null or false after a failed write, which `useCommit` reports.
+
+export function useCreatePlan(): (details: PlanDetails) => Promise<Plan | null> {
+  const commit = useCommit();
   const { generateId, getNow } = useServices();
-  return (details) => {
+  return async (details) => {
     const createdAt = getNow().toISOString();
     const plan: Plan = {
       ...details,
@@ -20,39 +24,50 @@ export function useCreatePlan(): (details: PlanDetails) => Plan {
       createdAt,
       updatedAt: createdAt,
     };
-    void plans.save({ plan, items: [], draftVertices: [] });
-    return plan;
+    const record = { plan, items: [], draftVertices: [] };
+    return (await commit([putRecord(planRecordType, record)])) ? plan : null;
   };
 }
 
 /** The returned function changes the current record, and does nothing when it has been deleted. */
-export function useUpdatePlan(): (planId: string, changes: Partial<Omit<Plan, 'id'>>) => void {
-  const plans = useCollection(planRecordType);
+export function useUpdatePlan(): (
+  planId: string,
+  changes: Partial<Omit<Plan, 'id'>>,
+) => Promise<boolean> {
+  const commit = useCommit();
   const { getNow } = useServices();
-  return (planId, changes) => {
-    const record = plans.get(planId);
-    if (!record) return;
-    const plan = applyPlanChanges(record.plan, { ...changes, updatedAt: getNow().toISOString() });
-    void plans.save({ ...record, plan });
-  };
+  return (planId, changes) =>
+    commit([
+      updateRecord(planRecordType, planId, (record) => ({
+        ...record,
+        plan: applyPlanChanges(record.plan, { ...changes, updatedAt: getNow().toISOString() }),
+      })),
+    ]);
 }
 
-/** The returned function saves a new draft plan with the layout of `source`. */
+/**
+ * The returned function stores a new draft plan with the layout of `source`, and in the same commit
+ * the result of `getRelatedChanges`.
+ */
 export function useCopyPlan(): (
   source: PlanWithItems | PlanRecord,
-  changes: Partial<Pick<Plan, 'name' | 'tripDate'>>,
-) => Plan {
-  const plans = useCollection(planRecordType);
+  changes: Partial<PlanDetails>,
+  getRelatedChanges: (copy: Plan) => RecordChange[],
+) => Promise<Plan | null> {
+  const commit = useCommit();
   const gear = useCollection(gearRecordType);
   const { generateId, getNow } = useServices();
-  return (source, changes) => {
+  return async (source, changes, getRelatedChanges) => {
     const record = copyPlan(source, {
       generateId,
       hasGear: (gearId) => gear.get(gearId) !== undefined,
       now: getNow(),
       changes,
     });
-    void plans.save(record);
-    return record.plan;
+    const isStored = await commit([
+      putRecord(planRecordType, record),
+      ...getRelatedChanges(record.plan),
+    ]);
+    return isStored ? record.plan : null;
   };
 }

@@ -1,9 +1,10 @@
-import type { Plan, PlanRecord, PlanWithItems } from '../model/plan';
+import type { PlanRecord, PlanWithItems } from '../model/plan';
 import { applyPlanChanges, unlinkGear } from './planEdits';
+import type { PlanDetails } from './planForm';
 
 /**
  * A new draft plan with the source's layout. Its items differ only in `id`, `planId`, and a
- * `gearId` that is not in this device's library.
+ * `gearId` that is not in this device's library. A copy for another date has no wind.
  */
 export function copyPlan(
   source: PlanWithItems | PlanRecord,
@@ -11,19 +12,21 @@ export function copyPlan(
     generateId: () => string;
     hasGear: (gearId: string) => boolean;
     now: Date;
-    changes?: Partial<Pick<Plan, 'name' | 'tripDate'>>;
+    changes?: Partial<PlanDetails>;
   },
 ): PlanRecord {
   const { generateId, hasGear, now, changes } = options;
   const planId = generateId();
+  const plan = applyPlanChanges(source.plan, {
+    ...changes,
+    id: planId,
+    status: 'draft',
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+  });
+  if (plan.tripDate !== source.plan.tripDate) delete plan.wind;
   return {
-    plan: applyPlanChanges(source.plan, {
-      ...changes,
-      id: planId,
-      status: 'draft',
-      createdAt: now.toISOString(),
-      updatedAt: now.toISOString(),
-    }),
+    plan,
     items: source.items.map((item) => ({
       ...(item.gearId && !hasGear(item.gearId) ? unlinkGear(item) : item),
       id: generateId(),

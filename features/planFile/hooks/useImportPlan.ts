@@ -4,6 +4,7 @@ import { createEntry, diaryRecordType } from '~/features/diary';
 import { planRecordType, useCopyPlan, type Plan, type PlanWithItems } from '~/features/plan';
 import { useCollection } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
+import { putRecord } from '~/lib/storage/recordChange';
 
 import { getImportHistory } from '../util/importHistory';
 
@@ -22,10 +23,9 @@ export function useImportPlan(source: PlanWithItems) {
   );
 
   /** The plan is written first, so a stop between the writes never marks a lost plan as imported. */
-  function importPlan(tripDate: string): Plan {
-    const plan = copyPlan(source, { tripDate });
-    void diary.save({ ...createEntry(source, generateId()), sourceImported: true });
-    return plan;
+  function importPlan(tripDate: string): Promise<Plan | null> {
+    const entry = { ...createEntry(source, generateId()), sourceImported: true };
+    return copyPlan(source, { tripDate }, () => [putRecord(diaryRecordType, entry)]);
   }
 
   return { history, importPlan };
