@@ -1,10 +1,12 @@
 import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { startOfHour } from 'date-fns/startOfHour';
 
-import type { Hour, WeatherSource } from '~/services';
+import { BackoffError } from '~/features/weather/model/forecast';
+import type { Hour, OutlookPeriod, WeatherSource } from '~/services';
 
 /** `slow` answers after `slowResponseMs`; `stalled` never answers, so the app times out. */
-export const fakeWeatherModes = ['normal', 'slow', 'stalled', 'fail', 'refuse', 'badData'] as const;
+export const fakeWeatherModes = ['normal', 'slow', 'stalled', 'fail', 'refuse', 'throttle', 'badData'] as const;
 export type FakeWeatherMode = (typeof fakeWeatherModes)[number];
 
 export const slowResponseMs = 4000;
@@ -24,6 +26,10 @@ const overridesByClockHour: Record<number, Partial<Hour>> = {
   21: { symbol: 'partlycloudy_night' },
 };
 
+function getTemperatureC(time: Date): number {
+  return Math.round(25 + 4 * Math.cos(((time.getHours() - 14) * Math.PI) / 12));
+}
+
 /** 48 hours, starting with the one that contains `now`. */
 export function createFakeHours(now: Date): Hour[] {
   return Array.from({ length: 48 }, (_, index) => {
@@ -31,12 +37,29 @@ export function createFakeHours(now: Date): Hour[] {
     const clockHour = time.getHours();
     return {
       time: time.toISOString(),
-      tempC: Math.round(25 + 4 * Math.cos(((clockHour - 14) * Math.PI) / 12)),
+      tempC: getTemperatureC(time),
       windSpeedMs: 5,
       windFromDeg: 45,
       rainMm: 0,
       symbol: clockHour >= 6 && clockHour < 19 ? 'clearsky_day' : 'clearsky_night',
       ...overridesByClockHour[clockHour],
+    };
+  });
+}
+
+/** Mild weather with one showery day, in six-hour periods for the week after `createFakeHours`. */
+export function createFakeOutlook(now: Date): OutlookPeriod[] {
+  return Array.from({ length: 28 }, (_, index) => {
+    const time = addHours(startOfHour(now), 48 + index * 6);
+    const isShowery = index >= 12 && index < 16;
+    return {
+      time: time.toISOString(),
+      durationHours: 6,
+      tempC: getTemperatureC(time) - 1,
+      windSpeedMs: 2 + (index % 4) * 0.5,
+      windFromDeg: 20,
+      rainMm: isShowery ? 1.5 : 0,
+      symbol: isShowery ? 'lightrainshowers_day' : 'partlycloudy_day',
     };
   });
 }
@@ -68,10 +91,13 @@ export function createFakeWeatherSource(
           throw new Error('Simulated network failure');
         case 'refuse':
           throw new Error('Simulated response with status 403');
+        case 'throttle':
+          throw new BackoffError(addMinutes(getNow(), 10));
         case 'badData':
           return hours.map((hour) => ({ ...hour, windSpeedMs: NaN }));
       }
     },
+    getOutlook: async () => createFakeOutlook(getNow()),
   };
   return source;
 }

@@ -4,7 +4,7 @@ import { runInThisContext } from 'node:vm';
 
 import { createMemoryStorage } from '~/dev/fakes/memoryStorage';
 import { openDatabase } from '~/lib/storage/database';
-import { buildWeatherCache, defaultPlanId } from '~/test/builders';
+import { buildPlan, buildWeatherCache, defaultPlanId } from '~/test/builders';
 
 import { loadForecast } from '../api/loadForecast';
 import { createMetWeatherSource } from '../api/metWeatherSource';
@@ -114,6 +114,26 @@ describe('success', () => {
   });
 });
 
+describe('the outlook', () => {
+  it('comes from the same request, even without Expires', async () => {
+    const source = createSource();
+    respondWith(200, undefined, {});
+
+    await source.getHourly(24, 121);
+
+    expect(await source.getOutlook(24, 121)).toHaveLength(7);
+    expect(requests).toHaveLength(1);
+  });
+
+  it('shares a pending request', async () => {
+    const source = createSource();
+
+    await Promise.all([source.getHourly(24, 121), source.getOutlook(24, 121)]);
+
+    expect(requests).toHaveLength(1);
+  });
+});
+
 describe('Expires', () => {
   it.each([
     ['correct', 0],
@@ -153,10 +173,22 @@ describe('back-off', () => {
   it.each([403, 429])('suspends requests for any coordinates after status %s', async (status) => {
     const source = createSource();
     respondWith(status);
-    await expect(source.getHourly(24, 121)).rejects.toThrow(`status ${status}`);
+    await expect(source.getHourly(24, 121)).rejects.toThrow('suspended');
 
     await expect(source.getHourly(23, 120)).rejects.toThrow('suspended');
     expect(requests).toHaveLength(1);
+  });
+
+  it.each([
+    ['120', '2027-06-19T01:14:00Z'],
+    ['Sat, 19 Jun 2027 01:30:00 GMT', '2027-06-19T01:30:00Z'],
+    ['soon', '2027-06-19T01:22:00Z'],
+  ])('reports the retry time for Retry-After: %s', async (retryAfter, expectedTime) => {
+    respondWith(429, '', { Date: cacheHeaders.Date, 'Retry-After': retryAfter });
+
+    await expect(createSource().getHourly(24, 121)).rejects.toMatchObject({
+      retryTime: new Date(expectedTime),
+    });
   });
 
   it('ends after Retry-After', async () => {
@@ -178,18 +210,14 @@ describe('the old cache', () => {
     const database = await openDatabase(createMemoryStorage(), [weatherCacheRecordType]);
     const caches = database.getCollection(weatherCacheRecordType);
     await caches.save(oldCache);
-    const result = await loadForecast({
-      planId: defaultPlanId,
-      coordinates: { lat: 24, lon: 121 },
-      maxAgeMs: 0,
-      caches,
+    const { status: result } = await loadForecast(buildPlan(), {
+      database,
       services: { weatherSource, getNow: () => new Date(nowMs) },
-      signal: new AbortController().signal,
     });
     return { result, cache: caches.get(defaultPlanId) };
   }
 
-  it.each([304, 400, 403, 404, 422, 429, 500, 502, 503, 504])(
+  it.each([304, 400, 404, 422, 500, 502, 503, 504])(
     'is kept after status %s',
     async (status) => {
       respondWith(status);
@@ -197,6 +225,12 @@ describe('the old cache', () => {
       expect(await refreshOldCache()).toEqual({ result: 'unreachable', cache: oldCache });
     },
   );
+
+  it.each([403, 429])('is kept after status %s, which suspends requests', async (status) => {
+    respondWith(status);
+
+    expect(await refreshOldCache()).toEqual({ result: 'suspended', cache: oldCache });
+  });
 
   it.each([
     ['an HTML body', '<html><body>Sign in to the campsite Wi-Fi</body></html>'],

@@ -1,4 +1,8 @@
-import { parseForecast } from '../util/parseForecast';
+import { parseForecast, parseOutlook } from '../util/parseForecast';
+import beijing from './fixtures/beijing.json';
+import gothenburg from './fixtures/gothenburg.json';
+import newYork from './fixtures/newYork.json';
+import oslo from './fixtures/oslo.json';
 import {
   buildForecastBody,
   buildHourlyEntry,
@@ -53,4 +57,46 @@ it.each([
   ['only six-hourly entries', buildForecastBody([buildSixHourlyEntry(0)])],
 ])('throws for %s', (_description, body) => {
   expect(() => parseForecast(body)).toThrow();
+});
+
+it('sorts a reversed series', () => {
+  const { timeseries } = buildForecastBody().properties;
+
+  const hours = parseForecast(buildForecastBody([...timeseries].reverse()));
+
+  expect(hours).toEqual(parseForecast(buildForecastBody()));
+});
+
+it('does not fill a gap with an hour after the first 48', () => {
+  const body = buildForecastBody();
+  body.properties.timeseries.splice(10, 3);
+
+  expect(parseForecast(body)).toHaveLength(45);
+});
+
+it('gives the outlook no six-hour total that overlaps later entries', () => {
+  const body = buildForecastBody();
+  delete body.properties.timeseries[49].data.next_1_hours;
+
+  expect(parseOutlook(body).map((period) => period.durationHours)).toEqual([1, 1, 1, 1, 1, 1]);
+});
+
+describe.each([
+  ['Beijing', beijing, 33],
+  ['New York', newYork, 33],
+  ['Oslo', oslo, 34],
+  ['Gothenburg', gothenburg, 31],
+])('the recording for %s', (_name, body, expectedPeriodCount) => {
+  it('has an outlook period for every entry after the first 48, except the last', () => {
+    expect(parseOutlook(body)).toHaveLength(expectedPeriodCount);
+  });
+
+  it('has periods that each end when the next entry begins, so no rain counts twice', () => {
+    const endTimesMs = [...parseForecast(body), ...parseOutlook(body)].map(
+      ({ time, durationHours = 1 }) => Date.parse(time) + durationHours * 3_600_000,
+    );
+
+    const entryTimesMs = body.properties.timeseries.map(({ time }) => Date.parse(time));
+    expect(endTimesMs).toEqual(entryTimesMs.slice(1));
+  });
 });

@@ -1,47 +1,69 @@
-import type { Coordinates } from '~/lib/coordinates';
+import type { Plan } from '~/features/plan/model/plan';
+import { getCoordinates, type Coordinates } from '~/lib/coordinates';
 import { runWithTimeout, TimeoutError } from '~/lib/runWithTimeout';
-import type { Collection } from '~/lib/storage/collection';
-import type { Services } from '~/services';
+import type { Database } from '~/lib/storage/database';
+import type { Services, WeatherSource } from '~/services';
 
-import { forecastHourCount, forecastTimeoutMs } from '../model/forecast';
-import { hourSchema, type WeatherCache } from '../model/weatherCache';
-import { findCache, isCacheFresh } from '../util/forecastCache';
+import {
+  BackoffError,
+  cacheLifetimeMs,
+  forecastHourCount,
+  forecastTimeoutMs,
+} from '../model/forecast';
+import { hourSchema, outlookPeriodSchema, weatherCacheRecordType } from '../model/weatherCache';
+import { canReplaceCache, findCache, isCacheFresh } from '../util/forecastCache';
+import { sortByTime } from '../util/forecastHours';
 
-const hoursSchema = hourSchema.array().min(1);
-
-/** A refusal and bad data both count as `unreachable`. */
-export type LoadResult = 'loaded' | 'timeout' | 'unreachable';
+/** Bad data, and a response that is worse than the cache, count as `unreachable`. */
+export type LoadResult =
+  | { status: 'loaded' | 'noCoordinates' | 'timeout' | 'unreachable' }
+  | { status: 'suspended'; retryTime: Date };
 
 interface LoadOptions {
-  planId: string;
-  coordinates: Coordinates;
-  /** A cached forecast younger than this is used without a request. */
-  maxAgeMs: number;
-  caches: Collection<WeatherCache>;
+  database: Database;
   services: Pick<Services, 'weatherSource' | 'getNow'>;
+  /** A cached forecast younger than this is used without a request. */
+  maxAgeMs?: number;
   /** Once aborted, a response is discarded: the plan may have other coordinates or be deleted. */
-  signal: AbortSignal;
+  signal?: AbortSignal;
+}
+
+async function readSource(source: WeatherSource, { lat, lon }: Coordinates) {
+  const hours = hourSchema.array().parse(await source.getHourly(lat, lon));
+  // The hours are usable without an outlook.
+  const periods = await source.getOutlook?.(lat, lon).catch(() => undefined);
+  const outlook = outlookPeriodSchema.array().safeParse(periods).data;
+  return { hours: sortByTime(hours).slice(0, forecastHourCount), outlook };
 }
 
 /** Brings the plan's cache up to date. Never rejects, and a failure leaves the cache unchanged. */
-export async function loadForecast(options: LoadOptions): Promise<LoadResult> {
-  const { planId, coordinates, maxAgeMs, caches, services, signal } = options;
+export async function loadForecast(
+  plan: Pick<Plan, 'id' | 'lat' | 'lon'>,
+  { database, services, maxAgeMs = cacheLifetimeMs, signal }: LoadOptions,
+): Promise<LoadResult> {
+  const coordinates = getCoordinates(plan);
+  if (!coordinates) return { status: 'noCoordinates' };
+  const planId = plan.id;
+  const caches = database.getCollection(weatherCacheRecordType);
   const cache = findCache(caches.getAll(), coordinates);
   if (cache && isCacheFresh(cache, services.getNow(), maxAgeMs)) {
     if (caches.get(planId)?.hours !== cache.hours) void caches.save({ ...cache, planId });
-    return 'loaded';
+    return { status: 'loaded' };
   }
 
   try {
-    const response = await runWithTimeout(
-      () => services.weatherSource.getHourly(coordinates.lat, coordinates.lon),
+    const forecast = await runWithTimeout(
+      () => readSource(services.weatherSource, coordinates),
       forecastTimeoutMs,
     );
-    const hours = hoursSchema.parse(response).slice(0, forecastHourCount);
-    const fetchedAt = services.getNow().toISOString();
-    if (!signal.aborted) void caches.save({ planId, ...coordinates, fetchedAt, hours });
-    return 'loaded';
+    const now = services.getNow();
+    if (!canReplaceCache(forecast.hours, cache, now)) return { status: 'unreachable' };
+    if (!signal?.aborted) {
+      void caches.save({ planId, ...coordinates, fetchedAt: now.toISOString(), ...forecast });
+    }
+    return { status: 'loaded' };
   } catch (error) {
-    return error instanceof TimeoutError ? 'timeout' : 'unreachable';
+    if (error instanceof BackoffError) return { status: 'suspended', retryTime: error.retryTime };
+    return { status: error instanceof TimeoutError ? 'timeout' : 'unreachable' };
   }
 }

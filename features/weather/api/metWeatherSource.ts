@@ -1,12 +1,16 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { roundTo } from '~/lib/math';
 import { runWithTimeout } from '~/lib/runWithTimeout';
-import type { Hour, WeatherSource } from '~/services';
+import type { Hour, OutlookPeriod, WeatherSource } from '~/services';
 
-import { forecastTimeoutMs } from '../model/forecast';
-import { parseForecast } from '../util/parseForecast';
+import { BackoffError, forecastTimeoutMs } from '../model/forecast';
+import { parseForecast, parseOutlook } from '../util/parseForecast';
 
 const defaultBaseUrl = 'https://api.met.no/weatherapi/locationforecast/2.0';
 const defaultBackoffMs = 10 * 60_000;
+/** Lets `getHourly` and `getOutlook` share a response that has no usable `Expires`. */
+const minLifetimeMs = 60_000;
 
 interface MetWeatherSourceOptions {
   /** The URL that `/compact` is appended to: MET Norway's, or that of a caching proxy. */
@@ -19,8 +23,13 @@ interface MetWeatherSourceOptions {
   getNow?: () => Date;
 }
 
-interface CachedResponse {
+interface Forecast {
   hours: Hour[];
+  outlook: OutlookPeriod[];
+}
+
+interface CachedResponse {
+  forecast: Forecast;
   expiresAtMs: number;
   lastModified: string | null;
 }
@@ -30,14 +39,20 @@ function formatQueryCoordinate(degrees: number): string {
   return roundTo(degrees, 4).toFixed(4);
 }
 
-/** Measured against the response's `Date`, so a wrong device clock does not change the result. */
-function getLifetimeMs(headers: Headers, nowMs: number): number {
+/**
+ * The time until the HTTP date in header `name`, or 0 without one. Measured against the response's
+ * `Date`, so a wrong device clock does not change the result.
+ */
+function getDelayMs(headers: Headers, name: string, nowMs: number): number {
   const responseTimeMs = Date.parse(headers.get('Date') ?? '') || nowMs;
-  return Date.parse(headers.get('Expires') ?? '') - responseTimeMs || 0;
+  return Math.max(0, Date.parse(headers.get(name) ?? '') - responseTimeMs) || 0;
 }
 
-function getBackoffMs(headers: Headers): number {
-  return Number(headers.get('Retry-After')) * 1000 || defaultBackoffMs;
+/** `Retry-After` is a number of seconds or an HTTP date. */
+function getBackoffMs(headers: Headers, nowMs: number): number {
+  const seconds = Number(headers.get('Retry-After'));
+  const delayMs = Number.isNaN(seconds) ? getDelayMs(headers, 'Retry-After', nowMs) : seconds * 1000;
+  return delayMs > 0 ? Math.min(delayMs, millisecondsInDay) : defaultBackoffMs;
 }
 
 /** MET Norway Locationforecast 2.0: https://api.met.no/doc/locationforecast/HowTO */
@@ -47,25 +62,29 @@ export function createMetWeatherSource({
   contact,
   timeoutMs = forecastTimeoutMs,
   getNow = () => new Date(),
-}: MetWeatherSourceOptions): WeatherSource {
+}: MetWeatherSourceOptions): Required<WeatherSource> {
   // An environment variable that is declared without a value arrives as an empty string.
   const endpoint = `${(baseUrl || defaultBaseUrl).replace(/\/+$/, '')}/compact`;
   const userAgent = `Sunpitch/${appVersion} ${contact ?? ''}`.trim();
   const responsesByUrl = new Map<string, CachedResponse>();
+  const pendingRequestsByUrl = new Map<string, Promise<Forecast>>();
   let backoffEndMs = 0;
 
-  async function readHours(response: Response, cached: CachedResponse | undefined) {
+  async function readForecast(response: Response, cached: CachedResponse | undefined) {
     const { status } = response;
-    if (status === 304 && cached) return cached.hours;
+    if (status === 304 && cached) return cached.forecast;
     if (status === 403 || status === 429) {
-      backoffEndMs = getNow().getTime() + getBackoffMs(response.headers);
+      const nowMs = getNow().getTime();
+      backoffEndMs = nowMs + getBackoffMs(response.headers, nowMs);
+      throw new BackoffError(new Date(backoffEndMs));
     }
     if (status !== 200 && status !== 203) throw new Error(`Forecast request got status ${status}`);
     if (status === 203) console.warn(`Status 203: the API version at ${endpoint} is deprecated`);
-    return parseForecast(await response.json());
+    const body: unknown = await response.json();
+    return { hours: parseForecast(body), outlook: parseOutlook(body) };
   }
 
-  async function requestHours(url: string, signal: AbortSignal) {
+  async function requestForecast(url: string, signal: AbortSignal) {
     const cached = responsesByUrl.get(url);
     const response = await fetch(url, {
       signal,
@@ -75,26 +94,34 @@ export function createMetWeatherSource({
         ...(cached?.lastModified && { 'If-Modified-Since': cached.lastModified }),
       },
     });
-    const hours = await readHours(response, cached);
+    const forecast = await readForecast(response, cached);
     const nowMs = getNow().getTime();
     responsesByUrl.set(url, {
-      hours,
-      expiresAtMs: nowMs + getLifetimeMs(response.headers, nowMs),
+      forecast,
+      expiresAtMs: nowMs + Math.max(minLifetimeMs, getDelayMs(response.headers, 'Expires', nowMs)),
       lastModified: response.headers.get('Last-Modified') ?? cached?.lastModified ?? null,
     });
-    return hours;
+    return forecast;
+  }
+
+  async function getForecast(lat: number, lon: number): Promise<Forecast> {
+    const url = `${endpoint}?lat=${formatQueryCoordinate(lat)}&lon=${formatQueryCoordinate(lon)}`;
+    const nowMs = getNow().getTime();
+    const cached = responsesByUrl.get(url);
+    if (cached && nowMs < cached.expiresAtMs) return cached.forecast;
+    if (nowMs < backoffEndMs) throw new BackoffError(new Date(backoffEndMs));
+
+    const request =
+      pendingRequestsByUrl.get(url) ??
+      runWithTimeout((signal) => requestForecast(url, signal), timeoutMs).finally(() =>
+        pendingRequestsByUrl.delete(url),
+      );
+    pendingRequestsByUrl.set(url, request);
+    return request;
   }
 
   return {
-    async getHourly(lat, lon) {
-      const url = `${endpoint}?lat=${formatQueryCoordinate(lat)}&lon=${formatQueryCoordinate(lon)}`;
-      const nowMs = getNow().getTime();
-      const cached = responsesByUrl.get(url);
-      if (cached && nowMs < cached.expiresAtMs) return cached.hours;
-      if (nowMs < backoffEndMs) {
-        throw new Error(`Forecast requests are suspended for another ${backoffEndMs - nowMs} ms`);
-      }
-      return runWithTimeout((signal) => requestHours(url, signal), timeoutMs);
-    },
+    getHourly: async (lat, lon) => (await getForecast(lat, lon)).hours,
+    getOutlook: async (lat, lon) => (await getForecast(lat, lon)).outlook,
   };
 }

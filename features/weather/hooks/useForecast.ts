@@ -2,7 +2,7 @@ import { useDeferredValue, useEffect, useState } from 'react';
 
 import type { Plan } from '~/features/plan';
 import { useAppStateChange } from '~/hooks/useAppStateChange';
-import { useCollection, useRecordSelector } from '~/hooks/useDatabase';
+import { useDatabase, useRecordSelector } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { getCoordinates } from '~/lib/coordinates';
 
@@ -12,7 +12,7 @@ import { weatherCacheRecordType, type WeatherCache } from '../model/weatherCache
 import { findCache, isCacheFresh } from '../util/forecastCache';
 import { useIsConnected } from './useIsConnected';
 
-export type ForecastStatus = LoadResult | 'loading' | 'offline' | 'noCoordinates';
+export type ForecastStatus = Exclude<LoadResult['status'], 'suspended'> | 'loading' | 'offline';
 
 export interface Forecast {
   status: ForecastStatus;
@@ -25,7 +25,7 @@ export interface Forecast {
 /** Loads on mount, on reconnection and on return to the foreground, unless the cache is fresh. */
 export function useForecast({ id: planId, lat, lon }: Plan): Forecast {
   const services = useServices();
-  const caches = useCollection(weatherCacheRecordType);
+  const database = useDatabase();
   const isConnected = useIsConnected();
   const coordinates = getCoordinates({ lat, lon });
   const storedCache = useRecordSelector(weatherCacheRecordType, (records) =>
@@ -34,21 +34,21 @@ export function useForecast({ id: planId, lat, lon }: Plan): Forecast {
   // New hours are rendered in the background.
   const cache = useDeferredValue(storedCache);
   const [attempt, setAttempt] = useState({ maxAgeMs: cacheLifetimeMs });
-  const [result, setResult] = useState<LoadResult | null>(null);
+  const [result, setResult] = useState<ForecastStatus | null>(null);
 
   useEffect(() => {
     if (!isConnected || lat === null || lon === null) return;
     const controller = new AbortController();
     const { signal } = controller;
-    const options = { ...attempt, planId, coordinates: { lat, lon }, caches, services, signal };
-    void loadForecast(options).then((loadResult) => {
-      if (!signal.aborted) setResult(loadResult);
+    const options = { ...attempt, database, services, signal };
+    void loadForecast({ id: planId, lat, lon }, options).then(({ status }) => {
+      if (!signal.aborted) setResult(status === 'suspended' ? 'unreachable' : status);
     });
     return () => {
       controller.abort();
       setResult(null);
     };
-  }, [attempt, planId, lat, lon, isConnected, caches, services]);
+  }, [attempt, planId, lat, lon, isConnected, database, services]);
 
   function getStatus(): ForecastStatus {
     if (!coordinates) return 'noCoordinates';

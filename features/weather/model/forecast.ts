@@ -8,4 +8,17 @@ export const cacheLifetimeMs = 60 * 60_000;
  */
 export const minRefreshIntervalMs = 30 * 60_000;
 
+/** The nine-day outlook first covers a whole day this many days before it. */
+export const outlookLeadDayCount = 8;
+
+/** The provider refuses requests until `retryTime`. */
+export class BackoffError extends Error {
+  readonly retryTime: Date;
+
+  constructor(retryTime: Date) {
+    super(`Forecast requests are suspended until ${retryTime.toISOString()}`);
+    this.retryTime = retryTime;
+  }
+}
+
 export const licenceUrl = 'https://api.met.no/doc/License';

@@ -12,6 +12,8 @@ export const hourSchema = z.object({
   symbol: z.string().min(1),
 });
 
+export const outlookPeriodSchema = hourSchema.extend({ durationHours: z.int().min(1).max(24) });
+
 const weatherCacheSchema = z.object({
   planId: idSchema,
   /** The coordinates that `hours` belongs to; the cache is invalid for any others. */
@@ -19,6 +21,8 @@ const weatherCacheSchema = z.object({
   lon: z.number(),
   fetchedAt: z.iso.datetime(),
   hours: z.array(hourSchema),
+  /** The periods that follow `hours` in the same response. */
+  outlook: z.array(outlookPeriodSchema).optional(),
 });
 export type WeatherCache = z.infer<typeof weatherCacheSchema>;
 

@@ -1,6 +1,8 @@
 import type { Coordinates } from '~/lib/coordinates';
+import type { Hour } from '~/services';
 
 import type { WeatherCache } from '../model/weatherCache';
+import { isHourPast } from './forecastHours';
 
 /**
  * The latest forecast for these coordinates. It may be another plan's, so that a duplicated plan
@@ -19,4 +21,15 @@ export function findCache(
 export function isCacheFresh(cache: WeatherCache, now: Date, maxAgeMs: number): boolean {
   const ageMs = now.getTime() - Date.parse(cache.fetchedAt);
   return ageMs >= 0 && ageMs < maxAgeMs;
+}
+
+/** False for a response that has no hour ahead of `now`, or fewer than `cache` has. */
+export function canReplaceCache(
+  responseHours: readonly Hour[],
+  cache: WeatherCache | undefined,
+  now: Date,
+): boolean {
+  const countHoursAhead = (hours: readonly Hour[]) =>
+    hours.filter((hour) => !isHourPast(hour, now)).length;
+  return countHoursAhead(responseHours) >= Math.max(1, countHoursAhead(cache?.hours ?? []));
 }
