@@ -19,9 +19,16 @@ export interface Hour {
   symbol: string;
 }
 
+/** `rainMm` covers the whole duration. Temperature and wind are those at `time`. */
+export interface OutlookPeriod extends Hour {
+  durationHours: number;
+}
+
 export interface WeatherSource {
   /** Rejects when the provider is unreachable, refuses or returns no valid hour. */
   getHourly(lat: number, lon: number): Promise<Hour[]>;
+  /** The periods that follow the hours of `getHourly`, from the same response. */
+  getOutlook?(lat: number, lon: number): Promise<OutlookPeriod[]>;
 }
 
 export interface Connectivity {

@@ -70,7 +70,11 @@ it('makes no request but the forecast during a whole trip', async () => {
   const network = replaceNetwork();
   const services = {
     ...createFakeServices(),
-    weatherSource: createMetWeatherSource({ baseUrl, appVersion: '1.2.3', contact: undefined }),
+    weatherSource: createMetWeatherSource({
+      baseUrl,
+      appVersion: '1.2.3',
+      contact: 'owner@example.com',
+    }),
   };
   await renderApp(null, services);
 
@@ -82,7 +86,7 @@ it('makes no request but the forecast during a whole trip', async () => {
     [
       `${baseUrl}/compact?lat=24.1235&lon=121.6543`,
       {
-        headers: { 'User-Agent': 'Sunpitch/1.2.3' },
+        headers: { 'User-Agent': 'Sunpitch/1.2.3 owner@example.com' },
         credentials: 'omit',
         signal: expect.anything(),
       },

@@ -6,7 +6,15 @@ import { BackoffError } from '~/features/weather/model/forecast';
 import type { Hour, OutlookPeriod, WeatherSource } from '~/services';
 
 /** `slow` answers after `slowResponseMs`; `stalled` never answers, so the app times out. */
-export const fakeWeatherModes = ['normal', 'slow', 'stalled', 'fail', 'refuse', 'throttle', 'badData'] as const;
+export const fakeWeatherModes = [
+  'normal',
+  'slow',
+  'stalled',
+  'fail',
+  'refuse',
+  'throttle',
+  'badData',
+] as const;
 export type FakeWeatherMode = (typeof fakeWeatherModes)[number];
 
 export const slowResponseMs = 4000;

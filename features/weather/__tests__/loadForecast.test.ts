@@ -1,4 +1,8 @@
-import { createFakeHours, createFakeOutlook, createFakeWeatherSource } from '~/dev/fakes/fakeWeatherSource';
+import {
+  createFakeHours,
+  createFakeOutlook,
+  createFakeWeatherSource,
+} from '~/dev/fakes/fakeWeatherSource';
 import { createMemoryStorage } from '~/dev/fakes/memoryStorage';
 import { openDatabase } from '~/lib/storage/database';
 import { buildPlan, buildWeatherCache, defaultPlanId } from '~/test/builders';

@@ -1,4 +1,4 @@
-import type { Plan } from '~/features/plan/model/plan';
+import type { Plan } from '~/features/plan';
 import { getCoordinates, type Coordinates } from '~/lib/coordinates';
 import { runWithTimeout, TimeoutError } from '~/lib/runWithTimeout';
 import type { Database } from '~/lib/storage/database';

@@ -16,7 +16,10 @@ interface MetWeatherSourceOptions {
   /** The URL that `/compact` is appended to: MET Norway's, or that of a caching proxy. */
   baseUrl?: string;
   appVersion: string;
-  /** The owner's email address or website. MET Norway's terms require one in the User-Agent. */
+  /**
+   * The owner's email address or website. MET Norway's terms require one in the User-Agent,
+   * so no request is made without it.
+   */
   contact: string | undefined;
   /** Covers the headers and the body. */
   timeoutMs?: number;
@@ -51,7 +54,9 @@ function getDelayMs(headers: Headers, name: string, nowMs: number): number {
 /** `Retry-After` is a number of seconds or an HTTP date. */
 function getBackoffMs(headers: Headers, nowMs: number): number {
   const seconds = Number(headers.get('Retry-After'));
-  const delayMs = Number.isNaN(seconds) ? getDelayMs(headers, 'Retry-After', nowMs) : seconds * 1000;
+  const delayMs = Number.isNaN(seconds)
+    ? getDelayMs(headers, 'Retry-After', nowMs)
+    : seconds * 1000;
   return delayMs > 0 ? Math.min(delayMs, millisecondsInDay) : defaultBackoffMs;
 }
 
@@ -65,7 +70,7 @@ export function createMetWeatherSource({
 }: MetWeatherSourceOptions): Required<WeatherSource> {
   // An environment variable that is declared without a value arrives as an empty string.
   const endpoint = `${(baseUrl || defaultBaseUrl).replace(/\/+$/, '')}/compact`;
-  const userAgent = `Sunpitch/${appVersion} ${contact ?? ''}`.trim();
+  const userAgent = `Sunpitch/${appVersion} ${contact}`;
   const responsesByUrl = new Map<string, CachedResponse>();
   const pendingRequestsByUrl = new Map<string, Promise<Forecast>>();
   let backoffEndMs = 0;
@@ -105,6 +110,7 @@ export function createMetWeatherSource({
   }
 
   async function getForecast(lat: number, lon: number): Promise<Forecast> {
+    if (!contact?.trim()) throw new Error('contact is required for the User-Agent header');
     const url = `${endpoint}?lat=${formatQueryCoordinate(lat)}&lon=${formatQueryCoordinate(lon)}`;
     const nowMs = getNow().getTime();
     const cached = responsesByUrl.get(url);

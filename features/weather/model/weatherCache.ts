@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { maxWindSpeedMs } from '~/features/plan/model/plan';
-import { idSchema, type RecordType } from '~/lib/storage/recordType';
+import { idSchema, keepData, type RecordType } from '~/lib/storage/recordType';
 
 export const hourSchema = z.object({
   time: z.iso.datetime(),
@@ -28,7 +28,8 @@ export type WeatherCache = z.infer<typeof weatherCacheSchema>;
 
 export const weatherCacheRecordType: RecordType<WeatherCache> = {
   name: 'weather',
-  version: 1,
+  version: 2,
+  migrations: { 2: keepData },
   schema: weatherCacheSchema,
   getId: (cache) => cache.planId,
   isDisposable: true,

@@ -25,7 +25,9 @@ export function getHourWind(hour: Hour): Wind {
 /** Ascending, with one entry for each time. */
 export function sortByTime<Entry extends { time: string }>(entries: readonly Entry[]): Entry[] {
   const entriesByTime = new Map(entries.map((entry) => [getStartMs(entry), entry]));
-  return [...entriesByTime.values()].sort((first, second) => getStartMs(first) - getStartMs(second));
+  return [...entriesByTime.values()].sort(
+    (first, second) => getStartMs(first) - getStartMs(second),
+  );
 }
 
 /** The first of `hours` with the largest value, or undefined when `hours` is empty. */

@@ -2,7 +2,13 @@ import type { Plan, PlanWind } from '~/features/plan/model/plan';
 import { getAngleDifference } from '~/lib/geometry/angle';
 
 import type { WeatherCache } from '../model/weatherCache';
-import { getForecastHours, getHourWind, getStartMs, isHourPast } from './forecastHours';
+import {
+  getForecastHours,
+  getHourWind,
+  getStartMs,
+  isHourPast,
+  type ForecastHour,
+} from './forecastHours';
 import { getStayForecast, type StayForecast, type StayPlan } from './stayForecast';
 import { getWindLevel, type Wind } from '~/features/layoutCheck/util/wind';
 
@@ -11,6 +17,8 @@ export interface CurrentWind {
   wind: PlanWind;
   /** The start of the forecast hour that `wind` is from, or null when it is from none. */
   time: string | null;
+  /** The forecast's values at `time`. */
+  hour?: ForecastHour;
   /** The chosen hour or the stay has ended. */
   isPast: boolean;
   /** The values that the user chose, when the forecast has changed notably since. */
@@ -66,6 +74,7 @@ function getCurrentWind(
   return {
     wind,
     time: isHourChosen ? storedWind.time : (hour?.time ?? null),
+    hour,
     isPast,
     previousWind: storedWind && !isPast && hasWindChanged(storedWind, wind) ? storedWind : null,
   };
