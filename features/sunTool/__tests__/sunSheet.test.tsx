@@ -80,7 +80,7 @@ it('moves a shadow with its item during a drag', async () => {
 });
 
 it('updates the readout after the tent is dragged under the tree', async () => {
-  await openWithReadouts();
+  await openWithReadouts([tent, { ...tree, crownBaseM: 0 }]);
 
   await dragCanvas(tent, tree);
 

@@ -36,7 +36,7 @@ it('gives no count until the sun check has ended', async () => {
 
 it('drops the western sun warning once the living area has moved into shade', async () => {
   const livingArea = buildItem({ kind: 'zone', x: 2, y: 4, width: 2, length: 2 });
-  const tree = buildItem({ kind: 'shade', x: 7, y: 4, width: 5, length: 5, heightM: 8 });
+  const tree = buildItem({ kind: 'shade', x: 7, y: 4, width: 5, length: 5, crownBaseM: 0 });
   await openEditor({ items: [livingArea, tree] });
   await press('Select', 'radio');
   await screen.findByText('1 thing to check');
