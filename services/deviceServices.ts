@@ -6,6 +6,7 @@ import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { clearTemporaryFiles, files } from './files';
+import { gazetteer } from './gazetteer';
 import { haptics } from './haptics';
 import { imageCapture } from './imageCapture';
 import { createIncomingFiles } from './incomingFiles';
@@ -24,6 +25,7 @@ export function createDeviceServices(weatherSource: WeatherSource): Services {
     weatherSource,
     connectivity: createConnectivity(),
     location,
+    gazetteer,
     DatePicker,
     photoPicker,
     photoFiles,

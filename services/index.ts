@@ -47,6 +47,12 @@ export interface Location {
   getTrueHeading(signal: AbortSignal): Promise<SensorResult<{ headingDeg: number }>>;
 }
 
+/** The list of places that ships with the app. */
+export interface Gazetteer {
+  /** The content of assets/gazetteer.tsv. It has several megabytes, so read it only when needed. */
+  readIndex(): Promise<string>;
+}
+
 export interface DatePickerProps {
   /** YYYY-MM-DD. */
   value: string;
@@ -153,6 +159,7 @@ export interface Services {
   weatherSource: WeatherSource;
   connectivity: Connectivity;
   location: Location;
+  gazetteer: Gazetteer;
   /** Mounted below a date field while it is open: an inline calendar or a system dialog. */
   DatePicker: ComponentType<DatePickerProps>;
   photoPicker: PhotoPicker;

@@ -27,7 +27,11 @@ async function planTrip() {
   await press('Skip');
   await press('New plan');
   await fillField('Name', 'Lakeside');
-  await fillField('Map link or coordinates', 'https://maps.example/?q=24.123456,121.654321');
+  await fillField('Where?', 'estes park co');
+  await press('Estes Park');
+  await fillField('Where?', 'https://maps.app.goo.gl/Ab3dE9');
+  await screen.findByRole('button', { name: 'Open link' });
+  await fillField('Where?', 'https://maps.example/?q=24.123456,121.654321');
   await press('Save');
   await press('Starter layouts');
   await press('Family');

@@ -1,5 +1,5 @@
 import { StackScreen } from '~/components/ui';
-import { ReturnVisitNotes } from '~/features/diary';
+import { diaryRecordType, ReturnVisitNotes } from '~/features/diary';
 import {
   PlanForm,
   planRecordType,
@@ -7,14 +7,21 @@ import {
   useUpdatePlan,
   type PlanDetails,
 } from '~/features/plan';
-import { useRecord } from '~/hooks/useDatabase';
+import { useRecord, useRecords } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
+import { compareCodeUnits } from '~/lib/text';
 
 import type { StackRouteProps } from '../navigation/routes';
 
 export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'>) {
   const { t } = useTranslation();
   const plan = useRecord(planRecordType, route.params?.planId)?.plan;
+  const earlierPlans = [
+    ...useRecords(planRecordType).map((record) => record.plan),
+    ...useRecords(diaryRecordType).map((entry) => entry.planSnapshot.plan),
+  ]
+    .filter(({ id }) => id !== plan?.id)
+    .sort((first, second) => compareCodeUnits(second.tripDate, first.tripDate));
   const createPlan = useCreatePlan();
   const updatePlan = useUpdatePlan();
 
@@ -32,6 +39,7 @@ export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'
     <StackScreen title={t(plan ? 'plans.menu.edit' : 'plans.create')}>
       <PlanForm
         plan={plan}
+        earlierPlans={earlierPlans}
         renderSiteNote={(site, field) => (
           <ReturnVisitNotes
             matchedBy={field}

@@ -16,6 +16,7 @@ import {
   createFakePhotoPicker,
   createFakeSharing,
 } from './fakeFileTransfer';
+import { createFakeGazetteer } from './fakeGazetteer';
 import { createFakeWeatherSource } from './fakeWeatherSource';
 import { createMemoryFiles, createMemoryPhotoFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
@@ -30,6 +31,7 @@ export function createFakeServices() {
     weatherSource: createFakeWeatherSource(clock.getNow),
     connectivity: createFakeConnectivity(),
     location: createFakeLocation(),
+    gazetteer: createFakeGazetteer(),
     DatePicker: FakeDatePicker,
     photoPicker: createFakePhotoPicker(),
     photoFiles: createMemoryPhotoFiles(),

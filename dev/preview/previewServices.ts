@@ -19,6 +19,7 @@ import { CalendarDatePicker } from './CalendarDatePicker';
 import { emulateFontScale } from './emulateFontScale';
 import { createPreviewFileServices } from './previewFiles';
 import { loadPreviewFonts } from './previewFonts';
+import { previewGazetteer } from './previewGazetteer';
 import { previewImageCapture } from './previewImageCapture';
 import { consumePreviewOptions, type PreviewOptions } from './previewOptions';
 import { createPreviewPhotoPicker, openPreviewPhotoFiles } from './previewPhotos';
@@ -85,6 +86,7 @@ export async function createPreviewServices(): Promise<Services> {
     ...createNetworkServices(options, getNow),
     keyValueStorage: createStorage(options.storage),
     location: createLocation(options.location),
+    gazetteer: previewGazetteer,
     DatePicker: CalendarDatePicker,
     photoPicker: createPreviewPhotoPicker(options.photos === 'denied'),
     photoFiles,

@@ -19,8 +19,7 @@ test('a new user draws a site, places gear, sees the sun and finds it all after 
   await openApp(page, { data: {} });
   await tap(page, 'New plan');
   await fillField(page, 'Name', 'Midsummer');
-  await fillField(page, 'Latitude', '24');
-  await fillField(page, 'Longitude', '121');
+  await fillField(page, 'Where?', '24, 121');
   await page.getByRole('button', { name: /^Save/ }).tap();
 
   const canvas = await createCanvasDriver(page);

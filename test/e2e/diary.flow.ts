@@ -11,7 +11,8 @@ test('a trip goes from a new plan into the diary and is reused on a return visit
 
   await tap(page, 'New plan');
   await fillField(page, 'Name', 'Queenstown');
-  await fillField(page, 'Map link or coordinates', `45°01'48"S 168°39'36"E`);
+  await fillField(page, 'Where?', `45°01'48"S 168°39'36"E`);
+  await tap(page, 'Coordinates and north');
   await expect(page.getByRole('textbox', { name: 'Latitude' })).toHaveValue('-45.03');
   const dial = page.getByLabel('North dial');
   await dial.scrollIntoViewIfNeeded();

@@ -36,8 +36,8 @@ test('three households plan a June trip in Traditional Chinese', async ({ page }
       { from: '2027-06-26', to: '2027-06-20' },
       'zh-TW',
     );
-    await fillField(page, t('plans.location.text'), '24.0, 121.0');
-    await expect(page.getByRole('textbox', { name: t('plans.location.lon') })).toHaveValue('121');
+    await fillField(page, t('placeSearch.label'), '24.0, 121.0');
+    await expect(page.getByText(t('placeSearch.pinned', { lat: 24, lon: 121 }))).toBeVisible();
     await tap(page, t('common.save'));
   });
 

@@ -28,7 +28,8 @@ test('a solo tarp camp in New Zealand is planned from Taipei, offline', async ({
     await tap(page, 'New plan');
     await fillField(page, 'Name', 'Queenstown');
     await pickDate(page, 'Trip date', { from: '2027-06-26', to: '2027-07-10' });
-    await fillField(page, 'Map link or coordinates', '−45.03, 168.66');
+    await fillField(page, 'Where?', '−45.03, 168.66');
+    await tap(page, 'Coordinates and north');
     await expect(page.getByRole('textbox', { name: 'Latitude' })).toHaveValue('-45.03');
     await turnDial('North dial', { x: 40, y: 40 });
     await expect(page.getByRole('textbox', { name: 'North bearing' })).toHaveValue('135');

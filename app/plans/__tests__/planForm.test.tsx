@@ -6,7 +6,7 @@ import { buildDiaryEntry, buildItem, buildPlanRecord } from '~/test/builders';
 import { fillField, press } from '~/test/interactions';
 import { readStoredRecords, renderApp } from '~/test/renderApp';
 
-const locationLabel = 'Map link or coordinates';
+const locationLabel = 'Where?';
 
 async function openNewPlanForm(data = {}) {
   const services = await renderApp(data);
@@ -19,6 +19,10 @@ async function openEditForm(overrides) {
   await press('More actions for Midsummer');
   await press('Edit details');
   return services;
+}
+
+async function expandDetails() {
+  await press('Coordinates and north');
 }
 
 async function savePlan(services) {
@@ -42,6 +46,7 @@ describe('a new plan', () => {
       lat: null,
       lon: null,
       tripDate: '2027-06-26',
+      nightCount: 1,
       northBearing: 0,
       status: 'draft',
     });
@@ -108,6 +113,7 @@ describe('a new plan', () => {
 describe('location', () => {
   it('fills latitude and longitude from a pasted link', async () => {
     await openNewPlanForm();
+    await expandDetails();
 
     await fillField(locationLabel, 'https://maps.apple.com/?ll=-45.03,168.66');
 
@@ -116,6 +122,7 @@ describe('location', () => {
 
   it('explains a pasted short link at once, and keeps the coordinates', async () => {
     await openEditForm();
+    await expandDetails();
 
     await fillField(locationLabel, 'https://maps.app.goo.gl/Ab3dE9');
 
@@ -133,6 +140,7 @@ describe('location', () => {
 
   it('keeps no truncated coordinates after the text is erased character by character', async () => {
     await openNewPlanForm();
+    await expandDetails();
 
     for (const text of ['24.5, 121', '24.5, 12', '24.5, 1', '24.5, ', '']) {
       await fillField(locationLabel, text);
@@ -151,6 +159,7 @@ describe('location', () => {
 
   it('saves typed coordinates after a refused link', async () => {
     const services = await openEditForm();
+    await expandDetails();
     await fillField(locationLabel, 'https://maps.app.goo.gl/Ab3dE9');
 
     await fillField('Latitude', '-45,03');
@@ -160,6 +169,7 @@ describe('location', () => {
 
   it('splits a pair that is pasted into the latitude field', async () => {
     await openNewPlanForm();
+    await expandDetails();
 
     await fillField('Latitude', '35.41, 138.59');
 
@@ -168,6 +178,7 @@ describe('location', () => {
 
   it('shows a range error beside the latitude', async () => {
     await openNewPlanForm();
+    await expandDetails();
 
     await fillField('Latitude', '95');
     await fireEvent(screen.getByLabelText('Latitude'), 'blur');
@@ -175,8 +186,20 @@ describe('location', () => {
     expect(await screen.findByText('Enter a number from -90 to 90')).toBeOnTheScreen();
   });
 
+  it('reveals a collapsed field that refuses the save', async () => {
+    await openEditForm();
+    await expandDetails();
+    await fillField('Latitude', '95');
+    await expandDetails();
+
+    await press('Save');
+
+    expect(await screen.findByText('Enter a number from -90 to 90')).toBeOnTheScreen();
+  });
+
   it('offers a keypad with a minus key', async () => {
     await openNewPlanForm();
+    await expandDetails();
 
     expect(screen.getByLabelText('Longitude').props.keyboardType).toBe(
       Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
@@ -185,6 +208,7 @@ describe('location', () => {
 
   it('fills the coordinates from the phone', async () => {
     const services = await openNewPlanForm();
+    await expandDetails();
     services.location.coordinates = { lat: 24.12345678, lon: 121.5 };
 
     await press('Use my location');
@@ -198,6 +222,7 @@ describe('location', () => {
     ['unavailable', /isn’t available/],
   ])('points to manual entry after the error %s', async (error, message) => {
     const services = await openNewPlanForm();
+    await expandDetails();
     services.location.error = error;
 
     await press('Use my location');
@@ -208,6 +233,7 @@ describe('location', () => {
 
   it('keeps what was typed while a slow fix was pending', async () => {
     const services = await openNewPlanForm();
+    await expandDetails();
     let resolveFix;
     services.location.getCurrentCoordinates = () =>
       new Promise((resolve) => (resolveFix = resolve));
@@ -220,9 +246,26 @@ describe('location', () => {
   });
 });
 
+describe('nights', () => {
+  it('saves the count that the stepper shows', async () => {
+    const services = await openEditForm({ nightCount: 1 });
+
+    await press('Increase Nights');
+
+    expect((await savePlan(services)).plan.nightCount).toBe(2);
+  });
+
+  it('shows a plan without a count as a day trip', async () => {
+    await openEditForm();
+
+    expect(await screen.findByText('Day trip')).toBeOnTheScreen();
+  });
+});
+
 describe('north', () => {
   it('turns with the dial', async () => {
     const services = await openEditForm({ northBearing: 350 });
+    await expandDetails();
 
     await fireEvent(screen.getByLabelText('North dial'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
@@ -237,6 +280,7 @@ describe('north', () => {
     [225, '135'],
   ])('at a compass heading of %d° becomes %s°', async (headingDeg, expectedText) => {
     const services = await openEditForm({ northBearing: 10 });
+    await expandDetails();
     services.location.headingDeg = headingDeg;
 
     await press('Use compass');
@@ -246,6 +290,7 @@ describe('north', () => {
 
   it('keeps what was typed while a slow compass reading was pending', async () => {
     const services = await openNewPlanForm();
+    await expandDetails();
     let resolveHeading;
     services.location.getTrueHeading = () => new Promise((resolve) => (resolveHeading = resolve));
     await press('Use compass');
@@ -258,6 +303,7 @@ describe('north', () => {
 
   it('offers the settings when the compass is refused', async () => {
     const services = await openNewPlanForm();
+    await expandDetails();
     services.location.error = 'permissionDenied';
 
     await press('Use compass');
@@ -282,6 +328,7 @@ describe('editing', () => {
 
   it('clears a forecast wind when the coordinates change', async () => {
     const services = await openEditForm({ wind });
+    await expandDetails();
 
     await fillField('Latitude', '25');
 

@@ -8,7 +8,9 @@ import { compareEntries, hasReview } from './diaryEntries';
 const sameSiteRadiusM = 200;
 
 /** `id` is undefined for a plan that is not saved yet. */
-export type Trip = Pick<Plan, 'siteName' | 'lat' | 'lon' | 'tripDate'> & { id?: string };
+export type Trip = Pick<Plan, 'siteName' | 'lat' | 'lon' | 'isLocationApproximate' | 'tripDate'> & {
+  id?: string;
+};
 
 /** Ignores case, character width and spacing. */
 function normalizeSiteName(siteName: string): string {
@@ -21,6 +23,8 @@ export function hasSameSiteName(first: Trip, second: Trip): boolean {
 }
 
 function isNearby(first: Trip, second: Trip): boolean {
+  // Every campsite chosen by one town has that town's coordinates.
+  if (first.isLocationApproximate || second.isLocationApproximate) return false;
   const firstCoordinates = getCoordinates(first);
   const secondCoordinates = getCoordinates(second);
   if (!firstCoordinates || !secondCoordinates) return false;

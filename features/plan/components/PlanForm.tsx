@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { FormDateField, FormTextField } from '~/components/form';
-import { Button, Card, CardTitle, ScrollBody } from '~/components/ui';
+import { AdaptiveRow, Button, Card, ScrollBody, Stepper, Text } from '~/components/ui';
 import { useDiscardGuard } from '~/hooks/useDiscardGuard';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTranslation } from '~/hooks/useTranslation';
+import { formatDate } from '~/lib/format';
+import { getDepartureDate } from '~/lib/stay';
 
 import { usePlanForm, type PlanFormApi } from '../hooks/usePlanForm';
-import type { Plan } from '../model/plan';
+import { maxNightCount, type Plan } from '../model/plan';
 import { parseAxisField, type PlanDetails } from '../util/planForm';
 import { LocationCard } from './LocationCard';
-import { NorthCard } from './NorthCard';
+import { PositionDetails } from './PositionDetails';
 
 type SiteField = 'siteName' | 'location';
 type RenderSiteNote = (
-  site: Pick<Plan, 'siteName' | 'lat' | 'lon' | 'tripDate'>,
+  site: Pick<Plan, 'siteName' | 'lat' | 'lon' | 'isLocationApproximate' | 'tripDate'>,
   field: SiteField,
 ) => ReactNode;
 
@@ -29,9 +32,9 @@ function SiteNote({
   control: PlanFormApi['control'];
   renderSiteNote: RenderSiteNote;
 }) {
-  const [siteName, tripDate, latText, lonText] = useWatch({
+  const [siteName, tripDate, latText, lonText, isLocationApproximate] = useWatch({
     control,
-    name: ['siteName', 'tripDate', 'lat', 'lon'],
+    name: ['siteName', 'tripDate', 'lat', 'lon', 'isLocationApproximate'],
   });
   return renderSiteNote(
     {
@@ -39,14 +42,45 @@ function SiteNote({
       tripDate,
       lat: parseAxisField(latText, 'lat'),
       lon: parseAxisField(lonText, 'lon'),
+      isLocationApproximate,
     },
     field,
+  );
+}
+
+function NightsRow({ control }: Pick<PlanFormApi, 'control'>) {
+  const { t, language } = useTranslation();
+  const tripDate = useWatch({ control, name: 'tripDate' });
+  const { field } = useController({ control, name: 'nightCount' });
+  const label = t('plans.form.nights');
+  const date = formatDate(getDepartureDate({ tripDate, nightCount: field.value }), language);
+  return (
+    <View className="flex-row pl-1">
+      <AdaptiveRow
+        trailing={
+          <Stepper
+            label={label}
+            value={field.value}
+            min={0}
+            max={maxNightCount}
+            onChange={field.onChange}
+          />
+        }
+      >
+        <Text variant="secondary" color="mutedForeground" className="font-semibold">
+          {label}
+        </Text>
+        <Text>{field.value === 0 ? t('plans.form.dayTrip') : t('plans.form.until', { date })}</Text>
+      </AdaptiveRow>
+    </View>
   );
 }
 
 interface PlanFormProps {
   /** Undefined for a new plan. */
   plan: Plan | undefined;
+  /** The plans whose sites the location search offers, most recent first. */
+  earlierPlans: readonly Plan[];
   /** Shown below each field that identifies a site, for the site as entered so far. */
   renderSiteNote: RenderSiteNote;
   /** Resolves to the stored plan, or to null after a failed write. */
@@ -55,7 +89,7 @@ interface PlanFormProps {
   onSaved: (planId: string) => void;
 }
 
-export function PlanForm({ plan, renderSiteNote, onSave, onSaved }: PlanFormProps) {
+export function PlanForm({ plan, earlierPlans, renderSiteNote, onSave, onSaved }: PlanFormProps) {
   const { t } = useTranslation();
   const form = usePlanForm(plan);
   const { control, handleSubmit, setFocus } = form;
@@ -72,8 +106,13 @@ export function PlanForm({ plan, renderSiteNote, onSave, onSaved }: PlanFormProp
     <ScrollBody
       footer={<Button label={t('common.save')} onPress={() => handleSubmit(saveDetails)()} />}
     >
+      {/* First, so that its results fit above the keyboard. */}
+      <LocationCard
+        form={form}
+        earlierPlans={earlierPlans}
+        footer={<SiteNote control={control} field="location" renderSiteNote={renderSiteNote} />}
+      />
       <Card className="gap-3">
-        <CardTitle title={t('plans.form.trip')} />
         <FormTextField
           control={control}
           name="name"
@@ -92,12 +131,9 @@ export function PlanForm({ plan, renderSiteNote, onSave, onSaved }: PlanFormProp
         />
         <SiteNote control={control} field="siteName" renderSiteNote={renderSiteNote} />
         <FormDateField control={control} name="tripDate" label={t('plans.form.tripDate')} />
+        <NightsRow control={control} />
       </Card>
-      <LocationCard
-        form={form}
-        footer={<SiteNote control={control} field="location" renderSiteNote={renderSiteNote} />}
-      />
-      <NorthCard form={form} />
+      <PositionDetails form={form} />
     </ScrollBody>
   );
 }

@@ -1,6 +1,7 @@
 import { createFailure, type CoordinateResult } from './coordinates/coordinateResult';
 import { parseCoordinateText } from './coordinates/parseCoordinateText';
-import { parseMapLink } from './coordinates/parseMapLink';
+import { getLinkQuery, parseMapLink } from './coordinates/parseMapLink';
+import { findShortPlusCode, parseFullPlusCode } from './coordinates/plusCode';
 import { normalizeCharacters } from './coordinates/tokenize';
 
 /** Several times the length of a long Google Maps URL. */
@@ -10,13 +11,28 @@ export const maxLocationTextLength = 5000;
 const linkPattern =
   /\b(?:[a-z]{3,16}:\/\/|geo:|(?:[a-z\d-]{1,63}\.){1,5}[a-z]{2,}[/?])(?:, (?=-?\d)|\S)+/gi;
 
-/** Reads a location as people type or paste it: coordinates, a map link, or text around either. */
+/** The links in `text`, and the text around them. */
+export function splitLinks(text: string): { links: string[]; plainText: string } {
+  const normalizedText = normalizeCharacters(text);
+  return {
+    links: normalizedText.match(linkPattern) ?? [],
+    plainText: normalizedText.replace(linkPattern, ' '),
+  };
+}
+
+/**
+ * Reads a location as people type or paste it: coordinates, a full Plus Code, a map link, or text
+ * around any of them.
+ */
 export function parseCoordinates(text: string): CoordinateResult {
   if (text.length > maxLocationTextLength) return createFailure('tooLong');
-  const normalizedText = normalizeCharacters(text);
-  if (normalizedText === '') return createFailure('empty');
+  const { links, plainText } = splitLinks(text);
+  if (links.length === 0 && plainText === '') return createFailure('empty');
 
-  const linkResults = (normalizedText.match(linkPattern) ?? []).map(parseMapLink);
-  const textResult = parseCoordinateText(normalizedText.replace(linkPattern, ' '));
-  return [...linkResults, textResult].find((result) => result.ok) ?? linkResults[0] ?? textResult;
+  const linkResults = links.map(parseMapLink);
+  const textResult = parseFullPlusCode(plainText) ?? parseCoordinateText(plainText);
+  const location = [...linkResults, textResult].find((result) => result.ok);
+  if (location) return location;
+  const hasShortPlusCode = [plainText, ...links.map(getLinkQuery)].some(findShortPlusCode);
+  return hasShortPlusCode ? createFailure('shortPlusCode') : (linkResults[0] ?? textResult);
 }

@@ -16,13 +16,31 @@ import type { Axis } from './coordinates/parseAngle';
 import { parseAxisText } from './coordinates/parseCoordinateText';
 import { parseCoordinates } from './parseCoordinates';
 
-export type PlanDetails = Pick<
-  Plan,
-  'name' | 'siteName' | 'lat' | 'lon' | 'tripDate' | 'northBearing'
->;
+export type PlanLocation = Pick<Plan, 'lat' | 'lon' | 'placeName' | 'isLocationApproximate'>;
 
-/** `locationText` only fills `lat` and `lon`; it is not stored. */
-export type PlanFormValues = Record<keyof PlanDetails | 'locationText', string>;
+export type PlanDetails = PlanLocation &
+  Pick<Plan, 'name' | 'siteName' | 'tripDate' | 'nightCount' | 'northBearing'>;
+
+export interface LocationValues {
+  lat: string;
+  lon: string;
+  placeName: string;
+  isLocationApproximate: boolean;
+}
+
+export interface PlanFormValues extends LocationValues {
+  name: string;
+  siteName: string;
+  tripDate: string;
+  nightCount: number;
+  northBearing: string;
+  /** What was typed in the "Where?" field. It is not stored. */
+  locationText: string;
+  /** What that field shows for a chosen result, until it is edited. It is not stored. */
+  chosenText: string;
+}
+
+const defaultNightCount = 1;
 
 /** `String` writes a smaller magnitude with an exponent, which no field accepts. */
 const minMagnitudeDeg = 1e-6;
@@ -52,14 +70,18 @@ export function createPlanFormSchema(t: Translate) {
       name: createRequiredTextSchema(maxNameLength, t),
       siteName: createTextSchema(maxNameLength, t),
       tripDate: planSchema.shape.tripDate,
+      nightCount: planSchema.shape.nightCount.unwrap(),
       locationText: z.string().superRefine((text, context) => {
         const result = parseCoordinates(text);
         if (result.ok || result.reason === 'empty') return;
-        const message = t(`plans.location.textErrors.${result.reason}`);
+        const message = t(`placeSearch.errors.${result.reason}`);
         context.addIssue({ code: 'custom', message });
       }),
+      chosenText: z.string(),
       lat: createAxisSchema('lat', t),
       lon: createAxisSchema('lon', t),
+      placeName: z.string().transform((text) => text || undefined),
+      isLocationApproximate: z.boolean().transform((isApproximate) => isApproximate || undefined),
       northBearing: z
         .string()
         .transform((text) => text.trim() || '0')
@@ -71,11 +93,23 @@ export function createPlanFormSchema(t: Translate) {
       const message = t(`plans.location.missing.${missingAxis}`);
       context.addIssue({ code: 'custom', path: [missingAxis], message });
     })
-    .transform(({ locationText: _locationText, ...details }): PlanDetails => details);
+    .transform(
+      ({ locationText: _locationText, chosenText: _chosenText, ...details }): PlanDetails =>
+        details,
+    );
 }
 
 export function getDefaultTripDate(now: Date): string {
   return toCalendarDate(nextSaturday(now));
+}
+
+export function getLocationValues(location: PlanLocation | undefined): LocationValues {
+  return {
+    lat: formatCoordinate(location?.lat ?? null),
+    lon: formatCoordinate(location?.lon ?? null),
+    placeName: location?.placeName ?? '',
+    isLocationApproximate: location?.isLocationApproximate ?? false,
+  };
 }
 
 /** The values of `plan`, or those of a new plan when it is undefined. */
@@ -84,9 +118,16 @@ export function getPlanFormValues(plan: Plan | undefined, now: Date): PlanFormVa
     name: plan?.name ?? '',
     siteName: plan?.siteName ?? '',
     tripDate: plan?.tripDate ?? getDefaultTripDate(now),
+    nightCount: plan ? (plan.nightCount ?? 0) : defaultNightCount,
     locationText: '',
-    lat: formatCoordinate(plan?.lat ?? null),
-    lon: formatCoordinate(plan?.lon ?? null),
+    chosenText: plan?.placeName ?? '',
+    ...getLocationValues(plan),
     northBearing: String(plan?.northBearing ?? 0),
   };
+}
+
+/** A keystroke adds one character at the end; a paste adds several or replaces the text. */
+export function isPaste(previousText: string, text: string): boolean {
+  const isReplacement = text.length > 1 && text[0] !== previousText[0];
+  return isReplacement || text.length > previousText.length + 1;
 }

@@ -135,5 +135,5 @@ it('leads to the plan form when the plan has no location', async () => {
 
   await press('Add location');
 
-  expect(await screen.findByLabelText('Latitude')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Where?')).toBeOnTheScreen();
 });

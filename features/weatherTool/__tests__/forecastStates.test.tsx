@@ -150,7 +150,7 @@ it('leads to the plan form when there are no coordinates', async () => {
 
   await press('Add location');
 
-  expect(await screen.findByLabelText('Latitude')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Where?')).toBeOnTheScreen();
 });
 
 describe('a late response', () => {
@@ -177,7 +177,7 @@ describe('a late response', () => {
     await waitForRequest();
     await press('More actions');
     await press('Edit details');
-    await fillField('Latitude', '23');
+    await fillField('Where?', '23, 121');
     await press('Save');
     await screen.findByText('Connect to load weather');
 

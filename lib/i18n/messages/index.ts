@@ -7,6 +7,7 @@ export { gear } from './gear';
 export { items } from './items';
 export { layoutCheck } from './layoutCheck';
 export { panels } from './panels';
+export { placeSearch } from './placeSearch';
 export { planFile } from './planFile';
 export { plans } from './plans';
 export { scene } from './scene';

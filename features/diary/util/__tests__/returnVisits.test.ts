@@ -61,3 +61,9 @@ it('lists the latest visit first', () => {
 
   expect(visits).toEqual([entries[1], entries[0]]);
 });
+
+it('does not match two sites that share only the centre of a town', () => {
+  const townCentre = { lat: 24.6, lon: 121.28, isLocationApproximate: true };
+
+  expect(findReturnVisits([buildVisit(townCentre)], buildTrip(townCentre))).toEqual([]);
+});

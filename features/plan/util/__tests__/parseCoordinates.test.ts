@@ -131,6 +131,10 @@ describe('degrees, minutes and seconds', () => {
     [`-33°27' -70°40'12"`, -33.45, -70.67],
     ["-0°30', -0°15'", -0.5, -0.25],
   ])('applies the sign of %j to its minutes', expectCoordinates);
+
+  it('carries seconds that were rounded up to 60', () => {
+    expectCoordinates('N35 10 0.00 E33 20 60.00', 35 + 10 / 60, 33.35);
+  });
 });
 
 describe('links', () => {
@@ -181,6 +185,35 @@ describe('links', () => {
   });
 });
 
+describe('other map apps', () => {
+  it.each([
+    ['https://osmand.net/map?pin=47.1,9.5', 47.1, 9.5],
+    ['https://mapy.com/?x=15.2&y=50.7', 50.7, 15.2],
+    ['https://mapy.com/en/turisticka?source=coor&id=15.3%2C50.8&x=15.2&y=50.7', 50.8, 15.3],
+    ['https://www.waze.com/live-map/directions?to=ll.44.1,-121.3', 44.1, -121.3],
+  ])('reads %s', expectCoordinates);
+
+  it.each([
+    'https://www.waze.com/live-map/directions?from=ll.25%2C121.5&to=ll.24.15%2C121.27',
+    'https://www.openstreetmap.org/directions?route=25,121.5%3B24.15,121.27#map=9/24.6/121.4',
+    'https://www.bing.com/maps?cp=24.6~121.4&rtp=pos.25_121.5_Home~pos.24.15_121.27_Camp',
+    'https://osmand.net/map/?start=25,121.5&end=24.15,121.27&profile=car#9/24.6/121.4',
+    'https://maps.apple.com/directions?source=25,121.5&destination=24.15,121.27&center=24.6,121.4',
+  ])('uses the destination of the route %s', (text) => expectCoordinates(text, 24.15, 121.27));
+});
+
+describe('full Plus Codes', () => {
+  it.each([
+    '7QP3Q2C2+2X',
+    '7qp3q2c2+2x',
+    '７ＱＰ３Ｑ２Ｃ２＋２Ｘ',
+    '營地在7QP3Q2C2+2X，週六見',
+    'https://plus.codes/7QP3Q2C2+2X',
+    'https://www.google.com/maps/place/7QP3Q2C2%2B2X/@24.2,121.3,12z',
+    'https://www.google.com/maps/dir/?api=1&origin=7QQ32GJR%2B2X&destination=7QP3Q2C2%2B2X',
+  ])('reads %j', (text) => expectCoordinates(text, 24.770062, 121.002437));
+});
+
 describe('refusals', () => {
   it.each([
     ['', 'empty'],
@@ -198,7 +231,12 @@ describe('refusals', () => {
     ['geo:0,0?q=Lakeside+Camp', 'linkWithoutCoordinates'],
     ['Lakeside camp', 'unrecognized'],
     ['南投縣仁愛鄉大同村 12, 5 號', 'unrecognized'],
-    ['7QP35723+2X', 'unrecognized'],
+    ['Q2C2+2X 寶山鄉', 'shortPlusCode'],
+    ['https://maps.google.com/?q=Q2C2%2B2X+Baoshan', 'shortPlusCode'],
+    ['XQP3Q2C2+2X', 'unrecognized'],
+    ['https://www.google.com/maps/dir/25.03,121.56/Camp/@24.6,121.4,9z', 'linkWithoutCoordinates'],
+    ['https://maps.apple.com/?saddr=25,121.5&daddr=Camp&ll=24.6,121.4', 'linkWithoutCoordinates'],
+    ['https://waze.com/live-map/directions?to=place.X&from=ll.25,121', 'linkWithoutCoordinates'],
     ['NaN, Infinity', 'unrecognized'],
     ['24.15', 'incomplete'],
     ['24.15,', 'incomplete'],
@@ -223,6 +261,12 @@ describe('refusals', () => {
     ['geo:24,200', 'longitudeOutOfRange'],
   ])('refuses %j as %s', (text, reason) => {
     expect(parseCoordinates(text)).toEqual({ ok: false, reason });
+  });
+
+  it('refuses a text of ellipses at the length limit', () => {
+    const text = '…'.repeat(maxLocationTextLength);
+
+    expect(parseCoordinates(text)).toEqual({ ok: false, reason: 'unrecognized' });
   });
 
   it('refuses text beyond the length limit', () => {

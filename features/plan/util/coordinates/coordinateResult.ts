@@ -5,6 +5,7 @@ export type CoordinateError =
   | 'tooLong'
   | 'shortLink'
   | 'linkWithoutCoordinates'
+  | 'shortPlusCode'
   | 'unrecognized'
   | 'incomplete'
   | 'ambiguous'

@@ -44,7 +44,10 @@ export function parseAngle(tokens: readonly string[]): Angle | null {
   const isNegative = sign === '-' || hemisphere === 'S' || hemisphere === 'W';
   let error: CoordinateError | null = null;
   if (sign === '-' && (hemisphere === 'N' || hemisphere === 'E')) error = 'conflictingSign';
-  if (minutes >= 60 || seconds >= 60) error = 'minutesOutOfRange';
+  // GPS units round the last part up to 60 without carrying it.
+  const isRoundedUp = parts.length > 1 && Number(parts[parts.length - 1]) === 60;
+  const exactParts = parts.slice(1, isRoundedUp ? -1 : undefined);
+  if (exactParts.some((part) => Number(part) >= 60)) error = 'minutesOutOfRange';
 
   return {
     valueDeg: (isNegative ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600),

@@ -56,7 +56,8 @@ export function normalizeCharacters(text: string): string {
 /** Rewrites decimal commas as points, and leaves the commas that separate two values. */
 function convertDecimalCommas(text: string): string {
   const numberCount = text.match(/\d+/g)?.length ?? 0;
-  return text.replace(/[\d.]*\d(?:,\d+(?:\.\d+)?)+/g, (chain) => {
+  // The lookbehind allows one attempt for each run of digits and points, which keeps this linear.
+  return text.replace(/(?<![\d.])[\d.]*\d(?:,\d+(?:\.\d+)?)+/g, (chain) => {
     if (chain.includes('.')) return chain;
     const parts = chain.split(',');
     if (parts.length === 4) return `${parts[0]}.${parts[1]},${parts[2]}.${parts[3]}`;

@@ -53,7 +53,7 @@ it('checks for western sun again when the location changes', async () => {
 
   await press('More actions');
   await press('Edit details');
-  await fillField('Latitude', '-80');
+  await fillField('Where?', '-80, 121');
   await press('Save');
 
   expect(await screen.findByText('No warnings found')).toBeOnTheScreen();
