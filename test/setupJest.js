@@ -11,6 +11,8 @@ jest.mock(
 
 require('react-native-reanimated').setUpTests();
 
+if (expect.getState().testPath.endsWith('.tsx')) require('./setupNativeStyles');
+
 fastCheck.configureGlobal({ seed: 20270621 });
 
 // Generous, because a busy machine must slow a test down and never fail it.

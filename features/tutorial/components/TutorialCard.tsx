@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { compactFontScale, DeferredMount, prominentFontScale, Text } from '~/components/ui';
+import { compactFontScale, prominentFontScale, Text } from '~/components/ui';
 import type { Size } from '~/features/scene';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
@@ -54,9 +54,9 @@ export function TutorialCard({ topic, isVisible, size }: TutorialCardProps) {
         <View className="max-h-[480px] min-h-40 flex-1 overflow-hidden rounded-card border border-border bg-ground">
           <View aria-hidden className="absolute inset-0" onLayout={onLayout}>
             {sceneSize && (
-              <DeferredMount>
+              
                 <AnimatedScene topic={topic} isVisible={isVisible} size={sceneSize} />
-              </DeferredMount>
+              
             )}
           </View>
         </View>
