@@ -92,7 +92,7 @@ test('a double tap on a suggestion card makes one edit', async ({ page }) => {
   await openInspector(page);
   await tap(page, 'Find me a shady spot');
 
-  await doubleTap(page.getByRole('button', { name: /^Spot 1/ }).first());
+  await doubleTap(page.getByRole('button', { name: /^Move to spot 1/ }).first());
 
   await tap(page, 'Undo');
   await expect(getButton(page, 'Undo')).toBeDisabled();

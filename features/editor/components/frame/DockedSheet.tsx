@@ -2,6 +2,7 @@ import { useEffect, useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import { useDoubleTapGuard } from '~/components/ui';
 import type { Size } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -41,6 +42,7 @@ function useDetent() {
   const contentKey = useEditor((state) =>
     getActiveSheet(state) === 'select' ? state.selectedItemId : getActiveSheet(state),
   );
+  useDoubleTapGuard(contentKey);
   const [choice, setChoice] = useState({ contentKey, detent: 'regular' as Detent });
   if (choice.contentKey !== contentKey) setChoice({ contentKey, detent: 'regular' });
   return [choice.detent, (detent: Detent) => setChoice({ contentKey, detent })] as const;

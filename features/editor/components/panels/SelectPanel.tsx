@@ -2,7 +2,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
-import { Button, DeferredMount, ListRow } from '~/components/ui';
+import { Button, ListRow } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorActions } from '../../hooks/useEditor';
@@ -20,11 +20,11 @@ function EmptyLayoutActions() {
   const canUseStarter = useCanUseStarter();
   return (
     <View className="flex-row flex-wrap gap-2">
-      {canUseStarter && <StarterButton className="flex-auto px-2" />}
+      {canUseStarter && <StarterButton className="shrink grow px-2" />}
       <Button
         label={t('panels.select.placeItems')}
         onPress={() => setMode('place')}
-        className="flex-auto px-2"
+        className="shrink grow px-2"
       />
     </View>
   );
@@ -54,9 +54,9 @@ export function SelectPanel() {
   const count = useEditor((state) => state.document.items.length);
   if (selectedItem) {
     return (
-      <DeferredMount>
+      
         <Inspector item={selectedItem} />
-      </DeferredMount>
+      
     );
   }
 

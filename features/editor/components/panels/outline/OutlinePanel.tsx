@@ -99,7 +99,7 @@ export function OutlinePanel() {
             icon={RectangleHorizontal}
             variant="secondary"
             onPress={() => setIsRectangleOpen(true)}
-            className="flex-auto px-2"
+            className="shrink grow px-2"
           />
         ) : (
           <Button
@@ -107,7 +107,7 @@ export function OutlinePanel() {
             icon={Trash}
             variant="destructive"
             onPress={() => deleteVertex(selectedVertexIndex)}
-            className="flex-auto px-2"
+            className="shrink grow px-2"
           />
         )}
         {hasVertices && (
@@ -115,10 +115,10 @@ export function OutlinePanel() {
             label={t('common.done')}
             icon={Check}
             onPress={finishOutline}
-            className="flex-auto px-2"
+            className="shrink grow px-2"
           />
         )}
-        {!hasVertices && canUseStarter && <StarterButton className="flex-auto px-2" />}
+        {!hasVertices && canUseStarter && <StarterButton className="shrink grow px-2" />}
       </View>
       <ToolSlot name="OutlineActions" />
       {isRectangleOpen && <RectangleDialog onClose={() => setIsRectangleOpen(false)} />}
