@@ -31,6 +31,7 @@ const sharedConfig = {
 };
 
 module.exports = {
+  globalSetup: '<rootDir>/test/compileNativeStyles.js',
   testTimeout: 120_000,
   // Each screen test leaves garbage that V8 collects late. A worker with gigabytes of it needs more
   // than the 500 ms that Jest allows for an exit, which Jest reports as a leaked timer.

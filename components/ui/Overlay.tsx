@@ -7,7 +7,7 @@ import { focusDelayMs } from '~/hooks/useScreenReader';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 
-import { useDoubleTapGuard } from './DoubleTapGuard';
+import { DoubleTapGuard, useDoubleTapGuard } from './DoubleTapGuard';
 import { pushOverlay, useOverlayStack } from './overlayStack';
 import { ThemeScope } from './ThemeScope';
 
@@ -61,7 +61,8 @@ export function Overlay({ onClose, children }: { onClose: () => void; children: 
           colorScheme={colorScheme}
           className="pointer-events-auto absolute inset-0"
         >
-          {children}
+          {/* A portal can mount outside the app's own `DoubleTapGuard`. */}
+          <DoubleTapGuard>{children}</DoubleTapGuard>
         </ThemeScope>
       </DialogPrimitive.Portal>
     </DialogPrimitive.Root>

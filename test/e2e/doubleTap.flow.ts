@@ -2,7 +2,7 @@ import { buildChecklist, buildDiaryEntry, buildItem, buildPlanRecord } from '../
 import { createCanvasDriver, openPlan } from './canvas';
 import { pickPhotos } from './photos';
 import { expect, fillField, openApp, tap, test } from './preview';
-import { createTouchscreen, getRestingCenter, waitForIdle } from './touch';
+import { createTouchscreen, getRestingCenter, waitForDoubleTapGuard, waitForIdle } from './touch';
 
 /** Resolves once any effect of the second tap would be visible. */
 async function doubleTap(locator) {
@@ -10,7 +10,7 @@ async function doubleTap(locator) {
   const touchscreen = await createTouchscreen(page);
   await locator.scrollIntoViewIfNeeded();
   await touchscreen.doubleTap(await getRestingCenter(locator, 200));
-  await page.getByTestId('touch-blocker').waitFor({ state: 'detached' });
+  await waitForDoubleTapGuard(page);
   await waitForIdle(page);
 }
 
@@ -104,5 +104,5 @@ test('six quick taps on 15° turn the tent by 90°', async ({ page }) => {
 
   for (let tapCount = 0; tapCount < 6; tapCount++) await page.touchscreen.tap(x, y);
 
-  await expect(page.getByText(/\b90°/).first()).toBeVisible();
+  await expect(getButton(page, 'Rotation, 90°')).toBeVisible();
 });

@@ -8,7 +8,7 @@ export async function createTouchscreen(page) {
   async function dispatch(type, points) {
     // A locator's `tap` waits for the double-tap guard by itself; a raw touch would land on it.
     if (type === 'touchStart')
-      await page.getByTestId('touch-blocker').waitFor({ state: 'detached' });
+      await waitForDoubleTapGuard(page);
     const touchPoints = points.map((point, id) => ({ id, ...point }));
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
@@ -47,6 +47,10 @@ export async function createTouchscreen(page) {
     drag: (start, end, stepCount) => swipe([start], [end], stepCount),
     pinch: swipe,
   };
+}
+
+export function waitForDoubleTapGuard(page) {
+  return page.getByTestId('touch-blocker').first().waitFor({ state: 'detached' });
 }
 
 export async function getCenter(locator) {

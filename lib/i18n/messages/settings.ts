@@ -22,7 +22,7 @@ export const settings = defineMessages({
       title: 'Privacy',
       device: {
         title: 'Your data stays on this phone',
-        text: 'There is no account, no analytics and no advertising. We collect nothing.',
+        text: 'There is no account, no analytics and no advertising. We collect nothing. An iPhone’s own backup, to iCloud or a computer, includes your plans, gear, diary and photos. Android’s cloud backup leaves them out.',
       },
       weather: {
         title: 'Weather is the only request',
@@ -30,7 +30,7 @@ export const settings = defineMessages({
       },
       photos: {
         title: 'Diary photos',
-        text: 'Photos are copied into the app without their location tags. An iPhone’s own iCloud backup can include them.',
+        text: 'Photos are copied into the app without their location tags.',
       },
       sharing: {
         title: 'You decide what is shared',
@@ -69,7 +69,7 @@ export const settings = defineMessages({
       title: '隱私權',
       device: {
         title: '資料只留在這支手機',
-        text: '不用帳號，不追蹤使用情形，也沒有廣告。我們不收集任何資料。',
+        text: '不用帳號，不追蹤使用情形，也沒有廣告。我們不收集任何資料。iPhone 本身的備份（iCloud 或電腦）會包含你的配置圖、裝備、日記和照片；Android 的雲端備份則不會。',
       },
       weather: {
         title: '只有查天氣會連網',
@@ -77,7 +77,7 @@ export const settings = defineMessages({
       },
       photos: {
         title: '日記照片',
-        text: '照片會移除位置資訊後存進 App。iPhone 本身的 iCloud 備份可能包含這些照片。',
+        text: '照片會移除位置資訊後存進 App。',
       },
       sharing: {
         title: '要分享什麼由你決定',
