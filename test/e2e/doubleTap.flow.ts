@@ -2,14 +2,22 @@ import { buildChecklist, buildDiaryEntry, buildItem, buildPlanRecord } from '../
 import { createCanvasDriver, openPlan } from './canvas';
 import { pickPhotos } from './photos';
 import { expect, fillField, openApp, tap, test } from './preview';
-import { createTouchscreen, getRestingCenter, waitForDoubleTapGuard, waitForIdle } from './touch';
+import { getRestingCenter, waitForDoubleTapGuard, waitForIdle } from './touch';
 
-/** Resolves once any effect of the second tap would be visible. */
+const tapIntervalMs = 250;
+
+test.beforeEach(({ page }) => page.clock.install());
+
+/** The page's clock is paused, so that a busy machine cannot lengthen the interval. */
 async function doubleTap(locator) {
   const page = locator.page();
-  const touchscreen = await createTouchscreen(page);
   await locator.scrollIntoViewIfNeeded();
-  await touchscreen.doubleTap(await getRestingCenter(locator, 200));
+  const { x, y } = await getRestingCenter(locator, 200);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(tapIntervalMs);
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
   await waitForDoubleTapGuard(page);
   await waitForIdle(page);
 }

@@ -32,16 +32,8 @@ export async function createTouchscreen(page) {
     await dispatch('touchEnd', []);
   }
 
-  /** The second touch does not wait for the double-tap guard. */
-  async function doubleTap(point, intervalMs = 200) {
-    await swipe([point], [point], 0);
-    await page.waitForTimeout(intervalMs);
-    await page.touchscreen.tap(point.x, point.y);
-  }
-
   return {
     dispatch,
-    doubleTap,
     slide,
     tap: (point) => swipe([point], [point], 0),
     drag: (start, end, stepCount) => swipe([start], [end], stepCount),
