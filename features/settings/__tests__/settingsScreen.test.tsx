@@ -80,7 +80,7 @@ describe('About', () => {
   it.each([
     ['the version', 'Version 1.0.0'],
     ['what the weather provider receives', /MET Norway receives the site’s coordinates/],
-    ['that iCloud can back up diary photos', /iCloud backup can include them/],
+    ['what an iPhone’s backup holds', /includes your plans, gear, diary and photos/],
   ])('states %s', async (_topic, text) => {
     await openSettings();
 
