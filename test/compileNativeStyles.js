@@ -14,7 +14,11 @@ async function compileStyles(platform, rootDir) {
     { cwd: rootDir, env: { ...process.env, NATIVEWIND_OS: platform } },
   );
   // The options that `withNativeWind` passes in metro.config.js.
-  return cssToReactNativeRuntime(css, { inlineRem: 16, ignorePropertyWarningRegex: ['^--tw-'], grouping: ['^group(/.*)?'] });
+  return cssToReactNativeRuntime(css, {
+    inlineRem: 16,
+    ignorePropertyWarningRegex: ['^--tw-'],
+    grouping: ['^group(/.*)?'],
+  });
 }
 
 module.exports = async ({ rootDir }) => {

@@ -36,7 +36,7 @@ async function openChecklist(page, { packed }) {
 }
 
 async function openInspector(page) {
-  const items = [buildItem({ x: 2 }), buildItem({ kind: 'shade', x: 6 })];
+  const items = [buildItem({ x: 2.2 }), buildItem({ kind: 'shade', x: 6 })];
   await openApp(page, { data: { plans: [buildPlanRecord({ items })] } });
   await openPlan(page);
   const canvas = await createCanvasDriver(page);

@@ -7,8 +7,7 @@ export async function createTouchscreen(page) {
 
   async function dispatch(type, points) {
     // A locator's `tap` waits for the double-tap guard by itself; a raw touch would land on it.
-    if (type === 'touchStart')
-      await waitForDoubleTapGuard(page);
+    if (type === 'touchStart') await waitForDoubleTapGuard(page);
     const touchPoints = points.map((point, id) => ({ id, ...point }));
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }

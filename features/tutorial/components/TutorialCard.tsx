@@ -53,11 +53,7 @@ export function TutorialCard({ topic, isVisible, size }: TutorialCardProps) {
       >
         <View className="max-h-[480px] min-h-40 flex-1 overflow-hidden rounded-card border border-border bg-ground">
           <View aria-hidden className="absolute inset-0" onLayout={onLayout}>
-            {sceneSize && (
-              
-                <AnimatedScene topic={topic} isVisible={isVisible} size={sceneSize} />
-              
-            )}
+            {sceneSize && <AnimatedScene topic={topic} isVisible={isVisible} size={sceneSize} />}
           </View>
         </View>
         <View className="min-h-[108px] gap-2 px-2">

@@ -53,11 +53,7 @@ export function SelectPanel() {
   const selectedItem = useEditor(getSelectedItem);
   const count = useEditor((state) => state.document.items.length);
   if (selectedItem) {
-    return (
-      
-        <Inspector item={selectedItem} />
-      
-    );
+    return <Inspector item={selectedItem} />;
   }
 
   return (
