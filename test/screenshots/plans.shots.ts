@@ -75,10 +75,10 @@ defineScenario('new plan', async ({ page, t, capture }) => {
   await capture('plan-form-date');
   await page.keyboard.press('Escape');
   await tap(page, t('plans.location.useCurrent'));
-  await scrollTo(page, t('plans.location.title'));
   await capture('plan-form-location-denied');
+  await tap(page, t('plans.form.positionDetails'));
   await fillField(page, t('plans.location.lat'), '95');
-  await fillField(page, t('plans.location.text'), 'https://maps.app.goo.gl/Ab3dE9');
+  await tap(page, t('common.save'));
   await scrollTo(page, t('plans.location.title'));
   await capture('plan-form-location-errors');
   await fillField(page, t('plans.north.bearing'), '135');
@@ -87,14 +87,34 @@ defineScenario('new plan', async ({ page, t, capture }) => {
   await capture('plan-form-north');
 });
 
+defineScenario('place search', async ({ page, t, language, capture }) => {
+  const label = t('placeSearch.label');
+  const [query, townName] = language === 'en' ? ['portland', 'Portland'] : ['新竹', '香山區'];
+  await openApp(page);
+  await tap(page, t('plans.create'));
+  await page.getByRole('textbox', { name: label }).tap();
+  await capture('place-earlier-sites');
+  await fillField(page, label, query);
+  const townButton = page.getByRole('button', { name: townName, exact: true }).first();
+  await townButton.waitFor();
+  await capture('place-results');
+  await townButton.tap();
+  await capture('place-chosen');
+  await fillField(page, label, 'https://maps.app.goo.gl/Ab3dE9');
+  await capture('place-short-link');
+  await fillField(page, label, 'Q2C2+2X 寶山鄉 新竹縣');
+  await capture('place-plus-code');
+  await fillField(page, label, 'qqzz');
+  await capture('place-not-found');
+});
+
 defineScenario('return visit', async ({ page, t, capture }) => {
   const notes = 'The west side bakes after three. Put the tarp by the big camphor tree next time.';
   const diary = [buildDiaryEntry({ rating: 4, notes, visitDate: '2026-06-20' })];
   await openApp(page, { data: { diary } });
   await tap(page, t('plans.create'));
   await fillField(page, t('plans.form.name'), 'Midsummer');
-  await fillField(page, t('plans.location.text'), `24°00'03"N 121°00'02"E`);
-  await scrollTo(page, t('plans.location.title'));
+  await fillField(page, t('placeSearch.label'), `24°00'03"N 121°00'02"E`);
   await capture('plan-form-return-visit');
 });
 
@@ -103,7 +123,6 @@ defineScenario('slow location', async ({ page, t, capture }) => {
     await openApp(page, { data: {}, query: { location } });
     await tap(page, t('plans.create'));
     await tap(page, t('plans.location.useCurrent'));
-    await scrollTo(page, t('plans.location.title'));
     await capture(`plan-form-location-${location}`);
   }
 });
