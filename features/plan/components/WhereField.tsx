@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Button, IconButton, ListRow, TextField } from '~/components/ui';
+import { Button, IconButton, ListRow, TextField, useDoubleTapGuard } from '~/components/ui';
 import { useOpenLink } from '~/hooks/useOpenLink';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -62,6 +62,8 @@ export function WhereField({ form, earlierPlans, status }: WhereFieldProps) {
   const { query, results } = search;
   const [bestResult] = results;
   const url = query?.url;
+  // Choosing a result moves "Use my location" to where the list was.
+  useDoubleTapGuard(search.chosenText);
 
   /** The form's schema refuses all text without coordinates, whatever the search finds. */
   function getErrorMessage(): string | undefined {

@@ -83,6 +83,7 @@ export function useLocationSearch(form: PlanFormApi, earlierPlans: readonly Plan
 
   return {
     displayedText: text || chosenText,
+    chosenText,
     query,
     results,
     isLoading: isAwaitingIndex && !hasFailed,

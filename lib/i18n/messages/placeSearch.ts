@@ -16,7 +16,7 @@ export const placeSearch = defineMessages({
       plusCode: 'Plus Code · %{area}',
     },
     pinned: 'Pinned at %{lat}, %{lon}',
-    approximate: 'Approximate, and close enough for the sun',
+    approximate: 'Approximate, but fine for the sun',
     approximateAt: 'Approximate: %{placeName}',
     openLink: 'Open link',
     errors: {
