@@ -13,7 +13,7 @@ const batchDurationMs = 8;
  * Resolves after pending touches and renders. On a phone, `setTimeout(0)` would also wait for the
  * next frame. Node has no `requestIdleCallback`.
  */
-function yieldToEventLoop(): Promise<unknown> {
+export function yieldToEventLoop(): Promise<unknown> {
   return new Promise((resolve) => {
     if (typeof requestIdleCallback === 'function') requestIdleCallback(resolve, { timeout: 1 });
     else setTimeout(resolve, 0);

@@ -72,7 +72,7 @@ export interface PhotoPicker {
   ): Promise<{ ok: true; uris: string[] } | { ok: false; reason: 'permissionDenied' | 'failed' }>;
 }
 
-/** Diary photos in app storage, addressed by file name. */
+/** The pictures that records refer to, in app storage, addressed by file name. */
 export interface PhotoFiles {
   getUri(name: string): string;
   /** Moves a picked photo into app storage. Rejects when it cannot be written. */
@@ -80,6 +80,8 @@ export interface PhotoFiles {
   /** Resolves when the file does not exist, too. */
   remove(name: string): Promise<void>;
   listNames(): Promise<string[]>;
+  /** In bytes. */
+  getSize(name: string): Promise<number>;
   readBase64(name: string): Promise<string>;
   /** The name appears only once the whole file is written. */
   writeBase64(name: string, base64: string): Promise<void>;

@@ -28,6 +28,7 @@ export const photoFiles: PhotoFiles = {
     const directory = getPhotoDirectory();
     return directory.exists ? directory.list().map((file) => file.name) : [];
   },
+  getSize: async (name) => getPhotoFile(name).size,
   readBase64: (name) => getPhotoFile(name).base64(),
   async writeBase64(name, base64) {
     const temporaryFile = getTemporaryFile(name);

@@ -28,6 +28,21 @@ const timestamp = fc
 
 const windFields = { fromDeg: buildNumber(0, 360), speedMs: buildNumber(0, 120) };
 
+const household = buildRecord(
+  {
+    id: fc.uuid(),
+    name: buildText(0, 40),
+    number: fc.integer({ min: 1, max: 12 }),
+    color: fc.constantFrom(...itemColors),
+  },
+  {},
+);
+
+const groupGearRow = buildRecord(
+  { id: fc.uuid(), name: buildText(1, 40), quantity: fc.integer({ min: 1, max: 99 }) },
+  { householdId: fc.uuid() },
+);
+
 const plan = buildRecord(
   {
     id: fc.uuid(),
@@ -51,6 +66,12 @@ const plan = buildRecord(
       buildRecord({ source: fc.constant('hour'), time: timestamp, ...windFields }, {}),
     ),
     sunOffsetMinutes: buildNumber(-720, 720),
+    nightCount: fc.integer({ min: 0, max: 14 }),
+    horizonDeg: fc.array(buildNumber(0, 60), { minLength: 16, maxLength: 16 }),
+    placeName: buildText(1, 60),
+    isLocationApproximate: fc.boolean(),
+    households: fc.array(household, { maxLength: 12 }),
+    groupGear: fc.array(groupGearRow, { maxLength: 4 }),
   },
 );
 
@@ -75,6 +96,8 @@ const item = buildRecord(
     color: fc.constantFrom(...itemColors),
     guyLineMarginM: buildNumber(0.1, 5),
     locked: fc.boolean(),
+    crownBaseM: buildNumber(0, 15),
+    householdId: fc.uuid(),
   },
 );
 

@@ -1,12 +1,9 @@
 import { isBackupStart } from '~/features/backup';
-import { isPlanFileStart } from '~/features/planFile';
+import { isPlanFileStart, probeByteCount } from '~/features/planFile';
 import type { Files } from '~/services';
 
 const routesByKind = { plan: 'ImportPlan', backup: 'ImportBackup' } as const;
 export type ImportKind = keyof typeof routesByKind;
-
-/** Both formats name themselves in their first property. */
-const probeByteCount = 256;
 
 /**
  * The screen for the file's content, whatever its name or MIME type. Any other file goes to the

@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import {
   Button,
   Card,
+  CardTitle,
   DateField,
   EmptyState,
   IconBadge,
@@ -14,12 +15,13 @@ import {
   StackScreen,
   Text,
 } from '~/components/ui';
-import type { Plan, PlanWithItems } from '~/features/plan';
+import type { Plan } from '~/features/plan';
 import {
   describePlanFileRefusal,
   PlanFilePreview,
   useImportPlan,
   usePlanFile,
+  type PlanFileContent,
 } from '~/features/planFile';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTheme } from '~/hooks/useTheme';
@@ -31,7 +33,7 @@ import { RefusedFile } from '../import/RefusedFile';
 import type { StackRouteProps } from '../navigation/routes';
 
 interface ImportPreviewProps {
-  source: PlanWithItems;
+  source: PlanFileContent;
   onImported: (plan: Plan) => void;
 }
 
@@ -75,6 +77,12 @@ function ImportPreview({ source, onImported }: ImportPreviewProps) {
         </Card>
       )}
       <PlanFilePreview plan={source.plan} items={source.items} />
+      {source.notes ? (
+        <Card className="gap-2">
+          <CardTitle title={t('planFile.import.notes')} />
+          <Text selectable>{source.notes}</Text>
+        </Card>
+      ) : null}
       <Text variant="secondary" color="mutedForeground" className="px-card text-center">
         {t('planFile.import.explanation')}
       </Text>

@@ -79,6 +79,7 @@ export function createMemoryPhotoFiles(): MemoryPhotoFiles {
     add: (temporaryUri, name) => photoFiles.writeBase64(name, btoa(temporaryUri)),
     remove: async (name) => void contents.delete(name),
     listNames: async () => [...contents.keys()],
+    getSize: async (name) => atob(getOrThrow(contents, name)).length,
     readBase64: async (name) => getOrThrow(contents, name),
     async writeBase64(name, base64) {
       if (photoFiles.shouldFailWrite(photoFiles.writeCount++)) {

@@ -40,6 +40,7 @@ export async function openPreviewPhotoFiles(): Promise<PhotoFiles> {
       if (objectUrls.delete(name)) await directory.removeEntry(name);
     },
     listNames: async () => [...objectUrls.keys()],
+    getSize: async (name) => (await readPhoto(name)).size,
     readBase64: async (name) => toBase64(await readPhoto(name)),
     writeBase64: (name, base64) => writePhoto(`data:image/jpeg;base64,${base64}`, name),
   };

@@ -3,4 +3,5 @@ export { useImportPlan } from './hooks/useImportPlan';
 export { usePlanFile } from './hooks/usePlanFile';
 export { useSharePlanFile } from './hooks/useSharePlanFile';
 export { describePlanFileRefusal } from './util/describeRefusal';
-export { isPlanFileStart } from './util/parsePlanFile';
+export { isPlanFileStart, probeByteCount } from './util/parsePlanFile';
+export type { PlanFileContent } from './model/planFile';

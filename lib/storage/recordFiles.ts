@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import type { RecordType } from './recordType';
 
 // Invariant: a file is written before any record names it, and removed only after no stored record
 // does. A stop or failure can leave an unused file, which `removeOrphanedFiles` collects.
@@ -8,6 +9,13 @@ interface FileDirectory {
   remove(name: string): Promise<void>;
 }
 
+export function getRecordFileNames<Value>(
+  recordType: RecordType<Value>,
+  value: Value | undefined,
+): string[] {
+  return (value && recordType.getFileNames?.(value)) ?? [];
+}
+
 /** Every file that a readable record refers to, through `RecordType.getFileNames`. */
 export function listReferencedFiles(database: Database): Set<string> {
   return new Set(
@@ -15,7 +23,7 @@ export function listReferencedFiles(database: Database): Set<string> {
       database
         .getCollection(recordType)
         .getAll()
-        .flatMap((value) => recordType.getFileNames?.(value) ?? []),
+        .flatMap((value) => getRecordFileNames(recordType, value)),
     ),
   );
 }

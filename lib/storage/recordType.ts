@@ -48,6 +48,17 @@ function migrateData(recordType: RecordType<unknown>, data: unknown, dataVersion
   return migrateData(recordType, migration(recordDataSchema.parse(data)), dataVersion + 1);
 }
 
+/** Whether a `kind` field names a kind that a later version added. Parse with `reportInput`. */
+export function hasUnknownKind({ issues }: z.ZodError): boolean {
+  return issues.some(
+    ({ code, path, input }) =>
+      code === 'invalid_value' &&
+      path.at(-1) === 'kind' &&
+      typeof input === 'string' &&
+      input !== '',
+  );
+}
+
 /** Migrates and validates a parsed `{ version, data }` envelope. Never throws. */
 export function decodeRecord<Value>(
   recordType: RecordType<Value>,
@@ -56,7 +67,11 @@ export function decodeRecord<Value>(
   try {
     const { version, data } = envelopeSchema.parse(envelope);
     if (version > recordType.version) return { ok: false, reason: 'newerVersion' };
-    return { ok: true, value: recordType.schema.parse(migrateData(recordType, data, version)) };
+    const parsed = recordType.schema.safeParse(migrateData(recordType, data, version), {
+      reportInput: true,
+    });
+    if (parsed.success) return { ok: true, value: parsed.data };
+    return { ok: false, reason: hasUnknownKind(parsed.error) ? 'newerVersion' : 'corrupt' };
   } catch {
     return { ok: false, reason: 'corrupt' };
   }

@@ -71,6 +71,7 @@ describe('photoFiles', () => {
     await photoFiles.writeBase64('bytes.jpg', '/9j/');
 
     expect([...(await new File(photoFiles.getUri('bytes.jpg')).bytes())]).toEqual([255, 216, 255]);
+    expect(await photoFiles.getSize('bytes.jpg')).toBe(3);
     expect(await photoFiles.readBase64('bytes.jpg')).toBe('/9j/');
   });
 

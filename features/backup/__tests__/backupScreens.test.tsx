@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '~/dev/fakes/fakeServices';
 import { diaryRecordType } from '~/features/diary';
 import { planRecordType } from '~/features/plan';
+import { buildDiaryEntry, buildGearItem } from '~/test/builders';
 import { openTab, press } from '~/test/interactions';
 import { readFixture } from '~/test/readFixture';
 import { readStoredRecords, renderApp, restartApp } from '~/test/renderApp';
@@ -90,6 +91,48 @@ it('refuses a truncated backup and stores none of it', async () => {
 
   expect(await screen.findByText(/Part of the file is missing/)).toBeOnTheScreen();
   expect(await readStoredRecords(services, planRecordType)).toEqual([]);
+});
+
+it('still reports a failure when Continue meets the same full disk', async () => {
+  const services = await renderApp();
+  services.keyValueStorage.shouldFailWrite = () => true;
+  await pickBackup(services);
+  await press('Import');
+
+  await press('Continue');
+
+  expect(await screen.findByText('Couldn’t finish the import')).toBeOnTheScreen();
+  expect(screen.queryByText('Already here')).not.toBeOnTheScreen();
+});
+
+it('names the entry of a damaged photo after importing the rest', async () => {
+  const services = await renderApp();
+  await pickBackup(services, backupText.replace(/("base64":".{40}).{80}/, '$1'));
+
+  await press('Import');
+
+  expect(await screen.findByText(/except as noted below/)).toBeOnTheScreen();
+  expect(screen.getByText('1 photo is damaged and is left out')).toBeOnTheScreen();
+  expect(screen.getByText(/^日月潭 B3/)).toBeOnTheScreen();
+});
+
+it('says that the settings are left out on a phone that has data', async () => {
+  const services = await renderApp({ gear: [buildGearItem()] });
+  await pickBackup(services);
+
+  await press('Import');
+
+  expect(await screen.findByText(/except as noted below/)).toBeOnTheScreen();
+  expect(screen.getByText('The backup’s settings are left out')).toBeOnTheScreen();
+});
+
+it('warns before exporting without a photo whose file is missing', async () => {
+  await renderApp({ diary: [buildDiaryEntry({ photoUris: ['lost.jpg'] })] });
+  await openTab('Settings');
+
+  await press('Export all data');
+
+  expect(await screen.findByText('1 photo is missing')).toBeOnTheScreen();
 });
 
 it('continues after a full disk', async () => {

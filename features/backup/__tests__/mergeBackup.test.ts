@@ -6,6 +6,7 @@ import {
   buildPlanRecord,
 } from '~/test/builders';
 
+import { deriveId } from '../util/deriveId';
 import { createDevice } from './testDevice';
 
 const gearItem = buildGearItem();
@@ -111,6 +112,21 @@ it('restores a lost photo of an identical entry', async () => {
   const contents = await importInto({ ...sourceData, photos: { 'a.jpg': 'AAAA' } });
 
   expect(contents.photos).toEqual(sourceData.photos);
+});
+
+it('replaces a photo that is cut short', async () => {
+  const contents = await importInto({
+    ...sourceData,
+    photos: { 'a.jpg': 'AA==', 'b.jpg': 'BBBB' },
+  });
+
+  expect(contents.photos).toEqual(sourceData.photos);
+});
+
+it('derives the id of a copy as Sunpitch 1.0 did, so that an earlier import is recognized', async () => {
+  const { gear } = await importInto({ gear: editedData.gear });
+
+  expect(gear[1].id).toBe(deriveId(JSON.stringify({ version: 1, data: gearItem })));
 });
 
 it('adds a copy beside an unreadable record and leaves that record untouched', async () => {

@@ -4,10 +4,10 @@ import { seedStorage } from '~/dev/seed';
 import { openDatabase } from '~/lib/storage/database';
 
 import { exportBackup } from '../api/exportBackup';
+import { prepareMerge } from '../api/prepareMerge';
 import { readBackup } from '../api/readBackup';
 import { restoreBackup } from '../api/restoreBackup';
 import { collectRecords, recordTypesByName } from '../model/backup';
-import { mergeBackup } from '../util/mergeBackup';
 
 export const transferOptions = { signal: new AbortController().signal, onProgress() {} };
 
@@ -37,12 +37,13 @@ export async function createDevice({ photos = {}, ...data } = {}) {
       withDatabase(async (database) => {
         const uri = files.add(text);
         const { backup } = await readBackup(files, uri, transferOptions);
-        const merge = mergeBackup(backup, {
-          getCollection: database.getCollection,
-          photoNames: new Set(await photoFiles.listNames()),
-          getPlanCopyName: (name) => `${name} copy`,
-        });
+        const merge = await prepareMerge(
+          backup,
+          { database, photoFiles },
+          (name) => `${name} copy`,
+        );
         await restoreBackup({ uri, backup, merge }, database, services, transferOptions);
+        return merge;
       }),
     readContents: () =>
       withDatabase((database) => ({

@@ -3,7 +3,7 @@ import { fileTypes } from '~/lib/fileTypes';
 import type { Database } from '~/lib/storage/database';
 import { listReferencedFiles } from '~/lib/storage/recordFiles';
 import { encodeRecord } from '~/lib/storage/recordType';
-import type { Services } from '~/services';
+import type { PhotoFiles, Services } from '~/services';
 
 import {
   backupFormat,
@@ -12,7 +12,17 @@ import {
   recordTypeNames,
   recordTypesByName,
 } from '../model/backup';
+import { getDecodedByteCount } from '../util/photoIntegrity';
 import { createProgressReporter, type TransferOptions } from './progressReporter';
+
+/** How many of the files that records refer to do not exist, so that a backup cannot hold them. */
+export async function countMissingFiles(
+  database: Database,
+  photoFiles: PhotoFiles,
+): Promise<number> {
+  const existingNames = new Set(await photoFiles.listNames());
+  return [...listReferencedFiles(database)].filter((name) => !existingNames.has(name)).length;
+}
 
 /** Writes a temporary backup file, one line at a time, and returns its URI. A failure leaves none. */
 export async function exportBackup(
@@ -50,7 +60,8 @@ export async function exportBackup(
       }
     }
     for (const name of photoNames) {
-      await writeLine({ type: 'photo', name, base64: await photoFiles.readBase64(name) });
+      const base64 = await photoFiles.readBase64(name);
+      await writeLine({ type: 'photo', name, byteCount: getDecodedByteCount(base64), base64 });
     }
     await writeLine({ type: 'end', counts });
     return uri;

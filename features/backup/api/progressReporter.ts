@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '~/lib/runInBatches';
+
 export interface TransferOptions {
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
@@ -15,7 +17,7 @@ export function createProgressReporter({ signal, onProgress }: TransferOptions) 
   return async function reportProgress(fraction: number): Promise<void> {
     if (performance.now() >= nextRenderMs) {
       onProgress(fraction);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       nextRenderMs = performance.now() + renderIntervalMs;
     }
     if (signal.aborted) throw new Error('The transfer was aborted through options.signal');

@@ -10,7 +10,7 @@ import { createProgressReporter, type TransferOptions } from './progressReporter
 /**
  * Writes `merge`, and rejects at the first failed write or once aborted. The order makes every
  * prefix a state that a later import completes: settings while the install is still empty, a
- * record after those that it refers to, and photos before the diary entries that list them.
+ * record after those that it refers to, and photos before the plans and entries that list them.
  */
 export async function restoreBackup(
   { uri, backup, merge }: { uri: string; backup: Backup; merge: Merge },
@@ -23,10 +23,10 @@ export async function restoreBackup(
   let writtenCount = 0;
 
   async function writePhotos() {
-    for (const { sourceName, name } of merge.photos) {
+    for (const [name, sourceName] of merge.photos) {
       await reportProgress(writtenCount++ / writeCount);
       const range = backup.photoLines.get(sourceName);
-      const bytes = range && (await files.readBytes(uri, range.offset, range.byteCount));
+      const bytes = range && (await files.readBytes(uri, range.offset, range.lineByteCount));
       const line = bytes && parseBackupLine(bytes, photoLineSchema);
       if (!line) throw new Error(`Photo "${sourceName}" is no longer readable in "${uri}"`);
       await photoFiles.writeBase64(name, line.base64);
@@ -34,7 +34,7 @@ export async function restoreBackup(
   }
 
   for (const typeName of recordTypeNames) {
-    if (typeName === 'diary') await writePhotos();
+    if (typeName === 'plan') await writePhotos();
     for (const value of merge.records[typeName]) {
       await reportProgress(writtenCount++ / writeCount);
       const isStored = await database.commit([putRecord(recordTypesByName[typeName], value)]);

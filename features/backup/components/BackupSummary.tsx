@@ -3,22 +3,22 @@ import Backpack from 'lucide-react-native/icons/backpack';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import Copy from 'lucide-react-native/icons/copy';
 import Images from 'lucide-react-native/icons/images';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Settings from 'lucide-react-native/icons/settings';
 import Tent from 'lucide-react-native/icons/tent';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
-import { AdaptiveRow, Badge, Card, IconBadge, Notice, Text } from '~/components/ui';
+import { AdaptiveRow, Badge, Card, IconBadge, Text } from '~/components/ui';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
-import { formatDate, formatTime } from '~/lib/format';
+import { formatDate } from '~/lib/format';
 
 import type { SummaryStatus } from '../hooks/useBackupImport';
 import type { Backup } from '../model/backup';
 import type { Merge } from '../util/mergeBackup';
+import { MergeNotices } from './MergeNotices';
 
 const rows = [
   { name: 'plan', icon: Tent },
@@ -51,7 +51,7 @@ function CountRow({
 }: BackupSummaryProps & (typeof rows)[number]) {
   const { t } = useTranslation();
   const totalCount = name === 'photo' ? backup.photoLines.size : backup.records[name].length;
-  const count = (name === 'photo' ? merge.photos : merge.records[name]).length;
+  const count = name === 'photo' ? merge.photos.size : merge.records[name].length;
   const label = t(`backup.counts.${name}`, { count: totalCount });
   const addedLabel = t(status === 'done' ? 'backup.import.added' : 'backup.import.new', { count });
   const badge =
@@ -76,9 +76,13 @@ function CountRow({
 export function BackupSummary(props: BackupSummaryProps) {
   const { status, backup, merge } = props;
   const { createdAt } = backup;
-  const { t, language } = useTranslation();
+  const { t, language, formatTime } = useFormatter();
   const title = t(`backup.status.${status}.title`);
-  const message = t(`backup.status.${status}.message`);
+  const hasExceptions = merge.areSettingsSkipped || backup.damagedPhotoNames.size > 0;
+  const message =
+    hasExceptions && (status === 'done' || status === 'upToDate')
+      ? t('backup.status.withExceptions')
+      : t(`backup.status.${status}.message`);
   useAnnouncement([title, message]);
   return (
     <>
@@ -91,6 +95,7 @@ export function BackupSummary(props: BackupSummaryProps) {
           {message}
         </Text>
       </View>
+      <MergeNotices backup={backup} merge={merge} />
       <Card className="py-3">
         {createdAt && (
           <Text variant="secondary" color="mutedForeground" className="py-1.5 font-semibold">
@@ -104,17 +109,6 @@ export function BackupSummary(props: BackupSummaryProps) {
           <CountRow key={row.name} {...row} {...props} />
         ))}
       </Card>
-      {merge.copyCount > 0 && (
-        <Notice
-          icon={Copy}
-          tone="wind"
-          message={t('backup.import.copies', { count: merge.copyCount })}
-          detail={t('backup.import.copiesDetail')}
-        />
-      )}
-      {merge.records.settings.length > 0 && (
-        <Notice icon={Settings} tone="primary" message={t('backup.import.settings')} />
-      )}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useServices } from '~/hooks/useServices';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { exportBackup } from '../api/exportBackup';
+import { countMissingFiles, exportBackup } from '../api/exportBackup';
 import { TransferProgress } from './TransferProgress';
 
 /** A settings row that writes the backup, with its progress in a dialog, and shares it. */
@@ -22,13 +22,23 @@ export function ExportBackupRow() {
   const [progress, setProgress] = useState<{ fraction: number; cancel: () => void } | null>(null);
 
   async function confirmOmissions() {
-    const count = database.unreadableRecords.length;
-    if (count === 0) return true;
-    return confirm({
-      title: t('backup.export.omittedTitle', { count }),
-      message: t('backup.export.omittedMessage'),
-      confirmLabel: t('backup.export.omittedConfirm'),
-    });
+    const omissions = [
+      { kind: 'records', count: database.unreadableRecords.length },
+      // When the directory cannot be listed, the export itself fails and reports it.
+      {
+        kind: 'photos',
+        count: await countMissingFiles(database, services.photoFiles).catch(() => 0),
+      },
+    ] as const;
+    for (const { kind, count } of omissions.filter((omission) => omission.count > 0)) {
+      const isConfirmed = await confirm({
+        title: t(`backup.export.omitted.${kind}.title`, { count }),
+        message: t(`backup.export.omitted.${kind}.message`),
+        confirmLabel: t('backup.export.omittedConfirm'),
+      });
+      if (!isConfirmed) return false;
+    }
+    return true;
   }
 
   const { run } = useExclusiveAction(async () => {

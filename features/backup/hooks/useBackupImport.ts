@@ -6,10 +6,11 @@ import { useExclusiveAction } from '~/hooks/useExclusiveAction';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
+import { prepareMerge } from '../api/prepareMerge';
 import { readBackup } from '../api/readBackup';
 import { restoreBackup } from '../api/restoreBackup';
 import type { Backup, BackupRefusal } from '../model/backup';
-import { getAdditionCount, mergeBackup, type Merge } from '../util/mergeBackup';
+import { getAdditionCount, type Merge } from '../util/mergeBackup';
 
 /** `ready`, `stopped` and `failed` offer the import; `upToDate` has nothing to add. */
 export type SummaryStatus = 'ready' | 'stopped' | 'failed' | 'upToDate' | 'done';
@@ -35,19 +36,20 @@ export function useBackupImport(uri: string) {
     return { signal: controllerRef.current.signal, onProgress };
   }
 
-  async function getMerge(backup: Backup) {
-    return mergeBackup(backup, {
-      getCollection: database.getCollection,
-      photoNames: new Set(await photoFiles.listNames().catch(() => [])),
-      getPlanCopyName: (name) => getCopyName(name, t),
-    });
+  function getMerge(backup: Backup) {
+    return prepareMerge(backup, { database, photoFiles }, (name) => getCopyName(name, t));
+  }
+
+  /** The merge compares with memory, so nothing is complete while storage is behind memory. */
+  function getFinalStatus(status: 'upToDate' | 'done') {
+    return database.writeStatus.getState().failedWriteCount === 0 ? status : 'failed';
   }
 
   const checkFile = useEffectEvent(async (): Promise<ImportState> => {
     const result = await readBackup(files, uri, startTransfer('checking'));
     if (!result.ok) return { status: 'refused', refusal: result };
     const merge = await getMerge(result.backup);
-    const status = getAdditionCount(merge) === 0 ? 'upToDate' : 'ready';
+    const status = getAdditionCount(merge) === 0 ? getFinalStatus('upToDate') : 'ready';
     return { status, backup: result.backup, merge };
   });
 
@@ -61,11 +63,12 @@ export function useBackupImport(uri: string) {
 
   const { run: restore } = useExclusiveAction(async (backup: Backup) => {
     const options = startTransfer('restoring');
+    setState({ status: 'restoring', fraction: 0 });
     await database.retryFailedWrites();
     // Merged again, because another import can have run since the preview.
     const merge = await getMerge(backup);
     await restoreBackup({ uri, backup, merge }, database, services, options).then(
-      () => setState({ status: 'done', backup, merge }),
+      () => setState({ status: getFinalStatus('done'), backup, merge }),
       async () => {
         const status = options.signal.aborted ? 'stopped' : 'failed';
         setState({ status, backup, merge: await getMerge(backup) });

@@ -48,16 +48,12 @@ export const headerSchema = z.object({
   createdAt: z.iso.datetime({ offset: true }).nullish(),
 });
 
-// Not z.base64(), which decodes the whole photo to validate it.
-const base64Schema = z
-  .string()
-  .regex(/^[A-Za-z0-9+/]*={0,2}$/)
-  .refine((text) => text.length % 4 === 0);
-
 export const photoLineSchema = z.object({
   type: z.literal('photo'),
   name: fileNameSchema,
-  base64: base64Schema,
+  /** The size of the file. Absent in version 1. */
+  byteCount: z.int().optional(),
+  base64: z.string(),
 });
 
 export const bodyLineSchema = z.discriminatedUnion('type', [
@@ -66,16 +62,25 @@ export const bodyLineSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('end'), counts: z.record(z.string(), z.int()) }),
 ]);
 
-export interface ByteRange {
+/** A line whose type a later version added. */
+export const unknownLineSchema = z.object({
+  type: z.string().refine((type) => ![...recordTypeNames, 'photo', 'end'].includes(type)),
+});
+
+export interface PhotoLine {
+  /** The line's position in the backup file. */
   offset: number;
-  byteCount: number;
+  lineByteCount: number;
+  fileByteCount: number;
 }
 
 /** A validated backup file. The photos stay in the file; only their positions are in memory. */
 export interface Backup {
   createdAt: Date | null;
   records: BackupRecords;
-  photoLines: ReadonlyMap<string, ByteRange>;
+  /** The intact photos, by file name. */
+  photoLines: ReadonlyMap<string, PhotoLine>;
+  damagedPhotoNames: ReadonlySet<string>;
 }
 
 export type BackupError =

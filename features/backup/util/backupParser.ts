@@ -9,14 +9,16 @@ import {
   maxLineCount,
   recordTypeNames,
   recordTypesByName,
+  unknownLineSchema,
   type Backup,
   type BackupError,
   type BackupRefusal,
   type BackupResult,
-  type ByteRange,
+  type PhotoLine,
   type RecordTypeName,
 } from '../model/backup';
 import { parseBackupLine } from './parseBackupLine';
+import { getDecodedByteCount, isPhotoIntact } from './photoIntegrity';
 
 const whitespaceBytes = [0x09, 0x0d, 0x20];
 
@@ -31,7 +33,8 @@ export interface Line {
 /** Validates a backup line by line. After a refusal, the parser must not be used again. */
 export function createBackupParser() {
   const recordsByType = new Map<RecordTypeName, Map<string, unknown>>();
-  const photoLines = new Map<string, ByteRange>();
+  const photoLines = new Map<string, PhotoLine>();
+  const damagedPhotoNames = new Set<string>();
   let header: Pick<Backup, 'createdAt'> | null = null;
   let isClosed = false;
   let lineNumber = 0;
@@ -57,18 +60,24 @@ export function createBackupParser() {
 
   function addClosingLine(counts: Record<string, number>): BackupError | null {
     isClosed =
-      counts.photo === photoLines.size &&
+      counts.photo === photoLines.size + damagedPhotoNames.size &&
       recordTypeNames.every((name) => counts[name] === (recordsByType.get(name)?.size ?? 0));
     return isClosed ? null : 'incomplete';
   }
 
   function addBodyLine({ bytes, offset, isTerminated }: Line): BackupError | null {
     const line = parseBackupLine(bytes, bodyLineSchema);
+    if (!line && parseBackupLine(bytes, unknownLineSchema)) return 'newerVersion';
     if (!line) return isTerminated ? 'invalidLine' : 'incomplete';
     if (line.type === 'end') return addClosingLine(line.counts);
     if (line.type !== 'photo') return addRecord(line.type, line);
-    if (photoLines.has(line.name)) return 'invalidLine';
-    photoLines.set(line.name, { offset, byteCount: bytes.length });
+    if (photoLines.has(line.name) || damagedPhotoNames.has(line.name)) return 'invalidLine';
+    if (isPhotoIntact(line)) {
+      const fileByteCount = getDecodedByteCount(line.base64);
+      photoLines.set(line.name, { offset, lineByteCount: bytes.length, fileByteCount });
+    } else {
+      damagedPhotoNames.add(line.name);
+    }
     return null;
   }
 
@@ -91,7 +100,7 @@ export function createBackupParser() {
       if (!header) return { ok: false, reason: 'notBackup' };
       if (!isClosed) return { ok: false, reason: 'incomplete' };
       const records = collectRecords((name) => [...(recordsByType.get(name)?.values() ?? [])]);
-      return { ok: true, backup: { ...header, records, photoLines } };
+      return { ok: true, backup: { ...header, records, photoLines, damagedPhotoNames } };
     },
   };
 }

@@ -6,8 +6,11 @@ import {
   defaultSettings,
   settingsId,
   settingsRecordType,
+  type Settings,
 } from '~/features/settings/model/settings';
+import type { Task } from '~/lib/runInBatches';
 import type { Collection } from '~/lib/storage/collection';
+import { getRecordFileNames } from '~/lib/storage/recordFiles';
 import { encodeRecord, type RecordType } from '~/lib/storage/recordType';
 
 import {
@@ -29,17 +32,20 @@ import {
 
 export interface MergeTarget {
   getCollection<Value>(recordType: RecordType<Value>): Collection<Value>;
-  /** The photo files on the device. */
-  photoNames: ReadonlySet<string>;
+  /** The size of each photo file on the device, by name. */
+  fileByteCounts: ReadonlyMap<string, number>;
   getPlanCopyName(name: string): string;
 }
 
-/** What an import adds. It never changes or removes what the device holds, apart from settings. */
+/** What an import adds. Of what the device holds, it replaces only settings and damaged photos. */
 export interface Merge {
   records: BackupRecords;
-  photos: { sourceName: string; name: string }[];
+  /** From each file name to write to its name in the backup. */
+  photos: Map<string, string>;
   /** How many of `records` are copies, because the device holds another version. */
   copyCount: number;
+  /** The backup's settings differ, and the device keeps its own. */
+  areSettingsSkipped: boolean;
 }
 
 /** `version` is constant: the ids of copies derive from this text and must survive an upgrade. */
@@ -47,26 +53,38 @@ function serializeRecord<Value>(recordType: RecordType<Value>, value: Value): st
   return JSON.stringify({ version: 1, data: encodeRecord(recordType, value).data });
 }
 
-/** Empty unless the device holds no other record and its settings differ from the backup's. */
-function getRestoredSettings({ settings: [source] }: BackupRecords, target: MergeTarget) {
+/** Settings that differ from the device's are restored only while it holds no other record. */
+function mergeSettings({ settings: [source] }: BackupRecords, target: MergeTarget) {
+  const local = target.getCollection(settingsRecordType).get(settingsId) ?? defaultSettings;
+  const restored = {
+    ...(source ?? local),
+    tutorialSeen: source?.tutorialSeen || local.tutorialSeen,
+  };
+  const isEqualTo = (settings: Settings) =>
+    serializeRecord(settingsRecordType, settings) === serializeRecord(settingsRecordType, restored);
   const isEmptyInstall = recordTypeNames.every(
     (name) =>
       name === 'settings' || target.getCollection(recordTypesByName[name]).getAll().length === 0,
   );
-  if (!source || !isEmptyInstall) return [];
-  const local = target.getCollection(settingsRecordType).get(settingsId) ?? defaultSettings;
-  const restored = { ...source, tutorialSeen: source.tutorialSeen || local.tutorialSeen };
-  const isIdentical =
-    serializeRecord(settingsRecordType, local) === serializeRecord(settingsRecordType, restored);
-  return isIdentical ? [] : [restored];
+  return {
+    settings: isEmptyInstall && !isEqualTo(local) ? [restored] : [],
+    areSettingsSkipped:
+      !isEmptyInstall && !isEqualTo({ ...local, tutorialSeen: restored.tutorialSeen }),
+  };
 }
 
 /**
  * Merges by id. A copy's id derives from the content of its source, so a repeated or resumed
  * import finds the copy and does not add another.
  */
-export function mergeBackup({ records, photoLines }: Backup, target: MergeTarget): Merge {
-  const merge: Merge = { records: collectRecords(() => []), photos: [], copyCount: 0 };
+export function* mergeBackup({ records, photoLines }: Backup, target: MergeTarget): Task<Merge> {
+  const { settings, areSettingsSkipped } = mergeSettings(records, target);
+  const merge: Merge = {
+    records: { ...collectRecords(() => []), settings },
+    photos: new Map(),
+    copyCount: 0,
+    areSettingsSkipped,
+  };
   const gearIds = new Map<string, string>();
   const localChecklists = target.getCollection(checklistRecordType).getAll();
   const localEntries = target.getCollection(diaryRecordType).getAll();
@@ -102,6 +120,26 @@ export function mergeBackup({ records, photoLines }: Backup, target: MergeTarget
     if (isCopy) merge.copyCount++;
   }
 
+  /**
+   * Adds the files that `value`, the merged form of `source`, lacks on the device. A record that is
+   * already stored gets back each file that it still lists and that is lost or cut short.
+   */
+  function addFiles<Value>(recordType: RecordType<Value>, source: Value, value: Value) {
+    const local = target.getCollection(recordType).get(recordType.getId(value));
+    const listedNames = getRecordFileNames(recordType, local ?? value);
+    const sourceNames = getRecordFileNames(recordType, source);
+    getRecordFileNames(recordType, value).forEach((name, index) => {
+      const sourceName = sourceNames[index] ?? name;
+      const line = photoLines.get(sourceName);
+      if (!line || !listedNames.includes(name)) return;
+      const localByteCount = target.fileByteCounts.get(name);
+      const isNeeded =
+        localByteCount === undefined ||
+        (local !== undefined && localByteCount < line.fileByteCount);
+      if (isNeeded) merge.photos.set(name, sourceName);
+    });
+  }
+
   function mergeGear(source: GearItem) {
     const isCopy = compareWithLocal(gearRecordType, source) === 'different';
     const id = isCopy ? deriveId(serializeRecord(gearRecordType, source)) : source.id;
@@ -133,6 +171,7 @@ export function mergeBackup({ records, photoLines }: Backup, target: MergeTarget
       checklist &&= copyChecklist(checklist, deriveId(planId), planId);
     }
     addIfAbsent('plan', record, isCopy);
+    addFiles(planRecordType, source, record);
     if (checklist) addIfAbsent('checklist', checklist, isCopy);
   }
 
@@ -143,23 +182,21 @@ export function mergeBackup({ records, photoLines }: Backup, target: MergeTarget
     const isCopy = status === 'different' || (status === 'new' && isPhotoNameTaken);
     if (isCopy) entry = copyDiaryEntry(entry, deriveId(serializeRecord(diaryRecordType, source)));
     addIfAbsent('diary', entry, isCopy);
-
-    // An entry that is already stored gets back any photo file that it still lists but has lost.
-    const { photoUris } = target.getCollection(diaryRecordType).get(entry.id) ?? entry;
-    entry.photoUris.forEach((name, index) => {
-      const sourceName = source.photoUris[index] ?? name;
-      const isMissing = photoUris.includes(name) && !target.photoNames.has(name);
-      if (isMissing && photoLines.has(sourceName)) merge.photos.push({ sourceName, name });
-    });
+    addFiles(diaryRecordType, source, entry);
   }
 
-  merge.records.settings = getRestoredSettings(records, target);
-  records.gear.forEach(mergeGear);
-  records.plan.forEach(mergePlan);
-  records.diary.forEach(mergeDiaryEntry);
+  const steps = [
+    ...records.gear.map((source) => () => mergeGear(source)),
+    ...records.plan.map((source) => () => mergePlan(source)),
+    ...records.diary.map((source) => () => mergeDiaryEntry(source)),
+  ];
+  for (const [index, runStep] of steps.entries()) {
+    runStep();
+    yield index / steps.length;
+  }
   return merge;
 }
 
 export function getAdditionCount({ records, photos }: Merge): number {
-  return recordTypeNames.reduce((sum, name) => sum + records[name].length, photos.length);
+  return recordTypeNames.reduce((sum, name) => sum + records[name].length, photos.size);
 }

@@ -2,7 +2,7 @@ import { useCommit } from '~/hooks/useCommit';
 import { useDatabase } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { deleteRecord, putRecord, type RecordChange } from '~/lib/storage/recordChange';
-import { removeUnreferencedFiles } from '~/lib/storage/recordFiles';
+import { getRecordFileNames, removeUnreferencedFiles } from '~/lib/storage/recordFiles';
 
 import { diaryRecordType, type DiaryEntry } from '../model/diaryEntry';
 
@@ -14,7 +14,7 @@ export function useDiaryActions() {
 
   async function commitChange(change: RecordChange<DiaryEntry>): Promise<boolean> {
     const previousEntry = database.getCollection(diaryRecordType).get(change.id);
-    const previousNames = (previousEntry && diaryRecordType.getFileNames?.(previousEntry)) ?? [];
+    const previousNames = getRecordFileNames(diaryRecordType, previousEntry);
     const isStored = await commit([change]);
     if (isStored) void removeUnreferencedFiles(database, photoFiles, previousNames);
     return isStored;

@@ -1,13 +1,15 @@
 import type { Files } from '~/services';
 
 import { maxPlanFileBytes, type PlanFileResult } from '../model/planFile';
-import { parsePlanFile } from '../util/parsePlanFile';
+import { parsePlanFile, probeByteCount, refuseLargeFile } from '../util/parsePlanFile';
 
-/** Never rejects. A file above the size limit is refused without being read. */
+/** Never rejects. Of a file above the size limit, only the start is read. */
 export async function readPlanFile(files: Files, uri: string): Promise<PlanFileResult> {
   try {
     const byteCount = await files.getSize(uri);
-    if (byteCount > maxPlanFileBytes) return { ok: false, reason: 'tooLarge' };
+    if (byteCount > maxPlanFileBytes) {
+      return refuseLargeFile(await files.readBytes(uri, 0, probeByteCount));
+    }
     return parsePlanFile(await files.readBytes(uri, 0, byteCount));
   } catch {
     return { ok: false, reason: 'unreadable' };

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 
 import { createEntry, diaryRecordType } from '~/features/diary';
-import { planRecordType, useCopyPlan, type Plan, type PlanWithItems } from '~/features/plan';
+import { planRecordType, useCopyPlan, type Plan } from '~/features/plan';
 import { useCollection } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { putRecord } from '~/lib/storage/recordChange';
 
+import type { PlanFileContent } from '../model/planFile';
 import { getImportHistory } from '../util/importHistory';
 
-export function useImportPlan(source: PlanWithItems) {
+export function useImportPlan(source: PlanFileContent) {
   const { generateId } = useServices();
   const copyPlan = useCopyPlan();
   const plans = useCollection(planRecordType);
@@ -24,7 +25,11 @@ export function useImportPlan(source: PlanWithItems) {
 
   /** The plan is written first, so a stop between the writes never marks a lost plan as imported. */
   function importPlan(tripDate: string): Promise<Plan | null> {
-    const entry = { ...createEntry(source, generateId()), sourceImported: true };
+    const entry = {
+      ...createEntry(source, generateId()),
+      notes: source.notes ?? '',
+      sourceImported: true,
+    };
     return copyPlan(source, { tripDate }, () => [putRecord(diaryRecordType, entry)]);
   }
 

@@ -1,9 +1,9 @@
-import type { PlanWithItems } from '~/features/plan';
 import { useExclusiveAction } from '~/hooks/useExclusiveAction';
 import { useServices } from '~/hooks/useServices';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 
+import type { PlanFileContent } from '../model/planFile';
 import { getPlanFileName } from '../util/planFileName';
 import { serializePlanFile } from '../util/serializePlanFile';
 
@@ -13,13 +13,13 @@ export function useSharePlanFile() {
   const showToast = useToast();
   const { t } = useTranslation();
 
-  async function writePlanFile(content: PlanWithItems) {
+  async function writePlanFile(content: PlanFileContent) {
     const uri = await files.create(getPlanFileName(content.plan.name));
     await files.appendText(uri, serializePlanFile(content));
     return uri;
   }
 
-  const { run, isPending } = useExclusiveAction(async (content: PlanWithItems) => {
+  const { run, isPending } = useExclusiveAction(async (content: PlanFileContent) => {
     const uri = await writePlanFile(content).catch(() => null);
     if (!uri) return void showToast({ message: t('transfer.writeFailed') });
     await sharing

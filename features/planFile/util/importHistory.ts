@@ -13,7 +13,8 @@ export function getImportHistory(
   const importedSnapshots = device.diaryEntries
     .filter((entry) => entry.sourceImported && entry.planSnapshot.plan.id === source.plan.id)
     .map((entry) => serializePlanFile(entry.planSnapshot));
-  if (importedSnapshots.includes(serializePlanFile(source))) return 'sameVersion';
+  if (importedSnapshots.includes(serializePlanFile({ plan: source.plan, items: source.items })))
+    return 'sameVersion';
   if (device.hasPlanWithSourceId) return 'ownPlan';
   return importedSnapshots.length > 0 ? 'otherVersion' : 'none';
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { maxItemCount } from '~/features/plan/model/placedItem';
+import { hasUnknownKind } from '~/lib/storage/recordType';
 
 import {
   maxPlanFileBytes,
@@ -59,6 +60,7 @@ function parseContent(content: Record<string, unknown>): PlanFileResult {
   }
   const parsed = planFileContentSchema.safeParse(content, { reportInput: true });
   if (!parsed.success) {
+    if (hasUnknownKind(parsed.error)) return { ok: false, reason: 'newerVersion' };
     const [issue] = parsed.error.issues;
     if (!issue) return { ok: false, reason: 'damaged' };
     return { ok: false, reason: getIssueReason(issue), path: z.core.toDotPath(issue.path) };
@@ -71,9 +73,18 @@ function parseContent(content: Record<string, unknown>): PlanFileResult {
   return { ok: true, ...parsed.data };
 }
 
+/** A file names its format within this many bytes of its start. */
+export const probeByteCount = 256;
+
+/** For a file above the size limit, of which `bytes` holds at least the first `probeByteCount`. */
+export function refuseLargeFile(bytes: Uint8Array): PlanFileResult {
+  const start = new TextDecoder().decode(bytes.subarray(0, probeByteCount));
+  return { ok: false, reason: isPlanFileStart(start) ? 'tooLarge' : 'notPlanFile' };
+}
+
 /** Never throws. Unknown fields are dropped. */
 export function parsePlanFile(bytes: Uint8Array): PlanFileResult {
-  if (bytes.length > maxPlanFileBytes) return { ok: false, reason: 'tooLarge' };
+  if (bytes.length > maxPlanFileBytes) return refuseLargeFile(bytes);
   const json = parseJson(bytes);
   if (json === undefined && isPlanFileStart(new TextDecoder().decode(bytes))) {
     return { ok: false, reason: 'damaged' };

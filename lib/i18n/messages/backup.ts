@@ -7,11 +7,17 @@ export const backup = defineMessages({
       description: 'Plans, gear, diary and photos in one file',
       title: 'Creating your backup',
       progress: 'Keep the app open',
-      omittedTitle: {
-        one: '1 record will be left out',
-        other: '%{count} records will be left out',
+      omitted: {
+        records: {
+          title: { one: '1 record will be left out', other: '%{count} records will be left out' },
+          message: 'What this version of the app can’t read stays on this phone only.',
+        },
+        photos: {
+          title: { one: '1 photo is missing', other: '%{count} photos are missing' },
+          message:
+            'A photo that is no longer on this phone can’t go into the backup. Everything else will.',
+        },
       },
-      omittedMessage: 'What this version of the app can’t read stays on this phone only.',
       omittedConfirm: 'Export',
     },
     import: {
@@ -34,6 +40,13 @@ export const backup = defineMessages({
       },
       copiesDetail: 'This phone has other versions, so you keep both.',
       settings: 'Your settings come along too.',
+      settingsSkipped: 'The backup’s settings are left out',
+      settingsSkippedDetail: 'This phone keeps its own language, look and units.',
+      damagedPhotos: {
+        one: '1 photo is damaged and is left out',
+        other: '%{count} photos are damaged and are left out',
+      },
+      damagedPhotosDetail: 'Import a good backup later to add what is missing.',
     },
     counts: {
       plan: { one: '1 plan', other: '%{count} plans' },
@@ -57,6 +70,7 @@ export const backup = defineMessages({
         message: 'Everything in this backup is already on this phone.',
       },
       done: { title: 'Import complete', message: 'Everything in the backup is on this phone.' },
+      withExceptions: 'The backup is on this phone, except as noted below.',
     },
     refusal: {
       title: 'This backup can’t be imported',
@@ -76,8 +90,16 @@ export const backup = defineMessages({
       description: '把配置圖、裝備、日記和照片存成一個檔案',
       title: '正在建立備份',
       progress: '請不要關閉 App',
-      omittedTitle: { one: '有 1 筆資料不會匯出', other: '有 %{count} 筆資料不會匯出' },
-      omittedMessage: '這個版本無法讀取的資料，只會留在這支手機上。',
+      omitted: {
+        records: {
+          title: { one: '有 1 筆資料不會匯出', other: '有 %{count} 筆資料不會匯出' },
+          message: '這個版本無法讀取的資料，只會留在這支手機上。',
+        },
+        photos: {
+          title: { one: '有 1 張照片找不到', other: '有 %{count} 張照片找不到' },
+          message: '已經不在手機上的照片無法備份，其餘資料都會匯出。',
+        },
+      },
       omittedConfirm: '匯出',
     },
     import: {
@@ -100,6 +122,13 @@ export const backup = defineMessages({
       },
       copiesDetail: '手機上的版本和備份不同，兩邊都會保留。',
       settings: '你的設定也會一起還原。',
+      settingsSkipped: '不會套用備份裡的設定',
+      settingsSkippedDetail: '這支手機的語言、外觀和單位維持不變。',
+      damagedPhotos: {
+        one: '有 1 張照片已損毀，不會匯入',
+        other: '有 %{count} 張照片已損毀，不會匯入',
+      },
+      damagedPhotosDetail: '之後匯入完好的備份，就能補回缺少的照片。',
     },
     counts: {
       plan: { one: '1 張配置圖', other: '%{count} 張配置圖' },
@@ -114,6 +143,7 @@ export const backup = defineMessages({
       failed: { title: '匯入沒有完成', message: '請清出空間再繼續，資料不會重複。' },
       upToDate: { title: '沒有新的資料', message: '這份備份的內容都已經在手機上了。' },
       done: { title: '匯入完成', message: '備份的內容都在這支手機上了。' },
+      withExceptions: '除了下面註明的部分，備份的內容都在這支手機上了。',
     },
     refusal: {
       title: '無法匯入這份備份',

@@ -4,6 +4,7 @@ export const planFile = defineMessages({
   en: {
     share: {
       action: 'Share plan file',
+      includeNotes: 'Put my notes in the plan file',
       coordinatesNote: 'The plan file includes the site’s coordinates.',
     },
     import: {
@@ -13,6 +14,7 @@ export const planFile = defineMessages({
       confirmAgain: 'Import another copy',
       explanation: 'You get your own copy, and a diary entry that keeps the original.',
       itemCount: { one: '1 item', other: '%{count} items' },
+      notes: 'Notes from the sender',
       done: 'Imported as your own copy',
     },
     history: {
@@ -41,7 +43,11 @@ export const planFile = defineMessages({
     },
   },
   'zh-TW': {
-    share: { action: '分享配置檔', coordinatesNote: '配置檔會包含營地的座標。' },
+    share: {
+      action: '分享配置檔',
+      includeNotes: '在配置檔附上我的心得',
+      coordinatesNote: '配置檔會包含營地的座標。',
+    },
     import: {
       action: '匯入配置檔',
       title: '匯入配置圖',
@@ -49,6 +55,7 @@ export const planFile = defineMessages({
       confirmAgain: '再匯入一份',
       explanation: '匯入後會有一份你自己的配置圖，原稿則保留在日記裡。',
       itemCount: { one: '1 個物件', other: '%{count} 個物件' },
+      notes: '分享者的心得',
       done: '已匯入成你的配置圖',
     },
     history: {
