@@ -26,6 +26,7 @@ async function openGearMenu() {
 async function selectTent() {
   const services = await openSpokenEditor({ items: [buildItem({ x: 1.5, y: 4 })] });
   await press('Check layout');
+  await press(/^All items/);
   await press('Tent');
   return services;
 }
@@ -155,7 +156,7 @@ describe('the focus', () => {
 
     await press('Place', 'radio');
 
-    expect((await getFocusedView(services)).props.accessibilityLabel).toBe('Items');
+    expect((await getFocusedView(services)).props.accessibilityLabel).toBe('Tents');
   });
 
   it('moves to the name of the inspected item', async () => {
@@ -163,7 +164,7 @@ describe('the focus', () => {
 
     await press('Edit');
 
-    expect((await getFocusedView(services)).props.accessibilityLabel).toBe('Rename Tent');
+    expect((await getFocusedView(services)).props.accessibilityLabel).toBe('Options for Tent');
   });
 });
 

@@ -23,7 +23,6 @@ export { getDraftOutlineError, getOutlineError, minVertexCount } from './util/ou
 export { createRectangleOutline } from './util/outlineEdits';
 export {
   fireClearanceM,
-  getClearanceWarnings,
   getFireClearance,
   getGuyLines,
   getSmokePolygon,
@@ -42,3 +41,4 @@ export { useCopyPlan, useCreatePlan, useUpdatePlan } from './store/usePlanAction
 export { getCopyName } from './util/copyName';
 export { getDefaultTripDate, type PlanDetails } from './util/planForm';
 export { groupPlans } from './util/planList';
+export { getRowPositions, rowSides } from './util/rowPositions';

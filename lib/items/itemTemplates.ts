@@ -6,7 +6,7 @@ import {
   type ItemPreset,
   type ItemVariant,
 } from './itemPresets';
-import { getItemTraits } from './itemTraits';
+import { getItemTraits, hasHeight } from './itemTraits';
 
 const defaultGuyLineMarginM = 1;
 
@@ -33,9 +33,30 @@ export function getVariantsOfKind(kind: ItemKind): ItemVariant[] {
   );
 }
 
-/** The kind's default followed by its presets. */
-export function getTemplatesOfKind(kind: ItemKind): ItemTemplate[] {
-  return [getKindTemplate(kind), ...getVariantsOfKind(kind).map(getVariantTemplate)];
+function getOwnTemplate(item: ItemTemplate): ItemTemplate {
+  const variant = getKnownVariant(item);
+  return variant ? getVariantTemplate(variant) : getKindTemplate(item.kind);
+}
+
+/** True when the footprint came from the user or their gear, and not from the item's type. */
+export function hasOwnFootprint(item: ItemTemplate): boolean {
+  const { width, length } = getOwnTemplate(item);
+  return item.gearId !== undefined || item.width !== width || item.length !== length;
+}
+
+/** The fields that give `item` the type of `template`. A footprint or height of its own is kept. */
+export function getTypeChanges(item: ItemTemplate, template: ItemTemplate) {
+  const { width, length } = hasOwnFootprint(item) ? item : template;
+  const hasOwnHeight = item.gearId !== undefined || item.heightM !== getOwnTemplate(item).heightM;
+  const { heightM } = hasOwnHeight && hasHeight(template) ? item : template;
+  return {
+    variant: template.variant,
+    shape: template.shape,
+    width,
+    length,
+    heightM,
+    ...(hasHeight(item) !== hasHeight(template) && { castsShadow: hasHeight(template) }),
+  };
 }
 
 export function getTypicalGuyLineMargin(item: Pick<ItemTemplate, 'kind' | 'variant'>): number {

@@ -35,3 +35,8 @@ export function getAlternativeTemplates(item: ItemTemplate): ItemTemplate[] {
       kind === item.kind && (variant !== undefined || shape === getKindTemplate(kind).shape),
   );
 }
+
+/** True for chairs, which users add several at a time. */
+export function isPlacedInSets({ kind }: ItemTemplate): boolean {
+  return kind === 'chair';
+}

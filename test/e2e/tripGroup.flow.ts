@@ -55,6 +55,7 @@ test('three households plan a June trip in Traditional Chinese', async ({ page }
 
   await test.step('escape the western sun', async () => {
     await tap(page, t('editor.modes.place'), 'radio');
+    await tap(page, t('panels.place.groups.site'), 'radio');
     await tap(page, t('items.kinds.shade'));
     const tree = (await waitForStoredItems(page, starterItemCount + 1)).at(-1);
     await canvas.drag(tree, { x: -2, y: -2.5 });

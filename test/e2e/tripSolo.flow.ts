@@ -41,7 +41,7 @@ test('a solo tarp camp in New Zealand is planned from Taipei, offline', async ({
     await tap(page, '6 × 8 m', 'radio');
     await tap(page, 'Draw rectangle');
     await tap(page, 'Done');
-    await tap(page, 'More types', 'radio');
+    await tap(page, 'Tarps', 'radio');
     await tap(page, 'Solo tarp');
   });
 
@@ -72,6 +72,6 @@ test('a solo tarp camp in New Zealand is planned from Taipei, offline', async ({
 
   const [{ items }] = await readStoredRecords(page, 'plan');
   await canvas.tap(items[0]);
-  await expect(page.getByText('Low edge faces W')).toBeVisible();
+  await expect(page.getByText('low edge W')).toBeVisible();
   expect(items).toMatchObject([{ variant: 'soloTarp', rotation: 45 }]);
 });

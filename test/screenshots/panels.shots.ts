@@ -1,6 +1,6 @@
 import { itemPresets } from '~/lib/items/itemPresets';
 
-import { buildGearItem, buildItem, buildPlanRecord } from '../builders';
+import { buildGearItem, buildItem, buildPlanRecord, buildRectangle } from '../builders';
 import { createCanvasDriver, openPlan } from '../e2e/canvas';
 import { fillField, openApp, tap } from '../e2e/preview';
 import { defineScenario } from './scenario';
@@ -37,12 +37,7 @@ defineScenario('Outline and Place sheets', async ({ page, t, capture }) => {
 
   await tap(page, t('common.done'));
   await capture('panels-place-items');
-  await page.getByRole('button', { name: new RegExp(`^${t('items.kinds.custom')}`) }).tap();
-  await capture('panels-place-custom');
-  await tap(page, t('common.close'));
-  await tap(page, t('panels.place.tabs.presets'), 'radio');
-  await capture('panels-place-presets');
-  await tap(page, t('panels.place.tabs.gear'), 'radio');
+  await tap(page, t('panels.place.groups.gear'), 'radio');
   await capture('panels-place-no-gear');
 
   await tap(page, t('editor.modes.select'), 'radio');
@@ -82,35 +77,30 @@ defineScenario('Inspector and Check layout', async ({ page, t, language, capture
   const canvas = await createCanvasDriver(page);
 
   await tap(page, t('editor.modes.place'), 'radio');
-  await tap(page, t('panels.place.tabs.gear'), 'radio');
+  await tap(page, t('panels.place.groups.gear'), 'radio');
   await capture('panels-place-gear');
 
   await tap(page, t('editor.modes.select'), 'radio');
   await tap(page, t('panels.check.title'));
   await capture('panels-check');
-  await page.getByRole('button', { name: new RegExp(`^${label},`) }).tap();
+  await page.getByRole('button', { name: new RegExp(`^${label} ·`) }).tap();
   await capture('panels-check-selected');
 
   await tap(page, t('common.edit'));
   await capture('panels-inspector');
-  await page.getByRole('button', { name: new RegExp(`^${t('items.width')}`) }).tap();
+  await tap(page, t('panels.inspector.size'));
   await fillField(page, t('items.width'), '45');
   await tap(page, t('common.save'));
   await capture('panels-inspector-size-error');
   await fillField(page, t('items.width'), '2.7');
   await tap(page, t('common.save'));
 
-  await page.getByRole('button', { name: new RegExp(`^${t('panels.inspector.rotation')}`) }).tap();
-  await page.getByRole('textbox').tap();
-  await capture('panels-inspector-rotation');
-  await tap(page, t('common.close'));
-
-  await tap(page, t('panels.inspector.moreOptions'));
+  await tap(page, t('panels.inspector.options', { name: `${label} · ${t('items.kinds.tent')}` }));
   await capture('panels-inspector-options');
   await tap(page, t('panels.inspector.guyLines'), 'switch');
   await page.getByRole('button', { name: t('panels.inspector.forward') }).scrollIntoViewIfNeeded();
   await capture('panels-inspector-options-end');
-  await tap(page, t('panels.inspector.rename', { name: label }));
+  await tap(page, t('panels.inspector.rename'));
   await page.getByRole('textbox').tap();
   await capture('panels-inspector-label');
   await tap(page, t('common.close'));
@@ -118,4 +108,38 @@ defineScenario('Inspector and Check layout', async ({ page, t, language, capture
   await tap(page, t('panels.inspector.closeOptions'));
   await canvas.tap({ x: 6.2, y: 6.5 });
   await capture('panels-inspector-locked');
+});
+
+defineScenario('Site features', async ({ page, t, language, capture }) => {
+  const record = buildPlanRecord({
+    outline: buildRectangle(14, 10),
+    items: [
+      buildPreset('road', { x: 7, y: 11.6, width: 18 }),
+      buildPreset('deck', { x: 3.5, y: 3 }),
+      buildPreset('wetGround', { x: 7.5, y: 7.5 }),
+      buildPreset('building', { x: 16.5, y: 2, rotation: 90 }),
+      buildPreset('wall', { x: -0.4, y: 6, rotation: 90 }),
+      buildPreset('waterTap', { x: 15, y: 5.5 }),
+      buildPreset('powerPoint', { x: 0.8, y: 9 }),
+      buildPreset('note', { x: 3.5, y: 7.5, label: language === 'en' ? 'Ant nest' : '有螞蟻窩' }),
+      buildPreset('domeTent4', { x: 3.5, y: 3 }),
+      buildPreset('rooftopTentCar', { x: 12.5, y: 4 }),
+      buildPreset('awning', { x: 10.3, y: 4, rotation: 90 }),
+    ].map((item, z) => ({ ...item, z })),
+  });
+  await openApp(page, { data: { plans: [record] } });
+  await openPlan(page);
+
+  await tap(page, t('editor.modes.place'), 'radio');
+  await tap(page, t('panels.place.groups.site'), 'radio');
+  await tap(page, t('panels.treeRow.title'));
+  await capture('panels-tree-row');
+  await tap(page, t('panels.treeRow.submit'));
+  await capture('panels-site-features');
+  await tap(page, t('items.kinds.shade'));
+  await tap(page, t('panels.inspector.size'));
+  await capture('panels-tree-size');
+  await tap(page, t('common.close'));
+  await tap(page, t('items.variants.waterTap'));
+  await capture('panels-place-selected');
 });

@@ -1,5 +1,4 @@
-import { getClearanceWarnings } from '~/features/plan/util/clearances';
-import { getPlacementWarnings } from '~/features/plan/util/placementWarnings';
+import { checkLayout } from '~/features/layoutCheck/util/checkLayout';
 import { languages } from '~/lib/i18n/language';
 
 import { createSampleData } from '..';
@@ -17,11 +16,6 @@ it.each(languages)('creates records that storage accepts in %s', async (language
 it.each(createSampleData(now, 'en').plans)(
   'lays out $plan.name without warnings',
   ({ plan, items }) => {
-    const warnings = {
-      ...getPlacementWarnings(plan.outline, items),
-      ...getClearanceWarnings(plan, items),
-    };
-
-    expect(Object.values(warnings).flatMap((ids) => [...ids])).toEqual([]);
+    expect(checkLayout(plan, items).map(({ type }) => type)).toEqual([]);
   },
 );

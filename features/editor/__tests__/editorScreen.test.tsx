@@ -55,7 +55,7 @@ it('refuses item 501 and says why', async () => {
   await openEditor({ items: Array.from({ length: 500 }, () => buildItem({ kind: 'zone' })) });
   await press('Place', 'radio');
 
-  await press('Chair');
+  await press('Tent');
 
   expect(
     screen.getByText('It holds up to 500 items. Delete one to add another.'),

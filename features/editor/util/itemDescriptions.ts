@@ -1,41 +1,45 @@
+import type { Household } from '~/features/plan/model/household';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { fireClearanceM } from '~/features/plan/util/clearances';
-import { formatCompassPoint, formatFootprintSize, formatTime } from '~/lib/format';
+import { findHousehold, getHouseholdName } from '~/features/plan/util/households';
+import { formatCompassPoint } from '~/lib/format';
+import type { Formatter } from '~/lib/formatter';
 import { toBearing } from '~/lib/geometry/angle';
 import { getFrontAngle } from '~/lib/geometry/footprint';
+import type { Point } from '~/lib/geometry/point';
 import type { Translate } from '~/lib/i18n/translator';
-import { roundTo } from '~/lib/math';
+import { getItemTypeName } from '~/lib/items/itemName';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
-import type { LayoutWarning } from './layoutWarnings';
-
-/** Where a tent's door or a tarp's low edge faces. For other kinds, the size. */
-export function describeItem(item: PlacedItem, northBearing: number, t: Translate): string {
-  const frontBearingDeg = toBearing(getFrontAngle(item), northBearing);
-  if (item.kind === 'tent') {
-    return t('panels.inspector.doorFaces', { direction: formatCompassPoint(frontBearingDeg, t) });
-  }
-  if (item.kind === 'tarp') {
-    const direction = formatCompassPoint(frontBearingDeg + 180, t);
-    return t('panels.inspector.lowEdgeFaces', { direction });
-  }
-  return formatFootprintSize(item);
+/** "Lin family · Dome tent": the item's label or else its household, then its type. */
+export function getItemTitle(
+  item: PlacedItem,
+  households: readonly Household[] | undefined,
+  t: Translate,
+): string {
+  const household = findHousehold(households, item.householdId);
+  const name = item.label.trim() || (household && getHouseholdName(household, t));
+  return [...new Set([name, getItemTypeName(item, t)])].filter(Boolean).join(' · ');
 }
 
-export function formatPosition({ x, y, rotation }: PlacedItem, t: Translate): string {
-  return t('panels.check.position', {
-    x: roundTo(x, 1),
-    y: roundTo(y, 1),
-    rotation: Math.round(rotation),
-  });
+/** "3 × 3 m · door faces S": the lock, the size, and where a door or a low edge faces. */
+export function describeItem(
+  item: PlacedItem,
+  northBearing: number,
+  { t, formatSize }: Formatter,
+): string {
+  const { hasDoor, isRoof } = getItemTraits(item);
+  const bearingDeg = toBearing(getFrontAngle(item), northBearing) + (isRoof ? 180 : 0);
+  const direction = formatCompassPoint(bearingDeg, t);
+  return [
+    item.locked && t('panels.inspector.locked'),
+    formatSize(item),
+    hasDoor && t('panels.inspector.doorFaces', { direction }),
+    isRoof && t('panels.inspector.lowEdgeFaces', { direction }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
-export function formatWarning({ type, start }: LayoutWarning, t: Translate): string {
-  return t(`panels.warnings.${type}`, {
-    clearance: fireClearanceM,
-    time: start ? formatTime(start) : '',
-  });
-}
-
-export function formatWarningCount(count: number, t: Translate): string {
-  return count > 0 ? t('panels.check.warningCount', { count }) : t('panels.check.noWarnings');
+export function formatPosition({ x, y }: Point, { t, formatLength }: Formatter): string {
+  return t('panels.check.position', { x: formatLength(x), y: formatLength(y) });
 }

@@ -1,31 +1,16 @@
 import { getDirection, toScreenAngle } from '~/lib/geometry/angle';
 import { cornerSigns, toPlanPoint, type Footprint } from '~/lib/geometry/footprint';
-import { doesFootprintOverlapPolygon, doFootprintsOverlap } from '~/lib/geometry/overlap';
 import { addPoints, scalePoint, type Point } from '~/lib/geometry/point';
-import { isPointInOrOnPolygon } from '~/lib/geometry/polygon';
 import type { Segment } from '~/lib/geometry/segment';
-import { isShelter } from '~/lib/items/itemKinds';
 
 import type { PlacedItem } from '../model/placedItem';
-import type { Plan, PlanWind } from '../model/plan';
+import type { PlanWind } from '../model/plan';
 
 export const fireClearanceM = 3;
-/** The wind speed from which camping guidance cancels a fire. */
-const fireWindLimitMs = 5;
 
 const smokeLengthM = 7;
 const smokeArcAnglesDeg = [-20, -10, 0, 10, 20];
 const circleGuyLineCount = 8;
-
-interface ClearanceWarnings {
-  pegsOutsideIds: Set<string>;
-  /** Tents and tarps within `fireClearanceM` of a fire pit. */
-  nearFireIds: Set<string>;
-  /** Tents and tarps in a fire pit's smoke. */
-  inSmokeIds: Set<string>;
-  /** Fire pits, when the wind is `fireWindLimitMs` or more. */
-  windyFireIds: Set<string>;
-}
 
 /** Each line runs from the footprint (`start`) to its peg (`end`). Empty without a margin. */
 export function getGuyLines(item: Footprint & Pick<PlacedItem, 'guyLineMarginM'>): Segment[] {
@@ -71,37 +56,4 @@ export function getSmokePolygon(
     addPoints({ x, y }, scalePoint(getDirection(downwindAngleDeg + angleDeg), smokeLengthM)),
   );
   return [{ x, y }, ...arc];
-}
-
-function hasPegOutside(outline: readonly Point[], item: PlacedItem): boolean {
-  return (
-    outline.length > 0 && getGuyLines(item).some(({ end }) => !isPointInOrOnPolygon(end, outline))
-  );
-}
-
-function getIds(items: readonly PlacedItem[]): Set<string> {
-  return new Set(items.map((item) => item.id));
-}
-
-export function getClearanceWarnings(
-  { outline, wind, northBearing }: Pick<Plan, 'outline' | 'wind' | 'northBearing'>,
-  items: readonly PlacedItem[],
-): ClearanceWarnings {
-  const firePits = items.filter(isFirePit);
-  const shelters = items.filter(isShelter);
-  const clearances = firePits.map(getFireClearance);
-  const smokePolygons = firePits.map((firePit) => getSmokePolygon(firePit, wind, northBearing));
-
-  return {
-    pegsOutsideIds: getIds(items.filter((item) => hasPegOutside(outline, item))),
-    nearFireIds: getIds(
-      shelters.filter((item) => clearances.some((circle) => doFootprintsOverlap(circle, item))),
-    ),
-    inSmokeIds: getIds(
-      shelters.filter((item) =>
-        smokePolygons.some((polygon) => doesFootprintOverlapPolygon(item, polygon)),
-      ),
-    ),
-    windyFireIds: getIds(wind && wind.speedMs >= fireWindLimitMs ? firePits : []),
-  };
 }

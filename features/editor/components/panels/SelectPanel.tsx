@@ -20,11 +20,11 @@ function EmptyLayoutActions() {
   const canUseStarter = useCanUseStarter();
   return (
     <View className="flex-row flex-wrap gap-2">
-      {canUseStarter && <StarterButton className="shrink grow px-2" />}
+      {canUseStarter && <StarterButton className="flex-auto px-2" />}
       <Button
         label={t('panels.select.placeItems')}
         onPress={() => setMode('place')}
-        className="shrink grow px-2"
+        className="flex-auto px-2"
       />
     </View>
   );
@@ -33,14 +33,14 @@ function EmptyLayoutActions() {
 function CheckLayoutRow() {
   const { t } = useTranslation();
   const { openSheet } = useEditorActions();
-  const { warningCount, summary } = useLayoutCheck();
+  const { hasProblem, summary } = useLayoutCheck();
   return (
     <View className="rounded-tile bg-background px-3 py-1">
       <ListRow
         label={t('panels.check.title')}
         description={summary}
-        icon={warningCount > 0 ? TriangleAlert : ListChecks}
-        tone={warningCount > 0 ? 'warning' : 'primary'}
+        icon={hasProblem ? TriangleAlert : ListChecks}
+        tone={hasProblem ? 'warning' : 'primary'}
         hasChevron
         onPress={() => openSheet('checkLayout')}
       />
@@ -52,9 +52,7 @@ export function SelectPanel() {
   const { t } = useTranslation();
   const selectedItem = useEditor(getSelectedItem);
   const count = useEditor((state) => state.document.items.length);
-  if (selectedItem) {
-    return <Inspector item={selectedItem} />;
-  }
+  if (selectedItem) return <Inspector item={selectedItem} />;
 
   return (
     <SheetScrollView>

@@ -1,4 +1,4 @@
-export { CheckLayoutPanel } from './check/CheckLayoutPanel';
+export { CheckLayoutPanel } from './CheckLayoutPanel';
 export { OutlinePanel } from './outline/OutlinePanel';
 export { VertexList } from './outline/VertexList';
 export { PlacePanel } from './place/PlacePanel';

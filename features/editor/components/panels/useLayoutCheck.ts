@@ -1,18 +1,37 @@
+import {
+  checkLayout,
+  groupWarningsByItem,
+  hasRainWarning,
+  hasWindWarning,
+  type LayoutWarning,
+} from '~/features/layoutCheck';
+import type { PlacedItem } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useEditorPlan, useItems } from '../../hooks/useEditor';
-import { formatWarningCount } from '../../util/itemDescriptions';
-import { checkItems, countWarnings } from '../../util/layoutWarnings';
+import { useEditor, useEditorPlan, useItems } from '../../hooks/useEditor';
 import { useToolOutput } from '../../hooks/useToolOutput';
 
-/** The warnings of every item, with their count in words once the sun check has ended. */
+/** The plan's warnings, and a summary that is an all-clear only when every check ran and passed. */
 export function useLayoutCheck() {
   const { t } = useTranslation();
   const plan = useEditorPlan();
   const items = useItems();
-  const { westernSun } = useToolOutput();
-  const checks = checkItems(plan, items, westernSun ?? []);
-  const warningCount = countWarnings(checks);
-  const summary = westernSun ? formatWarningCount(warningCount, t) : t('panels.check.checking');
-  return { checks, warningCount, summary };
+  const isOutlineOpen = useEditor((state) => state.document.draftVertices.length > 0);
+  const { westernSun, peakWeather: peak } = useToolOutput();
+  const warnings = checkLayout(plan, items, { westernSun: westernSun ?? [], peak });
+  const hasBadWeather = peak && (hasWindWarning(peak.windSpeedMs) || hasRainWarning(peak.rainMm));
+
+  function getSummary(): string {
+    if (westernSun === null) return t('panels.check.checking');
+    if (warnings.length > 0) return t('panels.check.warningCount', { count: warnings.length });
+    if (isOutlineOpen) return t('panels.check.outlineOpen');
+    return t(hasBadWeather ? 'panels.check.badWeather' : 'panels.check.noWarnings');
+  }
+
+  const hasProblem = warnings.length > 0 || isOutlineOpen || hasBadWeather;
+  return { warnings, summary: getSummary(), hasProblem, isOutlineOpen };
+}
+
+export function useItemWarnings({ id }: PlacedItem): LayoutWarning[] {
+  return groupWarningsByItem(useLayoutCheck().warnings).get(id) ?? [];
 }

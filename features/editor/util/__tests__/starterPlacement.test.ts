@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { checkLayout } from '~/features/layoutCheck/util/checkLayout';
 import { planWithItemsSchema } from '~/features/plan/model/plan';
 import { rotatePoint } from '~/lib/geometry/angle';
 import { addPoints } from '~/lib/geometry/point';
@@ -7,7 +8,6 @@ import { translators } from '~/lib/i18n/translator';
 import { buildPlan, buildRectangle, defaultPlanId } from '~/test/builders';
 
 import { starterLayouts, starterNames } from '../../model/starterLayouts';
-import { checkItems } from '../layoutWarnings';
 import { createStarterLayout, fitLayoutToOutline } from '../starterPlacement';
 
 function createLayout(name) {
@@ -17,7 +17,7 @@ function createLayout(name) {
 
 /** Without western sun, which depends on the site and not on the layout. */
 function getWarnings({ outline, items }) {
-  return checkItems(buildPlan({ outline }), items, []).flatMap(({ warnings }) => warnings);
+  return checkLayout(buildPlan({ outline }), items).map(({ type }) => type);
 }
 
 describe.each(starterNames)('the %s layout', (name) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildGearItem, buildItem } from '~/test/builders';
 import { leaveEditor, openEditor, tapCanvas } from '~/test/canvas';
@@ -20,7 +20,7 @@ async function readSavedItem(services) {
 it('says where the door faces', async () => {
   await inspectItem({ rotation: 90 });
 
-  expect(screen.getByText('Door faces W')).toBeOnTheScreen();
+  expect(screen.getByText('3 × 3 m · door faces W')).toBeOnTheScreen();
 });
 
 it('names the warning of an item that is outside', async () => {
@@ -33,7 +33,7 @@ describe('typed sizes', () => {
   it('are saved', async () => {
     const services = await inspectItem();
 
-    await press('Width, 3.0 m');
+    await press('Size');
     await fillField('Width', '2,75');
     await fillField('Height', '2 m');
     await press('Save');
@@ -44,27 +44,55 @@ describe('typed sizes', () => {
   it('keep a circle round', async () => {
     const services = await inspectItem({ kind: 'shade' });
 
-    await press('Diameter, 4.0 m');
+    await press('Size');
     await fillField('Diameter', '6');
     await press('Save');
 
     expect(await readSavedItem(services)).toMatchObject({ width: 6, length: 6 });
   });
 
+  it('have no height for a living area', async () => {
+    await inspectItem({ kind: 'zone' });
+
+    await press('Size');
+
+    expect(screen.queryByLabelText('Height')).not.toBeOnTheScreen();
+  });
+
+  it('include where the branches of a tree start', async () => {
+    const services = await inspectItem({ kind: 'shade' });
+
+    await press('Size');
+    await fillField('Branches start at', '350 cm');
+    await press('Save');
+
+    expect((await readSavedItem(services)).crownBaseM).toBe(3.5);
+  });
+
+  it('refuse branches above the top of the tree', async () => {
+    await inspectItem({ kind: 'shade' });
+
+    await press('Size');
+    await fillField('Branches start at', '9');
+    await press('Save');
+
+    expect(await screen.findByText(/must start below the top/)).toBeOnTheScreen();
+  });
+
   it('show the range when outside it', async () => {
     await inspectItem();
 
-    await press('Length, 3.0 m');
+    await press('Size');
     await fillField('Length', '31');
     await press('Save');
 
-    expect(await screen.findByText('Enter a number from 0.2 to 30')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter a length from 0.2 to 30 m')).toBeOnTheScreen();
   });
 
   it('stay in the dialog when the user declines to discard them', async () => {
     await inspectItem();
 
-    await press('Width, 3.0 m');
+    await press('Size');
     await fillField('Width', '4.2');
     await press('Close');
     await press('Keep editing');
@@ -74,17 +102,17 @@ describe('typed sizes', () => {
 });
 
 it('rotates anticlockwise past zero', async () => {
-  await inspectItem();
+  const services = await inspectItem();
 
   await press('Rotate 15° anticlockwise');
 
-  expect(screen.getByRole('button', { name: 'Rotation, 345°' })).toBeOnTheScreen();
+  expect((await readSavedItem(services)).rotation).toBe(345);
 });
 
 it('saves a typed rotation in whole degrees', async () => {
   const services = await inspectItem();
 
-  await press('Rotation, 0°');
+  await press('Size');
   await fillField('Rotation', '37.4');
   await press('Save');
 
@@ -94,7 +122,8 @@ it('saves a typed rotation in whole degrees', async () => {
 it('saves a trimmed label', async () => {
   const services = await inspectItem();
 
-  await press('Rename Tent');
+  await press('Options for Tent');
+  await press('Rename');
   await fillField('Label', ' 林家 ');
   await press('Save');
 
@@ -117,7 +146,7 @@ it('deletes the item', async () => {
   expect((await leaveEditor(services)).items).toEqual([]);
 });
 
-describe('More options', () => {
+describe('the options page', () => {
   it.each([
     ['Sky blue', 'radio', { color: 'blue' }],
     ['Bell tent', 'radio', { variant: 'bellTent', shape: 'circle', width: 4, heightM: 2.5 }],
@@ -127,7 +156,7 @@ describe('More options', () => {
   ])('saves the choice of "%s"', async (name, role, expected) => {
     const services = await inspectItem();
 
-    await press('More options');
+    await press('Options for Tent');
     await press(name, role);
 
     expect(await readSavedItem(services)).toMatchObject(expected);
@@ -137,16 +166,27 @@ describe('More options', () => {
     const gearItem = buildGearItem();
     const services = await inspectItem({ gearId: gearItem.id, width: 2.4 }, { gear: [gearItem] });
 
-    await press('More options');
+    await press('Options for Tent');
     await press('Tunnel tent', 'radio');
 
     expect(await readSavedItem(services)).toMatchObject({ variant: 'tunnelTent', width: 2.4 });
   });
 
+  it('offers Undo when a round type replaces a typed length', async () => {
+    const services = await inspectItem({ width: 2.4, length: 3.1 });
+
+    await press('Options for Tent');
+    await press('Bell tent', 'radio');
+    await screen.findByText('Size changed to ø 2.4 m');
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Undo' }).at(-1));
+
+    expect(await readSavedItem(services)).toMatchObject({ shape: 'rect', width: 2.4, length: 3.1 });
+  });
+
   it('warns when longer guy lines reach outside the site', async () => {
     await inspectItem({ guyLineMarginM: 1.5 });
 
-    await press('More options');
+    await press('Options for Tent');
     await press('Increase Distance to pegs');
 
     expect(screen.getByText('Pegs fall outside the site')).toBeOnTheScreen();
@@ -155,7 +195,7 @@ describe('More options', () => {
   it('switches the rotate handle to free rotation', async () => {
     await inspectItem();
 
-    await press('More options');
+    await press('Options for Tent');
     await press('Rotate in 15° steps', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Rotate in 15° steps' })).not.toBeChecked();
@@ -166,7 +206,7 @@ describe('More options', () => {
     const otherItems = [buildItem({ kind: 'tarp', z: 1 })];
     const services = await inspectItem({ id, kind: 'table' }, { otherItems });
 
-    await press('More options');
+    await press('Options for Table');
     await press('Bring forward');
 
     expect((await leaveEditor(services)).items).toMatchObject([{ z: 0 }, { id, z: 1 }]);
@@ -177,11 +217,19 @@ describe('a locked item', () => {
   it('cannot be resized or rotated', async () => {
     await inspectItem({ locked: true });
 
-    expect(screen.getByRole('button', { name: 'Width, 3.0 m' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Rotate 15° clockwise' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: /^(Size|Rotate)/ })).not.toBeOnTheScreen();
   });
 
-  it('is unlocked from the header', async () => {
+  it('is kept when its deletion is not confirmed', async () => {
+    const services = await inspectItem({ locked: true });
+
+    await press('Delete');
+    await press('Cancel');
+
+    expect((await leaveEditor(services)).items).toHaveLength(1);
+  });
+
+  it('is unlocked with one tap', async () => {
     const services = await inspectItem({ locked: true });
 
     await press('Unlock');

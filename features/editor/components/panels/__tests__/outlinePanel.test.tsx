@@ -94,6 +94,6 @@ describe('the rectangle dialog', () => {
     await fillField('Width', '0');
     await press('Draw rectangle');
 
-    expect(await screen.findByText('Enter a number from 1 to 1000')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter a length from 1 to 1000 m')).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildGearItem, buildItem, buildRectangle } from '~/test/builders';
 import { leaveEditor, openEditor } from '~/test/canvas';
-import { press } from '~/test/interactions';
+import { fillField, press } from '~/test/interactions';
+
+const groupsByName = {
+  Tent: 'Tents',
+  Tarp: 'Tarps',
+  Tree: 'Site',
+  Table: 'Living',
+  Chair: 'Living',
+  Car: 'Cars',
+  'Living area': 'Living',
+};
 
 async function openPlacePanel(overrides, data) {
   const services = await openEditor(overrides, data);
@@ -10,10 +20,11 @@ async function openPlacePanel(overrides, data) {
   return services;
 }
 
-it('places each kind at its default size with one tap', async () => {
+it('places each kind at its default size', async () => {
   const services = await openPlacePanel();
 
-  for (const name of ['Tent', 'Tarp', 'Tree', 'Table', 'Chair', 'Car', 'Living area']) {
+  for (const name of Object.keys(groupsByName)) {
+    await press(groupsByName[name], 'radio');
     await press(name);
   }
 
@@ -42,6 +53,7 @@ describe('two taps', () => {
     ['Chair', 150, 2],
   ])('on %s, %i ms apart, place %i', async (name, intervalMs, expectedCount) => {
     const services = await openPlacePanel();
+    await press(groupsByName[name], 'radio');
 
     await pressTwice(name, intervalMs);
 
@@ -62,7 +74,7 @@ describe('two taps', () => {
 it('places a custom circle', async () => {
   const services = await openPlacePanel();
 
-  await press('Custom');
+  await press('Living', 'radio');
   await press('Circle');
 
   expect((await leaveEditor(services)).items).toMatchObject([{ kind: 'custom', shape: 'circle' }]);
@@ -71,12 +83,63 @@ it('places a custom circle', async () => {
 it('places a preset as a variant of its kind', async () => {
   const services = await openPlacePanel();
 
-  await press('More types', 'radio');
+  await press('Cars', 'radio');
   await press('Van');
 
   expect((await leaveEditor(services)).items).toMatchObject([
     { kind: 'car', variant: 'van', width: 2, length: 5.2 },
   ]);
+});
+
+it('sizes a new item without a change of mode', async () => {
+  const services = await openPlacePanel();
+
+  await press('Tent');
+  await press('Size');
+  await fillField('Width', '240 cm');
+  await press('Save');
+
+  expect(screen.getByRole('radio', { name: 'Place' })).toBeChecked();
+  expect((await leaveEditor(services)).items).toMatchObject([{ width: 2.4 }]);
+});
+
+it('asks for the text of a new note', async () => {
+  const services = await openPlacePanel();
+
+  await press('Site', 'radio');
+  await press('Note');
+  await fillField('Text', 'Ants here');
+  await press('Save');
+
+  expect((await leaveEditor(services)).items).toMatchObject([
+    { variant: 'note', label: 'Ants here', castsShadow: false },
+  ]);
+});
+
+describe('a row of trees', () => {
+  async function placeRow() {
+    const services = await openPlacePanel();
+    await press('Site', 'radio');
+    await press('Row of trees');
+    await press('Left', 'radio');
+    await fillField('Number of trees', '3');
+    await press('Place trees');
+    return services;
+  }
+
+  it('stands along the chosen side', async () => {
+    const { items } = await leaveEditor(await placeRow());
+
+    expect(items).toMatchObject([7, 4, 1].map((y) => ({ kind: 'shade', x: -1, y })));
+  });
+
+  it('is one undo step', async () => {
+    const services = await placeRow();
+
+    await press('Undo');
+
+    expect((await leaveEditor(services)).items).toEqual([]);
+  });
 });
 
 describe('My gear', () => {

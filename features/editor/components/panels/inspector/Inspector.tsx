@@ -1,58 +1,136 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Copy from 'lucide-react-native/icons/copy';
+import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { IconButton } from '~/components/ui';
+import { Button, IconButton, useDoubleTapGuard } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
-import { useAnnouncement } from '~/hooks/useScreenReader';
+import { useConfirm } from '~/hooks/useConfirm';
+import { useAnnouncement, useChangeAnnouncement, useInitialFocus } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useEditorPlan, useItems } from '../../../hooks/useEditor';
-import { useToolOutput } from '../../../hooks/useToolOutput';
-import { formatWarning } from '../../../util/itemDescriptions';
-import { checkItems } from '../../../util/layoutWarnings';
+import { useEditorActions } from '../../../hooks/useEditor';
+import { usePlacementPress } from '../../../hooks/usePlacementPress';
+import { rotationStepDeg } from '../../../util/touchTolerances';
 import { SheetScrollView } from '../../frame/SheetScrollView';
 import { ToolInspectorActions } from '../../tools';
-import { WarningBadges } from '../WarningBadges';
-import { InspectorHeader } from './InspectorHeader';
+import { ItemSummary, useItemTexts, useSummaryHeight } from '../ItemSummary';
+import { useItemWarnings } from '../useLayoutCheck';
 import { ItemOptions } from './ItemOptions';
-import { RotationControls } from './RotationControls';
-import { SizeControls } from './SizeControls';
+import { SizeButton } from './SizeButton';
 
-export function Inspector({ item }: { item: PlacedItem }) {
+/** On a narrower screen the item's picture would truncate its description. */
+const minPictureWindowWidthPx = 360;
+
+function ItemActions({ item }: { item: PlacedItem }) {
   const { t } = useTranslation();
-  const plan = useEditorPlan();
-  const items = useItems();
-  const { westernSun } = useToolOutput();
-  const warnings = checkItems(plan, items, westernSun ?? [], [item])[0]?.warnings ?? [];
-  useAnnouncement(warnings.map((warning) => formatWarning(warning, t)));
-  const [isOptionsPage, setIsOptionsPage] = useState(false);
-
-  if (isOptionsPage) {
+  const { updateItem } = useEditorActions();
+  const angle = rotationStepDeg;
+  if (item.locked) {
     return (
-      <SheetScrollView
-        key="options"
-        header={<InspectorHeader item={item} onBack={() => setIsOptionsPage(false)} />}
-      >
-        <ItemOptions item={item} />
-      </SheetScrollView>
+      <Button
+        label={t('panels.inspector.unlock')}
+        icon={LockKeyholeOpen}
+        variant="secondary"
+        size="small"
+        onPress={() => updateItem(item.id, { locked: undefined })}
+      />
     );
   }
 
   return (
-    <SheetScrollView header={<InspectorHeader item={item} />}>
-      <SizeControls item={item} />
-      <View className="flex-row items-center gap-2">
-        <RotationControls item={item} />
-        <IconButton
-          label={t('panels.inspector.moreOptions')}
-          icon={SlidersHorizontal}
-          variant="outline"
-          onPress={() => setIsOptionsPage(true)}
+    <View className="flex-row flex-wrap gap-1.5">
+      {[-angle, angle].map((changeDeg) => (
+        <Button
+          key={changeDeg}
+          label={`${angle}°`}
+          aria-label={t(`panels.inspector.${changeDeg < 0 ? 'rotateLeft' : 'rotateRight'}`, {
+            angle,
+          })}
+          icon={changeDeg < 0 ? RotateCcw : RotateCw}
+          variant="secondary"
+          size="small"
+          onPress={() => updateItem(item.id, { rotation: item.rotation + changeDeg })}
+          className="grow gap-1 px-1.5"
         />
-      </View>
-      <WarningBadges warnings={warnings} />
+      ))}
+      <SizeButton item={item} className="grow gap-1 px-1.5" />
       <ToolInspectorActions item={item} />
+    </View>
+  );
+}
+
+export function Inspector({ item }: { item: PlacedItem }) {
+  const { t } = useTranslation();
+  const { deleteItem, duplicateItem } = useEditorActions();
+  const confirm = useConfirm();
+  const [isOptionsPage, setIsOptionsPage] = useState(false);
+  const warnings = useItemWarnings(item);
+  const { title, description, warningTexts } = useItemTexts(item, warnings);
+  const isWide = useWindowDimensions().width >= minPictureWindowWidthPx;
+  const height = useSummaryHeight();
+  const summaryRef = useInitialFocus<View>();
+  const handleDuplicatePress = usePlacementPress(item, () => duplicateItem(item.id));
+  useChangeAnnouncement([title, description, `${Math.round(item.rotation)}°`]);
+  useAnnouncement(warningTexts);
+  useDoubleTapGuard(`${isOptionsPage} ${item.locked}`);
+
+  async function requestDeletion() {
+    const isConfirmed =
+      !item.locked ||
+      (await confirm({
+        title: t('panels.inspector.deleteLocked', { name: title }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) deleteItem(item.id);
+  }
+
+  const header = (
+    <View className="-mb-1.5 -mr-2 flex-row items-center" style={{ height }}>
+      {isOptionsPage && (
+        <IconButton
+          label={t('panels.inspector.closeOptions')}
+          icon={ChevronLeft}
+          variant="secondary"
+          onPress={() => setIsOptionsPage(false)}
+          className="mr-3"
+        />
+      )}
+      <Pressable
+        ref={summaryRef}
+        role="button"
+        aria-label={t('panels.inspector.options', { name: title })}
+        aria-expanded={isOptionsPage}
+        accessibilityHint={[description, ...warningTexts].join(', ')}
+        onPress={() => setIsOptionsPage(!isOptionsPage)}
+        className="flex-1 self-stretch active:opacity-70"
+      >
+        <ItemSummary
+          item={item}
+          warnings={warnings}
+          hasPicture={isWide && !isOptionsPage}
+          titleIcon={isOptionsPage ? undefined : ChevronRight}
+        />
+      </Pressable>
+      <IconButton label={t('common.duplicate')} icon={Copy} onPress={handleDuplicatePress} />
+      <IconButton
+        label={t('common.delete')}
+        icon={Trash}
+        color="destructive"
+        onPress={() => void requestDeletion()}
+      />
+    </View>
+  );
+
+  return (
+    <SheetScrollView header={header}>
+      {isOptionsPage ? <ItemOptions item={item} /> : <ItemActions item={item} />}
     </SheetScrollView>
   );
 }

@@ -1,31 +1,94 @@
+import Anchor from 'lucide-react-native/icons/anchor';
 import BringToFront from 'lucide-react-native/icons/bring-to-front';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Magnet from 'lucide-react-native/icons/magnet';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SendToBack from 'lucide-react-native/icons/send-to-back';
 import Sun from 'lucide-react-native/icons/sun';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, SwitchRow } from '~/components/ui';
+import { Button, Stepper, SwitchRow, Text } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
-import { useTranslation } from '~/hooks/useTranslation';
+import { useFormatter } from '~/hooks/useFormatter';
+import { maxGuyLineMarginM } from '~/lib/items/itemKinds';
+import { getTypicalGuyLineMargin } from '~/lib/items/itemTemplates';
+import { getItemTraits, hasHeight } from '~/lib/items/itemTraits';
 
 import { useEditor, useEditorActions } from '../../../hooks/useEditor';
 import { rotationStepDeg } from '../../../util/touchTolerances';
 import { ColorPicker } from './ColorPicker';
-import { GuyLineOptions } from './GuyLineOptions';
+import { LabelDialog } from './LabelDialog';
 import { TypePicker } from './TypePicker';
+
+const marginStepM = 0.25;
 
 /** The inspector's less frequent settings. */
 export function ItemOptions({ item }: { item: PlacedItem }) {
-  const { t } = useTranslation();
+  const { t, formatLength } = useFormatter();
   const { reorderItem, setRotationSnapped, updateItem } = useEditorActions();
   const isRotationSnapped = useEditor((state) => state.isRotationSnapped);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const { isNote, isScenery, isShelter } = getItemTraits(item);
+  const marginM = item.guyLineMarginM;
+  const update = (changes: Partial<PlacedItem>) => updateItem(item.id, changes);
 
   return (
-    <View className="gap-3">
-      <ColorPicker value={item.color} onChange={(color) => updateItem(item.id, { color })} />
+    <>
+      <Button
+        label={t(isNote ? 'panels.inspector.editText' : 'panels.inspector.rename')}
+        icon={Pencil}
+        variant="secondary"
+        size="small"
+        onPress={() => setIsRenaming(true)}
+      />
+      {isRenaming && <LabelDialog item={item} onClose={() => setIsRenaming(false)} />}
       {!item.locked && <TypePicker item={item} />}
+      {(!isScenery || item.color) && (
+        <ColorPicker value={item.color} onChange={(color) => update({ color })} />
+      )}
       <View>
+        <SwitchRow
+          label={t('panels.inspector.lock')}
+          icon={LockKeyhole}
+          value={item.locked ?? false}
+          onChange={(isLocked) => update({ locked: isLocked || undefined })}
+        />
+        {/* An imported item of any kind may have a margin, which must stay removable. */}
+        {(isShelter || marginM !== undefined) && (
+          <SwitchRow
+            label={t('panels.inspector.guyLines')}
+            icon={Anchor}
+            value={marginM !== undefined}
+            onChange={(isOn) =>
+              update({ guyLineMarginM: isOn ? getTypicalGuyLineMargin(item) : undefined })
+            }
+          />
+        )}
+        {marginM !== undefined && (
+          <View className="flex-row flex-wrap items-center gap-x-2 py-1 pl-8">
+            <Text variant="secondary" color="mutedForeground" className="min-w-[35%] flex-1">
+              {t('panels.inspector.guyLineMargin')}
+            </Text>
+            <Stepper
+              label={t('panels.inspector.guyLineMargin')}
+              value={marginM}
+              valueText={formatLength(marginM)}
+              min={marginStepM}
+              max={maxGuyLineMarginM}
+              step={marginStepM}
+              onChange={(guyLineMarginM) => update({ guyLineMarginM })}
+            />
+          </View>
+        )}
+        {hasHeight(item) && (
+          <SwitchRow
+            label={t('panels.inspector.castsShadow')}
+            icon={Sun}
+            value={item.castsShadow}
+            onChange={(castsShadow) => update({ castsShadow })}
+          />
+        )}
         <SwitchRow
           label={t('panels.inspector.snapRotation', { angle: rotationStepDeg })}
           description={t('panels.inspector.snapRotationHint')}
@@ -33,38 +96,20 @@ export function ItemOptions({ item }: { item: PlacedItem }) {
           value={isRotationSnapped}
           onChange={setRotationSnapped}
         />
-        <GuyLineOptions item={item} />
-        <SwitchRow
-          label={t('panels.inspector.castsShadow')}
-          icon={Sun}
-          value={item.castsShadow}
-          onChange={(castsShadow) => updateItem(item.id, { castsShadow })}
-        />
-        <SwitchRow
-          label={t('panels.inspector.lock')}
-          icon={LockKeyhole}
-          value={item.locked ?? false}
-          onChange={(isLocked) => updateItem(item.id, { locked: isLocked || undefined })}
-        />
       </View>
       <View className="flex-row gap-2">
-        <Button
-          label={t('panels.inspector.back')}
-          icon={SendToBack}
-          variant="outline"
-          size="small"
-          onPress={() => reorderItem(item.id, 'back')}
-          className="flex-1"
-        />
-        <Button
-          label={t('panels.inspector.forward')}
-          icon={BringToFront}
-          variant="outline"
-          size="small"
-          onPress={() => reorderItem(item.id, 'forward')}
-          className="flex-1"
-        />
+        {(['back', 'forward'] as const).map((direction) => (
+          <Button
+            key={direction}
+            label={t(`panels.inspector.${direction}`)}
+            icon={direction === 'back' ? SendToBack : BringToFront}
+            variant="outline"
+            size="small"
+            onPress={() => reorderItem(item.id, direction)}
+            className="flex-1"
+          />
+        ))}
       </View>
-    </View>
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { maxLabelLength, type PlacedItem } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
 import { createTextSchema } from '~/lib/input/fieldSchemas';
 import { getItemTypeName } from '~/lib/items/itemName';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { useEditorActions } from '../../../hooks/useEditor';
 
@@ -29,7 +30,7 @@ export function LabelDialog({ item, onClose }: { item: PlacedItem; onClose: () =
       <FormTextField
         control={control}
         name="label"
-        label={t('panels.inspector.label')}
+        label={t(getItemTraits(item).isNote ? 'panels.inspector.text' : 'panels.inspector.label')}
         hint={t('panels.inspector.labelHint')}
         placeholder={typeName}
         autoFocus

@@ -1,26 +1,36 @@
 import { ChipRow } from '~/components/ui';
 import type { PlacedItem } from '~/features/plan';
-import { useTranslation } from '~/hooks/useTranslation';
+import { useFormatter } from '~/hooks/useFormatter';
+import { useToast } from '~/hooks/useToast';
 import { itemShapes, type ItemTemplate } from '~/lib/items/itemKinds';
 import { getItemTypeName } from '~/lib/items/itemName';
 import { getKnownVariant } from '~/lib/items/itemPresets';
-import { getTemplatesOfKind } from '~/lib/items/itemTemplates';
+import { getTypeChanges, hasOwnFootprint } from '~/lib/items/itemTemplates';
+import { getItemTraits } from '~/lib/items/itemTraits';
+import { getAlternativeTemplates } from '~/lib/items/palette';
 
 import { useEditorActions } from '../../../hooks/useEditor';
 
-/** The presets of the item's kind, and the shape of a custom item or a living area. */
 export function TypePicker({ item }: { item: PlacedItem }) {
-  const { t } = useTranslation();
+  const { t, formatSize } = useFormatter();
   const { updateItem } = useEditorActions();
-  const templates = getTemplatesOfKind(item.kind);
+  const showToast = useToast();
+  const templates = getAlternativeTemplates(item);
   const currentVariant = getKnownVariant(item);
-  const hasShapeChoice = item.kind === 'zone' || (item.kind === 'custom' && !currentVariant);
 
-  function applyTemplate({ variant, shape, width, length, heightM }: ItemTemplate) {
-    if (variant === currentVariant) return;
-    // An item from the gear library has its real size, which a generic preset must not replace.
-    const dimensions = item.gearId ? {} : { width, length, heightM };
-    updateItem(item.id, { variant, shape, ...dimensions });
+  /** A circle has no length of its own, so the loss of a typed length is announced with Undo. */
+  async function applyChanges(changes: Partial<PlacedItem>) {
+    updateItem(item.id, changes);
+    if (changes.shape !== 'circle' || item.width === item.length || !hasOwnFootprint(item)) return;
+    const message = t('panels.inspector.resized', { size: formatSize({ ...item, ...changes }) });
+    if (await showToast({ message, actionLabel: t('common.undo') })) {
+      const { variant, shape, width, length, heightM, castsShadow } = item;
+      updateItem(item.id, { variant, shape, width, length, heightM, castsShadow });
+    }
+  }
+
+  function changeType(template: ItemTemplate) {
+    if (template.variant !== currentVariant) void applyChanges(getTypeChanges(item, template));
   }
 
   return (
@@ -31,17 +41,17 @@ export function TypePicker({ item }: { item: PlacedItem }) {
           chips={templates.map((template) => ({
             label: getItemTypeName(template, t),
             isSelected: template.variant === currentVariant,
-            onPress: () => applyTemplate(template),
+            onPress: () => changeType(template),
           }))}
         />
       )}
-      {hasShapeChoice && (
+      {getItemTraits(item).hasShapeChoice && (
         <ChipRow
           label={t('panels.inspector.shape')}
           chips={itemShapes.map((shape) => ({
             label: t(`items.shapes.${shape}`),
             isSelected: shape === item.shape,
-            onPress: () => updateItem(item.id, { shape }),
+            onPress: () => void applyChanges({ shape }),
           }))}
         />
       )}

@@ -41,6 +41,7 @@ function getMoveNudges(start: Point, onMove: (position: Point) => void, t: Trans
 }
 
 export function getItemNudges(item: PlacedItem, actions: EditorActions, t: Translate): Nudge[] {
+  if (item.locked) return [];
   const angle = rotationStepDeg;
   return [
     ...getMoveNudges(item, (position) => actions.updateItem(item.id, position), t),

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { Button, IconButton } from '~/components/ui';
 import { minVertexCount } from '~/features/plan';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getPolygonArea } from '~/lib/geometry/polygon';
 import { roundTo } from '~/lib/math';
@@ -30,9 +31,9 @@ function getOutlinePhase({ document, selectedVertexIndex }: EditorState) {
 
 /** Separate from the panel because the area follows every frame of a vertex drag. */
 function AreaFigure() {
-  const { t } = useTranslation();
-  const areaM2 = useEditor((state) => roundTo(getPolygonArea(getLiveVertices(state)), 1));
-  return areaM2 > 0 && <PanelFigure text={t('panels.outline.area', { area: areaM2 })} />;
+  const { formatArea } = useFormatter();
+  const areaM2 = useEditor((state) => roundTo(getPolygonArea(getLiveVertices(state)), 2));
+  return areaM2 > 0 && <PanelFigure text={formatArea(areaM2)} />;
 }
 
 function OutlineHeading() {

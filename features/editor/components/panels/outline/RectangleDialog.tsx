@@ -3,44 +3,59 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { FormDialog, FormNumberField, FormRowError } from '~/components/form';
+import { FormDialog, FormLengthRow } from '~/components/form';
 import { Chip, Field } from '~/components/ui';
 import { createRectangleOutline, maxCoordinateM } from '~/features/plan';
-import { useTranslation } from '~/hooks/useTranslation';
-import { formatFootprintSize } from '~/lib/format';
+import { useFormatter } from '~/hooks/useFormatter';
 import { getBounds } from '~/lib/geometry/bounds';
-import { createNumberTextSchema } from '~/lib/input/fieldSchemas';
-import { parseNumber } from '~/lib/input/parseNumber';
-import { roundTo } from '~/lib/math';
+import { createLengthTextSchema, toLengthText } from '~/lib/input/lengthText';
 
 import { useEditor, useEditorActions } from '../../../hooks/useEditor';
 
-const defaultSize = { width: 10, length: 8 };
-const commonSizes = [
-  { width: 5, length: 8 },
-  { width: 6, length: 8 },
-  { width: 8, length: 8 },
-  defaultSize,
-  { width: 10, length: 10 },
-  { width: 18, length: 10 },
-];
+/** Width and length, in the unit that they are listed under. */
+const commonSizes = {
+  m: [
+    [5, 8],
+    [6, 8],
+    [8, 8],
+    [10, 8],
+    [10, 10],
+    [18, 10],
+  ],
+  ft: [
+    [15, 15],
+    [20, 20],
+    [20, 30],
+    [30, 25],
+    [30, 40],
+    [60, 35],
+  ],
+} as const;
+const defaultSizeIndex = 3;
 const sideNames = ['width', 'length'] as const;
 const sideSchema = z.number().min(1).max(maxCoordinateM);
 
 export function RectangleDialog({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const {
+    t,
+    units: { lengthUnit },
+  } = formatter;
   const { setOutline } = useEditorActions();
   const outline = useEditor((state) => state.document.outline);
   const { minX, minY, maxX, maxY } = getBounds(outline);
   const hasOutline = outline.length > 0;
-  const initialSize = hasOutline ? { width: maxX - minX, length: maxY - minY } : defaultSize;
+  const sizes = commonSizes[lengthUnit];
+  const [width = '', length = ''] = hasOutline
+    ? [maxX - minX, maxY - minY].map((sideM) => toLengthText(sideM, lengthUnit))
+    : sizes[defaultSizeIndex].map(String);
 
-  const sideTextSchema = createNumberTextSchema(sideSchema, t);
+  const sideTextSchema = createLengthTextSchema(sideSchema, formatter);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(z.object({ width: sideTextSchema, length: sideTextSchema })),
-    defaultValues: toFormValues(initialSize),
+    defaultValues: { width, length },
   });
-  const [typedWidth, typedLength] = useWatch({ control, name: sideNames }).map(parseNumber);
+  const typedSize = useWatch({ control, name: sideNames }).join(' × ');
 
   const submit = handleSubmit(({ width, length }) => {
     // Keeping the top left corner keeps the placed items on the pitch.
@@ -61,41 +76,27 @@ export function RectangleDialog({ onClose }: { onClose: () => void }) {
       onSubmit={submit}
       onClose={onClose}
     >
-      <View className="flex-row gap-2">
-        {sideNames.map((name) => (
-          <FormNumberField
-            key={name}
-            control={control}
-            name={name}
-            label={t(`items.${name}`)}
-            unit={t('common.units.metres')}
-            onSubmitEditing={submit}
-            isErrorTextHidden
-            className="flex-1"
-          />
-        ))}
-      </View>
-      <FormRowError control={control} names={sideNames} />
+      <FormLengthRow
+        control={control}
+        fields={sideNames.map((name) => ({ name, label: t(`items.${name}`), schema: sideSchema }))}
+        onSubmitEditing={submit}
+      />
       <Field label={t('panels.outline.commonSizes')}>
         <View
           role="radiogroup"
           aria-label={t('panels.outline.commonSizes')}
           className="flex-row flex-wrap gap-x-2"
         >
-          {commonSizes.map((size) => (
+          {sizes.map((size) => (
             <Chip
-              key={`${size.width}x${size.length}`}
-              label={formatFootprintSize({ shape: 'rect', ...size })}
-              isSelected={size.width === typedWidth && size.length === typedLength}
-              onPress={() => reset(toFormValues(size))}
+              key={size.join()}
+              label={`${size.join(' × ')} ${lengthUnit}`}
+              isSelected={size.join(' × ') === typedSize}
+              onPress={() => reset({ width: String(size[0]), length: String(size[1]) })}
             />
           ))}
         </View>
       </Field>
     </FormDialog>
   );
-}
-
-function toFormValues({ width, length }: typeof defaultSize) {
-  return { width: String(roundTo(width, 2)), length: String(roundTo(length, 2)) };
 }

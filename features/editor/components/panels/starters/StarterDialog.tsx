@@ -4,10 +4,10 @@ import { Pressable, View } from 'react-native';
 import { Dialog, Text } from '~/components/ui';
 import type { Plan } from '~/features/plan';
 import { PlanThumbnail } from '~/features/scene';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
-import { formatFootprintSize } from '~/lib/format';
 import { cn } from '~/lib/theme/cn';
 
 import { useEditorActions, useEditorPlan } from '../../../hooks/useEditor';
@@ -24,7 +24,7 @@ interface StarterCardProps {
 }
 
 function StarterCard({ name, plan, onChoose }: StarterCardProps) {
-  const { t } = useTranslation();
+  const { t, formatSize } = useFormatter();
   const { generateId } = useServices();
   const isStacked = useIsLayoutStacked();
   const starter = starterLayouts[name];
@@ -35,11 +35,7 @@ function StarterCard({ name, plan, onChoose }: StarterCardProps) {
   const { outline, items } = layout ?? ownLayout;
 
   const title = t(`panels.starters.names.${name}`);
-  const size = formatFootprintSize({
-    shape: 'rect',
-    width: starter.widthM,
-    length: starter.lengthM,
-  });
+  const size = formatSize({ shape: 'rect', width: starter.widthM, length: starter.lengthM });
   const description = layout
     ? t(`panels.starters.descriptions.${name}`)
     : t('panels.starters.tooLarge', { size: size.replace(/ /g, noBreakSpace) });

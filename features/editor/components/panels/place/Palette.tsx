@@ -1,0 +1,124 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Plus from 'lucide-react-native/icons/plus';
+import Trees from 'lucide-react-native/icons/trees';
+import { useState } from 'react';
+import { FlatList, Pressable, View, type GestureResponderEvent } from 'react-native';
+
+import { compactFontScale, Icon, recordOpener, Text } from '~/components/ui';
+import { gearRecordType, getGearTemplate, sortByCategoryAndName } from '~/features/gear';
+import { ItemPreview } from '~/features/scene';
+import { useRecords } from '~/hooks/useDatabase';
+import { useFormatter } from '~/hooks/useFormatter';
+import { useTranslation } from '~/hooks/useTranslation';
+import type { ItemTemplate } from '~/lib/items/itemKinds';
+import { getItemName } from '~/lib/items/itemName';
+import { getItemTraits } from '~/lib/items/itemTraits';
+import { getPaletteTemplates, type PaletteGroup } from '~/lib/items/palette';
+
+import { useEditorNavigation } from '../../../hooks/useEditorNavigation';
+import { usePlacementPress } from '../../../hooks/usePlacementPress';
+import { TreeRowDialog } from './TreeRowDialog';
+
+const previewSizePx = 34;
+
+interface TileProps {
+  name: string;
+  caption: string;
+  template?: ItemTemplate;
+  icon?: LucideIcon;
+  onPress: (event: GestureResponderEvent) => void;
+}
+
+function Tile({ name, caption, template, icon, onPress }: TileProps) {
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: compactFontScale };
+  return (
+    <Pressable
+      role="button"
+      aria-label={name}
+      accessibilityHint={caption}
+      onPress={(event) => {
+        recordOpener(event);
+        onPress(event);
+      }}
+      className="min-w-[76px] max-w-[168px] items-center rounded-tile bg-background px-2.5 py-1.5 active:bg-accent"
+    >
+      <View className="mb-0.5 justify-center" style={{ height: previewSizePx }}>
+        {template && <ItemPreview template={template} sizePx={previewSizePx} />}
+        {icon && <Icon icon={icon} color="primary" size={26} />}
+      </View>
+      <Text variant="secondary" {...textProps} className="font-semibold">
+        {name}
+      </Text>
+      <Text variant="caption" color="mutedForeground" {...textProps} className="font-normal">
+        {caption}
+      </Text>
+    </Pressable>
+  );
+}
+
+function TemplateTile({
+  template,
+  onPlace,
+}: { template: ItemTemplate } & Pick<PaletteProps, 'onPlace'>) {
+  const { t, formatSize } = useFormatter();
+  const handlePress = usePlacementPress(template, () => onPlace(template));
+  const { hasShapeChoice, isLivingArea } = getItemTraits(template);
+  const isPlainShape = hasShapeChoice && !isLivingArea && !template.label;
+  const name = isPlainShape ? t(`items.shapes.${template.shape}`) : getItemName(template, t);
+  return (
+    <Tile name={name} caption={formatSize(template)} template={template} onPress={handlePress} />
+  );
+}
+
+interface PaletteProps {
+  group: PaletteGroup | 'gear';
+  onPlace: (template: ItemTemplate) => void;
+}
+
+/** One row of tiles. A tap places the tile's template. */
+export function Palette({ group, onPlace }: PaletteProps) {
+  const { t, language } = useTranslation();
+  const { openGearForm } = useEditorNavigation();
+  const library = useRecords(gearRecordType);
+  const [isRowDialogOpen, setIsRowDialogOpen] = useState(false);
+  const templates =
+    group === 'gear'
+      ? sortByCategoryAndName(library, language).map(getGearTemplate)
+      : getPaletteTemplates(group);
+
+  const tiles = templates.map((template, index) => (
+    <TemplateTile key={template.gearId ?? index} template={template} onPlace={onPlace} />
+  ));
+  if (group === 'site') {
+    const [name, caption] = [t('panels.treeRow.title'), t('panels.treeRow.caption')];
+    tiles.splice(
+      1,
+      0,
+      <Tile
+        key="row"
+        {...{ name, caption }}
+        icon={Trees}
+        onPress={() => setIsRowDialogOpen(true)}
+      />,
+    );
+  } else if (group === 'gear') {
+    const [name, caption] = [t('panels.place.addGear'), t('panels.place.addGearCaption')];
+    tiles.push(<Tile key="add" {...{ name, caption }} icon={Plus} onPress={openGearForm} />);
+  }
+
+  return (
+    <>
+      <FlatList
+        key={group}
+        horizontal
+        data={tiles}
+        renderItem={({ item }) => item}
+        initialNumToRender={12}
+        showsHorizontalScrollIndicator={false}
+        className="shrink-0 grow-0"
+        contentContainerClassName="gap-1.5 px-card"
+      />
+      {isRowDialogOpen && <TreeRowDialog onClose={() => setIsRowDialogOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { FormChoiceField, FormDialog, FormLengthRow, FormNumberField } from '~/components/form';
+import { createItem, getRowPositions, rowSides } from '~/features/plan';
+import { useFormatter } from '~/hooks/useFormatter';
+import { useServices } from '~/hooks/useServices';
+import { createNumberTextSchema } from '~/lib/input/fieldSchemas';
+import { createLengthTextSchema, toLengthText } from '~/lib/input/lengthText';
+import { treeTemplate } from '~/lib/items/palette';
+
+import { useEditorActions, useEditorPlan } from '../../../hooks/useEditor';
+
+const countSchema = z.int().min(2).max(30);
+const spacingSchema = z.number().min(1).max(20);
+const defaultSpacingM = 3;
+
+export function TreeRowDialog({ onClose }: { onClose: () => void }) {
+  const formatter = useFormatter();
+  const { t, units } = formatter;
+  const { generateId } = useServices();
+  const { addItems } = useEditorActions();
+  const { id: planId, outline } = useEditorPlan();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(
+      z.object({
+        side: z.enum(rowSides),
+        count: createNumberTextSchema(countSchema, t),
+        spacingM: createLengthTextSchema(spacingSchema, formatter, defaultSpacingM),
+      }),
+    ),
+    defaultValues: {
+      side: 'top' as const,
+      count: '4',
+      spacingM: toLengthText(defaultSpacingM, units.lengthUnit),
+    },
+  });
+
+  const submit = handleSubmit((row) => {
+    addItems(
+      getRowPositions(outline, row).map((position) =>
+        createItem(treeTemplate, { ...position, id: generateId(), planId, z: 0 }),
+      ),
+    );
+    onClose();
+  });
+
+  return (
+    <FormDialog
+      title={t('panels.treeRow.title')}
+      control={control}
+      submitLabel={t('panels.treeRow.submit')}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <FormChoiceField
+        control={control}
+        name="side"
+        label={t('panels.treeRow.side')}
+        options={rowSides.map((value) => ({ value, label: t(`panels.treeRow.sides.${value}`) }))}
+      />
+      <FormNumberField control={control} name="count" label={t('panels.treeRow.count')} />
+      <FormLengthRow
+        control={control}
+        fields={[{ name: 'spacingM', label: t('panels.treeRow.spacing'), schema: spacingSchema }]}
+        onSubmitEditing={submit}
+      />
+    </FormDialog>
+  );
+}
