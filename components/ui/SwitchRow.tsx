@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, Switch, View } from 'react-native';
 
 import { useTheme } from '~/hooks/useTheme';
+import { lightColors } from '~/lib/theme/tokens';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -43,7 +44,7 @@ export function SwitchRow({ label, description, icon, value, onChange, disabled 
           disabled={disabled}
           trackColor={{ false: colors.controlBorder, true: colors.primary }}
           ios_backgroundColor={colors.controlBorder}
-          thumbColor={colors.card}
+          thumbColor={lightColors.card}
         />
       </View>
     </Pressable>

@@ -17,6 +17,7 @@ import { createSampleData } from '../samples';
 import type { SeedData } from '../seed';
 import { CalendarDatePicker } from './CalendarDatePicker';
 import { emulateFontScale } from './emulateFontScale';
+import { overrideSwitchThumbColor } from './overrideSwitchThumbColor';
 import { createPreviewFileServices } from './previewFiles';
 import { loadPreviewFonts } from './previewFonts';
 import { previewGazetteer } from './previewGazetteer';
@@ -70,6 +71,7 @@ function createNetworkServices(options: PreviewOptions, getNow: () => Date) {
 export async function createPreviewServices(): Promise<Services> {
   suppressGhostClicks();
   emulateFontScale();
+  overrideSwitchThumbColor();
   const options = consumePreviewOptions();
   const { seedData, launchFileText } = window as TestInput;
   const getNow = () => new Date(options.now ?? Date.now());
