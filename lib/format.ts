@@ -14,6 +14,7 @@ const dateFormats = {
   en: {
     locale: enUS,
     short: 'd MMM',
+    day: 'EEE d',
     weekday: 'EEE d MMM',
     full: 'EEE d MMM yyyy',
     month: 'MMM yyyy',
@@ -23,6 +24,7 @@ const dateFormats = {
   'zh-TW': {
     locale: zhTW,
     short: 'M月d日',
+    day: 'd日 EEE',
     weekday: 'M月d日 EEE',
     full: 'yyyy年M月d日 EEE',
     month: 'yyyy年M月',

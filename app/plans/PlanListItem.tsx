@@ -5,6 +5,7 @@ import { useChecklistProgress } from '~/features/checklist';
 import { ReturnVisitRow } from '~/features/diary';
 import { CompactPlanCard, NextTripCard, type PlanRecord } from '~/features/plan';
 import { PlanThumbnail } from '~/features/scene';
+import { StayWeatherRow } from '~/features/weather';
 
 import type { TabRouteProps } from '../navigation/routes';
 import { TripDiaryRow } from './TripDiaryRow';
@@ -46,7 +47,17 @@ export const PlanListItem = memo(function PlanListItem({
             onCreateEntry={() => navigation.navigate('DiaryForm', { planId: plan.id })}
           />
         ) : (
-          <ReturnVisitRow trip={plan} onOpenEntry={openEntry} />
+          <>
+            {isNextTrip && (
+              <StayWeatherRow
+                plan={plan}
+                onPress={() =>
+                  navigation.navigate('Editor', { planId: plan.id, sheetId: 'weather' })
+                }
+              />
+            )}
+            <ReturnVisitRow trip={plan} onOpenEntry={openEntry} />
+          </>
         )
       }
       onOpen={() => navigation.navigate('Editor', { planId: plan.id })}

@@ -1,8 +1,14 @@
 export { loadForecast } from './api/loadForecast';
 export { createMetWeatherSource } from './api/metWeatherSource';
+export { StayWeatherRow } from './components/StayWeatherRow';
 export { WeatherPanel } from './components/WeatherPanel';
-export { usePlanWeather } from './hooks/usePlanWeather';
+export { usePlanWeather, type CachedWeather } from './hooks/usePlanWeather';
 export { weatherCacheRecordType } from './model/weatherCache';
-export { formatWind, formatWindSource } from './util/formatWeather';
+export {
+  formatCurrentWindSource,
+  formatSummary,
+  formatWind,
+  formatWindSource,
+} from './util/formatWeather';
 export type { Wind } from '~/features/layoutCheck';
 export type { CurrentWind, PeakWeather, PlanWeather } from './util/planWeather';

@@ -1,3 +1,4 @@
+import { createFakeOutlook } from '~/dev/fakes/fakeWeatherSource';
 import { createSampleData } from '~/dev/samples';
 
 import { buildWeatherCache } from '../builders';
@@ -6,14 +7,26 @@ import { openApp, tap } from '../e2e/preview';
 import { defineScenario } from './scenario';
 
 const now = new Date('2027-06-19T09:12:00+08:00');
+const stormyWind = { source: 'hour', time: '2027-06-20T11:00:00.000Z', fromDeg: 65, speedMs: 11 };
 
-async function openWeather({ page, t, language }, { changes = {}, query = {}, cacheTime } = {}) {
+async function openPlans({ page, language }, { changes = {}, query = {}, cacheTime } = {}) {
   const [sample] = createSampleData(now, language).plans;
-  const plan = { ...sample.plan, tripDate: '2027-06-20', wind: undefined, ...changes };
+  const stay = { tripDate: '2027-06-20', nightCount: 2 };
+  const plan = { ...sample.plan, ...stay, wind: undefined, ...changes };
   const { id: planId, lat, lon } = plan;
-  const weather = cacheTime ? [buildWeatherCache(cacheTime, { planId, lat, lon })] : [];
-  await openApp(page, { data: { plans: [{ ...sample, plan }], weather }, query });
-  await openPlan(page, plan.name);
+  const weather = cacheTime
+    ? [buildWeatherCache(cacheTime, { planId, lat, lon, outlook: createFakeOutlook(cacheTime) })]
+    : [];
+  const items = sample.items.map((item) =>
+    item.kind === 'tarp' ? { ...item, rotation: 0 } : item,
+  );
+  await openApp(page, { data: { plans: [{ ...sample, plan, items }], weather }, query });
+  return plan;
+}
+
+async function openWeather(context, options) {
+  const { page, t } = context;
+  await openPlan(page, (await openPlans(context, options)).name);
   await tap(page, t('editor.toolbar.weather'));
 }
 
@@ -30,28 +43,31 @@ defineScenario('weather: forecast', async (context) => {
   const { page, t, capture } = context;
   await openWeather(context);
   await waitUntilLoaded(context);
-  await capture('weather-01-fresh');
+  await capture('weather-01-stay');
+  await page.getByText(t('weather.chart.temperature'), { exact: true }).scrollIntoViewIfNeeded();
+  await capture('weather-02-chart');
   await tapHour(page, '15:00');
-  await capture('weather-02-hour');
-  await tap(page, t('weather.advice.turn'));
-  await tapHour(page, '16:00');
-  await capture('weather-03-turned');
-  await tapHour(page, '19:00');
-  await capture('weather-04-severe');
+  await capture('weather-03-hour');
   await tapHour(page, '04:00');
-  await capture('weather-05-calm');
-  await tap(page, t('weather.summary.use'), 'radio');
-  await capture('weather-06-day');
+  await capture('weather-04-calm');
   await tap(page, t('weather.manual.open'));
-  await capture('weather-07-manual');
+  await capture('weather-05-manual');
 });
 
 const states = {
-  '08-offline': { query: { offline: '1' }, cacheTime: new Date('2027-06-18T21:40:00+08:00') },
-  '09-no-cache': { query: { offline: '1' } },
-  '10-beyond': { changes: { tripDate: '2027-07-10' } },
-  '11-past': { changes: { tripDate: '2027-05-01' } },
-  '12-no-coordinates': { changes: { lat: null, lon: null } },
+  '06-offline': {
+    changes: { wind: stormyWind },
+    query: { offline: '1' },
+    cacheTime: new Date('2027-06-18T21:40:00+08:00'),
+  },
+  '07-changed': { changes: { wind: { ...stormyWind, fromDeg: 225, speedMs: 5 } } },
+  '08-outlook': { changes: { tripDate: '2027-06-24', nightCount: 4 } },
+  '09-beyond': { changes: { tripDate: '2027-07-10' } },
+  '10-past': { changes: { tripDate: '2027-05-01' } },
+  '11-abroad': { changes: { lat: 37.7, lon: -119.6, tripDate: '2027-06-19', wind: stormyWind } },
+  '12-no-cache': { query: { offline: '1' } },
+  '13-suspended': { query: { weather: 'throttle' } },
+  '14-no-coordinates': { changes: { lat: null, lon: null } },
 };
 
 for (const [name, options] of Object.entries(states)) {
@@ -65,7 +81,12 @@ for (const [name, options] of Object.entries(states)) {
 defineScenario('weather: timeout', async (context) => {
   const { page, t, capture } = context;
   await openWeather(context, { query: { weather: 'stalled' } });
-  await capture('weather-13-loading');
+  await capture('weather-15-loading');
   await page.getByText(t('weather.status.timeoutDetail')).waitFor();
-  await capture('weather-14-timeout');
+  await capture('weather-16-timeout');
+});
+
+defineScenario('weather: plan card', async (context) => {
+  await openPlans(context, { cacheTime: now });
+  await context.capture('weather-17-plan-card');
 });

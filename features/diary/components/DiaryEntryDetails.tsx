@@ -7,10 +7,10 @@ import Wind from 'lucide-react-native/icons/wind';
 import { View } from 'react-native';
 
 import { Badge, Button, Card, CardTitle, IconText, Text } from '~/components/ui';
-import { useSetting } from '~/features/settings';
 import { FittedPlanScene } from '~/features/scene';
 import { getPlanSun } from '~/features/sun';
 import { formatWind, formatWindSource } from '~/features/weather';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate, formatTime } from '~/lib/format';
 
@@ -21,7 +21,7 @@ import { RatingStars } from './Rating';
 
 function SnapshotCard({ entry }: { entry: DiaryEntry }) {
   const { t, language } = useTranslation();
-  const windUnit = useSetting('windUnit');
+  const formatter = useFormatter();
   const { plan, items } = entry.planSnapshot;
   const { wind } = plan;
   const sun = getPlanSun({ ...plan, tripDate: entry.visitDate });
@@ -60,7 +60,7 @@ function SnapshotCard({ entry }: { entry: DiaryEntry }) {
           {wind && (
             <IconText
               icon={Wind}
-              text={`${formatWind(wind, windUnit, t)} · ${formatWindSource(wind, entry.visitDate, language)}`}
+              text={`${formatWind(wind, formatter)} · ${formatWindSource(wind, { ...entry.planSnapshot.plan, tripDate: entry.visitDate }, formatter)}`}
             />
           )}
         </View>

@@ -7,9 +7,9 @@ import { View } from 'react-native';
 import { Card, CardTitle, IconText, Text } from '~/components/ui';
 import type { PlacedItem, PlanWithItems } from '~/features/plan';
 import { FittedPlanScene, ItemPreview } from '~/features/scene';
-import { useSetting } from '~/features/settings';
 import { getPlanSun } from '~/features/sun';
 import { formatWind } from '~/features/weather';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 import { formatDate } from '~/lib/format';
@@ -50,8 +50,8 @@ function ItemSummary({ items }: { items: PlacedItem[] }) {
 }
 
 export function PlanFilePreview({ plan, items }: PlanWithItems) {
-  const { t, language } = useTranslation();
-  const windUnit = useSetting('windUnit');
+  const { language } = useTranslation();
+  const formatter = useFormatter();
   const coordinates = getCoordinates(plan);
   return (
     <>
@@ -80,7 +80,7 @@ export function PlanFilePreview({ plan, items }: PlanWithItems) {
                 text={`${roundTo(coordinates.lat, 4)}, ${roundTo(coordinates.lon, 4)}`}
               />
             )}
-            {plan.wind && <IconText icon={Wind} text={formatWind(plan.wind, windUnit, t)} />}
+            {plan.wind && <IconText icon={Wind} text={formatWind(plan.wind, formatter)} />}
           </View>
         </View>
       </Card>

@@ -1,8 +1,7 @@
 import type { Household } from '~/features/plan';
-import { useSetting } from '~/features/settings';
 import type { SolarPosition } from '~/features/sun';
 import { formatWind, type Wind } from '~/features/weather';
-import { useTranslation } from '~/hooks/useTranslation';
+import { useFormatter } from '~/hooks/useFormatter';
 
 import type { Overlay, OverlayInput } from '../model/overlay';
 import { getCaptions } from '../util/captions';
@@ -13,18 +12,18 @@ export interface OverlayOptions extends Omit<OverlayInput, 'captions' | 'sun' | 
   /** False leaves out the names and numbers. Markers and notes still avoid the items. */
   showCaptions?: boolean;
   solarPosition?: SolarPosition | null;
-  wind?: Wind | null;
+  wind?: (Wind & { isPast?: boolean }) | null;
 }
 
 /** `layOutOverlay` with text in the user's language and units. It runs on every render. */
 export function useOverlay(options: OverlayOptions): Overlay {
   const { households = [], showCaptions = true, solarPosition, wind, ...input } = options;
-  const { t } = useTranslation();
-  const windUnit = useSetting('windUnit');
+  const formatter = useFormatter();
+  const { t } = formatter;
   return layOutOverlay({
     ...input,
     captions: showCaptions ? getCaptions(input.items, households, t) : undefined,
     sun: solarPosition ?? undefined,
-    wind: wind ? { fromDeg: wind.fromDeg, text: formatWind(wind, windUnit, t) } : undefined,
+    wind: wind ? { fromDeg: wind.fromDeg, text: formatWind(wind, formatter) } : undefined,
   });
 }

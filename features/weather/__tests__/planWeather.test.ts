@@ -49,8 +49,15 @@ it('keeps the stored values without a cache', () => {
   expect(currentWind.wind).toEqual(chosenWind);
 });
 
-it('marks a chosen hour that has ended as past', () => {
-  expect(getWeather(chosenWind, new Date('2027-06-20T08:00Z')).currentWind.isPast).toBe(true);
+it('replaces a chosen hour that has ended with the strongest wind still ahead', () => {
+  expect(getWeather(chosenWind, new Date('2027-06-20T08:00Z')).currentWind).toMatchObject({
+    wind: { source: 'day', speedMs: 3 },
+    expiredTime: stormTime,
+  });
+});
+
+it('marks a chosen hour as past once the stay is over', () => {
+  expect(getWeather(chosenWind, new Date('2027-06-22T08:00Z')).currentWind.isPast).toBe(true);
 });
 
 it('has the worst hour as its peak, whichever hour is chosen', () => {

@@ -1,169 +1,198 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
-import Info from 'lucide-react-native/icons/info';
+import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WindIcon from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { Button, Icon, RowBadge, IconButton, Text, type Tone } from '~/components/ui';
-import { getWindLevel, hasWindWarning } from '~/features/layoutCheck';
-import type { PlacedItem, Plan, PlanWind } from '~/features/plan';
+import { Button, IconButton, Text } from '~/components/ui';
+import { getWindLevel } from '~/features/layoutCheck';
+import type { PlacedItem, Plan } from '~/features/plan';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useAnnouncement } from '~/hooks/useScreenReader';
-import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint } from '~/lib/format';
-import { isShelter } from '~/lib/items/itemKinds';
+import { cn } from '~/lib/theme/cn';
 
-import type { PeakWeather } from '../util/chosenWind';
+import { getHourWind } from '../util/forecastHours';
 import {
-  formatItemAdvice,
+  formatCurrentWindSource,
+  formatHourTime,
   formatRain,
-  formatShelterWarnings,
-  formatWindSource,
+  formatShortWind,
 } from '../util/formatWeather';
-import { getShelterRotations, hasRainWarning, type ShelterRotation } from '../util/windAdvice';
+import type { CurrentWind } from '../util/planWeather';
+import type { StayForecast } from '../util/stayForecast';
+import { getShelterState, getWeatherAdvice, type WeatherAdvice } from '../util/weatherAdvice';
+import { AdviceLine } from './AdviceLine';
 
-function AdviceLine({ icon, tone, text }: { icon: LucideIcon; tone: Tone; text: string }) {
-  useAnnouncement([text]);
-  return (
-    <View className="flex-row items-center gap-2">
-      <Icon icon={icon} color={tone} size={15} />
-      <Text
-        variant="secondary"
-        color={tone === 'wind' ? 'foreground' : tone}
-        numberOfLines={3}
-        className={tone === 'mutedForeground' ? 'flex-1' : 'flex-1 font-semibold'}
-      >
-        {text}
-      </Text>
-    </View>
-  );
+export interface AdviceActions {
+  /** The current wind is shown in place of the plan's hand-set wind, which is kept. */
+  isPreview: boolean;
+  onApplyPreview: () => void;
+  onTurnShelters: () => void;
+  onClearWind: () => void;
 }
 
-function Headline({
-  wind,
-  tripDate,
-  isCalm,
-}: {
-  wind: PlanWind;
-  tripDate: string;
-  isCalm: boolean;
-}) {
-  const { t, language } = useTranslation();
-  const upwind = formatCompassPoint(wind.fromDeg, t);
-  const downwind = formatCompassPoint(wind.fromDeg + 180, t);
-  const title = isCalm ? t('weather.advice.calm') : t('weather.advice.tarp', { direction: upwind });
-  const detail = isCalm
-    ? t('weather.advice.calmDetail')
-    : t('weather.advice.tent', { direction: downwind });
-  useAnnouncement([title, detail]);
-  return (
-    <View className="ml-2.5 flex-1">
-      <Text variant="caption" color="mutedForeground">
-        {formatWindSource(wind, tripDate, language)}
-      </Text>
-      <Text className="text-[14px] font-bold leading-[19px]">{title}</Text>
-      <Text variant="secondary" color="mutedForeground">
-        {detail}
-      </Text>
-    </View>
-  );
-}
-
-function Warnings({ peak, isWholeDay }: { peak: PeakWeather; isWholeDay: boolean }) {
-  const { t } = useTranslation();
-  const rainKey = isWholeDay ? 'weather.advice.rainOnDay' : 'weather.advice.rain';
-  return (
-    <>
-      {hasWindWarning(peak.speedMs) && (
-        <AdviceLine icon={TriangleAlert} tone="warning" text={t('weather.advice.strong')} />
-      )}
-      {getWindLevel(peak.speedMs) === 'severe' && (
-        <AdviceLine icon={TriangleAlert} tone="destructive" text={t('weather.advice.severe')} />
-      )}
-      {hasRainWarning(peak.hourlyRainMm) && (
-        <AdviceLine
-          icon={CloudRain}
-          tone="wind"
-          text={t(rainKey, { amount: formatRain(peak.hourlyRainMm, t) })}
-        />
-      )}
-    </>
-  );
-}
-
-interface ShelterAdviceProps {
-  wind: PlanWind;
+interface AdviceCardProps extends AdviceActions {
   plan: Plan;
   items: readonly PlacedItem[];
-  onRotateItems: (rotations: ShelterRotation[]) => void;
+  stay: StayForecast;
+  currentWind: CurrentWind;
 }
 
-function ShelterAdvice({ wind, plan, items, onRotateItems }: ShelterAdviceProps) {
-  const { t } = useTranslation();
-  const rotations = getShelterRotations(items, wind, plan.northBearing);
-  const itemAdvice = formatItemAdvice(items, wind, plan.northBearing, t);
-  const warnings = rotations.length === 0 ? formatShelterWarnings(plan.outline, items, t) : '';
+function useHeadline(
+  { plan, stay, currentWind: { wind } }: AdviceCardProps,
+  advice: WeatherAdvice,
+) {
+  const formatter = useFormatter();
+  const { t } = formatter;
 
-  function renderAction() {
-    if (rotations.length > 0) {
+  function getCalmDetail() {
+    const hour = stay.summary?.windiestHour;
+    if (hour && getWindLevel(hour.windSpeedMs) !== 'calm') {
+      return t('weather.advice.strongest', {
+        wind: formatShortWind(getHourWind(hour), formatter),
+        time: formatHourTime(hour.time, plan, formatter),
+      });
+    }
+    return stay.isComplete || stay.isPast ? undefined : t('weather.advice.incomplete');
+  }
+
+  switch (advice.headline) {
+    case 'direction':
+      return {
+        title: t('weather.advice.tarp', { direction: formatCompassPoint(wind.fromDeg, t) }),
+        detail: t('weather.advice.tent', { direction: formatCompassPoint(wind.fromDeg + 180, t) }),
+      };
+    case 'allClear':
+      return { title: t('weather.advice.allClear'), detail: t('weather.advice.allClearDetail') };
+    case 'calm':
+      return { title: t(`weather.advice.calm.${wind.source}`), detail: getCalmDetail() };
+    case 'past':
+      return { title: t('weather.advice.past'), detail: formatShortWind(wind, formatter) };
+  }
+}
+
+function AdviceAction(props: AdviceCardProps & { advice: WeatherAdvice }) {
+  const { plan, items, currentWind, advice } = props;
+  const { t } = useFormatter();
+
+  if (props.isPreview) {
+    return (
+      <Button
+        className="mt-1.5 min-h-11"
+        label={t('weather.advice.applyPreview')}
+        variant="secondary"
+        size="small"
+        onPress={props.onApplyPreview}
+      />
+    );
+  }
+  if (advice.headline !== 'direction') return null;
+
+  switch (getShelterState(items, currentWind.wind, plan.northBearing)) {
+    case 'turnable':
       return (
         <Button
+          className="mt-1.5 min-h-11"
           label={t('weather.advice.turn')}
           icon={RotateCw}
-          onPress={() => onRotateItems(rotations)}
-          className="mt-1 min-h-11"
+          onPress={props.onTurnShelters}
         />
       );
-    }
-    if (!items.some(isShelter)) {
-      return (
-        <AdviceLine icon={Info} tone="mutedForeground" text={t('weather.advice.noShelters')} />
-      );
-    }
-    return itemAdvice ? (
-      <AdviceLine icon={Lock} tone="mutedForeground" text={t('weather.advice.locked')} />
-    ) : (
-      <AdviceLine icon={Check} tone="primary" text={t('weather.advice.turned')} />
-    );
+    case 'aligned':
+      return <AdviceLine icon={Check} tone="primary" text={t('weather.advice.turned')} />;
+    case 'locked':
+      return <AdviceLine icon={Lock} tone="mutedForeground" text={t('weather.advice.locked')} />;
+    case 'none':
+      return null;
+  }
+}
+
+export function AdviceCard(props: AdviceCardProps) {
+  const { plan, items, stay, currentWind, isPreview, onClearWind } = props;
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const advice = getWeatherAdvice(currentWind, stay, items);
+  const { tarpDown, strongWind, rain } = advice;
+  const { title, detail } = useHeadline(props, advice);
+  useAnnouncement([title, detail]);
+  const { wind, hour, previousWind, expiredTime } = currentWind;
+  // Clearing a wind that follows the stay's forecast would change nothing.
+  const isClearable = wind.source !== 'day' || !hour || expiredTime !== undefined;
+
+  function formatWarningTime({ time }: { time: string | null }) {
+    return time && time !== currentWind.time ? formatHourTime(time, plan, formatter) : undefined;
   }
 
   return (
-    <>
-      {itemAdvice ? <AdviceLine icon={Info} tone="mutedForeground" text={itemAdvice} /> : null}
-      {renderAction()}
-      {warnings ? <AdviceLine icon={TriangleAlert} tone="warning" text={warnings} /> : null}
-    </>
-  );
-}
-
-interface AdviceCardProps extends ShelterAdviceProps {
-  peak: PeakWeather;
-  onClear: () => void;
-}
-
-export function AdviceCard({ peak, onClear, ...shelterProps }: AdviceCardProps) {
-  const { t } = useTranslation();
-  const { wind, plan } = shelterProps;
-  const isCalm = getWindLevel(wind.speedMs) === 'calm';
-
-  return (
-    <View className="gap-1 rounded-tile bg-background px-2.5 pb-2.5 pt-2">
-      <View className="-mr-2.5 flex-row items-center">
-        <RowBadge icon={WindIcon} tone="wind" />
-        <Headline wind={wind} tripDate={plan.tripDate} isCalm={isCalm} />
+    <View className="gap-0.5 rounded-tile bg-background px-3 py-2.5">
+      <View className={cn(isClearable && 'pr-7')}>
+        <Text variant="caption" color="mutedForeground">
+          {formatCurrentWindSource({ currentWind, stay }, plan, formatter)}
+        </Text>
+        {tarpDown && (
+          <AdviceLine
+            icon={TriangleAlert}
+            tone="destructive"
+            text={t('weather.advice.severe')}
+            detail={formatWarningTime(tarpDown)}
+          />
+        )}
+        <Text className="font-bold">{title}</Text>
+      </View>
+      {detail ? (
+        <Text variant="secondary" color="mutedForeground">
+          {detail}
+        </Text>
+      ) : null}
+      {expiredTime && (
+        <AdviceLine
+          icon={History}
+          tone="mutedForeground"
+          text={t('weather.advice.expired', { time: formatHourTime(expiredTime, plan, formatter) })}
+        />
+      )}
+      {previousWind && (
+        <AdviceLine
+          icon={History}
+          tone="warning"
+          text={t('weather.advice.changed', {
+            previous: formatShortWind(previousWind, formatter),
+            current: formatShortWind(wind, formatter),
+          })}
+        />
+      )}
+      {strongWind && (
+        <AdviceLine
+          icon={TriangleAlert}
+          tone="warning"
+          text={t('weather.advice.strong')}
+          detail={formatWarningTime(strongWind)}
+        />
+      )}
+      {rain && (
+        <AdviceLine
+          icon={CloudRain}
+          tone="wind"
+          text={t(rain.time ? 'weather.advice.stayRain' : 'weather.advice.rain', {
+            amount: formatRain(rain.rainMm, formatter),
+          })}
+          detail={formatWarningTime(rain)}
+        />
+      )}
+      <AdviceAction {...props} advice={advice} />
+      {isClearable && (
         <IconButton
-          label={t('weather.advice.clear')}
+          label={t(isPreview ? 'weather.advice.closePreview' : 'weather.advice.clear')}
           icon={X}
           color="mutedForeground"
-          onPress={onClear}
+          onPress={onClearWind}
+          className="absolute right-0 top-0"
         />
-      </View>
-      <Warnings peak={peak} isWholeDay={wind.source === 'day'} />
-      {!isCalm && <ShelterAdvice {...shelterProps} />}
+      )}
     </View>
   );
 }

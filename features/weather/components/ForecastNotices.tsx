@@ -1,50 +1,73 @@
-import { subDays } from 'date-fns/subDays';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import History from 'lucide-react-native/icons/history';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { compactFontScale, Notice, NoticeButton } from '~/components/ui';
+import type { Plan } from '~/features/plan';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
-import { useTranslation } from '~/hooks/useTranslation';
-import { parseCalendarDate, toCalendarDate } from '~/lib/calendarDate';
+import { toCalendarDate } from '~/lib/calendarDate';
 import { formatDate } from '~/lib/format';
+import { addCalendarDays } from '~/lib/stay';
 
+import type { LoadState } from '../hooks/useForecastLoader';
+import { hourlyLeadDayCount, outlookLeadDayCount } from '../model/forecast';
 import type { WeatherCache } from '../model/weatherCache';
-import { getTripCoverage, type ForecastDay } from '../util/forecastDays';
-import { formatDatedTime } from '../util/formatWeather';
+import { formatPhoneTime } from '../util/formatWeather';
+import type { StayForecast } from '../util/stayForecast';
 
-/** The forecast's 48 hours first reach the trip day this many days before it. */
-const forecastLeadDayCount = 2;
-
-export function OfflineNotice({ cache }: { cache: WeatherCache }) {
-  const { t, language } = useTranslation();
-  const today = toCalendarDate(useServices().getNow());
-  const time = formatDatedTime(new Date(cache.fetchedAt), today, language);
+export function OfflineNotice({ cache, state }: { cache: WeatherCache; state: LoadState }) {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const now = useServices().getNow();
   return (
     <Notice
       icon={WifiOff}
-      message={t('weather.status.offline', { time })}
+      message={t('weather.status.offline', {
+        time: formatPhoneTime(new Date(cache.fetchedAt), now, formatter),
+      })}
+      detail={
+        state.status === 'suspended'
+          ? t('weather.status.retryAt', { time: formatPhoneTime(state.retryTime, now, formatter) })
+          : undefined
+      }
       maxFontSizeMultiplier={compactFontScale}
-      className="min-h-0"
+      className="mb-2 min-h-0"
+    />
+  );
+}
+
+export function ApproximateLocationNotice({
+  plan,
+  onEditPlan,
+}: {
+  plan: Plan;
+  onEditPlan: () => void;
+}) {
+  const { t } = useFormatter();
+  if (!plan.isLocationApproximate || !plan.placeName) return null;
+  return (
+    <Notice
+      icon={MapPin}
+      tone="mutedForeground"
+      message={t('weather.status.approximate', { placeName: plan.placeName })}
+      action={<NoticeButton label={t('weather.status.pinSite')} onPress={onEditPlan} />}
     />
   );
 }
 
 interface CoverageNoticeProps {
-  days: ForecastDay[];
-  tripDate: string;
+  plan: Plan;
+  stay: StayForecast;
+  now: Date;
   onChangeDate: () => void;
-  onSetManualWind: () => void;
 }
 
-/** Explains why `days` does not include the trip day. Renders nothing when it does. */
-export function CoverageNotice(props: CoverageNoticeProps) {
-  const { days, tripDate, onChangeDate, onSetManualWind } = props;
-  const { t, language } = useTranslation();
-  const now = useServices().getNow();
-  const coverage = getTripCoverage(days, tripDate, now);
-  if (coverage === 'covered') return null;
-  if (coverage === 'pastTrip') {
+/** Explains why the hourly list has none of the stay's remaining hours. */
+export function CoverageNotice({ plan, stay, now, onChangeDate }: CoverageNoticeProps) {
+  const { t, language } = useFormatter();
+  if (stay.isPast) {
     return (
       <Notice
         icon={History}
@@ -56,20 +79,22 @@ export function CoverageNotice(props: CoverageNoticeProps) {
     );
   }
 
-  const availabilityDate = subDays(parseCalendarDate(tripDate), forecastLeadDayCount);
+  const hasOutlook = stay.summary !== null;
+  // A source without an outlook, or an old cache, leaves the hourly forecast as the next to come.
+  const nextDate = [...(hasOutlook ? [] : [outlookLeadDayCount]), hourlyLeadDayCount]
+    .map((dayCount) => addCalendarDays(plan.tripDate, -dayCount))
+    .find((date) => date > toCalendarDate(now));
+  const detailKey = hasOutlook ? 'weather.status.hourlyFrom' : 'weather.status.checkAgainFrom';
   return (
     <Notice
       icon={CalendarClock}
       tone="wind"
       message={t('weather.status.beyondForecast')}
       detail={
-        availabilityDate > now
-          ? t('weather.status.beyondForecastDetail', {
-              date: formatDate(availabilityDate, language),
-            })
-          : t('weather.status.beyondOldForecastDetail')
+        nextDate
+          ? t(detailKey, { date: formatDate(nextDate, language) })
+          : t('weather.status.hoursEndEarly')
       }
-      action={<NoticeButton label={t('weather.manual.openShort')} onPress={onSetManualWind} />}
     />
   );
 }

@@ -6,11 +6,14 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button, RowBadge, Text } from '~/components/ui';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useAnnouncement } from '~/hooks/useScreenReader';
+import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import type { ForecastStatus } from '../hooks/useForecast';
+import type { LoadState } from '../hooks/useForecastLoader';
+import { formatPhoneTime } from '../util/formatWeather';
 
 const skeletonRowOpacities = [1, 0.8, 0.6, 0.4, 0.2];
 
@@ -24,6 +27,7 @@ const messages = {
   offline: noConnection,
   unreachable: noConnection,
   timeout: { ...noConnection, icon: Clock, detail: 'weather.status.timeoutDetail' },
+  suspended: { icon: Clock, title: 'weather.status.suspended', detail: 'weather.status.retryAt' },
   noCoordinates: {
     icon: MapPin,
     title: 'weather.status.noCoordinates',
@@ -56,17 +60,20 @@ function LoadingSkeleton() {
 }
 
 interface ForecastUnavailableProps {
-  status: ForecastStatus;
+  state: LoadState;
   onRetry: () => void;
   onAddLocation: () => void;
   onSetManualWind: () => void;
 }
 
 function FailureMessage(props: ForecastUnavailableProps & { status: keyof typeof messages }) {
-  const { status, onRetry, onAddLocation, onSetManualWind } = props;
-  const { t } = useTranslation();
+  const { state, status, onRetry, onAddLocation, onSetManualWind } = props;
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const now = useServices().getNow();
   const { icon, title, detail } = messages[status];
-  useAnnouncement([t(title), t(detail)]);
+  const time = state.status === 'suspended' ? formatPhoneTime(state.retryTime, now, formatter) : '';
+  useAnnouncement([t(title), t(detail, { time })]);
 
   return (
     <View className="gap-3">
@@ -75,7 +82,7 @@ function FailureMessage(props: ForecastUnavailableProps & { status: keyof typeof
         <View className="flex-1">
           <Text variant="subheading">{t(title)}</Text>
           <Text variant="secondary" color="mutedForeground">
-            {t(detail)}
+            {t(detail, { time })}
           </Text>
         </View>
       </View>
@@ -112,7 +119,8 @@ function FailureMessage(props: ForecastUnavailableProps & { status: keyof typeof
 }
 
 /** Takes the place of the hours while there are none. */
-export function ForecastUnavailable({ status, ...handlers }: ForecastUnavailableProps) {
+export function ForecastUnavailable(props: ForecastUnavailableProps) {
+  const { status } = props.state;
   if (status === 'loading' || status === 'loaded') return <LoadingSkeleton />;
-  return <FailureMessage status={status} {...handlers} />;
+  return <FailureMessage status={status} {...props} />;
 }

@@ -1,95 +1,120 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { Icon, Text } from '~/components/ui';
+import { compactFontScale, Icon, Text } from '~/components/ui';
 import type { TextProps } from '~/components/ui/Text';
-import { hasWindWarning } from '~/features/layoutCheck';
-import type { Plan, PlanWind } from '~/features/plan';
-import { formatWindSpeed, useSetting } from '~/features/settings';
-import { useTranslation } from '~/hooks/useTranslation';
-import { formatCompassPoint, formatTime } from '~/lib/format';
+import { hasRainWarning, hasWindWarning } from '~/features/layoutCheck';
+import type { Plan } from '~/features/plan';
+import { useFormatter } from '~/hooks/useFormatter';
+import { getCoordinates } from '~/lib/coordinates';
+import { formatCompassPoint } from '~/lib/format';
 import { toScreenAngle } from '~/lib/geometry/angle';
+import { clamp } from '~/lib/math';
 import { cn } from '~/lib/theme/cn';
 import type { Hour } from '~/services';
 
-import { useMaxRowFontScale } from '../hooks/useMaxRowFontScale';
-import { formatDatedTime, formatRain, formatTemperature, formatWind } from '../util/formatWeather';
+import { getHourWind, type HourTense } from '../util/forecastHours';
+import { formatHourTime, formatRain, formatWind } from '../util/formatWeather';
 import { parseSymbol } from '../util/parseSymbol';
-import { getHourWind } from '../util/summarizeHours';
-import { hasRainWarning } from '../util/windAdvice';
 import { ConditionIcon } from './ConditionIcon';
 
 export const hourRowHeightPx = 44;
 
+/** The window width that a row fills at a font scale of 1. */
+const minWindowWidthPx = 320;
+
 function Cell(textProps: TextProps) {
-  return <Text isTabular numberOfLines={1} adjustsFontSizeToFit {...textProps} />;
+  const maxFontScale = clamp(useWindowDimensions().width / minWindowWidthPx, 1, compactFontScale);
+  return (
+    <Text
+      isTabular
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={maxFontScale}
+      {...textProps}
+    />
+  );
 }
 
-interface HourRowProps extends Pick<Plan, 'tripDate' | 'northBearing'> {
+interface HourRowProps {
   hour: Hour;
+  plan: Plan;
+  tense: HourTense;
   isSelected: boolean;
-  onWindChange: (wind: PlanWind) => void;
+  onSelect: (hour: Hour) => void;
 }
 
-export function HourRow({ hour, tripDate, northBearing, isSelected, onWindChange }: HourRowProps) {
-  const { t, language } = useTranslation();
-  const windUnit = useSetting('windUnit');
-  const cellProps = { maxFontSizeMultiplier: useMaxRowFontScale() };
+export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProps) {
+  const formatter = useFormatter();
+  const { t, formatTime, formatTemperature } = formatter;
   const time = new Date(hour.time);
-  const isWindy = hasWindWarning(hour.windSpeedMs);
-  const isRainy = hasRainWarning(hour.rainMm);
+  const campTime = formatter.formatCampTime(time, getCoordinates(plan));
+  const tenseText = tense === 'future' ? null : t(`weather.hours.${tense}`);
+  const caption = campTime ? t('weather.hours.campTime', { time: campTime }) : tenseText;
+  const isPast = tense === 'past';
+  const isWindy = !isPast && hasWindWarning(hour.windSpeedMs);
+  const isRainy = !isPast && hasRainWarning(hour.rainMm);
+  const color = isPast ? 'mutedForeground' : 'foreground';
+  const label = t('weather.hours.row', {
+    // The arrival day's hours need no date under its heading.
+    time: formatHourTime(hour.time, { ...plan, nightCount: 0 }, formatter),
+    condition: t(`weather.conditions.${parseSymbol(hour.symbol).condition}`),
+    temperature: formatTemperature(hour.tempC),
+    wind: formatWind(getHourWind(hour), formatter),
+    rain: formatRain(hour.rainMm, formatter),
+  });
+  // In the canvas's frame, so the arrow is parallel to the one that a tap draws there.
+  const arrowAngleDeg = toScreenAngle(hour.windFromDeg, plan.northBearing);
 
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={t('weather.hours.row', {
-        time: formatDatedTime(time, tripDate, language),
-        condition: t(`weather.conditions.${parseSymbol(hour.symbol).condition}`),
-        temperature: formatTemperature(hour.tempC),
-        wind: formatWind(getHourWind(hour), windUnit, t),
-        rain: formatRain(hour.rainMm, t),
-      })}
-      onPress={() => onWindChange({ source: 'hour', time: hour.time, ...getHourWind(hour) })}
+      aria-label={tenseText ? `${label}, ${tenseText}` : label}
+      disabled={isPast}
+      onPress={() => onSelect(hour)}
       style={{ height: hourRowHeightPx }}
       className={cn(
-        'flex-row items-center rounded-field px-2.5 active:opacity-60',
+        'flex-row items-center rounded-field border border-card px-2.5 active:opacity-60',
         isSelected && 'bg-accent',
+        tense === 'present' && 'border-border',
       )}
     >
-      <Cell {...cellProps} className="flex-[19] font-bold">
-        {formatTime(time)}
-      </Cell>
-      <View className="flex-[21] flex-row items-center gap-1.5">
+      <View
+        className={cn('pr-1', campTime || formatTime(time).length > 5 ? 'flex-[32]' : 'flex-[19]')}
+      >
+        <Cell color={color} className="font-bold">
+          {formatTime(time)}
+        </Cell>
+        {caption ? (
+          <Cell variant="caption" color={tense === 'present' ? 'primary' : 'mutedForeground'}>
+            {caption}
+          </Cell>
+        ) : null}
+      </View>
+      <View className="flex-[22] flex-row items-center gap-1.5">
         <ConditionIcon symbol={hour.symbol} />
-        <Cell {...cellProps} className="shrink">
+        <Cell color={color} className="shrink">
           {formatTemperature(hour.tempC)}
         </Cell>
       </View>
       <View className="flex-[39] flex-row items-center gap-1">
-        {/* In the canvas's frame, so it is parallel to the arrow that a tap draws there. */}
-        <View
-          style={{ transform: [{ rotate: `${toScreenAngle(hour.windFromDeg, northBearing)}deg` }] }}
-        >
+        <View style={{ transform: [{ rotate: `${arrowAngleDeg}deg` }] }}>
           <Icon icon={ArrowDown} color={isWindy ? 'warning' : 'wind'} size={15} strokeWidth={2.5} />
         </View>
-        <Cell
-          {...cellProps}
-          color={isWindy ? 'warning' : 'foreground'}
-          className={cn('shrink', isWindy && 'font-bold')}
-        >
-          {formatWindSpeed(hour.windSpeedMs, windUnit, t)}
+        <Cell color={isWindy ? 'warning' : color} className={cn('shrink', isWindy && 'font-bold')}>
+          {formatter.formatWindSpeed(hour.windSpeedMs)}
         </Cell>
-        <Cell {...cellProps} variant="caption" color="mutedForeground">
+        <Cell variant="caption" color="mutedForeground">
           {formatCompassPoint(hour.windFromDeg, t)}
         </Cell>
       </View>
       <Cell
-        {...cellProps}
+        variant="secondary"
         color={isRainy ? 'wind' : 'mutedForeground'}
-        className={cn('flex-[22] text-right', isRainy && 'font-bold')}
+        className={cn('flex-[19] text-right', isRainy && 'font-bold')}
       >
-        {formatRain(hour.rainMm, t)}
+        {formatRain(hour.rainMm, formatter)}
       </Cell>
     </Pressable>
   );

@@ -4,7 +4,7 @@ import { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { Dial, Stepper, Text } from '~/components/ui';
 import type { Wind } from '~/features/layoutCheck';
 import type { PlanWind } from '~/features/plan';
-import { formatWindSpeed, useSetting } from '~/features/settings';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatCompassPoint } from '~/lib/format';
@@ -12,6 +12,9 @@ import { getDirection, roundDegrees, toBearing, toScreenAngle } from '~/lib/geom
 import { fontFamily } from '~/lib/theme/tokens';
 
 const maxSpeedMs = 30;
+const initialWind: Wind = { fromDeg: 0, speedMs: 3 };
+/** No touch yields this angle, so a touch at any angle is a change. */
+const unsetAngleDeg = 360;
 const cardinalBearingsDeg = [0, 90, 180, 270];
 const labelRadiusPx = 46;
 
@@ -56,17 +59,17 @@ function WindNeedle() {
 }
 
 interface ManualWindControlsProps {
-  wind: Wind;
+  /** Nothing is stored until the user changes the direction or the speed. */
+  wind: Wind | undefined;
   northBearing: number;
   onWindChange: (wind: PlanWind) => void;
 }
 
 /** The dial is in the canvas's frame, so its arrow is parallel to the one on the plan. */
 export function ManualWindControls({ wind, northBearing, onWindChange }: ManualWindControlsProps) {
-  const { t } = useTranslation();
-  const windUnit = useSetting('windUnit');
-  const { fromDeg, speedMs } = wind;
-  const directionText = t('weather.manual.directionValue', {
+  const { t, formatWindSpeed } = useFormatter();
+  const { fromDeg, speedMs } = wind ?? initialWind;
+  const directionText = t(wind ? 'weather.manual.directionValue' : 'weather.manual.unset', {
     direction: formatCompassPoint(fromDeg, t),
     degrees: roundDegrees(fromDeg),
   });
@@ -79,11 +82,11 @@ export function ManualWindControls({ wind, northBearing, onWindChange }: ManualW
     <View className="-mx-3 flex-row flex-wrap items-center justify-evenly gap-y-2">
       <Dial
         label={t('weather.manual.direction')}
-        valueDeg={toScreenAngle(fromDeg, northBearing)}
+        valueDeg={wind ? toScreenAngle(fromDeg, northBearing) : unsetAngleDeg}
         valueText={directionText}
         onChange={(angleDeg) => changeWind({ fromDeg: toBearing(angleDeg, northBearing) })}
         face={<CompassFace northBearing={northBearing} />}
-        needle={<WindNeedle />}
+        needle={wind && <WindNeedle />}
       />
       <View className="min-w-[160px] items-center">
         <Text variant="secondary" color="mutedForeground">
@@ -98,7 +101,7 @@ export function ManualWindControls({ wind, northBearing, onWindChange }: ManualW
         <Stepper
           label={t('weather.manual.speed')}
           value={Math.round(speedMs)}
-          valueText={formatWindSpeed(speedMs, windUnit, t)}
+          valueText={formatWindSpeed(speedMs)}
           min={0}
           max={maxSpeedMs}
           onChange={(newSpeedMs) => changeWind({ speedMs: newSpeedMs })}

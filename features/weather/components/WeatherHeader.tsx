@@ -4,26 +4,36 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { Button, CardTitle, compactFontScale, Icon, IconButton, Text } from '~/components/ui';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 import { useToast } from '~/hooks/useToast';
-import { useTranslation } from '~/hooks/useTranslation';
-import { toCalendarDate } from '~/lib/calendarDate';
-import { cn } from '~/lib/theme/cn';
 
-import type { Forecast } from '../hooks/useForecast';
-import { formatDatedTime } from '../util/formatWeather';
+import type { LoadState } from '../hooks/useForecastLoader';
+import { minRefreshIntervalMs } from '../model/forecast';
+import type { WeatherCache } from '../model/weatherCache';
+import { isCacheFresh } from '../util/forecastCache';
+import { formatPhoneTime } from '../util/formatWeather';
 
-function RefreshButton({ forecast }: { forecast: Forecast }) {
-  const { t, language } = useTranslation();
+interface WeatherHeaderProps {
+  cache: WeatherCache | undefined;
+  state: LoadState;
+  isManual: boolean;
+  hasManualButton: boolean;
+  onRefresh: () => void;
+  onManualChange: (isManual: boolean) => void;
+}
+
+function RefreshButton({ cache, state: { status }, onRefresh }: WeatherHeaderProps) {
+  const formatter = useFormatter();
+  const { t } = formatter;
   const { colors } = useTheme();
+  const { getNow } = useServices();
   const showToast = useToast();
-  const today = toCalendarDate(useServices().getNow());
-  const { status, cache, refresh } = forecast;
-  if (!cache || status === 'offline') return null;
+  if (!cache || status === 'offline' || status === 'suspended') return null;
   const isLoading = status === 'loading';
   const updatedText = t('weather.updated', {
-    time: formatDatedTime(new Date(cache.fetchedAt), today, language),
+    time: formatPhoneTime(new Date(cache.fetchedAt), getNow(), formatter),
   });
 
   return (
@@ -34,7 +44,8 @@ function RefreshButton({ forecast }: { forecast: Forecast }) {
       aria-busy={isLoading}
       disabled={isLoading}
       onPress={() => {
-        if (!refresh()) void showToast({ message: t('weather.upToDate') });
+        if (!isCacheFresh(cache, getNow(), minRefreshIntervalMs)) onRefresh();
+        else void showToast({ message: t('weather.upToDate') });
       }}
       className="min-h-11 shrink flex-row items-center gap-1.5 px-1 active:opacity-60"
     >
@@ -56,41 +67,32 @@ function RefreshButton({ forecast }: { forecast: Forecast }) {
   );
 }
 
-interface WeatherHeaderProps {
-  forecast: Forecast;
-  isManual: boolean;
-  onShowManual: () => void;
-  onShowForecast: () => void;
-}
-
 export function WeatherHeader(props: WeatherHeaderProps) {
-  const { forecast, isManual, onShowManual, onShowForecast } = props;
-  const { t } = useTranslation();
+  const { isManual, hasManualButton, onManualChange } = props;
+  const { t } = useFormatter();
   return (
     <View className="-mr-2.5 -mt-2 min-h-11 flex-row items-center">
-      <CardTitle
-        title={t('weather.title')}
-        hasInitialFocus
-        className={cn('mr-auto', (isManual || forecast.cache) && 'max-w-[50%]')}
-      />
+      <CardTitle title={t('weather.title')} hasInitialFocus className="mr-auto max-w-[60%]" />
       {isManual ? (
         <Button
           label={t('weather.manual.showForecast')}
           icon={CloudSun}
           variant="ghost"
           size="small"
-          onPress={onShowForecast}
+          onPress={() => onManualChange(false)}
           className="shrink"
         />
       ) : (
-        <RefreshButton forecast={forecast} />
+        <View className={hasManualButton ? 'shrink' : 'shrink pr-2.5'}>
+          <RefreshButton {...props} />
+        </View>
       )}
-      {!isManual && forecast.cache && (
+      {hasManualButton && (
         <IconButton
           label={t('weather.manual.open')}
           icon={Compass}
           color="primary"
-          onPress={onShowManual}
+          onPress={() => onManualChange(true)}
         />
       )}
     </View>

@@ -1,103 +1,120 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { useDoubleTapGuard } from '~/components/ui';
 import type { PlacedItem, Plan, PlanWind } from '~/features/plan';
+import type { Hour } from '~/services';
 
-import { useForecast } from '../hooks/useForecast';
-import { getPeakWeather } from '../util/chosenWind';
-import { groupHoursByDay } from '../util/forecastDays';
-import type { ShelterRotation } from '../util/windAdvice';
-import { AdviceCard } from './AdviceCard';
-import { CoverageNotice, OfflineNotice } from './ForecastNotices';
+import { useForecastLoader } from '../hooks/useForecastLoader';
+import type { CachedWeather } from '../hooks/usePlanWeather';
+import { getHourWind, getStartMs } from '../util/forecastHours';
+import { getHourDate } from '../util/formatWeather';
+import { AdviceCard, type AdviceActions } from './AdviceCard';
+import { DayCards } from './DayCards';
+import { ApproximateLocationNotice, CoverageNotice, OfflineNotice } from './ForecastNotices';
 import { ForecastUnavailable } from './ForecastUnavailable';
-import { HourList } from './HourList';
+import { ForecastView } from './ForecastView';
 import { ManualWindControls } from './ManualWindControls';
+import { StayNotes } from './StayNotes';
 import { WeatherHeader } from './WeatherHeader';
-import { WindRainChart } from './WindRainChart';
-
-const initialManualWind: PlanWind = { source: 'manual', fromDeg: 0, speedMs: 3 };
-
-/** In a shorter window, measured at the font scale, the advice would leave no room for the rows. */
-const minPinnedAdviceWindowHeightPx = 760;
 
 /** Fixed, so that advice which changes with the wind does not move the dial under the finger. */
-const manualHeightPx = 310;
+const manualHeightPx = 330;
 
-interface WeatherPanelProps {
+interface WeatherPanelProps extends AdviceActions {
   plan: Plan;
   items: readonly PlacedItem[];
-  onWindChange: (wind: PlanWind | undefined) => void;
-  onRotateItems: (rotations: ShelterRotation[]) => void;
+  weather: CachedWeather;
+  onChooseWind: (wind: PlanWind) => void;
   onEditPlan: () => void;
 }
 
 /** The content of the Weather sheet. Its parent limits the height, and the lower part scrolls. */
 export function WeatherPanel(props: WeatherPanelProps) {
-  const { plan, items, onWindChange, onRotateItems, onEditPlan } = props;
-  const { wind, tripDate, northBearing } = plan;
-  const { height, fontScale } = useWindowDimensions();
-  const forecast = useForecast(plan);
-  const [isManualChosen, setIsManualChosen] = useState(false);
+  const { plan, items, weather, onChooseWind, onEditPlan, ...adviceActions } = props;
+  const { stay, currentWind, cache, now } = weather;
+  const { fontScale } = useWindowDimensions();
+  const { state, refresh } = useForecastLoader(plan);
+  const [isManual, setIsManual] = useState(false);
+  useDoubleTapGuard(isManual);
 
-  const { status, cache } = forecast;
-  const days = groupHoursByDay(cache?.hours ?? []);
-  const isManual = isManualChosen && wind !== undefined;
-  const isListShown = cache !== undefined && !isManual;
-  const canPin = isListShown && height / fontScale >= minPinnedAdviceWindowHeightPx;
-  const isOutdated = status !== 'loading' && status !== 'loaded';
+  const hours = cache?.hours ?? [];
+  const isListShown = hours.length > 0 && !isManual;
+  const isBeyondForecast = !stay.summary && !stay.isPast;
+  const hasFailed = state.status !== 'loading' && state.status !== 'loaded';
 
-  function showManualControls() {
-    if (!wind) onWindChange(initialManualWind);
-    setIsManualChosen(true);
+  function chooseHour(hour: Hour) {
+    onChooseWind({ source: 'hour', time: hour.time, ...getHourWind(hour) });
   }
 
-  function clearWind() {
-    onWindChange(undefined);
-    setIsManualChosen(false);
-  }
-
-  const advice = wind && (
-    <AdviceCard
-      wind={wind}
-      peak={getPeakWeather(wind, days, tripDate)}
-      plan={plan}
-      items={items}
-      onRotateItems={onRotateItems}
-      onClear={clearWind}
+  const adviceProps = currentWind && { plan, items, stay, currentWind };
+  const advice = adviceProps && <AdviceCard {...adviceProps} {...adviceActions} />;
+  const notes = adviceProps && <StayNotes {...adviceProps} />;
+  const manualControls = (
+    <ManualWindControls
+      wind={currentWind?.wind}
+      northBearing={plan.northBearing}
+      onWindChange={onChooseWind}
     />
   );
-  const overview = cache && (
-    <View className="gap-2 pb-1">
-      <CoverageNotice
-        days={days}
-        tripDate={tripDate}
-        onChangeDate={onEditPlan}
-        onSetManualWind={showManualControls}
+
+  function renderForecast() {
+    const time = currentWind?.time;
+    const selectedIndex = hours.findIndex((hour) => time && getStartMs(hour) === Date.parse(time));
+    const coverageNotice = stay.hours.every((hour) => hour.isOutlook) && (
+      <CoverageNotice plan={plan} stay={stay} now={now} onChangeDate={onEditPlan} />
+    );
+    const overview = stay.summary ? (
+      <DayCards
+        days={stay.days}
+        selectedDate={time ? getHourDate(time, plan) : null}
+        onSelectHour={chooseHour}
       />
-      <WindRainChart days={days} plan={plan} />
-    </View>
-  );
+    ) : (
+      <View className="gap-2 px-card">
+        {coverageNotice}
+        {isBeyondForecast && manualControls}
+      </View>
+    );
+    return (
+      <ForecastView
+        hours={hours}
+        plan={plan}
+        now={now}
+        selectedIndex={selectedIndex}
+        onSelectHour={chooseHour}
+        opensAtSelectedHour={
+          currentWind?.wind.source === 'hour' && selectedIndex >= 0 && !isBeyondForecast
+        }
+        overview={<View className="pb-2">{overview}</View>}
+        isOverviewFirst={!stay.summary}
+        advice={advice}
+        notes={
+          <>
+            {notes}
+            {stay.summary && coverageNotice}
+            <ApproximateLocationNotice plan={plan} onEditPlan={onEditPlan} />
+          </>
+        }
+      />
+    );
+  }
 
   return (
     <>
-      <View className="gap-1.5 px-card pb-1">
+      <View className="px-card">
         <WeatherHeader
-          forecast={forecast}
+          cache={cache}
+          state={state}
           isManual={isManual}
-          onShowManual={showManualControls}
-          onShowForecast={() => setIsManualChosen(false)}
+          hasManualButton={isListShown && !isBeyondForecast}
+          onRefresh={refresh}
+          onManualChange={setIsManual}
         />
-        {isListShown && isOutdated && <OfflineNotice cache={cache} />}
-        {canPin && (advice ?? overview)}
+        {isListShown && cache && hasFailed && <OfflineNotice cache={cache} state={state} />}
       </View>
       {isListShown ? (
-        <HourList
-          days={days}
-          plan={plan}
-          header={(!canPin || wind) && overview}
-          inlineAdvice={!canPin && advice}
-          onWindChange={onWindChange}
-        />
+        renderForecast()
       ) : (
         <ScrollView
           alwaysBounceVertical={false}
@@ -105,20 +122,17 @@ export function WeatherPanel(props: WeatherPanelProps) {
           contentContainerClassName="gap-3 px-card pb-3.5"
         >
           {isManual ? (
-            <ManualWindControls
-              wind={wind}
-              northBearing={northBearing}
-              onWindChange={onWindChange}
-            />
+            manualControls
           ) : (
             <ForecastUnavailable
-              status={status}
-              onRetry={forecast.refresh}
+              state={state}
+              onRetry={refresh}
               onAddLocation={onEditPlan}
-              onSetManualWind={showManualControls}
+              onSetManualWind={() => setIsManual(true)}
             />
           )}
           {advice}
+          {notes}
         </ScrollView>
       )}
     </>

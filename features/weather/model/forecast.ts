@@ -10,6 +10,8 @@ export const minRefreshIntervalMs = 30 * 60_000;
 
 /** The nine-day outlook first covers a whole day this many days before it. */
 export const outlookLeadDayCount = 8;
+/** The 48 hours first reach a day this many days before it. */
+export const hourlyLeadDayCount = 2;
 
 /** The provider refuses requests until `retryTime`. */
 export class BackoffError extends Error {

@@ -18,6 +18,13 @@ export function isHourPast(hour: { time: string }, now: Date): boolean {
   return getStartMs(hour) + millisecondsInHour <= now.getTime();
 }
 
+export type HourTense = 'past' | 'present' | 'future';
+
+export function getHourTense(hour: Hour, now: Date): HourTense {
+  if (isHourPast(hour, now)) return 'past';
+  return getStartMs(hour) <= now.getTime() ? 'present' : 'future';
+}
+
 export function getHourWind(hour: Hour): Wind {
   return { fromDeg: hour.windFromDeg, speedMs: hour.windSpeedMs };
 }

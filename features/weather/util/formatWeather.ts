@@ -1,94 +1,90 @@
-import { getWindAlignment, type Wind } from '~/features/layoutCheck/util/wind';
-import type { PlacedItem } from '~/features/plan/model/placedItem';
+import type { Wind } from '~/features/layoutCheck/util/wind';
 import type { PlanWind } from '~/features/plan/model/plan';
-import { getPlacementWarnings } from '~/features/plan/util/placementWarnings';
-import type { WindUnit } from '~/features/settings/model/settings';
-import { formatWindSpeed } from '~/features/settings/util/windSpeed';
 import { toCalendarDate } from '~/lib/calendarDate';
-import { formatCompassPoint, formatDate, formatTime } from '~/lib/format';
-import type { Point } from '~/lib/geometry/point';
-import type { Language } from '~/lib/i18n/language';
-import { translators, type Translate } from '~/lib/i18n/translator';
-import { isShelter } from '~/lib/items/itemKinds';
-import { getItemName } from '~/lib/items/itemName';
+import { getCoordinates } from '~/lib/coordinates';
+import { formatCompassPoint, formatDate } from '~/lib/format';
+import type { Formatter } from '~/lib/formatter';
 import { roundTo } from '~/lib/math';
+import { getSiteDate } from '~/lib/siteClock';
 
-/** "From NE, 5 m/s". */
-export function formatWind({ fromDeg, speedMs }: Wind, windUnit: WindUnit, t: Translate): string {
-  return t('weather.wind', {
-    direction: formatCompassPoint(fromDeg, t),
-    speed: formatWindSpeed(speedMs, windUnit, t),
+import { getHourWind } from './forecastHours';
+import { parseSymbol } from './parseSymbol';
+import type { CurrentWind } from './planWeather';
+import type { StayForecast, StayPlan, WeatherSummary } from './stayForecast';
+
+/** "From NE, 5 m/s", or "From NE, 5 m/s (past)". */
+export function formatWind(wind: Wind & { isPast?: boolean }, formatter: Formatter): string {
+  const { t, formatWindSpeed } = formatter;
+  return t(wind.isPast ? 'weather.pastWind' : 'weather.wind', {
+    direction: formatCompassPoint(wind.fromDeg, t),
+    speed: formatWindSpeed(wind.speedMs),
   });
 }
 
-/** "15:00" on `impliedDate` (YYYY-MM-DD), and "Sat 19 Jun 15:00" on any other date. */
-export function formatDatedTime(time: Date, impliedDate: string, language: Language): string {
-  return toCalendarDate(time) === impliedDate
-    ? formatTime(time)
-    : `${formatDate(time, language)} ${formatTime(time)}`;
+/** "NE 5 m/s". */
+export function formatShortWind(wind: Wind, { t, formatWindSpeed }: Formatter): string {
+  return `${formatCompassPoint(wind.fromDeg, t)} ${formatWindSpeed(wind.speedMs)}`;
 }
 
-/** Where a plan's wind came from: "Forecast for 15:00", "Set by hand". */
-export function formatWindSource(wind: PlanWind, tripDate: string, language: Language): string {
-  const t = translators[language];
-  if (wind.source !== 'hour') return t(`weather.sources.${wind.source}`);
-  return t('weather.sources.hour', {
-    time: formatDatedTime(new Date(wind.time), tripDate, language),
-  });
-}
-
-export function formatRain(rainMm: number, t: Translate): string {
+export function formatRain(rainMm: number, { t }: Formatter): string {
   return `${roundTo(rainMm, 1)} ${t('common.units.millimetres')}`;
 }
 
-export function formatTemperature(tempC: number): string {
-  return `${roundTo(tempC, 0)}°`;
+/** Hours that are not `isComplete` are never called dry. */
+export function formatSummary(summary: WeatherSummary, isComplete: boolean, formatter: Formatter) {
+  const { t, formatTemperature } = formatter;
+  const isDry = isComplete && summary.totalRainMm === 0;
+  return {
+    condition: t(`weather.conditions.${parseSymbol(summary.symbol).condition}`),
+    temperatures: `${formatTemperature(summary.highC)} / ${formatTemperature(summary.lowC)}`,
+    wind: formatShortWind(getHourWind(summary.windiestHour), formatter),
+    rain: isDry ? t('weather.days.dry') : formatRain(summary.totalRainMm, formatter),
+  };
 }
 
-/** "Lin family, Bell tent: door faces into the wind". Empty without `items`. */
-function formatAdvice(items: readonly PlacedItem[], advice: string, t: Translate): string {
-  const names = [...new Set(items.map((item) => getItemName(item, t)))];
-  if (names.length === 0) return '';
-  return t('weather.advice.item', { names: names.join(t('weather.advice.nameSeparator')), advice });
+/** "15:00" on the day of `now`, and "Sat 19 Jun 15:00" on any other, by the phone's clock. */
+export function formatPhoneTime(time: Date, now: Date, formatter: Formatter): string {
+  const text = formatter.formatTime(time);
+  if (toCalendarDate(time) === toCalendarDate(now)) return text;
+  return `${formatDate(time, formatter.language)} ${text}`;
 }
 
-/** Advice for each tent and tarp that is not aligned, worst first. Empty when all are aligned. */
-export function formatItemAdvice(
-  items: readonly PlacedItem[],
-  wind: Wind,
-  northBearing: number,
-  t: Translate,
+/** The YYYY-MM-DD date of an ISO `time`, by the campsite's clock when `plan` has coordinates. */
+export function getHourDate(time: string, plan: StayPlan): string {
+  const coordinates = getCoordinates(plan);
+  return coordinates ? getSiteDate(new Date(time), coordinates) : toCalendarDate(new Date(time));
+}
+
+/** "15:00" on the only day of a stay, and "Sat 19 Jun 15:00" otherwise. Adds the campsite's clock. */
+export function formatHourTime(time: string, plan: StayPlan, formatter: Formatter): string {
+  const text = formatter.formatSiteTime(new Date(time), getCoordinates(plan));
+  const date = getHourDate(time, plan);
+  if (date === plan.tripDate && !plan.nightCount) return text;
+  return `${formatDate(date, formatter.language)} ${text}`;
+}
+
+/** Where a stored wind came from: "Forecast for 15:00", "Set by hand". */
+export function formatWindSource(wind: PlanWind, plan: StayPlan, formatter: Formatter): string {
+  const time = wind.source === 'hour' ? formatHourTime(wind.time, plan, formatter) : '';
+  return formatter.t(`weather.sources.${wind.source}`, { time });
+}
+
+/** "Strongest wind of your stay · 19:00". Says when the wind is past or less than certain. */
+export function formatCurrentWindSource(
+  { currentWind, stay }: { currentWind: CurrentWind; stay: StayForecast },
+  plan: StayPlan,
+  formatter: Formatter,
 ): string {
-  return (['intoWind', 'crosswind'] as const)
-    .flatMap((alignment) =>
-      (['tent', 'tarp'] as const).map((kind) =>
-        formatAdvice(
-          items.filter(
-            (item) =>
-              item.kind === kind && getWindAlignment(item, wind, northBearing) === alignment,
-          ),
-          t(`weather.alignment.${kind}.${alignment}`),
-          t,
-        ),
-      ),
-    )
-    .filter(Boolean)
-    .join(' · ');
-}
-
-/** The placement warnings of tents and tarps, which a turn can cause. Empty without any. */
-export function formatShelterWarnings(
-  outline: readonly Point[],
-  items: readonly PlacedItem[],
-  t: Translate,
-): string {
-  const { outsideSiteIds, overlappingIds } = getPlacementWarnings(outline, items);
-  const shelters = items.filter(isShelter);
-  const outsideShelters = shelters.filter(({ id }) => outsideSiteIds.has(id));
-  const overlappingShelters = shelters.filter(({ id }) => overlappingIds.has(id));
+  const { t } = formatter;
+  const { wind, hour, isPast } = currentWind;
+  const stayHour = wind.source === 'day' && hour;
   return [
-    formatAdvice(outsideShelters, t('panels.warnings.outsideSite'), t),
-    formatAdvice(overlappingShelters, t('panels.warnings.overlap'), t),
+    stayHour
+      ? t(stay.isComplete ? 'weather.sources.stay' : 'weather.sources.partialStay')
+      : formatWindSource(wind, plan, formatter),
+    stayHour && formatHourTime(stayHour.time, plan, formatter),
+    hour?.isOutlook && t('weather.days.outlook'),
+    isPast && t('weather.days.past'),
   ]
     .filter(Boolean)
     .join(' · ');

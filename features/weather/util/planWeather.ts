@@ -19,8 +19,10 @@ export interface CurrentWind {
   time: string | null;
   /** The forecast's values at `time`. */
   hour?: ForecastHour;
-  /** The chosen hour or the stay has ended. */
+  /** The chosen hour or the stay has ended, and no forecast for the stay takes its place. */
   isPast: boolean;
+  /** The start of a chosen hour that has ended and gave way to the stay's strongest wind. */
+  expiredTime?: string;
   /** The values that the user chose, when the forecast has changed notably since. */
   previousWind: Wind | null;
 }
@@ -62,6 +64,11 @@ function getCurrentWind(
   }
 
   const isHourChosen = storedWind?.source === 'hour';
+  if (isHourChosen && isHourPast(storedWind, now)) {
+    const stayWind = getCurrentWind(undefined, stay, cache, now);
+    if (stayWind) return { ...stayWind, expiredTime: storedWind.time };
+  }
+
   const hour = isHourChosen
     ? getForecastHours(cache).find((entry) => getStartMs(entry) === getStartMs(storedWind))
     : stay.summary?.windiestHour;

@@ -107,6 +107,22 @@ it('loads on a retry after a failure', async () => {
   expect(await findHourRows()).toHaveLength(48);
 });
 
+it('says when it can try again after status 429', async () => {
+  await openWeather({ mode: 'throttle' });
+
+  expect(await screen.findByText('It can try again at 09:22.')).toBeOnTheScreen();
+});
+
+it('loads by itself when the suspension ends', async () => {
+  const services = await openWeather({ mode: 'throttle' });
+  await screen.findByText('The forecast service is busy');
+  services.weatherSource.mode = 'normal';
+
+  await act(() => jest.advanceTimersByTimeAsync(10 * 60_000));
+
+  expect(await findHourRows()).toHaveLength(48);
+});
+
 it('makes no request for a manual refresh within 30 minutes', async () => {
   const services = await openWeather({ cache: buildWeatherCache('2027-06-19T09:00:00+08:00') });
 
@@ -129,6 +145,13 @@ it('offers the available hours for a trip beyond the forecast', async () => {
 
   expect(await screen.findByText('Forecast not yet available for this date')).toBeOnTheScreen();
   expect(await findHourRows()).toHaveLength(48);
+});
+
+it('leads with the date to look again and the dial for a trip beyond the outlook', async () => {
+  await openWeather({ plan: { tripDate: '2027-07-10' } });
+
+  expect(await screen.findByText('Check again from Fri 2 Jul.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Wind direction')).toBeOnTheScreen();
 });
 
 it('says when the trip is in the past', async () => {

@@ -1,22 +1,69 @@
-import { useEditorActions, useEditorNavigation, useEditorPlan, useItems } from '~/features/editor';
+import {
+  useEditor,
+  useEditorActions,
+  useEditorNavigation,
+  useEditorPlan,
+  useItems,
+} from '~/features/editor';
+import { getDownwindRotation } from '~/features/layoutCheck';
+import type { PlanWind } from '~/features/plan';
 import { WeatherPanel } from '~/features/weather';
 import { useServices } from '~/hooks/useServices';
+import { useToast } from '~/hooks/useToast';
+import { useTranslation } from '~/hooks/useTranslation';
+import { getItemTraits } from '~/lib/items/itemTraits';
+
+import { useEditorWeather } from './WeatherProvider';
 
 export function WeatherSheet() {
+  const { t } = useTranslation();
   const plan = useEditorPlan();
   const items = useItems();
+  const storedWind = useEditor((state) => state.details.wind);
+  const { weather, previewWind, setPreviewWind } = useEditorWeather();
   const { updateItems, updateRecord } = useEditorActions();
   const { openPlanForm } = useEditorNavigation();
   const { haptics } = useServices();
+  const showToast = useToast();
+  const isWindManual = storedWind?.source === 'manual';
+
+  function storeWind(wind: PlanWind | undefined) {
+    setPreviewWind(null);
+    updateRecord({ plan: { wind } });
+  }
+
+  /** A hand-set wind gives way only to an explicit action, and that can be undone. */
+  async function replaceWind(wind: PlanWind | undefined) {
+    storeWind(wind);
+    if (!isWindManual) return;
+    const toast = { message: t('weather.manual.removed'), actionLabel: t('common.undo') };
+    if (await showToast(toast)) storeWind(storedWind);
+  }
+
+  function chooseWind(wind: PlanWind) {
+    if (isWindManual && wind.source !== 'manual') setPreviewWind(wind);
+    else storeWind(wind);
+  }
+
+  function turnShelters() {
+    const rotation = getDownwindRotation(plan.wind, plan.northBearing);
+    if (rotation === null) return;
+    // A later forecast is compared with the wind that the shelters were turned to.
+    storeWind(plan.wind);
+    const shelters = items.filter((item) => getItemTraits(item).isShelter && !item.locked);
+    if (updateItems(shelters.map(({ id }) => ({ id, rotation })))) haptics.playSuccess();
+  }
 
   return (
     <WeatherPanel
       plan={plan}
       items={items}
-      onWindChange={(wind) => updateRecord({ plan: { wind } })}
-      onRotateItems={(rotations) => {
-        if (updateItems(rotations)) haptics.playSuccess();
-      }}
+      weather={weather}
+      isPreview={previewWind !== null}
+      onChooseWind={chooseWind}
+      onApplyPreview={() => void replaceWind(plan.wind)}
+      onClearWind={() => (previewWind ? setPreviewWind(null) : void replaceWind(undefined))}
+      onTurnShelters={turnShelters}
       onEditPlan={openPlanForm}
     />
   );

@@ -13,6 +13,8 @@ import { toPlanBounds, useOverlay } from '~/features/scene';
 import { doBoundsOverlap, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
+import { useEditorWeather } from './WeatherProvider';
+
 /** In a shorter plan area, the marker would leave too little room for editing. */
 const minAreaHeightPx = 220;
 
@@ -30,7 +32,9 @@ function coversEditedItem(state: EditorState, pixelBounds: Bounds): boolean {
 }
 
 function useWindMarkerLayout() {
-  const wind = useEditor((state) => (hasWindMarker(state) ? state.details.wind : null));
+  const { currentWind } = useEditorWeather().weather;
+  const isShown = useEditor(hasWindMarker);
+  const wind = isShown && currentWind ? { ...currentWind.wind, isPast: currentWind.isPast } : null;
   const northBearing = useEditor((state) => state.details.northBearing);
   const viewport = useEditor((state) => state.viewport);
   const area = useEditor(getPlanArea);

@@ -4,7 +4,7 @@ import { G } from 'react-native-svg';
 import { findOverlappingItems, isOutsideSite, type PlacedItem } from '~/features/plan';
 import { ClearanceLayer, ItemShape, WarningLayer } from '~/features/scene';
 
-import { useCenteredActiveItem, useEditor, useZoom } from '../../hooks/useEditor';
+import { useCenteredActiveItem, useEditor, useEditorPlan, useZoom } from '../../hooks/useEditor';
 import { getDraftItem } from '../../util/selectors';
 
 /** Translates `children` from the origin to the dragged item. A move re-renders only this group. */
@@ -33,8 +33,7 @@ export function DraggedItem({ isZone = false }: { isZone?: boolean }) {
 
 function Overlays({ centeredItem }: { centeredItem: PlacedItem }) {
   const outline = useEditor((state) => state.document.outline);
-  const wind = useEditor((state) => state.details.wind);
-  const northBearing = useEditor((state) => state.details.northBearing);
+  const { wind, northBearing } = useEditorPlan();
   const zoom = useZoom();
   const isOutside = useEditor((state) => {
     const item = getDraftItem(state);

@@ -10,7 +10,7 @@ import {
 } from '~/features/scene';
 import { expandBounds } from '~/lib/geometry/bounds';
 
-import { useEditor, useNonDraggedItems, useZoom } from '../../hooks/useEditor';
+import { useEditor, useEditorPlan, useNonDraggedItems, useZoom } from '../../hooks/useEditor';
 import {
   getDraggedItemId,
   getDrawnItems,
@@ -49,8 +49,7 @@ export function CanvasItems() {
 
 export function CanvasClearances() {
   const items = useNonDraggedItems();
-  const wind = useEditor((state) => state.details.wind);
-  const northBearing = useEditor((state) => state.details.northBearing);
+  const { wind, northBearing } = useEditorPlan();
   return <ClearanceLayer items={items} wind={wind} northBearing={northBearing} zoom={useZoom()} />;
 }
 

@@ -3,13 +3,18 @@ import CloudSunRain from 'lucide-react-native/icons/cloud-sun-rain';
 import type { EditorTool } from '~/features/editor';
 
 import { CanvasWind } from './components/CanvasWind';
+import { WeatherProvider } from './components/WeatherProvider';
 import { WeatherSheet } from './components/WeatherSheet';
 import { WindMarkerProvider } from './components/WindMarkerProvider';
 
 export const weatherTool: EditorTool = {
   toolbarEntry: { label: 'editor.toolbar.weather', icon: CloudSunRain, sheetId: 'weather' },
   // The band is reserved before a wind is chosen, so that choosing one does not move the plan.
-  sheets: { weather: { Content: WeatherSheet, heightFraction: 0.56, hasMarkerBand: true } },
-  Provider: WindMarkerProvider,
+  sheets: { weather: { Content: WeatherSheet, heightFraction: 0.64, hasMarkerBand: true } },
+  Provider: ({ children }) => (
+    <WeatherProvider>
+      <WindMarkerProvider>{children}</WindMarkerProvider>
+    </WeatherProvider>
+  ),
   FixedLayer: CanvasWind,
 };

@@ -1,0 +1,72 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+
+import { ForecastChart } from './ForecastChart';
+import { getHourRowOffsetPx, HourList, type HourListProps } from './HourList';
+
+/** Window heights, in units of the font scale, below which the sheet has too little room. */
+const minCardsFirstHeightPx = 740;
+const minStickyAdviceHeightPx = 640;
+
+interface ForecastViewProps extends HourListProps {
+  /** The day cards, or what takes their place. */
+  overview: ReactNode;
+  /** Keeps `overview` above `advice` in any window. */
+  isOverviewFirst: boolean;
+  advice: ReactNode;
+  /** Shown above the chart. */
+  notes: ReactNode;
+  /** Scrolls to the row at `selectedIndex` when the view opens. */
+  opensAtSelectedHour: boolean;
+}
+
+/** One scrolling column. The advice stays in view while the hours scroll under it. */
+export function ForecastView(props: ForecastViewProps) {
+  const { overview, isOverviewFirst, advice, notes, opensAtSelectedHour, ...listProps } = props;
+  const { hours, plan, selectedIndex } = listProps;
+  const { height, fontScale } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const layoutsRef = useRef<{ advice?: LayoutRectangle; list?: LayoutRectangle }>({});
+  const isSticky = height / fontScale >= minStickyAdviceHeightPx;
+  const isAdviceFirst = !isOverviewFirst && height / fontScale < minCardsFirstHeightPx;
+
+  function scrollAfterFirstLayout(part: 'advice' | 'list', layout: LayoutRectangle) {
+    if (layoutsRef.current[part]) return;
+    layoutsRef.current[part] = layout;
+    const { advice: adviceLayout, list: listLayout } = layoutsRef.current;
+    if (!adviceLayout || !listLayout || !isSticky || !opensAtSelectedHour) return;
+    const rowY = listLayout.y + getHourRowOffsetPx(hours, selectedIndex, plan);
+    scrollViewRef.current?.scrollTo({ y: rowY - adviceLayout.height, animated: false });
+  }
+
+  const selectHour: HourListProps['onSelectHour'] = (hour) => {
+    listProps.onSelectHour(hour);
+    if (!isSticky) scrollViewRef.current?.scrollTo({ y: 0 });
+  };
+
+  // Only a direct child of a ScrollView can be sticky, so each slot is always a view.
+  return (
+    <ScrollView ref={scrollViewRef} stickyHeaderIndices={isSticky ? [1] : undefined}>
+      <View>{!isAdviceFirst && overview}</View>
+      <View>
+        <View
+          onLayout={(event) => scrollAfterFirstLayout('advice', event.nativeEvent.layout)}
+          className="bg-card px-card pb-2"
+        >
+          {advice}
+        </View>
+      </View>
+      <View>{isAdviceFirst && overview}</View>
+      <View className="gap-2.5 px-card pb-1">
+        {notes}
+        <ForecastChart {...listProps} onSelectHour={selectHour} />
+      </View>
+      <View
+        onLayout={(event) => scrollAfterFirstLayout('list', event.nativeEvent.layout)}
+        className="px-card"
+      >
+        <HourList {...listProps} onSelectHour={selectHour} />
+      </View>
+    </ScrollView>
+  );
+}
