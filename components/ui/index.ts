@@ -8,7 +8,6 @@ export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { ConfirmProvider } from './ConfirmProvider';
 export { DateField } from './DateField';
-export { DeferredMount } from './DeferredMount';
 export { Dial } from './Dial';
 export { Dialog } from './Dialog';
 export { DoubleTapGuard, useDoubleTapGuard } from './DoubleTapGuard';
