@@ -15,7 +15,7 @@ export const items = defineMessages({
       chair: 'Chair',
       car: 'Car',
       zone: 'Living area',
-      custom: 'Custom',
+      custom: 'Custom item',
     },
     shapes: { rect: 'Rectangle', circle: 'Circle' },
     variants: {

@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const layoutCheck = defineMessages({
   en: {
+    unnamedItem: 'the %{type}',
     outsideSite: 'Outside site',
     nearFire: 'Less than %{clearance} from %{other}',
     windyFire: 'Too windy for a fire',
@@ -18,6 +19,7 @@ export const layoutCheck = defineMessages({
     pegsOutside: 'Pegs fall outside the site',
   },
   'zh-TW': {
+    unnamedItem: '%{type}',
     outsideSite: '超出營位',
     nearFire: '離「%{other}」不到 %{clearance}',
     windyFire: '風太大，不適合生火',

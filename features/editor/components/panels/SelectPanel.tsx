@@ -20,11 +20,11 @@ function EmptyLayoutActions() {
   const canUseStarter = useCanUseStarter();
   return (
     <View className="flex-row flex-wrap gap-2">
-      {canUseStarter && <StarterButton className="flex-auto px-2" />}
+      {canUseStarter && <StarterButton className="shrink grow px-2" />}
       <Button
         label={t('panels.select.placeItems')}
         onPress={() => setMode('place')}
-        className="flex-auto px-2"
+        className="shrink grow px-2"
       />
     </View>
   );

@@ -1,5 +1,6 @@
 import Anchor from 'lucide-react-native/icons/anchor';
 import BringToFront from 'lucide-react-native/icons/bring-to-front';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Magnet from 'lucide-react-native/icons/magnet';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -26,7 +27,7 @@ const marginStepM = 0.25;
 /** The inspector's less frequent settings. */
 export function ItemOptions({ item }: { item: PlacedItem }) {
   const { t, formatLength } = useFormatter();
-  const { reorderItem, setRotationSnapped, updateItem } = useEditorActions();
+  const { openSheet, reorderItem, setRotationSnapped, updateItem } = useEditorActions();
   const isRotationSnapped = useEditor((state) => state.isRotationSnapped);
   const [isRenaming, setIsRenaming] = useState(false);
   const { isNote, isScenery, isShelter } = getItemTraits(item);
@@ -35,13 +36,24 @@ export function ItemOptions({ item }: { item: PlacedItem }) {
 
   return (
     <>
-      <Button
-        label={t(isNote ? 'panels.inspector.editText' : 'panels.inspector.rename')}
-        icon={Pencil}
-        variant="secondary"
-        size="small"
-        onPress={() => setIsRenaming(true)}
-      />
+      <View className="flex-row gap-2">
+        <Button
+          label={t(isNote ? 'panels.inspector.editText' : 'panels.inspector.rename')}
+          icon={Pencil}
+          variant="secondary"
+          size="small"
+          onPress={() => setIsRenaming(true)}
+          className="flex-1"
+        />
+        <Button
+          label={t('panels.check.title')}
+          icon={ListChecks}
+          variant="secondary"
+          size="small"
+          onPress={() => openSheet('checkLayout')}
+          className="flex-1"
+        />
+      </View>
       {isRenaming && <LabelDialog item={item} onClose={() => setIsRenaming(false)} />}
       {!item.locked && <TypePicker item={item} />}
       {(!isScenery || item.color) && (
