@@ -1,15 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 
+import { createFakeOutlook } from '~/dev/fakes/fakeWeatherSource';
 import { createSampleData } from '~/dev/samples';
 import { defaultDimensions, itemColors, itemKinds } from '~/lib/items/itemKinds';
 import { itemPresets } from '~/lib/items/itemPresets';
 
 import {
   buildDiaryEntry,
+  buildHouseholds,
   buildItem,
   buildPlan,
   buildPlanRecord,
   buildRectangle,
+  buildWeatherCache,
 } from '../builders';
 import { shareFile } from '../e2e/files';
 import { openApp, tap } from '../e2e/preview';
@@ -18,8 +22,8 @@ import { defineScenario } from './scenario';
 
 const imageDirectory = 'screenshots/images';
 
-async function openShare(page, t, record) {
-  await openApp(page, { data: { plans: [record] } });
+async function openShare(page, t, record, weather = []) {
+  await openApp(page, { data: { plans: [record], weather } });
   await page.getByRole('button', { name: record.plan.name }).first().tap();
   await tap(page, t('common.share'));
   await page.getByTestId('share-image').waitFor();
@@ -71,6 +75,70 @@ defineScenario('share', async ({ page, t, language, capture }) => {
   }
   await capture('share-options-off');
 });
+
+const householdNames = {
+  en: ['The Featherstonehaugh-Cholmondeleys', 'Lin', 'Grandma Rosalind and Grandpa Will', '', 'Mia 🐶'],
+  'zh-TW': ['王小明一家人和他們從高雄來的好朋友們', '林家', '陽明山登山社第三小隊與眷屬', '', '阿嬤 🐶'],
+};
+const gearNames = {
+  en: ['Tarp', 'Lantern', 'Fire pit', 'Roll-up table', 'Stove', 'Cooler', 'First-aid kit'],
+  'zh-TW': ['天幕', '營燈', '焚火台', '蛋捲桌', '卡式爐', '冰桶', '急救包'],
+};
+
+/** Tents in a ring around a shared tarp, each household with a row or two of group gear. */
+function buildGroupRecord(householdCount, widthM, lengthM, language) {
+  const households = buildHouseholds(
+    Array.from({ length: householdCount }, (_, index) => householdNames[language][index % 5]),
+  );
+  const center = { x: widthM / 2, y: lengthM / 2 };
+  const tents = households.map(({ id }, index) => {
+    const variant = ['domeTent4', 'bellTent', 'tunnelTent'][index % 3];
+    const angleRad = (2 * Math.PI * index) / householdCount;
+    return buildItem({
+      ...itemPresets[variant],
+      variant,
+      householdId: id,
+      x: center.x - 0.36 * widthM * Math.cos(angleRad),
+      y: center.y - 0.33 * lengthM * Math.sin(angleRad),
+      rotation: Math.round(270 + (360 * index) / householdCount) % 360,
+    });
+  });
+  return buildPlanRecord({
+    name: language === 'en' ? 'Autumn in the hills' : '秋季團露',
+    siteName: language === 'en' ? 'Terrace B' : 'B 區',
+    nightCount: 2,
+    outline: buildRectangle(widthM, lengthM),
+    households,
+    groupGear: gearNames[language].map((name, index) => ({
+      id: randomUUID(),
+      name,
+      quantity: index === 1 ? 2 : 1,
+      householdId: index < 6 ? households[index % householdCount].id : undefined,
+    })),
+    items: [
+      ...tents,
+      ...['zone', 'table', 'tarp'].map((kind, z) => buildItem({ kind, ...center, z })),
+      buildItem({ ...itemPresets.firePit, variant: 'firePit', x: 0.9 * widthM, y: 0.5 * lengthM }),
+      buildItem({ kind: 'shade', x: -0.5, y: 1 }),
+      buildItem({ kind: 'shade', x: widthM + 30, y: 0 }),
+    ],
+  });
+}
+
+for (const [householdCount, widthM, lengthM] of [
+  [1, 14, 9],
+  [5, 22, 18],
+  [12, 60, 30],
+]) {
+  defineScenario(`share a trip of ${householdCount} households`, async (scenario) => {
+    const { page, t, language, capture } = scenario;
+    const fetchTime = new Date('2027-06-19T09:00:00+08:00');
+    const cache = buildWeatherCache(fetchTime, { outlook: createFakeOutlook(fetchTime) });
+    await openShare(page, t, buildGroupRecord(householdCount, widthM, lengthM, language), [cache]);
+    await capture(`share-households-${householdCount}`);
+    await saveImage(page, t, `share-households-${householdCount}`, language);
+  });
+}
 
 defineScenario('share a crowded plan', async ({ page, t, language, capture }) => {
   const record = buildPlanRecord({

@@ -12,9 +12,9 @@ import { useOverlay } from '../hooks/useOverlay';
 import { useShadowPaths } from '../hooks/useShadowPaths';
 import type { Overlay } from '../model/overlay';
 import { compassInsetPx } from '../util/markerTrack';
+import { getSiteBounds } from '../util/siteFit';
 import {
   fitViewport,
-  getPlanBounds,
   getRectBounds,
   getViewportTransform,
   getVisibleBounds,
@@ -37,7 +37,7 @@ export interface PlanSceneProps {
   size: Size;
   /** Magnifies the whole scene, text and strokes included: it occupies `size` × `scale`. */
   scale?: number;
-  /** Without it, the outline and the items are fitted to `size`, less `paddingPx`. */
+  /** Without it, the outline and the gear are fitted to `size`, less `paddingPx`. */
   viewport?: Viewport;
   paddingPx?: number;
   solarPosition?: SolarPosition | null;
@@ -63,7 +63,7 @@ export function PlanScene(props: PlanSceneProps) {
   const { scale = 1, paddingPx = 12, showLabels = false, isThumbnail = false } = props;
   const area = { x: 0, y: 0, ...size };
   const viewport =
-    props.viewport ?? fitViewport(getPlanBounds(outline, items), area, { paddingPx });
+    props.viewport ?? fitViewport(getSiteBounds(outline, items), area, { paddingPx });
   const { zoom } = viewport;
   const { groundPath, itemPath } = useShadowPaths({ items, solarPosition, northBearing });
   const defaultOverlay = useOverlay({

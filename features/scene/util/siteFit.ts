@@ -1,4 +1,5 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
+import type { Bounds } from '~/lib/geometry/bounds';
 import type { Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
@@ -15,6 +16,12 @@ import {
 
 /** In a shorter area no band is reserved for the scale bar, which is then drawn over the site. */
 const minScaleBarAreaHeightPx = 300;
+
+/** The outline and the gear, without the scenery, which may be far from the site. */
+export function getSiteBounds(outline: readonly Point[], items: readonly PlacedItem[]): Bounds {
+  const gear = items.filter((item) => !getItemTraits(item).isScenery);
+  return getPlanBounds(outline, outline.length === 0 && gear.length === 0 ? items : gear);
+}
 
 interface SiteClearance {
   /** From each edge of the area. */

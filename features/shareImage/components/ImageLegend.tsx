@@ -1,73 +1,47 @@
 import { View } from 'react-native';
 
-import { ItemPreview } from '~/features/scene';
+import { ItemPreview, NumberBadge } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { imageMetrics, imageWidth, type ImageLayout } from '../util/imageLayout';
 import type { Legend } from '../util/legend';
 import { ImageText } from './ImageText';
 
-const { textInset, legendPadding, legendRowHeight, legendSymbolSize, legendGap, legendFontSize } =
-  imageMetrics;
+const symbolSize = 21;
 
-export function ImageLegend({
-  legend,
-  layout,
-  scale,
-}: {
-  legend: Legend;
-  layout: ImageLayout;
-  scale: number;
-}) {
+export function ImageLegend({ legend, scale }: { legend: Legend; scale: number }) {
   const { t } = useTranslation();
-  const cellStyle = {
-    // Rounded down, so that pixel snapping cannot wrap the last column.
-    width: Math.floor(((imageWidth - 2 * textInset) / layout.legendColumnCount) * scale) - 1,
-    height: legendRowHeight * scale,
-    gap: legendGap * scale,
-  };
+  const sizePx = symbolSize * scale;
   return (
-    <View
-      aria-label={t('share.options.showLegend')}
-      role="list"
-      className="flex-row flex-wrap"
-      style={{
-        height: layout.legendHeight * scale,
-        paddingTop: legendPadding * scale,
-        paddingHorizontal: textInset * scale,
-      }}
-    >
-      {legend.entries.map(({ item, name, detail }) => (
-        <View
-          key={item.id}
-          accessible
-          role="listitem"
-          className="flex-row items-center"
-          style={cellStyle}
-        >
-          <ItemPreview template={item} sizePx={legendSymbolSize * scale} />
-          <View className="flex-1" style={{ paddingRight: legendGap * scale }}>
-            <ImageText fontSize={legendFontSize} scale={scale} className="font-bold">
-              {name}
-            </ImageText>
-            <ImageText fontSize={9} scale={scale} color="mutedForeground">
-              {detail}
-            </ImageText>
-          </View>
-        </View>
-      ))}
-      {legend.omittedItemCount > 0 && (
-        <View role="listitem" className="justify-center" style={cellStyle}>
-          <ImageText
-            fontSize={legendFontSize}
-            scale={scale}
-            color="mutedForeground"
-            className="font-semibold"
+    <View style={{ gap: 8 * scale }}>
+      <View aria-label={t('share.options.showLegend')} role="list" className="flex-row flex-wrap" style={{ rowGap: 8 * scale }}>
+        {legend.entries.map(({ id, symbol, name, detail }) => (
+          <View
+            key={id}
+            accessible
+            role="listitem"
+            className="flex-row"
+            // Below 50%, so that pixel snapping cannot wrap the second column.
+            style={{ width: legend.entries.length > 1 ? '49.8%' : '100%', gap: 6 * scale, paddingRight: 6 * scale }}
           >
-            {t('share.image.moreItems', { itemCount: legend.omittedItemCount })}
-          </ImageText>
-        </View>
-      )}
+            {'number' in symbol ? <NumberBadge {...symbol} sizePx={sizePx} /> : <ItemPreview template={symbol} sizePx={sizePx} />}
+            <View className="flex-1" style={{ paddingTop: 2.5 * scale }}>
+              <ImageText fontSize={11.5} scale={scale} className="font-bold">
+                {name}
+              </ImageText>
+              {detail !== '' && (
+                <ImageText fontSize={9.5} scale={scale} color="mutedForeground">
+                  {detail}
+                </ImageText>
+              )}
+            </View>
+          </View>
+        ))}
+      </View>
+      {legend.footnotes.map((footnote) => (
+        <ImageText key={footnote} fontSize={10} scale={scale} className="font-semibold">
+          {footnote}
+        </ImageText>
+      ))}
     </View>
   );
 }

@@ -1,33 +1,31 @@
 import type { Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { lightColors } from '~/lib/theme/tokens';
 
 import type { ImageContent } from '../util/imageContent';
-import { imageWidth, type ImageLayout, type ImageScales } from '../util/imageLayout';
+import { imageWidth, type ImageScales } from '../util/imageScales';
 import { PlanImage } from './PlanImage';
 
 interface ImagePreviewProps {
   content: ImageContent;
-  layout: ImageLayout;
   scales: ImageScales;
   /** Receives the view to capture. */
   imageRef: Ref<View>;
+  /** Reports the size of that view, whose height depends on its text. */
+  onImageLayout: ViewProps['onLayout'];
 }
 
-/** Shows the very view that is captured. Only its parent is scaled down, which a capture ignores. */
-export function ImagePreview({ content, layout, scales, imageRef }: ImagePreviewProps) {
-  const { captureScale, previewScale } = scales;
-  const captureSize = { width: imageWidth * captureScale, height: layout.height * captureScale };
+/** Shows the view that is captured. Only its parent is scaled down, which a capture ignores. */
+export function ImagePreview({ content, scales, imageRef, onImageLayout }: ImagePreviewProps) {
+  const { captureScale, previewScale, pixelSize } = scales;
+  const width = imageWidth * previewScale;
   return (
-    <View
-      className="overflow-hidden rounded-field"
-      style={{ width: imageWidth * previewScale, height: layout.height * previewScale }}
-    >
+    <View className="overflow-hidden rounded-field" style={{ width, height: (width * pixelSize.heightPx) / pixelSize.widthPx }}>
       <View
         style={{
-          ...captureSize,
           position: 'absolute',
+          width: imageWidth * captureScale,
           transformOrigin: 'left top',
           transform: [{ scale: previewScale / captureScale }],
         }}
@@ -36,9 +34,10 @@ export function ImagePreview({ content, layout, scales, imageRef }: ImagePreview
           ref={imageRef}
           testID="share-image"
           collapsable={false}
-          style={{ ...captureSize, backgroundColor: lightColors.card }}
+          onLayout={onImageLayout}
+          style={{ backgroundColor: lightColors.card }}
         >
-          <PlanImage content={content} layout={layout} scale={captureScale} />
+          <PlanImage content={content} scale={captureScale} />
         </View>
       </View>
     </View>

@@ -2,26 +2,22 @@ import type { ComponentProps } from 'react';
 
 import { Text } from '~/components/ui';
 
-import { imageMetrics } from '../util/imageLayout';
+const lineHeightRatio = 1.3;
 
 interface ImageTextProps extends ComponentProps<typeof Text> {
   /** In design units. */
   fontSize: number;
-  lineCount?: number;
+  /** Layout points per design unit. */
   scale: number;
 }
 
-/** Ignores the system font scale, so the image is the same whoever shares it. */
-export function ImageText({ fontSize, lineCount = 1, scale, ...textProps }: ImageTextProps) {
+/** Ignores the system font scale, so the image is the same whoever shares it. It is never truncated. */
+export function ImageText({ fontSize, scale, ...textProps }: ImageTextProps) {
   return (
     <Text
       {...textProps}
       allowFontScaling={false}
-      numberOfLines={lineCount}
-      style={{
-        fontSize: fontSize * scale,
-        lineHeight: fontSize * imageMetrics.lineHeightRatio * scale,
-      }}
+      style={{ fontSize: fontSize * scale, lineHeight: fontSize * lineHeightRatio * scale }}
     />
   );
 }

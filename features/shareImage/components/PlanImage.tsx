@@ -1,110 +1,91 @@
-import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 
-import { Icon, ThemeScope } from '~/components/ui';
-import { isGridVisible, PlanScene } from '~/features/scene';
-import { useTranslation } from '~/hooks/useTranslation';
-import { formatTime } from '~/lib/format';
+import { ThemeScope } from '~/components/ui';
+import { PlanScene } from '~/features/scene';
+import { estimateTextWidth } from '~/features/scene/util/textWidth';
+import { ConditionIcon } from '~/features/weather';
 
 import type { ImageContent } from '../util/imageContent';
-import { imageMetrics, type ImageLayout } from '../util/imageLayout';
+import { imagePadding, imageWidth } from '../util/imageScales';
+import { sceneScale } from '../util/imageScene';
 import { ImageLegend } from './ImageLegend';
 import { ImageText } from './ImageText';
 
-const { sceneInset, sceneScale, textInset, sunBadgeWidth, footerHeight } = imageMetrics;
+const titleFontSizes = { short: 19, long: 15 };
 
-export interface PlanImageProps {
+interface PlanImageProps {
   content: ImageContent;
-  layout: ImageLayout;
   /** Layout points per design unit. */
   scale: number;
 }
 
-function ImageHeader({ content, layout, scale }: PlanImageProps) {
-  const { text: title, ...titleMetrics } = layout.title;
+function ImageHeader({ content: { plan, subtitle }, scale }: PlanImageProps) {
+  const isShort = estimateTextWidth(plan.name, titleFontSizes.short) <= imageWidth - 2 * imagePadding;
   return (
-    <View
-      className="flex-row items-center"
-      style={{
-        height: layout.headerHeight * scale,
-        paddingHorizontal: textInset * scale,
-        gap: (textInset / 2) * scale,
-      }}
-    >
-      <View className="flex-1">
-        <ImageText {...titleMetrics} scale={scale} className="font-bold">
-          {title}
-        </ImageText>
-        {layout.subtitles.map(({ text, ...metrics }, index) => (
-          <ImageText key={index} {...metrics} scale={scale} color="mutedForeground">
-            {text}
-          </ImageText>
-        ))}
-      </View>
-      {content.sun && (
-        <View
-          className="flex-row items-center justify-center rounded-full bg-warning-tint"
-          style={{ width: sunBadgeWidth * scale, height: 23 * scale, gap: 3 * scale }}
-        >
-          <Icon icon={Sun} color="warning" size={11 * scale} />
-          <ImageText fontSize={10.5} scale={scale} color="warning" className="font-bold">
-            {formatTime(content.sun.time)}
-          </ImageText>
-        </View>
-      )}
+    <View style={{ gap: 2 * scale }}>
+      <ImageText fontSize={titleFontSizes[isShort ? 'short' : 'long']} scale={scale} className="font-bold">
+        {plan.name}
+      </ImageText>
+      <ImageText fontSize={11} scale={scale} color="mutedForeground">
+        {subtitle}
+      </ImageText>
     </View>
   );
 }
 
-function ImageFooter({ content, layout, scale }: PlanImageProps) {
-  const { t } = useTranslation();
-  const notes = [
-    isGridVisible(layout.viewport.zoom) && t('share.image.gridScale'),
-    content.windSource,
-  ];
+function ImageFooter({ content: { forecastPeriods, footnotes }, scale }: PlanImageProps) {
   return (
-    <View
-      className="flex-row items-center"
-      style={{ height: footerHeight * scale, paddingHorizontal: textInset * scale }}
-    >
-      <ImageText fontSize={9} scale={scale} color="mutedForeground" className="flex-1">
-        {notes.filter(Boolean).join(' · ')}
-      </ImageText>
-      <ImageText fontSize={9.5} scale={scale} color="primary" className="font-bold">
-        Sunpitch
-      </ImageText>
+    <View className="border-border" style={{ borderTopWidth: 0.75 * scale, paddingTop: 8 * scale, gap: 7 * scale }}>
+      {forecastPeriods.length > 0 && (
+        <View className="flex-row flex-wrap justify-between" style={{ gap: 4 * scale }}>
+          {forecastPeriods.map(({ symbol, text }) => (
+            <View key={text} className="flex-row items-center" style={{ gap: 3 * scale }}>
+              <ConditionIcon symbol={symbol} size={13 * scale} />
+              <ImageText fontSize={10} scale={scale}>
+                {text}
+              </ImageText>
+            </View>
+          ))}
+        </View>
+      )}
+      <View className="flex-row items-end" style={{ gap: 12 * scale }}>
+        <ImageText fontSize={9} scale={scale} color="mutedForeground" className="flex-1">
+          {footnotes.join(' · ')}
+        </ImageText>
+        <ImageText fontSize={9.5} scale={scale} color="primary" className="font-bold">
+          Sunpitch
+        </ImageText>
+      </View>
     </View>
   );
 }
 
 /** The picture that is shared. It is light-themed in both colour schemes. */
 export function PlanImage(props: PlanImageProps) {
-  const { content, layout, scale } = props;
+  const { content, scale } = props;
+  const { plan, scene } = content;
   return (
     <ThemeScope colorScheme="light">
-      <ImageHeader {...props} />
-      <View
-        className="self-center overflow-hidden"
-        style={{ borderRadius: 1.5 * sceneInset * scale }}
-      >
-        <PlanScene
-          outline={content.plan.outline}
-          items={content.items}
-          northBearing={content.plan.northBearing}
-          size={layout.sceneSize}
-          scale={sceneScale * scale}
-          viewport={layout.viewport}
-          solarPosition={content.sun?.solarPosition}
-          wind={content.wind}
-          showGrid
-          showLabels
-          showCompass
-          showSunMarker
-          showClearances
-        />
+      <View style={{ padding: imagePadding * scale, gap: 9 * scale }}>
+        <ImageHeader {...props} />
+        <View className="overflow-hidden" style={{ borderRadius: 13 * scale }}>
+          <PlanScene
+            {...scene}
+            outline={plan.outline}
+            items={content.items}
+            households={plan.households}
+            northBearing={plan.northBearing}
+            scale={sceneScale * scale}
+            solarPosition={content.solarPosition}
+            wind={content.wind}
+            showGrid
+            showCompass
+            showClearances
+          />
+        </View>
+        {content.legend && <ImageLegend legend={content.legend} scale={scale} />}
+        <ImageFooter {...props} />
       </View>
-      {content.legend && <ImageLegend legend={content.legend} layout={layout} scale={scale} />}
-      <ImageFooter {...props} />
     </ThemeScope>
   );
 }

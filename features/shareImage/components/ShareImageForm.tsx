@@ -5,12 +5,15 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, compactFontScale, Notice, ScrollBody } from '~/components/ui';
+import type { PlanWithItems } from '~/features/plan';
 import { useSetting } from '~/features/settings';
-import { useTranslation } from '~/hooks/useTranslation';
+import { usePlanWeather } from '~/features/weather';
+import { useFormatter } from '~/hooks/useFormatter';
+import { useLayoutSize } from '~/hooks/useLayoutSize';
 
 import { useShareImage } from '../hooks/useShareImage';
-import { getAvailableOptions, getImageContent, type ShareSubject } from '../util/imageContent';
-import { getImageScales, layOutImage } from '../util/imageLayout';
+import { getImageContent, getUnavailableReasons } from '../util/imageContent';
+import { getImageScales } from '../util/imageScales';
 import { ImagePreview } from './ImagePreview';
 import { ShareOptionsCard } from './ShareOptionsCard';
 
@@ -18,23 +21,29 @@ const gutterPx = 14;
 /** The header, the options and the footer at the default font scale. */
 const controlsHeightPx = 390;
 const minPreviewHeightPx = 300;
+/** Height over width, until the image has been measured. */
+const defaultAspectRatio = 1.35;
 
 interface ShareImageFormProps {
-  subject: ShareSubject;
+  /** `date` is a plan's trip date, or a diary entry's visit date, as YYYY-MM-DD. */
+  subject: PlanWithItems & { date: string };
   /** Shown below "Share image". */
   secondaryAction: ReactNode;
 }
 
 export function ShareImageForm({ subject, secondaryAction }: ShareImageFormProps) {
-  const { t, language } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { imageRef, shareImage, isSharing, error } = useShareImage();
   const shareOptions = useSetting('shareOptions');
+  const { size: imageSize, onLayout: onImageLayout } = useLayoutSize();
+  const plan = { ...subject.plan, tripDate: subject.date };
+  const imageSubject = { plan, items: subject.items, weather: usePlanWeather(plan) };
 
-  const content = getImageContent(subject, shareOptions, language);
-  const layout = layOutImage(content);
-  // The preview's area has a fixed size, so a switch does not move from under the finger.
+  const content = getImageContent(imageSubject, shareOptions, formatter);
+  // The preview's area has a fixed size, so toggling a switch does not move the switches.
   const previewSize = {
     width: window.width - insets.left - insets.right - 2 * gutterPx,
     height: Math.max(
@@ -42,7 +51,8 @@ export function ShareImageForm({ subject, secondaryAction }: ShareImageFormProps
       window.height - insets.top - insets.bottom - controlsHeightPx,
     ),
   };
-  const scales = getImageScales(layout.height, previewSize, window.scale);
+  const aspectRatio = imageSize ? imageSize.height / imageSize.width : defaultAspectRatio;
+  const scales = getImageScales(aspectRatio, previewSize, window.scale);
 
   return (
     <ScrollBody
@@ -67,9 +77,9 @@ export function ShareImageForm({ subject, secondaryAction }: ShareImageFormProps
       }
     >
       <View className="items-center justify-center" style={{ height: previewSize.height }}>
-        <ImagePreview content={content} layout={layout} scales={scales} imageRef={imageRef} />
+        <ImagePreview {...{ content, scales, imageRef, onImageLayout }} />
       </View>
-      <ShareOptionsCard availableOptions={getAvailableOptions(subject)} />
+      <ShareOptionsCard unavailableReasons={getUnavailableReasons(imageSubject)} />
     </ScrollBody>
   );
 }

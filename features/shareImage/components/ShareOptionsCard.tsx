@@ -6,7 +6,7 @@ import { Card, SwitchRow } from '~/components/ui';
 import { useSetting, useUpdateSettings } from '~/features/settings';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import type { ShareOptions } from '../util/imageContent';
+import type { UnavailableReasons } from '../util/imageContent';
 
 const rows = [
   { option: 'showWind', icon: Wind },
@@ -14,8 +14,8 @@ const rows = [
   { option: 'showLegend', icon: List },
 ] as const;
 
-/** An option with nothing to show reads as off and says why; its remembered value is kept. */
-export function ShareOptionsCard({ availableOptions }: { availableOptions: ShareOptions }) {
+/** An option with nothing to show is shown as off, with the reason. Its stored value is kept. */
+export function ShareOptionsCard({ unavailableReasons }: { unavailableReasons: UnavailableReasons }) {
   const { t } = useTranslation();
   const shareOptions = useSetting('shareOptions');
   const updateSettings = useUpdateSettings();
@@ -26,9 +26,9 @@ export function ShareOptionsCard({ availableOptions }: { availableOptions: Share
           key={option}
           icon={icon}
           label={t(`share.options.${option}`)}
-          description={availableOptions[option] ? undefined : t(`share.unavailable.${option}`)}
-          disabled={!availableOptions[option]}
-          value={availableOptions[option] && shareOptions[option]}
+          description={unavailableReasons[option] && t(`share.unavailable.${unavailableReasons[option]}`)}
+          disabled={unavailableReasons[option] !== undefined}
+          value={!unavailableReasons[option] && shareOptions[option]}
           onChange={(value) =>
             updateSettings({ shareOptions: { ...shareOptions, [option]: value } })
           }

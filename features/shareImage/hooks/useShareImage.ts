@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import { useExclusiveAction } from '~/hooks/useExclusiveAction';
 import { useServices } from '~/hooks/useServices';
 
-import type { ImageScales } from '../util/imageLayout';
+import type { PixelSize } from '../util/imageScales';
 
 type ShareError = 'capture' | 'sharing';
 
@@ -14,7 +14,7 @@ export function useShareImage() {
   const imageRef = useRef<View>(null);
   const [error, setError] = useState<ShareError | null>(null);
 
-  async function captureAndShare(pixelSize: ImageScales['pixelSize']): Promise<ShareError | null> {
+  async function captureAndShare(pixelSize: PixelSize): Promise<ShareError | null> {
     const uri = await imageCapture.capturePng(imageRef, pixelSize).catch(() => null);
     if (uri === null) return 'capture';
     // The user left the screen during the capture.
@@ -25,7 +25,7 @@ export function useShareImage() {
     );
   }
 
-  const { run, isPending } = useExclusiveAction(async (pixelSize: ImageScales['pixelSize']) => {
+  const { run, isPending } = useExclusiveAction(async (pixelSize: PixelSize) => {
     setError(null);
     setError(await captureAndShare(pixelSize));
   });

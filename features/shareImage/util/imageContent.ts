@@ -1,83 +1,91 @@
 import type { Plan, PlanWind, PlanWithItems } from '~/features/plan/model/plan';
+import { isGridVisible } from '~/features/scene/util/grid';
 import type { Settings } from '~/features/settings/model/settings';
 import { getPlanSun } from '~/features/sun/util/planSun';
-import { createSiteClock } from '~/features/sun/util/siteClock';
-import type { SunSample } from '~/features/sun/util/sunSamples';
+import type { SolarPosition } from '~/features/sun/util/solarPosition';
+import type { PlanWeather } from '~/features/weather/util/planWeather';
 import { getCoordinates } from '~/lib/coordinates';
-import { formatDate, formatTime } from '~/lib/format';
-import type { Language } from '~/lib/i18n/language';
-import { translators } from '~/lib/i18n/translator';
+import { formatDate } from '~/lib/format';
+import type { Formatter } from '~/lib/formatter';
 
-import { createLegend, type Legend } from './legend';
+import { layOutImageScene, type ImageScene } from './imageScene';
+import {
+  describeWindSource,
+  getForecastPeriods,
+  getImageWind,
+  type ForecastPeriod,
+} from './imageWeather';
+import { createLegend, hasLegend, type Legend } from './legend';
 
 export type ShareOptions = Settings['shareOptions'];
 
-export interface ShareSubject extends PlanWithItems {
-  /** YYYY-MM-DD: a plan's trip date, or a diary entry's visit date. */
-  date: string;
+/** The message key that says why an option has nothing to show. Absent when it has. */
+export type UnavailableReasons = Partial<
+  Record<keyof ShareOptions, 'noWind' | 'pastWind' | 'noLocation' | 'noLegend'>
+>;
+
+export interface ImageSubject extends PlanWithItems {
+  weather: PlanWeather & { cache?: { fetchedAt: string } };
 }
 
-/** An optional part is null when its option is off or the plan has nothing to show for it. */
+/** An optional part is absent or null when its option is off or the plan has nothing to show. */
 export interface ImageContent extends PlanWithItems {
-  title: string;
-  /** The site's name, if any, the date, and the sun time at the site if its clock differs. */
-  subtitleParts: string[];
-  sun: SunSample | null;
+  subtitle: string;
+  solarPosition: SolarPosition | undefined;
   wind: PlanWind | null;
-  windSource: string | null;
+  scene: ImageScene;
   legend: Legend | null;
+  forecastPeriods: ForecastPeriod[];
+  /** The grid's scale, the time of the shadows, the wind's source and the forecast's credit. */
+  footnotes: string[];
 }
 
-/** A forecast wind is always dated, because the image is read days later in a chat. */
-function describeWindSource(wind: PlanWind, tripDate: string, language: Language): string {
-  const t = translators[language];
-  if (wind.source !== 'hour') {
-    return t(`share.image.wind.${wind.source}`, { date: formatDate(tripDate, language, 'short') });
-  }
-  const time = new Date(wind.time);
-  return t('share.image.wind.hour', {
-    date: formatDate(time, language, 'short'),
-    time: formatTime(time),
-  });
-}
-
-/** `time` on the campsite's clock. Empty when the device's clock shows the same. */
-function describeSiteTime(time: Date, plan: Plan, language: Language): string {
-  const coordinates = getCoordinates(plan);
-  const siteTime = coordinates && createSiteClock(coordinates)?.(time);
-  if (!siteTime || siteTime === formatTime(time)) return '';
-  return translators[language]('sun.siteTime', { time: siteTime });
-}
-
-/** Which options have something to show. */
-export function getAvailableOptions({ plan, items }: PlanWithItems): ShareOptions {
+export function getUnavailableReasons(subject: ImageSubject): UnavailableReasons {
+  const windReason = subject.weather.currentWind ? 'pastWind' : 'noWind';
   return {
-    showWind: plan.wind !== undefined,
-    showSun: getCoordinates(plan) !== null,
-    showLegend: items.length > 0,
+    showWind: getImageWind(subject.weather) ? undefined : windReason,
+    showSun: getCoordinates(subject.plan) ? undefined : 'noLocation',
+    showLegend: hasLegend(subject) ? undefined : 'noLegend',
   };
 }
 
-export function getImageContent(
-  { plan, items, date }: ShareSubject,
-  options: ShareOptions,
-  language: Language,
-): ImageContent {
-  const wind = options.showWind ? (plan.wind ?? null) : null;
-  const sun = options.showSun ? getPlanSun({ ...plan, tripDate: date }) : null;
+/** "15–17 Oct 2027 (2 nights)". */
+function describeStay(plan: Plan, { t, formatStay }: Formatter): string {
+  const dates = formatStay(plan);
+  const { nightCount } = plan;
+  if (!nightCount) return dates;
+  return t('share.image.stay', { dates, count: nightCount, dayCount: nightCount + 1 });
+}
+
+export function getImageContent(subject: ImageSubject, options: ShareOptions, formatter: Formatter): ImageContent {
+  const { plan, items, weather } = subject;
+  const { t, language } = formatter;
+  const wind = options.showWind ? getImageWind(weather) : null;
+  const sun = options.showSun ? getPlanSun(plan) : null;
+  const scene = layOutImageScene(subject, { sun: sun?.solarPosition, wind }, formatter);
+  const forecastPeriods = getForecastPeriods(weather, formatter);
+  const hasForecast = forecastPeriods.length > 0 || (wind !== null && wind.source !== 'manual');
+  const isCacheShown = forecastPeriods.length > 0 || (wind && weather.currentWind?.hour);
+  const fetchedAt = isCacheShown && weather.cache?.fetchedAt;
+
+  const footnotes = [
+    isGridVisible(scene.viewport.zoom) && t('share.image.gridScale', { length: formatter.formatLength(1) }),
+    sun && t('share.image.shadows', { time: formatter.formatSiteTime(sun.time, getCoordinates(plan)) }),
+    wind && describeWindSource(weather, plan, formatter),
+    hasForecast &&
+      (fetchedAt
+        ? t('share.image.datedCredit', { date: formatDate(new Date(fetchedAt), language, 'short') })
+        : t('share.image.credit')),
+  ];
   return {
     plan,
     items,
-    title: plan.name,
-    subtitleParts: [
-      plan.siteName,
-      formatDate(date, language, 'full'),
-      sun ? describeSiteTime(sun.time, plan, language) : '',
-    ].filter(Boolean),
-    sun,
+    subtitle: [plan.siteName, plan.placeName, describeStay(plan, formatter)].filter(Boolean).join(' · '),
+    solarPosition: sun?.solarPosition,
     wind,
-    windSource: wind && describeWindSource(wind, plan.tripDate, language),
-    legend:
-      options.showLegend && items.length > 0 ? createLegend(items, translators[language]) : null,
+    scene,
+    legend: options.showLegend && hasLegend(subject) ? createLegend(subject, scene.overlay.marks, formatter) : null,
+    forecastPeriods,
+    footnotes: footnotes.flatMap((footnote) => footnote || []),
   };
 }

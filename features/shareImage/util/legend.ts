@@ -1,49 +1,136 @@
+import type { GroupGearRow, Household } from '~/features/plan/model/household';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { formatFootprintSize } from '~/lib/format';
+import type { PlanWithItems } from '~/features/plan/model/plan';
+import { fireClearanceM } from '~/features/plan/util/clearances';
+import {
+  findHousehold,
+  getGroupGear,
+  getHouseholdName,
+  getHouseholds,
+} from '~/features/plan/util/households';
+import type { Caption, Mark } from '~/features/scene/model/overlay';
+import type { Formatter } from '~/lib/formatter';
 import type { Translate } from '~/lib/i18n/translator';
-import type { ItemKind } from '~/lib/items/itemKinds';
-import { getItemName } from '~/lib/items/itemName';
+import { getItemName, getItemTypeName } from '~/lib/items/itemName';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
-export const maxLegendCellCount = 24;
-
-/** What a camper looks for first comes first, and is the last to be left out. */
-const kindOrder: ItemKind[] = ['zone', 'tent', 'tarp', 'car', 'custom', 'table', 'chair', 'shade'];
+/** The limit on entries without a number. Every number in the drawing has an entry. */
+const maxSymbolEntryCount = 8;
+const maxListedNameCount = 8;
 
 export interface LegendEntry {
-  /** The first item of the group, drawn as its symbol. */
-  item: PlacedItem;
+  id: string;
+  /** The number in the drawing, or else an item to draw. */
+  symbol: Caption | PlacedItem;
   name: string;
-  /** The size of a single item, or the count of a group. */
   detail: string;
 }
 
 export interface Legend {
   entries: LegendEntry[];
-  /** The number of items that have no entry. When above zero, it takes the last cell. */
-  omittedItemCount: number;
+  /** Sentences below the entries: the count of unlisted items, and the unclaimed group gear. */
+  footnotes: string[];
 }
 
-/** Items with the same name, kind and household colour share an entry. */
-export function createLegend(items: readonly PlacedItem[], t: Translate): Legend {
-  const groupsByKey = new Map<string, { item: PlacedItem; name: string; itemCount: number }>();
-  for (const item of items) {
-    const name = getItemName(item, t);
-    const key = JSON.stringify([name, item.kind, item.color]);
-    const group = groupsByKey.get(key) ?? { item, name, itemCount: 0 };
-    group.itemCount++;
-    groupsByKey.set(key, group);
-  }
+/** Tents first, and a fire pit last. Furniture and scenery rank -1 and have no entry. */
+function getLegendRank(item: PlacedItem): number {
+  const { hasDoor, isShelter, isLivingArea, isVehicle, isFire } = getItemTraits(item);
+  return [hasDoor, isShelter, isLivingArea, isVehicle, isFire].indexOf(true);
+}
 
-  const groups = [...groupsByKey.values()].sort(
-    (first, second) => kindOrder.indexOf(first.item.kind) - kindOrder.indexOf(second.item.kind),
-  );
-  const entryCount = groups.length > maxLegendCellCount ? maxLegendCellCount - 1 : groups.length;
+export function hasLegend({ plan, items }: PlanWithItems): boolean {
+  return getHouseholds(plan).length > 0 || items.some((item) => getLegendRank(item) >= 0);
+}
+
+/** "Tarp, Lantern × 2". */
+function formatList(rows: readonly Pick<GroupGearRow, 'name' | 'quantity'>[], t: Translate): string {
+  const names = rows.map(({ name, quantity }) => (quantity > 1 ? `${name} × ${quantity}` : name));
+  const omittedCount = names.length - maxListedNameCount;
+  return [
+    ...names.slice(0, maxListedNameCount),
+    ...(omittedCount > 0 ? [t('share.image.moreItems', { itemCount: omittedCount })] : []),
+  ].join(t('share.image.listSeparator'));
+}
+
+function groupItems(items: readonly PlacedItem[], getKey: (item: PlacedItem) => string) {
+  const groupsByKey = new Map<string, { item: PlacedItem; quantity: number }>();
+  for (const item of items) {
+    const group = groupsByKey.get(getKey(item)) ?? { item, quantity: 0 };
+    groupsByKey.set(getKey(item), { ...group, quantity: group.quantity + 1 });
+  }
+  return [...groupsByKey.values()];
+}
+
+function createHouseholdEntry(household: Household, { plan, items }: PlanWithItems, t: Translate): LegendEntry {
+  const name = getHouseholdName(household, t);
+  const gear = getGroupGear(plan, household);
+  const ownItems = items.filter(({ householdId }) => householdId === household.id);
+  const getName = (item: PlacedItem) => (item.label === name ? getItemTypeName(item, t) : getItemName(item, t));
+  const itemRows = groupItems(ownItems, getName)
+    .map(({ item, quantity }) => ({ name: getName(item), quantity }))
+    .filter((row) => !gear.some((gearRow) => gearRow.name === row.name));
+  const details = [
+    formatList(itemRows, t),
+    gear.length > 0 && t('share.image.brings', { gear: formatList(gear, t) }),
+  ];
   return {
-    entries: groups.slice(0, entryCount).map(({ item, name, itemCount }) => ({
-      item,
-      name,
-      detail: itemCount > 1 ? `× ${itemCount}` : formatFootprintSize(item),
-    })),
-    omittedItemCount: groups.slice(entryCount).reduce((sum, { itemCount }) => sum + itemCount, 0),
+    id: household.id,
+    symbol: { number: household.number, householdColor: household.color },
+    name,
+    detail: details.filter(Boolean).join(' · '),
+  };
+}
+
+function describeItems(item: PlacedItem, quantity: number, { t, formatLength, formatSize }: Formatter): string {
+  if (getItemTraits(item).isFire) {
+    return t('share.image.fireClearance', { distance: formatLength(fireClearanceM, 0) });
+  }
+  return quantity > 1 ? `× ${quantity}` : formatSize(item);
+}
+
+/**
+ * The households, then the items that `marks` shows as numbers, then the other tents, tarps, living
+ * areas, cars and fire pits. Beside households, only named items and fire pits need such an entry.
+ */
+export function createLegend(subject: PlanWithItems, marks: readonly Mark[], formatter: Formatter): Legend {
+  const { plan } = subject;
+  const { t } = formatter;
+  const households = getHouseholds(plan);
+  const items = subject.items
+    .filter((item) => getLegendRank(item) >= 0)
+    .sort((first, second) => getLegendRank(first) - getLegendRank(second));
+  const toEntry = (item: PlacedItem, symbol: LegendEntry['symbol'], quantity = 1) => ({
+    id: item.id,
+    symbol,
+    name: getItemName(item, t),
+    detail: describeItems(item, quantity, formatter),
+  });
+
+  const numberedEntries = marks
+    .flatMap((mark) => (mark.type === 'badge' && !mark.householdColor ? [mark] : []))
+    .sort((first, second) => first.number - second.number)
+    .flatMap(({ itemId, number }) =>
+      subject.items.filter(({ id }) => id === itemId).map((item) => toEntry(item, { number })),
+    );
+  const otherItems = items.filter(
+    (item) =>
+      !numberedEntries.some(({ id }) => id === item.id) &&
+      !findHousehold(households, item.householdId) &&
+      (households.length === 0 || item.label.trim() !== '' || getItemTraits(item).isFire),
+  );
+  const groups = groupItems(otherItems, (item) => JSON.stringify([getItemName(item, t), item.kind, item.color]));
+  const omittedCount = groups.slice(maxSymbolEntryCount).reduce((sum, { quantity }) => sum + quantity, 0);
+  const unclaimedGear = getGroupGear(plan, undefined);
+
+  return {
+    entries: [
+      ...households.map((household) => createHouseholdEntry(household, { plan, items }, t)),
+      ...numberedEntries,
+      ...groups.slice(0, maxSymbolEntryCount).map(({ item, quantity }) => toEntry(item, item, quantity)),
+    ],
+    footnotes: [
+      ...(omittedCount > 0 ? [t('share.image.moreItems', { itemCount: omittedCount })] : []),
+      ...(unclaimedGear.length > 0 ? [t('share.image.unclaimed', { gear: formatList(unclaimedGear, t) })] : []),
+    ],
   };
 }
