@@ -69,7 +69,7 @@ describe('the weather', () => {
   it('summarizes each day that the forecast covers, and no day that it covers in part', () => {
     const { forecastPeriods } = buildImageContent({ cache, nightCount: 2 });
 
-    expect(forecastPeriods.map(({ text }) => text)).toEqual(['Mon 29°/21° · 8 mm']);
+    expect(forecastPeriods.map(({ text }) => text)).toEqual(['Mon 21 29°/21° · 8 mm']);
   });
 
   it('summarizes a long stay as one period', () => {

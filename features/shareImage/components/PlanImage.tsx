@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ThemeScope } from '~/components/ui';
 import { PlanScene } from '~/features/scene';
 import { estimateTextWidth } from '~/features/scene/util/textWidth';
-import { ConditionIcon } from '~/features/weather';
+import { ConditionIcon } from '~/features/weather/components/ConditionIcon';
 
 import type { ImageContent } from '../util/imageContent';
 import { imagePadding, imageWidth } from '../util/imageScales';

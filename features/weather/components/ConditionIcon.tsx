@@ -41,14 +41,14 @@ const appearances: Record<
   unknown: { icon: Thermometer, color: 'mutedForeground' },
 };
 
-export function ConditionIcon({ symbol }: { symbol: string }) {
+export function ConditionIcon({ symbol, size = 22 }: { symbol: string; size?: number }) {
   const { condition, isNight } = parseSymbol(symbol);
   const { icon, nightIcon = icon, color } = appearances[condition];
   return (
     <Icon
       icon={isNight ? nightIcon : icon}
       color={isNight && color === 'sun' ? 'mutedForeground' : color}
-      size={22}
+      size={size}
     />
   );
 }
