@@ -161,6 +161,14 @@ describe('names and numbers', () => {
     expect(marks).toMatchObject([{ number: 3 }]);
   });
 
+  it("shows a household's number on a tent that other items surround", () => {
+    const households = buildHouseholds(['']);
+    const tent = buildItem({ householdId: households[0].id, ...center });
+    const car = buildItem({ kind: 'car', width: 20, length: 15, ...center });
+
+    expect(getItemIds(layOut([car, tent], { households }).marks, 'badge')).toEqual([tent.id]);
+  });
+
   it('shows no number for a household that was deleted', () => {
     expect(layOut([buildItem({ householdId: 'deleted', ...center })]).marks).toEqual([]);
   });
@@ -218,6 +226,13 @@ describe('notes', () => {
     const { marks } = layOut([car], { notes: [{ ...note, anchor: { x: 10, y: 7 } }] });
 
     expect(getItemIds(marks, 'label')).toHaveLength(1);
+  });
+
+  it('omits an optional note when every position covers an item', () => {
+    const car = buildItem({ kind: 'car', x: 10, y: 7.5, width: 20, length: 15 });
+    const notes = [{ ...note, anchor: { x: 10, y: 7 }, isOptional: true }];
+
+    expect(layOut([car], { notes }).marks).toEqual([]);
   });
 
   it('keeps the note of a point at the edge inside the area', () => {

@@ -13,7 +13,7 @@ import { GridLayer, SiteLayer } from './GroundLayers';
 import { ItemShape } from './ItemShape';
 
 const coveringTreeOpacity = 0.4;
-/** A smaller item is drawn without details. */
+/** A smaller item is drawn without details, except a fire pit, whose flame identifies it. */
 const minDetailSizePx = 8;
 
 type SceneLayerName =
@@ -49,7 +49,7 @@ function ItemShapes({ items, households, zoom = 4, hiddenItemId }: LayerProps) {
       item={item}
       color={getItemColor(item, households)}
       opacity={coveringTreeIds.has(item.id) ? coveringTreeOpacity : 1}
-      isSimplified={Math.max(item.width, item.length) * getPixelsPerMetre(zoom) < minDetailSizePx}
+      isSimplified={!getItemTraits(item).isFire && Math.max(item.width, item.length) * getPixelsPerMetre(zoom) < minDetailSizePx}
     />
   ));
 }

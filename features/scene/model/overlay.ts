@@ -21,7 +21,7 @@ export interface Caption {
   householdColor?: ItemColor;
 }
 
-/** Text that is shown whenever its anchor is visible, even if it must cover an item. */
+/** Text about its anchor. It is shown whenever the anchor is visible, unless `isOptional`. */
 export interface Note {
   text: string;
   tone: LabelTone;
@@ -29,6 +29,8 @@ export interface Note {
   anchor: Footprint | Point | Segment;
   /** The clearance around the anchor, such as for its handles. A note that sets it has no pointer. */
   marginPx?: number;
+  /** Omits the note when it would cover an item or a mark. */
+  isOptional?: boolean;
 }
 
 export interface OverlayInput {

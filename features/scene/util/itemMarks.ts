@@ -21,7 +21,7 @@ import { getItemTraits, type ItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
 
 import type { Caption, Mark, MarkContent, MarkPosition } from '../model/overlay';
-import { getInnerPositions, getOuterPositions, toFootprint } from './markPositions';
+import { getBoundsAt, getInnerPositions, getOuterPositions, toFootprint } from './markPositions';
 import { getLabelSize, labelHeightPx } from './textWidth';
 import { toScreenFootprint, type Size, type Viewport } from './viewport';
 
@@ -34,7 +34,7 @@ const badgeDiameterPx = { thumbnail: 9, min: 19, max: 26 };
 const minItemToMarkRatio = 1.3;
 /** A name on its item may be this many times as wide as the item. */
 const maxOverhangRatio = 1.6;
-/** Smaller furniture and scenery has no caption. */
+/** Smaller furniture has no caption. */
 const minCaptionedSizePx = 14;
 const pointerGapsPx = [6, 26];
 
@@ -100,7 +100,7 @@ export function createItemMarks(item: ScreenItem, obstacles: ScreenItem[], conta
       (bounds) => !neighbors.some((neighbor) => coversItem(bounds, neighbor)),
     );
   const isLandmark = traits.isShelter || traits.isVehicle || traits.isLivingArea;
-  const isCaptioned = isLandmark || getShortSide(item) >= minCaptionedSizePx;
+  const isCaptioned = !traits.isFurniture || getShortSide(item) >= minCaptionedSizePx;
 
   function getInner(size: Size, region: 'center' | 'edge' = 'center'): MarkPosition[] {
     if (getShortSide(item) < minItemToMarkRatio * size.height) return [];
@@ -159,7 +159,9 @@ export function createItemMarks(item: ScreenItem, obstacles: ScreenItem[], conta
       const size = getBadgeSize(badgeDiameterPx[isThumbnail ? 'thumbnail' : 'min']);
       const isInnerOnly = isThumbnail || (householdColor && !isLandmark);
       const positions = isInnerOnly ? getInner(size).filter(isClear) : getSymbolPositions(size);
-      return toMarks({ type: 'badge', number, householdColor }, positions);
+      // A household must be found even where its tent has neighbours on every side.
+      const lastResort = householdColor && !isInnerOnly ? [{ bounds: getBoundsAt(footprint, size) }] : [];
+      return toMarks({ type: 'badge', number, householdColor }, [...positions, ...lastResort]);
     },
   };
 }

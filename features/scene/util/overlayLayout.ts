@@ -41,6 +41,11 @@ function getNotePositions(note: Note, viewport: Viewport, container: Bounds): Ma
     : getAdjacentPositions(expandBounds(anchorBounds, marginPx), note.text, container);
 }
 
+function getNoteMarks(note: Note, viewport: Viewport, container: Bounds): Mark[] {
+  const { text, tone } = note;
+  return getNotePositions(note, viewport, container).map((position) => ({ type: 'label', text, tone, ...position }));
+}
+
 /** Positions without a pointer for `text` around `anchorBounds`. */
 function getAdjacentPositions(anchorBounds: Bounds, text: string, container: Bounds) {
   return getOuterPositions(toFootprint(anchorBounds), getLabelSize(text), container, [2]).map(
@@ -49,13 +54,13 @@ function getAdjacentPositions(anchorBounds: Bounds, text: string, container: Bou
 }
 
 /**
- * Lays out everything that is drawn over a plan, in order of priority: direction markers, notes,
- * household numbers, warning icons, names, and the numbers of the names that did not fit. Markers
- * and notes take the position that covers least. Any other mark lies on its own item or points to
- * it, covers no neighbour and no other mark, and is omitted if it has no such position.
+ * Lays out everything that is drawn over a plan, in order of priority: direction markers, household
+ * numbers, notes, warning icons, names (or numbers where they do not fit), and optional notes.
+ * Markers and notes take the position that covers least. Any other mark lies on its own item or
+ * points to it, covers no neighbour and no other mark, and is omitted if it has no such position.
  */
 export function layOutOverlay(input: OverlayInput): Overlay {
-  const { viewport, area, captions, severities, sun, wind, northBearing = 0, isThumbnail } = input;
+  const { viewport, area, captions, severities, sun, wind, northBearing = 0, notes = [], isThumbnail } = input;
   const container = expandBounds(getRectBounds(area), -areaInsetPx);
   const items = input.items.map((item) => toScreenItem(item, viewport));
   const visibleItems = items.filter(({ bounds }) => doBoundsOverlap(bounds, container));
@@ -93,12 +98,6 @@ export function layOutOverlay(input: OverlayInput): Overlay {
     const label = takeClearest(getAdjacentPositions(marker.bounds, wind.text, container));
     overlay.windMarker = { ...marker, text: wind.text, labelBounds: label.bounds };
   }
-  for (const note of input.notes ?? []) {
-    const positions = getNotePositions(note, viewport, container);
-    if (positions.length === 0) continue;
-    const { text, tone } = note;
-    overlay.marks.push({ type: 'label', text, tone, ...takeClearest(positions) });
-  }
 
   const entries = visibleItems
     .filter(({ id }) => captions?.has(id) || severities?.has(id))
@@ -114,12 +113,20 @@ export function layOutOverlay(input: OverlayInput): Overlay {
     }
   }
   if (isThumbnail) return overlay;
+  for (const note of notes.filter(({ isOptional }) => !isOptional)) {
+    const candidates = getNoteMarks(note, viewport, container);
+    if (candidates.length > 0) overlay.marks.push(takeClearest(candidates));
+  }
   for (const { severity, marks } of entries) {
     if (severity) addFirstFree(marks.getWarningIcons(severity));
   }
   for (const { caption, marks } of entries) {
     if (!caption || caption.householdColor) continue;
     if (!addFirstFree(marks.getNames(caption))) addFirstFree(marks.getNumbers(caption));
+  }
+  for (const note of notes.filter(({ isOptional }) => isOptional)) {
+    const candidates = getNoteMarks(note, viewport, container);
+    addFirstFree(candidates.filter((mark) => isMarkFree(mark, obstacleBounds)));
   }
 
   overlay.warningBorders = items.flatMap(({ id, footprint }) => {

@@ -1,5 +1,5 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import type { Bounds } from '~/lib/geometry/bounds';
+import { doBoundsOverlap, expandBounds, getBoundsAround, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
 import type { Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
@@ -17,10 +17,23 @@ import {
 /** In a shorter area no band is reserved for the scale bar, which is then drawn over the site. */
 const minScaleBarAreaHeightPx = 300;
 
-/** The outline and the gear, without the scenery, which may be far from the site. */
+/** Scenery beyond this fraction of the site's size from it does not widen the view. */
+const nearbyFraction = 0.25;
+const sceneryRadiusM = 1;
+
+/** The outline, the gear and the centre of each nearby site feature. Trees may be cropped. */
 export function getSiteBounds(outline: readonly Point[], items: readonly PlacedItem[]): Bounds {
   const gear = items.filter((item) => !getItemTraits(item).isScenery);
-  return getPlanBounds(outline, outline.length === 0 && gear.length === 0 ? items : gear);
+  if (outline.length === 0 && gear.length === 0) return getPlanBounds(outline, items);
+
+  const bounds = getPlanBounds(outline, gear);
+  const sizeM = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  const nearbyBounds = expandBounds(bounds, nearbyFraction * sizeM);
+  return items
+    .filter((item) => getItemTraits(item).isScenery && !getItemTraits(item).hasTrunk)
+    .map((feature) => getBoundsAround(feature, sceneryRadiusM))
+    .filter((featureBounds) => doBoundsOverlap(featureBounds, nearbyBounds))
+    .reduce(uniteBounds, bounds);
 }
 
 interface SiteClearance {

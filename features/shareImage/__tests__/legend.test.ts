@@ -26,6 +26,13 @@ it('explains the ring around a fire pit', () => {
   expect(getRows({ items })).toEqual([['Fire pit', 'Keep fabric 3 m away']]);
 });
 
+it('explains the smoke of a fire pit in a wind', () => {
+  const items = [buildItem({ kind: 'custom', variant: 'firePit' })];
+  const wind = { source: 'manual', fromDeg: 45, speedMs: 3 };
+
+  expect(buildImageContent({ items, wind }).legend.footnotes).toEqual([expect.stringMatching(/smoke/)]);
+});
+
 it('lists a household with its tent and what it brings', () => {
   const households = buildHouseholds(['Lin']);
   const householdId = households[0].id;
@@ -36,7 +43,7 @@ it('lists a household with its tent and what it brings', () => {
 
   const rows = getRows({ households, groupGear, items: [buildItem({ householdId })] });
 
-  expect(rows).toEqual([['Lin', 'Tent · Brings Stove, Lantern × 2']]);
+  expect(rows).toEqual([['Lin', 'Tent · Brings Stove, Lantern\u00A0×\u00A02']]);
 });
 
 it('lists the group gear that no household has claimed', () => {

@@ -12,7 +12,7 @@ export function ImageLegend({ legend, scale }: { legend: Legend; scale: number }
   const { t } = useTranslation();
   const sizePx = symbolSize * scale;
   return (
-    <View style={{ gap: 8 * scale }}>
+    <View style={{ gap: 5 * scale }}>
       <View aria-label={t('share.options.showLegend')} role="list" className="flex-row flex-wrap" style={{ rowGap: 8 * scale }}>
         {legend.entries.map(({ id, symbol, name, detail }) => (
           <View
@@ -21,7 +21,7 @@ export function ImageLegend({ legend, scale }: { legend: Legend; scale: number }
             role="listitem"
             className="flex-row"
             // Below 50%, so that pixel snapping cannot wrap the second column.
-            style={{ width: legend.entries.length > 1 ? '49.8%' : '100%', gap: 6 * scale, paddingRight: 6 * scale }}
+            style={{ width: legend.entries.length > 1 ? '49.8%' : '100%', gap: 6 * scale, paddingRight: 9 * scale }}
           >
             {'number' in symbol ? <NumberBadge {...symbol} sizePx={sizePx} /> : <ItemPreview template={symbol} sizePx={sizePx} />}
             <View className="flex-1" style={{ paddingTop: 2.5 * scale }}>
@@ -38,7 +38,7 @@ export function ImageLegend({ legend, scale }: { legend: Legend; scale: number }
         ))}
       </View>
       {legend.footnotes.map((footnote) => (
-        <ImageText key={footnote} fontSize={10} scale={scale} className="font-semibold">
+        <ImageText key={footnote} fontSize={10} scale={scale}>
           {footnote}
         </ImageText>
       ))}

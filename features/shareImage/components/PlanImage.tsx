@@ -12,6 +12,11 @@ import { ImageLegend } from './ImageLegend';
 import { ImageText } from './ImageText';
 
 const titleFontSizes = { short: 19, long: 15 };
+const subtitleFontSize = 11;
+
+function isOneLine(text: string, fontSize: number): boolean {
+  return estimateTextWidth(text, fontSize) <= imageWidth - 2 * imagePadding;
+}
 
 interface PlanImageProps {
   content: ImageContent;
@@ -19,15 +24,16 @@ interface PlanImageProps {
   scale: number;
 }
 
-function ImageHeader({ content: { plan, subtitle }, scale }: PlanImageProps) {
-  const isShort = estimateTextWidth(plan.name, titleFontSizes.short) <= imageWidth - 2 * imagePadding;
+function ImageHeader({ content: { plan, subtitleParts }, scale }: PlanImageProps) {
+  const isShort = isOneLine(plan.name, titleFontSizes.short);
+  const subtitle = subtitleParts.join(' · ');
   return (
     <View style={{ gap: 2 * scale }}>
       <ImageText fontSize={titleFontSizes[isShort ? 'short' : 'long']} scale={scale} className="font-bold">
         {plan.name}
       </ImageText>
-      <ImageText fontSize={11} scale={scale} color="mutedForeground">
-        {subtitle}
+      <ImageText fontSize={subtitleFontSize} scale={scale} color="mutedForeground">
+        {isOneLine(subtitle, subtitleFontSize) ? subtitle : subtitleParts.join('\n')}
       </ImageText>
     </View>
   );
@@ -50,7 +56,7 @@ function ImageFooter({ content: { forecastPeriods, footnotes }, scale }: PlanIma
       )}
       <View className="flex-row items-end" style={{ gap: 12 * scale }}>
         <ImageText fontSize={9} scale={scale} color="mutedForeground" className="flex-1">
-          {footnotes.join(' · ')}
+          {footnotes.join('\n')}
         </ImageText>
         <ImageText fontSize={9.5} scale={scale} color="primary" className="font-bold">
           Sunpitch

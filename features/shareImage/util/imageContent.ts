@@ -7,6 +7,7 @@ import type { PlanWeather } from '~/features/weather/util/planWeather';
 import { getCoordinates } from '~/lib/coordinates';
 import { formatDate } from '~/lib/format';
 import type { Formatter } from '~/lib/formatter';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { layOutImageScene, type ImageScene } from './imageScene';
 import {
@@ -30,13 +31,14 @@ export interface ImageSubject extends PlanWithItems {
 
 /** An optional part is absent or null when its option is off or the plan has nothing to show. */
 export interface ImageContent extends PlanWithItems {
-  subtitle: string;
+  /** The site, then the dates. */
+  subtitleParts: string[];
   solarPosition: SolarPosition | undefined;
   wind: PlanWind | null;
   scene: ImageScene;
   legend: Legend | null;
   forecastPeriods: ForecastPeriod[];
-  /** The grid's scale, the time of the shadows, the wind's source and the forecast's credit. */
+  /** A line on the grid, the shadows and the wind, and a line that credits the forecast. */
   footnotes: string[];
 }
 
@@ -47,6 +49,10 @@ export function getUnavailableReasons(subject: ImageSubject): UnavailableReasons
     showSun: getCoordinates(subject.plan) ? undefined : 'noLocation',
     showLegend: hasLegend(subject) ? undefined : 'noLegend',
   };
+}
+
+function joinParts(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }
 
 /** "15–17 Oct 2027 (2 nights)". */
@@ -66,26 +72,26 @@ export function getImageContent(subject: ImageSubject, options: ShareOptions, fo
   const forecastPeriods = getForecastPeriods(weather, formatter);
   const hasForecast = forecastPeriods.length > 0 || (wind !== null && wind.source !== 'manual');
   const isCacheShown = forecastPeriods.length > 0 || (wind && weather.currentWind?.hour);
+  const hasSmoke = Boolean(wind?.speedMs) && items.some((item) => getItemTraits(item).isFire);
   const fetchedAt = isCacheShown && weather.cache?.fetchedAt;
 
-  const footnotes = [
+  const drawingNote = joinParts([
     isGridVisible(scene.viewport.zoom) && t('share.image.gridScale', { length: formatter.formatLength(1) }),
     sun && t('share.image.shadows', { time: formatter.formatSiteTime(sun.time, getCoordinates(plan)) }),
     wind && describeWindSource(weather, plan, formatter),
-    hasForecast &&
-      (fetchedAt
+  ]);
+  const credit = (fetchedAt
         ? t('share.image.datedCredit', { date: formatDate(new Date(fetchedAt), language, 'short') })
-        : t('share.image.credit')),
-  ];
+        : t('share.image.credit'));
   return {
     plan,
     items,
-    subtitle: [plan.siteName, plan.placeName, describeStay(plan, formatter)].filter(Boolean).join(' · '),
+    subtitleParts: [joinParts([plan.siteName, plan.placeName]), describeStay(plan, formatter)].filter(Boolean),
     solarPosition: sun?.solarPosition,
     wind,
     scene,
-    legend: options.showLegend && hasLegend(subject) ? createLegend(subject, scene.overlay.marks, formatter) : null,
+    legend: options.showLegend && hasLegend(subject) ? createLegend(subject, { marks: scene.overlay.marks, hasSmoke }, formatter) : null,
     forecastPeriods,
-    footnotes: footnotes.flatMap((footnote) => footnote || []),
+    footnotes: [drawingNote, hasForecast ? credit : ''].filter(Boolean),
   };
 }

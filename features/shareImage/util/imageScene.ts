@@ -27,7 +27,6 @@ const sceneHeightRangePx = [280, 500] as const;
 const sidePaddingPx = 26;
 /** With more named items than this, numbers are easier to find than names. */
 const maxNamedItemCount = 6;
-const maxSmokeNoteCount = 2;
 
 export interface ImageScene {
   /** In scene pixels. */
@@ -62,9 +61,9 @@ function getNotes({ plan, items }: PlanWithItems, wind: PlanWind | null, formatt
       const [start, ...arc] = getSmokePolygon(firePit, wind ?? undefined, plan.northBearing);
       const end = arc[Math.floor(arc.length / 2)];
       const text = formatter.t('share.image.smoke');
-      return start && end ? [{ text, tone: 'card', anchor: { start, end } }] : [];
+      return start && end ? [{ text, tone: 'card', anchor: { start, end }, isOptional: true }] : [];
     });
-  return [...dimensionNotes, ...smokeNotes.slice(0, maxSmokeNoteCount)];
+  return [...dimensionNotes, ...smokeNotes];
 }
 
 /** Items are numbered in this order: those that may all become numbers, then those that keep names. */

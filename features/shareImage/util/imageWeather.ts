@@ -37,7 +37,7 @@ export function getForecastPeriods({ stay }: PlanWeather, formatter: Formatter):
     return describePeriod(formatter.formatStay(period, firstDay.date), days, formatter);
   }
   return days.flatMap((day) =>
-    describePeriod(formatDate(day.date, formatter.language, 'day'), [day], formatter),
+    describePeriod(formatDate(day.date, formatter.language, 'weekdayName'), [day], formatter),
   );
 }
 

@@ -28,7 +28,7 @@ export interface LegendEntry {
 
 export interface Legend {
   entries: LegendEntry[];
-  /** Sentences below the entries: the count of unlisted items, and the unclaimed group gear. */
+  /** Sentences below the entries: the smoke's key, the count of unlisted items, and the unclaimed group gear. */
   footnotes: string[];
 }
 
@@ -44,7 +44,7 @@ export function hasLegend({ plan, items }: PlanWithItems): boolean {
 
 /** "Tarp, Lantern × 2". */
 function formatList(rows: readonly Pick<GroupGearRow, 'name' | 'quantity'>[], t: Translate): string {
-  const names = rows.map(({ name, quantity }) => (quantity > 1 ? `${name} × ${quantity}` : name));
+  const names = rows.map(({ name, quantity }) => (quantity > 1 ? `${name}\u00A0×\u00A0${quantity}` : name));
   const omittedCount = names.length - maxListedNameCount;
   return [
     ...names.slice(0, maxListedNameCount),
@@ -85,6 +85,7 @@ function describeItems(item: PlacedItem, quantity: number, { t, formatLength, fo
   if (getItemTraits(item).isFire) {
     return t('share.image.fireClearance', { distance: formatLength(fireClearanceM, 0) });
   }
+  if (getItemTraits(item).isNote) return '';
   return quantity > 1 ? `× ${quantity}` : formatSize(item);
 }
 
@@ -92,7 +93,7 @@ function describeItems(item: PlacedItem, quantity: number, { t, formatLength, fo
  * The households, then the items that `marks` shows as numbers, then the other tents, tarps, living
  * areas, cars and fire pits. Beside households, only named items and fire pits need such an entry.
  */
-export function createLegend(subject: PlanWithItems, marks: readonly Mark[], formatter: Formatter): Legend {
+export function createLegend(subject: PlanWithItems, { marks, hasSmoke }: { marks: readonly Mark[]; hasSmoke: boolean }, formatter: Formatter): Legend {
   const { plan } = subject;
   const { t } = formatter;
   const households = getHouseholds(plan);
@@ -129,6 +130,7 @@ export function createLegend(subject: PlanWithItems, marks: readonly Mark[], for
       ...groups.slice(0, maxSymbolEntryCount).map(({ item, quantity }) => toEntry(item, item, quantity)),
     ],
     footnotes: [
+      ...(hasSmoke ? [t('share.image.smokeKey')] : []),
       ...(omittedCount > 0 ? [t('share.image.moreItems', { itemCount: omittedCount })] : []),
       ...(unclaimedGear.length > 0 ? [t('share.image.unclaimed', { gear: formatList(unclaimedGear, t) })] : []),
     ],

@@ -17,6 +17,7 @@ export const share = defineMessages({
     image: {
       stay: { one: '%{dates} (1 night)', other: '%{dates} (%{count} nights)' },
       smoke: 'Smoke',
+      smokeKey: 'Wavy lines show where the fire’s smoke drifts.',
       fireClearance: 'Keep fabric %{distance} away',
       brings: 'Brings %{gear}',
       unclaimed: 'Nobody brings yet: %{gear}',
@@ -50,6 +51,7 @@ export const share = defineMessages({
     image: {
       stay: { one: '%{dates}（兩天一夜）', other: '%{dates}（%{dayCount} 天 %{count} 夜）' },
       smoke: '煙',
+      smokeKey: '波浪線是焚火台的煙飄散的方向。',
       fireClearance: '帳篷、天幕請距離 %{distance}',
       brings: '帶%{gear}',
       unclaimed: '還沒人認領：%{gear}',
