@@ -1,5 +1,6 @@
 export { loadForecast } from './api/loadForecast';
 export { createMetWeatherSource } from './api/metWeatherSource';
+export { ConditionIcon } from './components/ConditionIcon';
 export { StayWeatherRow } from './components/StayWeatherRow';
 export { WeatherPanel } from './components/WeatherPanel';
 export { usePlanWeather, type CachedWeather } from './hooks/usePlanWeather';

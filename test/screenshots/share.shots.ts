@@ -77,8 +77,20 @@ defineScenario('share', async ({ page, t, language, capture }) => {
 });
 
 const householdNames = {
-  en: ['The Featherstonehaugh-Cholmondeleys', 'Lin', 'Grandma Rosalind and Grandpa Will', '', 'Mia 🐶'],
-  'zh-TW': ['王小明一家人和他們從高雄來的好朋友們', '林家', '陽明山登山社第三小隊與眷屬', '', '阿嬤 🐶'],
+  en: [
+    'The Featherstonehaugh-Cholmondeleys',
+    'Lin',
+    'Grandma Rosalind and Grandpa Will',
+    '',
+    'Mia 🐶',
+  ],
+  'zh-TW': [
+    '王小明一家人和他們從高雄來的好朋友們',
+    '林家',
+    '陽明山登山社第三小隊與眷屬',
+    '',
+    '阿嬤 🐶',
+  ],
 };
 const gearNames = {
   en: ['Tarp', 'Lantern', 'Fire pit', 'Roll-up table', 'Stove', 'Cooler', 'First-aid kit'],

@@ -32,6 +32,7 @@ function SnapshotCard({ entry }: { entry: DiaryEntry }) {
         <FittedPlanScene
           outline={plan.outline}
           items={items}
+          households={plan.households}
           northBearing={plan.northBearing}
           solarPosition={sun?.solarPosition}
           wind={wind}

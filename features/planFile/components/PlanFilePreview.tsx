@@ -60,10 +60,12 @@ export function PlanFilePreview({ plan, items }: PlanWithItems) {
           <FittedPlanScene
             outline={plan.outline}
             items={items}
+            households={plan.households}
             northBearing={plan.northBearing}
             solarPosition={getPlanSun(plan)?.solarPosition}
             paddingPx={28}
             showGrid
+            showLabels
             showCompass
           />
         </View>

@@ -6,7 +6,7 @@ import { getDrawingSize, type DrawableItem } from '../util/itemDrawing';
 import { ItemShape } from './ItemShape';
 import { SceneSvg } from './SceneSvg';
 
-/** The share of the square that the footprint takes; the rest holds the strokes. */
+/** The footprint's size as a fraction of `sizePx`. The remainder is a margin for strokes. */
 const fillFraction = 0.92;
 
 interface ItemPreviewProps {

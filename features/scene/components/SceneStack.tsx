@@ -49,7 +49,10 @@ function ItemShapes({ items, households, zoom = 4, hiddenItemId }: LayerProps) {
       item={item}
       color={getItemColor(item, households)}
       opacity={coveringTreeIds.has(item.id) ? coveringTreeOpacity : 1}
-      isSimplified={!getItemTraits(item).isFire && Math.max(item.width, item.length) * getPixelsPerMetre(zoom) < minDetailSizePx}
+      isSimplified={
+        !getItemTraits(item).isFire &&
+        Math.max(item.width, item.length) * getPixelsPerMetre(zoom) < minDetailSizePx
+      }
     />
   ));
 }

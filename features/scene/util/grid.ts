@@ -21,12 +21,12 @@ export function getGridPath({ minX, minY, maxX, maxY }: Bounds, spacingM: number
   ].join('');
 }
 
-/** False when 1 m cells would be too small to tell apart. */
+/** False when 1 m cells would be narrower than 4 px. */
 export function isGridVisible(zoom: number): boolean {
   return getPixelsPerMetre(zoom) >= 4;
 }
 
-/** The shortest round length that is long enough on screen to carry its text. */
+/** The shortest round length that spans at least `minScaleBarLengthPx` on screen. */
 export function getScaleBarLength(zoom: number): { lengthM: number; lengthPx: number } {
   const scale = getPixelsPerMetre(zoom);
   const lengthM =

@@ -160,7 +160,8 @@ export function createItemMarks(item: ScreenItem, obstacles: ScreenItem[], conta
       const isInnerOnly = isThumbnail || (householdColor && !isLandmark);
       const positions = isInnerOnly ? getInner(size).filter(isClear) : getSymbolPositions(size);
       // A household must be found even where its tent has neighbours on every side.
-      const lastResort = householdColor && !isInnerOnly ? [{ bounds: getBoundsAt(footprint, size) }] : [];
+      const lastResort =
+        householdColor && !isInnerOnly ? [{ bounds: getBoundsAt(footprint, size) }] : [];
       return toMarks({ type: 'badge', number, householdColor }, [...positions, ...lastResort]);
     },
   };

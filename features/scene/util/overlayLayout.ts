@@ -43,7 +43,12 @@ function getNotePositions(note: Note, viewport: Viewport, container: Bounds): Ma
 
 function getNoteMarks(note: Note, viewport: Viewport, container: Bounds): Mark[] {
   const { text, tone } = note;
-  return getNotePositions(note, viewport, container).map((position) => ({ type: 'label', text, tone, ...position }));
+  return getNotePositions(note, viewport, container).map((position) => ({
+    type: 'label',
+    text,
+    tone,
+    ...position,
+  }));
 }
 
 /** Positions without a pointer for `text` around `anchorBounds`. */
@@ -60,7 +65,17 @@ function getAdjacentPositions(anchorBounds: Bounds, text: string, container: Bou
  * points to it, covers no neighbour and no other mark, and is omitted if it has no such position.
  */
 export function layOutOverlay(input: OverlayInput): Overlay {
-  const { viewport, area, captions, severities, sun, wind, northBearing = 0, notes = [], isThumbnail } = input;
+  const {
+    viewport,
+    area,
+    captions,
+    severities,
+    sun,
+    wind,
+    northBearing = 0,
+    notes = [],
+    isThumbnail,
+  } = input;
   const container = expandBounds(getRectBounds(area), -areaInsetPx);
   const items = input.items.map((item) => toScreenItem(item, viewport));
   const visibleItems = items.filter(({ bounds }) => doBoundsOverlap(bounds, container));

@@ -1,5 +1,11 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { doBoundsOverlap, expandBounds, getBoundsAround, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
+import {
+  doBoundsOverlap,
+  expandBounds,
+  getBoundsAround,
+  uniteBounds,
+  type Bounds,
+} from '~/lib/geometry/bounds';
 import type { Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';

@@ -116,8 +116,8 @@ export function fitViewport(
 }
 
 /**
- * The smallest shift that brings a range into view. A range that is longer than the view stays
- * where it is while enough of it shows, and is centred otherwise.
+ * The smallest shift that brings a range into view. A range that is longer than the view is not
+ * shifted while it fills half of the view, and is centred otherwise.
  */
 function getRevealShift(min: number, max: number, viewMin: number, viewMax: number): number {
   const viewLength = viewMax - viewMin;
@@ -127,7 +127,7 @@ function getRevealShift(min: number, max: number, viewMin: number, viewMax: numb
   return shownLength >= viewLength / 2 ? 0 : (viewMin + viewMax - min - max) / 2;
 }
 
-/** Pans just far enough that `rect` shows `bounds`. Returns `viewport` itself if it already does. */
+/** Pans by the minimum that brings `bounds` into `rect`. Returns `viewport` itself if no pan is needed. */
 export function panIntoView(viewport: Viewport, bounds: Bounds, rect: ScreenRect): Viewport {
   const view = getVisibleBounds(viewport, rect);
   const shiftXM = getRevealShift(bounds.minX, bounds.maxX, view.minX, view.maxX);

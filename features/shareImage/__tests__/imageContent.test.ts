@@ -20,7 +20,10 @@ describe('the header', () => {
     ['en', '21–23 Jun 2027 (2 nights)'],
     ['zh-TW', '2027年6月21日–23日（3 天 2 夜）'],
   ])('gives the dates of the stay in %s', (language, expectedDates) => {
-    expect(buildImageContent({ nightCount: 2, language }).subtitleParts).toEqual(['Lakeside B3', expectedDates]);
+    expect(buildImageContent({ nightCount: 2, language }).subtitleParts).toEqual([
+      'Lakeside B3',
+      expectedDates,
+    ]);
   });
 });
 
@@ -30,7 +33,10 @@ describe('the drawing', () => {
   });
 
   it("gives the dimensions in the user's unit", () => {
-    expect(getLabels({ units: { ...metricUnits, lengthUnit: 'ft' } })).toEqual(['32.8 ft', '26.2 ft']);
+    expect(getLabels({ units: { ...metricUnits, lengthUnit: 'ft' } })).toEqual([
+      '32.8 ft',
+      '26.2 ft',
+    ]);
   });
 
   it('gives the overall dimensions of a round site', () => {
@@ -83,21 +89,30 @@ describe('the weather', () => {
 
     const { forecastPeriods } = buildImageContent({ cache: longCache, nightCount: 4 });
 
-    expect(forecastPeriods.map(({ text }) => text)).toEqual([expect.stringMatching(/^21–25 Jun 29°/)]);
+    expect(forecastPeriods.map(({ text }) => text)).toEqual([
+      expect.stringMatching(/^21–25 Jun 29°/),
+    ]);
   });
 
   it('credits and dates the forecast', () => {
-    expect(buildImageContent({ cache }).footnotes).toContain('Forecast by MET Norway, as of 20 Jun');
+    expect(buildImageContent({ cache }).footnotes).toContain(
+      'Forecast by MET Norway, as of 20 Jun',
+    );
   });
 
   it('credits no forecast for a wind that was set by hand', () => {
-    const { footnotes } = buildImageContent({ wind: { source: 'manual', fromDeg: 45, speedMs: 3 } });
+    const { footnotes } = buildImageContent({
+      wind: { source: 'manual', fromDeg: 45, speedMs: 3 },
+    });
 
     expect(footnotes).toEqual(['1 square = 1 m · Shadows at 15:00 · Wind set by hand']);
   });
 
   it("shows the newest forecast's wind for the chosen hour", () => {
-    expect(buildImageContent({ cache, wind: chosenWind }).wind).toMatchObject({ fromDeg: 45, speedMs: 5 });
+    expect(buildImageContent({ cache, wind: chosenWind }).wind).toMatchObject({
+      fromDeg: 45,
+      speedMs: 5,
+    });
   });
 
   it('says that a wind which the cache does not confirm is from an earlier forecast', () => {
@@ -109,7 +124,15 @@ describe('the weather', () => {
   it('shows no wind for an hour that has passed during the stay', () => {
     const now = new Date('2027-06-21T18:00:00+08:00');
 
-    expect(buildImageContent({ cache, now, wind: chosenWind }).wind).toBeNull();
+    expect(buildImageContent({ now, wind: chosenWind }).wind).toBeNull();
+  });
+
+  it('calls the wind of a finished stay past', () => {
+    const now = new Date('2027-07-01T09:00:00+08:00');
+
+    const { windMarker } = buildImageContent({ now, wind: chosenWind }).scene.overlay;
+
+    expect(windMarker.text).toMatch(/past/);
   });
 });
 

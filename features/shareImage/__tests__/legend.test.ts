@@ -30,7 +30,9 @@ it('explains the smoke of a fire pit in a wind', () => {
   const items = [buildItem({ kind: 'custom', variant: 'firePit' })];
   const wind = { source: 'manual', fromDeg: 45, speedMs: 3 };
 
-  expect(buildImageContent({ items, wind }).legend.footnotes).toEqual([expect.stringMatching(/smoke/)]);
+  expect(buildImageContent({ items, wind }).legend.footnotes).toEqual([
+    expect.stringMatching(/smoke/),
+  ]);
 });
 
 it('lists a household with its tent and what it brings', () => {
@@ -75,14 +77,20 @@ describe('on a 60 × 30 m site', () => {
 
   it('numbers 12 households and lists their whole names', () => {
     const households = buildHouseholds(names);
-    const items = households.map(({ id }, index) => buildItem({ householdId: id, ...getPosition(index) }));
+    const items = households.map(({ id }, index) =>
+      buildItem({ householdId: id, ...getPosition(index) }),
+    );
 
     expectNumberedNames(buildImageContent({ outline, households, items }));
   });
 
   it('counts the items that get no entry when there are too many names', () => {
     const items = Array.from({ length: 40 }, (_, index) =>
-      buildItem({ label: `Tent ${index}`, x: 3 + (index % 10) * 6, y: 3 + Math.floor(index / 10) * 8 }),
+      buildItem({
+        label: `Tent ${index}`,
+        x: 3 + (index % 10) * 6,
+        y: 3 + Math.floor(index / 10) * 8,
+      }),
     );
 
     const { entries, footnotes } = buildImageContent({ outline, items }).legend;

@@ -13,7 +13,12 @@ export function ImageLegend({ legend, scale }: { legend: Legend; scale: number }
   const sizePx = symbolSize * scale;
   return (
     <View style={{ gap: 5 * scale }}>
-      <View aria-label={t('share.options.showLegend')} role="list" className="flex-row flex-wrap" style={{ rowGap: 8 * scale }}>
+      <View
+        aria-label={t('share.options.showLegend')}
+        role="list"
+        className="flex-row flex-wrap"
+        style={{ rowGap: 8 * scale }}
+      >
         {legend.entries.map(({ id, symbol, name, detail }) => (
           <View
             key={id}
@@ -21,9 +26,17 @@ export function ImageLegend({ legend, scale }: { legend: Legend; scale: number }
             role="listitem"
             className="flex-row"
             // Below 50%, so that pixel snapping cannot wrap the second column.
-            style={{ width: legend.entries.length > 1 ? '49.8%' : '100%', gap: 6 * scale, paddingRight: 9 * scale }}
+            style={{
+              width: legend.entries.length > 1 ? '49.8%' : '100%',
+              gap: 6 * scale,
+              paddingRight: 9 * scale,
+            }}
           >
-            {'number' in symbol ? <NumberBadge {...symbol} sizePx={sizePx} /> : <ItemPreview template={symbol} sizePx={sizePx} />}
+            {'number' in symbol ? (
+              <NumberBadge {...symbol} sizePx={sizePx} />
+            ) : (
+              <ItemPreview template={symbol} sizePx={sizePx} />
+            )}
             <View className="flex-1" style={{ paddingTop: 2.5 * scale }}>
               <ImageText fontSize={11.5} scale={scale} className="font-bold">
                 {name}

@@ -21,7 +21,10 @@ export function ImagePreview({ content, scales, imageRef, onImageLayout }: Image
   const { captureScale, previewScale, pixelSize } = scales;
   const width = imageWidth * previewScale;
   return (
-    <View className="overflow-hidden rounded-field" style={{ width, height: (width * pixelSize.heightPx) / pixelSize.widthPx }}>
+    <View
+      className="overflow-hidden rounded-field"
+      style={{ width, height: (width * pixelSize.heightPx) / pixelSize.widthPx }}
+    >
       <View
         style={{
           position: 'absolute',

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ThemeScope } from '~/components/ui';
 import { PlanScene } from '~/features/scene';
 import { estimateTextWidth } from '~/features/scene/util/textWidth';
-import { ConditionIcon } from '~/features/weather/components/ConditionIcon';
+import { ConditionIcon } from '~/features/weather';
 
 import type { ImageContent } from '../util/imageContent';
 import { imagePadding, imageWidth } from '../util/imageScales';
@@ -29,7 +29,11 @@ function ImageHeader({ content: { plan, subtitleParts }, scale }: PlanImageProps
   const subtitle = subtitleParts.join(' · ');
   return (
     <View style={{ gap: 2 * scale }}>
-      <ImageText fontSize={titleFontSizes[isShort ? 'short' : 'long']} scale={scale} className="font-bold">
+      <ImageText
+        fontSize={titleFontSizes[isShort ? 'short' : 'long']}
+        scale={scale}
+        className="font-bold"
+      >
         {plan.name}
       </ImageText>
       <ImageText fontSize={subtitleFontSize} scale={scale} color="mutedForeground">
@@ -41,7 +45,10 @@ function ImageHeader({ content: { plan, subtitleParts }, scale }: PlanImageProps
 
 function ImageFooter({ content: { forecastPeriods, footnotes }, scale }: PlanImageProps) {
   return (
-    <View className="border-border" style={{ borderTopWidth: 0.75 * scale, paddingTop: 8 * scale, gap: 7 * scale }}>
+    <View
+      className="border-border"
+      style={{ borderTopWidth: 0.75 * scale, paddingTop: 8 * scale, gap: 7 * scale }}
+    >
       {forecastPeriods.length > 0 && (
         <View className="flex-row flex-wrap justify-between" style={{ gap: 4 * scale }}>
           {forecastPeriods.map(({ symbol, text }) => (

@@ -15,7 +15,11 @@ const rows = [
 ] as const;
 
 /** An option with nothing to show is shown as off, with the reason. Its stored value is kept. */
-export function ShareOptionsCard({ unavailableReasons }: { unavailableReasons: UnavailableReasons }) {
+export function ShareOptionsCard({
+  unavailableReasons,
+}: {
+  unavailableReasons: UnavailableReasons;
+}) {
   const { t } = useTranslation();
   const shareOptions = useSetting('shareOptions');
   const updateSettings = useUpdateSettings();
@@ -26,7 +30,9 @@ export function ShareOptionsCard({ unavailableReasons }: { unavailableReasons: U
           key={option}
           icon={icon}
           label={t(`share.options.${option}`)}
-          description={unavailableReasons[option] && t(`share.unavailable.${unavailableReasons[option]}`)}
+          description={
+            unavailableReasons[option] && t(`share.unavailable.${unavailableReasons[option]}`)
+          }
           disabled={unavailableReasons[option] !== undefined}
           value={!unavailableReasons[option] && shareOptions[option]}
           onChange={(value) =>

@@ -63,7 +63,11 @@ function describeStay(plan: Plan, { t, formatStay }: Formatter): string {
   return t('share.image.stay', { dates, count: nightCount, dayCount: nightCount + 1 });
 }
 
-export function getImageContent(subject: ImageSubject, options: ShareOptions, formatter: Formatter): ImageContent {
+export function getImageContent(
+  subject: ImageSubject,
+  options: ShareOptions,
+  formatter: Formatter,
+): ImageContent {
   const { plan, items, weather } = subject;
   const { t, language } = formatter;
   const wind = options.showWind ? getImageWind(weather) : null;
@@ -76,21 +80,29 @@ export function getImageContent(subject: ImageSubject, options: ShareOptions, fo
   const fetchedAt = isCacheShown && weather.cache?.fetchedAt;
 
   const drawingNote = joinParts([
-    isGridVisible(scene.viewport.zoom) && t('share.image.gridScale', { length: formatter.formatLength(1) }),
-    sun && t('share.image.shadows', { time: formatter.formatSiteTime(sun.time, getCoordinates(plan)) }),
+    isGridVisible(scene.viewport.zoom) &&
+      t('share.image.gridScale', { length: formatter.formatLength(1) }),
+    sun &&
+      t('share.image.shadows', { time: formatter.formatSiteTime(sun.time, getCoordinates(plan)) }),
     wind && describeWindSource(weather, plan, formatter),
   ]);
-  const credit = (fetchedAt
-        ? t('share.image.datedCredit', { date: formatDate(new Date(fetchedAt), language, 'short') })
-        : t('share.image.credit'));
+  const credit = fetchedAt
+    ? t('share.image.datedCredit', { date: formatDate(new Date(fetchedAt), language, 'short') })
+    : t('share.image.credit');
   return {
     plan,
     items,
-    subtitleParts: [joinParts([plan.siteName, plan.placeName]), describeStay(plan, formatter)].filter(Boolean),
+    subtitleParts: [
+      joinParts([plan.siteName, plan.placeName]),
+      describeStay(plan, formatter),
+    ].filter(Boolean),
     solarPosition: sun?.solarPosition,
     wind,
     scene,
-    legend: options.showLegend && hasLegend(subject) ? createLegend(subject, { marks: scene.overlay.marks, hasSmoke }, formatter) : null,
+    legend:
+      options.showLegend && hasLegend(subject)
+        ? createLegend(subject, { marks: scene.overlay.marks, hasSmoke }, formatter)
+        : null,
     forecastPeriods,
     footnotes: [drawingNote, hasForecast ? credit : ''].filter(Boolean),
   };

@@ -25,7 +25,11 @@ export interface ImageScales {
  * `minImageWidthPx` physical pixels wide and scaled down, never up, to fit `previewSize`.
  * `aspectRatio` is the image's height over its width, and `captureScale` does not depend on it.
  */
-export function getImageScales(aspectRatio: number, previewSize: Size, pixelRatio: number): ImageScales {
+export function getImageScales(
+  aspectRatio: number,
+  previewSize: Size,
+  pixelRatio: number,
+): ImageScales {
   const previewWidth = Math.min(previewSize.width, previewSize.height / Math.max(1, aspectRatio));
   const maxPreviewWidth = Math.min(previewSize.width, previewSize.height);
   const widthPx = Math.max(minImageWidthPx, Math.ceil(maxPreviewWidth * pixelRatio));

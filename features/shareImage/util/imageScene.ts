@@ -42,14 +42,23 @@ function fitScene({ plan, items }: PlanWithItems) {
   const width = sceneWidthPx - 2 * sidePaddingPx;
   const verticalPaddingPx = cornerControlExtentPx + markerBandPx;
   const height = Math.round(clamp(width * aspectRatio + verticalPaddingPx, ...sceneHeightRangePx));
-  const siteRect = { x: sidePaddingPx, y: cornerControlExtentPx, width, height: height - verticalPaddingPx };
+  const siteRect = {
+    x: sidePaddingPx,
+    y: cornerControlExtentPx,
+    width,
+    height: height - verticalPaddingPx,
+  };
   return {
     size: { width: sceneWidthPx, height },
     viewport: fitViewport(bounds, siteRect, { zoomRange: [0, maxZoom] }),
   };
 }
 
-function getNotes({ plan, items }: PlanWithItems, wind: PlanWind | null, formatter: Formatter): Note[] {
+function getNotes(
+  { plan, items }: PlanWithItems,
+  wind: PlanWind | null,
+  formatter: Formatter,
+): Note[] {
   const dimensionNotes = getMainEdges(plan.outline).map((edge): Note => ({
     text: formatter.formatLength(getDistance(edge.start, edge.end), 1),
     tone: 'siteEdge',
@@ -84,13 +93,20 @@ export function layOutImageScene(
 ): ImageScene {
   const { households = [], northBearing } = subject.plan;
   const { size, viewport } = fitScene(subject);
-  const items = [...subject.items].sort((first, second) => getCaptionRank(first) - getCaptionRank(second));
+  const items = [...subject.items].sort(
+    (first, second) => getCaptionRank(first) - getCaptionRank(second),
+  );
   const captions = getCaptions(items, households, formatter.t);
-  const namedItems = items.filter(({ id }) => captions.has(id) && !captions.get(id)?.householdColor);
-  const getIds = (selectedItems: PlacedItem[]) => new Set<string | undefined>(selectedItems.map(({ id }) => id));
+  const namedItems = items.filter(
+    ({ id }) => captions.has(id) && !captions.get(id)?.householdColor,
+  );
+  const getIds = (selectedItems: PlacedItem[]) =>
+    new Set<string | undefined>(selectedItems.map(({ id }) => id));
   const mainItemIds = getIds(namedItems.filter((item) => getCaptionRank(item) === 0));
   const unlistedIds = getIds(
-    namedItems.filter((item, index) => index >= maxNumberedItemCount || getItemTraits(item).isFurniture),
+    namedItems.filter(
+      (item, index) => index >= maxNumberedItemCount || getItemTraits(item).isFurniture,
+    ),
   );
 
   function layOut(shownCaptions: Map<string, Caption>): Overlay {
@@ -99,14 +115,18 @@ export function layOutImageScene(
       area: { x: 0, y: 0, ...size },
       captions: shownCaptions,
       notes: getNotes(subject, wind, formatter),
-      wind: wind ? { fromDeg: wind.fromDeg, text: formatWind(wind, formatter.units.windUnit, formatter.t) } : undefined,
+      wind: wind ? { fromDeg: wind.fromDeg, text: formatWind(wind, formatter) } : undefined,
     });
-    const marks = overlay.marks.filter(({ type, itemId }) => type !== 'badge' || !unlistedIds.has(itemId));
+    const marks = overlay.marks.filter(
+      ({ type, itemId }) => type !== 'badge' || !unlistedIds.has(itemId),
+    );
     return { ...overlay, marks };
   }
 
   const namedOverlay = layOut(captions);
-  const labelCount = namedOverlay.marks.filter(({ type, itemId }) => type === 'label' && mainItemIds.has(itemId)).length;
+  const labelCount = namedOverlay.marks.filter(
+    ({ type, itemId }) => type === 'label' && mainItemIds.has(itemId),
+  ).length;
   if (labelCount === mainItemIds.size && labelCount <= maxNamedItemCount) {
     return { size, viewport, overlay: namedOverlay };
   }

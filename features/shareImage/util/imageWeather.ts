@@ -19,12 +19,16 @@ export interface ForecastPeriod {
   text: string;
 }
 
-function describePeriod(label: string, days: readonly StayDay[], formatter: Formatter): ForecastPeriod[] {
+function describePeriod(
+  label: string,
+  days: readonly StayDay[],
+  formatter: Formatter,
+): ForecastPeriod[] {
   const summary = summarizeHours(days.flatMap(({ hours }) => hours));
   if (!summary) return [];
   const { symbol, highC, lowC, totalRainMm } = summary;
   const temperatures = [highC, lowC].map(formatter.formatTemperature).join('/');
-  const rain = totalRainMm >= minNotableRainMm ? ` · ${formatRain(totalRainMm, formatter.t)}` : '';
+  const rain = totalRainMm >= minNotableRainMm ? ` · ${formatRain(totalRainMm, formatter)}` : '';
   return [{ symbol, text: `${label} ${temperatures}${rain}` }];
 }
 
@@ -42,12 +46,20 @@ export function getForecastPeriods({ stay }: PlanWeather, formatter: Formatter):
 }
 
 /** Null without a wind, and for an hour that has passed while the stay has not. */
-export function getImageWind({ currentWind, stay }: PlanWeather): PlanWind | null {
-  return currentWind && (stay.isPast || !currentWind.isPast) ? currentWind.wind : null;
+export function getImageWind({
+  currentWind,
+  stay,
+}: PlanWeather): (PlanWind & { isPast: boolean }) | null {
+  if (!currentWind || (currentWind.isPast && !stay.isPast)) return null;
+  return { ...currentWind.wind, isPast: currentWind.isPast };
 }
 
 /** A forecast wind is always dated or called earlier, because the image is read days later. */
-export function describeWindSource({ currentWind }: PlanWeather, plan: Plan, formatter: Formatter): string {
+export function describeWindSource(
+  { currentWind }: PlanWeather,
+  plan: Plan,
+  formatter: Formatter,
+): string {
   const { t, language, formatSiteTime } = formatter;
   if (!currentWind) return '';
   if (currentWind.wind.source === 'manual') return t('share.image.wind.manual');

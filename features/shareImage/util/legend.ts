@@ -43,8 +43,13 @@ export function hasLegend({ plan, items }: PlanWithItems): boolean {
 }
 
 /** "Tarp, Lantern × 2". */
-function formatList(rows: readonly Pick<GroupGearRow, 'name' | 'quantity'>[], t: Translate): string {
-  const names = rows.map(({ name, quantity }) => (quantity > 1 ? `${name}\u00A0×\u00A0${quantity}` : name));
+function formatList(
+  rows: readonly Pick<GroupGearRow, 'name' | 'quantity'>[],
+  t: Translate,
+): string {
+  const names = rows.map(({ name, quantity }) =>
+    quantity > 1 ? `${name}\u00A0×\u00A0${quantity}` : name,
+  );
   const omittedCount = names.length - maxListedNameCount;
   return [
     ...names.slice(0, maxListedNameCount),
@@ -61,11 +66,16 @@ function groupItems(items: readonly PlacedItem[], getKey: (item: PlacedItem) => 
   return [...groupsByKey.values()];
 }
 
-function createHouseholdEntry(household: Household, { plan, items }: PlanWithItems, t: Translate): LegendEntry {
+function createHouseholdEntry(
+  household: Household,
+  { plan, items }: PlanWithItems,
+  t: Translate,
+): LegendEntry {
   const name = getHouseholdName(household, t);
   const gear = getGroupGear(plan, household);
   const ownItems = items.filter(({ householdId }) => householdId === household.id);
-  const getName = (item: PlacedItem) => (item.label === name ? getItemTypeName(item, t) : getItemName(item, t));
+  const getName = (item: PlacedItem) =>
+    item.label === name ? getItemTypeName(item, t) : getItemName(item, t);
   const itemRows = groupItems(ownItems, getName)
     .map(({ item, quantity }) => ({ name: getName(item), quantity }))
     .filter((row) => !gear.some((gearRow) => gearRow.name === row.name));
@@ -81,7 +91,11 @@ function createHouseholdEntry(household: Household, { plan, items }: PlanWithIte
   };
 }
 
-function describeItems(item: PlacedItem, quantity: number, { t, formatLength, formatSize }: Formatter): string {
+function describeItems(
+  item: PlacedItem,
+  quantity: number,
+  { t, formatLength, formatSize }: Formatter,
+): string {
   if (getItemTraits(item).isFire) {
     return t('share.image.fireClearance', { distance: formatLength(fireClearanceM, 0) });
   }
@@ -93,7 +107,11 @@ function describeItems(item: PlacedItem, quantity: number, { t, formatLength, fo
  * The households, then the items that `marks` shows as numbers, then the other tents, tarps, living
  * areas, cars and fire pits. Beside households, only named items and fire pits need such an entry.
  */
-export function createLegend(subject: PlanWithItems, { marks, hasSmoke }: { marks: readonly Mark[]; hasSmoke: boolean }, formatter: Formatter): Legend {
+export function createLegend(
+  subject: PlanWithItems,
+  { marks, hasSmoke }: { marks: readonly Mark[]; hasSmoke: boolean },
+  formatter: Formatter,
+): Legend {
   const { plan } = subject;
   const { t } = formatter;
   const households = getHouseholds(plan);
@@ -119,20 +137,28 @@ export function createLegend(subject: PlanWithItems, { marks, hasSmoke }: { mark
       !findHousehold(households, item.householdId) &&
       (households.length === 0 || item.label.trim() !== '' || getItemTraits(item).isFire),
   );
-  const groups = groupItems(otherItems, (item) => JSON.stringify([getItemName(item, t), item.kind, item.color]));
-  const omittedCount = groups.slice(maxSymbolEntryCount).reduce((sum, { quantity }) => sum + quantity, 0);
+  const groups = groupItems(otherItems, (item) =>
+    JSON.stringify([getItemName(item, t), item.kind, item.color]),
+  );
+  const omittedCount = groups
+    .slice(maxSymbolEntryCount)
+    .reduce((sum, { quantity }) => sum + quantity, 0);
   const unclaimedGear = getGroupGear(plan, undefined);
 
   return {
     entries: [
       ...households.map((household) => createHouseholdEntry(household, { plan, items }, t)),
       ...numberedEntries,
-      ...groups.slice(0, maxSymbolEntryCount).map(({ item, quantity }) => toEntry(item, item, quantity)),
+      ...groups
+        .slice(0, maxSymbolEntryCount)
+        .map(({ item, quantity }) => toEntry(item, item, quantity)),
     ],
     footnotes: [
       ...(hasSmoke ? [t('share.image.smokeKey')] : []),
       ...(omittedCount > 0 ? [t('share.image.moreItems', { itemCount: omittedCount })] : []),
-      ...(unclaimedGear.length > 0 ? [t('share.image.unclaimed', { gear: formatList(unclaimedGear, t) })] : []),
+      ...(unclaimedGear.length > 0
+        ? [t('share.image.unclaimed', { gear: formatList(unclaimedGear, t) })]
+        : []),
     ],
   };
 }

@@ -47,7 +47,7 @@ export function Tutorial({ onFinish }: { onFinish: () => void }) {
   const { size: pagerSize, onLayout } = useLayoutSize();
   const cardSize = pagerSize ?? { width, height };
   const pagerRef = useRef<ScrollView>(null);
-  // Follows the scroll offset only, so a swipe and the Next button cannot disagree.
+  // Derived from the scroll offset only, so a swipe and the Next button set the same index.
   const [cardIndex, setCardIndex] = useState(0);
   const isLastCard = cardIndex === lastIndex;
 

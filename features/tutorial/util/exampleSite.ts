@@ -2,7 +2,7 @@ import { arrangeItems } from '~/features/scene/util/arrangeItems';
 import { fitViewport, type Size, type Viewport } from '~/features/scene/util/viewport';
 import { getSolarPosition, type SolarPosition } from '~/features/sun/util/solarPosition';
 
-/** The one site that the four cards draw, furnish, light and share. North is up. */
+/** The outline that all four cards show. North is up. */
 export const exampleOutline = [
   { x: 1, y: 1 },
   { x: 8, y: 0 },
@@ -23,7 +23,7 @@ export const exampleItems = arrangeItems('tutorial', [
   { kind: 'shade', x: 11, y: 10.6, width: 2.6, length: 2.6, heightM: 4 },
 ]);
 
-/** It meets the tarp's low edge. */
+/** `fromDeg` is the bearing of the example tarp's low edge. */
 export const exampleWind = { fromDeg: 45, speedMs: 4 };
 
 const visibleBounds = { minX: -2, minY: -1.5, maxX: 12.6, maxY: 13.5 };

@@ -15,7 +15,7 @@ const turnAngleDeg = 50;
 const trees = exampleItems.filter((item) => getItemTraits(item).isScenery);
 const gearItems = exampleItems.filter((item) => !getItemTraits(item).isScenery);
 
-/** A finger drags each item onto the site and turns it. */
+/** Animates a drag and a rotation of each of `gearItems` in turn. */
 export function GearScene({ size, progress }: TutorialSceneProps) {
   const itemProgress = progress * gearItems.length;
   const placedItems = gearItems.slice(0, Math.floor(itemProgress));

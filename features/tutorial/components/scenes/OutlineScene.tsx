@@ -9,7 +9,7 @@ import { getPhase } from '../../util/timeline';
 import type { TutorialSceneProps } from './sceneProps';
 import { TouchMarker } from './TouchMarker';
 
-/** A finger taps each corner and then closes the outline. */
+/** Animates a tap on each vertex of `exampleOutline`, and a last tap on the first vertex. */
 export function OutlineScene({ size, progress }: TutorialSceneProps) {
   const { colors } = useTheme();
   const edgeProgress = progress * exampleOutline.length;

@@ -19,14 +19,14 @@ import type { TutorialSceneProps } from './sceneProps';
 const imageSize = { width: 380, height: 400 };
 const imageViewport = getExampleViewport(imageSize);
 const solarPosition = getExampleSun(1);
-/** The height that the reply and the margins take. */
+/** The height of the reply and the margins. */
 const reservedHeightPx = 120;
 
 function getEntranceStyle(phase: number) {
   return { opacity: phase, transform: [{ translateY: 24 * (1 - phase) }] };
 }
 
-/** The plan arrives in a group chat, and a friend answers. */
+/** Animates a chat message with the plan's image, then a reaction and a reply. */
 export function ShareScene({ size, progress }: TutorialSceneProps) {
   const { t } = useTranslation();
   const imageScale = Math.min(

@@ -12,7 +12,7 @@ import type { TutorialSceneProps } from './sceneProps';
 
 const windStartProgress = 0.85;
 
-/** The shadows sweep from morning to afternoon, and then the wind appears. */
+/** Animates the sun from morning to afternoon, and shows the wind from `windStartProgress`. */
 export function SunScene({ size, progress }: TutorialSceneProps) {
   return (
     <PlanScene

@@ -3,7 +3,7 @@ import { Circle } from 'react-native-svg';
 import { useTheme } from '~/hooks/useTheme';
 import type { Point } from '~/lib/geometry/point';
 
-/** The user's fingertip, in plan metres. */
+/** Marks the simulated touch at `position`, in plan metres. */
 export function TouchMarker({ position }: { position: Point }) {
   const { colors } = useTheme();
   return (
