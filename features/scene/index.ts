@@ -36,3 +36,4 @@ export { getWarningIconBounds } from './util/warningIcon';
 export { getMarkerObstacles } from './util/obstacles';
 export { getPolygonPath, getSegmentPath } from './util/svgPath';
 export { isGridVisible } from './util/grid';
+export { estimateTextWidth } from './util/textWidth';

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
 import { ThemeScope } from '~/components/ui';
-import { PlanScene } from '~/features/scene';
-import { estimateTextWidth } from '~/features/scene/util/textWidth';
+import { estimateTextWidth, PlanScene } from '~/features/scene';
 import { ConditionIcon } from '~/features/weather';
 
 import type { ImageContent } from '../util/imageContent';
