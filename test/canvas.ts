@@ -35,10 +35,10 @@ export async function leaveEditor(services) {
   return record;
 }
 
-/** The resting viewport. The handles' group carries its inverse. */
+/** The viewport that the canvas has drawn. */
 export function getCanvasView() {
-  const [pixelM, , , , originX, originY] = screen.getByTestId('canvas-handles').props.matrix;
-  return { scale: 1 / pixelM, offsetX: -originX / pixelM, offsetY: -originY / pixelM };
+  const [scale, , , , offsetX, offsetY] = screen.getByTestId('canvas-metres').props.matrix;
+  return { scale, offsetX, offsetY };
 }
 
 /** Converts plan metres to canvas pixels. */

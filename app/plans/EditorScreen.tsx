@@ -29,6 +29,7 @@ function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
         navigation={{
           openPlanForm: () => navigation.navigate('PlanForm', { planId }),
           openGearForm: () => navigation.navigate('GearForm'),
+          openChecklist: () => navigation.navigate('Checklist', { planId }),
           openShare: () => navigation.navigate('Share', { planId }),
           openDiaryForm: () => navigation.navigate('DiaryForm', { planId }),
           openPlanMenu: () => setIsMenuOpen(true),

@@ -12,7 +12,6 @@ export {
   useZoom,
 } from './hooks/useEditor';
 export { useEditorNavigation } from './hooks/useEditorNavigation';
-export { useMarkerObstacles } from './hooks/useMarkerObstacles';
 export { ToolOutputProvider, useToolOutput, type ToolOutput } from './hooks/useToolOutput';
 export type { EditorState } from './model/editorState';
 export { getActiveSheet, getDraftItem, getSelectedItem, isOutlineClosed } from './util/selectors';

@@ -13,6 +13,7 @@ export {
   groupWarningsByItem,
 } from './util/checkLayout';
 export { formatWarning } from './util/formatWarning';
+export { createPlacementChecker } from './util/placementChecker';
 export { layoutRules } from './util/rules';
 export {
   getDownwindRotation,

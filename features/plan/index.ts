@@ -42,3 +42,5 @@ export { getCopyName } from './util/copyName';
 export { getDefaultTripDate, type PlanDetails } from './util/planForm';
 export { groupPlans } from './util/planList';
 export { getRowPositions, rowSides } from './util/rowPositions';
+export { NorthDialog } from './components/NorthDialog';
+export { OpenOutlineNotice } from './components/OpenOutlineNotice';

@@ -29,10 +29,18 @@ function getGridLineXs() {
   return [...grid.props.d.matchAll(/M(-?\d+) -?\d+V/g)].slice(0, 2).map(([, x]) => Number(x));
 }
 
+/** The group that translates the only item to its position. */
+function getDrawnTent() {
+  return screen
+    .getByTestId('canvas-items')
+    .queryAll(({ props }) => /^1,0,0,1,[1-9]/.test(props.matrix?.join()))[0];
+}
+
 /** The extent of the base path of the only item, which shares the grid's coordinates. */
 function measureDrawnTent() {
-  const [tent] = findDrawnElements(({ props }) => props.matrix?.join() === '1,0,0,1,5,4');
-  const coordinates = tent.children[0].props.d.match(/-?[\d.]+/g).map(Number);
+  const coordinates = getDrawnTent()
+    .children[0].props.d.match(/-?[\d.]+/g)
+    .map(Number);
   const [width, length] = [0, 1].map((axis) => {
     const values = coordinates.filter((_, index) => index % 2 === axis);
     return Math.max(...values) - Math.min(...values);
@@ -62,7 +70,8 @@ it('shows "Outside site" once the tent is dragged out of the outline', async () 
   await createPlanWithTent();
   expect(getCanvasTexts()).not.toContain('Outside site');
 
-  await dragCanvas({ x: 5, y: 4 }, { x: 10, y: 4 });
+  const [x, y] = getDrawnTent().props.matrix.slice(4);
+  await dragCanvas({ x, y }, { x: 10, y: 4 });
 
   expect(getCanvasTexts()).toContain('Outside site');
 });

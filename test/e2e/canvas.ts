@@ -13,7 +13,7 @@ export async function createCanvasDriver(page) {
 
   /** The drawn transform from plan metres to page pixels. */
   function readView() {
-    return page.getByTestId('canvas-plan').evaluate((group) => {
+    return page.getByTestId('canvas-metres').evaluate((group) => {
       const { a, e, f } = group.getScreenCTM();
       return { scale: a, offsetX: e, offsetY: f };
     });

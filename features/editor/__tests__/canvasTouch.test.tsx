@@ -14,7 +14,6 @@ import {
 import { fillField, press } from '~/test/interactions';
 
 const tent = buildItem({ x: 3, y: 4 });
-const selectedTentText = '3 × 3 m';
 
 function offsetBy(point, x, y) {
   return { x: point.x + x, y: point.y + y };
@@ -59,7 +58,7 @@ describe('a pinch', () => {
     await fingers.down(toCanvasPixels(tent));
     await pinchFrom(toCanvasPixels(tent));
 
-    expect(getCanvasTexts()).not.toContain(selectedTentText);
+    expect(screen.queryByTestId('selection-frame')).toBeNull();
   });
 
   it('adds no vertex', async () => {
@@ -126,12 +125,39 @@ it('leaves no edit when the system cancels a drag', async () => {
   expect((await leaveEditor(services)).items).toEqual([tent]);
 });
 
-it('shows the size of a tapped item', async () => {
+it('shows the distance from a tapped item to the nearest edge', async () => {
   await openEditor({ items: [tent] });
 
   await tapCanvas(tent);
 
-  expect(getCanvasTexts()).toContain(selectedTentText);
+  expect(getCanvasTexts()).toContain('1.5 m');
+});
+
+describe('while an item moves', () => {
+  async function holdTentAt(point) {
+    const services = await openEditor({ items: [tent, buildItem({ x: 8, y: 5.5 })] });
+    await fingers.down(toCanvasPixels(tent));
+    await fingers.move(toCanvasPixels(point));
+    return services;
+  }
+
+  it('shows its distances to the nearest edge and to its neighbour', async () => {
+    await holdTentAt({ x: 2.4, y: 4.5 });
+
+    expect(getCanvasTexts()).toEqual(expect.arrayContaining(['0.9 m', '2.6 m']));
+  });
+
+  it('draws a line to the item that it aligns with', async () => {
+    await holdTentAt({ x: 3, y: 5.45 });
+
+    expect(screen.getByTestId('alignment-lines')).toBeOnTheScreen();
+  });
+
+  it('plays a tick when it aligns', async () => {
+    const services = await holdTentAt({ x: 3, y: 5.45 });
+
+    expect(services.haptics.played).toEqual(['tick']);
+  });
 });
 
 it('warns about an overlap before the finger lifts', async () => {
@@ -178,7 +204,7 @@ describe('in Outline mode', () => {
 
     await holdCornerAt({ x: 10, y: 6 });
 
-    expect(getCanvasTexts()).toEqual(['10.0 m', '6.0 m', '10.2 m', '8.0 m']);
+    expect(getCanvasTexts()).toEqual(['10 m', '6 m', '10.2 m', '8 m']);
   });
 
   it('sets a tapped length to the typed value', async () => {
@@ -219,7 +245,7 @@ describe('in Outline mode', () => {
     expect(screen.getByText('An outline needs at least 3 corners.')).toBeOnTheScreen();
   });
 
-  it('dismisses a refusal when it is tapped', async () => {
+  it('dismisses a rejection when it is tapped', async () => {
     await openEditor({ outline: [], draftVertices: buildRectangle(6, 6).slice(0, 2) });
     await tapCanvas({ x: 0, y: 0 });
 

@@ -39,6 +39,36 @@ it('names the site and the date in the header', async () => {
   expect(screen.getByText('· Mon 21 Jun')).toBeOnTheScreen();
 });
 
+it('opens the checklist from the header', async () => {
+  await openEditor();
+
+  await press('Checklist');
+
+  expect(await screen.findByRole('heading', { name: 'Checklist' })).toBeOnTheScreen();
+});
+
+describe('the north arrow', () => {
+  async function saveBearing(text) {
+    const services = await openEditor();
+    await press('Set north');
+    await fillField('North bearing', text);
+    await press('Save');
+    return services;
+  }
+
+  it('sets north', async () => {
+    const services = await saveBearing('90');
+
+    expect((await leaveEditor(services)).plan.northBearing).toBe(90);
+  });
+
+  it('keeps a bearing that is out of range in its dialog', async () => {
+    await saveBearing('400');
+
+    expect(await screen.findByText(/359/)).toBeOnTheScreen();
+  });
+});
+
 it('undoes and redoes from the header', async () => {
   const services = await openEditor({ items: [tent] });
   await dragCanvas(tent, { x: 5, y: 6 });

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { StackScreen } from '~/components/ui';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
-import { useTranslation } from '~/hooks/useTranslation';
-import { formatDate } from '~/lib/format';
+import { useToday } from '~/hooks/useToday';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useEditor } from '../hooks/useEditor';
@@ -21,10 +21,11 @@ import { ToolProviders, ToolSlot, useOpenToolSheet } from './tools';
 
 function CanvasArea() {
   const { size: canvasSize, onLayout } = useLayoutSize();
+  const windowSize = useWindowDimensions();
   const TouchLayer = useOpenToolSheet()?.TouchLayer;
   return (
     <View testID="canvas-area" onLayout={onLayout} className="flex-1 overflow-hidden bg-ground">
-      <Canvas />
+      <Canvas size={canvasSize ?? windowSize} />
       <View className="pointer-events-none absolute inset-0">
         <ToolSlot name="FixedLayer" />
         <VertexLoupe />
@@ -38,11 +39,13 @@ function CanvasArea() {
 }
 
 function EditorLayout() {
-  const { language } = useTranslation();
-  const { name, siteName, tripDate } = useEditor((state) => state.details);
+  const { formatStay } = useFormatter();
+  const today = useToday();
+  const name = useEditor((state) => state.details.name);
+  const siteName = useEditor((state) => state.details.siteName);
+  const dateText = useEditor((state) => formatStay(state.details, today));
   const isNarrow = useIsNarrow();
   const hasSiteName = siteName !== '' && !isNarrow;
-  const dateText = formatDate(tripDate, language);
   useAndroidBack();
 
   return (

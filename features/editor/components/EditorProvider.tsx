@@ -68,11 +68,20 @@ export function EditorProvider({
     };
   }
 
+  function closeOutlineBefore(navigate: () => void) {
+    return () => {
+      store.dispatch({ type: 'closeOutlineIfValid' });
+      autosave.flush();
+      navigate();
+    };
+  }
+
   const savingNavigation: EditorNavigation = {
     openPlanForm: flushBefore(navigation.openPlanForm),
     openGearForm: flushBefore(navigation.openGearForm),
-    openShare: flushBefore(navigation.openShare),
-    openDiaryForm: flushBefore(navigation.openDiaryForm),
+    openChecklist: flushBefore(navigation.openChecklist),
+    openShare: closeOutlineBefore(navigation.openShare),
+    openDiaryForm: closeOutlineBefore(navigation.openDiaryForm),
     openPlanMenu: flushBefore(navigation.openPlanMenu),
   };
 

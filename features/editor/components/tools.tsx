@@ -16,12 +16,13 @@ export interface ToolSheet {
   TouchLayer?: ComponentType;
 }
 
-/** Every slot is rendered whether or not a sheet of its tool is open. */
+/** A slot is rendered whether or not a sheet of its own tool is open. */
 interface ToolSlots {
   // SVG elements in plan metres, bottom to top.
   UnderGround?: ComponentType;
   /** Above the site's fill and below the grid. */
   OnGround?: ComponentType;
+  /** This and `OverItems` are rendered only while some tool's sheet is open. */
   UnderItems?: ComponentType;
   OverItems?: ComponentType;
   /** SVG elements in screen pixels. They follow a pan or pinch. */

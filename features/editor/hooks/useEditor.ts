@@ -8,7 +8,7 @@ import type { Point } from '~/lib/geometry/point';
 
 import type { EditorState } from '../model/editorState';
 import type { EditorActions, EditorStore } from '../store/editorStore';
-import { getActiveItem, getDraggedItemId, getDrawnItems } from '../util/selectors';
+import { getDraggedItems, getDrawnItems } from '../util/selectors';
 import { useToolOutput } from './useToolOutput';
 
 export const EditorStoreContext = createContext<EditorStore | null>(null);
@@ -46,29 +46,18 @@ export function useItems(): PlacedItem[] {
 /** The items that the canvas draws, previewed ones included, except those being dragged. */
 export function useNonDraggedItems(): PlacedItem[] {
   const items = useEditor(getDrawnItems);
-  const draggedItemId = useEditor(getDraggedItemId);
+  const draggedItems = useEditor(getDraggedItems);
   return useMemo(
-    () => (draggedItemId ? items.filter(({ id }) => id !== draggedItemId) : items),
-    [items, draggedItemId],
+    () => (draggedItems.length > 0 ? items.filter((item) => !draggedItems.includes(item)) : items),
+    [items, draggedItems],
   );
-}
-
-/**
- * The active item at the origin. It keeps its identity while the item moves, so its drawing can be
- * translated without being rendered again.
- */
-export function useCenteredActiveItem(): PlacedItem | undefined {
-  const item = useEditor((state) =>
-    state.gesture.kind === 'movingItem' ? state.gesture.item : getActiveItem(state),
-  );
-  return useMemo(() => item && { ...item, x: 0, y: 0 }, [item]);
 }
 
 export function useZoom(): number {
   return useEditor((state) => state.viewport.zoom);
 }
 
-/** Calls `onTap`, with a point in plan metres, for each canvas tap while an overlay sheet is open. */
+/** Calls `onTap`, with a point in plan metres, for each canvas tap outside Outline mode. */
 export function useCanvasTap(onTap: (point: Point) => void): void {
   const store = useEditorStore();
   const handleTap = useEffectEvent(onTap);

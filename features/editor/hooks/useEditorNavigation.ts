@@ -6,6 +6,7 @@ import { useRequiredContext } from '~/hooks/useRequiredContext';
 export interface EditorNavigation {
   openPlanForm(): void;
   openGearForm(): void;
+  openChecklist(): void;
   openShare(): void;
   openDiaryForm(): void;
   openPlanMenu(): void;

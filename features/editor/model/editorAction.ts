@@ -11,6 +11,7 @@ import type {
   PlanDetails,
   RecordExtras,
 } from './editorState';
+import type { ScreenPoint } from './gesture';
 
 export type ItemUpdate = { id: string } & ItemChanges;
 
@@ -21,6 +22,7 @@ export type EditorAction =
   | { type: 'addItem'; template: ItemTemplate; newItemId: string }
   | { type: 'addItems'; items: readonly PlacedItem[] }
   | { type: 'duplicateItem'; itemId: string; newItemId: string }
+  | { type: 'updateItem'; itemId: string; changes: ItemChanges }
   | { type: 'updateItems'; updates: readonly ItemUpdate[] }
   | { type: 'deleteItem'; itemId: string }
   | { type: 'reorderItem'; itemId: string; direction: 'forward' | 'back' }
@@ -28,15 +30,16 @@ export type EditorAction =
   | { type: 'setOutline'; vertices: Point[] }
   | { type: 'clearOutline' }
   | { type: 'closeOutline' }
+  | { type: 'closeOutlineIfValid' }
   | { type: 'setEdgeLength'; edgeIndex: number; lengthM: number }
   | { type: 'moveVertex'; vertexIndex: number; point: Point }
   | { type: 'splitEdge'; edgeIndex: number }
   | { type: 'deleteVertex'; vertexIndex: number }
   | { type: 'undo' }
   | { type: 'redo' }
-  // One finger on the canvas, in screen pixels.
-  | { type: 'pressPointer'; screenPoint: Point }
-  | { type: 'movePointer'; screenPoint: Point }
+  // A single touch on the canvas.
+  | { type: 'pressPointer'; screenPoint: ScreenPoint }
+  | { type: 'movePointer'; screenPoint: ScreenPoint }
   | { type: 'releasePointer' }
   | { type: 'cancelGesture' }
   // Saved with the plan, but not in the history.
@@ -51,6 +54,7 @@ export type EditorAction =
   | { type: 'selectItem'; itemId: string | null }
   | { type: 'selectVertex'; vertexIndex: number }
   | { type: 'setRotationSnapped'; isSnapped: boolean }
+  | { type: 'setCarryingContents'; isCarrying: boolean }
   | { type: 'closeEdgeLengthDialog' }
   | { type: 'dismissRejection' }
   | { type: 'setViewport'; viewport: Viewport }

@@ -21,7 +21,7 @@ export type RecordExtras = Omit<PlanRecord, 'plan' | keyof EditorDocument>;
 
 export type EditorMode = 'outline' | 'place' | 'select';
 
-/** Why the latest edit was refused. Each refusal is a new object. */
+/** Why the latest edit was rejected. Each rejection is a new object. */
 export interface Rejection {
   reason: OutlineEditError | 'tooManyItems';
 }
@@ -49,11 +49,13 @@ export interface EditorState {
   selectedVertexIndex: number | null;
   /** The edge whose length dialog is open. */
   editedEdgeIndex: number | null;
-  /** The latest tap, in plan metres, since the overlay sheet opened. */
+  /** The latest tap, in plan metres, since the user last opened a sheet. */
   tappedPoint: Point | null;
   isRotationSnapped: boolean;
+  /** While true, a living area or a roof moves and turns with its furniture. */
+  isCarryingContents: boolean;
 
-  /** Changes when a pan or pinch ends, never during one. */
+  /** What the canvas has drawn. A pan or pinch changes it only when it needs a redraw. */
   viewport: Viewport;
   /** The part of the canvas above the sheet. */
   visibleArea: ScreenRect;
@@ -61,6 +63,6 @@ export interface EditorState {
   hasMarkerBand: boolean;
   /** While true, the plan refits when `visibleArea` changes. A pan, pinch or vertex edit ends it. */
   isFitted: boolean;
-  /** True when `visibleArea` was set during a touch, whose release then refits the plan. */
-  isFitPending: boolean;
+  /** True from a touch or a selection until the user opens another sheet. It suspends the refit. */
+  isViewportHeld: boolean;
 }

@@ -1,10 +1,24 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Point } from '~/lib/geometry/point';
 
+/** A position on the canvas view. Its fields differ from `Point`'s, so neither passes as the other. */
+export interface ScreenPoint {
+  xPx: number;
+  yPx: number;
+}
+
+/** A displacement along one axis that aligns the dragged item with `anchor`, in plan metres. */
+export interface AlignmentGuide {
+  displacementM: number;
+  anchor: Point;
+}
+
+export type AlignmentGuides = Record<keyof Point, AlignmentGuide[]>;
+
 /** A corner of an item in its own frame: each component is −1 or 1. */
 export type Corner = Point;
 
-/** What lies under a finger. Edge `index` starts at vertex `index`. */
+/** The result of a hit test. Edge `index` starts at vertex `index`. */
 export type HitTarget =
   | { kind: 'ground' }
   | { kind: 'item'; item: PlacedItem }
@@ -14,7 +28,7 @@ export type HitTarget =
   | { kind: 'edge'; index: number; closestPoint: Point }
   | { kind: 'edgeLength'; index: number };
 
-/** Where the finger went down, in plan metres. A drag applies its displacement from here. */
+/** `startPoint` is the touch's first position, in plan metres. */
 interface Press {
   startPoint: Point;
 }
@@ -22,13 +36,16 @@ interface Press {
 interface ItemDrag extends Press {
   item: PlacedItem;
   draftItem: PlacedItem;
+  /** The furniture that moves and turns with `item`, at its position before the drag. */
+  carriedItems: PlacedItem[];
 }
 
 /** A drag edits only its draft. The document changes on release, as one undo step. */
 export type Gesture =
   | { kind: 'idle' }
-  | ({ kind: 'pressing'; target: HitTarget } & Press)
-  | ({ kind: 'movingItem' } & ItemDrag)
+  // `drag` begins when the touch passes the drag threshold. If it is idle, the touch pans.
+  | ({ kind: 'pressing'; target: HitTarget; drag: Gesture } & Press)
+  | ({ kind: 'movingItem'; guides: AlignmentGuides } & ItemDrag)
   | ({ kind: 'rotating' } & ItemDrag)
   | ({ kind: 'resizing'; corner: Corner } & ItemDrag)
   | ({ kind: 'movingVertex'; index: number; vertex: Point; draftVertex: Point } & Press);

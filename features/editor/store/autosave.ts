@@ -10,11 +10,11 @@ const autosaveDelayMs = 1000;
 export interface Autosave {
   /** Saves pending edits at once. */
   flush(): void;
-  /** Follows the store and the database until the returned function is called, which flushes. */
+  /** Subscribes to the store and the database until the returned function is called, which flushes. */
   start(): () => void;
 }
 
-/** Keeps the editor's store and the plan's record in step, in both directions. */
+/** Synchronizes the editor's store and the plan's record, in both directions. */
 export function createAutosave(
   store: EditorStore,
   database: Database,

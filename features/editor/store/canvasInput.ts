@@ -2,111 +2,143 @@ import { Gesture, type GestureTouchEvent, type TouchData } from 'react-native-ge
 import { cancelAnimation, Easing, makeMutable, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Viewport } from '~/features/scene';
+import { getPixelsPerMetre, type Size, type Viewport } from '~/features/scene';
 import type { Point } from '~/lib/geometry/point';
 
-import { canPressPan } from '../util/gestures';
-import { followFingers } from '../util/panZoom';
-import { dragThresholdPx } from '../util/touchTolerances';
+import type { AlignmentGuides, ScreenPoint } from '../model/gesture';
+import { snapDisplacement } from '../util/alignment';
+import { applyPanZoom, showsUndrawnEdge } from '../util/panZoom';
+import { alignmentTolerancePx, dragThresholdPx } from '../util/touchTolerances';
 import type { EditorStore } from './editorStore';
 
 const refitTiming = { duration: 260, easing: Easing.out(Easing.cubic) };
 
+interface ActiveTouch extends ScreenPoint {
+  id: number;
+}
+
+/** What a single touch does past the drag threshold. The reducer's hit test decides it. */
+type DragEffect = { kind: 'edit' } | { kind: 'pan' } | { kind: 'move'; guides: AlignmentGuides };
+
+function toActiveTouch({ id, x, y }: TouchData): ActiveTouch {
+  'worklet';
+  return { id, xPx: x, yPx: y };
+}
+
 /**
- * Routes the canvas's touches. Pan and pinch stay on the UI thread and change only `drawnViewport`
- * until the last finger lifts. Any other touch goes to the reducer.
+ * Routes the canvas's touches. The UI thread updates `liveViewport` during a pan or pinch, and
+ * `dragOffset` while an item moves. Every touch that may edit also goes to the reducer.
  */
 export function createCanvasInput(store: EditorStore) {
+  const liveViewport = makeMutable<Viewport>({ ...store.getState().viewport });
+  /** The UI thread's copies of the store's `viewport` and `visibleArea`. */
   const drawnViewport = makeMutable<Viewport>({ ...store.getState().viewport });
-  /** Where `drawnViewport` rests once its animation ends. */
-  const restingViewport = makeMutable<Viewport>({ ...store.getState().viewport });
-  /** The fingers that are down, where the viewport last followed them. */
-  const fingers = makeMutable<TouchData[]>([]);
-  const isMovingViewport = makeMutable(false);
-  /** Set after the reducer's hit test: the pressed target cannot be dragged. */
-  const canPan = makeMutable(false);
-  let committedViewport: Viewport | null = null;
+  const visibleSize = makeMutable<Size>({ ...store.getState().visibleArea });
+  /** The moved item's displacement in plan metres. */
+  const dragOffset = makeMutable<Point>({ x: 0, y: 0 });
+  /** Each touch's position at its start, or at the latest update of `liveViewport`. */
+  const activeTouches = makeMutable<ActiveTouch[]>([]);
+  const dragEffect = makeMutable<DragEffect>({ kind: 'edit' });
+  const isPanning = makeMutable(false);
+  let pannedViewport: Viewport | null = null;
 
-  function pressPointer(screenPoint: Point) {
+  function pressPointer(screenPoint: ScreenPoint) {
     store.dispatch({ type: 'pressPointer', screenPoint });
-    canPan.set(canPressPan(store.getState().gesture));
+    const { gesture } = store.getState();
+    const drag = gesture.kind === 'pressing' ? gesture.drag : gesture;
+    dragOffset.set({ x: 0, y: 0 });
+    if (drag.kind === 'idle') dragEffect.set({ kind: 'pan' });
+    if (drag.kind === 'movingItem') dragEffect.set({ kind: 'move', guides: drag.guides });
   }
 
-  function movePointer(screenPoint: Point) {
+  function movePointer(screenPoint: ScreenPoint) {
     store.dispatch({ type: 'movePointer', screenPoint });
   }
 
-  function releasePointer() {
-    store.dispatch({ type: 'releasePointer' });
+  function endPointer(type: 'releasePointer' | 'cancelGesture') {
+    store.dispatch({ type });
   }
 
-  function cancelGesture() {
-    store.dispatch({ type: 'cancelGesture' });
-  }
-
-  function commitViewport(viewport: Viewport) {
-    committedViewport = viewport;
+  function setViewport(viewport: Viewport) {
+    pannedViewport = viewport;
     store.dispatch({ type: 'setViewport', viewport });
   }
 
-  function beginMovingViewport() {
+  function requestRedraw() {
     'worklet';
-    isMovingViewport.set(true);
-    scheduleOnRN(cancelGesture);
+    drawnViewport.set({ ...liveViewport.get() });
+    scheduleOnRN(setViewport, { ...liveViewport.get() });
   }
 
-  function endTouch(endEdit: () => void) {
+  function beginPan() {
     'worklet';
-    fingers.set([]);
-    if (!isMovingViewport.get()) return scheduleOnRN(endEdit);
-    isMovingViewport.set(false);
-    restingViewport.set({ ...drawnViewport.get() });
-    scheduleOnRN(commitViewport, { ...drawnViewport.get() });
+    isPanning.set(true);
+    scheduleOnRN(endPointer, 'cancelGesture');
+  }
+
+  function endTouch(type: 'releasePointer' | 'cancelGesture') {
+    'worklet';
+    activeTouches.set([]);
+    if (isPanning.get()) requestRedraw();
+    else scheduleOnRN(endPointer, type);
+    isPanning.set(false);
   }
 
   function handleTouchesDown({ allTouches }: GestureTouchEvent) {
     'worklet';
-    const [touch] = allTouches;
-    fingers.set(allTouches);
-    if (!touch || allTouches.length > 1) return beginMovingViewport();
-    // The hit test uses the resting viewport, so an animation towards it ends now.
-    drawnViewport.set({ ...restingViewport.get() });
-    isMovingViewport.set(false);
-    canPan.set(false);
-    scheduleOnRN(pressPointer, { x: touch.x, y: touch.y });
+    const touches = allTouches.map(toActiveTouch);
+    activeTouches.set(touches);
+    if (!touches[0] || touches.length > 1) return beginPan();
+    // The hit test uses `drawnViewport`, so an animation towards it ends now.
+    liveViewport.set({ ...drawnViewport.get() });
+    isPanning.set(false);
+    dragEffect.set({ kind: 'edit' });
+    scheduleOnRN(pressPointer, touches[0]);
+  }
+
+  function updateDragOffset(start: ScreenPoint, touch: ScreenPoint, guides: AlignmentGuides) {
+    'worklet';
+    const scale = getPixelsPerMetre(drawnViewport.get().zoom);
+    const displacement = { x: (touch.xPx - start.xPx) / scale, y: (touch.yPx - start.yPx) / scale };
+    dragOffset.set(snapDisplacement(displacement, guides, alignmentTolerancePx / scale));
   }
 
   function handleTouchesMove({ allTouches }: GestureTouchEvent) {
     'worklet';
-    const from = fingers.get();
-    const to = from.map((finger) => allTouches.find(({ id }) => id === finger.id) ?? finger);
+    const from = activeTouches.get();
+    const movedTouches = allTouches.map(toActiveTouch);
+    const to = from.map((touch) => movedTouches.find(({ id }) => id === touch.id) ?? touch);
     const [[start], [touch]] = [from, to];
     if (!start || !touch) return;
 
-    if (!isMovingViewport.get()) {
-      const isDrag = Math.hypot(touch.x - start.x, touch.y - start.y) >= dragThresholdPx;
-      if (!isDrag || !canPan.get()) return scheduleOnRN(movePointer, { x: touch.x, y: touch.y });
-      beginMovingViewport();
+    if (!isPanning.get()) {
+      const effect = dragEffect.get();
+      const isDrag = Math.hypot(touch.xPx - start.xPx, touch.yPx - start.yPx) >= dragThresholdPx;
+      if (effect.kind === 'move') updateDragOffset(start, touch, effect.guides);
+      if (effect.kind !== 'pan' || !isDrag) return scheduleOnRN(movePointer, touch);
+      beginPan();
     }
-    drawnViewport.set(followFingers(drawnViewport.get(), from, to));
-    fingers.set(to);
+    liveViewport.set(applyPanZoom(liveViewport.get(), from, to));
+    activeTouches.set(to);
+    if (showsUndrawnEdge(liveViewport.get(), drawnViewport.get(), visibleSize.get()))
+      requestRedraw();
   }
 
   function handleTouchesUp({ changedTouches }: GestureTouchEvent) {
     'worklet';
-    const remainingFingers = fingers
+    const remainingTouches = activeTouches
       .get()
-      .filter((finger) => !changedTouches.some(({ id }) => id === finger.id));
-    if (remainingFingers.length > 0) fingers.set(remainingFingers);
-    else endTouch(releasePointer);
+      .filter((touch) => !changedTouches.some(({ id }) => id === touch.id));
+    if (remainingTouches.length > 0) activeTouches.set(remainingTouches);
+    else endTouch('releasePointer');
   }
 
   function handleTouchesCancelled() {
     'worklet';
-    endTouch(cancelGesture);
+    endTouch('cancelGesture');
   }
 
-  // Only the raw touches are used. A pan recognizer supplies them until the last finger lifts.
+  // Only the raw touches are used. A pan recognizer supplies them until the last one ends.
   const gesture = Gesture.Pan()
     .withTestId('canvas')
     .minDistance(0)
@@ -115,23 +147,23 @@ export function createCanvasInput(store: EditorStore) {
     .onTouchesUp(handleTouchesUp)
     .onTouchesCancelled(handleTouchesCancelled);
 
-  /** Animates to each viewport that the reducer chooses, until the returned function is called. */
-  function followStore(): () => void {
-    function animateTo(viewport: Viewport) {
-      restingViewport.set({ ...viewport });
-      drawnViewport.set(withTiming({ ...viewport }, refitTiming));
-    }
+  function animateTo(viewport: Viewport) {
+    drawnViewport.set({ ...viewport });
+    liveViewport.set(withTiming({ ...viewport }, refitTiming));
+  }
 
+  /** Animates to each viewport that the reducer chooses, until the returned function is called. */
+  function subscribeToStore(): () => void {
     animateTo(store.getState().viewport);
-    const unsubscribe = store.subscribe(({ viewport }, previousState) => {
-      if (viewport !== previousState.viewport && viewport !== committedViewport)
-        animateTo(viewport);
+    const unsubscribe = store.subscribe(({ viewport, visibleArea }, previousState) => {
+      if (visibleArea !== previousState.visibleArea) visibleSize.set({ ...visibleArea });
+      if (viewport !== previousState.viewport && viewport !== pannedViewport) animateTo(viewport);
     });
     return () => {
       unsubscribe();
-      cancelAnimation(drawnViewport);
+      cancelAnimation(liveViewport);
     };
   }
 
-  return { gesture, drawnViewport, followStore };
+  return { gesture, liveViewport, dragOffset, subscribeToStore };
 }

@@ -14,7 +14,7 @@ import type {
 } from '../model/editorState';
 import { reduceEditor } from '../util/editorReducer';
 
-/** Returns false when the reducer refused the action; the canvas then shows the reason. */
+/** Returns false when the reducer rejected the action; the canvas then shows the reason. */
 export type Dispatch = (action: EditorAction) => boolean;
 
 function createActions(dispatch: Dispatch, generateId: () => string) {
@@ -24,9 +24,10 @@ function createActions(dispatch: Dispatch, generateId: () => string) {
     addItems: (items: readonly PlacedItem[]) => dispatch({ type: 'addItems', items }),
     duplicateItem: (itemId: string) =>
       dispatch({ type: 'duplicateItem', itemId, newItemId: generateId() }),
-    /** An optional field is cleared by passing it as undefined. */
-    updateItem: (id: string, changes: ItemChanges) =>
-      dispatch({ type: 'updateItems', updates: [{ ...changes, id }] }),
+    /** Undefined clears an optional field. A move or a turn includes the item's carried furniture. */
+    updateItem: (itemId: string, changes: ItemChanges) =>
+      dispatch({ type: 'updateItem', itemId, changes }),
+    /** Changes exactly the listed items, as one undo step. */
     updateItems: (updates: readonly ItemUpdate[]) => dispatch({ type: 'updateItems', updates }),
     deleteItem: (itemId: string) => dispatch({ type: 'deleteItem', itemId }),
     reorderItem: (itemId: string, direction: 'forward' | 'back') =>
@@ -51,6 +52,8 @@ function createActions(dispatch: Dispatch, generateId: () => string) {
     selectItem: (itemId: string | null) => dispatch({ type: 'selectItem', itemId }),
     selectVertex: (vertexIndex: number) => dispatch({ type: 'selectVertex', vertexIndex }),
     setPreviewItems: (items: PlacedItem[] | null) => dispatch({ type: 'setPreviewItems', items }),
+    setCarryingContents: (isCarrying: boolean) =>
+      dispatch({ type: 'setCarryingContents', isCarrying }),
     setRotationSnapped: (isSnapped: boolean) => dispatch({ type: 'setRotationSnapped', isSnapped }),
   };
 }

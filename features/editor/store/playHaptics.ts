@@ -1,13 +1,21 @@
 import type { Haptics } from '~/services';
 
 import type { EditorState } from '../model/editorState';
+import type { Gesture } from '../model/gesture';
+import { getAlignmentLines } from '../util/alignment';
 import { isOutlineClosed } from '../util/selectors';
+
+function countAlignments(gesture: Gesture): number {
+  if (gesture.kind !== 'movingItem') return 0;
+  return getAlignmentLines(gesture.item, gesture.draftItem, gesture.guides).length;
+}
 
 function hasSnapped({ gesture, isRotationSnapped }: EditorState, previousState: EditorState) {
   const previousGesture = previousState.gesture;
   if (gesture.kind === 'rotating' && previousGesture.kind === 'rotating') {
     return isRotationSnapped && gesture.draftItem.rotation !== previousGesture.draftItem.rotation;
   }
+  if (countAlignments(gesture) > countAlignments(previousGesture)) return true;
   return gesture.kind === 'movingVertex' && gesture !== previousGesture;
 }
 

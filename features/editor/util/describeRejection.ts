@@ -4,7 +4,7 @@ import type { Translate } from '~/lib/i18n/translator';
 
 import type { Rejection } from '../model/editorState';
 
-/** Every refused outline edit says "Edges cross". `detail` names any other cause. */
+/** Every rejected outline edit says "Edges cross". `detail` names any other cause. */
 export function describeRejection(
   { reason }: Rejection,
   t: Translate,

@@ -10,10 +10,7 @@ import { normalizeItem } from './itemEdits';
 import { rotationStepDeg, sizeStepM } from './touchTolerances';
 import { snapToStep } from './vertexEdits';
 
-/**
- * A finger's travel in plan metres. Each draft applies the travel and not the finger's position,
- * so a handle keeps its grab offset.
- */
+/** In plan metres. A draft applies the touch's displacement, so a handle keeps its grab offset. */
 export interface Drag {
   startPoint: Point;
   point: Point;
@@ -23,9 +20,9 @@ export function getDisplacement({ startPoint, point }: Drag): Point {
   return subtractPoints(point, startPoint);
 }
 
-export function getMovedItem(item: PlacedItem, drag: Drag): PlacedItem {
-  const { x, y } = addPoints(item, getDisplacement(drag));
-  return normalizeItem({ ...item, x: roundTo(x, 2), y: roundTo(y, 2) });
+export function getMovedItem(item: PlacedItem, displacement: Point): PlacedItem {
+  const { x, y } = addPoints(item, displacement);
+  return normalizeItem({ ...item, x: roundTo(x, 6), y: roundTo(y, 6) });
 }
 
 export function getRotatedItem(item: PlacedItem, drag: Drag, isSnapped: boolean): PlacedItem {

@@ -19,18 +19,19 @@ import {
   duplicateItem,
   normalizeItem,
   reorderItem,
+  updateItem,
   updateItems,
 } from './itemEdits';
 import { syncRecord, unlinkDeletedGear } from './recordSync';
-import { findItem, getOutlineEdges, getVertices, isOutlineClosed } from './selectors';
-import { commitVertices } from './vertexEdits';
 import {
-  applyPendingFit,
-  fitPlan,
-  hasModeControl,
-  revealSelection,
-  setVisibleSize,
-} from './viewportEdits';
+  findItem,
+  getOutlineEdges,
+  getVertices,
+  isOutlineClosed,
+  isToolSheetOpen,
+} from './selectors';
+import { commitVertices } from './vertexEdits';
+import { fitPlan, revealSelection, setVisibleSize } from './viewportEdits';
 
 function replaceLayout(state: EditorState, layout: Layout): EditorState {
   if (layout.items.length > maxItemCount)
@@ -50,17 +51,23 @@ function keepOutlineFitted(state: EditorState, nextState: EditorState): EditorSt
   return state.isFitted && hasOtherVertices ? fitPlan(nextState) : nextState;
 }
 
+function closeOutlineIfValid(state: EditorState): EditorState {
+  const result = closeOutline(state.document.draftVertices);
+  return result.ok ? { ...commitVertices(state, result, true), isFitted: true } : state;
+}
+
 function setOverlaySheet(state: EditorState, overlaySheet: string | null): EditorState {
+  const isDrawing = overlaySheet === null && state.mode === 'outline';
   const nextState = {
-    ...cancelGesture(state),
+    ...cancelGesture(isDrawing ? state : closeOutlineIfValid(state)),
     overlaySheet,
     previewItems: null,
     tappedPoint: null,
     selectedVertexIndex: null,
+    isViewportHeld: false,
   };
-  // Sun and Weather describe the whole plan, so they show all of it. The fit itself waits for the
-  // `setVisibleSize` that follows the new sheet's layout.
-  return { ...nextState, isFitted: state.isFitted || !hasModeControl(nextState) };
+  // A tool describes the whole plan. The `setVisibleSize` after the new sheet's layout does the fit.
+  return { ...nextState, isFitted: nextState.isFitted || isToolSheetOpen(nextState) };
 }
 
 export function reduceEditor(state: EditorState, action: EditorAction): EditorState {
@@ -74,6 +81,8 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       return fitIfEdited(state, addItems(state, action.items));
     case 'duplicateItem':
       return duplicateItem(state, action.itemId, action.newItemId);
+    case 'updateItem':
+      return revealSelection(updateItem(state, action.itemId, action.changes));
     case 'updateItems':
       return revealSelection(updateItems(state, action.updates));
     case 'deleteItem':
@@ -89,6 +98,8 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       return commitChanges(state, { outline: [], draftVertices: [] });
     case 'closeOutline':
       return fitIfEdited(state, commitVertices(state, closeOutline(vertices), true));
+    case 'closeOutlineIfValid':
+      return fitIfEdited(state, closeOutlineIfValid(state));
     case 'setEdgeLength': {
       const result = setEdgeLength(vertices, action.edgeIndex, action.lengthM, isClosed);
       return fitIfEdited(state, commitVertices(state, result));
@@ -116,7 +127,7 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
     case 'movePointer':
       return movePointer(state, action.screenPoint);
     case 'releasePointer':
-      return applyPendingFit(releasePointer(state));
+      return releasePointer(state);
     case 'cancelGesture':
       return cancelGesture(state);
 
@@ -133,7 +144,7 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
 
     case 'setMode': {
       const selectedItemId = action.mode === 'outline' ? null : state.selectedItemId;
-      // Drawing holds the ground still, so the next sheet could otherwise hide the finished site.
+      // Drawing clears `isFitted`, so the next sheet could otherwise cover the finished outline.
       const hasFinishedOutline = state.mode === 'outline' && action.mode !== 'outline' && isClosed;
       const isFitted = state.isFitted || hasFinishedOutline;
       return setOverlaySheet({ ...state, mode: action.mode, selectedItemId, isFitted }, null);
@@ -142,8 +153,9 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       return setOverlaySheet(state, action.sheet);
     case 'selectItem': {
       const item = findItem(state, action.itemId);
-      if (!item) return { ...state, selectedItemId: null };
-      return revealSelection({ ...cancelGesture(state), selectedItemId: item.id, mode: 'select' });
+      if (!item) return { ...state, selectedItemId: null, isViewportHeld: true };
+      const selection = { selectedItemId: item.id, mode: 'select', isViewportHeld: true } as const;
+      return revealSelection({ ...cancelGesture(state), ...selection });
     }
     case 'selectVertex':
       return { ...state, selectedVertexIndex: action.vertexIndex };
@@ -151,6 +163,8 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       return { ...state, isRotationSnapped: action.isSnapped };
     case 'setPreviewItems':
       return { ...cancelGesture(state), previewItems: action.items, selectedItemId: null };
+    case 'setCarryingContents':
+      return { ...state, isCarryingContents: action.isCarrying };
     case 'closeEdgeLengthDialog':
       return { ...state, editedEdgeIndex: null };
     case 'dismissRejection':

@@ -1,28 +1,49 @@
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { moveCarriedItems } from '~/features/plan/util/carriedItems';
 import { moveVertex } from '~/features/plan/util/outlineEdits';
-import { toMetres } from '~/features/scene/util/viewport';
+import { getVisibleBounds } from '~/features/scene/util/viewport';
+import { doBoundsOverlap } from '~/lib/geometry/bounds';
+import { getFootprintBounds } from '~/lib/geometry/footprint';
 import { addPoints, getDistance, type Point } from '~/lib/geometry/point';
 
 import type { EditorState } from '../model/editorState';
-import { idleGesture, type Gesture, type HitTarget } from '../model/gesture';
+import { idleGesture, type Gesture, type HitTarget, type ScreenPoint } from '../model/gesture';
+import { getAlignmentGuides, snapDisplacement } from './alignment';
 import { getDisplacement, getMovedItem, getResizedItem, getRotatedItem } from './dragDrafts';
 import { findTargetAt } from './hitTest';
 import { updateItems } from './itemEdits';
-import { getScale, getVertices, isOutlineClosed } from './selectors';
+import { toPlanPoint } from './panZoom';
+import { findCarriedItems, getScale, getVertices, isOutlineClosed } from './selectors';
 import { applyTap } from './taps';
-import { dragThresholdPx } from './touchTolerances';
+import { alignmentTolerancePx, dragThresholdPx } from './touchTolerances';
 import { commitVertices, snapVertex } from './vertexEdits';
 import { revealSelection } from './viewportEdits';
 
-/** Idle when `target` cannot be dragged; the finger then pans. */
-function beginDrag(target: HitTarget, startPoint: Point): Gesture {
+function createMove(state: EditorState, item: PlacedItem, startPoint: Point): Gesture {
+  const { items, outline } = state.document;
+  const carriedItems = findCarriedItems(state, item);
+  const visibleBounds = getVisibleBounds(state.viewport, state.visibleArea);
+  const others = items.filter(
+    (other) =>
+      other !== item &&
+      !carriedItems.includes(other) &&
+      doBoundsOverlap(getFootprintBounds(other), visibleBounds),
+  );
+  const guides = getAlignmentGuides(item, others, outline);
+  return { kind: 'movingItem', item, draftItem: item, carriedItems, guides, startPoint };
+}
+
+/** Idle when `target` cannot be dragged. */
+function createDrag(state: EditorState, target: HitTarget, startPoint: Point): Gesture {
   switch (target.kind) {
     case 'item':
-      if (target.item.locked) return idleGesture;
-      return { ...target, kind: 'movingItem', startPoint, draftItem: target.item };
-    case 'rotateHandle':
-      return { ...target, kind: 'rotating', startPoint, draftItem: target.item };
+      return target.item.locked ? idleGesture : createMove(state, target.item, startPoint);
+    case 'rotateHandle': {
+      const carriedItems = findCarriedItems(state, target.item);
+      return { ...target, kind: 'rotating', startPoint, draftItem: target.item, carriedItems };
+    }
     case 'resizeHandle':
-      return { ...target, kind: 'resizing', startPoint, draftItem: target.item };
+      return { ...target, kind: 'resizing', startPoint, draftItem: target.item, carriedItems: [] };
     case 'vertex':
       return { ...target, kind: 'movingVertex', startPoint, draftVertex: target.vertex };
     default:
@@ -30,10 +51,11 @@ function beginDrag(target: HitTarget, startPoint: Point): Gesture {
   }
 }
 
-export function canPressPan(gesture: Gesture): boolean {
-  return (
-    gesture.kind === 'pressing' && beginDrag(gesture.target, gesture.startPoint).kind === 'idle'
-  );
+/** The dragged item and its carried furniture as they would be on release. */
+export function getDraftItems(gesture: Gesture): PlacedItem[] {
+  if (!('draftItem' in gesture)) return [];
+  const { item, draftItem, carriedItems } = gesture;
+  return [draftItem, ...moveCarriedItems(carriedItems, item, draftItem)];
 }
 
 function continueGesture(state: EditorState, gesture: Gesture, point: Point): Gesture {
@@ -43,9 +65,12 @@ function continueGesture(state: EditorState, gesture: Gesture, point: Point): Ge
     case 'pressing':
       return getDistance(gesture.startPoint, point) * getScale(state) < dragThresholdPx
         ? gesture
-        : continueGesture(state, beginDrag(gesture.target, gesture.startPoint), point);
-    case 'movingItem':
-      return { ...gesture, draftItem: getMovedItem(gesture.item, drag) };
+        : continueGesture(state, gesture.drag, point);
+    case 'movingItem': {
+      const toleranceM = alignmentTolerancePx / getScale(state);
+      const displacement = snapDisplacement(getDisplacement(drag), gesture.guides, toleranceM);
+      return { ...gesture, draftItem: getMovedItem(gesture.item, displacement) };
+    }
     // Most moves of a snapped drag change nothing, and then keep the gesture's identity.
     case 'rotating': {
       const draftItem = getRotatedItem(gesture.item, drag, state.isRotationSnapped);
@@ -67,14 +92,19 @@ function continueGesture(state: EditorState, gesture: Gesture, point: Point): Ge
   }
 }
 
-export function pressPointer(state: EditorState, screenPoint: Point): EditorState {
-  const startPoint = toMetres(screenPoint, state.viewport);
+export function pressPointer(state: EditorState, screenPoint: ScreenPoint): EditorState {
+  const startPoint = toPlanPoint(screenPoint, state.viewport);
   const target = findTargetAt(state, startPoint);
-  return { ...state, gesture: { kind: 'pressing', target, startPoint } };
+  const drag = createDrag(state, target, startPoint);
+  return {
+    ...state,
+    gesture: { kind: 'pressing', target, startPoint, drag },
+    isViewportHeld: true,
+  };
 }
 
-export function movePointer(state: EditorState, screenPoint: Point): EditorState {
-  const gesture = continueGesture(state, state.gesture, toMetres(screenPoint, state.viewport));
+export function movePointer(state: EditorState, screenPoint: ScreenPoint): EditorState {
+  const gesture = continueGesture(state, state.gesture, toPlanPoint(screenPoint, state.viewport));
   return gesture === state.gesture ? state : { ...state, gesture };
 }
 
@@ -103,7 +133,7 @@ export function releasePointer(state: EditorState): EditorState {
       );
     default:
       return revealSelection({
-        ...updateItems(idleState, [gesture.draftItem]),
+        ...updateItems(idleState, getDraftItems(gesture)),
         selectedItemId: gesture.item.id,
       });
   }

@@ -1,12 +1,27 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { cornerSigns, getCornerPoint, toPlanPoint, type Footprint } from '~/lib/geometry/footprint';
-import { getDistance, getMidpoint } from '~/lib/geometry/point';
+import {
+  getPixelsPerMetre,
+  toPixels,
+  type Size,
+  type Viewport,
+} from '~/features/scene/util/viewport';
+import { getDirection } from '~/lib/geometry/angle';
+import {
+  cornerSigns,
+  getCornerPoint,
+  getDistanceToFootprint,
+  toPlanPoint,
+  type Footprint,
+} from '~/lib/geometry/footprint';
+import { getDistance, getMidpoint, scalePoint, type Point } from '~/lib/geometry/point';
 import type { Segment } from '~/lib/geometry/segment';
 
+import type { Corner } from '../model/gesture';
 import {
   edgeLengthLabelSizePx,
   minTargetSizePx,
   rotateHandleOffsetPx,
+  rotateHandleRadiusPx,
   selectionPaddingPx,
   targetRadiusPx,
 } from './touchTolerances';
@@ -14,31 +29,66 @@ import {
 // Drawing and hit testing both read these positions. `scale` is in pixels per metre, and every
 // result is in plan metres.
 
-export type LockableFootprint = Footprint & Pick<PlacedItem, 'locked'>;
+export interface Handles {
+  resizeHandles: { corner: Corner; point: Point }[];
+  rotateStem?: Segment;
+}
+
+/** The item's back, front, right and left, in order of preference for the rotate handle. */
+const stemAnglesDeg = [0, 180, 90, 270];
 
 export function getSelectionFrame(item: Footprint, scale: number): Footprint {
   const paddingM = (2 * selectionPaddingPx) / scale;
   return { ...item, width: item.width + paddingM, length: item.length + paddingM };
 }
 
-/** None for an item so small on screen that handles would leave nothing to drag it by. */
-export function getResizeHandles(item: LockableFootprint, scale: number) {
-  if (item.locked || Math.max(item.width, item.length) * scale < minTargetSizePx) return [];
-  const frame = getSelectionFrame(item, scale);
-  return cornerSigns.map((corner) => ({ corner, point: getCornerPoint(frame, corner) }));
-}
-
-/** The stem from the back of the selection frame to the rotate handle, which is at its end. */
-export function getRotateHandleStem(item: LockableFootprint, scale: number): Segment | null {
-  if (item.locked) return null;
-  const frameDistanceM = getSelectionFrame(item, scale).length / 2;
+/** From a side of the selection frame to the rotate handle, which is at the stem's end. */
+function getStem(frame: Footprint, angleDeg: number, scale: number): Segment {
+  const frameDistanceM = (angleDeg % 180 === 0 ? frame.length : frame.width) / 2;
   const handleDistanceM = Math.max(
     frameDistanceM + rotateHandleOffsetPx / scale,
     minTargetSizePx / scale,
   );
+  const getPoint = (distanceM: number) =>
+    toPlanPoint(scalePoint(getDirection(angleDeg), distanceM), frame);
+  return { start: getPoint(frameDistanceM), end: getPoint(handleDistanceM) };
+}
+
+/** The handles of `item`. None has a target that covers another item's centre. */
+export function getHandles(
+  item: PlacedItem,
+  {
+    items,
+    viewport,
+    visibleArea,
+  }: { items: readonly PlacedItem[]; viewport: Viewport; visibleArea: Size },
+): Handles {
+  if (item.locked) return { resizeHandles: [] };
+  const scale = getPixelsPerMetre(viewport.zoom);
+  const frame = getSelectionFrame(item, scale);
+  const others = items.filter((other) => other !== item);
+  const isClearOfCenters = (point: Point) =>
+    others.every((other) => getDistance(point, other) * scale > targetRadiusPx);
+  const isClearOfItems = ({ end }: Segment) =>
+    others.every((other) => getDistanceToFootprint(end, other) > 0);
+
+  function isVisible({ end }: Segment) {
+    const { x, y } = toPixels(end, viewport);
+    const { width, height } = visibleArea;
+    return Math.min(x, y, width - x, height - y) >= rotateHandleRadiusPx;
+  }
+
+  const stems = stemAnglesDeg
+    .map((angleDeg) => getStem(frame, angleDeg, scale))
+    .filter(({ end }) => isClearOfCenters(end));
+  const visibleStems = stems.filter(isVisible);
+  // On a smaller item, the corners' targets would surround the area that moves it.
+  const canResize = Math.max(item.width, item.length) * scale >= minTargetSizePx;
   return {
-    start: toPlanPoint({ x: 0, y: -frameDistanceM }, item),
-    end: toPlanPoint({ x: 0, y: -handleDistanceM }, item),
+    rotateStem: visibleStems.find(isClearOfItems) ?? visibleStems[0] ?? stems[0],
+    resizeHandles: (canResize ? cornerSigns : [])
+      .map((corner) => ({ corner, point: getCornerPoint(frame, corner) }))
+      .filter(({ point }) => isClearOfCenters(point)),
   };
 }
 
@@ -53,8 +103,4 @@ export function getEdgeLengthLabels(edges: readonly Segment[], scale: number) {
       ? [{ index, point: getMidpoint(start, end), lengthM: getDistance(start, end) }]
       : [];
   });
-}
-
-export function formatEdgeLength(lengthM: number): string {
-  return `${lengthM.toFixed(1)} m`;
 }

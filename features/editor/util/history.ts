@@ -3,8 +3,8 @@ import { idleGesture } from '../model/gesture';
 
 const maxUndoStepCount = 50;
 
-/** Shows `document`, and drops the gesture and any selection that referred to the previous one. */
-export function showDocument(state: EditorState, document: EditorDocument): EditorState {
+/** Sets `document`, and clears the gesture and any selection that referred to the previous one. */
+export function setDocument(state: EditorState, document: EditorDocument): EditorState {
   const hasSameVertices =
     document.outline === state.document.outline &&
     document.draftVertices === state.document.draftVertices;
@@ -45,7 +45,7 @@ export function commitChanges(state: EditorState, changes: Partial<EditorDocumen
   const document = { ...state.document, ...changes };
   if (areDocumentsEqual(document, state.document)) return state;
   return {
-    ...showDocument(state, document),
+    ...setDocument(state, document),
     past: [...state.past, state.document].slice(-maxUndoStepCount),
     future: [],
   };
@@ -55,7 +55,7 @@ export function undoStep(state: EditorState): EditorState {
   const document = state.past.at(-1);
   if (!document) return state;
   return {
-    ...showDocument(state, document),
+    ...setDocument(state, document),
     past: state.past.slice(0, -1),
     future: [state.document, ...state.future],
   };
@@ -64,5 +64,5 @@ export function undoStep(state: EditorState): EditorState {
 export function redoStep(state: EditorState): EditorState {
   const [document, ...future] = state.future;
   if (!document) return state;
-  return { ...showDocument(state, document), past: [...state.past, state.document], future };
+  return { ...setDocument(state, document), past: [...state.past, state.document], future };
 }

@@ -5,7 +5,7 @@ import { getClosestPointOnSegment } from '~/lib/geometry/segment';
 
 import type { EditorState } from '../model/editorState';
 import type { HitTarget } from '../model/gesture';
-import { getEdgeLengthLabels, getResizeHandles, getRotateHandleStem } from './handles';
+import { getEdgeLengthLabels, getHandles } from './handles';
 import {
   getOutlineEdges,
   getScale,
@@ -26,7 +26,7 @@ interface Candidate {
   point: Point;
 }
 
-/** A near miss of a small item beats a direct hit on an item this many times its area. */
+/** A hit on a small item's enlarged target outranks one inside an item this many times its area. */
 const nearMissAreaRatio = 4;
 
 function findNearest(candidates: Candidate[], point: Point, radiusM: number) {
@@ -37,7 +37,7 @@ function findNearest(candidates: Candidate[], point: Point, radiusM: number) {
 }
 
 /** The smallest item under `point`, where each item's target is at least 44 pt wide. */
-export function findItemAt(
+function findItemAt(
   items: readonly PlacedItem[],
   point: Point,
   scale: number,
@@ -67,15 +67,27 @@ export function findItemAt(
   return (smallerHit ?? nearestHit).item;
 }
 
-function findHandleAt(item: PlacedItem, point: Point, scale: number): HitTarget | undefined {
-  const stem = getRotateHandleStem(item, scale);
-  const handles: Candidate[] = getResizeHandles(item, scale).map((handle) => ({
+/** The item that a tap on `point` selects, then every other item that contains it, smallest first. */
+export function findItemStackAt(state: EditorState, point: Point): PlacedItem[] {
+  const { items } = state.document;
+  const firstItem = findItemAt(items, point, getScale(state));
+  const otherItems = items
+    .filter((item) => item !== firstItem && getDistanceToFootprint(point, item) === 0)
+    .sort(
+      (first, second) => getFootprintArea(first) - getFootprintArea(second) || second.z - first.z,
+    );
+  return firstItem ? [firstItem, ...otherItems] : [];
+}
+
+function findHandleAt(state: EditorState, item: PlacedItem, point: Point): HitTarget | undefined {
+  const { resizeHandles, rotateStem } = getHandles(item, { ...state, items: state.document.items });
+  const handles: Candidate[] = resizeHandles.map((handle) => ({
     target: { kind: 'resizeHandle', item, corner: handle.corner },
     point: handle.point,
   }));
-  if (stem) handles.push({ target: { kind: 'rotateHandle', item }, point: stem.end });
-  // Nearer to the centre than to a handle, the finger means to move the item.
-  return findNearest(handles, point, Math.min(targetRadiusPx / scale, getDistance(point, item)));
+  if (rotateStem) handles.push({ target: { kind: 'rotateHandle', item }, point: rotateStem.end });
+  const radiusM = Math.min(targetRadiusPx / getScale(state), getDistance(point, item));
+  return findNearest(handles, point, radiusM);
 }
 
 function findOutlineTargetAt(state: EditorState, point: Point): HitTarget | undefined {
@@ -106,11 +118,14 @@ function findOutlineTargetAt(state: EditorState, point: Point): HitTarget | unde
 
 function findItemTargetAt(state: EditorState, point: Point): HitTarget | undefined {
   if (state.previewItems) return undefined;
-  const scale = getScale(state);
   const selectedItem = getSelectedItem(state);
-  const handle = selectedItem && findHandleAt(selectedItem, point, scale);
+  // Inside the selection, a drag moves it, whichever handle or smaller item is there.
+  if (selectedItem && !selectedItem.locked && getDistanceToFootprint(point, selectedItem) === 0) {
+    return { kind: 'item', item: selectedItem };
+  }
+  const handle = selectedItem && findHandleAt(state, selectedItem, point);
   if (handle) return handle;
-  const item = findItemAt(state.document.items, point, scale);
+  const item = findItemAt(state.document.items, point, getScale(state));
   return item && { kind: 'item', item };
 }
 

@@ -8,8 +8,10 @@ import {
   maxLabelLength,
   type PlacedItem,
 } from '~/features/plan/model/placedItem';
+import { moveCarriedItems } from '~/features/plan/util/carriedItems';
 import { createItem } from '~/features/plan/util/createItem';
 import { sortByZ } from '~/features/scene/util/stacking';
+import { getVisibleBounds } from '~/features/scene/util/viewport';
 import { roundDegrees } from '~/lib/geometry/angle';
 import { doBoundsOverlap, expandBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
@@ -24,10 +26,10 @@ import { clamp } from '~/lib/math';
 import { truncateText } from '~/lib/text';
 
 import type { ItemUpdate } from '../model/editorAction';
-import type { EditorState } from '../model/editorState';
+import type { EditorState, ItemChanges } from '../model/editorState';
 import { commitChanges } from './history';
-import { findItem } from './selectors';
-import { getPlanAreaBounds, revealSelection } from './viewportEdits';
+import { findCarriedItems, findItem } from './selectors';
+import { revealSelection } from './viewportEdits';
 
 /** Brings every field into the range that `placedItemSchema` accepts. */
 export function normalizeItem(item: PlacedItem): PlacedItem {
@@ -67,7 +69,7 @@ function restackItems(items: readonly PlacedItem[]): PlacedItem[] {
 
 export function addItem(state: EditorState, template: ItemTemplate, id: string): EditorState {
   const item = createItem(template, { id, planId: state.details.id, x: 0, y: 0, z: 0 });
-  const viewBounds = getPlanAreaBounds(state);
+  const viewBounds = getVisibleBounds(state.viewport, state.visibleArea);
   const position = getPreferredPosition(item, state.document.outline, viewBounds);
   return placeItem(state, normalizeItem({ ...item, ...position }), viewBounds);
 }
@@ -83,8 +85,12 @@ export function duplicateItem(state: EditorState, itemId: string, id: string): E
   const original = findItem(state, itemId);
   if (!original) return state;
   const { locked: _locked, ...copy } = original;
-  const reachM = 2 * Math.max(original.width, original.length);
-  return placeItem(state, { ...copy, id }, expandBounds(getFootprintBounds(original), reachM));
+  const searchRadiusM = 2 * Math.max(original.width, original.length);
+  return placeItem(
+    state,
+    { ...copy, id },
+    expandBounds(getFootprintBounds(original), searchRadiusM),
+  );
 }
 
 export function updateItems(state: EditorState, updates: readonly ItemUpdate[]): EditorState {
@@ -93,6 +99,16 @@ export function updateItems(state: EditorState, updates: readonly ItemUpdate[]):
     updatesById.has(item.id) ? normalizeItem({ ...item, ...updatesById.get(item.id) }) : item,
   );
   return commitChanges(state, { items });
+}
+
+export function updateItem(state: EditorState, itemId: string, changes: ItemChanges): EditorState {
+  const item = findItem(state, itemId);
+  if (!item) return state;
+  const nextItem = normalizeItem({ ...item, ...changes });
+  const isResized = nextItem.width !== item.width || nextItem.length !== item.length;
+  const isMoved = (['x', 'y', 'rotation'] as const).some((key) => nextItem[key] !== item[key]);
+  const carriedItems = isMoved && !isResized ? findCarriedItems(state, item) : [];
+  return updateItems(state, [nextItem, ...moveCarriedItems(carriedItems, item, nextItem)]);
 }
 
 export function deleteItem(state: EditorState, itemId: string): EditorState {

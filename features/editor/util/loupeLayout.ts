@@ -1,22 +1,22 @@
-import type { ScreenRect } from '~/features/scene/util/viewport';
-import type { Point } from '~/lib/geometry/point';
+import type { Size } from '~/features/scene/util/viewport';
 import { clamp } from '~/lib/math';
 
-import { topControlsHeightPx } from './viewportEdits';
+import type { ScreenPoint } from '../model/gesture';
 
 export const loupeRadiusPx = 44;
 /** Between the centres of the vertex and the loupe: more than a fingertip and the grab offset. */
 const loupeDistancePx = 96;
+/** Keeps the loupe below the north arrow. */
+const minCenterYPx = 62 + loupeRadiusPx;
 
-/** Above the dragged vertex, or beside it when there is no room above. In screen pixels. */
-export function getLoupeCenter(vertex: Point, area: ScreenRect): Point {
-  const minY = topControlsHeightPx + loupeRadiusPx;
-  if (vertex.y - loupeDistancePx >= minY) {
+/** Above the dragged vertex, or beside it when `size` has no space above. */
+export function getLoupeCenter({ xPx, yPx }: ScreenPoint, size: Size): ScreenPoint {
+  if (yPx - loupeDistancePx >= minCenterYPx) {
     return {
-      x: clamp(vertex.x, loupeRadiusPx, area.width - loupeRadiusPx),
-      y: Math.min(vertex.y - loupeDistancePx, area.height - loupeRadiusPx),
+      xPx: clamp(xPx, loupeRadiusPx, size.width - loupeRadiusPx),
+      yPx: Math.min(yPx - loupeDistancePx, size.height - loupeRadiusPx),
     };
   }
-  const direction = vertex.x < area.width / 2 ? 1 : -1;
-  return { x: vertex.x + direction * loupeDistancePx, y: Math.max(vertex.y, minY) };
+  const direction = xPx < size.width / 2 ? 1 : -1;
+  return { xPx: xPx + direction * loupeDistancePx, yPx: Math.max(yPx, minCenterYPx) };
 }

@@ -3,38 +3,71 @@ import {
   maxZoom,
   minZoom,
   toMetres,
+  toPixels,
+  type Size,
   type Viewport,
 } from '~/features/scene/util/viewport';
 import type { Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
 
-/** The midpoint of the first two fingers and their distance, which is 0 for a single finger. */
-function measureFingers([first = { x: 0, y: 0 }, second = first]: readonly Point[]) {
+import type { ScreenPoint } from '../model/gesture';
+
+/** How far each canvas layer is drawn beyond every edge of the canvas view. */
+export const overdrawPx = 100;
+
+export function toPlanPoint({ xPx, yPx }: ScreenPoint, viewport: Viewport): Point {
+  'worklet';
+  return toMetres({ x: xPx, y: yPx }, viewport);
+}
+
+export function toScreenPoint(point: Point, viewport: Viewport): ScreenPoint {
+  const { x, y } = toPixels(point, viewport);
+  return { xPx: x, yPx: y };
+}
+
+/** The midpoint of the first two touches and their distance, which is 0 for a single touch. */
+function measureTouches([first = { xPx: 0, yPx: 0 }, second = first]: readonly ScreenPoint[]) {
   'worklet';
   return {
-    center: { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 },
-    spanPx: Math.hypot(first.x - second.x, first.y - second.y),
+    center: { xPx: (first.xPx + second.xPx) / 2, yPx: (first.yPx + second.yPx) / 2 },
+    spanPx: Math.hypot(first.xPx - second.xPx, first.yPx - second.yPx),
   };
 }
 
 /**
- * Keeps the ground that was between the fingers at `fromPoints` between them at `toPoints`. Both
- * lists hold the same fingers, so one that lands or lifts between two calls moves nothing.
+ * Moves the plan point at the midpoint of `fromPoints` to the midpoint of `toPoints`, and zooms by
+ * the ratio of their spans. Both lists must hold the same touches.
  */
-export function followFingers(
+export function applyPanZoom(
   viewport: Viewport,
-  fromPoints: readonly Point[],
-  toPoints: readonly Point[],
+  fromPoints: readonly ScreenPoint[],
+  toPoints: readonly ScreenPoint[],
 ): Viewport {
   'worklet';
-  const from = measureFingers(fromPoints);
-  const to = measureFingers(toPoints);
+  const from = measureTouches(fromPoints);
+  const to = measureTouches(toPoints);
   const factor = from.spanPx > 0 ? to.spanPx / from.spanPx : 1;
-  const zoom = clamp(viewport.zoom * factor, minZoom, maxZoom);
-  const anchor = toMetres(from.center, viewport);
+  // The fit of a large site is below `minZoom`.
+  const zoom = clamp(viewport.zoom * factor, Math.min(minZoom, viewport.zoom), maxZoom);
+  const anchor = toPlanPoint(from.center, viewport);
   return {
     zoom,
-    offsetX: to.center.x - anchor.x * getPixelsPerMetre(zoom),
-    offsetY: to.center.y - anchor.y * getPixelsPerMetre(zoom),
+    offsetX: to.center.xPx - anchor.x * getPixelsPerMetre(zoom),
+    offsetY: to.center.yPx - anchor.y * getPixelsPerMetre(zoom),
   };
+}
+
+/** True when a view of `size` at `viewport` reaches beyond what was drawn for `drawnViewport`. */
+export function showsUndrawnEdge(viewport: Viewport, drawnViewport: Viewport, size: Size): boolean {
+  'worklet';
+  const ratio = drawnViewport.zoom / viewport.zoom;
+  const leftPx = drawnViewport.offsetX - viewport.offsetX * ratio;
+  const topPx = drawnViewport.offsetY - viewport.offsetY * ratio;
+  const overhangPx = Math.max(
+    -leftPx,
+    -topPx,
+    leftPx + size.width * (ratio - 1),
+    topPx + size.height * (ratio - 1),
+  );
+  return overhangPx > overdrawPx;
 }

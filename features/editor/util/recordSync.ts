@@ -4,7 +4,7 @@ import type { Size } from '~/features/scene/util/viewport';
 
 import type { EditorDocument, EditorMode, EditorState } from '../model/editorState';
 import { idleGesture } from '../model/gesture';
-import { areDocumentsEqual, showDocument } from './history';
+import { areDocumentsEqual, setDocument } from './history';
 import { fitPlan } from './viewportEdits';
 
 function getDocument({ plan, draftVertices, items }: PlanRecord): EditorDocument {
@@ -47,12 +47,13 @@ export function createEditorState(record: PlanRecord, visibleSize: Size): Editor
     editedEdgeIndex: null,
     tappedPoint: null,
     isRotationSnapped: true,
+    isCarryingContents: true,
     previewItems: null,
     hasMarkerBand: false,
     viewport: { zoom: 1, offsetX: 0, offsetY: 0 },
     visibleArea: { x: 0, y: 0, width: visibleSize.width, height: visibleSize.height },
     isFitted: true,
-    isFitPending: false,
+    isViewportHeld: false,
   });
 }
 
@@ -83,7 +84,7 @@ export function syncRecord(
     areDocumentsEqual(state.document, getDocument(previousRecord)) &&
     !areDocumentsEqual(state.document, getDocument(record));
   return {
-    ...(shouldAdoptDocument ? showDocument(state, getDocument(record)) : state),
+    ...(shouldAdoptDocument ? setDocument(state, getDocument(record)) : state),
     details: { ...state.details, ...getChanges(previousFields.details, fields.details) },
     extras: { ...state.extras, ...getChanges(previousFields.extras, fields.extras) },
   };
@@ -104,7 +105,7 @@ export function unlinkDeletedGear(
 
   const document = unlinkDocument(state.document);
   return {
-    ...(document === state.document ? state : showDocument(state, document)),
+    ...(document === state.document ? state : setDocument(state, document)),
     past: state.past.map(unlinkDocument),
     future: state.future.map(unlinkDocument),
   };

@@ -1,4 +1,5 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { getCarriedItems } from '~/features/plan/util/carriedItems';
 import { getPixelsPerMetre } from '~/features/scene/util/viewport';
 import type { Point } from '~/lib/geometry/point';
 import { getEdges, getOpenEdges } from '~/lib/geometry/polygon';
@@ -8,6 +9,10 @@ import type { EditorDocument, EditorState } from '../model/editorState';
 
 export function getActiveSheet(state: EditorState): string {
   return state.overlaySheet ?? state.mode;
+}
+
+export function isToolSheetOpen({ overlaySheet }: EditorState): boolean {
+  return overlaySheet !== null && overlaySheet !== 'checkLayout' && overlaySheet !== 'vertexList';
 }
 
 /** While true, touches edit the outline; otherwise they edit items. */
@@ -29,7 +34,7 @@ export function getOutlineEdges(vertices: readonly Point[], isClosed: boolean): 
   return isClosed ? getEdges(vertices) : getOpenEdges(vertices);
 }
 
-/** `getVertices` with the dragged vertex at the finger. The result may self-intersect. */
+/** `getVertices` with the dragged vertex at its draft position. The result may self-intersect. */
 export function getLiveVertices({ document, gesture }: EditorState): Point[] {
   if (gesture.kind !== 'movingVertex') return getVertices(document);
   return getVertices(document).map((vertex, index) =>
@@ -58,22 +63,11 @@ export function getScale(state: EditorState): number {
   return getPixelsPerMetre(state.viewport.zoom);
 }
 
-export function getDraggedItemId(state: EditorState): string | undefined {
-  return getDraftItem(state)?.id;
+export function findCarriedItems(state: EditorState, carrier: PlacedItem): PlacedItem[] {
+  return state.isCarryingContents ? getCarriedItems(carrier, state.document.items) : [];
 }
 
-/** The item that shows its handles: the dragged one, or else the selected one. */
-export function getActiveItem(state: EditorState): PlacedItem | undefined {
-  return getDraftItem(state) ?? getSelectedItem(state);
-}
-
-export type CanvasView = Pick<
-  EditorState,
-  'document' | 'viewport' | 'visibleArea' | 'hasMarkerBand'
->;
-
-/** What is drawn and where, at rest. No frame of a gesture changes it. */
-export function getCanvasView(state: EditorState): CanvasView {
-  const { document, viewport, visibleArea, hasMarkerBand } = state;
-  return { document, viewport, visibleArea, hasMarkerBand };
+/** The dragged item and the furniture that it carries, as they were before the drag. */
+export function getDraggedItems({ gesture }: EditorState): PlacedItem[] {
+  return 'draftItem' in gesture ? [gesture.item, ...gesture.carriedItems] : [];
 }

@@ -1,12 +1,12 @@
 import { appendVertex, closeOutline, insertVertex } from '~/features/plan/util/outlineEdits';
-import type { Point } from '~/lib/geometry/point';
+import { getDistance, type Point } from '~/lib/geometry/point';
 
 import type { EditorState } from '../model/editorState';
 import type { HitTarget } from '../model/gesture';
-import { findItemAt } from './hitTest';
+import { findItemStackAt } from './hitTest';
 import { getScale, isEditingOutline, isOutlineClosed } from './selectors';
+import { targetRadiusPx } from './touchTolerances';
 import { commitVertices, snapVertex } from './vertexEdits';
-import { revealSelection } from './viewportEdits';
 
 function tapOutline(state: EditorState, target: HitTarget, point: Point): EditorState {
   const { outline, draftVertices } = state.document;
@@ -24,7 +24,7 @@ function tapOutline(state: EditorState, target: HitTarget, point: Point): Editor
     }
     default: {
       if (isOutlineClosed(state.document)) return { ...state, selectedVertexIndex: null };
-      // The user is aiming at the ground now, so a taller or shorter sheet must not refit it.
+      // A refit between two taps would move the next vertex's position on screen.
       const drawingState = { ...state, isFitted: false };
       return commitVertices(drawingState, appendVertex(draftVertices, snapVertex(point)));
     }
@@ -33,16 +33,19 @@ function tapOutline(state: EditorState, target: HitTarget, point: Point): Editor
 
 function tapItems(state: EditorState, target: HitTarget, point: Point): EditorState {
   if (state.previewItems) return { ...state, tappedPoint: point };
-  // A handle only responds to a drag, so a tap reaches an item that lies beneath it.
-  const item =
-    findItemAt(state.document.items, point, getScale(state)) ??
-    ('item' in target ? target.item : undefined);
-  return revealSelection({
+  const { tappedPoint, selectedItemId } = state;
+  const stack = findItemStackAt(state, point);
+  const isRepeated =
+    tappedPoint && getDistance(tappedPoint, point) * getScale(state) <= targetRadiusPx;
+  const index = isRepeated ? stack.findIndex(({ id }) => id === selectedItemId) + 1 : 0;
+  // A tap on a handle with no item beneath it keeps the selection.
+  const item = stack[index] ?? stack[0] ?? ('item' in target ? target.item : undefined);
+  return {
     ...state,
     selectedItemId: item?.id ?? null,
     mode: item ? 'select' : state.mode,
-    tappedPoint: state.overlaySheet ? point : null,
-  });
+    tappedPoint: point,
+  };
 }
 
 /** `point` is in plan metres. */

@@ -15,7 +15,7 @@ export function snapVertex({ x, y }: Point): Point {
   return { x: snapToStep(x, vertexStepM), y: snapToStep(y, vertexStepM) };
 }
 
-/** Commits the edited vertices as the closed or the unfinished outline, or records the refusal. */
+/** Commits the edited vertices as the closed or the unfinished outline, or records the rejection. */
 export function commitVertices(
   state: EditorState,
   result: OutlineEditResult,

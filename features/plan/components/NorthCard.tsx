@@ -41,7 +41,7 @@ function NorthNeedle({ bearingDeg }: { bearingDeg: number }) {
   );
 }
 
-export function NorthCard({ form: { control, getValues, setValue } }: { form: PlanFormApi }) {
+export function NorthControls({ form: { control, getValues, setValue } }: { form: PlanFormApi }) {
   const { t } = useTranslation();
   const { location, haptics } = useServices();
   const isStacked = useIsLayoutStacked();
@@ -64,13 +64,7 @@ export function NorthCard({ form: { control, getValues, setValue } }: { form: Pl
   }
 
   return (
-    <Card className="gap-3">
-      <View className="gap-1">
-        <CardTitle title={t('plans.north.title')} />
-        <Text variant="secondary" color="mutedForeground">
-          {t('plans.north.purpose')}
-        </Text>
-      </View>
+    <>
       <View className={isStacked ? 'items-center gap-3' : 'flex-row items-center gap-4'}>
         <Dial
           label={t('plans.north.dial')}
@@ -101,6 +95,21 @@ export function NorthCard({ form: { control, getValues, setValue } }: { form: Pl
           {t('plans.north.compassHint')}
         </Text>
       )}
+    </>
+  );
+}
+
+export function NorthCard({ form }: { form: PlanFormApi }) {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-3">
+      <View className="gap-1">
+        <CardTitle title={t('plans.north.title')} />
+        <Text variant="secondary" color="mutedForeground">
+          {t('plans.north.purpose')}
+        </Text>
+      </View>
+      <NorthControls form={form} />
     </Card>
   );
 }

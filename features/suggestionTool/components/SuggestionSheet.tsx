@@ -28,14 +28,14 @@ function SearchProgress({ progress }: { progress: number }) {
 export function SuggestionSheet() {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { closeSheet, selectItem, updateItem } = useEditorActions();
+  const { closeSheet, selectItem, updateItems } = useEditorActions();
   const { item, outcome } = useSuggestions();
   const previewItems = usePreviewItems();
   const isTarp = item?.kind === 'tarp';
 
   function applyPlacement({ x, y, rotation }: Placement) {
     if (!item) return;
-    updateItem(item.id, { x, y, rotation });
+    updateItems([{ id: item.id, x, y, rotation }]);
     selectItem(item.id);
     closeSheet();
     haptics.playSuccess();

@@ -6,6 +6,8 @@ export const editor = defineMessages({
     canvasHint:
       'To pick and move items without dragging, choose Select, then Check layout. To shape the site, choose Outline, draw a rectangle, then list the corners.',
     redo: 'Redo',
+    openOutlineDetail: 'It is left out until you finish it in Outline mode.',
+    north: { action: 'Set north' },
     fit: 'Fit the plan to the screen',
     modes: { label: 'Mode', outline: 'Outline', place: 'Place', select: 'Select' },
     toolbar: { sun: 'Sun', weather: 'Weather', saveToDiary: 'Save to Diary' },
@@ -27,6 +29,8 @@ export const editor = defineMessages({
     canvasHint:
       '不用拖曳也能選取和移動物件：先選「選取」，再開啟「檢查配置」。要調整營位形狀：先選「範圍」，畫出長方形，再選「列出頂點」。',
     redo: '重做',
+    openOutlineDetail: '到「範圍」把它畫完之前，不會包含營位範圍。',
+    north: { action: '設定北方' },
     fit: '顯示整張配置圖',
     modes: { label: '模式', outline: '範圍', place: '擺放', select: '選取' },
     toolbar: { sun: '日照', weather: '天氣', saveToDiary: '存入日記' },

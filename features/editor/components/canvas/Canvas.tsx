@@ -1,33 +1,46 @@
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import Svg, { G, type GProps } from 'react-native-svg';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getPixelsPerMetre } from '~/features/scene';
+import { getRectBounds, SceneStack, type Size } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
+import { expandBounds } from '~/lib/geometry/bounds';
 
-import { useEditorStore } from '../../hooks/useEditor';
+import { useEditor, useEditorStore } from '../../hooks/useEditor';
 import { createCanvasInput } from '../../store/canvasInput';
-import { CanvasLayers } from './CanvasLayers';
+import { overdrawPx } from '../../util/panZoom';
+import { CanvasOverlay } from './CanvasOverlay';
+import { DrawnBoundsContext } from './CanvasSvg';
+import { DragAnnotations, DraggedItems } from './dragLayers';
+import { CanvasGround, CanvasItems, ToolLayer } from './planLayers';
 
-const AnimatedGroup = Animated.createAnimatedComponent(G);
-
-export function Canvas() {
+/** A stack of `Svg` layers. Android repaints a whole `Svg` when any of its nodes changes. */
+export function Canvas({ size }: { size: Size }) {
   const { t } = useTranslation();
   const store = useEditorStore();
-  const [{ gesture, drawnViewport, followStore }] = useState(() => createCanvasInput(store));
+  const { zoom, offsetX, offsetY } = useEditor((state) => state.viewport);
+  const [{ gesture, liveViewport, dragOffset, subscribeToStore }] = useState(() =>
+    createCanvasInput(store),
+  );
+  const drawnBounds = useMemo(
+    () => expandBounds(getRectBounds({ x: 0, y: 0, ...size }), overdrawPx),
+    [size],
+  );
 
-  useEffect(() => followStore(), [followStore]);
+  useEffect(() => subscribeToStore(), [subscribeToStore]);
 
-  // Each frame goes straight to the native group, which reads `matrix`. The first and the settled
-  // values go through a render of `G`, which ignores `matrix` and derives it from `translate` and
-  // `scale`. An animated `transform` would be applied on top of that matrix on iOS.
-  const animatedProps = useAnimatedProps<GProps & { matrix: number[] }>(() => {
-    const { zoom, offsetX, offsetY } = drawnViewport.get();
-    const scale = getPixelsPerMetre(zoom);
-    return { matrix: [scale, 0, 0, scale, offsetX, offsetY], translate: [offsetX, offsetY], scale };
+  // The outer view applies the live viewport and the inner view cancels the drawn one. React
+  // commits the inner transform together with the layers, so a redraw does not shift the picture.
+  const liveStyle = useAnimatedStyle(() => {
+    const live = liveViewport.get();
+    return {
+      transform: [{ translateX: live.offsetX }, { translateY: live.offsetY }, { scale: live.zoom }],
+    };
   });
+  const inverseStyle = {
+    transform: [{ scale: 1 / zoom }, { translateX: -offsetX }, { translateY: -offsetY }],
+  };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -38,14 +51,40 @@ export function Canvas() {
         collapsable={false}
         className="absolute inset-0 select-none"
       >
-        <View className="pointer-events-none flex-1">
-          <Svg width="100%" height="100%">
-            <AnimatedGroup testID="canvas-plan" animatedProps={animatedProps}>
-              <CanvasLayers />
-            </AnimatedGroup>
-          </Svg>
-        </View>
+        <Animated.View testID="canvas-plan" style={[styles.transformed, liveStyle]}>
+          <View style={[styles.transformed, inverseStyle]}>
+            <DrawnBoundsContext value={drawnBounds}>
+              <SceneStack
+                ground={<CanvasGround />}
+                groundShadows={<ToolLayer name="UnderItems" />}
+                items={
+                  <>
+                    <CanvasItems />
+                    <DraggedItems offset={dragOffset} />
+                  </>
+                }
+                itemShadows={<ToolLayer name="OverItems" />}
+                overlay={
+                  <>
+                    <CanvasOverlay />
+                    <DragAnnotations />
+                  </>
+                }
+              />
+            </DrawnBoundsContext>
+          </View>
+        </Animated.View>
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  transformed: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    transformOrigin: 'top left',
+    pointerEvents: 'none',
+  },
+});

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormDialog, FormNumberField } from '~/components/form';
-import { useTranslation } from '~/hooks/useTranslation';
+import { FormDialog, FormLengthRow } from '~/components/form';
+import { useFormatter } from '~/hooks/useFormatter';
 import { getDistance } from '~/lib/geometry/point';
-import { createNumberTextSchema } from '~/lib/input/fieldSchemas';
+import { createLengthTextSchema, toLengthText } from '~/lib/input/lengthText';
 import { roundTo } from '~/lib/math';
 
 import { useEditor, useEditorStore } from '../../hooks/useEditor';
@@ -21,11 +21,14 @@ function EdgeLengthForm({
   edgeIndex: number;
   initialLengthM: number;
 }) {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t, units } = formatter;
   const store = useEditorStore();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(z.object({ lengthM: createNumberTextSchema(edgeLengthSchema, t) })),
-    defaultValues: { lengthM: String(initialLengthM) },
+    resolver: zodResolver(
+      z.object({ lengthM: createLengthTextSchema(edgeLengthSchema, formatter, initialLengthM) }),
+    ),
+    defaultValues: { lengthM: toLengthText(initialLengthM, units.lengthUnit) },
   });
 
   function closeDialog() {
@@ -49,12 +52,16 @@ function EdgeLengthForm({
       control={control}
       onSubmit={submitLength}
     >
-      <FormNumberField
+      <FormLengthRow
         control={control}
-        name="lengthM"
-        label={t('editor.edgeLength.label')}
-        unit={t('common.units.metres')}
-        autoFocus
+        fields={[
+          {
+            name: 'lengthM',
+            label: t('editor.edgeLength.label'),
+            schema: edgeLengthSchema,
+            autoFocus: true,
+          },
+        ]}
         onSubmitEditing={submitLength}
       />
     </FormDialog>

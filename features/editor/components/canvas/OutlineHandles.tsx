@@ -1,55 +1,41 @@
-import { memo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 import { getDraftOutlineError, getOutlineError } from '~/features/plan';
-import { getPixelsPerMetre, getPolygonPath, getSegmentPath, toPixels } from '~/features/scene';
+import {
+  CenteredLabel,
+  getPixelsPerMetre,
+  getPolygonPath,
+  getSegmentPath,
+  toPixels,
+} from '~/features/scene';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
-import type { Point } from '~/lib/geometry/point';
 
 import { useEditor } from '../../hooks/useEditor';
-import { formatEdgeLength, getEdgeLengthLabels } from '../../util/handles';
-import {
-  getLiveVertices,
-  getOutlineEdges,
-  isEditingOutline,
-  isOutlineClosed,
-} from '../../util/selectors';
+import { getEdgeLengthLabels } from '../../util/handles';
+import { getLiveVertices, getOutlineEdges, isOutlineClosed } from '../../util/selectors';
 import { targetRadiusPx } from '../../util/touchTolerances';
-import { CenteredLabel } from './CenteredLabel';
+import { DashedLines } from './selectionShapes';
 
 const vertexRadiusPx = 8;
 
-/** Takes primitive props, so a drag re-renders only its own vertex. */
-const VertexHandle = memo(function VertexHandle({
-  x,
-  y,
-  color,
-  isActive,
-}: Point & { color: string; isActive: boolean }) {
+/** Outside Outline mode, an outline that cannot be closed stays visible as a dashed line. */
+export function UnfinishedOutline() {
   const { colors } = useTheme();
-  return (
-    <Circle
-      cx={x}
-      cy={y}
-      r={isActive ? vertexRadiusPx + 2 : vertexRadiusPx}
-      fill={isActive ? color : colors.card}
-      stroke={isActive ? colors.card : color}
-      strokeWidth={3}
-    />
-  );
-});
+  const vertices = useEditor((state) => state.document.draftVertices);
+  return <DashedLines lines={getOutlineEdges(vertices, false)} color={colors.siteEdge} />;
+}
 
 /** The outline's edges, lengths and vertices in Outline mode, in screen pixels. */
 export function OutlineHandles() {
   const { colors } = useTheme();
-  const vertices = useEditor((state) => (isEditingOutline(state) ? getLiveVertices(state) : null));
+  const { formatLength } = useFormatter();
+  const vertices = useEditor(getLiveVertices);
   const isClosed = useEditor((state) => isOutlineClosed(state.document));
   const viewport = useEditor((state) => state.viewport);
   const activeIndex = useEditor(({ gesture, selectedVertexIndex }) =>
     gesture.kind === 'movingVertex' ? gesture.index : selectedVertexIndex,
   );
-
-  if (!vertices) return null;
 
   const points = vertices.map((vertex) => toPixels(vertex, viewport));
   const [firstPoint] = points;
@@ -96,15 +82,25 @@ export function OutlineHandles() {
       {labels.map(({ index, point, lengthM }) => (
         <CenteredLabel
           key={index}
-          text={formatEdgeLength(lengthM)}
-          color={colors.foreground}
-          backgroundColor={colors.card}
+          text={formatLength(lengthM, 1)}
+          tone="card"
           {...toPixels(point, viewport)}
         />
       ))}
-      {points.map((point, index) => (
-        <VertexHandle key={index} color={color} isActive={index === activeIndex} {...point} />
-      ))}
+      {points.map(({ x, y }, index) => {
+        const isActive = index === activeIndex;
+        return (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={isActive ? vertexRadiusPx + 2 : vertexRadiusPx}
+            fill={isActive ? color : colors.card}
+            stroke={isActive ? colors.card : color}
+            strokeWidth={3}
+          />
+        );
+      })}
     </>
   );
 }

@@ -1,47 +1,17 @@
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
-import Pentagon from 'lucide-react-native/icons/pentagon';
 import Scan from 'lucide-react-native/icons/scan';
 import X from 'lucide-react-native/icons/x';
-import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ComponentProps } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { IconButton, SegmentedControl } from '~/components/ui';
+import { IconButton } from '~/components/ui';
+import { NorthDialog } from '~/features/plan';
 import { NorthArrow, ScaleBar } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useEditor, useEditorActions, useEditorStore } from '../../hooks/useEditor';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { hasModeControl } from '../../util/viewportEdits';
+import { useEditor, useEditorPlan, useEditorStore } from '../../hooks/useEditor';
+import { isToolSheetOpen } from '../../util/selectors';
+import { isWholePlanShown } from '../../util/viewportEdits';
 import { floatingShadow } from './floatingShadow';
-
-const modeIcons = [
-  { value: 'outline', icon: Pentagon },
-  { value: 'place', icon: CirclePlus },
-  { value: 'select', icon: MousePointer2 },
-] as const;
-
-function ModeControl() {
-  const { t } = useTranslation();
-  const { setMode } = useEditorActions();
-  const mode = useEditor((state) => state.mode);
-  const isNarrow = useIsNarrow();
-  return (
-    <View className="flex-1 rounded-full border border-border bg-card" style={floatingShadow}>
-      <SegmentedControl
-        variant="prominent"
-        label={t('editor.modes.label')}
-        options={modeIcons.map(({ value, icon }) => ({
-          value,
-          icon: isNarrow ? undefined : icon,
-          label: t(`editor.modes.${value}`),
-        }))}
-        value={mode}
-        onChange={setMode}
-      />
-    </View>
-  );
-}
 
 function FloatingButton(props: ComponentProps<typeof IconButton>) {
   return (
@@ -55,13 +25,14 @@ function FloatingButton(props: ComponentProps<typeof IconButton>) {
 export function CanvasControls() {
   const { t } = useTranslation();
   const { dispatch, actions } = useEditorStore();
-  const northBearing = useEditor((state) => state.details.northBearing);
+  const plan = useEditorPlan();
   const zoom = useEditor((state) => state.viewport.zoom);
   const height = useEditor((state) => state.visibleArea.height);
-  const isModeControlShown = useEditor(hasModeControl);
+  const hasCloseButton = useEditor(isToolSheetOpen);
+  const [isNorthDialogOpen, setIsNorthDialogOpen] = useState(false);
   // The button would cover a corner of a fitted plan, or the loupe of a dragged vertex.
   const isFitButtonShown = useEditor(
-    (state) => !state.isFitted && state.gesture.kind !== 'movingVertex',
+    (state) => !isWholePlanShown(state) && state.gesture.kind !== 'movingVertex',
   );
 
   return (
@@ -70,10 +41,17 @@ export function CanvasControls() {
       style={[styles.passThrough, { height }]}
     >
       <View className="flex-row items-center justify-between gap-2.5" style={styles.passThrough}>
-        <NorthArrow northBearing={northBearing} />
-        {isModeControlShown ? (
-          <ModeControl />
-        ) : (
+        <Pressable
+          role="button"
+          aria-label={t('editor.north.action')}
+          onPress={() => setIsNorthDialogOpen(true)}
+          className="rounded-full active:opacity-60"
+        >
+          <View aria-hidden>
+            <NorthArrow northBearing={plan.northBearing} />
+          </View>
+        </Pressable>
+        {hasCloseButton && (
           <FloatingButton label={t('editor.sheet.close')} icon={X} onPress={actions.closeSheet} />
         )}
       </View>
@@ -87,6 +65,13 @@ export function CanvasControls() {
           />
         )}
       </View>
+      {isNorthDialogOpen && (
+        <NorthDialog
+          plan={plan}
+          onSave={(northBearing) => actions.updateRecord({ plan: { northBearing } })}
+          onClose={() => setIsNorthDialogOpen(false)}
+        />
+      )}
     </View>
   );
 }

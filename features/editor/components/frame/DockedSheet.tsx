@@ -12,6 +12,7 @@ import { minTargetSizePx } from '../../util/touchTolerances';
 import { CheckLayoutPanel, OutlinePanel, PlacePanel, SelectPanel, VertexList } from '../panels';
 import { useOpenToolSheet } from '../tools';
 import { floatingShadow } from './floatingShadow';
+import { ModeSwitch, modeSwitchHeightPx } from './ModeSwitch';
 import { handleHeightPx, SheetHandle } from './SheetHandle';
 
 const panelsBySheetId: Record<string, ComponentType> = {
@@ -25,7 +26,7 @@ const panelsBySheetId: Record<string, ComponentType> = {
 type Detent = 'minimized' | 'regular' | 'expanded';
 
 const regularHeightFraction = 0.48;
-/** Even an expanded sheet leaves this much canvas, so the selection stays in view. */
+/** The canvas height that remains above an expanded sheet. */
 const minCanvasHeightPx = 170;
 const detentTravelPx = 40;
 /** The part of the handle's target above the card. */
@@ -48,7 +49,7 @@ function useDetent() {
   return [choice.detent, (detent: Detent) => setChoice({ contentKey, detent })] as const;
 }
 
-/** As tall as its content, up to the detent's limit. The store learns how much canvas is left. */
+/** As tall as its content, up to the detent's limit. Dispatches the size of the canvas above it. */
 export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const { t } = useTranslation();
   const store = useEditorStore();
@@ -56,15 +57,17 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const [detent, setDetent] = useDetent();
   // Not `useLayoutSize`, which ignores an unchanged size: each new sheet's layout must refit the plan.
   const [contentSize, setContentSize] = useState<Size | null>(null);
-  const drawnHeightPx = useSharedValue(handleHeightPx);
 
   const canvasHeightPx = canvasSize?.height ?? 0;
   const toolSheet = useOpenToolSheet();
   const { heightFraction = regularHeightFraction, hasMarkerBand } = toolSheet ?? {};
-  const regularLimitPx = canvasHeightPx * heightFraction;
+  const footerHeightPx = toolSheet ? 0 : modeSwitchHeightPx;
+  const minHeightPx = handleHeightPx + footerHeightPx;
+  const drawnHeightPx = useSharedValue(minHeightPx);
+  const regularLimitPx = canvasHeightPx * heightFraction + footerHeightPx;
   const expandedLimitPx = Math.max(regularLimitPx, canvasHeightPx - minCanvasHeightPx);
   const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
-  const heightPx = handleHeightPx + (detent === 'minimized' ? 0 : (contentSize?.height ?? 0));
+  const heightPx = minHeightPx + (detent === 'minimized' ? 0 : (contentSize?.height ?? 0));
   const canExpand = detent === 'minimized' || (detent === 'regular' && heightPx >= limitPx - 1);
 
   useEffect(() => {
@@ -102,6 +105,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
       <SheetHandle
         label={t(canExpand ? 'editor.sheet.expand' : 'editor.sheet.shrink')}
         heightPx={drawnHeightPx}
+        minHeightPx={minHeightPx}
         maxHeightPx={expandedLimitPx}
         onPress={canExpand ? expandSheet : shrinkSheet}
         onDragEnd={handleDragEnd}
@@ -116,12 +120,13 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
         className="absolute inset-x-0"
         style={{
           top: minTargetSizePx,
-          maxHeight: Math.max(0, limitPx - handleHeightPx),
+          maxHeight: Math.max(0, limitPx - minHeightPx),
           display: detent === 'minimized' ? 'none' : 'flex',
         }}
       >
         {Content && <Content />}
       </View>
+      {!toolSheet && <ModeSwitch />}
     </Animated.View>
   );
 }

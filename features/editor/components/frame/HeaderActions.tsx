@@ -1,4 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
@@ -11,7 +12,7 @@ import { useEditorNavigation } from '../../hooks/useEditorNavigation';
 export function HeaderActions() {
   const { t } = useTranslation();
   const { dispatch } = useEditorStore();
-  const { openPlanMenu } = useEditorNavigation();
+  const { openChecklist, openPlanMenu } = useEditorNavigation();
   const canUndo = useEditor((state) => state.past.length > 0);
   const canRedo = useEditor((state) => state.future.length > 0);
   return (
@@ -28,6 +29,7 @@ export function HeaderActions() {
         disabled={!canRedo}
         onPress={() => dispatch({ type: 'redo' })}
       />
+      <IconButton label={t('checklist.title')} icon={ListChecks} onPress={openChecklist} />
       <IconButton label={t('common.moreActions')} icon={EllipsisVertical} onPress={openPlanMenu} />
     </>
   );

@@ -14,14 +14,14 @@ import { floatingShadow } from './floatingShadow';
 const rejectionDurationMs = 4000;
 
 /**
- * Says why the latest edit was refused, until the next edit, a tap on it or a timeout. It covers the
+ * Says why the latest edit was rejected, until the next edit, a tap on it or a timeout. It covers the
  * top controls rather than the drawing that it describes.
  */
 export function RejectionNotice() {
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const store = useEditorStore();
-  // In an array, so that a second refusal for the same reason is announced and timed again.
+  // In an array, so that a second rejection for the same reason is announced and timed again.
   const [rejection] = useEditor((state) => [state.rejection]);
 
   useEffect(() => {

@@ -10,13 +10,14 @@ import { dragThresholdPx, minTargetSizePx } from '../../util/touchTolerances';
 /** The part of the handle's target that lies on the sheet. The rest lies above it. */
 export const handleHeightPx = 22;
 
-/** A flick counts as the distance that it would travel in this time. */
+/** The release velocity times this duration is added to the drag's distance. */
 const flickDurationS = 0.15;
 
 interface SheetHandleProps {
   label: string;
   /** The sheet's drawn height, which follows the finger during a drag. */
   heightPx: SharedValue<number>;
+  minHeightPx: number;
   maxHeightPx: number;
   onPress: () => void;
   /** `travelPx` is positive downwards. */
@@ -26,6 +27,7 @@ interface SheetHandleProps {
 export function SheetHandle({
   label,
   heightPx,
+  minHeightPx,
   maxHeightPx,
   onPress,
   onDragEnd,
@@ -45,7 +47,7 @@ export function SheetHandle({
     .onUpdate(({ absoluteY }) => {
       'worklet';
       const draggedHeightPx = startHeightPx.get() + startY.get() - absoluteY;
-      heightPx.set(clamp(draggedHeightPx, handleHeightPx, maxHeightPx));
+      heightPx.set(clamp(draggedHeightPx, minHeightPx, maxHeightPx));
     })
     .onEnd(({ absoluteY, velocityY }, isCompleted) => {
       'worklet';

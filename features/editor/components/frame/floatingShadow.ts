@@ -1,2 +1,2 @@
-/** Lifts a control off the canvas. */
+/** The drop shadow of a control over the canvas. */
 export const floatingShadow = { boxShadow: '0 1px 8px rgba(11, 17, 14, 0.14)' };

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { toPixels } from '~/features/scene/util/viewport';
 import { buildPlanRecord } from '~/test/builders';
 
 import { reduceEditor } from '../editorReducer';
+import { getHandles } from '../handles';
+import { toScreenPoint } from '../panZoom';
 import { createEditorState } from '../recordSync';
+import { getSelectedItem } from '../selectors';
 
 /** Drives the reducer as a user would. Points are in plan metres. */
 export function createEditor(recordOverrides = {}, { zoom = 1 } = {}) {
@@ -21,17 +23,21 @@ export function createEditor(recordOverrides = {}, { zoom = 1 } = {}) {
     get items() {
       return editor.state.document.items;
     },
+    /** The selected item's handles. */
+    get handles() {
+      const item = getSelectedItem(editor.state);
+      return item && getHandles(item, { ...editor.state, items: editor.items });
+    },
     dispatch(type, fields = {}) {
       editor.state = reduceEditor(editor.state, { type, ...fields });
     },
     addItem: (template) => editor.dispatch('addItem', { template, newItemId: randomUUID() }),
-    updateItem: (item, changes) =>
-      editor.dispatch('updateItems', { updates: [{ id: item.id, ...changes }] }),
+    updateItem: (item, changes) => editor.dispatch('updateItem', { itemId: item.id, changes }),
     select: (item) => editor.dispatch('selectItem', { itemId: item.id }),
     press: (point) =>
-      editor.dispatch('pressPointer', { screenPoint: toPixels(point, editor.state.viewport) }),
+      editor.dispatch('pressPointer', { screenPoint: toScreenPoint(point, editor.state.viewport) }),
     move: (point) =>
-      editor.dispatch('movePointer', { screenPoint: toPixels(point, editor.state.viewport) }),
+      editor.dispatch('movePointer', { screenPoint: toScreenPoint(point, editor.state.viewport) }),
     release: () => editor.dispatch('releasePointer'),
     tap(point) {
       editor.press(point);

@@ -1,6 +1,5 @@
 import { buildItem } from '~/test/builders';
 
-import { getResizeHandles, getRotateHandleStem } from '../handles';
 import { createEditor } from './editorDriver';
 
 /** One point on screen at zoom 1. */
@@ -146,7 +145,7 @@ describe('rotating', () => {
       const editor = createEditorWithSelectedTent();
       editor.dispatch('setRotationSnapped', { isSnapped });
 
-      editor.drag(getRotateHandleStem(editor.items[0], 40).end, { x: 10, y: 1 });
+      editor.drag(editor.handles.rotateStem.end, { x: 10, y: 1 });
 
       expect(editor.items[0].rotation).toBe(expectedRotation);
     },
@@ -155,7 +154,7 @@ describe('rotating', () => {
   it('keeps the grab offset', () => {
     const editor = createEditorWithSelectedTent();
     editor.dispatch('setRotationSnapped', { isSnapped: false });
-    const distanceM = 5 - getRotateHandleStem(editor.items[0], 40).end.y;
+    const distanceM = 5 - editor.handles.rotateStem.end.y;
     const offsetM = 18 * pointM;
 
     editor.drag({ x: 5 + offsetM, y: 5 - distanceM }, { x: 5 + distanceM, y: 5 + offsetM });
@@ -165,7 +164,7 @@ describe('rotating', () => {
 
   it('changes nothing while the finger stays within one snap step', () => {
     const editor = createEditorWithSelectedTent();
-    editor.press(getRotateHandleStem(editor.items[0], 40).end);
+    editor.press(editor.handles.rotateStem.end);
     editor.move({ x: 10, y: 0 });
     const { state } = editor;
 
@@ -177,7 +176,7 @@ describe('rotating', () => {
 
 describe('resizing', () => {
   function dragFrontRightHandle(editor, displacement, grabOffsetM = 0) {
-    const { point } = getResizeHandles(editor.items[0], 40)[2];
+    const { point } = editor.handles.resizeHandles[2];
     const start = { x: point.x + grabOffsetM, y: point.y };
     editor.drag(start, { x: start.x + displacement.x, y: start.y + displacement.y });
   }

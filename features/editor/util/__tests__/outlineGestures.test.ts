@@ -123,3 +123,35 @@ describe('a closed outline', () => {
     expect(editor.document.outline).toEqual(buildRectangle(10, 8));
   });
 });
+
+describe.each([
+  ['setMode', { mode: 'place' }],
+  ['setOverlaySheet', { sheet: 'sun' }],
+  ['setOverlaySheet', { sheet: 'checkLayout' }],
+])('%s with %j', (type, fields) => {
+  const triangle = [
+    { x: 0, y: 0 },
+    { x: 6, y: 0 },
+    { x: 6, y: 5 },
+  ];
+
+  it('closes an outline that can be closed', () => {
+    const editor = createEditor({ outline: [], draftVertices: triangle });
+
+    editor.dispatch(type, fields);
+
+    expect(editor.document).toMatchObject({ outline: triangle, draftVertices: [] });
+  });
+
+  it('keeps the vertices of an outline that cannot be closed', () => {
+    const draftVertices = triangle.slice(0, 2);
+    const editor = createEditor({ outline: [], draftVertices });
+
+    editor.dispatch(type, fields);
+
+    expect(editor.state).toMatchObject({
+      document: { outline: [], draftVertices },
+      rejection: null,
+    });
+  });
+});

@@ -6,8 +6,7 @@ import { addPoints } from '~/lib/geometry/point';
 import { defaultDimensions, itemKinds } from '~/lib/items/itemKinds';
 import { buildRectangle } from '~/test/builders';
 
-import { getResizeHandles, getRotateHandleStem } from '../handles';
-import { getScale, getSelectedItem, getVertices } from '../selectors';
+import { getSelectedItem, getVertices } from '../selectors';
 
 function createNumbers(min, max) {
   return fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
@@ -40,12 +39,11 @@ function pickElement(elements, index) {
 }
 
 /** Items, vertices and the selected item's handles. */
-function getGrabPoints({ state }) {
-  const item = getSelectedItem(state);
-  const stem = item && getRotateHandleStem(item, getScale(state));
+function getGrabPoints({ state, handles }) {
   if (state.mode === 'outline') return [{ x: 0, y: 0 }, ...getVertices(state.document)];
-  if (!stem) return [{ x: 0, y: 0 }, ...state.document.items];
-  return [item, stem.end, ...getResizeHandles(item, getScale(state)).map(({ point }) => point)];
+  if (!handles?.rotateStem) return [{ x: 0, y: 0 }, ...state.document.items];
+  const resizePoints = handles.resizeHandles.map(({ point }) => point);
+  return [getSelectedItem(state), handles.rotateStem.end, ...resizePoints];
 }
 
 /** Generates functions of the editor driver that call `perform` with generated arguments. */

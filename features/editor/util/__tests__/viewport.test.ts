@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { getScaleBarBounds } from '~/features/scene/util/markerLayout';
+import { getControlBounds } from '~/features/scene/util/markerTrack';
 import { toMetres, toPixels } from '~/features/scene/util/viewport';
-import { getDistance } from '~/lib/geometry/point';
+import { doBoundsOverlap, getBounds } from '~/lib/geometry/bounds';
 import { buildItem, buildRectangle } from '~/test/builders';
 
 import { getLoupeCenter, loupeRadiusPx } from '../loupeLayout';
-import { followFingers } from '../panZoom';
+import { applyPanZoom, showsUndrawnEdge } from '../panZoom';
 import { createEditorState } from '../recordSync';
 import { createEditor } from './editorDriver';
 
@@ -17,15 +17,15 @@ function isInArea(point, { viewport, visibleArea }) {
   return x >= 0 && x <= visibleArea.width && y >= 0 && y <= visibleArea.height;
 }
 
-describe('followFingers', () => {
+describe('applyPanZoom', () => {
   const viewport = { zoom: 1, offsetX: 30, offsetY: 50 };
 
-  function createFingers(spanPx) {
-    return [-0.5, 0.5].map((side) => ({ x: 200 + side * spanPx, y: 300 }));
+  function createTouches(spanPx) {
+    return [-0.5, 0.5].map((side) => ({ xPx: 200 + side * spanPx, yPx: 300 }));
   }
 
   it('keeps the ground between the fingers in place while it zooms', () => {
-    const zoomed = followFingers(viewport, createFingers(100), createFingers(200));
+    const zoomed = applyPanZoom(viewport, createTouches(100), createTouches(200));
 
     expect(zoomed.zoom).toBe(2);
     expect(toMetres({ x: 200, y: 300 }, zoomed)).toEqual(toMetres({ x: 200, y: 300 }, viewport));
@@ -35,10 +35,30 @@ describe('followFingers', () => {
     [1000, 4],
     [1, 0.25],
   ])('limits a pinch from 100 px to %d px to a zoom of %d', (spanPx, expectedZoom) => {
-    expect(followFingers(viewport, createFingers(100), createFingers(spanPx)).zoom).toBe(
+    expect(applyPanZoom(viewport, createTouches(100), createTouches(spanPx)).zoom).toBe(
       expectedZoom,
     );
   });
+
+  it('does not jump to 0.25× from a smaller fitted zoom', () => {
+    const touches = createTouches(100);
+
+    expect(applyPanZoom({ ...viewport, zoom: 0.1 }, touches, touches).zoom).toBe(0.1);
+  });
+});
+
+it.each([
+  ['a pan within the overdraw', { offsetX: 90 }, false],
+  ['a pan to the right', { offsetX: 110 }, true],
+  ['a pan upwards', { offsetY: -110 }, true],
+  ['a zoom in', { zoom: 3 }, false],
+  ['a zoom out', { zoom: 0.5 }, true],
+])('detects whether %s shows an undrawn edge', (_name, changes, expected) => {
+  const drawnViewport = { zoom: 1, offsetX: 0, offsetY: 0 };
+
+  expect(showsUndrawnEdge({ ...drawnViewport, ...changes }, drawnViewport, phoneSize)).toBe(
+    expected,
+  );
 });
 
 it('opens with the whole site in view', () => {
@@ -100,25 +120,58 @@ describe('a sheet that is laid out during a touch', () => {
 
     expect(editor.state.viewport).toBe(viewport);
   });
-
-  it('refits the plan when the finger lifts', () => {
-    const { editor } = resizeDuringPress();
-
-    editor.dispatch('releasePointer');
-
-    expect(editor.document.outline.every((vertex) => isInArea(vertex, editor.state))).toBe(true);
-  });
 });
 
-it('fits a tall site above the scale bar', () => {
-  const editor = createEditor({ outline: buildRectangle(6, 12) });
+it.each([
+  [10, 8, 320, 200],
+  [6, 12, 390, 500],
+  [20, 6, 320, 235],
+  [10, 10, 390, 380],
+])('fits %d × %d m in %d × %d px clear of the north arrow', (widthM, lengthM, width, height) => {
+  const editor = createEditor({ outline: buildRectangle(widthM, lengthM) });
 
-  editor.dispatch('setVisibleSize', { size: phoneSize });
+  editor.dispatch('setVisibleSize', { size: { width, height } });
 
   const { viewport, visibleArea } = editor.state;
-  expect(toPixels({ x: 0, y: 12 }, viewport).y).toBeLessThan(
-    getScaleBarBounds(visibleArea, viewport.zoom).minY,
+  const siteBounds = getBounds(editor.document.outline.map((vertex) => toPixels(vertex, viewport)));
+  const [arrowBounds] = getControlBounds(visibleArea, viewport.zoom);
+  expect(doBoundsOverlap(siteBounds, arrowBounds)).toBe(false);
+});
+
+it('shows the whole of a 60 × 40 m site on the smallest phone', () => {
+  const editor = createEditor({ outline: [] });
+  editor.dispatch('setVisibleSize', { size: { width: 320, height: 220 } });
+
+  editor.dispatch('setOutline', { vertices: buildRectangle(60, 40) });
+
+  expect(editor.document.outline.filter((vertex) => isInArea(vertex, editor.state))).toHaveLength(
+    4,
   );
+});
+
+describe('when selecting an item makes the sheet taller', () => {
+  function selectItemAt(y) {
+    const table = buildItem({ kind: 'table', x: 5, y });
+    const editor = createEditor({ items: [table] });
+    editor.dispatch('setVisibleSize', { size: phoneSize });
+    const { viewport } = editor.state;
+    editor.tap(table);
+    editor.dispatch('setVisibleSize', { size: { width: 390, height: 300 } });
+    return { editor, viewport };
+  }
+
+  it('keeps the plan still', () => {
+    const { editor, viewport } = selectItemAt(2);
+
+    expect(editor.state.viewport).toBe(viewport);
+  });
+
+  it('pans without zooming if the sheet would cover the item', () => {
+    const { editor, viewport } = selectItemAt(7);
+
+    expect(editor.state.viewport.zoom).toBe(viewport.zoom);
+    expect(isInArea({ x: 5, y: 7.35 }, editor.state)).toBe(true);
+  });
 });
 
 it("keeps the user's zoom and pans the selection clear of a taller sheet", () => {
@@ -173,14 +226,16 @@ it('shows the whole of a drawn outline above the Place sheet', () => {
 
 it('shows the loupe on screen and clear of the finger wherever a vertex is dragged', () => {
   const fingerRadiusPx = 40;
-  const vertices = fc.record({ x: fc.nat(phoneSize.width), y: fc.nat(phoneSize.height) });
+  const vertices = fc.record({ xPx: fc.nat(phoneSize.width), yPx: fc.nat(phoneSize.height) });
 
   fc.assert(
     fc.property(vertices, (vertex) => {
       const center = getLoupeCenter(vertex, { x: 0, y: 0, ...phoneSize });
 
-      expect(getDistance(center, vertex)).toBeGreaterThan(loupeRadiusPx + fingerRadiusPx);
-      expect(Math.min(center.x, center.y, phoneSize.width - center.x)).toBeGreaterThanOrEqual(
+      expect(Math.hypot(center.xPx - vertex.xPx, center.yPx - vertex.yPx)).toBeGreaterThan(
+        loupeRadiusPx + fingerRadiusPx,
+      );
+      expect(Math.min(center.xPx, center.yPx, phoneSize.width - center.xPx)).toBeGreaterThanOrEqual(
         loupeRadiusPx,
       );
     }),

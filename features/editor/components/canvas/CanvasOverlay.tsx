@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+
+import { checkLayout, getSeverityByItem, layoutRules } from '~/features/layoutCheck';
+import { OverlayLayer, toPixels, useOverlay } from '~/features/scene';
+import { useFormatter } from '~/hooks/useFormatter';
+import { getBoundsAround } from '~/lib/geometry/bounds';
+
+import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
+import { useToolOutput } from '../../hooks/useToolOutput';
+import { getGapNotes, getWarningNotes } from '../../util/canvasNotes';
+import { findGaps } from '../../util/distances';
+import { getHandles } from '../../util/handles';
+import {
+  getDraggedItems,
+  getDrawnItems,
+  getSelectedItem,
+  isEditingOutline,
+  isToolSheetOpen,
+} from '../../util/selectors';
+import { rotateHandleRadiusPx } from '../../util/touchTolerances';
+import { ToolSlot } from '../tools';
+import { CanvasSvg } from './CanvasSvg';
+import { OutlineHandles, UnfinishedOutline } from './OutlineHandles';
+import { GapLines, ItemHandles } from './selectionShapes';
+
+/** Names and warnings, and the selection's distances and handles. No frame of a drag changes them. */
+function ItemOverlay() {
+  const formatter = useFormatter();
+  const plan = useEditorPlan();
+  const items = useEditor(getDrawnItems);
+  const nonDraggedItems = useNonDraggedItems();
+  const draggedItems = useEditor(getDraggedItems);
+  const { viewport, visibleArea } = useEditor(({ viewport, visibleArea }) => ({
+    viewport,
+    visibleArea,
+  }));
+  const selectedItem = useEditor((state) =>
+    draggedItems.length > 0 ? undefined : getSelectedItem(state),
+  );
+  const hasGaps = useEditor((state) => !isToolSheetOpen(state));
+  const { coveredBounds = [] } = useToolOutput();
+
+  const warnings = useMemo(
+    () => checkLayout(plan, nonDraggedItems).filter(({ type }) => layoutRules[type].isPlacement),
+    [plan, nonDraggedItems],
+  );
+  const gaps = selectedItem && hasGaps ? findGaps(selectedItem, items, plan.outline) : [];
+  const handles = selectedItem && getHandles(selectedItem, { items, viewport, visibleArea });
+  const handleCenter = handles?.rotateStem && toPixels(handles.rotateStem.end, viewport);
+  const overlay = useOverlay({
+    items,
+    viewport,
+    area: visibleArea,
+    households: plan.households,
+    severities: getSeverityByItem(warnings),
+    notes: [...getGapNotes(gaps, formatter), ...getWarningNotes(warnings, selectedItem, formatter)],
+    reservedBounds: [
+      ...coveredBounds,
+      ...(handleCenter ? [getBoundsAround(handleCenter, rotateHandleRadiusPx)] : []),
+    ],
+  });
+
+  return (
+    <>
+      <GapLines gaps={gaps} />
+      {selectedItem && handles && <ItemHandles item={selectedItem} handles={handles} />}
+      <OverlayLayer overlay={overlay} hiddenItemIds={draggedItems.map(({ id }) => id)} />
+    </>
+  );
+}
+
+export function CanvasOverlay() {
+  return (
+    <CanvasSvg testID="canvas-overlay">
+      {useEditor(isEditingOutline) ? (
+        <OutlineHandles />
+      ) : (
+        <>
+          <UnfinishedOutline />
+          <ItemOverlay />
+        </>
+      )}
+      <ToolSlot name="ScreenLayer" />
+    </CanvasSvg>
+  );
+}

@@ -1,0 +1,139 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { createPlacementChecker, getSeverityByItem } from '~/features/layoutCheck';
+import type { PlacedItem } from '~/features/plan';
+import {
+  getPlanBounds,
+  GroundLayer,
+  OverlayLayer,
+  toPixels,
+  useOverlay,
+  type Note,
+  type Viewport,
+} from '~/features/scene';
+import { useFormatter } from '~/hooks/useFormatter';
+import { useTheme } from '~/hooks/useTheme';
+import { expandBounds, getBounds, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
+import type { Point } from '~/lib/geometry/point';
+import { getItemTraits } from '~/lib/items/itemTraits';
+
+import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
+import type { Gesture } from '../../model/gesture';
+import { getAlignmentLines } from '../../util/alignment';
+import { getGapNotes, getWarningNotes, selectionNoteMarginPx } from '../../util/canvasNotes';
+import { findGaps } from '../../util/distances';
+import { getDraftItems } from '../../util/gestures';
+import { getDraftItem, getDraggedItems, getScale } from '../../util/selectors';
+import { CanvasSvg, PlanSpace } from './CanvasSvg';
+import { StandingItems } from './planLayers';
+import { DashedLines, GapLines, SelectionFrame } from './selectionShapes';
+
+/** Contains a fire's clearance ring and smoke. */
+const fireMarginM = 10;
+/** Contains the selection frame and the strokes. */
+const layerMarginPx = 24;
+
+function getLayerBounds({ minX, minY, maxX, maxY }: Bounds, viewport: Viewport): Bounds {
+  const corners = [
+    toPixels({ x: minX, y: minY }, viewport),
+    toPixels({ x: maxX, y: maxY }, viewport),
+  ];
+  return expandBounds(getBounds(corners), layerMarginPx);
+}
+
+/** The first of `items` is the one that was grabbed. */
+function DraggedItemsSvg({ items }: { items: PlacedItem[] }) {
+  const viewport = useEditor((state) => state.viewport);
+  const households = useEditor((state) => state.details.households);
+  const marginM = Math.max(
+    ...items.map((item) =>
+      getItemTraits(item).isFire ? fireMarginM : 2 * (item.guyLineMarginM ?? 0),
+    ),
+  );
+  const bounds = getLayerBounds(expandBounds(getPlanBounds([], items), marginM), viewport);
+  return (
+    <CanvasSvg bounds={bounds}>
+      <PlanSpace>
+        <GroundLayer items={items} households={households} zoom={viewport.zoom} />
+        <StandingItems items={items} />
+      </PlanSpace>
+      {items[0] && <SelectionFrame item={items[0]} />}
+    </CanvasSvg>
+  );
+}
+
+/** Drawn once at the drag's start. The UI thread translates it by `offset`, in plan metres. */
+function MovedItems({ offset }: { offset: SharedValue<Point> }) {
+  const items = useEditor(getDraggedItems);
+  const scale = useEditor(getScale);
+  const style = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get().x * scale }, { translateY: offset.get().y * scale }],
+  }));
+  return (
+    <Animated.View testID="canvas-dragged" style={[StyleSheet.absoluteFill, style]}>
+      <DraggedItemsSvg items={items} />
+    </Animated.View>
+  );
+}
+
+export function DraggedItems({ offset }: { offset: SharedValue<Point> }) {
+  const isMoving = useEditor(({ gesture }) => gesture.kind === 'movingItem');
+  // A rotation or a resize changes in steps, each of which redraws the small `Svg`.
+  const steppedGesture = useEditor(({ gesture }) =>
+    gesture.kind === 'rotating' || gesture.kind === 'resizing' ? gesture : null,
+  );
+  if (isMoving) return <MovedItems offset={offset} />;
+  return steppedGesture && <DraggedItemsSvg items={getDraftItems(steppedGesture)} />;
+}
+
+function DraftAnnotations({ gesture, draftItem }: { gesture: Gesture; draftItem: PlacedItem }) {
+  const formatter = useFormatter();
+  const { colors } = useTheme();
+  const plan = useEditorPlan();
+  const others = useNonDraggedItems();
+  const viewport = useEditor((state) => state.viewport);
+  const area = useEditor((state) => state.visibleArea);
+  const checker = useMemo(() => createPlacementChecker(plan, others), [plan, others]);
+
+  const draftItems = getDraftItems(gesture);
+  const warnings = draftItems.flatMap(checker.getWarnings);
+  const severities = getSeverityByItem(warnings);
+  const items = [...draftItems, ...others.filter(({ id }) => severities.has(id))];
+  const isMoving = gesture.kind === 'movingItem';
+  const gaps = isMoving ? findGaps(draftItem, others, plan.outline) : [];
+  const alignmentLines = isMoving ? getAlignmentLines(gesture.item, draftItem, gesture.guides) : [];
+  const valueNote: Note = {
+    text: gesture.kind === 'rotating' ? `${draftItem.rotation}°` : formatter.formatSize(draftItem),
+    tone: 'primary',
+    anchor: draftItem,
+    marginPx: selectionNoteMarginPx,
+  };
+  const notes = [
+    ...(isMoving ? getGapNotes(gaps, formatter) : [valueNote]),
+    ...getWarningNotes(warnings, draftItem, formatter),
+  ];
+  const overlay = useOverlay({ items, viewport, area, severities, notes, showCaptions: false });
+
+  const lineEnds = [...gaps, ...alignmentLines].flatMap(({ start, end }) => [start, end]);
+  const bounds = overlay.marks
+    .map((mark) => mark.bounds)
+    .reduce(uniteBounds, getLayerBounds(getPlanBounds(lineEnds, items), viewport));
+  return (
+    <CanvasSvg testID="canvas-drag-annotations" bounds={bounds}>
+      <DashedLines testID="alignment-lines" lines={alignmentLines} color={colors.wind} />
+      <GapLines gaps={gaps} />
+      <OverlayLayer overlay={overlay} />
+    </CanvasSvg>
+  );
+}
+
+/** The distances, alignment lines and warnings of the dragged items' draft positions. */
+export function DragAnnotations() {
+  const gesture = useEditor((state) => (getDraftItem(state) ? state.gesture : null));
+  return (
+    gesture &&
+    'draftItem' in gesture && <DraftAnnotations gesture={gesture} draftItem={gesture.draftItem} />
+  );
+}

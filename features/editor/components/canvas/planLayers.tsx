@@ -1,0 +1,62 @@
+import type { PlacedItem } from '~/features/plan';
+import { GroundLayer, ItemsLayer, toPlanBounds } from '~/features/scene';
+
+import { useEditor, useNonDraggedItems, useZoom } from '../../hooks/useEditor';
+import { useToolOutput } from '../../hooks/useToolOutput';
+import { getLiveVertices, isOutlineClosed, isToolSheetOpen } from '../../util/selectors';
+import { ToolSlot } from '../tools';
+import { CanvasSvg, PlanSpace, useDrawnBounds } from './CanvasSvg';
+
+export function CanvasGround() {
+  const outline = useEditor((state) =>
+    isOutlineClosed(state.document) ? getLiveVertices(state) : [],
+  );
+  const viewport = useEditor((state) => state.viewport);
+  const households = useEditor((state) => state.details.households);
+  const items = useNonDraggedItems();
+  const gridBounds = toPlanBounds(useDrawnBounds(), viewport);
+  return (
+    <CanvasSvg testID="canvas-ground">
+      <PlanSpace testID="canvas-metres">
+        <ToolSlot name="UnderGround" />
+        <GroundLayer {...{ outline, items, households, gridBounds }} zoom={viewport.zoom}>
+          <ToolSlot name="OnGround" />
+        </GroundLayer>
+      </PlanSpace>
+    </CanvasSvg>
+  );
+}
+
+/** `items` other than flat ones, with their guy lines and fire clearances, in plan metres. */
+export function StandingItems({ items }: { items: readonly PlacedItem[] }) {
+  const { wind } = useToolOutput();
+  const households = useEditor((state) => state.details.households);
+  const clearances = useEditor(({ details }) => ({
+    wind: wind ?? details.wind,
+    northBearing: details.northBearing,
+  }));
+  return <ItemsLayer {...{ items, households, clearances }} zoom={useZoom()} />;
+}
+
+export function CanvasItems() {
+  const items = useNonDraggedItems();
+  return (
+    <CanvasSvg testID="canvas-items">
+      <PlanSpace>
+        <StandingItems items={items} />
+      </PlanSpace>
+    </CanvasSvg>
+  );
+}
+
+/** Mounted only while a tool's sheet is open, because even an empty `Svg` holds a bitmap. */
+export function ToolLayer({ name }: { name: 'UnderItems' | 'OverItems' }) {
+  if (!useEditor(isToolSheetOpen)) return null;
+  return (
+    <CanvasSvg testID={`canvas-${name}`}>
+      <PlanSpace>
+        <ToolSlot name={name} />
+      </PlanSpace>
+    </CanvasSvg>
+  );
+}

@@ -1,0 +1,45 @@
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
+import Pentagon from 'lucide-react-native/icons/pentagon';
+import { View } from 'react-native';
+
+import { SegmentedControl } from '~/components/ui';
+import { useTranslation } from '~/hooks/useTranslation';
+
+import { useEditor, useEditorActions } from '../../hooks/useEditor';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+
+export const modeSwitchHeightPx = 52;
+
+const modeIcons = [
+  { value: 'outline', icon: Pentagon },
+  { value: 'place', icon: CirclePlus },
+  { value: 'select', icon: MousePointer2 },
+] as const;
+
+/** Fixed to the bottom of the sheet, so a change of the sheet's height does not move it. */
+export function ModeSwitch() {
+  const { t } = useTranslation();
+  const { setMode } = useEditorActions();
+  const mode = useEditor((state) => state.mode);
+  const isNarrow = useIsNarrow();
+  return (
+    <View
+      className="absolute inset-x-0 bottom-0 bg-card px-card"
+      style={{ height: modeSwitchHeightPx }}
+    >
+      <SegmentedControl
+        variant="prominent"
+        label={t('editor.modes.label')}
+        options={modeIcons.map(({ value, icon }) => ({
+          value,
+          icon: isNarrow ? undefined : icon,
+          label: t(`editor.modes.${value}`),
+        }))}
+        value={mode}
+        onChange={setMode}
+        className="bg-muted"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { LayoutWarning } from '~/features/layoutCheck/model/layoutWarning';
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import type { Note } from '~/features/scene/model/overlay';
+import type { Formatter } from '~/lib/formatter';
+
+import type { Gap } from './distances';
+import { selectionPaddingPx } from './touchTolerances';
+
+const maxOutsideNoteCount = 12;
+/** Clears the selection frame and its resize handles. */
+export const selectionNoteMarginPx = 2 * selectionPaddingPx;
+
+export function involvesItem({ item, otherItem }: LayoutWarning, itemId?: string): boolean {
+  return itemId !== undefined && (item.id === itemId || otherItem?.id === itemId);
+}
+
+export function getGapNotes(gaps: readonly Gap[], { formatLength }: Formatter): Note[] {
+  return gaps.map((gap) => ({ text: formatLength(gap.lengthM, 1), tone: 'primary', anchor: gap }));
+}
+
+/** "Outside site" for any item, and "Overlapping" for `activeItem` alone. */
+export function getWarningNotes(
+  warnings: readonly LayoutWarning[],
+  activeItem: PlacedItem | undefined,
+  { t }: Formatter,
+): Note[] {
+  const getAnchor = (item: PlacedItem) => ({
+    anchor: item,
+    marginPx: item.id === activeItem?.id ? selectionNoteMarginPx : undefined,
+  });
+  const notes = warnings
+    .filter(({ type }) => type === 'outsideSite')
+    .slice(0, maxOutsideNoteCount)
+    .map(({ item }): Note => ({
+      text: t('layoutCheck.outsideSite'),
+      tone: 'destructive',
+      ...getAnchor(item),
+    }));
+  const isOverlapping = warnings.some(
+    (warning) => warning.type === 'overlap' && involvesItem(warning, activeItem?.id),
+  );
+  if (!activeItem || !isOverlapping) return notes;
+  return [...notes, { text: t('editor.overlapNote'), tone: 'warning', ...getAnchor(activeItem) }];
+}
