@@ -21,13 +21,7 @@ export {
 export { createItem } from './util/createItem';
 export { getDraftOutlineError, getOutlineError, minVertexCount } from './util/outline';
 export { createRectangleOutline } from './util/outlineEdits';
-export {
-  fireClearanceM,
-  getFireClearance,
-  getGuyLines,
-  getSmokePolygon,
-  isFirePit,
-} from './util/clearances';
+export { fireClearanceM, getFireClearance, getGuyLines, getSmokePolygon } from './util/clearances';
 export {
   findOverlappingItems,
   getPlacementWarnings,

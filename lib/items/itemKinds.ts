@@ -52,7 +52,3 @@ export interface ItemTemplate extends ItemDimensions {
   label?: string;
   gearId?: string;
 }
-
-export function isShelter({ kind }: { kind: ItemKind }): boolean {
-  return kind === 'tent' || kind === 'tarp';
-}

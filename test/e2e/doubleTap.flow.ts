@@ -98,7 +98,7 @@ test('a double tap on Save presses nothing in the editor', async ({ page }) => {
 
 test('a double tap on a suggestion card makes one edit', async ({ page }) => {
   await openInspector(page);
-  await tap(page, 'Find me a shady spot');
+  await tap(page, 'Best spot');
 
   await doubleTap(page.getByRole('button', { name: /^Move to spot 1/ }).first());
 

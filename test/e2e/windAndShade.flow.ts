@@ -41,11 +41,11 @@ test('moves a tent to the best spot by its preview, after which none is better',
   await openPlan(page);
   const canvas = await createCanvasDriver(page);
   await canvas.tap(items[0]);
-  await tap(page, 'Find me a shady spot');
+  await tap(page, 'Best spot');
   await page.getByTestId('placement-previews').waitFor();
 
   await canvas.tap({ x: 8, y: 4 });
-  await tap(page, 'Find me a shady spot');
+  await tap(page, 'Best spot');
 
   await expect(page.getByText('No spot is shadier than this one')).toBeVisible();
 });

@@ -34,10 +34,6 @@ export function getGuyLines(item: Footprint & Pick<PlacedItem, 'guyLineMarginM'>
   });
 }
 
-export function isFirePit({ kind, variant }: Pick<PlacedItem, 'kind' | 'variant'>): boolean {
-  return kind === 'custom' && variant === 'firePit';
-}
-
 /** The circle that reaches `fireClearanceM` beyond the fire pit's rim. */
 export function getFireClearance({ x, y, shape, width, length }: Footprint): Footprint {
   const diameterM = (shape === 'circle' ? width : Math.hypot(width, length)) + 2 * fireClearanceM;

@@ -1,12 +1,12 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { getFireClearance, isFirePit } from '~/features/plan/util/clearances';
+import { getFireClearance } from '~/features/plan/util/clearances';
 import { doItemsOverlap, isOutsideSite } from '~/features/plan/util/placementWarnings';
 import { containsBounds, doBoundsOverlap, expandBounds, getBounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap } from '~/lib/geometry/overlap';
 import type { Point } from '~/lib/geometry/point';
 import { toleranceM } from '~/lib/geometry/segment';
-import { isShelter } from '~/lib/items/itemKinds';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 import type { Placement } from '../model/suggestion';
 
@@ -22,7 +22,8 @@ export interface PlacementCheck {
  * and nobody can sit there, so a suggestion keeps clear of both.
  */
 function blocksLivingArea(item: PlacedItem): boolean {
-  return item.kind === 'tent' || item.kind === 'car';
+  const { hasDoor, isVehicle } = getItemTraits(item);
+  return hasDoor || isVehicle;
 }
 
 export function createPlacementCheck(
@@ -31,12 +32,15 @@ export function createPlacementCheck(
   otherItems: readonly PlacedItem[],
 ): PlacementCheck {
   const { kind, shape, width, length } = item;
+  const { isLivingArea, isShelter } = getItemTraits(item);
   const diameterM = shape === 'circle' ? width : Math.min(width, length);
   let obstacles = otherItems
-    .filter((other) => kind !== 'zone' || blocksLivingArea(other))
+    .filter((other) => !isLivingArea || blocksLivingArea(other))
     .map((other) => ({ other, bounds: getFootprintBounds(other) }));
-  const doOverlap = kind === 'zone' ? doFootprintsOverlap : doItemsOverlap;
-  const fireClearances = isShelter(item) ? otherItems.filter(isFirePit).map(getFireClearance) : [];
+  const doOverlap = isLivingArea ? doFootprintsOverlap : doItemsOverlap;
+  const fireClearances = isShelter
+    ? otherItems.filter((other) => getItemTraits(other).isFire).map(getFireClearance)
+    : [];
   const siteBounds = outline.length > 0 ? expandBounds(getBounds(outline), toleranceM) : null;
 
   function isFree(footprint: Footprint & Pick<PlacedItem, 'kind'>): boolean {

@@ -5,6 +5,7 @@ import { computeShadowSamples, type ShadowSample } from '~/features/sun/util/exp
 import { computeShadeMap } from '~/features/sun/util/shadeMap';
 import { getShadePlane } from '~/features/sun/util/shadows';
 import { getSunSamples, type DayPeriod } from '~/features/sun/util/sunSamples';
+import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
 
@@ -109,8 +110,9 @@ export function* searchPlacements(input: SuggestionInput): Task<Suggestion[]> {
   if (!item || plan.outline.length === 0) return [];
 
   const otherItems = items.filter((other) => other !== item);
-  const downwindRotation =
-    item.kind === 'tent' ? getDownwindRotation(plan.wind, plan.northBearing) : null;
+  const downwindRotation = getItemTraits(item).hasDoor
+    ? getDownwindRotation(plan.wind, plan.northBearing)
+    : null;
   const context: SearchContext = {
     ...input,
     item,

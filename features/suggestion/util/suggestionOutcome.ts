@@ -5,6 +5,7 @@ import { getCoordinates } from '~/lib/coordinates';
 import { getDistance } from '~/lib/geometry/point';
 import type { Translate } from '~/lib/i18n/translator';
 import { getItemName } from '~/lib/items/itemName';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { maxSuggestionCount } from '../model/suggestion';
 import { aimTarp, type TarpAimFailure, type TarpAimInput } from './aimTarp';
@@ -24,13 +25,16 @@ export type SuggestionOutcome =
   | { kind: 'found'; options: DescribedPlacement[] };
 
 /** Tents and living areas get a best spot, and a tarp is aimed. */
-export function hasSuggestions({ kind }: Pick<PlacedItem, 'kind'>): boolean {
-  return kind === 'tent' || kind === 'zone' || kind === 'tarp';
+export function hasSuggestions(item: PlacedItem): boolean {
+  const { isShelter, isLivingArea } = getItemTraits(item);
+  return isShelter || isLivingArea;
 }
 
 /** The item to suggest for when the user has not chosen one: the living area, or else a tent. */
 export function findDefaultItem(items: readonly PlacedItem[]): PlacedItem | undefined {
-  const candidates = ['zone', 'tent'].flatMap((kind) => items.filter((item) => item.kind === kind));
+  const candidates = (['isLivingArea', 'hasDoor'] as const).flatMap((trait) =>
+    items.filter((item) => getItemTraits(item)[trait]),
+  );
   return candidates.find((item) => !item.locked) ?? candidates[0];
 }
 
@@ -60,7 +64,7 @@ export function getTarpOutcome(
 ): SuggestionOutcome {
   const { items, tarp } = input;
   const attempts = items
-    .filter((item) => item.kind === 'zone')
+    .filter((item) => getItemTraits(item).isLivingArea)
     .sort((first, second) => getDistance(first, tarp) - getDistance(second, tarp))
     .slice(0, maxSuggestionCount)
     .map((livingArea) => ({ livingArea, result: aimTarp({ ...input, livingArea }) }));

@@ -4,7 +4,7 @@ import { buildItem, buildRectangle } from '~/test/builders';
 import { dragCanvas, leaveEditor, openEditor, tapCanvas } from '~/test/canvas';
 import { press } from '~/test/interactions';
 
-const findShadeLabel = 'Find me a shady spot';
+const findShadeLabel = 'Best spot';
 const firstCardName = /^Move to spot 1:/;
 
 // In the afternoon the tree shades the ground to its east, and the tent is to its west.
@@ -120,7 +120,7 @@ describe('Best spot', () => {
 });
 
 describe('Aim the tarp', () => {
-  const aimLabel = 'Aim the tarp’s shade';
+  const aimLabel = 'Aim shade';
   const tarp = buildItem({ kind: 'tarp', x: 2, y: 2 });
   const livingArea = buildItem({ kind: 'zone', x: 7.5, y: 5, width: 3, length: 3 });
 

@@ -5,6 +5,7 @@ import { useEditorActions } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
 import { hasSuggestions } from '~/features/suggestion';
 import { useTranslation } from '~/hooks/useTranslation';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 /** The inspector's way into the suggestions. Renders nothing for an item that has none. */
 export function SuggestionButton({ item }: { item: PlacedItem }) {
@@ -13,11 +14,12 @@ export function SuggestionButton({ item }: { item: PlacedItem }) {
   if (!hasSuggestions(item)) return null;
   return (
     <Button
-      label={t(item.kind === 'tarp' ? 'suggestion.aimTarpAction' : 'suggestion.findShade')}
+      label={t(getItemTraits(item).isRoof ? 'suggestion.aimTarpAction' : 'suggestion.findShade')}
       icon={LocateFixed}
       variant="secondary"
       size="small"
       onPress={() => openSheet('suggestion')}
+      className="grow gap-1 px-1.5"
     />
   );
 }

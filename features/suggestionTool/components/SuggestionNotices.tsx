@@ -9,12 +9,12 @@ import Tent from 'lucide-react-native/icons/tent';
 
 import { Notice, NoticeButton, type Tone } from '~/components/ui';
 import { LocationPrompt, SheetPrompt, useEditorActions, useItems } from '~/features/editor';
-import { fireClearanceM, isFirePit, type PlacedItem } from '~/features/plan';
+import { fireClearanceM, type PlacedItem } from '~/features/plan';
 import type { Blocker, EmptyReason } from '~/features/suggestion';
 import { PolarNotice } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
-import { isShelter } from '~/lib/items/itemKinds';
 import { getItemName } from '~/lib/items/itemName';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 interface NoticeProps<Reason> {
   reason: Reason;
@@ -34,13 +34,13 @@ const emptyAppearances: Record<EmptyReason, { icon: LucideIcon; tone: Tone }> = 
 export function EmptyNotice({ reason, item }: NoticeProps<EmptyReason>) {
   const { t } = useTranslation();
   const { setMode } = useEditorActions();
-  const hasFirePit = useItems().some(isFirePit);
+  const hasFirePit = useItems().some((other) => getItemTraits(other).isFire);
   const name = item ? getItemName(item, t) : '';
   const message = t(`suggestion.notices.${reason}.message`);
   const lacksRoom = reason === 'nothingFits' || reason === 'noRoom';
   // Ground near a fire looks free, so the notice names the rule that excludes it.
   const detail =
-    lacksRoom && hasFirePit && item && isShelter(item)
+    lacksRoom && hasFirePit && item && getItemTraits(item).isShelter
       ? t('suggestion.fireClearance', { message, clearance: fireClearanceM })
       : message;
   return (

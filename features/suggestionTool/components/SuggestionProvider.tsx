@@ -24,6 +24,7 @@ import { useRequiredContext } from '~/hooks/useRequiredContext';
 import { useTaskResult } from '~/hooks/useTaskResult';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getBoundsAround } from '~/lib/geometry/bounds';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 export const rankBadgeRadiusPx = 12;
 
@@ -70,7 +71,7 @@ export function SuggestionProvider({ children }: { children: ReactNode }) {
   );
   const item = useTargetItem(isOpen, items);
   const blocker = isOpen ? findBlocker(plan, item) : null;
-  const itemId = !blocker && item?.kind !== 'tarp' ? item?.id : undefined;
+  const itemId = !blocker && item && !getItemTraits(item).isRoof ? item.id : undefined;
 
   const search = useMemo(() => {
     if (!itemId) return null;
@@ -82,7 +83,7 @@ export function SuggestionProvider({ children }: { children: ReactNode }) {
   function getOutcome(): SuggestionOutcome {
     if (blocker) return { kind: 'blocked', reason: blocker };
     const sun = getPlanSun({ ...plan, sunOffsetMinutes });
-    if (item?.kind === 'tarp' && sun) {
+    if (item && getItemTraits(item).isRoof && sun) {
       return getTarpOutcome({ plan, items, tarp: item, solarPosition: sun.solarPosition }, t);
     }
     // A result from before the latest edit may overlap something, so it is never offered.

@@ -13,6 +13,7 @@ import {
 import { getPlanSun } from '~/features/sun';
 import { useTheme } from '~/hooks/useTheme';
 import { getFootprintPolygon } from '~/lib/geometry/footprint';
+import { getItemTraits } from '~/lib/items/itemTraits';
 import { fontFamily } from '~/lib/theme/tokens';
 
 import { rankBadgeRadiusPx, usePreviewItems } from './SuggestionProvider';
@@ -39,7 +40,9 @@ export function CanvasPreviews() {
 
   return (
     <G testID="placement-previews">
-      {previewItems[0]?.kind === 'tarp' && <TarpShadows tarps={previewItems} />}
+      {previewItems.some((item) => getItemTraits(item).isRoof) && (
+        <TarpShadows tarps={previewItems} />
+      )}
       {previewItems.map((item, index) => (
         <ItemShape key={index} item={item} opacity={previewOpacity} />
       ))}

@@ -3,9 +3,9 @@ import { defineMessages } from '../defineMessages';
 export const suggestion = defineMessages({
   en: {
     bestSpot: 'Best spot',
-    findShade: 'Find me a shady spot',
+    findShade: 'Best spot',
     aimTarp: 'Aim the tarp',
-    aimTarpAction: 'Aim the tarp’s shade',
+    aimTarpAction: 'Aim shade',
     item: 'Item to move',
     searching: 'Looking for shade…',
     time: 'Time',
@@ -69,9 +69,9 @@ export const suggestion = defineMessages({
   },
   'zh-TW': {
     bestSpot: '最佳位置',
-    findShade: '幫我找陰涼的位置',
+    findShade: '最佳位置',
     aimTarp: '天幕遮蔭',
-    aimTarpAction: '讓天幕的影子遮住客廳區',
+    aimTarpAction: '對準遮蔭',
     item: '要移動的物件',
     searching: '正在尋找陰涼處…',
     time: '時間',

@@ -39,12 +39,13 @@ function ItemActions({ item }: { item: PlacedItem }) {
         variant="secondary"
         size="small"
         onPress={() => updateItem(item.id, { locked: undefined })}
+        className="grow"
       />
     );
   }
 
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <>
       {[-angle, angle].map((changeDeg) => (
         <Button
           key={changeDeg}
@@ -60,8 +61,7 @@ function ItemActions({ item }: { item: PlacedItem }) {
         />
       ))}
       <SizeButton item={item} className="grow gap-1 px-1.5" />
-      <ToolInspectorActions item={item} />
-    </View>
+    </>
   );
 }
 
@@ -130,7 +130,14 @@ export function Inspector({ item }: { item: PlacedItem }) {
 
   return (
     <SheetScrollView header={header}>
-      {isOptionsPage ? <ItemOptions item={item} /> : <ItemActions item={item} />}
+      {isOptionsPage ? (
+        <ItemOptions item={item} />
+      ) : (
+        <View className="flex-row flex-wrap gap-1.5">
+          <ItemActions item={item} />
+          <ToolInspectorActions item={item} />
+        </View>
+      )}
     </SheetScrollView>
   );
 }
