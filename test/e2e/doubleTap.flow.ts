@@ -9,10 +9,10 @@ const tapIntervalMs = 250;
 test.beforeEach(({ page }) => page.clock.install());
 
 /** The page's clock is paused, so that a busy machine cannot lengthen the interval. */
-async function doubleTap(locator) {
+async function doubleTap(locator, point = undefined) {
   const page = locator.page();
   await locator.scrollIntoViewIfNeeded();
-  const { x, y } = await getRestingCenter(locator, 200);
+  const { x, y } = { ...(await getRestingCenter(locator, 200)), ...point };
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await page.touchscreen.tap(x, y);
   await page.clock.runFor(tapIntervalMs);
@@ -98,9 +98,13 @@ test('a double tap on Save presses nothing in the editor', async ({ page }) => {
 
 test('a double tap on a suggestion card makes one edit', async ({ page }) => {
   await openInspector(page);
+  const rotateButtonCenter = await getRestingCenter(getButton(page, 'Rotate 15° clockwise'));
   await tap(page, 'Best spot');
 
-  await doubleTap(page.getByRole('button', { name: /^Move to spot 1/ }).first());
+  await doubleTap(
+    page.getByRole('button', { name: /^Move to spot 1/ }).first(),
+    rotateButtonCenter,
+  );
 
   await tap(page, 'Undo');
   await expect(getButton(page, 'Undo')).toBeDisabled();
@@ -112,5 +116,5 @@ test('six quick taps on 15° turn the tent by 90°', async ({ page }) => {
 
   for (let tapCount = 0; tapCount < 6; tapCount++) await page.touchscreen.tap(x, y);
 
-  await expect(page.getByText(/Door faces W\b/)).toBeVisible();
+  await expect(page.getByText(/door faces W\b/)).toBeVisible();
 });
