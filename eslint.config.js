@@ -10,6 +10,7 @@ const featureLayers = [
   ['layoutCheck'],
   ['sun', 'weather', 'checklist'],
   ['scene', 'suggestion'],
+  ['starter', 'palette', 'itemControls'],
   ['editor', 'diary', 'shareImage', 'tutorial'],
   ['sunTool', 'weatherTool', 'planFile', 'backup'],
   ['suggestionTool'],

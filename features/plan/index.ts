@@ -23,7 +23,6 @@ export { getDraftOutlineError, getOutlineError, minVertexCount } from './util/ou
 export { createRectangleOutline } from './util/outlineEdits';
 export { fireClearanceM, getFireClearance, getGuyLines, getSmokePolygon } from './util/clearances';
 export {
-  findOverlappingItems,
   getPlacementWarnings,
   isOutsideSite,
   type PlacementWarnings,

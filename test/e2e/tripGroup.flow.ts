@@ -49,13 +49,13 @@ test('three households plan a June trip in Traditional Chinese', async ({ page }
     for (const vertex of concaveOutline) await canvas.tap(vertex);
     await expect(page.getByText('288 m²')).toBeVisible();
     await tap(page, t('common.done'));
-    await tap(page, t('panels.starters.open'));
-    await tap(page, t('panels.starters.names.group'));
+    await tap(page, t('starter.open'));
+    await tap(page, t('starter.names.group'));
   });
 
   await test.step('escape the western sun', async () => {
     await tap(page, t('editor.modes.place'), 'radio');
-    await tap(page, t('panels.place.groups.site'), 'radio');
+    await tap(page, t('palette.groups.site'), 'radio');
     await tap(page, t('items.kinds.shade'));
     const tree = (await waitForStoredItems(page, starterItemCount + 1)).at(-1);
     await canvas.drag(tree, { x: -2, y: -2.5 });

@@ -24,8 +24,8 @@ defineScenario('full disk', async ({ page, t, capture }) => {
   await openApp(page, { data: { plans: [buildPlanRecord()] }, query: { storage: 'full' } });
   await openPlan(page);
   await tap(page, t('editor.modes.select'), 'radio');
-  await tap(page, t('panels.starters.open'));
-  await tap(page, t('panels.starters.names.family'));
+  await tap(page, t('starter.open'));
+  await tap(page, t('starter.names.family'));
   await page.getByText(t('common.storage.writeFailed')).waitFor();
   await capture('failure-write');
 });

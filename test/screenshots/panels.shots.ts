@@ -15,7 +15,7 @@ defineScenario('Outline and Place sheets', async ({ page, t, capture }) => {
   await openPlan(page);
   const canvas = await createCanvasDriver(page);
   await capture('panels-outline-empty');
-  await tap(page, t('panels.starters.open'));
+  await tap(page, t('starter.open'));
   await capture('panels-starters');
   await tap(page, t('common.close'));
 
@@ -37,21 +37,21 @@ defineScenario('Outline and Place sheets', async ({ page, t, capture }) => {
 
   await tap(page, t('common.done'));
   await capture('panels-place-items');
-  await tap(page, t('panels.place.groups.gear'), 'radio');
+  await tap(page, t('palette.groups.gear'), 'radio');
   await capture('panels-place-no-gear');
 
   await tap(page, t('editor.modes.select'), 'radio');
   await capture('panels-select-empty');
-  await tap(page, t('panels.starters.open'));
+  await tap(page, t('starter.open'));
   await capture('panels-starters-own-outline');
-  await tap(page, t('panels.starters.names.family'));
+  await tap(page, t('starter.names.family'));
   await capture('panels-select-family');
 
   await tap(page, t('common.undo'));
   await tap(page, t('editor.modes.outline'), 'radio');
   await tap(page, t('panels.outline.startOver'));
-  await tap(page, t('panels.starters.open'));
-  await tap(page, t('panels.starters.names.group'));
+  await tap(page, t('starter.open'));
+  await tap(page, t('starter.names.group'));
   await capture('panels-select-group');
 });
 
@@ -77,7 +77,7 @@ defineScenario('Inspector and Check layout', async ({ page, t, language, capture
   const canvas = await createCanvasDriver(page);
 
   await tap(page, t('editor.modes.place'), 'radio');
-  await tap(page, t('panels.place.groups.gear'), 'radio');
+  await tap(page, t('palette.groups.gear'), 'radio');
   await capture('panels-place-gear');
 
   await tap(page, t('editor.modes.select'), 'radio');
@@ -131,10 +131,10 @@ defineScenario('Site features', async ({ page, t, language, capture }) => {
   await openPlan(page);
 
   await tap(page, t('editor.modes.place'), 'radio');
-  await tap(page, t('panels.place.groups.site'), 'radio');
-  await tap(page, t('panels.treeRow.title'));
+  await tap(page, t('palette.groups.site'), 'radio');
+  await tap(page, t('palette.treeRow.title'));
   await capture('panels-tree-row');
-  await tap(page, t('panels.treeRow.submit'));
+  await tap(page, t('palette.treeRow.submit'));
   await capture('panels-site-features');
   await tap(page, t('items.kinds.shade'));
   await tap(page, t('panels.inspector.size'));

@@ -51,17 +51,6 @@ export function doItemsOverlap(first: ItemFootprint, second: ItemFootprint): boo
   );
 }
 
-/** The other items that `item` overlaps. `items` may hold an earlier state of `item` itself. */
-export function findOverlappingItems(item: PlacedItem, items: readonly PlacedItem[]): PlacedItem[] {
-  const bounds = getFootprintBounds(getOccupiedFootprint(item));
-  return items.filter(
-    (other) =>
-      other.id !== item.id &&
-      doBoundsOverlap(bounds, getFootprintBounds(getOccupiedFootprint(other))) &&
-      doItemsOverlap(item, other),
-  );
-}
-
 /** Sweeps from left to right, so only items whose x ranges overlap are compared. */
 function getOverlappingIds(items: readonly PlacedItem[]): Set<string> {
   const entries = items

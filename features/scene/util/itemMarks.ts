@@ -28,6 +28,8 @@ import { toScreenFootprint, type Size, type Viewport } from './viewport';
 // The marks that an item may have, in order of preference. All values are in screen pixels.
 
 const maxNameWidthPx = 150;
+/** The text of a note is its content, so it may be wider than a name. */
+const maxNoteWidthPx = 280;
 const warningIconSize = { width: 18, height: 18 };
 const badgeDiameterPx = { thumbnail: 9, min: 19, max: 26 };
 /** A mark lies on its item only if the item is this many times its height, and so stays visible. */
@@ -90,7 +92,8 @@ function isWithinItem(bounds: Bounds, { footprint }: ScreenItem): boolean {
 /** Lists the candidate marks of `item`. A list is empty when the item has no such mark. */
 export function createItemMarks(item: ScreenItem, obstacles: ScreenItem[], container: Bounds) {
   const { traits, footprint } = item;
-  const searchBounds = expandBounds(item.bounds, maxNameWidthPx + Math.max(...pointerGapsPx));
+  const maxWidthPx = traits.isNote ? maxNoteWidthPx : maxNameWidthPx;
+  const searchBounds = expandBounds(item.bounds, maxWidthPx + Math.max(...pointerGapsPx));
   const neighbors = obstacles.filter(
     (other) =>
       other !== item && doBoundsOverlap(searchBounds, other.bounds) && !isUnderRoof(item, other),
@@ -144,7 +147,7 @@ export function createItemMarks(item: ScreenItem, obstacles: ScreenItem[], conta
           positions.filter((position) => isWithinItem(position.bounds, item) && isClear(position)),
         );
       }
-      if (size.width > maxNameWidthPx) return [];
+      if (size.width > maxWidthPx) return [];
       const isNarrow = size.width <= maxOverhangRatio * (item.bounds.maxX - item.bounds.minX);
       const inner = isNarrow
         ? getInner(size).filter(({ bounds }) => !coversDoor(bounds, item))

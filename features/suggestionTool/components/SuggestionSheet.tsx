@@ -7,6 +7,7 @@ import { DayPeriodControl } from '~/features/sunTool';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getDistanceToFootprint } from '~/lib/geometry/footprint';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { ItemChooser, SunTimeStepper } from './SuggestionControls';
 import { BlockerPrompt, EmptyNotice } from './SuggestionNotices';
@@ -31,7 +32,7 @@ export function SuggestionSheet() {
   const { closeSheet, selectItem, updateItems } = useEditorActions();
   const { item, outcome } = useSuggestions();
   const previewItems = usePreviewItems();
-  const isTarp = item?.kind === 'tarp';
+  const isTarp = item !== undefined && getItemTraits(item).isRoof;
 
   function applyPlacement({ x, y, rotation }: Placement) {
     if (!item) return;

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 
 import { Button, IconButton, Text } from '~/components/ui';
+import { formatPosition } from '~/features/itemControls';
 import { groupWarningsByItem, type LayoutWarning } from '~/features/layoutCheck';
 import type { PlacedItem } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
@@ -12,7 +13,6 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
 import { useEditor, useEditorActions, useEditorPlan, useItems } from '../../hooks/useEditor';
-import { formatPosition } from '../../util/itemDescriptions';
 import { getSelectedItem } from '../../util/selectors';
 import { ItemSummary, useItemTexts } from './ItemSummary';
 import { NudgeList, NudgeRow } from './nudge/NudgeList';

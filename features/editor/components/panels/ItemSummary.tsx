@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWindowDimensions, View } from 'react-native';
 
 import { compactFontScale, Icon, Text } from '~/components/ui';
+import { describeItem, getItemTitle } from '~/features/itemControls';
 import { formatWarning, layoutRules, type LayoutWarning } from '~/features/layoutCheck';
 import type { PlacedItem } from '~/features/plan';
 import { getCaptions, ItemPreview, NumberBadge } from '~/features/scene';
@@ -12,7 +13,6 @@ import { getCoordinates } from '~/lib/coordinates';
 import { clamp } from '~/lib/math';
 
 import { useEditor, useItems } from '../../hooks/useEditor';
-import { describeItem, getItemTitle } from '../../util/itemDescriptions';
 
 const summaryHeightPx = 58;
 

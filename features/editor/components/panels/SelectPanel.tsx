@@ -11,7 +11,7 @@ import { SheetScrollView } from '../frame/SheetScrollView';
 import { ToolSlot } from '../tools';
 import { Inspector } from './inspector/Inspector';
 import { PanelFigure, PanelHeading } from './PanelHeading';
-import { StarterButton, useCanUseStarter } from './starters/StarterButton';
+import { StarterButton, useCanUseStarter } from './StarterButton';
 import { useLayoutCheck } from './useLayoutCheck';
 
 function EmptyLayoutActions() {

@@ -201,6 +201,21 @@ describe('the options page', () => {
     expect(screen.getByRole('switch', { name: 'Rotate in 15° steps' })).not.toBeChecked();
   });
 
+  it('turns a living area without its furniture when that is switched off', async () => {
+    const otherItems = [buildItem({ kind: 'chair', x: 4.5, y: 5 })];
+    const services = await inspectItem({ kind: 'zone' }, { otherItems });
+
+    await press('Options for Living area');
+    await press('Move furniture with it', 'switch');
+    await press('Back to size and rotation');
+    await press('Rotate 15° clockwise');
+
+    expect((await leaveEditor(services)).items).toMatchObject([
+      { rotation: 15 },
+      { x: 4.5, y: 5, rotation: 0 },
+    ]);
+  });
+
   it('brings the item forward', async () => {
     const id = randomUUID();
     const otherItems = [buildItem({ kind: 'tarp', z: 1 })];

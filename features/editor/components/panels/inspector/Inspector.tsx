@@ -9,20 +9,20 @@ import { useState } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Button, IconButton, useDoubleTapGuard } from '~/components/ui';
+import { SizeButton } from '~/features/itemControls';
+import { usePlacementPress } from '~/features/palette';
 import type { PlacedItem } from '~/features/plan';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useAnnouncement, useChangeAnnouncement, useInitialFocus } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditorActions } from '../../../hooks/useEditor';
-import { usePlacementPress } from '../../../hooks/usePlacementPress';
 import { rotationStepDeg } from '../../../util/touchTolerances';
 import { SheetScrollView } from '../../frame/SheetScrollView';
 import { ToolInspectorActions } from '../../tools';
 import { ItemSummary, useItemTexts, useSummaryHeight } from '../ItemSummary';
 import { useItemWarnings } from '../useLayoutCheck';
 import { ItemOptions } from './ItemOptions';
-import { SizeButton } from './SizeButton';
 
 /** On a narrower screen the item's picture would truncate its description. */
 const minPictureWindowWidthPx = 360;
@@ -60,7 +60,7 @@ function ItemActions({ item }: { item: PlacedItem }) {
           className="grow gap-1 px-1.5"
         />
       ))}
-      <SizeButton item={item} className="grow gap-1 px-1.5" />
+      <SizeButton item={item} onChange={updateItem} className="grow gap-1 px-1.5" />
     </>
   );
 }

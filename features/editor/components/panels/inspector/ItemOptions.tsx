@@ -1,5 +1,6 @@
 import Anchor from 'lucide-react-native/icons/anchor';
 import BringToFront from 'lucide-react-native/icons/bring-to-front';
+import Group from 'lucide-react-native/icons/group';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Magnet from 'lucide-react-native/icons/magnet';
@@ -10,6 +11,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Stepper, SwitchRow, Text } from '~/components/ui';
+import { ColorPicker, LabelDialog, TypePicker } from '~/features/itemControls';
 import type { PlacedItem } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
 import { maxGuyLineMarginM } from '~/lib/items/itemKinds';
@@ -18,19 +20,18 @@ import { getItemTraits, hasHeight } from '~/lib/items/itemTraits';
 
 import { useEditor, useEditorActions } from '../../../hooks/useEditor';
 import { rotationStepDeg } from '../../../util/touchTolerances';
-import { ColorPicker } from './ColorPicker';
-import { LabelDialog } from './LabelDialog';
-import { TypePicker } from './TypePicker';
 
 const marginStepM = 0.25;
 
 /** The inspector's less frequent settings. */
 export function ItemOptions({ item }: { item: PlacedItem }) {
   const { t, formatLength } = useFormatter();
-  const { openSheet, reorderItem, setRotationSnapped, updateItem } = useEditorActions();
+  const { openSheet, reorderItem, setCarryingContents, setRotationSnapped, updateItem } =
+    useEditorActions();
   const isRotationSnapped = useEditor((state) => state.isRotationSnapped);
+  const isCarryingContents = useEditor((state) => state.isCarryingContents);
   const [isRenaming, setIsRenaming] = useState(false);
-  const { isNote, isScenery, isShelter } = getItemTraits(item);
+  const { isLivingArea, isNote, isRoof, isScenery, isShelter } = getItemTraits(item);
   const marginM = item.guyLineMarginM;
   const update = (changes: Partial<PlacedItem>) => updateItem(item.id, changes);
 
@@ -54,8 +55,10 @@ export function ItemOptions({ item }: { item: PlacedItem }) {
           className="flex-1"
         />
       </View>
-      {isRenaming && <LabelDialog item={item} onClose={() => setIsRenaming(false)} />}
-      {!item.locked && <TypePicker item={item} />}
+      {isRenaming && (
+        <LabelDialog item={item} onChange={updateItem} onClose={() => setIsRenaming(false)} />
+      )}
+      {!item.locked && <TypePicker item={item} onChange={updateItem} />}
       {(!isScenery || item.color) && (
         <ColorPicker value={item.color} onChange={(color) => update({ color })} />
       )}
@@ -66,6 +69,14 @@ export function ItemOptions({ item }: { item: PlacedItem }) {
           value={item.locked ?? false}
           onChange={(isLocked) => update({ locked: isLocked || undefined })}
         />
+        {(isLivingArea || isRoof) && (
+          <SwitchRow
+            label={t('panels.inspector.carryContents')}
+            icon={Group}
+            value={isCarryingContents}
+            onChange={setCarryingContents}
+          />
+        )}
         {/* An imported item of any kind may have a margin, which must stay removable. */}
         {(isShelter || marginM !== undefined) && (
           <SwitchRow

@@ -19,7 +19,7 @@ import { getLiveVertices, getVertices, isOutlineClosed } from '../../../util/sel
 import { SheetScrollView } from '../../frame/SheetScrollView';
 import { ToolSlot } from '../../tools';
 import { PanelFigure, PanelHeading } from '../PanelHeading';
-import { StarterButton, useCanUseStarter } from '../starters/StarterButton';
+import { StarterButton, useCanUseStarter } from '../StarterButton';
 import { RectangleDialog } from './RectangleDialog';
 
 function getOutlinePhase({ document, selectedVertexIndex }: EditorState) {

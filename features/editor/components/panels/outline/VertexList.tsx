@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { Text } from '~/components/ui';
+import { formatPosition } from '~/features/itemControls';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { getPolygonArea } from '~/lib/geometry/polygon';
 
 import { useEditor, useEditorActions } from '../../../hooks/useEditor';
-import { formatPosition } from '../../../util/itemDescriptions';
 import { NudgeList, NudgeRow } from '../nudge/NudgeList';
 import { getVertexNudges } from '../nudge/nudges';
 

@@ -1,30 +1,28 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { compactFontScale, SegmentedControl, Text } from '~/components/ui';
+import { compactFontScale, Text } from '~/components/ui';
+import { LabelDialog, SizeButton } from '~/features/itemControls';
+import { Palette } from '~/features/palette';
 import type { PlacedItem } from '~/features/plan';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 import { getItemTraits } from '~/lib/items/itemTraits';
-import { paletteGroups } from '~/lib/items/palette';
 
-import { useEditor, useEditorActions } from '../../../hooks/useEditor';
-import { getSelectedItem } from '../../../util/selectors';
-import { LabelDialog } from '../inspector/LabelDialog';
-import { SizeButton } from '../inspector/SizeButton';
-import { ItemSummary, useSummaryHeight } from '../ItemSummary';
-import { StarterButton, useCanUseStarter } from '../starters/StarterButton';
-import { useItemWarnings } from '../useLayoutCheck';
-import { Palette } from './Palette';
-
-const groups = [...paletteGroups, 'gear'] as const;
+import { useEditor, useEditorActions, useEditorPlan } from '../../hooks/useEditor';
+import { useEditorNavigation } from '../../hooks/useEditorNavigation';
+import { getSelectedItem } from '../../util/selectors';
+import { ItemSummary, useSummaryHeight } from './ItemSummary';
+import { StarterButton, useCanUseStarter } from './StarterButton';
+import { useItemWarnings } from './useLayoutCheck';
 
 function PlacedItemRow({ item }: { item: PlacedItem }) {
+  const { updateItem } = useEditorActions();
   return (
     <>
       <ItemSummary item={item} warnings={useItemWarnings(item)} />
-      <SizeButton item={item} />
+      <SizeButton item={item} onChange={updateItem} />
     </>
   );
 }
@@ -32,12 +30,13 @@ function PlacedItemRow({ item }: { item: PlacedItem }) {
 /** Has one height in every state, so placing an item moves no tile. */
 export function PlacePanel() {
   const { t } = useTranslation();
-  const { addItem } = useEditorActions();
+  const { addItem, addItems, updateItem } = useEditorActions();
+  const { openGearForm } = useEditorNavigation();
+  const plan = useEditorPlan();
   const canUseStarter = useCanUseStarter();
   const selectedItem = useEditor(getSelectedItem);
   const count = useEditor((state) => state.document.items.length);
   const height = useSummaryHeight();
-  const [group, setGroup] = useState<(typeof groups)[number]>('tents');
   const [isWritingNote, setIsWritingNote] = useState(false);
   useChangeAnnouncement([t('panels.select.itemCount', { count })]);
 
@@ -62,17 +61,18 @@ export function PlacePanel() {
         )}
         {canUseStarter && <StarterButton size="small" />}
       </View>
-      <SegmentedControl
-        label={t('panels.place.source')}
-        options={groups.map((value) => ({ value, label: t(`panels.place.groups.${value}`) }))}
-        value={group}
-        hasInitialFocus
-        onChange={setGroup}
-        className="mx-3"
+      <Palette
+        plan={plan}
+        onPlace={placeTemplate}
+        onPlaceItems={addItems}
+        onAddGear={openGearForm}
       />
-      <Palette group={group} onPlace={placeTemplate} />
       {isWritingNote && selectedItem && (
-        <LabelDialog item={selectedItem} onClose={() => setIsWritingNote(false)} />
+        <LabelDialog
+          item={selectedItem}
+          onChange={updateItem}
+          onClose={() => setIsWritingNote(false)}
+        />
       )}
     </ScrollView>
   );

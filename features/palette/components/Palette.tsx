@@ -4,8 +4,9 @@ import Trees from 'lucide-react-native/icons/trees';
 import { useState } from 'react';
 import { FlatList, Pressable, View, type GestureResponderEvent } from 'react-native';
 
-import { compactFontScale, Icon, recordOpener, Text } from '~/components/ui';
+import { compactFontScale, Icon, recordOpener, SegmentedControl, Text } from '~/components/ui';
 import { gearRecordType, getGearTemplate, sortByCategoryAndName } from '~/features/gear';
+import type { PlacedItem, Plan } from '~/features/plan';
 import { ItemPreview } from '~/features/scene';
 import { useRecords } from '~/hooks/useDatabase';
 import { useFormatter } from '~/hooks/useFormatter';
@@ -13,12 +14,12 @@ import { useTranslation } from '~/hooks/useTranslation';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 import { getItemName } from '~/lib/items/itemName';
 import { getItemTraits } from '~/lib/items/itemTraits';
-import { getPaletteTemplates, type PaletteGroup } from '~/lib/items/palette';
+import { getPaletteTemplates, paletteGroups } from '~/lib/items/palette';
 
-import { useEditorNavigation } from '../../../hooks/useEditorNavigation';
-import { usePlacementPress } from '../../../hooks/usePlacementPress';
+import { usePlacementPress } from '../hooks/usePlacementPress';
 import { TreeRowDialog } from './TreeRowDialog';
 
+const groups = [...paletteGroups, 'gear'] as const;
 const previewSizePx = 34;
 
 interface TileProps {
@@ -71,14 +72,17 @@ function TemplateTile({
 }
 
 interface PaletteProps {
-  group: PaletteGroup | 'gear';
+  plan: Plan;
   onPlace: (template: ItemTemplate) => void;
+  /** For items that already have their positions. */
+  onPlaceItems: (items: PlacedItem[]) => void;
+  onAddGear: () => void;
 }
 
-/** One row of tiles. A tap places the tile's template. */
-export function Palette({ group, onPlace }: PaletteProps) {
+/** A choice of group above one row of tiles. A tap places the tile's template. */
+export function Palette({ plan, onPlace, onPlaceItems, onAddGear }: PaletteProps) {
   const { t, language } = useTranslation();
-  const { openGearForm } = useEditorNavigation();
+  const [group, setGroup] = useState<(typeof groups)[number]>('tents');
   const library = useRecords(gearRecordType);
   const [isRowDialogOpen, setIsRowDialogOpen] = useState(false);
   const templates =
@@ -90,7 +94,7 @@ export function Palette({ group, onPlace }: PaletteProps) {
     <TemplateTile key={template.gearId ?? index} template={template} onPlace={onPlace} />
   ));
   if (group === 'site') {
-    const [name, caption] = [t('panels.treeRow.title'), t('panels.treeRow.caption')];
+    const [name, caption] = [t('palette.treeRow.title'), t('palette.treeRow.caption')];
     tiles.splice(
       1,
       0,
@@ -102,12 +106,20 @@ export function Palette({ group, onPlace }: PaletteProps) {
       />,
     );
   } else if (group === 'gear') {
-    const [name, caption] = [t('panels.place.addGear'), t('panels.place.addGearCaption')];
-    tiles.push(<Tile key="add" {...{ name, caption }} icon={Plus} onPress={openGearForm} />);
+    const [name, caption] = [t('palette.addGear'), t('palette.addGearCaption')];
+    tiles.push(<Tile key="add" {...{ name, caption }} icon={Plus} onPress={onAddGear} />);
   }
 
   return (
     <>
+      <SegmentedControl
+        label={t('palette.title')}
+        options={groups.map((value) => ({ value, label: t(`palette.groups.${value}`) }))}
+        value={group}
+        hasInitialFocus
+        onChange={setGroup}
+        className="mx-3"
+      />
       <FlatList
         key={group}
         horizontal
@@ -118,7 +130,13 @@ export function Palette({ group, onPlace }: PaletteProps) {
         className="shrink-0 grow-0"
         contentContainerClassName="gap-1.5 px-card"
       />
-      {isRowDialogOpen && <TreeRowDialog onClose={() => setIsRowDialogOpen(false)} />}
+      {isRowDialogOpen && (
+        <TreeRowDialog
+          plan={plan}
+          onSubmit={onPlaceItems}
+          onClose={() => setIsRowDialogOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -3,17 +3,20 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormDialog, FormTextField } from '~/components/form';
-import { maxLabelLength, type PlacedItem } from '~/features/plan';
+import { maxLabelLength } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
 import { createTextSchema } from '~/lib/input/fieldSchemas';
 import { getItemTypeName } from '~/lib/items/itemName';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
-import { useEditorActions } from '../../../hooks/useEditor';
+import type { ItemControlProps } from './itemControlProps';
 
-export function LabelDialog({ item, onClose }: { item: PlacedItem; onClose: () => void }) {
+export function LabelDialog({
+  item,
+  onChange,
+  onClose,
+}: ItemControlProps & { onClose: () => void }) {
   const { t } = useTranslation();
-  const { updateItem } = useEditorActions();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ label: createTextSchema(maxLabelLength, t) })),
     defaultValues: { label: item.label },
@@ -21,7 +24,7 @@ export function LabelDialog({ item, onClose }: { item: PlacedItem; onClose: () =
   const typeName = getItemTypeName(item, t);
 
   const submit = handleSubmit((changes) => {
-    updateItem(item.id, changes);
+    onChange(item.id, changes);
     onClose();
   });
 

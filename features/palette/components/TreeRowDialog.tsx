@@ -3,25 +3,27 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormChoiceField, FormDialog, FormLengthRow, FormNumberField } from '~/components/form';
-import { createItem, getRowPositions, rowSides } from '~/features/plan';
+import { createItem, getRowPositions, rowSides, type PlacedItem, type Plan } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
 import { createNumberTextSchema } from '~/lib/input/fieldSchemas';
 import { createLengthTextSchema, toLengthText } from '~/lib/input/lengthText';
 import { treeTemplate } from '~/lib/items/palette';
 
-import { useEditorActions, useEditorPlan } from '../../../hooks/useEditor';
-
 const countSchema = z.int().min(2).max(30);
 const spacingSchema = z.number().min(1).max(20);
 const defaultSpacingM = 3;
 
-export function TreeRowDialog({ onClose }: { onClose: () => void }) {
+interface TreeRowDialogProps {
+  plan: Plan;
+  onSubmit: (trees: PlacedItem[]) => void;
+  onClose: () => void;
+}
+
+export function TreeRowDialog({ plan, onSubmit, onClose }: TreeRowDialogProps) {
   const formatter = useFormatter();
   const { t, units } = formatter;
   const { generateId } = useServices();
-  const { addItems } = useEditorActions();
-  const { id: planId, outline } = useEditorPlan();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({
@@ -38,9 +40,9 @@ export function TreeRowDialog({ onClose }: { onClose: () => void }) {
   });
 
   const submit = handleSubmit((row) => {
-    addItems(
-      getRowPositions(outline, row).map((position) =>
-        createItem(treeTemplate, { ...position, id: generateId(), planId, z: 0 }),
+    onSubmit(
+      getRowPositions(plan.outline, row).map((position) =>
+        createItem(treeTemplate, { ...position, id: generateId(), planId: plan.id, z: 0 }),
       ),
     );
     onClose();
@@ -48,22 +50,22 @@ export function TreeRowDialog({ onClose }: { onClose: () => void }) {
 
   return (
     <FormDialog
-      title={t('panels.treeRow.title')}
+      title={t('palette.treeRow.title')}
       control={control}
-      submitLabel={t('panels.treeRow.submit')}
+      submitLabel={t('palette.treeRow.submit')}
       onSubmit={submit}
       onClose={onClose}
     >
       <FormChoiceField
         control={control}
         name="side"
-        label={t('panels.treeRow.side')}
-        options={rowSides.map((value) => ({ value, label: t(`panels.treeRow.sides.${value}`) }))}
+        label={t('palette.treeRow.side')}
+        options={rowSides.map((value) => ({ value, label: t(`palette.treeRow.sides.${value}`) }))}
       />
-      <FormNumberField control={control} name="count" label={t('panels.treeRow.count')} />
+      <FormNumberField control={control} name="count" label={t('palette.treeRow.count')} />
       <FormLengthRow
         control={control}
-        fields={[{ name: 'spacingM', label: t('panels.treeRow.spacing'), schema: spacingSchema }]}
+        fields={[{ name: 'spacingM', label: t('palette.treeRow.spacing'), schema: spacingSchema }]}
         onSubmitEditing={submit}
       />
     </FormDialog>

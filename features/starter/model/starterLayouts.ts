@@ -1,5 +1,12 @@
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import type { Point } from '~/lib/geometry/point';
 import type { ItemColor, ItemKind } from '~/lib/items/itemKinds';
 import type { ItemVariant } from '~/lib/items/itemPresets';
+
+export interface Layout {
+  outline: Point[];
+  items: PlacedItem[];
+}
 
 export const starterNames = ['solo', 'family', 'group'] as const;
 export type StarterName = (typeof starterNames)[number];

@@ -10,10 +10,13 @@ import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
 
-import { useEditorActions, useEditorPlan } from '../../../hooks/useEditor';
-import type { Layout } from '../../../model/editorAction';
-import { starterLayouts, starterNames, type StarterName } from '../../../model/starterLayouts';
-import { createStarterLayout, fitLayoutToOutline } from '../../../util/starterPlacement';
+import {
+  starterLayouts,
+  starterNames,
+  type Layout,
+  type StarterName,
+} from '../model/starterLayouts';
+import { createStarterLayout, fitLayoutToOutline } from '../util/starterPlacement';
 
 const noBreakSpace = '\u00a0';
 
@@ -34,11 +37,11 @@ function StarterCard({ name, plan, onChoose }: StarterCardProps) {
   const layout = fitLayoutToOutline(ownLayout, plan.outline);
   const { outline, items } = layout ?? ownLayout;
 
-  const title = t(`panels.starters.names.${name}`);
+  const title = t(`starter.names.${name}`);
   const size = formatSize({ shape: 'rect', width: starter.widthM, length: starter.lengthM });
   const description = layout
-    ? t(`panels.starters.descriptions.${name}`)
-    : t('panels.starters.tooLarge', { size: size.replace(/ /g, noBreakSpace) });
+    ? t(`starter.descriptions.${name}`)
+    : t('starter.tooLarge', { size: size.replace(/ /g, noBreakSpace) });
 
   return (
     <Pressable
@@ -78,23 +81,19 @@ function StarterCard({ name, plan, onChoose }: StarterCardProps) {
   );
 }
 
-export function StarterDialog({ onClose }: { onClose: () => void }) {
+export function StarterDialog({
+  plan,
+  onChoose,
+  onClose,
+}: Omit<StarterCardProps, 'name'> & { onClose: () => void }) {
   const { t } = useTranslation();
-  const plan = useEditorPlan();
-  const { replaceLayout, setMode } = useEditorActions();
-
-  function applyLayout(layout: Layout) {
-    onClose();
-    if (replaceLayout(layout)) setMode('select');
-  }
-
   return (
-    <Dialog title={t('panels.starters.open')} onClose={onClose}>
+    <Dialog title={t('starter.open')} onClose={onClose}>
       <Text variant="secondary" color="mutedForeground">
-        {t(`panels.starters.${plan.outline.length > 0 ? 'ownOutlineHint' : 'newOutlineHint'}`)}
+        {t(`starter.${plan.outline.length > 0 ? 'ownOutlineHint' : 'newOutlineHint'}`)}
       </Text>
       {starterNames.map((name) => (
-        <StarterCard key={name} name={name} plan={plan} onChoose={applyLayout} />
+        <StarterCard key={name} name={name} plan={plan} onChoose={onChoose} />
       ))}
     </Dialog>
   );

@@ -2,10 +2,10 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useState } from 'react';
 
 import { Button } from '~/components/ui';
+import { StarterDialog, type Layout } from '~/features/starter';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useEditor } from '../../../hooks/useEditor';
-import { StarterDialog } from './StarterDialog';
+import { useEditor, useEditorActions, useEditorPlan } from '../../hooks/useEditor';
 
 /** True while a starter layout would replace nothing that the user made. */
 export function useCanUseStarter(): boolean {
@@ -22,17 +22,27 @@ interface StarterButtonProps {
 export function StarterButton({ size, className }: StarterButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const plan = useEditorPlan();
+  const { replaceLayout, setMode } = useEditorActions();
+
+  function applyLayout(layout: Layout) {
+    setIsOpen(false);
+    if (replaceLayout(layout)) setMode('select');
+  }
+
   return (
     <>
       <Button
-        label={t('panels.starters.open')}
+        label={t('starter.open')}
         icon={LayoutTemplate}
         variant="secondary"
         size={size}
         onPress={() => setIsOpen(true)}
         className={className}
       />
-      {isOpen && <StarterDialog onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <StarterDialog plan={plan} onChoose={applyLayout} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

@@ -11,8 +11,7 @@ import type { Translate } from '~/lib/i18n/translator';
 import { getKindTemplate, getTemplate } from '~/lib/items/itemTemplates';
 import { roundTo } from '~/lib/math';
 
-import type { Layout } from '../model/editorAction';
-import type { StarterItem, StarterLayout } from '../model/starterLayouts';
+import type { Layout, StarterItem, StarterLayout } from '../model/starterLayouts';
 
 interface StarterContext {
   planId: string;
@@ -27,9 +26,7 @@ function createStarterItem(entry: StarterItem, z: number, context: StarterContex
   const { x, y, rotation = 0, color, householdNumber } = entry;
   const template = getTemplate(entry);
   const { width = template.width, length = template.length } = entry;
-  const label = householdNumber
-    ? context.t('panels.starters.household', { number: householdNumber })
-    : '';
+  const label = householdNumber ? context.t('starter.household', { number: householdNumber }) : '';
   const placement = { id: context.generateId(), planId: context.planId, x, y, z };
   return {
     ...createItem({ ...template, width, length, label }, placement),

@@ -9,23 +9,22 @@ import { getTypeChanges, hasOwnFootprint } from '~/lib/items/itemTemplates';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { getAlternativeTemplates } from '~/lib/items/palette';
 
-import { useEditorActions } from '../../../hooks/useEditor';
+import type { ItemControlProps } from './itemControlProps';
 
-export function TypePicker({ item }: { item: PlacedItem }) {
+export function TypePicker({ item, onChange }: ItemControlProps) {
   const { t, formatSize } = useFormatter();
-  const { updateItem } = useEditorActions();
   const showToast = useToast();
   const templates = getAlternativeTemplates(item);
   const currentVariant = getKnownVariant(item);
 
   /** A circle has no length of its own, so the loss of a typed length is announced with Undo. */
   async function applyChanges(changes: Partial<PlacedItem>) {
-    updateItem(item.id, changes);
+    onChange(item.id, changes);
     if (changes.shape !== 'circle' || item.width === item.length || !hasOwnFootprint(item)) return;
     const message = t('panels.inspector.resized', { size: formatSize({ ...item, ...changes }) });
     if (await showToast({ message, actionLabel: t('common.undo') })) {
       const { variant, shape, width, length, heightM, castsShadow } = item;
-      updateItem(item.id, { variant, shape, width, length, heightM, castsShadow });
+      onChange(item.id, { variant, shape, width, length, heightM, castsShadow });
     }
   }
 

@@ -6,7 +6,6 @@ import { z } from 'zod';
 
 import { FormDialog, FormLengthRow, FormNumberField } from '~/components/form';
 import { Button } from '~/components/ui';
-import type { PlacedItem } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { createNumberTextSchema } from '~/lib/input/fieldSchemas';
@@ -18,15 +17,14 @@ import {
 import { heightSchema, sizeSchema } from '~/lib/items/itemKinds';
 import { getItemTraits, hasHeight } from '~/lib/items/itemTraits';
 
-import { useEditorActions } from '../../../hooks/useEditor';
+import type { ItemControlProps } from './itemControlProps';
 
 const rotationSchema = z.number().min(0).max(360);
 
 /** Edits the item's dimensions and rotation as one undo step. */
-function SizeDialog({ item, onClose }: { item: PlacedItem; onClose: () => void }) {
+function SizeDialog({ item, onChange, onClose }: ItemControlProps & { onClose: () => void }) {
   const formatter = useFormatter();
   const { t, units } = formatter;
-  const { updateItem } = useEditorActions();
   const { hasTrunk } = getItemTraits(item);
   const schema = z
     .object({
@@ -51,7 +49,7 @@ function SizeDialog({ item, onClose }: { item: PlacedItem; onClose: () => void }
     },
   });
   const submit = handleSubmit((changes) => {
-    updateItem(item.id, changes);
+    onChange(item.id, changes);
     onClose();
   });
 
@@ -94,7 +92,11 @@ function SizeDialog({ item, onClose }: { item: PlacedItem; onClose: () => void }
   );
 }
 
-export function SizeButton({ item, className }: { item: PlacedItem; className?: string }) {
+export function SizeButton({
+  item,
+  onChange,
+  className,
+}: ItemControlProps & { className?: string }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -108,7 +110,7 @@ export function SizeButton({ item, className }: { item: PlacedItem; className?: 
         onPress={() => setIsOpen(true)}
         className={className}
       />
-      {isOpen && <SizeDialog item={item} onClose={() => setIsOpen(false)} />}
+      {isOpen && <SizeDialog item={item} onChange={onChange} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,0 +1,5 @@
+export { ColorPicker } from './components/ColorPicker';
+export { LabelDialog } from './components/LabelDialog';
+export { SizeButton } from './components/SizeButton';
+export { TypePicker } from './components/TypePicker';
+export { describeItem, formatPosition, getItemTitle } from './util/itemDescriptions';

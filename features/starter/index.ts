@@ -1,0 +1,8 @@
+export { StarterDialog } from './components/StarterDialog';
+export {
+  starterLayouts,
+  starterNames,
+  type Layout,
+  type StarterName,
+} from './model/starterLayouts';
+export { createStarterLayout, fitLayoutToOutline } from './util/starterPlacement';
