@@ -36,12 +36,11 @@ export function SceneStack(layers: Partial<Record<SceneLayerName, ReactNode>>) {
 interface LayerProps {
   items: readonly PlacedItem[];
   households?: readonly Household[];
-  zoom?: number;
-  hiddenItemId?: string | null;
+  zoom: number;
 }
 
-function ItemShapes({ items, households, zoom = 4, hiddenItemId }: LayerProps) {
-  const stackedItems = sortByZ(items.filter(({ id }) => id !== hiddenItemId));
+function ItemShapes({ items, households, zoom }: LayerProps) {
+  const stackedItems = sortByZ(items);
   const coveringTreeIds = findCoveringTreeIds(stackedItems);
   return stackedItems.map((item) => (
     <ItemShape
@@ -57,12 +56,7 @@ function ItemShapes({ items, households, zoom = 4, hiddenItemId }: LayerProps) {
   ));
 }
 
-export const ZonesLayer = memo(function ZonesLayer({ items, ...props }: LayerProps) {
-  return <ItemShapes items={items.filter((item) => getItemTraits(item).isGround)} {...props} />;
-});
-
 interface GroundLayerProps extends LayerProps {
-  zoom: number;
   outline?: readonly Point[];
   /** The extent of the grid in plan metres. There is no grid without it. */
   gridBounds?: Bounds;
@@ -72,13 +66,13 @@ interface GroundLayerProps extends LayerProps {
 
 /** The site, the grid and the flat items, in plan metres. */
 export const GroundLayer = memo(function GroundLayer(props: GroundLayerProps) {
-  const { outline, gridBounds, children, ...itemProps } = props;
+  const { outline, gridBounds, children, items, ...itemProps } = props;
   return (
     <>
       {outline && <SiteLayer outline={outline} zoom={props.zoom} />}
       {children}
       {gridBounds && <GridLayer bounds={gridBounds} zoom={props.zoom} />}
-      <ZonesLayer {...itemProps} />
+      <ItemShapes items={items.filter((item) => getItemTraits(item).isGround)} {...itemProps} />
     </>
   );
 });
@@ -96,7 +90,7 @@ export const ItemsLayer = memo(function ItemsLayer({
 }: ItemsLayerProps) {
   return (
     <>
-      {clearances && <ClearanceLayer items={items} zoom={props.zoom ?? 1} {...clearances} />}
+      {clearances && <ClearanceLayer items={items} zoom={props.zoom} {...clearances} />}
       <ItemShapes items={items.filter((item) => !getItemTraits(item).isGround)} {...props} />
     </>
   );

@@ -3,7 +3,6 @@ import { Rect, Text, type TextProps } from 'react-native-svg';
 
 import { useTheme } from '~/hooks/useTheme';
 import type { Point } from '~/lib/geometry/point';
-import { getBoundsCenter, type Bounds } from '~/lib/geometry/bounds';
 import { fontFamily } from '~/lib/theme/tokens';
 
 import type { LabelTone } from '../model/overlay';
@@ -52,30 +51,3 @@ export const CenteredLabel = memo(function CenteredLabel({
     </>
   );
 });
-
-interface SceneLabelProps {
-  text: string;
-  bounds: Bounds;
-  color: string;
-  backgroundColor: string;
-}
-
-/** Text on a pill, in pixel units. */
-export function SceneLabel({ text, bounds, color, backgroundColor }: SceneLabelProps) {
-  return (
-    <>
-      <Rect
-        x={bounds.minX}
-        y={bounds.minY}
-        width={bounds.maxX - bounds.minX}
-        height={labelHeightPx}
-        rx={labelHeightPx / 2}
-        fill={backgroundColor}
-        fillOpacity={0.94}
-      />
-      <SceneText {...getBoundsCenter(bounds)} fill={color}>
-        {text}
-      </SceneText>
-    </>
-  );
-}

@@ -39,7 +39,7 @@ function getRayEnd(angleDeg: number, area: ScreenRect, center: Point): Point {
 }
 
 /** The point of the track that is nearest to the screen angle `angleDeg` from the centre of `area`. */
-export function getTrackPoint(angleDeg: number, area: ScreenRect): Point {
+function getTrackPoint(angleDeg: number, area: ScreenRect): Point {
   const bounds = getRectBounds(area);
   const { minX, minY, maxX, maxY } = bounds;
   const center = getBoundsCenter(bounds);

@@ -16,7 +16,6 @@ const widthClasses: [pattern: RegExp, widthEm: number][] = [
   [/[\u2190-\u2BFF\uD800-\uDBFF]/, 1.3],
 ];
 const fullWidthEm = 1;
-const ellipsis = '…';
 
 const widthEmByCharacter = new Map<string, number>();
 
@@ -41,16 +40,4 @@ export function getLabelSize(text: string): Size {
     width: estimateTextWidth(text, labelFontSizePx) + 2 * labelPaddingPx,
     height: labelHeightPx,
   };
-}
-
-/** One line that fits `maxWidthPx`, ending in an ellipsis when `text` does not. */
-export function ellipsizeText(text: string, fontSizePx: number, maxWidthPx: number): string {
-  const line = text.replace(/\s+/g, ' ');
-  if (estimateTextWidth(line, fontSizePx) <= maxWidthPx) return line;
-  let prefix = '';
-  for (const character of line) {
-    if (estimateTextWidth(prefix + character + ellipsis, fontSizePx) > maxWidthPx) break;
-    prefix += character;
-  }
-  return prefix.replace(/[ \u200D]$/, '') + ellipsis;
 }
