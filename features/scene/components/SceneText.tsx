@@ -6,7 +6,7 @@ import type { Point } from '~/lib/geometry/point';
 import { fontFamily } from '~/lib/theme/tokens';
 
 import type { LabelTone } from '../model/overlay';
-import { getLabelSize, labelFontSizePx, labelHeightPx } from '../util/textWidth';
+import { getLabelSize, labelFontSizePx } from '../util/textWidth';
 
 /** Text in pixel units, centred vertically on `y`. It ignores the system font scale. */
 export function SceneText({

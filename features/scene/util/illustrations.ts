@@ -20,7 +20,7 @@ export const illustrations: Record<IllustrationSubject, Illustration> = {
     diameterM: 13,
     outline: createPolygon([-5, -3.5], [5, -3.5], [5, 3.5], [-5, 3.5]),
     items: arrangeItems('plans', [
-      { variant: 'domeTent4', x: -2.6, y: 0.2, rotation: 335 },
+      { variant: 'domeTent4', x: -2.6, y: 0.2, rotation: 335, color: 'orange' },
       { kind: 'table', x: 2.1, y: 0.8, rotation: 10 },
       { kind: 'chair', x: 2.3, y: -0.2, rotation: 10 },
       { kind: 'tarp', x: 2.1, y: 0.3, rotation: 10, width: 3.6, length: 3.6 },

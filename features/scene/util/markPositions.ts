@@ -19,7 +19,7 @@ import type { Size } from './viewport';
 /** Offsets from an item's centre, as fractions of its width and length. */
 const innerOffsets = {
   center: [[0, 0], [0, -0.25], [0, 0.25], [0, -0.38], [0, 0.38], [-0.3, 0], [0.3, 0]],
-  edge: [[0.44, 0], [-0.44, 0], [0, -0.44], [0.34, -0.34], [-0.34, -0.34], [0.34, 0.34], [-0.34, 0.34], [0, 0]],
+  edge: [[0, -0.44], [0.44, 0], [-0.44, 0], [0.34, -0.34], [-0.34, -0.34], [0.34, 0.34], [-0.34, 0.34], [0, 0]],
 } as const; // prettier-ignore
 const outerAnglesDeg = [180, 0, 90, 270, 135, 225, 45, 315];
 const segmentFractions = [0.5, 0.35, 0.65, 0.2, 0.8];
@@ -78,7 +78,7 @@ export function getOuterPositions(
         y: (Math.round(direction.y) * size.height) / 2,
       });
       const bounds = getBoundsAt(clampPoint(center, container, size), size);
-      const end = getPoint(Math.max(edgePx / 2, edgePx - pointerInsetPx));
+      const end = getPoint(edgePx - Math.min(pointerInsetPx, 0.2 * edgePx));
       return { bounds, pointer: { start: clampPoint(end, bounds), end } };
     }),
   );

@@ -12,7 +12,7 @@ export function ImageLegend({ legend, scale }: { legend: Legend; scale: number }
   const { t } = useTranslation();
   const sizePx = symbolSize * scale;
   return (
-    <View style={{ gap: 5 * scale }}>
+    <View style={{ gap: 7 * scale }}>
       <View
         aria-label={t('share.options.showLegend')}
         role="list"
