@@ -25,7 +25,7 @@ export async function createCanvasDriver(page) {
     await expect
       .poll(
         async () => {
-          // A refit follows the sheet, which mounts in the background.
+          // A refit follows the sheet's layout.
           await waitForIdle(page);
           views.push(JSON.stringify(await readView()));
           return views.length >= 3 && new Set(views.slice(-3)).size === 1;

@@ -92,6 +92,12 @@ defineScenario('canvas: arranging items', async ({ page, t, capture }) => {
   await canvas.tap(items[0]);
   await capture('canvas-selected');
 
+  const [start, end] = await canvas.toPagePixels(items[0], { x: 4.4, y: 2.8 });
+  await canvas.touchscreen.dispatch('touchStart', [start]);
+  await canvas.touchscreen.slide([start], [{ x: end.x + 15, y: end.y }]);
+  await capture('canvas-dragging');
+  await canvas.touchscreen.dispatch('touchCancel', []);
+
   await canvas.drag(items[0], { x: 0.5, y: 3.5 });
   await canvas.drag(items[1], { x: 9, y: 6.5 });
   await capture('canvas-warnings');
@@ -101,6 +107,32 @@ defineScenario('canvas: arranging items', async ({ page, t, capture }) => {
 
   await tap(page, t('common.moreActions'));
   await capture('canvas-plan-menu');
+});
+
+defineScenario('canvas: a large site and north', async ({ page, t, capture }) => {
+  const record = buildPlanRecord({
+    outline: buildRectangle(60, 40),
+    items: [buildItem({ x: 20, y: 15 })],
+  });
+  await openApp(page, { data: { plans: [record] } });
+  await openPlan(page);
+  await capture('canvas-large-site');
+
+  await tap(page, t('editor.north.action'));
+  await capture('canvas-north');
+});
+
+defineScenario('canvas: an outline that cannot be closed', async ({ page, t, capture }) => {
+  const draftVertices = [0, 6].map((x) => ({ x, y: 0 }));
+  const record = buildPlanRecord({ outline: [], draftVertices, items: [buildItem()] });
+  await openApp(page, { data: { plans: [record] } });
+  await openPlan(page);
+  await tap(page, t('common.share'));
+  await capture('canvas-open-outline-share');
+
+  await tap(page, t('common.back'));
+  await tap(page, t('editor.toolbar.saveToDiary'));
+  await capture('canvas-open-outline-diary');
 });
 
 defineScenario('canvas: longest text', async ({ page, t, language, capture }) => {

@@ -17,7 +17,7 @@ import { rotateHandleRadiusPx } from '../../util/touchTolerances';
 const rotateGlyphPath = 'M6 0A6 6 0 1 1 4.2 -4.3L6 -2.5M6 -6V-2.5H2.5';
 const lockGlyphPath = 'M-5 -1H5V6H-5ZM-3 -1V-3.5A3 3 0 0 1 3 -3.5V-1';
 
-function GlyphDisc({ center, path }: { center: Point; path: string }) {
+function GlyphDisc({ center, path, testID }: { center: Point; path: string; testID?: string }) {
   const { colors } = useTheme();
   return (
     <G
@@ -26,6 +26,7 @@ function GlyphDisc({ center, path }: { center: Point; path: string }) {
       strokeLinejoin="round"
     >
       <Circle
+        testID={testID}
         r={rotateHandleRadiusPx}
         fill={colors.primary}
         stroke={colors.card}
@@ -83,7 +84,11 @@ export function ItemHandles({ item, handles }: { item: PlacedItem; handles: Hand
         })}
       </G>
       {rotateStem && (
-        <GlyphDisc center={toPixels(rotateStem.end, viewport)} path={rotateGlyphPath} />
+        <GlyphDisc
+          center={toPixels(rotateStem.end, viewport)}
+          path={rotateGlyphPath}
+          testID="rotate-handle"
+        />
       )}
       {item.locked && <GlyphDisc center={toPixels(lockPoint, viewport)} path={lockGlyphPath} />}
     </>
