@@ -50,6 +50,13 @@ export function DiaryEntryScreen({ navigation, route }: StackRouteProps<'DiaryEn
     else setDeletedEntry(undefined);
   }
 
+  /** A plan form below this screen has the new trip's details already, and its Save confirms. */
+  function startReuse() {
+    const isAbovePlanForm = navigation.getState().routes.some(({ name }) => name === 'PlanForm');
+    if (isAbovePlanForm) navigation.popTo('PlanForm', { layoutEntryId: entryId }, { merge: true });
+    else setIsReuseDialogOpen(true);
+  }
+
   async function reuseLayout({ planSnapshot }: DiaryEntry, tripDate: string) {
     const plan = await duplicatePlan(planSnapshot, { tripDate });
     if (!plan) return false;
@@ -70,23 +77,16 @@ export function DiaryEntryScreen({ navigation, route }: StackRouteProps<'DiaryEn
             icon={Share}
             onPress={() => navigation.navigate('Share', { entryId })}
           />
+          <IconButton
+            label={t('diary.entry.delete')}
+            icon={Trash}
+            onPress={() => void confirmDeletion(entry)}
+          />
         </>
       }
-      footer={
-        <Button
-          label={t('diary.reuse.action')}
-          icon={CopyPlus}
-          onPress={() => setIsReuseDialogOpen(true)}
-        />
-      }
+      footer={<Button label={t('diary.reuse.action')} icon={CopyPlus} onPress={startReuse} />}
     >
       <DiaryEntryDetails entry={entry} onEdit={openForm} />
-      <Button
-        label={t('diary.entry.delete')}
-        icon={Trash}
-        variant="destructive"
-        onPress={() => void confirmDeletion(entry)}
-      />
       {isReuseDialogOpen && (
         <ReuseLayoutDialog
           onConfirm={(tripDate) => reuseLayout(entry, tripDate)}

@@ -7,16 +7,19 @@ import { Button, EmptyState, IconBadge, SearchField, TabScreen } from '~/compone
 import { DiaryCard, diaryRecordType, searchEntries } from '~/features/diary';
 import { SceneIllustration } from '~/features/scene';
 import { useRecords } from '~/hooks/useDatabase';
-import { useTranslation } from '~/hooks/useTranslation';
+import { useFormatter } from '~/hooks/useFormatter';
+import { useToday } from '~/hooks/useToday';
 
 import type { TabRouteProps } from '../navigation/routes';
 
 export function DiaryScreen() {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const navigation = useNavigation<TabRouteProps<'Diary'>['navigation']>();
   const entries = useRecords(diaryRecordType);
+  const today = useToday();
   const [query, setQuery] = useState('');
-  const visibleEntries = searchEntries(entries, query);
+  const visibleEntries = searchEntries(entries, query, formatter);
 
   function openEntry(entryId: string) {
     navigation.navigate('DiaryEntry', { entryId });
@@ -60,7 +63,7 @@ export function DiaryScreen() {
         <FlatList
           data={visibleEntries}
           keyExtractor={(entry) => entry.id}
-          renderItem={({ item }) => <DiaryCard entry={item} onOpen={openEntry} />}
+          renderItem={({ item }) => <DiaryCard entry={item} today={today} onOpen={openEntry} />}
           initialNumToRender={7}
           maxToRenderPerBatch={4}
           windowSize={5}

@@ -12,8 +12,8 @@ export type TabParams = {
 export type StackParams = {
   Tutorial: undefined;
   Home: NavigatorScreenParams<TabParams> | undefined;
-  /** Without `planId`, the form creates a plan. */
-  PlanForm: { planId: string } | undefined;
+  /** Without `planId`, or with the diary entry whose layout to reuse, the form creates a plan. */
+  PlanForm: { planId?: string; layoutEntryId?: string } | undefined;
   /** `sheetId` names a tool's sheet to open at first. */
   Editor: { planId: string; sheetId?: string };
   Checklist: { planId: string };

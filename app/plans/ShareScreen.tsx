@@ -1,9 +1,10 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import { useState } from 'react';
 
-import { Button, compactFontScale, StackScreen, Text } from '~/components/ui';
-import { diaryRecordType } from '~/features/diary';
-import { planRecordType, type PlanWithItems } from '~/features/plan';
-import { useSharePlanFile } from '~/features/planFile';
+import { Button, compactFontScale, StackScreen, SwitchRow, Text } from '~/components/ui';
+import { diaryRecordType, getVisitedPlan } from '~/features/diary';
+import { planRecordType } from '~/features/plan';
+import { useSharePlanFile, type PlanFileContent } from '~/features/planFile';
 import { ShareImageForm } from '~/features/shareImage';
 import { useRecord } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -12,9 +13,10 @@ import { getCoordinates } from '~/lib/coordinates';
 import { MissingRecordScreen } from '../diary/MissingRecordScreen';
 import type { StackRouteProps } from '../navigation/routes';
 
-function SharePlanFileAction({ plan, items }: PlanWithItems) {
+function SharePlanFileAction({ plan, items, notes }: PlanFileContent) {
   const { t } = useTranslation();
   const { sharePlanFile, isSharing } = useSharePlanFile();
+  const [areNotesIncluded, setAreNotesIncluded] = useState(false);
   return (
     <>
       <Button
@@ -22,8 +24,15 @@ function SharePlanFileAction({ plan, items }: PlanWithItems) {
         icon={FileUp}
         variant="secondary"
         isBusy={isSharing}
-        onPress={() => sharePlanFile({ plan, items })}
+        onPress={() => sharePlanFile({ plan, items, ...(areNotesIncluded && { notes }) })}
       />
+      {notes ? (
+        <SwitchRow
+          label={t('planFile.share.includeNotes')}
+          value={areNotesIncluded}
+          onChange={setAreNotesIncluded}
+        />
+      ) : null}
       {getCoordinates(plan) && (
         <Text
           variant="secondary"
@@ -42,7 +51,7 @@ export function ShareScreen({ route: { params } }: StackRouteProps<'Share'>) {
   const { t } = useTranslation();
   const planRecord = useRecord(planRecordType, 'planId' in params ? params.planId : undefined);
   const entry = useRecord(diaryRecordType, 'entryId' in params ? params.entryId : undefined);
-  const source = planRecord ?? entry?.planSnapshot;
+  const source = planRecord ?? (entry && getVisitedPlan(entry));
 
   if (!source) return <MissingRecordScreen />;
 
@@ -50,8 +59,8 @@ export function ShareScreen({ route: { params } }: StackRouteProps<'Share'>) {
   return (
     <StackScreen title={t('common.share')}>
       <ShareImageForm
-        subject={{ plan, items, date: entry?.visitDate ?? plan.tripDate }}
-        secondaryAction={<SharePlanFileAction plan={plan} items={items} />}
+        subject={{ plan, items, date: plan.tripDate }}
+        secondaryAction={<SharePlanFileAction plan={plan} items={items} notes={entry?.notes} />}
       />
     </StackScreen>
   );

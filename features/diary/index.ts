@@ -5,4 +5,10 @@ export { DiaryForm } from './components/DiaryForm';
 export { ReturnVisitNotes, ReturnVisitRow } from './components/ReturnVisit';
 export { ReuseLayoutDialog } from './components/ReuseLayoutDialog';
 export { useDiaryActions } from './store/useDiaryActions';
-export { createEntry, getEntryTitle, searchEntries } from './util/diaryEntries';
+export {
+  createEntry,
+  findTripEntry,
+  getEntryTitle,
+  getVisitedPlan,
+  searchEntries,
+} from './util/diaryEntries';

@@ -38,6 +38,37 @@ defineScenario('diary', async ({ page, t, capture }) => {
   await capture('diary-list');
 });
 
+defineScenario('a site that is in the diary', async ({ page, t, capture }) => {
+  const planSnapshot = { plan: buildPlan({ nightCount: 2 }), items: [buildItem()] };
+  const diary = [
+    buildDiaryEntry({
+      planSnapshot,
+      visitDate: '2026-05-01',
+      rating: 4,
+      notes: 'Shade until noon',
+    }),
+    buildDiaryEntry({ planSnapshot, visitDate: '2030-10-30' }),
+  ];
+  await openApp(page, { data: { plans: [buildPlanRecord()], diary } });
+  await page.getByRole('button', { name: /^Midsummer/ }).tap();
+  await tap(page, t('editor.toolbar.saveToDiary'));
+  await capture('diary-existing');
+  await tap(page, t('common.back'));
+  await tap(page, t('common.back'));
+  await tap(page, t('common.tabs.diary'), 'tab');
+  await capture('diary-list-upcoming');
+  await tap(page, t('common.tabs.plans'), 'tab');
+  await tap(page, t('plans.create'));
+  await fillField(page, t('plans.form.siteName'), 'Lakeside B3');
+  await page.getByRole('button', { name: /Shade until noon/ }).tap();
+  await capture('diary-entry-stay');
+  await tap(page, t('common.share'));
+  await capture('diary-share-notes');
+  await tap(page, t('common.back'));
+  await tap(page, t('diary.reuse.action'));
+  await capture('diary-reuse-in-form');
+});
+
 defineScenario('first diary entry', async ({ page, t, capture }) => {
   await openApp(page, { data: { plans: [buildPlanRecord()] }, query: { photos: 'denied' } });
   await tap(page, t('common.tabs.diary'), 'tab');

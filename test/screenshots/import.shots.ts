@@ -1,4 +1,4 @@
-import { buildPlanRecord } from '../builders';
+import { buildDiaryEntry, buildPlanRecord } from '../builders';
 import { pickFile } from '../e2e/files';
 import { openApp, tap } from '../e2e/preview';
 import { readFixture } from '../readFixture';
@@ -43,7 +43,11 @@ defineScenario('import a plan file', async ({ page, t, capture }) => {
 
 defineScenario('import a past trip with long text', async ({ page, t, language, capture }) => {
   const pastPlan = { ...plan, ...longNames[language], tripDate: '2026-10-03' };
-  const text = JSON.stringify({ ...JSON.parse(planText), plan: pastPlan });
+  const text = JSON.stringify({
+    ...JSON.parse(planText),
+    plan: pastPlan,
+    notes: longNames[language].name,
+  });
   await openApp(page, { data: {} });
   await pickFile(page, t('planFile.import.action'), text);
   await capture('import-plan-past-long-text');
@@ -96,4 +100,24 @@ defineScenario('import a backup on a full disk', async ({ page, t, capture }) =>
   await pickFile(page, t('planFile.import.action'), backupText);
   await tap(page, t('backup.import.confirm'));
   await capture('import-backup-failed');
+});
+
+defineScenario('a backup with lost photos', async ({ page, t, capture }) => {
+  await openApp(page, { data: { diary: [buildDiaryEntry({ photoUris: ['lost.jpg'] })] } });
+  await tap(page, t('common.tabs.settings'), 'tab');
+  await tap(page, t('backup.export.action'));
+  await capture('export-backup-missing-photo');
+
+  await tap(page, t('common.cancel'));
+  const damagedText = backupText.replace(/("base64":".{40}).{80}/, '$1');
+  await pickFile(page, t('backup.import.action'), damagedText);
+  await tap(page, t('backup.import.confirm'));
+  await capture('import-backup-damaged-photo');
+});
+
+defineScenario('import a plan file on a full disk', async ({ page, t, capture }) => {
+  await openApp(page, { query: { storage: 'full' } });
+  await pickFile(page, t('planFile.import.action'), planText);
+  await tap(page, t('planFile.import.confirm'));
+  await capture('import-plan-failed');
 });

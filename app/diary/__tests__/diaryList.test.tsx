@@ -30,10 +30,31 @@ it('lists the latest visit first', async () => {
 });
 
 it('names the rating, the photos and the imported mark of an entry', async () => {
-  await openDiary([buildDiaryEntry({ rating: 3, photoUris: ['a.jpg'], sourceImported: true })]);
+  await openDiary([
+    buildDiaryEntry({
+      visitDate: '2026-06-21',
+      rating: 3,
+      photoUris: ['a.jpg'],
+      sourceImported: true,
+    }),
+  ]);
 
-  const name = 'Lakeside B3, Mon 21 Jun 2027, 3 out of 5 stars, 1 photo, Imported';
+  const name = 'Lakeside B3, Sun 21 Jun 2026, 3 out of 5 stars, 1 photo, Imported';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('shows the dates of a stay', async () => {
+  const planSnapshot = { plan: buildPlan({ nightCount: 2 }), items: [] };
+
+  await openDiary([buildDiaryEntry({ planSnapshot, visitDate: '2026-05-01' })]);
+
+  expect(screen.getByText('1–3 May 2026')).toBeOnTheScreen();
+});
+
+it('marks an entry that is dated in the future', async () => {
+  await openDiary([buildDiaryEntry({ visitDate: '2027-07-20' })]);
+
+  expect(screen.getByText('Upcoming')).toBeOnTheScreen();
 });
 
 it('searches the notes', async () => {

@@ -5,25 +5,27 @@ import { Pressable, View } from 'react-native';
 
 import { Badge, cardClasses, IconText, Text, ThumbnailRow } from '~/components/ui';
 import { PlanThumbnail } from '~/features/scene';
-import { useTranslation } from '~/hooks/useTranslation';
-import { formatDate } from '~/lib/format';
+import { useFormatter } from '~/hooks/useFormatter';
 
 import type { DiaryEntry } from '../model/diaryEntry';
-import { getEntryTitle } from '../util/diaryEntries';
+import { getEntryTitle, getVisitedPlan, isUpcomingVisit } from '../util/diaryEntries';
 import { Photo } from './Photo';
 import { RatingStars } from './Rating';
 
 interface DiaryCardProps {
   entry: DiaryEntry;
+  /** YYYY-MM-DD. */
+  today: string;
   onOpen: (entryId: string) => void;
 }
 
-export const DiaryCard = memo(function DiaryCard({ entry, onOpen }: DiaryCardProps) {
-  const { t, language } = useTranslation();
+export const DiaryCard = memo(function DiaryCard({ entry, today, onOpen }: DiaryCardProps) {
+  const { t, formatStay } = useFormatter();
   const { rating, notes, photoUris, sourceImported } = entry;
   const [coverName] = photoUris;
   const title = getEntryTitle(entry);
-  const dateText = formatDate(entry.visitDate, language, 'full');
+  const dateText = formatStay(getVisitedPlan(entry).plan);
+  const isUpcoming = isUpcomingVisit(entry, today);
   const layout = <PlanThumbnail {...entry.planSnapshot} />;
   const labelParts = [
     title,
@@ -31,6 +33,7 @@ export const DiaryCard = memo(function DiaryCard({ entry, onOpen }: DiaryCardPro
     rating && t('diary.rating.value', { rating }),
     coverName && t('diary.photos.count', { count: photoUris.length }),
     sourceImported && t('diary.imported'),
+    isUpcoming && t('diary.upcoming'),
   ];
 
   return (
@@ -52,6 +55,7 @@ export const DiaryCard = memo(function DiaryCard({ entry, onOpen }: DiaryCardPro
           {rating !== undefined && <RatingStars rating={rating} />}
           {photoUris.length > 0 && <IconText icon={Images} text={String(photoUris.length)} />}
           {sourceImported && <Badge label={t('diary.imported')} icon={Download} />}
+          {isUpcoming && <Badge label={t('diary.upcoming')} tone="wind" />}
         </View>
         <Text variant="secondary" numberOfLines={1}>
           {notes || (entry.planSnapshot.plan.siteName && entry.planSnapshot.plan.name)}

@@ -12,19 +12,19 @@ import { getPlanSun } from '~/features/sun';
 import { formatWind, formatWindSource } from '~/features/weather';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
-import { formatDate, formatTime } from '~/lib/format';
+import { getCoordinates } from '~/lib/coordinates';
 
 import type { DiaryEntry } from '../model/diaryEntry';
-import { hasReview } from '../util/diaryEntries';
+import { getVisitedPlan, hasReview } from '../util/diaryEntries';
 import { PhotoGrid } from './PhotoGrid';
 import { RatingStars } from './Rating';
 
 function SnapshotCard({ entry }: { entry: DiaryEntry }) {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const formatter = useFormatter();
-  const { plan, items } = entry.planSnapshot;
+  const { plan, items } = getVisitedPlan(entry);
   const { wind } = plan;
-  const sun = getPlanSun({ ...plan, tripDate: entry.visitDate });
+  const sun = getPlanSun(plan);
 
   return (
     <Card className="overflow-hidden p-0">
@@ -51,17 +51,19 @@ function SnapshotCard({ entry }: { entry: DiaryEntry }) {
         </View>
         <View className="flex-row flex-wrap gap-x-3 gap-y-1.5">
           {plan.siteName !== '' && <IconText icon={MapPin} text={plan.siteName} />}
-          <IconText icon={Calendar} text={formatDate(entry.visitDate, language, 'full')} />
+          <IconText icon={Calendar} text={formatter.formatStay(plan)} />
           {sun && (
             <IconText
               icon={Sun}
-              text={t('diary.entry.shadowTime', { time: formatTime(sun.time) })}
+              text={t('diary.entry.shadowTime', {
+                time: formatter.formatSiteTime(sun.time, getCoordinates(plan)),
+              })}
             />
           )}
           {wind && (
             <IconText
               icon={Wind}
-              text={`${formatWind(wind, formatter)} · ${formatWindSource(wind, { ...entry.planSnapshot.plan, tripDate: entry.visitDate }, formatter)}`}
+              text={`${formatWind(wind, formatter)} · ${formatWindSource(wind, plan, formatter)}`}
             />
           )}
         </View>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, Text } from '~/components/ui';
 import { useRecords } from '~/hooks/useDatabase';
+import { useToday } from '~/hooks/useToday';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate } from '~/lib/format';
 import { cn } from '~/lib/theme/cn';
@@ -24,7 +25,9 @@ interface VisitSummaryProps {
 function VisitSummary({ entry, noteLineCount, className, onOpenEntry }: VisitSummaryProps) {
   const { t, language } = useTranslation();
   const { rating, notes } = entry;
-  const title = t('diary.returnVisit', { date: formatDate(entry.visitDate, language, 'month') });
+  const title = t(entry.sourceImported ? 'diary.importedVisit' : 'diary.returnVisit', {
+    date: formatDate(entry.visitDate, language, 'month'),
+  });
   return (
     <Pressable
       role="button"
@@ -60,7 +63,7 @@ interface ReturnVisitProps {
 
 /** The latest other visit to the trip's site, as the last row of a card. Absent on a first visit. */
 export function ReturnVisitRow({ trip, onOpenEntry }: ReturnVisitProps) {
-  const [entry] = findReturnVisits(useRecords(diaryRecordType), trip);
+  const [entry] = findReturnVisits(useRecords(diaryRecordType), trip, useToday());
   if (!entry) return null;
   return (
     <VisitSummary
@@ -78,7 +81,7 @@ export function ReturnVisitNotes({
   matchedBy,
   onOpenEntry,
 }: ReturnVisitProps & { matchedBy: 'siteName' | 'location' }) {
-  return findReturnVisits(useRecords(diaryRecordType), trip)
+  return findReturnVisits(useRecords(diaryRecordType), trip, useToday())
     .filter(
       ({ planSnapshot }) => hasSameSiteName(trip, planSnapshot.plan) === (matchedBy === 'siteName'),
     )

@@ -3,7 +3,7 @@ import { getCoordinates, getGroundDistanceM } from '~/lib/coordinates';
 import { normalizeForSearch } from '~/lib/text';
 
 import type { DiaryEntry } from '../model/diaryEntry';
-import { compareEntries, hasReview } from './diaryEntries';
+import { compareEntries, hasReview, isUpcomingVisit } from './diaryEntries';
 
 const sameSiteRadiusM = 200;
 
@@ -31,10 +31,14 @@ function isNearby(first: Trip, second: Trip): boolean {
   return getGroundDistanceM(firstCoordinates, secondCoordinates) <= sameSiteRadiusM;
 }
 
-/** The entries with a rating or notes from other trips to the site of `trip`, latest first. */
-export function findReturnVisits(entries: readonly DiaryEntry[], trip: Trip): DiaryEntry[] {
+/** The entries with a rating or notes from other, past trips to the site of `trip`, latest first. */
+export function findReturnVisits(
+  entries: readonly DiaryEntry[],
+  trip: Trip,
+  today: string,
+): DiaryEntry[] {
   return entries
-    .filter(hasReview)
+    .filter((entry) => hasReview(entry) && !isUpcomingVisit(entry, today))
     .filter(({ planSnapshot: { plan } }) => {
       const isSameTrip = plan.id === trip.id && plan.tripDate === trip.tripDate;
       return !isSameTrip && (hasSameSiteName(trip, plan) || isNearby(trip, plan));

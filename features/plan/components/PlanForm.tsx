@@ -79,6 +79,10 @@ function NightsRow({ control }: Pick<PlanFormApi, 'control'>) {
 interface PlanFormProps {
   /** Undefined for a new plan. */
   plan: Plan | undefined;
+  /** The plan whose layout the saved plan reuses. It fills the fields that are still blank. */
+  layoutPlan: Plan | undefined;
+  /** Shown above the Save button. */
+  footerNote: ReactNode;
   /** The plans whose sites the location search offers, most recent first. */
   earlierPlans: readonly Plan[];
   /** Shown below each field that identifies a site, for the site as entered so far. */
@@ -89,9 +93,17 @@ interface PlanFormProps {
   onSaved: (planId: string) => void;
 }
 
-export function PlanForm({ plan, earlierPlans, renderSiteNote, onSave, onSaved }: PlanFormProps) {
+export function PlanForm({
+  plan,
+  layoutPlan,
+  footerNote,
+  earlierPlans,
+  renderSiteNote,
+  onSave,
+  onSaved,
+}: PlanFormProps) {
   const { t } = useTranslation();
-  const form = usePlanForm(plan);
+  const form = usePlanForm(plan, layoutPlan);
   const { control, handleSubmit, setFocus } = form;
   const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
   const saveDetails = useSubmitLock(async (details: PlanDetails) => {
@@ -104,7 +116,12 @@ export function PlanForm({ plan, earlierPlans, renderSiteNote, onSave, onSaved }
 
   return (
     <ScrollBody
-      footer={<Button label={t('common.save')} onPress={() => handleSubmit(saveDetails)()} />}
+      footer={
+        <>
+          {footerNote}
+          <Button label={t('common.save')} onPress={() => handleSubmit(saveDetails)()} />
+        </>
+      }
     >
       {/* First, so that its results fit above the keyboard. */}
       <LocationCard

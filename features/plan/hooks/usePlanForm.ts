@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useServices } from '~/hooks/useServices';
@@ -7,6 +8,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import type { Plan } from '../model/plan';
 import {
   createPlanFormSchema,
+  fillFromLayout,
   getPlanFormValues,
   type PlanDetails,
   type PlanFormValues,
@@ -14,12 +16,19 @@ import {
 
 export type PlanFormApi = UseFormReturn<PlanFormValues, unknown, PlanDetails>;
 
-export function usePlanForm(plan: Plan | undefined): PlanFormApi {
+export function usePlanForm(plan: Plan | undefined, layoutPlan?: Plan): PlanFormApi {
   const { t } = useTranslation();
   const { getNow } = useServices();
-  return useForm({
+  const form = useForm({
     resolver: zodResolver(createPlanFormSchema(t)),
     defaultValues: getPlanFormValues(plan, getNow()),
     mode: 'onTouched',
   });
+  const { getValues, reset } = form;
+
+  useEffect(() => {
+    if (layoutPlan) reset(fillFromLayout(getValues(), layoutPlan), { keepDefaultValues: true });
+  }, [layoutPlan, getValues, reset]);
+
+  return form;
 }

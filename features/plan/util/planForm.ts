@@ -126,6 +126,21 @@ export function getPlanFormValues(plan: Plan | undefined, now: Date): PlanFormVa
   };
 }
 
+/** Keeps what the user entered. North is the layout's, since its outline is drawn relative to it. */
+export function fillFromLayout(values: PlanFormValues, layoutPlan: Plan): PlanFormValues {
+  const hasLocation = [values.lat, values.lon, values.locationText].some((text) => text !== '');
+  return {
+    ...values,
+    name: values.name || layoutPlan.name,
+    siteName: values.siteName || layoutPlan.siteName,
+    ...(!hasLocation && {
+      ...getLocationValues(layoutPlan),
+      chosenText: layoutPlan.placeName ?? '',
+    }),
+    northBearing: String(layoutPlan.northBearing),
+  };
+}
+
 /** A keystroke adds one character at the end; a paste adds several or replaces the text. */
 export function isPaste(previousText: string, text: string): boolean {
   const isReplacement = text.length > 1 && text[0] !== previousText[0];

@@ -194,6 +194,16 @@ describe('importing', () => {
     expect([record.plan.tripDate, entry.visitDate]).toEqual(['2027-07-03', '2026-01-10']);
   });
 
+  it('keeps the sender’s notes in the diary entry', async () => {
+    const services = await launchWithFile(
+      JSON.stringify({ ...JSON.parse(fileText), notes: 'Windy' }),
+    );
+
+    await press('Import');
+
+    expect(await readStoredRecords(services, diaryRecordType)).toMatchObject([{ notes: 'Windy' }]);
+  });
+
   it('creates one plan on a double tap', async () => {
     const services = await launchWithFile(fileText);
     const button = await screen.findByRole('button', { name: 'Import' });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildPlanRecord } from '~/test/builders';
+import { openDiaryEntry } from '~/test/diary';
 import { press } from '~/test/interactions';
 import { renderApp } from '~/test/renderApp';
 
@@ -45,4 +46,38 @@ it('asks for space when the file cannot be written', async () => {
   await press('Share plan file');
 
   expect(await screen.findByText(/Couldn’t create the file/)).toBeOnTheScreen();
+});
+
+describe('from a diary entry', () => {
+  async function openEntryShareScreen(overrides) {
+    const { services } = await openDiaryEntry(overrides);
+    await press('Share');
+    return services;
+  }
+
+  async function shareFile({ sharing, files }) {
+    await press('Share plan file');
+    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+    return JSON.parse(files.getText(sharing.sharedFiles[0].uri));
+  }
+
+  it('has the visit date as its trip date', async () => {
+    const services = await openEntryShareScreen({ visitDate: '2026-05-01' });
+
+    expect((await shareFile(services)).plan.tripDate).toBe('2026-05-01');
+  });
+
+  it('leaves out the notes', async () => {
+    const services = await openEntryShareScreen({ notes: 'Windy' });
+
+    expect(await shareFile(services)).not.toHaveProperty('notes');
+  });
+
+  it('has the notes once the sender switches them on', async () => {
+    const services = await openEntryShareScreen({ notes: 'Windy' });
+
+    await press('Put my notes in the plan file', 'switch');
+
+    expect((await shareFile(services)).notes).toBe('Windy');
+  });
 });

@@ -12,7 +12,6 @@ import { formatWind } from '~/features/weather';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
-import { formatDate } from '~/lib/format';
 import type { Translate } from '~/lib/i18n/translator';
 import { getItemTypeName } from '~/lib/items/itemName';
 import { roundTo } from '~/lib/math';
@@ -50,7 +49,6 @@ function ItemSummary({ items }: { items: PlacedItem[] }) {
 }
 
 export function PlanFilePreview({ plan, items }: PlanWithItems) {
-  const { language } = useTranslation();
   const formatter = useFormatter();
   const coordinates = getCoordinates(plan);
   return (
@@ -75,7 +73,7 @@ export function PlanFilePreview({ plan, items }: PlanWithItems) {
           </Text>
           <View className="flex-row flex-wrap gap-x-4 gap-y-1.5">
             {plan.siteName ? <IconText icon={MapPin} text={plan.siteName} /> : null}
-            <IconText icon={Calendar} text={formatDate(plan.tripDate, language, 'full')} />
+            <IconText icon={Calendar} text={formatter.formatStay(plan)} />
             {coordinates && (
               <IconText
                 icon={LocateFixed}

@@ -5,6 +5,14 @@ export const diary = defineMessages({
     count: { one: '1 trip', other: '%{count} trips' },
     search: 'Search sites and notes',
     imported: 'Imported',
+    upcoming: 'Upcoming',
+    existing: {
+      title: 'This trip is already in your diary',
+      message:
+        'Open its entry to add notes and photos, or save the layout as it is now in a new one.',
+      open: 'Open the entry',
+      saveAnother: 'Save a new entry',
+    },
     empty: {
       title: 'No trips in your diary yet',
       message: 'Open a plan and choose “Save to Diary” to keep its layout, notes and photos.',
@@ -65,13 +73,23 @@ export const diary = defineMessages({
       action: 'Reuse layout',
       message: 'When is the new trip? Sun and shade depend on the date.',
       confirm: 'Create plan',
+      chosen: 'With the layout of “%{name}”',
+      remove: 'Don’t use this layout',
     },
     returnVisit: 'You were here in %{date}',
+    importedVisit: 'Shared with you, from %{date}',
   },
   'zh-TW': {
     count: { one: '1 篇', other: '%{count} 篇' },
     search: '搜尋營地或心得',
     imported: '已匯入',
+    upcoming: '還沒出發',
+    existing: {
+      title: '這一露已經存入日記了',
+      message: '可以打開原本的日記補上心得和照片，或把目前的配置另存一篇。',
+      open: '打開日記',
+      saveAnother: '另存一篇',
+    },
     empty: {
       title: '還沒有露營日記',
       message: '打開配置圖並選「存入日記」，就能留下配置、心得和照片。',
@@ -132,7 +150,10 @@ export const diary = defineMessages({
       action: '沿用配置',
       message: '這次哪天出發？日照會隨日期改變。',
       confirm: '建立配置圖',
+      chosen: '沿用「%{name}」的配置',
+      remove: '不沿用這個配置',
     },
     returnVisit: '你在%{date}來過',
+    importedVisit: '朋友分享的%{date}紀錄',
   },
 });

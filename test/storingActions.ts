@@ -1,0 +1,144 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildChecklist,
+  buildDiaryEntry,
+  buildGearItem,
+  buildItem,
+  buildPlanRecord,
+} from './builders';
+import { openChecklist } from './checklistNavigation';
+import { fillField, openTab, press } from './interactions';
+import { readFixture } from './readFixture';
+
+const tent = buildGearItem();
+const plans = [buildPlanRecord({ items: [buildItem({ gearId: tent.id })] })];
+const checklists = [buildChecklist({ entries: [{ gearId: tent.id, packed: true }] })];
+const fullData = {
+  gear: [tent],
+  plans,
+  checklists,
+  diary: [buildDiaryEntry({ visitDate: '2026-06-21' })],
+};
+
+/** Each step is a function, or the name of a button to press. */
+function createSteps(...steps) {
+  return async (services) => {
+    for (const step of steps) await (typeof step === 'string' ? press(step) : step(services));
+  };
+}
+
+const openPlan = () => press(/^Midsummer,/);
+const openPlanMenu = async () =>
+  fireEvent(await screen.findByRole('button', { name: /^Midsummer,/ }), 'longPress');
+const openGear = () => openTab('Gear');
+const openEntry = createSteps(
+  () => openTab('Diary'),
+  () => press(/^Lakeside B3,/),
+);
+const fillName = () => fillField('Name', 'Changed');
+const pickPegsAndMallet = createSteps(
+  'Pick from a starter set',
+  () => press('Pegs', 'checkbox'),
+  () => press('Mallet', 'checkbox'),
+);
+const deleteTent = createSteps('Actions for Dome tent', 'Delete');
+const longPressTent = async () =>
+  fireEvent(await screen.findByRole('checkbox', { name: 'Dome tent' }), 'longPress');
+/** A toast's button follows that of the notice above the screen. */
+const pressTryAgain = async () =>
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Try again' })).at(-1));
+
+function pickFile(fixtureName) {
+  return async ({ documentPicker }) => {
+    documentPicker.content = readFixture(fixtureName);
+    await press('Import plan file');
+  };
+}
+
+/** The last parameter holds `data`, `successText` and `retry`, which repeats `submit` by default. */
+function defineAction(name, writeCount, prepareSteps, submitSteps, options = {}) {
+  const [prepare, submit] = [createSteps(...prepareSteps), createSteps(...submitSteps)];
+  return { name, writeCount, prepare, submit, data: fullData, ...options };
+}
+
+/** Every action that writes to storage, with its number of writes. Add each new one. */
+export const storingActions = [
+  defineAction('New plan', 1, ['New plan', fillName], ['Save'], { data: {} }),
+  defineAction('Edit details', 1, [openPlanMenu, 'Edit details', fillName], ['Save']),
+  defineAction('Archive', 1, [], [openPlanMenu, 'Archive'], { successText: 'Archived' }),
+  defineAction('Duplicate', 2, [], [openPlanMenu, 'Duplicate'], { successText: /^Added “/ }),
+  defineAction('Delete a plan', 3, [openPlan], ['More actions', 'Delete', 'Delete'], {
+    successText: /^No plans yet/,
+  }),
+
+  defineAction('Add gear', 1, [openGear, 'Add gear', fillName], ['Save'], { data: {} }),
+  defineAction('Edit gear', 1, [openGear, 'Dome tent', fillName], ['Save']),
+  defineAction('Add starter gear', 2, [openGear, pickPegsAndMallet], ['Add 2 items']),
+  defineAction('Delete gear', 3, [openGear], [deleteTent], { successText: /^Deleted “/ }),
+  defineAction('Undo a gear deletion', 3, [openGear, deleteTent], ['Undo'], {
+    retry: pressTryAgain,
+  }),
+
+  defineAction('Create checklist', 1, [openChecklist], ['Create checklist'], {
+    data: { gear: [tent], plans },
+  }),
+  defineAction(
+    'Start a checklist from starter gear',
+    3,
+    [openChecklist, pickPegsAndMallet],
+    ['Add 2 items'],
+    { data: { plans } },
+  ),
+  defineAction(
+    'Add a one-off item',
+    1,
+    [openChecklist, 'More actions', 'Add a one-off item', fillName],
+    ['Add'],
+  ),
+  defineAction('Remove a checklist entry', 1, [openChecklist, longPressTent], ['Remove']),
+  defineAction('Tick', 1, [openChecklist], [() => press('Dome tent', 'checkbox')], {
+    retry: pressTryAgain,
+  }),
+  defineAction('Reset', 1, [openChecklist], ['Reset', 'Clear ticks']),
+  defineAction('Mark plan as ready', 1, [openChecklist], ['Mark plan as ready'], {
+    successText: /^Your plan is ready/,
+  }),
+  defineAction(
+    'Delete checklist',
+    1,
+    [openChecklist],
+    ['More actions', 'Delete checklist', 'Delete'],
+  ),
+
+  defineAction(
+    'Save to Diary',
+    1,
+    [openPlan, 'Save to Diary', () => fillField('Notes', 'Windy'), 'Add photos'],
+    ['Save'],
+    { data: { plans }, successText: 'Saved to your diary' },
+  ),
+  defineAction(
+    'Edit a diary entry',
+    1,
+    [openEntry, 'Edit', () => fillField('Notes', 'Windy')],
+    ['Save'],
+  ),
+  defineAction('Delete a diary entry', 1, [openEntry], ['Delete entry', 'Delete'], {
+    successText: 'No trips in your diary yet',
+  }),
+  defineAction('Reuse layout', 2, [openEntry, 'Reuse layout'], ['Create plan']),
+
+  defineAction('Change a setting', 1, [() => openTab('Settings')], [() => press('Dark', 'radio')], {
+    retry: pressTryAgain,
+  }),
+  defineAction('Import plan', 2, [pickFile('plan-v1.campplan')], ['Import'], {
+    data: {},
+    successText: 'Imported as your own copy',
+  }),
+  defineAction('Import all data', 10, [pickFile('backup-v1.campbackup')], ['Import'], {
+    data: {},
+    successText: 'Import complete',
+    retry: createSteps('Continue'),
+  }),
+];
