@@ -46,6 +46,7 @@ it.each(
     ['a missing record', 'incomplete', lines.toSpliced(2, 1).join('\n')],
     ['a duplicate id', 'invalidLine', lines.toSpliced(2, 0, lines[2]).join('\n')],
     ['a line after the closing line', 'invalidLine', fixtureText + fixtureText],
+    ['a damaged header', 'invalidLine', fixtureText.replace('"version":1', '"version":"1"')],
     ['an unknown kind', 'newerVersion', fixtureText.replace('"kind":"tarp"', '"kind":"boat"')],
     ['an unknown line type', 'newerVersion', lines.toSpliced(2, 0, '{"type":"boat"}').join('\n')],
     [
@@ -62,6 +63,16 @@ it.each(
   ].map(([description, reason, text]) => ({ description, reason, text })),
 )('refuses $description as $reason', async ({ reason, text }) => {
   expect(await readContent(text)).toMatchObject({ ok: false, reason });
+});
+
+it.each([
+  ['a numeric offset', fixtureText.replaceAll('.000Z', '.000+00:00')],
+  ['an offset without a colon', fixtureText.replaceAll('.000Z', '.000+0000')],
+  ['a space before the time', fixtureText.replace(/(\d)T(\d\d:)/g, '$1 $2')],
+])('reads timestamps with %s', async (_description, text) => {
+  const { backup } = await readContent(text);
+
+  expect(backup.createdAt).toEqual(new Date('2027-06-23T12:40:00Z'));
 });
 
 it('names the line of an invalid record', async () => {

@@ -17,7 +17,7 @@ import {
   type PhotoLine,
   type RecordTypeName,
 } from '../model/backup';
-import { parseBackupLine } from './parseBackupLine';
+import { isBackupStart, parseBackupLine } from './parseBackupLine';
 import { getDecodedByteCount, isPhotoIntact } from './photoIntegrity';
 
 const whitespaceBytes = [0x09, 0x0d, 0x20];
@@ -41,7 +41,7 @@ export function createBackupParser() {
 
   function addHeader({ bytes }: Line): BackupError | null {
     const line = parseBackupLine(bytes, headerSchema);
-    if (!line) return 'notBackup';
+    if (!line) return isBackupStart(new TextDecoder().decode(bytes)) ? 'invalidLine' : 'notBackup';
     if (line.version > backupVersion) return 'newerVersion';
     header = { createdAt: line.createdAt ? new Date(line.createdAt) : null };
     return null;

@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import { parseJsonBytes } from '~/lib/parseJsonBytes';
+
 import { backupFormat } from '../model/backup';
 
 /** Whether a file that starts with `text` declares itself a backup, valid or not. */
@@ -9,9 +11,5 @@ export function isBackupStart(text: string): boolean {
 
 /** Null when `bytes` is not UTF-8 JSON that satisfies `schema`. */
 export function parseBackupLine<Line>(bytes: Uint8Array, schema: z.ZodType<Line>): Line | null {
-  try {
-    return schema.parse(JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)));
-  } catch {
-    return null;
-  }
+  return schema.safeParse(parseJsonBytes(bytes)).data ?? null;
 }

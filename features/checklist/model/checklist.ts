@@ -20,7 +20,7 @@ export const maxEntryCount = 2000;
 const checklistSchema = z.object({
   id: idSchema,
   planId: idSchema,
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
   entries: z.array(checklistEntrySchema).max(maxEntryCount),
 });
 export type Checklist = z.infer<typeof checklistSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { maxItemCount } from '~/features/plan/model/placedItem';
+import { parseJsonBytes } from '~/lib/parseJsonBytes';
 import { hasUnknownKind } from '~/lib/storage/recordType';
 
 import {
@@ -12,8 +13,6 @@ import {
   type PlanFileResult,
 } from '../model/planFile';
 
-const timestampKeys = ['createdAt', 'updatedAt', 'time'];
-
 const envelopeSchema = z.looseObject({
   format: z.literal(planFileFormat),
   version: z.int().min(planFileVersion),
@@ -22,22 +21,6 @@ const envelopeSchema = z.looseObject({
 /** Whether a file that starts with `text` declares itself a plan file, valid or not. */
 export function isPlanFileStart(text: string): boolean {
   return new RegExp(`"format"\\s*:\\s*"${planFileFormat}"`).test(text);
-}
-
-/** Reads null as absent, and a timestamp with a space or a ±hhmm offset in its standard form. */
-function normalizeValue(key: string, value: unknown): unknown {
-  if (typeof value !== 'string' || !timestampKeys.includes(key)) return value ?? undefined;
-  return value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
-}
-
-/** Undefined when `bytes` is not UTF-8 JSON. */
-function parseJson(bytes: Uint8Array): unknown {
-  try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    return JSON.parse(text, normalizeValue);
-  } catch {
-    return undefined;
-  }
 }
 
 function getIssueReason(issue: z.core.$ZodIssue): PlanFileError {
@@ -85,7 +68,8 @@ export function refuseLargeFile(bytes: Uint8Array): PlanFileResult {
 /** Never throws. Unknown fields are dropped. */
 export function parsePlanFile(bytes: Uint8Array): PlanFileResult {
   if (bytes.length > maxPlanFileBytes) return refuseLargeFile(bytes);
-  const json = parseJson(bytes);
+  // Null reads as absent.
+  const json = parseJsonBytes(bytes, (value) => value ?? undefined);
   if (json === undefined && isPlanFileStart(new TextDecoder().decode(bytes))) {
     return { ok: false, reason: 'damaged' };
   }
