@@ -17,3 +17,9 @@ it.each(recordTypes)('loads every field of the version 1 $name records', async (
   expect(expected).not.toEqual([]);
   expect(database.getCollection(recordType).getAll()).toMatchObject(expected);
 });
+
+it.each(recordTypes)('has a migration to every version of $name', ({ version, migrations }) => {
+  const expectedVersions = Array.from({ length: version - 1 }, (_, index) => String(index + 2));
+
+  expect(Object.keys(migrations ?? {})).toEqual(expectedVersions);
+});

@@ -25,7 +25,7 @@ export interface RecordType<Value> {
   name: string;
   /** Raised by any change to `schema`, so that an older build never strips a newer field. */
   version: number;
-  /** Keyed by the version that each one produces: `keepData` where one is absent. */
+  /** Keyed by the version that each one produces: one for every version from 2 to `version`. */
   migrations?: Readonly<Record<number, Migration>>;
   schema: z.ZodType<Value>;
   getId(value: Value): string;
@@ -44,7 +44,10 @@ const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown()
 
 function migrateData(recordType: RecordType<unknown>, data: unknown, dataVersion: number): unknown {
   if (dataVersion === recordType.version) return data;
-  const migration = recordType.migrations?.[dataVersion + 1] ?? keepData;
+  const migration = recordType.migrations?.[dataVersion + 1];
+  if (!migration) {
+    throw new Error(`"${recordType.name}" has no migration to version ${dataVersion + 1}`);
+  }
   return migrateData(recordType, migration(recordDataSchema.parse(data)), dataVersion + 1);
 }
 
