@@ -14,5 +14,12 @@ export {
 export { useEditorNavigation } from './hooks/useEditorNavigation';
 export { ToolOutputProvider, useToolOutput, type ToolOutput } from './hooks/useToolOutput';
 export type { EditorState } from './model/editorState';
-export { getActiveSheet, getDraftItem, getSelectedItem, isOutlineClosed } from './util/selectors';
+export {
+  getActiveSheet,
+  getDraftItem,
+  getLiveVertices,
+  getSelectedItem,
+  isEditingOutline,
+  isOutlineClosed,
+} from './util/selectors';
 export { getPlanArea } from './util/viewportEdits';

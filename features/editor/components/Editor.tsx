@@ -7,7 +7,6 @@ import { useToday } from '~/hooks/useToday';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useEditor } from '../hooks/useEditor';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import { Canvas } from './canvas/Canvas';
 import { EdgeLengthDialog } from './canvas/EdgeLengthDialog';
 import { VertexLoupe } from './canvas/VertexLoupe';
@@ -18,6 +17,9 @@ import { EditorToolbar } from './frame/EditorToolbar';
 import { HeaderActions } from './frame/HeaderActions';
 import { RejectionNotice } from './frame/RejectionNotice';
 import { ToolProviders, ToolSlot, useOpenToolSheet } from './tools';
+
+/** In a narrower window, in units of the text size, the subtitle has space for the date only. */
+const minSiteNameWidthPx = 370;
 
 function CanvasArea() {
   const { size: canvasSize, onLayout } = useLayoutSize();
@@ -44,8 +46,8 @@ function EditorLayout() {
   const name = useEditor((state) => state.details.name);
   const siteName = useEditor((state) => state.details.siteName);
   const dateText = useEditor((state) => formatStay(state.details, today));
-  const isNarrow = useIsNarrow();
-  const hasSiteName = siteName !== '' && !isNarrow;
+  const { width, fontScale } = useWindowDimensions();
+  const hasSiteName = siteName !== '' && width / fontScale >= minSiteNameWidthPx;
   useAndroidBack();
 
   return (

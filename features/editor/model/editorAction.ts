@@ -1,6 +1,7 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { PlanRecord } from '~/features/plan/model/plan';
 import type { Size, Viewport } from '~/features/scene/util/viewport';
+import type { Bounds } from '~/lib/geometry/bounds';
 import type { Point } from '~/lib/geometry/point';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
@@ -59,4 +60,5 @@ export type EditorAction =
   | { type: 'dismissRejection' }
   | { type: 'setViewport'; viewport: Viewport }
   | { type: 'setVisibleSize'; size: Size; hasMarkerBand?: boolean }
+  | { type: 'showBounds'; bounds: Bounds }
   | { type: 'fitViewport' };

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PlacedItem } from '~/features/plan';
+import type { Bounds } from '~/lib/geometry/bounds';
 import type { Point } from '~/lib/geometry/point';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
@@ -54,6 +55,8 @@ function createActions(dispatch: Dispatch, generateId: () => string) {
     setPreviewItems: (items: PlacedItem[] | null) => dispatch({ type: 'setPreviewItems', items }),
     setCarryingContents: (isCarrying: boolean) =>
       dispatch({ type: 'setCarryingContents', isCarrying }),
+    /** Fits `bounds`, in plan metres, into the visible area. */
+    showBounds: (bounds: Bounds) => dispatch({ type: 'showBounds', bounds }),
     setRotationSnapped: (isSnapped: boolean) => dispatch({ type: 'setRotationSnapped', isSnapped }),
   };
 }

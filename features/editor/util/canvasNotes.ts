@@ -2,10 +2,13 @@ import type { LayoutWarning } from '~/features/layoutCheck/model/layoutWarning';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Note } from '~/features/scene/model/overlay';
 import type { Formatter } from '~/lib/formatter';
+import { getMidpoint } from '~/lib/geometry/point';
 
 import type { Gap } from './distances';
 import { selectionPaddingPx } from './touchTolerances';
 
+/** A label would hide a shorter gap's line, so it is placed beside the line. */
+const minLabelledGapPx = 56;
 const maxOutsideNoteCount = 12;
 /** Clears the selection frame and its resize handles. */
 export const selectionNoteMarginPx = 2 * selectionPaddingPx;
@@ -14,8 +17,19 @@ export function involvesItem({ item, otherItem }: LayoutWarning, itemId?: string
   return itemId !== undefined && (item.id === itemId || otherItem?.id === itemId);
 }
 
-export function getGapNotes(gaps: readonly Gap[], { formatLength }: Formatter): Note[] {
-  return gaps.map((gap) => ({ text: formatLength(gap.lengthM, 1), tone: 'primary', anchor: gap }));
+/** `scale` is in pixels per metre. */
+export function getGapNotes(
+  gaps: readonly Gap[],
+  scale: number,
+  { formatLength }: Formatter,
+): Note[] {
+  return gaps.map((gap) => ({
+    text: formatLength(gap.lengthM, 1),
+    tone: 'primary',
+    ...(gap.lengthM * scale >= minLabelledGapPx
+      ? { anchor: gap }
+      : { anchor: getMidpoint(gap.start, gap.end), marginPx: 3 }),
+  }));
 }
 
 /** "Outside site" for any item, and "Overlapping" for `activeItem` alone. */

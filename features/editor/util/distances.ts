@@ -61,8 +61,11 @@ export function findGaps(
     .map((other) => ({ other, distanceM: getDistanceToFootprint(item, other) }))
     .sort((first, second) => first.distanceM - second.distanceM)
     .slice(0, candidateCount)
-    .filter(({ other }) => !doFootprintsOverlap(footprint, other))
-    .map(({ other }) => findGap(polygon, getFootprintPolygon(other)))
+    .map(({ other }) =>
+      doFootprintsOverlap(footprint, other)
+        ? { start: item, end: item, lengthM: 0 }
+        : findGap(polygon, getFootprintPolygon(other)),
+    )
     .sort((first, second) => first.lengthM - second.lengthM)
     .slice(0, neighborCount);
   const isInside = outline.length > 0 && isFootprintInPolygon(footprint, outline);

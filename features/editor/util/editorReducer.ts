@@ -31,7 +31,7 @@ import {
   isToolSheetOpen,
 } from './selectors';
 import { commitVertices } from './vertexEdits';
-import { fitPlan, revealSelection, setVisibleSize } from './viewportEdits';
+import { fitPlan, revealSelection, setVisibleSize, showBounds } from './viewportEdits';
 
 function replaceLayout(state: EditorState, layout: Layout): EditorState {
   if (layout.items.length > maxItemCount)
@@ -177,6 +177,8 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
         { ...state, hasMarkerBand: action.hasMarkerBand ?? false },
         action.size,
       );
+    case 'showBounds':
+      return showBounds(cancelGesture(state), action.bounds);
     case 'fitViewport':
       return fitPlan(cancelGesture(state));
   }

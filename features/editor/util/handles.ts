@@ -6,6 +6,7 @@ import {
   type Viewport,
 } from '~/features/scene/util/viewport';
 import { getDirection } from '~/lib/geometry/angle';
+import { getBoundsAround, type Bounds } from '~/lib/geometry/bounds';
 import {
   cornerSigns,
   getCornerPoint,
@@ -20,14 +21,15 @@ import type { Corner } from '../model/gesture';
 import {
   edgeLengthLabelSizePx,
   minTargetSizePx,
+  resizeHandleRadiusPx,
   rotateHandleOffsetPx,
   rotateHandleRadiusPx,
   selectionPaddingPx,
   targetRadiusPx,
 } from './touchTolerances';
 
-// Drawing and hit testing both read these positions. `scale` is in pixels per metre, and every
-// result is in plan metres.
+// Drawing and hit testing both read these positions. `scale` is in pixels per metre, and
+// positions are in plan metres.
 
 export interface Handles {
   resizeHandles: { corner: Corner; point: Point }[];
@@ -90,6 +92,19 @@ export function getHandles(
       .map((corner) => ({ corner, point: getCornerPoint(frame, corner) }))
       .filter(({ point }) => isClearOfCenters(point)),
   };
+}
+
+/** What the drawn handles cover, in screen pixels. */
+export function getHandleBounds(
+  { resizeHandles, rotateStem }: Handles,
+  viewport: Viewport,
+): Bounds[] {
+  const getDiscBounds = (point: Point, radiusPx: number) =>
+    getBoundsAround(toPixels(point, viewport), radiusPx);
+  return [
+    ...resizeHandles.map(({ point }) => getDiscBounds(point, resizeHandleRadiusPx)),
+    ...(rotateStem ? [getDiscBounds(rotateStem.end, rotateHandleRadiusPx)] : []),
+  ];
 }
 
 /** A length label for each edge that has room for one between its two vertex handles. */

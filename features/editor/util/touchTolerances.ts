@@ -11,6 +11,7 @@ export const edgeLengthLabelSizePx = { width: 56, height: 24 };
 /** From the selection frame to the centre of the rotate handle. */
 export const rotateHandleOffsetPx = 32;
 export const rotateHandleRadiusPx = 14;
+export const resizeHandleRadiusPx = 6;
 export const selectionPaddingPx = 6;
 export const alignmentTolerancePx = 5;
 

@@ -8,7 +8,7 @@ import {
   type ScreenRect,
   type Size,
 } from '~/features/scene/util/viewport';
-import { containsBounds, expandBounds, getBounds } from '~/lib/geometry/bounds';
+import { containsBounds, expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
 import type { EditorState } from '../model/editorState';
@@ -57,6 +57,12 @@ export function fitPlan(state: EditorState): EditorState {
   return { ...state, viewport, isFitted: true, isViewportHeld: false };
 }
 
+export function showBounds(state: EditorState, bounds: Bounds): EditorState {
+  const zoomRange = [minFitZoom, maxFitZoom] as const;
+  const viewport = fitViewport(bounds, state.visibleArea, { paddingPx: fitPaddingPx, zoomRange });
+  return { ...state, viewport, isFitted: false };
+}
+
 /** Pans to the selection if the sheet covers part of it, or if its centre is out of view. */
 export function revealSelection(state: EditorState): EditorState {
   const item = getSelectedItem(state);
@@ -74,7 +80,9 @@ export function setVisibleSize(state: EditorState, { width, height }: Size): Edi
   const resizedState = { ...state, visibleArea: { x: 0, y: 0, width, height } };
   // `viewport` must not change during a touch.
   if (state.gesture.kind !== 'idle') return resizedState;
-  const shouldRefit = state.isFitted && (!state.isViewportHeld || isToolSheetOpen(state));
+  const isWindowResized = width !== state.visibleArea.width;
+  const shouldRefit =
+    state.isFitted && (!state.isViewportHeld || isWindowResized || isToolSheetOpen(state));
   return revealSelection(shouldRefit ? fitPlan(resizedState) : resizedState);
 }
 

@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
 
 import { checkLayout, getSeverityByItem, layoutRules } from '~/features/layoutCheck';
-import { OverlayLayer, toPixels, useOverlay } from '~/features/scene';
+import { getPixelsPerMetre, OverlayLayer, useOverlay } from '~/features/scene';
 import { useFormatter } from '~/hooks/useFormatter';
-import { getBoundsAround } from '~/lib/geometry/bounds';
 
 import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
 import { useToolOutput } from '../../hooks/useToolOutput';
 import { getGapNotes, getWarningNotes } from '../../util/canvasNotes';
 import { findGaps } from '../../util/distances';
-import { getHandles } from '../../util/handles';
+import { getHandleBounds, getHandles } from '../../util/handles';
 import {
   getDraggedItems,
   getDrawnItems,
@@ -17,7 +16,6 @@ import {
   isEditingOutline,
   isToolSheetOpen,
 } from '../../util/selectors';
-import { rotateHandleRadiusPx } from '../../util/touchTolerances';
 import { ToolSlot } from '../tools';
 import { CanvasSvg } from './CanvasSvg';
 import { OutlineHandles, UnfinishedOutline } from './OutlineHandles';
@@ -46,18 +44,17 @@ function ItemOverlay() {
   );
   const gaps = selectedItem && hasGaps ? findGaps(selectedItem, items, plan.outline) : [];
   const handles = selectedItem && getHandles(selectedItem, { items, viewport, visibleArea });
-  const handleCenter = handles?.rotateStem && toPixels(handles.rotateStem.end, viewport);
   const overlay = useOverlay({
     items,
     viewport,
     area: visibleArea,
     households: plan.households,
     severities: getSeverityByItem(warnings),
-    notes: [...getGapNotes(gaps, formatter), ...getWarningNotes(warnings, selectedItem, formatter)],
-    reservedBounds: [
-      ...coveredBounds,
-      ...(handleCenter ? [getBoundsAround(handleCenter, rotateHandleRadiusPx)] : []),
+    notes: [
+      ...getGapNotes(gaps, getPixelsPerMetre(viewport.zoom), formatter),
+      ...getWarningNotes(warnings, selectedItem, formatter),
     ],
+    reservedBounds: [...coveredBounds, ...(handles ? getHandleBounds(handles, viewport) : [])],
   });
 
   return (

@@ -9,6 +9,7 @@ import { useEditor } from '../../hooks/useEditor';
 import { getLoupeCenter, loupeRadiusPx } from '../../util/loupeLayout';
 import { toScreenPoint } from '../../util/panZoom';
 import { getLiveVertices, getOutlineEdges, isOutlineClosed } from '../../util/selectors';
+import { ToolSlot } from '../tools';
 
 const magnification = 1.5;
 const diameterPx = 2 * loupeRadiusPx;
@@ -46,8 +47,7 @@ export function VertexLoupe() {
           outline={isClosed ? vertices : []}
           items={[]}
           gridBounds={bounds}
-          zoom={zoom}
-        />
+          zoom={zoom}><ToolSlot name="OnGround" /></GroundLayer>
         <Path
           d={getOutlineEdges(vertices, isClosed).map(getSegmentPath).join('')}
           stroke={colors.primary}

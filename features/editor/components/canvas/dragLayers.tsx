@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { createPlacementChecker, getSeverityByItem } from '~/features/layoutCheck';
 import type { PlacedItem } from '~/features/plan';
 import {
+  getPixelsPerMetre,
   getPlanBounds,
   GroundLayer,
   OverlayLayer,
@@ -111,7 +112,7 @@ function DraftAnnotations({ gesture, draftItem }: { gesture: Gesture; draftItem:
     marginPx: selectionNoteMarginPx,
   };
   const notes = [
-    ...(isMoving ? getGapNotes(gaps, formatter) : [valueNote]),
+    ...(isMoving ? getGapNotes(gaps, getPixelsPerMetre(viewport.zoom), formatter) : [valueNote]),
     ...getWarningNotes(warnings, draftItem, formatter),
   ];
   const overlay = useOverlay({ items, viewport, area, severities, notes, showCaptions: false });

@@ -9,7 +9,7 @@ import type { Segment } from '~/lib/geometry/segment';
 
 import { useEditor } from '../../hooks/useEditor';
 import { getSelectionFrame, type Handles } from '../../util/handles';
-import { rotateHandleRadiusPx } from '../../util/touchTolerances';
+import { resizeHandleRadiusPx, rotateHandleRadiusPx } from '../../util/touchTolerances';
 
 // Each component takes plan metres and draws in screen pixels.
 
@@ -80,7 +80,7 @@ export function ItemHandles({ item, handles }: { item: PlacedItem; handles: Hand
         {rotateStem && <Path d={getScreenPath([rotateStem], viewport)} />}
         {resizeHandles.map(({ point }, index) => {
           const { x, y } = toPixels(point, viewport);
-          return <Circle key={index} cx={x} cy={y} r={6} />;
+          return <Circle key={index} cx={x} cy={y} r={resizeHandleRadiusPx} />;
         })}
       </G>
       {rotateStem && (

@@ -241,3 +241,12 @@ it('shows the loupe on screen and clear of the finger wherever a vertex is dragg
     }),
   );
 });
+
+it('keeps bounds that a tool shows when the sheet is laid out again', () => {
+  const editor = createEditor();
+  editor.dispatch('showBounds', { bounds: { minX: 100, minY: 100, maxX: 130, maxY: 120 } });
+
+  editor.dispatch('setVisibleSize', { size: editor.state.visibleArea });
+
+  expect(isInArea({ x: 130, y: 120 }, editor.state)).toBe(true);
+});
