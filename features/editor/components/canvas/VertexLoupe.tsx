@@ -43,11 +43,9 @@ export function VertexLoupe() {
         height="100%"
         viewBox={`${bounds.minX} ${bounds.minY} ${diameterPx * pixelM} ${diameterPx * pixelM}`}
       >
-        <GroundLayer
-          outline={isClosed ? vertices : []}
-          items={[]}
-          gridBounds={bounds}
-          zoom={zoom}><ToolSlot name="OnGround" /></GroundLayer>
+        <GroundLayer outline={isClosed ? vertices : []} items={[]} gridBounds={bounds} zoom={zoom}>
+          <ToolSlot name="OnGround" />
+        </GroundLayer>
         <Path
           d={getOutlineEdges(vertices, isClosed).map(getSegmentPath).join('')}
           stroke={colors.primary}
