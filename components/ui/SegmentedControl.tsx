@@ -57,7 +57,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 shrink grow p-1 active:opacity-70"
+            className="min-h-11 min-w-11 shrink grow p-1 active:opacity-70"
           >
             <View
               className={cn(

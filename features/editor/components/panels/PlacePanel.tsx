@@ -45,7 +45,7 @@ export function PlacePanel() {
   }
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-1.5 pb-2">
+    <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-1 pb-1">
       <View className="flex-row items-center gap-2 px-card" style={{ height }}>
         {selectedItem ? (
           <PlacedItemRow item={selectedItem} />

@@ -1,6 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, Pressable, View, type AccessibilityActionEvent } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  FlatList,
+  Pressable,
+  View,
+  type AccessibilityActionEvent,
+  type ViewToken,
+} from 'react-native';
 
 import { CardTitle, compactFontScale, IconButton, Text } from '~/components/ui';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
@@ -12,6 +18,7 @@ import type { Nudge } from './nudges';
 
 /** How long the list needs to render the rows at an estimated offset. */
 const scrollRetryDelayMs = 100;
+const viewabilityConfig = { itemVisiblePercentThreshold: 50 };
 
 interface NudgeRowProps {
   label: string;
@@ -74,10 +81,19 @@ export function NudgeList({ title, summary, rows, selectedIndex, nudges }: Nudge
   const { closeSheet } = useEditorActions();
   const listRef = useRef<FlatList<ReactElement>>(null);
   const retryTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const visibleIndicesRef = useRef<(number | null)[]>([]);
   useChangeAnnouncement([summary]);
 
+  // FlatList requires this callback to keep its identity.
+  const recordVisibleRows = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    visibleIndicesRef.current = viewableItems.map(({ index }) => index);
+  }, []);
+
   useEffect(() => {
-    if (selectedIndex >= 0) scrollToRow(listRef.current, selectedIndex);
+    // A visible row does not scroll, so a tapped row stays under the finger.
+    if (selectedIndex >= 0 && !visibleIndicesRef.current.includes(selectedIndex)) {
+      listRef.current?.scrollToIndex({ index: selectedIndex });
+    }
     return () => clearTimeout(retryTimerRef.current);
   }, [selectedIndex]);
 
@@ -103,10 +119,12 @@ export function NudgeList({ title, summary, rows, selectedIndex, nudges }: Nudge
         renderItem={({ item }) => item}
         initialNumToRender={6}
         windowSize={5}
+        viewabilityConfig={viewabilityConfig}
+        onViewableItemsChanged={recordVisibleRows}
         onScrollToIndexFailed={({ index, averageItemLength }) => {
           listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
           retryTimerRef.current = setTimeout(
-            () => scrollToRow(listRef.current, index),
+            () => listRef.current?.scrollToIndex({ index }),
             scrollRetryDelayMs,
           );
         }}
@@ -121,8 +139,4 @@ export function NudgeList({ title, summary, rows, selectedIndex, nudges }: Nudge
       )}
     </View>
   );
-}
-
-function scrollToRow(list: FlatList<ReactElement> | null, index: number) {
-  list?.scrollToIndex({ index, viewPosition: 0.5 });
 }
