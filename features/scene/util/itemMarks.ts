@@ -21,11 +21,16 @@ import { getItemTraits, type ItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
 
 import type { Caption, Mark, MarkContent, MarkPosition } from '../model/overlay';
-import { getBoundsAt, getInnerPositions, getOuterPositions, toFootprint } from './markPositions';
+import {
+  getBoundsAt,
+  getInnerPositions,
+  iterateOuterPositions,
+  toFootprint,
+} from './markPositions';
 import { getLabelSize, labelHeightPx } from './textWidth';
 import { toScreenFootprint, type Size, type Viewport } from './viewport';
 
-// The marks that an item may have, in order of preference. All values are in screen pixels.
+// All values are in screen pixels.
 
 const maxNameWidthPx = 150;
 /** The text of a note is its content, so it may be wider than a name. */
@@ -89,87 +94,101 @@ function isWithinItem(bounds: Bounds, { footprint }: ScreenItem): boolean {
   );
 }
 
-/** Lists the candidate marks of `item`. A list is empty when the item has no such mark. */
-export function createItemMarks(item: ScreenItem, obstacles: ScreenItem[], container: Bounds) {
+export function isPositionFree(position: MarkPosition, occupiedBounds: readonly Bounds[]): boolean {
+  return getCoveredBounds(position).every((bounds) => !overlapsAny(bounds, occupiedBounds));
+}
+
+interface Surroundings {
+  obstacles: readonly ScreenItem[];
+  container: Bounds;
+  /** The controls and the marks so far. It is read anew by each search. */
+  occupiedBounds: readonly Bounds[];
+}
+
+/** Searches for the marks of `item`. A result is undefined when the mark has no valid position. */
+export function createMarkFinder(item: ScreenItem, surroundings: Surroundings) {
+  const { obstacles, container, occupiedBounds } = surroundings;
   const { traits, footprint } = item;
-  const maxWidthPx = traits.isNote ? maxNoteWidthPx : maxNameWidthPx;
-  const searchBounds = expandBounds(item.bounds, maxWidthPx + Math.max(...pointerGapsPx));
-  const neighbors = obstacles.filter(
-    (other) =>
-      other !== item && doBoundsOverlap(searchBounds, other.bounds) && !isUnderRoof(item, other),
-  );
-  const isClear = (position: MarkPosition) =>
-    getCoveredBounds(position).every(
-      (bounds) => !neighbors.some((neighbor) => coversItem(bounds, neighbor)),
-    );
   const isLandmark = traits.isShelter || traits.isVehicle || traits.isLivingArea;
   const isCaptioned = !traits.isFurniture || getShortSide(item) >= minCaptionedSizePx;
 
-  function getInner(size: Size, region: 'center' | 'edge' = 'center'): MarkPosition[] {
-    if (getShortSide(item) < minItemToMarkRatio * size.height) return [];
-    return getInnerPositions(footprint, size, region).filter(({ bounds }) =>
-      containsBounds(container, bounds),
+  /** Tests only the neighbours that a mark of `size` can reach. */
+  function createNeighborTest(size: Size): (bounds: Bounds) => boolean {
+    const searchBounds = expandBounds(item.bounds, size.width + Math.max(...pointerGapsPx));
+    const neighbors = obstacles.filter(
+      (other) =>
+        doBoundsOverlap(searchBounds, other.bounds) && other !== item && !isUnderRoof(item, other),
+    );
+    return (bounds) => neighbors.some((neighbor) => coversItem(bounds, neighbor));
+  }
+
+  function findInner(
+    size: Size,
+    region: 'center' | 'edge',
+    isAccepted = (_bounds: Bounds) => true,
+  ) {
+    if (getShortSide(item) < minItemToMarkRatio * size.height) return undefined;
+    const coversNeighbor = createNeighborTest(size);
+    return getInnerPositions(footprint, size, region).find(
+      ({ bounds }) =>
+        containsBounds(container, bounds) &&
+        isAccepted(bounds) &&
+        !coversNeighbor(bounds) &&
+        !overlapsAny(bounds, occupiedBounds),
     );
   }
 
-  function getOuter(size: Size): MarkPosition[] {
-    return getOuterPositions(footprint, size, container, pointerGapsPx);
+  /** With `mayCross`, the pointer crosses a neighbour if every position's pointer does. */
+  function findOuter(size: Size, mayCross: boolean) {
+    const coversNeighbor = createNeighborTest(size);
+    let crossingPosition: MarkPosition | undefined;
+    for (const position of iterateOuterPositions(footprint, size, container, pointerGapsPx)) {
+      if (coversNeighbor(position.bounds) || !isPositionFree(position, occupiedBounds)) continue;
+      if (!getCoveredBounds(position).some(coversNeighbor)) return position;
+      crossingPosition ??= position;
+    }
+    return mayCross ? crossingPosition : undefined;
   }
 
-  function toMarks(content: MarkContent, positions: MarkPosition[]): Mark[] {
-    return positions.map((position) => ({ ...content, ...position, itemId: item.id }));
+  function toMark(content: MarkContent, position: MarkPosition | undefined): Mark | undefined {
+    return position && { ...content, ...position, itemId: item.id };
   }
 
-  /** Clear positions first. In a crowd, a pointer that crosses a neighbour is the last resort. */
-  function getSymbolPositions(size: Size, region?: 'edge'): MarkPosition[] {
-    const outer = getOuter(size);
-    const clearPositions = [...getInner(size, region), ...outer].filter(isClear);
-    return [...clearPositions, ...outer.filter(({ bounds }) => isClear({ bounds }))];
+  function findWarningIcon(severity: WarningSeverity) {
+    const position = findInner(warningIconSize, 'edge') ?? findOuter(warningIconSize, true);
+    return toMark({ type: 'warningIcon', severity }, position);
   }
 
-  function getBadgeSize(minDiameterPx: number): Size {
+  /** A household's name is shown only within its item, beside the household's number. */
+  function findName({ name, ...badge }: Caption) {
+    if (!name || !isCaptioned) return undefined;
+    const size = getLabelSize(name);
+    if (badge.householdColor) {
+      const badgeSize = { ...size, width: size.width + labelHeightPx - 2 };
+      const position = findInner(badgeSize, 'center', (bounds) => isWithinItem(bounds, item));
+      return toMark({ type: 'badge', name, ...badge }, position);
+    }
+    if (size.width > (traits.isNote ? maxNoteWidthPx : maxNameWidthPx)) return undefined;
+    const isNarrow = size.width <= maxOverhangRatio * (item.bounds.maxX - item.bounds.minX);
+    const inner = findInner(size, 'center', (bounds) => isNarrow && !coversDoor(bounds, item));
+    return toMark({ type: 'label', text: name, tone: 'card' }, inner ?? findOuter(size, false));
+  }
+
+  /** Furniture shows its household by colour, and by number only where that fits on it. */
+  function findNumber({ number, householdColor }: Caption, isThumbnail = false) {
+    if (!isCaptioned) return undefined;
+    const minDiameterPx = badgeDiameterPx[isThumbnail ? 'thumbnail' : 'min'];
     const diameterPx = clamp(0.45 * getShortSide(item), minDiameterPx, badgeDiameterPx.max);
-    return { width: diameterPx, height: diameterPx };
+    const size = { width: diameterPx, height: diameterPx };
+    const content = { type: 'badge', number, householdColor } as const;
+    const inner = findInner(size, 'center');
+    if (inner || isThumbnail || (householdColor && !isLandmark)) return toMark(content, inner);
+
+    // A household's number is shown even where its item has neighbours on every side.
+    const center = { bounds: getBoundsAt(footprint, size) };
+    const fallback = householdColor && isPositionFree(center, occupiedBounds) ? center : undefined;
+    return toMark(content, findOuter(size, true) ?? fallback);
   }
 
-  return {
-    getWarningIcons: (severity: WarningSeverity) =>
-      toMarks({ type: 'warningIcon', severity }, getSymbolPositions(warningIconSize, 'edge')),
-
-    /** A household's name is shown only within its item, since the number is there anyway. */
-    getNames({ name, ...badge }: Caption): Mark[] {
-      if (!name || !isCaptioned) return [];
-      const size = getLabelSize(name);
-      if (badge.householdColor) {
-        const positions = getInner({ ...size, width: size.width + labelHeightPx - 2 });
-        return toMarks(
-          { type: 'badge', name, ...badge },
-          positions.filter((position) => isWithinItem(position.bounds, item) && isClear(position)),
-        );
-      }
-      if (size.width > maxWidthPx) return [];
-      const isNarrow = size.width <= maxOverhangRatio * (item.bounds.maxX - item.bounds.minX);
-      const inner = isNarrow
-        ? getInner(size).filter(({ bounds }) => !coversDoor(bounds, item))
-        : [];
-      const positions = [...inner, ...getOuter(size)].filter(isClear);
-      return toMarks({ type: 'label', text: name, tone: 'card' }, positions);
-    },
-
-    /** Furniture shows its household by colour, and by number only where that fits on it. */
-    getNumbers({ number, householdColor }: Caption, isThumbnail = false): Mark[] {
-      if (!isCaptioned) return [];
-      const size = getBadgeSize(badgeDiameterPx[isThumbnail ? 'thumbnail' : 'min']);
-      const isInnerOnly = isThumbnail || (householdColor && !isLandmark);
-      const positions = isInnerOnly ? getInner(size).filter(isClear) : getSymbolPositions(size);
-      // A household must be found even where its tent has neighbours on every side.
-      const lastResort =
-        householdColor && !isInnerOnly ? [{ bounds: getBoundsAt(footprint, size) }] : [];
-      return toMarks({ type: 'badge', number, householdColor }, [...positions, ...lastResort]);
-    },
-  };
-}
-
-export function isMarkFree(mark: MarkPosition, occupiedBounds: readonly Bounds[]): boolean {
-  return getCoveredBounds(mark).every((bounds) => !overlapsAny(bounds, occupiedBounds));
+  return { isCaptioned, findWarningIcon, findName, findNumber };
 }

@@ -21,7 +21,7 @@ const innerOffsets = {
   center: [[0, 0], [0, -0.25], [0, 0.25], [0, -0.38], [0, 0.38], [-0.3, 0], [0.3, 0]],
   edge: [[0, -0.44], [0.44, 0], [-0.44, 0], [0.34, -0.34], [-0.34, -0.34], [0.34, 0.34], [-0.34, 0.34], [0, 0]],
 } as const; // prettier-ignore
-const outerAnglesDeg = [180, 0, 90, 270, 135, 225, 45, 315];
+const outerDirections = [180, 0, 90, 270, 135, 225, 45, 315].map(getDirection);
 const segmentFractions = [0.5, 0.35, 0.65, 0.2, 0.8];
 const pointerInsetPx = 4;
 
@@ -61,15 +61,14 @@ export function getInnerPositions(
 }
 
 /** Around `footprint` at each of `gapsPx` from its edge, shifted into `container`. */
-export function getOuterPositions(
+export function* iterateOuterPositions(
   footprint: Footprint,
   size: Size,
   container: Bounds,
   gapsPx: readonly number[],
-): Required<MarkPosition>[] {
-  return gapsPx.flatMap((gapPx) =>
-    outerAnglesDeg.map((angleDeg) => {
-      const direction = getDirection(angleDeg);
+): Generator<MarkPosition> {
+  for (const gapPx of gapsPx) {
+    for (const direction of outerDirections) {
       const edgePx = getEdgeDistance(footprint, direction);
       const getPoint = (distancePx: number) =>
         addPoints(footprint, scalePoint(direction, distancePx));
@@ -79,9 +78,9 @@ export function getOuterPositions(
       });
       const bounds = getBoundsAt(clampPoint(center, container, size), size);
       const end = getPoint(edgePx - Math.min(pointerInsetPx, 0.2 * edgePx));
-      return { bounds, pointer: { start: clampPoint(end, bounds), end } };
-    }),
-  );
+      yield { bounds, pointer: { start: clampPoint(end, bounds), end } };
+    }
+  }
 }
 
 /** Centred on points of `segment`, shifted into `container`. */

@@ -3,16 +3,16 @@ import { getFootprintBounds, getFootprintPolygon } from '~/lib/geometry/footprin
 
 import type { Mark, MarkPosition, Note, Overlay, OverlayInput } from '../model/overlay';
 import {
-  createItemMarks,
+  createMarkFinder,
   getCoveredBounds,
-  isMarkFree,
+  isPositionFree,
   isObstacle,
   toScreenItem,
 } from './itemMarks';
 import { getControlBounds, getMarkerPositions } from './markerTrack';
 import {
   findClearestPosition,
-  getOuterPositions,
+  iterateOuterPositions,
   getSegmentPositions,
   toFootprint,
 } from './markPositions';
@@ -21,6 +21,8 @@ import { getRectBounds, toPixels, toScreenFootprint, type Viewport } from './vie
 
 const areaInsetPx = 3;
 const markGapPx = 1;
+/** Limits the search time. A screen has no room for more icons or names than this. */
+const maxMarksPerType = 40;
 const noteGapsPx = [6, 30];
 const pointAnchor = { shape: 'circle', width: 0, length: 0, rotation: 0 } as const;
 
@@ -37,7 +39,7 @@ function getNotePositions(note: Note, viewport: Viewport, container: Bounds): Ma
   const anchorBounds = getFootprintBounds(footprint);
   if (!doBoundsOverlap(anchorBounds, container)) return [];
   return marginPx === undefined
-    ? getOuterPositions(footprint, size, container, noteGapsPx)
+    ? [...iterateOuterPositions(footprint, size, container, noteGapsPx)]
     : getAdjacentPositions(expandBounds(anchorBounds, marginPx), note.text, container);
 }
 
@@ -53,7 +55,8 @@ function getNoteMarks(note: Note, viewport: Viewport, container: Bounds): Mark[]
 
 /** Positions without a pointer for `text` around `anchorBounds`. */
 function getAdjacentPositions(anchorBounds: Bounds, text: string, container: Bounds) {
-  return getOuterPositions(toFootprint(anchorBounds), getLabelSize(text), container, [2]).map(
+  const anchor = toFootprint(anchorBounds);
+  return [...iterateOuterPositions(anchor, getLabelSize(text), container, [2])].map(
     ({ bounds }) => ({ bounds }),
   );
 }
@@ -97,12 +100,10 @@ export function layOutOverlay(input: OverlayInput): Overlay {
     return position;
   }
 
-  function addFirstFree(candidates: Mark[]): boolean {
-    const mark = candidates.find((candidate) => isMarkFree(candidate, occupiedBounds));
-    if (!mark) return false;
+  function addMark(mark: Mark | undefined) {
+    if (!mark) return;
     occupy(mark);
     overlay.marks.push(mark);
-    return true;
   }
 
   if (sun && sun.elevationDeg > 0) {
@@ -119,29 +120,34 @@ export function layOutOverlay(input: OverlayInput): Overlay {
     .map((item) => ({
       caption: captions?.get(item.id),
       severity: severities?.get(item.id),
-      marks: createItemMarks(item, obstacles, container),
+      finder: createMarkFinder(item, { obstacles, container, occupiedBounds }),
     }));
-  for (const { caption, marks } of entries) {
+  for (const { caption, finder } of entries) {
     if (!caption?.householdColor) continue;
-    if (isThumbnail || !addFirstFree(marks.getNames(caption))) {
-      addFirstFree(marks.getNumbers(caption, isThumbnail));
-    }
+    const name = isThumbnail ? undefined : finder.findName(caption);
+    addMark(name ?? finder.findNumber(caption, isThumbnail));
   }
   if (isThumbnail) return overlay;
   for (const note of notes.filter(({ isOptional }) => !isOptional)) {
     const candidates = getNoteMarks(note, viewport, container);
     if (candidates.length > 0) overlay.marks.push(takeClearest(candidates));
   }
-  for (const { severity, marks } of entries) {
-    if (severity) addFirstFree(marks.getWarningIcons(severity));
+  for (const { severity, finder } of entries
+    .filter((entry) => entry.severity)
+    .slice(0, maxMarksPerType)) {
+    if (severity) addMark(finder.findWarningIcon(severity));
   }
-  for (const { caption, marks } of entries) {
-    if (!caption || caption.householdColor) continue;
-    if (!addFirstFree(marks.getNames(caption))) addFirstFree(marks.getNumbers(caption));
+  const namedEntries = entries.filter(
+    ({ caption, finder }) => caption && !caption.householdColor && finder.isCaptioned,
+  );
+  for (const { caption, finder } of namedEntries.slice(0, maxMarksPerType)) {
+    if (caption) addMark(finder.findName(caption) ?? finder.findNumber(caption));
   }
   for (const note of notes.filter(({ isOptional }) => isOptional)) {
     const candidates = getNoteMarks(note, viewport, container);
-    addFirstFree(candidates.filter((mark) => isMarkFree(mark, obstacleBounds)));
+    addMark(
+      candidates.find((mark) => isPositionFree(mark, [...obstacleBounds, ...occupiedBounds])),
+    );
   }
 
   overlay.warningBorders = items.flatMap(({ id, footprint }) => {

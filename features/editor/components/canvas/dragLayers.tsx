@@ -54,12 +54,16 @@ function DraggedItemsSvg({ items }: { items: PlacedItem[] }) {
     ),
   );
   const bounds = getLayerBounds(expandBounds(getPlanBounds([], items), marginM), viewport);
+  const area = useEditor((state) => state.visibleArea);
+  // As on a thumbnail, only the household numbers that lie on the items are laid out.
+  const overlay = useOverlay({ items, households, viewport, area, isThumbnail: true });
   return (
     <CanvasSvg bounds={bounds}>
       <PlanSpace>
         <GroundLayer items={items} households={households} zoom={viewport.zoom} />
         <StandingItems items={items} />
       </PlanSpace>
+      <OverlayLayer overlay={overlay} />
       {items[0] && <SelectionFrame item={items[0]} />}
     </CanvasSvg>
   );
