@@ -12,4 +12,4 @@ export {
   formatWindSource,
 } from './util/formatWeather';
 export type { Wind } from '~/features/layoutCheck';
-export type { CurrentWind, PeakWeather, PlanWeather } from './util/planWeather';
+export { applyCurrentWind, type CurrentWind, type PlanWeather } from './util/planWeather';

@@ -1,4 +1,4 @@
-import { createFakeOutlook } from '~/dev/fakes/fakeWeatherSource';
+import { createFakeHours, createFakeOutlook } from '~/dev/fakes/fakeWeatherSource';
 import { createSampleData } from '~/dev/samples';
 
 import { buildWeatherCache } from '../builders';
@@ -9,7 +9,10 @@ import { defineScenario } from './scenario';
 const now = new Date('2027-06-19T09:12:00+08:00');
 const stormyWind = { source: 'hour', time: '2027-06-20T11:00:00.000Z', fromDeg: 65, speedMs: 11 };
 
-async function openPlans({ page, language }, { changes = {}, query = {}, cacheTime } = {}) {
+async function openPlans(
+  { page, language },
+  { changes = {}, query = {}, cacheTime, settings } = {},
+) {
   const [sample] = createSampleData(now, language).plans;
   const stay = { tripDate: '2027-06-20', nightCount: 2 };
   const plan = { ...sample.plan, ...stay, wind: undefined, ...changes };
@@ -20,7 +23,7 @@ async function openPlans({ page, language }, { changes = {}, query = {}, cacheTi
   const items = sample.items.map((item) =>
     item.kind === 'tarp' ? { ...item, rotation: 0 } : item,
   );
-  await openApp(page, { data: { plans: [{ ...sample, plan, items }], weather }, query });
+  await openApp(page, { data: { plans: [{ ...sample, plan, items }], weather, settings }, query });
   return plan;
 }
 
@@ -44,7 +47,9 @@ defineScenario('weather: forecast', async (context) => {
   await openWeather(context);
   await waitUntilLoaded(context);
   await capture('weather-01-stay');
-  await page.getByText(t('weather.chart.temperature'), { exact: true }).scrollIntoViewIfNeeded();
+  await page
+    .getByText(t('weather.chart.temperature'), { exact: true })
+    .evaluate((element) => element.scrollIntoView({ block: 'end' }));
   await capture('weather-02-chart');
   await tapHour(page, '15:00');
   await capture('weather-03-hour');
@@ -54,17 +59,28 @@ defineScenario('weather: forecast', async (context) => {
   await capture('weather-05-manual');
 });
 
+const cacheTime = new Date('2027-06-18T21:40:00+08:00');
+
+function findStormTime(fetchTime) {
+  return createFakeHours(fetchTime).findLast((hour) => hour.windSpeedMs === 11).time;
+}
+
 const states = {
   '06-offline': {
-    changes: { wind: stormyWind },
+    changes: { wind: { ...stormyWind, time: findStormTime(cacheTime) } },
     query: { offline: '1' },
-    cacheTime: new Date('2027-06-18T21:40:00+08:00'),
+    cacheTime,
   },
   '07-changed': { changes: { wind: { ...stormyWind, fromDeg: 225, speedMs: 5 } } },
   '08-outlook': { changes: { tripDate: '2027-06-24', nightCount: 4 } },
   '09-beyond': { changes: { tripDate: '2027-07-10' } },
   '10-past': { changes: { tripDate: '2027-05-01' } },
   '11-abroad': { changes: { lat: 37.7, lon: -119.6, tripDate: '2027-06-19', wind: stormyWind } },
+  '11-us-units': {
+    changes: { wind: stormyWind },
+    query: { region: 'us' },
+    settings: { windUnit: 'mph', temperatureUnit: 'f' },
+  },
   '12-no-cache': { query: { offline: '1' } },
   '13-suspended': { query: { weather: 'throttle' } },
   '14-no-coordinates': { changes: { lat: null, lon: null } },

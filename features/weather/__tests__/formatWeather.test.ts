@@ -18,6 +18,11 @@ it.each([
   ['on another day', { tripDate: '2027-07-03' }, 'Mon 21 Jun 15:00'],
   ['in a stay of several days', { nightCount: 2 }, 'Mon 21 Jun 15:00'],
   ['at a site abroad', { lat: 37.7, lon: -119.6 }, '15:00 phone time (00:00 at camp)'],
+  [
+    'whose date differs between the clocks',
+    { lat: 21.3, lon: -157.8 },
+    '15:00 phone time (Sun 20 Jun 21:00 at camp)',
+  ],
 ])('names an hour %s', (_description, planOverrides, expectedTime) => {
   const text = formatWindSource(wind, buildPlan(planOverrides), formatter);
 

@@ -18,7 +18,7 @@ import { cn } from '~/lib/theme/cn';
 import { getHourWind } from '../util/forecastHours';
 import {
   formatCurrentWindSource,
-  formatHourTime,
+  formatStayTime,
   formatRain,
   formatShortWind,
 } from '../util/formatWeather';
@@ -54,7 +54,7 @@ function useHeadline(
     if (hour && getWindLevel(hour.windSpeedMs) !== 'calm') {
       return t('weather.advice.strongest', {
         wind: formatShortWind(getHourWind(hour), formatter),
-        time: formatHourTime(hour.time, plan, formatter),
+        time: formatStayTime(hour.time, plan, formatter),
       });
     }
     return stay.isComplete || stay.isPast ? undefined : t('weather.advice.incomplete');
@@ -124,7 +124,7 @@ export function AdviceCard(props: AdviceCardProps) {
   const isClearable = wind.source !== 'day' || !hour || expiredTime !== undefined;
 
   function formatWarningTime({ time }: { time: string | null }) {
-    return time && time !== currentWind.time ? formatHourTime(time, plan, formatter) : undefined;
+    return time && time !== currentWind.time ? formatStayTime(time, plan, formatter) : undefined;
   }
 
   return (
@@ -152,7 +152,7 @@ export function AdviceCard(props: AdviceCardProps) {
         <AdviceLine
           icon={History}
           tone="mutedForeground"
-          text={t('weather.advice.expired', { time: formatHourTime(expiredTime, plan, formatter) })}
+          text={t('weather.advice.expired', { time: formatStayTime(expiredTime, plan, formatter) })}
         />
       )}
       {previousWind && (
@@ -170,7 +170,7 @@ export function AdviceCard(props: AdviceCardProps) {
           icon={TriangleAlert}
           tone="warning"
           text={t('weather.advice.strong')}
-          detail={formatWarningTime(strongWind)}
+          detail={tarpDown?.time === strongWind.time ? undefined : formatWarningTime(strongWind)}
         />
       )}
       {rain && (

@@ -33,7 +33,7 @@ export function OfflineNotice({ cache, state }: { cache: WeatherCache; state: Lo
           : undefined
       }
       maxFontSizeMultiplier={compactFontScale}
-      className="mb-2 min-h-0"
+      className="mx-card mb-2 min-h-0"
     />
   );
 }

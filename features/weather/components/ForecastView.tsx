@@ -9,6 +9,8 @@ const minCardsFirstHeightPx = 740;
 const minStickyAdviceHeightPx = 640;
 
 interface ForecastViewProps extends HourListProps {
+  /** Stays above the column, or follows the advice where that would not fit below it. */
+  banner: ReactNode;
   /** The day cards, or what takes their place. */
   overview: ReactNode;
   /** Keeps `overview` above `advice` in any window. */
@@ -22,13 +24,14 @@ interface ForecastViewProps extends HourListProps {
 
 /** One scrolling column. The advice stays in view while the hours scroll under it. */
 export function ForecastView(props: ForecastViewProps) {
-  const { overview, isOverviewFirst, advice, notes, opensAtSelectedHour, ...listProps } = props;
-  const { hours, plan, selectedIndex } = listProps;
+  const { banner, overview, isOverviewFirst, advice, notes, opensAtSelectedHour } = props;
+  const { hours, plan, now, selectedIndex, onSelectHour } = props;
   const { height, fontScale } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const layoutsRef = useRef<{ advice?: LayoutRectangle; list?: LayoutRectangle }>({});
   const isSticky = height / fontScale >= minStickyAdviceHeightPx;
   const isAdviceFirst = !isOverviewFirst && height / fontScale < minCardsFirstHeightPx;
+  const isBannerPinned = isSticky || !isAdviceFirst;
 
   function scrollAfterFirstLayout(part: 'advice' | 'list', layout: LayoutRectangle) {
     if (layoutsRef.current[part]) return;
@@ -40,33 +43,41 @@ export function ForecastView(props: ForecastViewProps) {
   }
 
   const selectHour: HourListProps['onSelectHour'] = (hour) => {
-    listProps.onSelectHour(hour);
+    onSelectHour(hour);
     if (!isSticky) scrollViewRef.current?.scrollTo({ y: 0 });
   };
 
+  const listProps = { hours, plan, now, selectedIndex, onSelectHour: selectHour };
+
   // Only a direct child of a ScrollView can be sticky, so each slot is always a view.
   return (
-    <ScrollView ref={scrollViewRef} stickyHeaderIndices={isSticky ? [1] : undefined}>
-      <View>{!isAdviceFirst && overview}</View>
-      <View>
-        <View
-          onLayout={(event) => scrollAfterFirstLayout('advice', event.nativeEvent.layout)}
-          className="bg-card px-card pb-2"
-        >
-          {advice}
+    <>
+      {isBannerPinned && banner}
+      <ScrollView ref={scrollViewRef} stickyHeaderIndices={isSticky ? [1] : undefined}>
+        <View>{!isAdviceFirst && overview}</View>
+        <View>
+          <View
+            onLayout={(event) => scrollAfterFirstLayout('advice', event.nativeEvent.layout)}
+            className="bg-card px-card pb-2"
+          >
+            {advice}
+          </View>
         </View>
-      </View>
-      <View>{isAdviceFirst && overview}</View>
-      <View className="gap-2.5 px-card pb-1">
-        {notes}
-        <ForecastChart {...listProps} onSelectHour={selectHour} />
-      </View>
-      <View
-        onLayout={(event) => scrollAfterFirstLayout('list', event.nativeEvent.layout)}
-        className="px-card"
-      >
-        <HourList {...listProps} onSelectHour={selectHour} />
-      </View>
-    </ScrollView>
+        <View>
+          {!isBannerPinned && banner}
+          {isAdviceFirst && overview}
+        </View>
+        <View className="gap-2.5 px-card pb-1">
+          {notes}
+          <ForecastChart {...listProps} />
+        </View>
+        <View
+          onLayout={(event) => scrollAfterFirstLayout('list', event.nativeEvent.layout)}
+          className="px-card"
+        >
+          <HourList {...listProps} />
+        </View>
+      </ScrollView>
+    </>
   );
 }

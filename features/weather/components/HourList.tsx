@@ -2,7 +2,6 @@ import { Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { compactFontScale, Text } from '~/components/ui';
-import type { Plan } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useOpenLink } from '~/hooks/useOpenLink';
 import { getCoordinates } from '~/lib/coordinates';
@@ -13,17 +12,21 @@ import type { Hour } from '~/services';
 import { licenceUrl } from '../model/forecast';
 import { getHourTense } from '../util/forecastHours';
 import { getHourDate } from '../util/formatWeather';
-import { HourRow, hourRowHeightPx } from './HourRow';
+import { HourRow, hourRowHeightPx, type ForecastSite } from './HourRow';
 
 const headingHeightPx = 28;
 
 /** The distance from the top of `HourList` to the row at `index`. */
-export function getHourRowOffsetPx(hours: readonly Hour[], index: number, plan: Plan): number {
+export function getHourRowOffsetPx(
+  hours: readonly Hour[],
+  index: number,
+  plan: ForecastSite,
+): number {
   const dates = new Set(hours.slice(0, index + 1).map(({ time }) => getHourDate(time, plan)));
   return dates.size * headingHeightPx + index * hourRowHeightPx;
 }
 
-function DayHeading({ date, hour, plan }: { date: string; hour: Hour; plan: Plan }) {
+function DayHeading({ date, hour, plan }: { date: string; hour: Hour; plan: ForecastSite }) {
   const { t, language, formatCampTime } = useFormatter();
   const isStayDay = getStayDates(plan).includes(date);
   const dateText = formatDate(date, language);
@@ -43,7 +46,7 @@ function DayHeading({ date, hour, plan }: { date: string; hour: Hour; plan: Plan
       </Text>
       {formatCampTime(new Date(hour.time), getCoordinates(plan)) !== null && (
         <Text {...textProps} color="mutedForeground">
-          {t('weather.hours.phoneTime')}
+          {t('weather.hours.bothClocks')}
         </Text>
       )}
     </View>
@@ -52,7 +55,7 @@ function DayHeading({ date, hour, plan }: { date: string; hour: Hour; plan: Plan
 
 export interface HourListProps {
   hours: readonly Hour[];
-  plan: Plan;
+  plan: ForecastSite;
   now: Date;
   /** An index of `hours`, or -1. */
   selectedIndex: number;

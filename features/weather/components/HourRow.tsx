@@ -16,9 +16,13 @@ import type { Hour } from '~/services';
 import { getHourWind, type HourTense } from '../util/forecastHours';
 import { formatHourTime, formatRain, formatWind } from '../util/formatWeather';
 import { parseSymbol } from '../util/parseSymbol';
+import type { StayPlan } from '../util/stayForecast';
 import { ConditionIcon } from './ConditionIcon';
 
 export const hourRowHeightPx = 44;
+
+/** Leaves out the plan's wind, so that a turn of the dial renders no row. */
+export type ForecastSite = StayPlan & Pick<Plan, 'northBearing'>;
 
 /** The window width that a row fills at a font scale of 1. */
 const minWindowWidthPx = 320;
@@ -38,7 +42,7 @@ function Cell(textProps: TextProps) {
 
 interface HourRowProps {
   hour: Hour;
-  plan: Plan;
+  plan: ForecastSite;
   tense: HourTense;
   isSelected: boolean;
   onSelect: (hour: Hour) => void;
@@ -50,7 +54,8 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
   const time = new Date(hour.time);
   const campTime = formatter.formatCampTime(time, getCoordinates(plan));
   const tenseText = tense === 'future' ? null : t(`weather.hours.${tense}`);
-  const caption = campTime ? t('weather.hours.campTime', { time: campTime }) : tenseText;
+  const caption = campTime ?? tenseText;
+  const hasDayPeriod = formatTime(time).length > 'HH:mm'.length;
   const isPast = tense === 'past';
   const isWindy = !isPast && hasWindWarning(hour.windSpeedMs);
   const isRainy = !isPast && hasRainWarning(hour.rainMm);
@@ -80,10 +85,8 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
         tense === 'present' && 'border-border',
       )}
     >
-      <View
-        className={cn('pr-1', campTime || formatTime(time).length > 5 ? 'flex-[32]' : 'flex-[19]')}
-      >
-        <Cell color={color} className="font-bold">
+      <View className={hasDayPeriod ? 'flex-[26]' : 'flex-[20]'}>
+        <Cell variant={hasDayPeriod ? 'secondary' : 'body'} color={color} className="font-bold">
           {formatTime(time)}
         </Cell>
         {caption ? (
@@ -112,7 +115,7 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
       <Cell
         variant="secondary"
         color={isRainy ? 'wind' : 'mutedForeground'}
-        className={cn('flex-[19] text-right', isRainy && 'font-bold')}
+        className={cn('flex-[20] text-right', isRainy && 'font-bold')}
       >
         {formatRain(hour.rainMm, formatter)}
       </Cell>

@@ -15,8 +15,8 @@ import type { Translate } from '~/lib/i18n/translator';
 import { getItemName } from '~/lib/items/itemName';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
-import { getHourWind } from '../util/forecastHours';
-import { formatHourTime, formatShortWind } from '../util/formatWeather';
+import { getHourWind, type ForecastHour } from '../util/forecastHours';
+import { formatStayTime, formatShortWind } from '../util/formatWeather';
 import type { CurrentWind } from '../util/planWeather';
 import type { StayForecast } from '../util/stayForecast';
 import { findTentsUnderTrees, getStayNotes, type StayNoteType } from '../util/stayNotes';
@@ -48,10 +48,15 @@ export function StayNotes({ plan, items, stay, currentWind: { wind, isPast } }: 
   const formatter = useFormatter();
   const { t } = formatter;
 
+  function formatNoteTime(hour: ForecastHour) {
+    const time = formatStayTime(hour.time, plan, formatter);
+    return hour.isOutlook ? t('weather.notes.approximateTime', { time }) : time;
+  }
+
   const notes = getStayNotes(stay, items, wind.fromDeg).map(({ type, hour }) => ({
     ...appearances[type],
     text: t(`weather.notes.${type}`, {
-      time: formatHourTime(hour.time, plan, formatter),
+      time: formatNoteTime(hour),
       temperature: formatter.formatTemperature(hour.tempC),
       wind: formatShortWind(getHourWind(hour), formatter),
       names: formatNames(findTentsUnderTrees(items), t),

@@ -38,6 +38,8 @@ export function WeatherPanel(props: WeatherPanelProps) {
   const [isManual, setIsManual] = useState(false);
   useDoubleTapGuard(isManual);
 
+  const { lat, lon, tripDate, nightCount, northBearing } = plan;
+  const site = { lat, lon, tripDate, nightCount, northBearing };
   const hours = cache?.hours ?? [];
   const isListShown = hours.length > 0 && !isManual;
   const isBeyondForecast = !stay.summary && !stay.isPast;
@@ -53,7 +55,7 @@ export function WeatherPanel(props: WeatherPanelProps) {
   const manualControls = (
     <ManualWindControls
       wind={currentWind?.wind}
-      northBearing={plan.northBearing}
+      northBearing={northBearing}
       onWindChange={onChooseWind}
     />
   );
@@ -78,8 +80,9 @@ export function WeatherPanel(props: WeatherPanelProps) {
     );
     return (
       <ForecastView
+        banner={cache && hasFailed && <OfflineNotice cache={cache} state={state} />}
         hours={hours}
-        plan={plan}
+        plan={site}
         now={now}
         selectedIndex={selectedIndex}
         onSelectHour={chooseHour}
@@ -111,7 +114,6 @@ export function WeatherPanel(props: WeatherPanelProps) {
           onRefresh={refresh}
           onManualChange={setIsManual}
         />
-        {isListShown && cache && hasFailed && <OfflineNotice cache={cache} state={state} />}
       </View>
       {isListShown ? (
         renderForecast()

@@ -1,3 +1,5 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import type { Wind } from '~/features/layoutCheck/util/wind';
 import type { PlanWind } from '~/features/plan/model/plan';
 import { toCalendarDate } from '~/lib/calendarDate';
@@ -6,6 +8,7 @@ import { formatCompassPoint, formatDate } from '~/lib/format';
 import type { Formatter } from '~/lib/formatter';
 import { roundTo } from '~/lib/math';
 import { getSiteDate } from '~/lib/siteClock';
+import { getStayDates } from '~/lib/stay';
 
 import { getHourWind } from './forecastHours';
 import { parseSymbol } from './parseSymbol';
@@ -55,12 +58,31 @@ export function getHourDate(time: string, plan: StayPlan): string {
   return coordinates ? getSiteDate(new Date(time), coordinates) : toCalendarDate(new Date(time));
 }
 
-/** "15:00" on the only day of a stay, and "Sat 19 Jun 15:00" otherwise. Adds the campsite's clock. */
-export function formatHourTime(time: string, plan: StayPlan, formatter: Formatter): string {
-  const text = formatter.formatSiteTime(new Date(time), getCoordinates(plan));
+/**
+ * "15:00" on the only day of a stay, and "Sat 19 Jun 15:00" otherwise. Where the campsite's clock
+ * differs, the date goes with that clock: "06:00 phone time (Sat 19 Jun 15:00 at camp)".
+ */
+export function formatHourTime(
+  time: string,
+  plan: StayPlan,
+  formatter: Formatter,
+  stayDateStyle: 'weekday' | 'weekdayName' = 'weekday',
+): string {
+  const phoneTime = formatter.formatTime(new Date(time));
+  const campTime = formatter.formatCampTime(new Date(time), getCoordinates(plan));
   const date = getHourDate(time, plan);
-  if (date === plan.tripDate && !plan.nightCount) return text;
-  return `${formatDate(date, formatter.language)} ${text}`;
+  const stayDates = getStayDates(plan);
+  const isStayDate = stayDates.includes(date);
+  const style = isStayDate && stayDates.length <= daysInWeek ? stayDateStyle : 'weekday';
+  const prefix =
+    isStayDate && stayDates.length === 1 ? '' : `${formatDate(date, formatter.language, style)} `;
+  if (campTime === null) return prefix + phoneTime;
+  return formatter.t('units.clock.both', { phoneTime, campTime: prefix + campTime });
+}
+
+/** As `formatHourTime`, but a day of the stay is named by its weekday alone: "Sat 15:00". */
+export function formatStayTime(time: string, plan: StayPlan, formatter: Formatter): string {
+  return formatHourTime(time, plan, formatter, 'weekdayName');
 }
 
 /** Where a stored wind came from: "Forecast for 15:00", "Set by hand". */
@@ -82,7 +104,7 @@ export function formatCurrentWindSource(
     stayHour
       ? t(stay.isComplete ? 'weather.sources.stay' : 'weather.sources.partialStay')
       : formatWindSource(wind, plan, formatter),
-    stayHour && formatHourTime(stayHour.time, plan, formatter),
+    stayHour && formatStayTime(stayHour.time, plan, formatter),
     hour?.isOutlook && t('weather.days.outlook'),
     isPast && t('weather.days.past'),
   ]

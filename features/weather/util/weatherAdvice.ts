@@ -1,11 +1,13 @@
 import {
-  getWindAlignment,
+  getDownwindRotation,
   getWindLevel,
   hasRainWarning,
   hasWindWarning,
+  maxAlignedAngleDeg,
   type Wind,
 } from '~/features/layoutCheck/util/wind';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { getAngleDifference } from '~/lib/geometry/angle';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
 import type { CurrentWind } from './planWeather';
@@ -71,8 +73,11 @@ export function getShelterState(
 ): ShelterState {
   const shelters = items.filter((item) => getItemTraits(item).isShelter);
   if (shelters.length === 0) return 'none';
+  const rotation = getDownwindRotation(wind, northBearing);
+  // At exactly `maxAlignedAngleDeg` a shelter faces the next compass point, not the advised one.
   const misalignedShelters = shelters.filter(
-    (item) => getWindAlignment(item, wind, northBearing) !== 'aligned',
+    (item) =>
+      rotation !== null && getAngleDifference(item.rotation, rotation) >= maxAlignedAngleDeg,
   );
   if (misalignedShelters.length === 0) return 'aligned';
   return misalignedShelters.every((item) => item.locked) ? 'locked' : 'turnable';

@@ -71,9 +71,10 @@ export const weather = defineMessages({
       nameSeparator: ', ',
     },
     notes: {
+      approximateTime: 'around %{time}',
       thunderUnderTree: 'Thunder, %{time}. Move out from under trees: %{names}',
       windUnderTree: 'Branches can fall in %{wind}. Move out from under trees: %{names}',
-      thunder: 'Thunder, %{time}. Shelter in a car or a building',
+      thunder: 'Thunder, %{time}. Shelter in a car or indoors',
       windTurns: 'The wind also blows from %{wind}, %{time}',
       rainWhilePitching: 'Rain while pitching, %{time}',
       rainWhilePacking: 'Rain while packing up, %{time}',
@@ -87,7 +88,7 @@ export const weather = defineMessages({
       present: 'Now',
       past: 'Past',
       phoneTime: 'Phone time',
-      campTime: '%{time} at camp',
+      bothClocks: 'Phone / camp time',
     },
     chart: {
       label: 'Chart of wind, temperature and rain. Wind up to %{speed}, and up to %{rain} an hour.',
@@ -190,6 +191,7 @@ export const weather = defineMessages({
       nameSeparator: '、',
     },
     notes: {
+      approximateTime: '約%{time}',
       thunderUnderTree: '%{time} 有雷雨，請移出樹下：%{names}',
       windUnderTree: '%{wind} 的風可能吹落樹枝，請移出樹下：%{names}',
       thunder: '%{time} 有雷雨，請到車內或建築物內躲避',
@@ -206,7 +208,7 @@ export const weather = defineMessages({
       present: '現在',
       past: '已過',
       phoneTime: '手機時間',
-      campTime: '營地 %{time}',
+      bothClocks: '手機／營地時間',
     },
     chart: {
       label: '風速、氣溫與雨量圖。最大風速 %{speed}，每小時雨量最多 %{rain}。',
