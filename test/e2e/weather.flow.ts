@@ -38,3 +38,14 @@ test('shows the banner, advice, button and hours offline in a storm at 360 × 78
     await expect(locator).toBeInViewport({ ratio: 1 });
   }
 });
+
+test('marks a fire on the canvas by the worst hour, with Weather closed', async ({ page }) => {
+  const items = [buildItem({ kind: 'custom', variant: 'firePit' })];
+  const wind = { source: 'manual', fromDeg: 45, speedMs: 3 };
+  const plans = [buildPlanRecord({ tripDate: '2027-06-20', wind, items })];
+  await openApp(page, { data: { plans, weather: [buildWeatherCache('2027-06-19T08:42+08:00')] } });
+
+  await openPlan(page);
+
+  await expect(page.getByTestId('canvas-overlay')).toContainText('Too windy for a fire');
+});

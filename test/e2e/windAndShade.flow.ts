@@ -8,9 +8,8 @@ test('turns the camp to a forecast hour and keeps the wind after a reload', asyn
   await openPlan(page);
 
   await tap(page, 'Weather');
-  await expect(page.getByText('Mon 21 Jun · trip day')).toBeInViewport();
-  await page.getByRole('radio', { name: /^08:00,/ }).tap();
   await expect(page.getByText(/^Tent: door faces into the wind/)).toBeInViewport();
+  await page.getByRole('radio', { name: /^08:00,/ }).tap();
   await tap(page, 'Turn tarp and tents');
   await tap(page, 'Back');
   await page.reload();

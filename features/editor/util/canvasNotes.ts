@@ -9,7 +9,7 @@ import { selectionPaddingPx } from './touchTolerances';
 
 /** A label would hide a shorter gap's line, so it is placed beside the line. */
 const minLabelledGapPx = 56;
-const maxOutsideNoteCount = 12;
+const maxDangerNoteCount = 12;
 /** Clears the selection frame and its resize handles. */
 export const selectionNoteMarginPx = 2 * selectionPaddingPx;
 
@@ -32,7 +32,7 @@ export function getGapNotes(
   }));
 }
 
-/** "Outside site" for any item, and "Overlapping" for `activeItem` alone. */
+/** "Outside site" and "Too windy for a fire" for any item, and "Overlapping" for `activeItem` alone. */
 export function getWarningNotes(
   warnings: readonly LayoutWarning[],
   activeItem: PlacedItem | undefined,
@@ -43,10 +43,10 @@ export function getWarningNotes(
     marginPx: item.id === activeItem?.id ? selectionNoteMarginPx : undefined,
   });
   const notes = warnings
-    .filter(({ type }) => type === 'outsideSite')
-    .slice(0, maxOutsideNoteCount)
-    .map(({ item }): Note => ({
-      text: t('layoutCheck.outsideSite'),
+    .filter(({ type }) => type === 'outsideSite' || type === 'windyFire')
+    .slice(0, maxDangerNoteCount)
+    .map(({ type, item }): Note => ({
+      text: t(`layoutCheck.${type}`),
       tone: 'destructive',
       ...getAnchor(item),
     }));

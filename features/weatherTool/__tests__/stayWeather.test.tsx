@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '~/dev/fakes/fakeServices';
 import { buildCache } from '~/features/weather/__tests__/fixtures/buildCache';
+import { translators } from '~/lib/i18n/translator';
 import { buildItem, buildPlanRecord } from '~/test/builders';
 import { openEditor } from '~/test/canvas';
 import { press } from '~/test/interactions';
@@ -50,14 +51,27 @@ it('says what changed after a turn, and offers to turn again', async () => {
   expect(screen.getByRole('button', { name: 'Turn tarp and tents' })).toBeOnTheScreen();
 });
 
-it('warns about a fire by the worst hour while Weather is closed', async () => {
+describe('with Weather closed, the worst hour of the stay', () => {
   const items = [buildItem({ kind: 'custom', variant: 'firePit' })];
   const wind = { source: 'day', fromDeg: 45, speedMs: 3 };
-  await openEditor({ tripDate: '2027-06-20', items, wind }, { weather: [stormyCache] });
+  const plan = { tripDate: '2027-06-20', items, wind };
 
-  await press(/^Check layout/);
+  it('gives a fire its warning in Check layout', async () => {
+    await openEditor(plan, { weather: [stormyCache] });
 
-  expect(await screen.findAllByText(/windy for a fire/)).not.toHaveLength(0);
+    await press(/^Check layout/);
+
+    expect(await screen.findAllByText(/Too windy for a fire/)).not.toHaveLength(0);
+  });
+
+  it('withholds the all-clear when it is rainy', async () => {
+    const rainyCache = buildCache(fetchTime, { '2027-06-20T19:00+08:00': { rainMm: 2 } });
+    await openEditor(plan, { weather: [rainyCache] });
+
+    await press(/^Check layout/);
+
+    expect(await screen.findAllByText(translators.en('panels.check.badWeather'))).not.toHaveLength(0);
+  });
 });
 
 describe('yesterday’s chosen hour', () => {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { checkLayout, getSeverityByItem, layoutRules } from '~/features/layoutCheck';
+import { checkLayout, getSeverityByItem, layoutRules, type LayoutWarning } from '~/features/layoutCheck';
 import { getPixelsPerMetre, OverlayLayer, useOverlay } from '~/features/scene';
 import { useFormatter } from '~/hooks/useFormatter';
 
@@ -21,6 +21,11 @@ import { CanvasSvg } from './CanvasSvg';
 import { OutlineHandles, UnfinishedOutline } from './OutlineHandles';
 import { GapLines, ItemHandles } from './selectionShapes';
 
+/** A caution that no move can resolve, such as strong wind, is left to Check layout. */
+function isDrawnOnCanvas({ type }: LayoutWarning): boolean {
+  return layoutRules[type].isPlacement || layoutRules[type].severity === 'danger';
+}
+
 /** Names and warnings, and the selection's distances and handles. No frame of a drag changes them. */
 function ItemOverlay() {
   const formatter = useFormatter();
@@ -36,11 +41,11 @@ function ItemOverlay() {
     draggedItems.length > 0 ? undefined : getSelectedItem(state),
   );
   const hasGaps = useEditor((state) => !isToolSheetOpen(state));
-  const { coveredBounds = [] } = useToolOutput();
+  const { coveredBounds = [], peakWeather: peak } = useToolOutput();
 
   const warnings = useMemo(
-    () => checkLayout(plan, nonDraggedItems).filter(({ type }) => layoutRules[type].isPlacement),
-    [plan, nonDraggedItems],
+    () => checkLayout(plan, nonDraggedItems, { peak }).filter(isDrawnOnCanvas),
+    [plan, nonDraggedItems, peak],
   );
   const gaps = selectedItem && hasGaps ? findGaps(selectedItem, items, plan.outline) : [];
   const handles = selectedItem && getHandles(selectedItem, { items, viewport, visibleArea });
