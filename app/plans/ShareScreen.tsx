@@ -6,6 +6,7 @@ import { diaryRecordType, getVisitedPlan } from '~/features/diary';
 import { planRecordType } from '~/features/plan';
 import { useSharePlanFile, type PlanFileContent } from '~/features/planFile';
 import { ShareImageForm } from '~/features/shareImage';
+import { usePlanWeather } from '~/features/weather';
 import { useRecord } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
@@ -16,6 +17,8 @@ import type { StackRouteProps } from '../navigation/routes';
 function SharePlanFileAction({ plan, items, notes }: PlanFileContent) {
   const { t } = useTranslation();
   const { sharePlanFile, isSharing } = useSharePlanFile();
+  const { currentWind } = usePlanWeather(plan);
+  const sharedPlan = plan.wind ? { ...plan, wind: currentWind?.wind } : plan;
   const [areNotesIncluded, setAreNotesIncluded] = useState(false);
   return (
     <>
@@ -24,7 +27,9 @@ function SharePlanFileAction({ plan, items, notes }: PlanFileContent) {
         icon={FileUp}
         variant="secondary"
         isBusy={isSharing}
-        onPress={() => sharePlanFile({ plan, items, ...(areNotesIncluded && { notes }) })}
+        onPress={() =>
+          sharePlanFile({ plan: sharedPlan, items, ...(areNotesIncluded && { notes }) })
+        }
       />
       {notes ? (
         <SwitchRow

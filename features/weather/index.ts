@@ -12,4 +12,4 @@ export {
   formatWindSource,
 } from './util/formatWeather';
 export type { Wind } from '~/features/layoutCheck';
-export { applyCurrentWind, type CurrentWind, type PlanWeather } from './util/planWeather';
+export type { CurrentWind, PlanWeather } from './util/planWeather';

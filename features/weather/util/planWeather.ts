@@ -1,9 +1,7 @@
 import type { Plan, PlanWind } from '~/features/plan/model/plan';
-import { getCoordinates } from '~/lib/coordinates';
 import { getAngleDifference } from '~/lib/geometry/angle';
 
 import type { WeatherCache } from '../model/weatherCache';
-import { findCache } from './forecastCache';
 import {
   getForecastHours,
   getHourWind,
@@ -107,12 +105,4 @@ export function getPlanWeather(
       ? { windSpeedMs: summary.windiestHour.windSpeedMs, rainMm: summary.wettestHour.rainMm }
       : undefined,
   };
-}
-
-/** `plan` with the newest forecast's values in its stored wind, for a copy that leaves the editor. */
-export function applyCurrentWind(plan: Plan, caches: Iterable<WeatherCache>, now: Date): Plan {
-  const coordinates = getCoordinates(plan);
-  if (!plan.wind || !coordinates) return plan;
-  const { currentWind } = getPlanWeather(plan, findCache(caches, coordinates), now);
-  return { ...plan, wind: currentWind?.wind };
 }

@@ -70,7 +70,9 @@ describe('with Weather closed, the worst hour of the stay', () => {
 
     await press(/^Check layout/);
 
-    expect(await screen.findAllByText(translators.en('panels.check.badWeather'))).not.toHaveLength(0);
+    expect(await screen.findAllByText(translators.en('panels.check.badWeather'))).not.toHaveLength(
+      0,
+    );
   });
 });
 

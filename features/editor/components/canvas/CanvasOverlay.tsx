@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 
-import { checkLayout, getSeverityByItem, layoutRules, type LayoutWarning } from '~/features/layoutCheck';
+import {
+  checkLayout,
+  getSeverityByItem,
+  layoutRules,
+  type LayoutWarning,
+} from '~/features/layoutCheck';
 import { getPixelsPerMetre, OverlayLayer, useOverlay } from '~/features/scene';
 import { useFormatter } from '~/hooks/useFormatter';
 
