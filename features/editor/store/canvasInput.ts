@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { getPixelsPerMetre, type Size, type Viewport } from '~/features/scene';
 import type { Point } from '~/lib/geometry/point';
 
-import type { AlignmentGuides, ScreenPoint } from '../model/gesture';
+import type { AlignmentGuides, Gesture as EditorGesture, ScreenPoint } from '../model/gesture';
 import { snapDisplacement } from '../util/alignment';
 import { applyPanZoom, showsUndrawnEdge } from '../util/panZoom';
 import { alignmentTolerancePx, dragThresholdPx } from '../util/touchTolerances';
@@ -19,6 +19,12 @@ interface ActiveTouch extends ScreenPoint {
 
 /** What a single touch does past the drag threshold. The reducer's hit test decides it. */
 type DragEffect = { kind: 'edit' } | { kind: 'pan' } | { kind: 'move'; guides: AlignmentGuides };
+
+function getDragEffect(gesture: EditorGesture): DragEffect {
+  const drag = gesture.kind === 'pressing' ? gesture.drag : gesture;
+  if (drag.kind === 'movingItem') return { kind: 'move', guides: drag.guides };
+  return { kind: drag.kind === 'idle' ? 'pan' : 'edit' };
+}
 
 function toActiveTouch({ id, x, y }: TouchData): ActiveTouch {
   'worklet';
@@ -44,11 +50,8 @@ export function createCanvasInput(store: EditorStore) {
 
   function pressPointer(screenPoint: ScreenPoint) {
     store.dispatch({ type: 'pressPointer', screenPoint });
-    const { gesture } = store.getState();
-    const drag = gesture.kind === 'pressing' ? gesture.drag : gesture;
     dragOffset.set({ x: 0, y: 0 });
-    if (drag.kind === 'idle') dragEffect.set({ kind: 'pan' });
-    if (drag.kind === 'movingItem') dragEffect.set({ kind: 'move', guides: drag.guides });
+    dragEffect.set(getDragEffect(store.getState().gesture));
   }
 
   function movePointer(screenPoint: ScreenPoint) {

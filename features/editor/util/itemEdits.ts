@@ -108,7 +108,10 @@ export function updateItem(state: EditorState, itemId: string, changes: ItemChan
   const isResized = nextItem.width !== item.width || nextItem.length !== item.length;
   const isMoved = (['x', 'y', 'rotation'] as const).some((key) => nextItem[key] !== item[key]);
   const carriedItems = isMoved && !isResized ? findCarriedItems(state, item) : [];
-  return updateItems(state, [nextItem, ...moveCarriedItems(carriedItems, item, nextItem)]);
+  return updateItems(state, [
+    { ...changes, id: itemId },
+    ...moveCarriedItems(carriedItems, item, nextItem),
+  ]);
 }
 
 export function deleteItem(state: EditorState, itemId: string): EditorState {

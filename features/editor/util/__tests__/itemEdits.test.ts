@@ -152,3 +152,12 @@ it('replaces the outline and the items in one undo step', () => {
   expect(editor.document).toEqual({ ...layout, draftVertices: [] });
   expect(editor.state.past).toHaveLength(1);
 });
+
+it('removes the guy lines when their margin is set to 0', () => {
+  const tent = buildItem({ guyLineMarginM: 1 });
+  const editor = createEditor({ items: [tent] });
+
+  editor.updateItem(tent, { guyLineMarginM: 0 });
+
+  expect(editor.items[0]).not.toHaveProperty('guyLineMarginM');
+});
