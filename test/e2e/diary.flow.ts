@@ -29,7 +29,7 @@ test('a trip goes from a new plan into the diary and is reused on a return visit
   await tap(page, 'Save');
   await expect(page.getByText('Saved to your diary')).toBeVisible();
 
-  await page.reload();
+  await openApp(page, { query: { now: '2028-06-19T09:12:00+08:00' } });
   await tap(page, 'Diary', 'tab');
   await page.getByRole('button', { name: /^Queenstown,.*2 photos/ }).tap();
   await tap(page, 'Photo 1 of 2');
