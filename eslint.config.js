@@ -53,6 +53,21 @@ const missingInHermes = [
   { object: 'Intl', property: 'Segmenter' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement this API.' }));
 
+const liveRegionSyntax = {
+  selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+  message: 'iOS has no live regions. Use useAnnouncement or useChangeAnnouncement.',
+};
+
+const itemNamePattern = '/^(tent|tarp|shade|table|chair|car|zone|custom|firePit)$/';
+const kindComparisonSyntax = {
+  selector: `BinaryExpression[operator=/^[!=]==$/][right.value=${itemNamePattern}]:matches(${[
+    'left.name',
+    'left.property.name',
+    'left.expression.property.name',
+  ].map((path) => `[${path}=/^(kind|variant)$/]`)})`,
+  message: 'Read getItemTraits. Only lib/items compares kind and variant names.',
+};
+
 function restrictImports(pattern) {
   return {
     '@typescript-eslint/no-restricted-imports': [
@@ -71,13 +86,7 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'no-restricted-properties': ['error', ...missingInHermes],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
-          message: 'iOS has no live regions. Use useAnnouncement or useChangeAnnouncement.',
-        },
-      ],
+      'no-restricted-syntax': ['error', liveRegionSyntax],
     },
   },
   {
@@ -102,6 +111,11 @@ module.exports = defineConfig([
       regex: '^(react|@react|expo|nativewind|~/(components|hooks)/|~/features/[^/]+$)',
       message: 'Pure modules import only other pure modules, by file path.',
     }),
+  },
+  {
+    files: ['{app,features,components,hooks,services,lib}/**/*.{ts,tsx}'],
+    ignores: [...testFiles, 'lib/items/**'],
+    rules: { 'no-restricted-syntax': ['error', liveRegionSyntax, kindComparisonSyntax] },
   },
   { files: ['**/*.js', ...testFiles], languageOptions: { globals: globals.node } },
   {

@@ -12,8 +12,8 @@ import {
 import { createItemGeometry, type ItemGeometry } from './itemGeometry';
 import { itemRules, layoutRules, pairRules, type RuleContext } from './rules';
 
-/** Keeps the result for a pile of items linear in the item count. */
-const maxMatchesPerRule = 12;
+/** Limits the time and the result for a pile of items. The least serious pair rules are cut first. */
+const maxWarningsPerItem = 12;
 
 function isSymmetric({ type }: LayoutWarning): boolean {
   return 'isSymmetric' in layoutRules[type];
@@ -42,11 +42,9 @@ function findWarnings(
     (other) => other !== subject && doBoundsOverlap(subject.bounds, other.bounds),
   );
   for (const { type, checkPair } of pairRules) {
-    let matchCount = 0;
     for (const other of neighbors) {
-      if (!checkPair(subject, other, context)) continue;
-      warnings.push({ type, item, otherItem: other.item });
-      if (++matchCount === maxMatchesPerRule) break;
+      if (warnings.length >= maxWarningsPerItem) return warnings;
+      if (checkPair(subject, other, context)) warnings.push({ type, item, otherItem: other.item });
     }
   }
   return warnings;
