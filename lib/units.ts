@@ -21,6 +21,8 @@ const conversions = {
   m: { factor: 1, offset: 0 },
   cm: { factor: 0.01, offset: 0 },
   mm: { factor: 0.001, offset: 0 },
+  km: { factor: 1000, offset: 0 },
+  mi: { factor: 1609.344, offset: 0 },
   yd: { factor: 0.9144, offset: 0 },
   ft: { factor: 0.3048, offset: 0 },
   in: { factor: 0.0254, offset: 0 },

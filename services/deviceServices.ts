@@ -9,6 +9,7 @@ import { clearTemporaryFiles, files } from './files';
 import { gazetteer } from './gazetteer';
 import { haptics } from './haptics';
 import { imageCapture } from './imageCapture';
+import { inclinometer } from './inclinometer';
 import { createIncomingFiles } from './incomingFiles';
 import { location } from './location';
 import { photoFiles } from './photoFiles';
@@ -25,6 +26,7 @@ export function createDeviceServices(weatherSource: WeatherSource): Services {
     weatherSource,
     connectivity: createConnectivity(),
     location,
+    inclinometer,
     gazetteer,
     DatePicker,
     photoPicker,

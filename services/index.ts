@@ -53,6 +53,11 @@ export interface Gazetteer {
   readIndex(): Promise<string>;
 }
 
+export interface Inclinometer {
+  /** How far the phone's top edge points above level, −90 to 90, once it is held still. */
+  getPitch(signal: AbortSignal): Promise<SensorResult<{ pitchDeg: number }>>;
+}
+
 export interface DatePickerProps {
   /** YYYY-MM-DD. */
   value: string;
@@ -161,6 +166,7 @@ export interface Services {
   weatherSource: WeatherSource;
   connectivity: Connectivity;
   location: Location;
+  inclinometer: Inclinometer;
   gazetteer: Gazetteer;
   /** Mounted below a date field while it is open: an inline calendar or a system dialog. */
   DatePicker: ComponentType<DatePickerProps>;

@@ -3,9 +3,10 @@ import { Platform } from 'react-native';
 
 import type { Coordinates } from '~/lib/coordinates';
 import { getAngleDifference, getMeanAngle } from '~/lib/geometry/angle';
-import { runWithTimeout, TimeoutError } from '~/lib/runWithTimeout';
+import { TimeoutError } from '~/lib/runWithTimeout';
 
 import type { Location, SensorResult } from '.';
+import { watchSensor, type Watch } from './watchSensor';
 
 /** A cold satellite fix without a network takes 30 s or more. */
 export const positionTimeoutMs = 60_000;
@@ -18,29 +19,6 @@ const headingWindowMs = 1000;
 const maxHeadingChangeDeg = 10;
 /** Reported until the phone has a position, from which it derives the magnetic declination. */
 const unknownHeadingDeg = -1;
-
-type Watch<Reading> = (
-  resolve: (reading: Reading) => void,
-  reject: (error: unknown) => void,
-) => Promise<ExpoLocation.LocationSubscription>;
-
-/** Runs `watch` until it settles, `signal` aborts or `timeoutMs` passes, then stops the sensor. */
-async function watchSensor<Reading>(watch: Watch<Reading>, timeoutMs: number, signal: AbortSignal) {
-  if (signal.aborted) throw new Error('signal was aborted before the sensor started');
-  let subscription: ReturnType<Watch<Reading>> | undefined;
-  const read = () =>
-    new Promise<Reading>((resolve, reject) => {
-      signal.addEventListener('abort', reject);
-      subscription = watch(resolve, reject);
-      subscription.catch(reject);
-    });
-  try {
-    return await runWithTimeout(read, timeoutMs);
-  } finally {
-    // A rejected `subscription` has already rejected `read`.
-    subscription?.then((active) => active.remove()).catch(() => {});
-  }
-}
 
 /** `getCurrentPositionAsync` is not used: it cannot be aborted, and has the system's timeout. */
 const watchPosition: Watch<Coordinates> = (resolve, reject) =>

@@ -4,6 +4,7 @@ import type { RegionalSettings } from '~/lib/units';
 import type {
   Connectivity,
   Haptics,
+  Inclinometer,
   Location,
   LocationError,
   ScreenReader,
@@ -59,6 +60,19 @@ export function createFakeLocation() {
     },
   };
   return location satisfies Location;
+}
+
+export function createFakeInclinometer() {
+  const inclinometer = {
+    pitchDeg: 22,
+    /** When set, the request fails with this reason. */
+    error: null as LocationError | null,
+    async getPitch(): ReturnType<Inclinometer['getPitch']> {
+      const { error, pitchDeg } = inclinometer;
+      return error ? { ok: false, reason: error } : { ok: true, pitchDeg };
+    },
+  };
+  return inclinometer satisfies Inclinometer;
 }
 
 export function createFakeHaptics() {

@@ -7,6 +7,7 @@ import type { Services } from '~/services';
 
 import {
   createFakeHaptics,
+  createFakeInclinometer,
   createFakeLocation,
   createFakeScreenReader,
   createFakeSystem,
@@ -88,6 +89,7 @@ export async function createPreviewServices(): Promise<Services> {
     ...createNetworkServices(options, getNow),
     keyValueStorage: createStorage(options.storage),
     location: createLocation(options.location),
+    inclinometer: createFakeInclinometer(),
     gazetteer: previewGazetteer,
     DatePicker: CalendarDatePicker,
     photoPicker: createPreviewPhotoPicker(options.photos === 'denied'),

@@ -1,5 +1,6 @@
 export { maxCoordinateM, maxLabelLength, type PlacedItem } from './model/placedItem';
 export {
+  maxHorizonDeg,
   planRecordType,
   planStatuses,
   type Plan,
@@ -29,6 +30,7 @@ export {
 } from './util/placementWarnings';
 export { CompactPlanCard } from './components/CompactPlanCard';
 export { NextTripCard } from './components/NextTripCard';
+export { useSensorRequest } from './hooks/useSensorRequest';
 export { PlanForm } from './components/PlanForm';
 export { useCopyPlan, useCreatePlan, useUpdatePlan } from './store/usePlanActions';
 export { getCopyName } from './util/copyName';

@@ -1,18 +1,29 @@
-export { ExposureList } from './components/ExposureList';
 export { PolarNotice } from './components/PolarNotice';
-export { ShadeLegend } from './components/ShadeLegend';
-export { SunControls } from './components/SunControls';
-export { usePlayback } from './hooks/usePlayback';
-export { SunStepContext } from './hooks/useSunStep';
-export { getDaylight } from './util/daylight';
+export { getDaylight, isSolarMidnight, type Daylight, type TimeInterval } from './util/daylight';
+export { computeExposure, getTotalMinutes, hasExposure } from './util/exposure';
 export { getPlanSun, getSliderSteps, toSunOffsetMinutes, toSunTime } from './util/planSun';
-export { formatSunMinutes } from './util/readout';
+export { getPlaybackFrame, type PlaybackFrame } from './util/playback';
+export {
+  formatReadout,
+  formatSolarPosition,
+  formatSunIntervals,
+  formatSunMinutes,
+  getDayPercent,
+  getReadout,
+} from './util/readout';
 export { computeBandedShadeMap, type BandedShadeMap, type ShadeBand } from './util/shadeBands';
 export { getSunMinutesAt } from './util/shadeMap';
 export { formatShadeSummary } from './util/shadeSummary';
 export { getSunlight } from './util/shadows';
-export { getSolarPosition, type SolarPosition } from './util/solarPosition';
+export { getSkylineElevationDeg } from './util/skyline';
+export { getSolarPosition, isSunVisible, type SolarPosition } from './util/solarPosition';
 export { createSunDay, type SunDay } from './util/sunDay';
-export { describeSunStep } from './util/sunStep';
-export { dayPeriods, type DayPeriod, type SunSite } from './util/sunSamples';
+export {
+  dayPeriods,
+  getSunSample,
+  getSunSamples,
+  type DayPeriod,
+  type SunSample,
+  type SunSite,
+} from './util/sunSamples';
 export { findWesternSun, type WesternSun } from './util/westernSun';

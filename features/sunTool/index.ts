@@ -4,7 +4,8 @@ import type { EditorTool } from '~/features/editor';
 
 import { CanvasShadeMap, CanvasSunReading } from './components/shadeMapLayers';
 import { ShadeMapSheet } from './components/ShadeMapSheet';
-import { CanvasSunMarker, GroundShadows, ItemShade } from './components/sunLayers';
+import { CanvasSunPath, GroundLight, ItemShade } from './components/sunLayers';
+import { SkylineSheet } from './components/SkylineSheet';
 import { SunProvider } from './components/SunProvider';
 import { SunSheet } from './components/SunSheet';
 
@@ -15,13 +16,14 @@ export { useSetSunTime } from './hooks/useSetSunTime';
 export const sunTool: EditorTool = {
   toolbarEntry: { label: 'editor.toolbar.sun', icon: Sun, sheetId: 'sun' },
   sheets: {
-    sun: { Content: SunSheet, hasMarkerBand: true },
+    sun: { Content: SunSheet, heightFraction: 0.54, minLimitPx: 286, hasMarkerBand: true },
+    skyline: { Content: SkylineSheet, heightFraction: 0.62, minLimitPx: 346, hasMarkerBand: true },
     shadeMap: { Content: ShadeMapSheet, heightFraction: 0.56 },
   },
   Provider: SunProvider,
   OnGround: CanvasShadeMap,
-  UnderItems: GroundShadows,
+  UnderItems: GroundLight,
   OverItems: ItemShade,
   ScreenLayer: CanvasSunReading,
-  FixedLayer: CanvasSunMarker,
+  FixedLayer: CanvasSunPath,
 };

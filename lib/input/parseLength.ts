@@ -5,6 +5,8 @@ const spellingsByUnit: [Unit, RegExp][] = [
   ['m', /^(m|met(re|er)s?|公尺|米)$/],
   ['cm', /^(cm|centimet(re|er)s?|公分|厘米|釐米)$/],
   ['mm', /^(mm|millimet(re|er)s?|毫米|公釐|公厘)$/],
+  ['km', /^(km|kilomet(re|er)s?|公里|千米)$/],
+  ['mi', /^(mi|miles?|英里|哩)$/],
   ['yd', /^(yds?|yards?|碼)$/],
   ['ft', /^('|ft|feet|foot|英尺|英呎|呎)$/],
   ['in', /^("|''|in|inch|inches|英寸|英吋|吋)$/],

@@ -37,6 +37,8 @@ export const itemPresets = {
   suv: { kind: 'car', ...createRect(1.9, 4.7, 1.7) },
   van: { kind: 'car', ...createRect(2, 5.2, 1.9) },
   rooftopTentCar: { kind: 'car', ...createRect(1.9, 4.7, 2.9) },
+  conifer: { kind: 'shade', ...createCircle(3.5, 12) },
+  hedge: { kind: 'shade', ...createRect(5, 1, 2) },
   building: { kind: 'custom', ...createRect(4, 3, 3) },
   wall: { kind: 'custom', ...createRect(6, 0.5, 1.8) },
   road: { kind: 'custom', ...createRect(10, 2.5, 0) },

@@ -82,6 +82,8 @@ const traitsByVariant: Partial<Record<ItemVariant, ItemTraits>> = {
   firePit: { ...traitsByKind.table, isFire: true },
   cot: traitsByKind.table,
   cooler: traitsByKind.table,
+  conifer: { ...traitsByKind.shade, solid: 'conifer' },
+  hedge: { ...sceneryTraits, blocksDoor: true, solid: 'hedge' },
   building: { ...sceneryTraits, blocksDoor: true },
   wall: { ...sceneryTraits, blocksDoor: true },
   road: { ...sceneryTraits, isGround: true, isRoad: true },

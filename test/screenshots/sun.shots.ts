@@ -3,17 +3,29 @@ import { randomUUID } from 'node:crypto';
 import { createRandomScene } from '~/bench/randomScene';
 import { createLakesideLayout } from '~/dev/samples/layouts';
 import { arrangeItems } from '~/features/scene/util/arrangeItems';
+import { getVariantTemplate } from '~/lib/items/itemTemplates';
 
-import { buildPlanRecord, defaultPlanId } from '../builders';
+import {
+  buildHouseholds,
+  buildItem,
+  buildPlanRecord,
+  buildRectangle,
+  defaultPlanId,
+} from '../builders';
 import { createCanvasDriver, openPlan } from '../e2e/canvas';
 import { openApp, tap } from '../e2e/preview';
+import { waitUntilSettled } from './display';
 import { defineScenario } from './scenario';
 
-async function openSunSheet(page, t, { items = [], ...overrides }) {
+async function openSunSheet(page, t, { items = [], ...overrides }, options) {
   const storedItems = items.map((item) => ({ ...item, id: randomUUID() }));
-  await openApp(page, { data: { plans: [buildPlanRecord({ ...overrides, items: storedItems })] } });
+  await openApp(page, {
+    data: { plans: [buildPlanRecord({ ...overrides, items: storedItems })] },
+    ...options,
+  });
   await openPlan(page);
   await tap(page, t('editor.toolbar.sun'));
+  await waitUntilSettled(page);
 }
 
 function buildLakeside(language) {
@@ -38,8 +50,72 @@ defineScenario('sun and shade map', async ({ page, t, language, capture }) => {
   await capture('shade-map-reading');
 });
 
+const valley = [6, 12, 24, 30, 27, 30, 22, 10, 4, 3, 5, 9, 12, 9, 6, 4];
+
+defineScenario('sun during a stay in a valley', async ({ page, t, language, capture }) => {
+  const households = buildHouseholds(
+    language === 'en' ? ['Lin', 'Chen', ''] : ['林家', '陳家', ''],
+  );
+  const { outline, items } = buildLakeside(language);
+  const tents = items.filter(({ kind }) => kind === 'tent');
+  await openSunSheet(
+    page,
+    t,
+    {
+      outline,
+      items: items.map((item) => ({
+        ...item,
+        label: '',
+        householdId: households[tents.indexOf(item)]?.id,
+      })),
+      households,
+      tripDate: '2027-10-15',
+      nightCount: 2,
+      horizonDeg: valley,
+      sunOffsetMinutes: 230,
+    },
+    { query: { now: '2027-10-16T07:30:00+08:00' } },
+  );
+  await capture('sun-stay');
+  await tap(page, t('sun.now'));
+  await capture('sun-behind-ridge');
+  await tap(page, t('skyline.title'));
+  await capture('skyline');
+});
+
+defineScenario('skyline entry', async ({ page, t, language, capture }) => {
+  await openSunSheet(page, t, buildLakeside(language));
+  await tap(page, t('skyline.title'));
+  await capture('skyline-empty');
+  await tap(page, t('skyline.size.action'));
+  await capture('skyline-size');
+  await tap(page, t('common.close'));
+  await tap(page, t('skyline.sighting.action'));
+  await tap(page, t('skyline.sighting.start'));
+  await capture('skyline-sighting');
+  await page.getByText(t('skyline.sighting.added')).waitFor();
+  await capture('skyline-sighted');
+});
+
+defineScenario('shadows of each solid', async ({ page, t, capture }) => {
+  const variants = ['domeTent4', 'bellTent', 'tunnelTent', 'hexaTarp', 'conifer', 'hedge'];
+  const items = variants.map((variant, index) =>
+    buildItem({
+      ...getVariantTemplate(variant),
+      x: 3 + 8 * (index % 3),
+      y: 4 + 8 * Math.floor(index / 3),
+    }),
+  );
+  await openSunSheet(page, t, {
+    outline: buildRectangle(26, 20),
+    items: [...items, buildItem({ kind: 'shade', x: 3, y: 18 })],
+    sunOffsetMinutes: 240,
+  });
+  await capture('sun-solids');
+});
+
 const siteOverrides = {
-  'sun-campsite-time': { lat: -45.03, lon: 168.66, northBearing: 135 },
+  'sun-campsite-time': { lat: -45.03, lon: 168.66, northBearing: 135, nightCount: 1 },
   'sun-polar-day': { lat: 78.22, lon: 15.65 },
   'sun-polar-night': { lat: 78.22, lon: 15.65, tripDate: '2027-12-22' },
   'sun-no-location': { lat: null, lon: null },

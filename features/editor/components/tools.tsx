@@ -10,6 +10,8 @@ export interface ToolSheet {
   Content: ComponentType;
   /** The sheet's height limit as a fraction of the canvas height. */
   heightFraction?: number;
+  /** Raises the limit on a short screen, so that the sheet's main controls need no scrolling. */
+  minLimitPx?: number;
   /** Fits the plan with a margin for a sun or wind marker. */
   hasMarkerBand?: boolean;
   /** A view that covers the canvas while the sheet is open, and receives its touches. */

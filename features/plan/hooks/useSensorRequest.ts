@@ -10,11 +10,11 @@ export interface SensorRequest {
 
 /**
  * The progress and failure of a position or compass request, which unmounting cancels.
- * `getFieldText` returns the current text of the fields that the reading fills.
+ * `getFieldText` returns the current text of the fields that the reading fills, if any.
  */
 export function useSensorRequest<Reading>(
   readSensor: (signal: AbortSignal) => Promise<SensorResult<Reading>>,
-  getFieldText: () => string,
+  getFieldText: () => string = () => '',
 ) {
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<LocationError | null>(null);

@@ -30,6 +30,7 @@ export const materials = {
   tarp: { light: '#F1DDB0', main: '#DDBD7E', dark: '#966A24' },
   whiteTarp: { light: '#FAF8F0', main: '#D9D8CB', dark: '#7F8377' },
   foliage: { light: '#6FB378', main: '#549A63', dark: '#3F8353' },
+  needles: { light: '#5FA283', main: '#3F8267', dark: '#2B624E' },
   wood: { light: '#DDB27A', main: '#C9985A', dark: '#86592A' },
   canvas: { light: '#7C8E85', main: '#5E7268', dark: '#2F3E37' },
   steel: { light: '#E3E8EC', main: '#B7C1C9', dark: '#5F6C77' },

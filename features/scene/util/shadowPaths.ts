@@ -84,8 +84,9 @@ export function getItemShadePolygons(
 ): Polygon[] {
   const polygons: Polygon[] = [];
   for (const receiver of receivers.filter(isShadeDrawnOn)) {
-    const { frame, plane, silhouette } = getSurface(receiver);
-    visitShadows(field, frame, plane, (shadowPolygon) => {
+    const surface = getSurface(receiver);
+    const { silhouette } = surface;
+    visitShadows(field, surface, (shadowPolygon) => {
       const polygon = intersectConvexPolygons(silhouette, shadowPolygon);
       if (polygon.length > 0) polygons.push(polygon);
       // A shadow that leaves the silhouette unclipped covers all of it.

@@ -49,11 +49,15 @@ export function* computeExposure(
     receiver: createReceiver(item),
     exposure: { itemId: item.id, sunIntervals: [] },
   }));
+  // Consecutive receivers on one plane share each shadow's cached polygon.
+  const entriesByPlane = [...entries].sort(
+    (first, second) => first.receiver.plane.heightM - second.receiver.plane.heightM,
+  );
   for (const [sampleIndex, { time, solarPosition }] of sunSamples.entries()) {
     const field = castShadows(solids, getSunlight(solarPosition, northBearing));
     const end = getSampleEnd(time);
     const progress = sampleIndex / sunSamples.length;
-    for (const { receiver, exposure } of entries) {
+    for (const { receiver, exposure } of entriesByPlane) {
       if (!isInShade(field, receiver)) appendInterval(exposure.sunIntervals, time, end);
       yield progress;
     }

@@ -1,52 +1,66 @@
-import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { formatDuration, formatTime } from '~/lib/format';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import type { Coordinates } from '~/lib/coordinates';
+import { formatDuration } from '~/lib/format';
+import type { Formatter } from '~/lib/formatter';
 import { getCompassPoint } from '~/lib/geometry/angle';
 import type { Translate } from '~/lib/i18n/translator';
-import type { ItemKind } from '~/lib/items/itemKinds';
 import { clamp } from '~/lib/math';
 
-import type { TimeInterval } from './daylight';
-import { hasExposure } from './exposure';
+import { isSolarMidnight, type Daylight, type TimeInterval } from './daylight';
 import type { SolarPosition } from './solarPosition';
-
-/** The items whose shade matters most to a camper come first. */
-const leadingKinds: ItemKind[] = ['tent', 'zone', 'tarp'];
-
-export function getReadoutItems(items: readonly PlacedItem[]): PlacedItem[] {
-  return [
-    ...leadingKinds.flatMap((kind) => items.filter((item) => item.kind === kind)),
-    ...items.filter((item) => hasExposure(item) && !leadingKinds.includes(item.kind)),
-  ];
-}
+import { sampleStepMinutes } from './sunSamples';
 
 export interface Readout {
-  state: 'pending' | 'shadeAllDay' | 'shadeUntil' | 'sunFrom' | 'shadeFrom';
-  /** When the state began, or for `shadeUntil` when it ends. */
+  state:
+    'pending' | 'shadeAllDay' | 'shadeUntil' | 'shadeFrom' | 'sunAllDay' | 'sunUntil' | 'sunFrom';
+  /** When the state began, or for an `Until` state when it ends. */
   changeTime?: Date;
 }
 
+/** Under the midnight sun, an interval can start where the day starts, with no change of light. */
+function startsAtMidnight({ start }: TimeInterval, daylight: Daylight): boolean {
+  return (
+    isSolarMidnight(daylight.start, daylight) &&
+    differenceInMinutes(start, daylight.start) < sampleStepMinutes
+  );
+}
+
 /** The state at `time`. `sunIntervals` is undefined while it is being computed. */
-export function getReadout(sunIntervals: readonly TimeInterval[] | undefined, time: Date): Readout {
+export function getReadout(
+  sunIntervals: readonly TimeInterval[] | undefined,
+  time: Date,
+  daylight: Daylight,
+): Readout {
   if (!sunIntervals) return { state: 'pending' };
   const [firstInterval] = sunIntervals;
   if (!firstInterval) return { state: 'shadeAllDay' };
 
-  const latestInterval = sunIntervals.filter(({ start }) => start <= time).at(-1);
-  if (!latestInterval) return { state: 'shadeUntil', changeTime: firstInterval.start };
-  return time < latestInterval.end
-    ? { state: 'sunFrom', changeTime: latestInterval.start }
-    : { state: 'shadeFrom', changeTime: latestInterval.end };
+  const interval = sunIntervals.filter(({ start }) => start <= time).at(-1);
+  if (!interval) return { state: 'shadeUntil', changeTime: firstInterval.start };
+  if (time >= interval.end) return { state: 'shadeFrom', changeTime: interval.end };
+  if (!startsAtMidnight(interval, daylight))
+    return { state: 'sunFrom', changeTime: interval.start };
+  return interval.end >= daylight.end
+    ? { state: 'sunAllDay' }
+    : { state: 'sunUntil', changeTime: interval.end };
 }
 
-/** Such as "in sun from 07:10". */
-export function formatReadout({ state, changeTime }: Readout, t: Translate): string {
-  return t(`sun.readout.${state}`, changeTime && { time: formatTime(changeTime) });
+/** Such as "in sun from 07:10", or "in sun from 03:10 (07:10 at camp)" where the clocks differ. */
+export function formatReadout(
+  { state, changeTime }: Readout,
+  coordinates: Coordinates,
+  { t, formatTime, formatCampTime }: Formatter,
+): string {
+  const readout = t(`sun.readout.${state}`, changeTime && { time: formatTime(changeTime) });
+  const campTime = changeTime && formatCampTime(changeTime, coordinates);
+  return campTime ? t('sun.readout.withCampTime', { readout, campTime }) : readout;
 }
 
 /** The timeline in words, for a screen reader. Undefined for an item that gets no sun. */
 export function formatSunIntervals(
   sunIntervals: readonly TimeInterval[],
-  t: Translate,
+  { t, formatTime }: Formatter,
 ): string | undefined {
   if (sunIntervals.length === 0) return undefined;
   const ranges = sunIntervals.map(({ start, end }) => `${formatTime(start)}–${formatTime(end)}`);

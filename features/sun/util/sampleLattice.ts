@@ -52,7 +52,7 @@ export function rasterizePolygon(polygon: readonly Point[], lattice: SampleLatti
   let startRow = rowOffset + start.x * rowX + start.y * rowY;
   let startIndex = getNextRowIndex(startRow);
 
-  for (const end of polygon) {
+  for (let vertexIndex = 0, end = polygon[0]; end; end = polygon[++vertexIndex]) {
     const endRow = rowOffset + end.x * rowX + end.y * rowY;
     const endIndex = getNextRowIndex(endRow);
     if (startIndex !== endIndex) {

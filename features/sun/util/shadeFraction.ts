@@ -32,6 +32,11 @@ export interface ShadeReceiver extends OutlineSamples {
   frame: FootprintFrame;
   plane: ShadePlane;
   lattice: SampleLattice;
+  /**
+   * The shadow that covered most at the last measurement, which is read first at the next. The order
+   * changes no result, but shadows move slowly, so this one often reaches `stopFraction` alone.
+   */
+  firstShadowIndex: number;
 }
 
 const circleOutline = createCircleOutline(32);
@@ -63,6 +68,7 @@ export function createReceiver(item: SolidItem): ShadeReceiver {
     lattice: createSampleLattice(frame),
     mask,
     sampleCount,
+    firstShadowIndex: 0,
   };
 }
 
@@ -78,11 +84,18 @@ export function measureShade(
   if (!field.sunlight) return 1;
   let litMask: SampleMask | undefined;
   let shadedCount = 0;
-  visitShadows(field, receiver.frame, receiver.plane, (polygon) => {
+  let maxRemovedCount = 0;
+  const addShadow = (polygon: Point[], index: number) => {
     litMask ??= receiver.mask.slice();
-    shadedCount += removeSamples(litMask, rasterizePolygon(polygon, receiver.lattice));
+    const removedCount = removeSamples(litMask, rasterizePolygon(polygon, receiver.lattice));
+    if (removedCount > maxRemovedCount) {
+      maxRemovedCount = removedCount;
+      receiver.firstShadowIndex = index;
+    }
+    shadedCount += removedCount;
     return shadedCount < stopFraction * receiver.sampleCount;
-  });
+  };
+  visitShadows(field, receiver, addShadow, receiver.firstShadowIndex);
   return shadedCount / receiver.sampleCount;
 }
 

@@ -20,10 +20,9 @@ interface LightBox {
   maxAlong: number;
 }
 
-interface FieldShadow {
+/** A solid in one light, with the box of its footprint. */
+interface FieldShadow extends LightBox {
   solid: Solid;
-  /** The box of the solid's footprint. */
-  box: LightBox;
   /** The polygon last asked for, and the height of its plane. */
   cached: { planeHeightM: number; polygon: Point[] } | null;
 }
@@ -64,11 +63,10 @@ export function createSolids(items: readonly SolidItem[]): Solid[] {
 
 export function castShadows(solids: readonly Solid[], sunlight: Sunlight | null): ShadowField {
   if (!sunlight) return { sunlight, shadows: [] };
-  const shadows = solids.map((solid) => ({
-    solid,
-    box: getLightBox(solid.frame, sunlight),
-    cached: null,
-  }));
+  const shadows = solids.map((solid) => {
+    const { minAcross, maxAcross, minAlong, maxAlong } = getLightBox(solid.frame, sunlight);
+    return { minAcross, maxAcross, minAlong, maxAlong, solid, cached: null };
+  });
   return { sunlight, shadows };
 }
 
@@ -89,27 +87,33 @@ function getPolygon(shadow: FieldShadow, sunlight: Sunlight, planeHeightM: numbe
 }
 
 /**
- * Calls `visit` with each shadow that counts on `plane` and whose box overlaps that of `frame`,
- * until `visit` returns false.
+ * Calls `visit` with each shadow that counts on `plane` and whose box overlaps that of `frame`, in
+ * cyclic order from `firstIndex`, until `visit` returns false.
  */
 export function visitShadows(
   { sunlight, shadows }: ShadowField,
-  frame: FootprintFrame,
-  plane: ShadePlane,
-  visit: (polygon: Point[]) => boolean,
+  { frame, plane }: { frame: FootprintFrame; plane: ShadePlane },
+  visit: (polygon: Point[], index: number) => boolean,
+  firstIndex = 0,
 ): void {
   if (!sunlight) return;
   const { minAcross, maxAcross, minAlong, maxAlong } = getLightBox(frame, sunlight);
+  const { length } = shadows;
   // This loop runs for every pair of items, and without a JIT an index is faster than an iterator.
-  for (let index = 0, shadow = shadows[0]; shadow; shadow = shadows[++index]) {
-    const { box } = shadow;
-    if (box.minAcross >= maxAcross || box.maxAcross <= minAcross || box.minAlong >= maxAlong)
+  for (let step = firstIndex, endStep = firstIndex + length; step < endStep; step++) {
+    const shadow = shadows[step % length];
+    if (
+      !shadow ||
+      shadow.minAcross >= maxAcross ||
+      shadow.maxAcross <= minAcross ||
+      shadow.minAlong >= maxAlong
+    )
       continue;
     const { solid } = shadow;
     const isInRange =
       canShade(solid, plane) &&
-      box.maxAlong + getShadowOffsetM(solid.topM - plane.heightM, sunlight) > minAlong &&
-      box.minAlong + getShadowOffsetM(solid.baseM - plane.heightM, sunlight) < maxAlong;
-    if (isInRange && !visit(getPolygon(shadow, sunlight, plane.heightM))) return;
+      shadow.maxAlong + getShadowOffsetM(solid.topM - plane.heightM, sunlight) > minAlong &&
+      shadow.minAlong + getShadowOffsetM(solid.baseM - plane.heightM, sunlight) < maxAlong;
+    if (isInRange && !visit(getPolygon(shadow, sunlight, plane.heightM), step % length)) return;
   }
 }

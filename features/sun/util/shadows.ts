@@ -59,46 +59,72 @@ export function getShadowOffsetM(heightM: number, sunlight: Sunlight): number {
   return offsetM < maxShadowOffsetM ? offsetM : maxShadowOffsetM;
 }
 
+/** A section's shadow, linked to those of the sections below and above it. */
+interface CastSection {
+  scale: number;
+  offsetM: number;
+  shiftX: number;
+  shiftY: number;
+  lower: CastSection | null;
+  upper: CastSection | null;
+}
+
+/** The lowest section on or above the plane. Null when the plane is above the solid. */
+function castSections(solid: Solid, sunlight: Sunlight, planeHeightM: number): CastSection | null {
+  const { x, y } = sunlight.direction;
+  return getSectionsAbove(solid, planeHeightM).reduceRight<CastSection | null>(
+    (upper, { heightM, scale }) => {
+      const offsetM = getShadowOffsetM(heightM - planeHeightM, sunlight);
+      const section = {
+        scale,
+        offsetM,
+        shiftX: offsetM * x,
+        shiftY: offsetM * y,
+        lower: null,
+        upper,
+      };
+      if (upper) upper.lower = section;
+      return section;
+    },
+    null,
+  );
+}
+
 /**
  * The solid's shadow on a horizontal plane: the convex hull of its offset sections, clockwise on
  * screen. Empty when the plane is above the solid.
  *
- * All sections have parallel edges, so the hull needs no sort. For each edge of the outline it takes
- * the section that reaches furthest along the edge's normal, and at each corner it steps through
- * the sections between those of the two adjacent edges.
+ * All sections have parallel edges, so the hull needs no sort. Each of its edges belongs to the
+ * section that reaches furthest along that edge's normal. At each corner, the walk steps up or down
+ * to that section, and every section that it passes adds a vertex.
  */
 export function getShadowPolygon(solid: Solid, sunlight: Sunlight, planeHeightM = 0): Point[] {
+  const { corners } = solid;
   const { x: directionX, y: directionY } = sunlight.direction;
-  const sections = getSectionsAbove(solid, planeHeightM).map(({ heightM, scale }) => ({
-    scale,
-    offsetM: getShadowOffsetM(heightM - planeHeightM, sunlight),
-  }));
-
-  const outerIndexes = solid.corners.map(({ normal, normalOffset }) => {
-    const normalAlong = normal.x * directionX + normal.y * directionY;
-    let outerIndex = 0;
-    let maxReach = -Infinity;
-    for (let index = 0, section = sections[0]; section; section = sections[++index]) {
-      const reach = section.scale * normalOffset + section.offsetM * normalAlong;
-      if (reach <= maxReach) continue;
-      maxReach = reach;
-      outerIndex = index;
-    }
-    return outerIndex;
-  });
-
   const polygon: Point[] = [];
-  let index = outerIndexes.at(-1) ?? 0;
-  solid.corners.forEach(({ anchor, offset }, cornerIndex) => {
-    const endIndex = outerIndexes[cornerIndex] ?? index;
-    for (let section = sections[index]; section; section = sections[index]) {
-      polygon.push({
-        x: anchor.x + section.scale * offset.x + section.offsetM * directionX,
-        y: anchor.y + section.scale * offset.y + section.offsetM * directionY,
-      });
-      if (index === endIndex) break;
-      index += index < endIndex ? 1 : -1;
+  let section = castSections(solid, sunlight, planeHeightM);
+  if (!section) return polygon;
+
+  // Index −1 is the last corner, which only finds the section that the first corner starts at.
+  for (let index = -1, corner = corners.at(-1); corner; corner = corners[++index]) {
+    const { anchor, offset, normal, normalOffset } = corner;
+    const normalAlong = normal.x * directionX + normal.y * directionY;
+    for (;;) {
+      const { scale, offsetM, shiftX, shiftY, lower, upper }: CastSection = section;
+      if (index >= 0)
+        polygon.push({
+          x: anchor.x + scale * offset.x + shiftX,
+          y: anchor.y + scale * offset.y + shiftY,
+        });
+      if (upper && (upper.scale - scale) * normalOffset > (offsetM - upper.offsetM) * normalAlong)
+        section = upper;
+      else if (
+        lower &&
+        (scale - lower.scale) * normalOffset <= (lower.offsetM - offsetM) * normalAlong
+      )
+        section = lower;
+      else break;
     }
-  });
+  }
   return polygon;
 }

@@ -1,45 +1,55 @@
-import type { Coordinates } from '~/lib/coordinates';
-import type { Point } from '~/lib/geometry/point';
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { getCoordinates, type Coordinates } from '~/lib/coordinates';
 
 import { getDaylight, type Daylight } from './daylight';
 import { getSliderSteps } from './planSun';
-import { createSiteClock, type SiteClock } from './siteClock';
-import { getSolarPosition } from './solarPosition';
+import { isSunVisible } from './solarPosition';
+import { getSunSamples, sampleStepMinutes, type SunSample, type SunSite } from './sunSamples';
 
-/** Everything that the Sun sheet shows and that is the same at every slider step. */
+/** What the skyline does to the day's sun. */
+export type SkylineEffect =
+  | { kind: 'openHorizon' | 'belowHorizon' | 'hiddenAllDay' | 'neverHidden' | 'hiddenBriefly' }
+  /** At least one of the times is present. */
+  | { kind: 'shortenedDay'; clearTime?: Date; leaveTime?: Date };
+
+/** Everything about one day's sun that depends on neither the chosen time nor the items. */
 export interface SunDay {
+  site: SunSite;
   coordinates: Coordinates;
   daylight: Daylight;
+  /** The times that the slider offers. */
   steps: Date[];
-  /** The sun's height over the day. Both axes run from 0 to 1, and y is up. */
-  elevationCurve: Point[];
-  siteClock: SiteClock | null;
+  samples: SunSample[];
+  skylineEffect: SkylineEffect;
 }
 
-const curveSegmentCount = 48;
-/** The curve of a sun that stays below this elevation is drawn flatter. */
-const minCurveRangeDeg = 45;
+/** Its times are sample times, so they equal those of the readout of an item in the open. */
+function getSkylineEffect(site: SunSite, samples: readonly SunSample[]): SkylineEffect {
+  const risenSamples = samples.filter(({ solarPosition }) => solarPosition.elevationDeg > 0);
+  if (risenSamples.length === 0) return { kind: 'belowHorizon' };
+  if (!site.horizonDeg) return { kind: 'openHorizon' };
 
-function getElevationCurve({ start, end }: Daylight, coordinates: Coordinates): Point[] {
-  const elevationsDeg = Array.from({ length: curveSegmentCount + 1 }, (_, index) => {
-    const timeMs =
-      start.getTime() + ((end.getTime() - start.getTime()) * index) / curveSegmentCount;
-    return Math.max(0, getSolarPosition(new Date(timeMs), coordinates).elevationDeg);
-  });
-  const rangeDeg = Math.max(minCurveRangeDeg, ...elevationsDeg);
-  return elevationsDeg.map((elevationDeg, index) => ({
-    x: index / curveSegmentCount,
-    y: elevationDeg / rangeDeg,
-  }));
+  const visibleSamples = risenSamples.filter(({ solarPosition }) => isSunVisible(solarPosition));
+  const [first] = visibleSamples;
+  const last = visibleSamples.at(-1);
+  if (!first || !last) return { kind: 'hiddenAllDay' };
+  if (visibleSamples.length === risenSamples.length) return { kind: 'neverHidden' };
+
+  const clearTime = first === risenSamples[0] ? undefined : first.time;
+  const leaveTime =
+    last === risenSamples.at(-1) ? undefined : addMinutes(last.time, sampleStepMinutes);
+  return clearTime || leaveTime
+    ? { kind: 'shortenedDay', clearTime, leaveTime }
+    : { kind: 'hiddenBriefly' };
 }
 
-export function createSunDay(tripDate: string, coordinates: Coordinates): SunDay {
-  const daylight = getDaylight(tripDate, coordinates);
-  return {
-    coordinates,
-    daylight,
-    steps: getSliderSteps(daylight),
-    elevationCurve: getElevationCurve(daylight, coordinates),
-    siteClock: createSiteClock(coordinates),
-  };
+/** The sun on `site.tripDate`. Null until the site has coordinates. */
+export function createSunDay(site: SunSite): SunDay | null {
+  const coordinates = getCoordinates(site);
+  if (!coordinates) return null;
+  const daylight = getDaylight(site.tripDate, coordinates);
+  const samples = getSunSamples(site, 'day');
+  const skylineEffect = getSkylineEffect(site, samples);
+  return { site, coordinates, daylight, steps: getSliderSteps(daylight), samples, skylineEffect };
 }

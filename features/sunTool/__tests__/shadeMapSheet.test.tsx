@@ -8,8 +8,8 @@ import { openSunSheet } from '~/test/sunSheet';
 const tree = buildItem({ kind: 'shade', x: 7, y: 4, crownBaseM: 0 });
 const westOfTree = { x: 2.5, y: 4 };
 
-async function openShadeMap() {
-  await openSunSheet({ items: [tree] });
+async function openShadeMap(overrides) {
+  await openSunSheet({ items: [tree], ...overrides });
   await press('Shade map');
   await screen.findByTestId('shade-map');
 }
@@ -33,7 +33,7 @@ it('reads the hours of sun at a tapped spot, in the sheet and on the canvas', as
 it('gives a screen reader a summary in place of the hint to tap', async () => {
   await openShadeMap();
 
-  expect(screen.getByText(/^Tap the pitch/)).toHaveAccessibleName(/shadiest first\. Right: /);
+  expect(screen.getByText(/^Tap a spot/)).toHaveAccessibleName(/shadiest first\. Right: /);
 });
 
 it('reads less sun west of a tree in the morning', async () => {
@@ -43,6 +43,21 @@ it('reads less sun west of a tree in the morning', async () => {
   await press('Morning', 'radio');
 
   expect(await screen.findByText(/^This spot: [123] h/)).toBeOnTheScreen();
+});
+
+it('reads a tent’s own hours, not those of the ground under it', async () => {
+  await openShadeMap({ items: [buildItem(westOfTree)] });
+
+  await tapCanvas(westOfTree);
+
+  expect(await screen.findByText('Tent: 6 h 50 min of sun')).toBeOnTheScreen();
+});
+
+it('offers no search for shade on a day when the sun only touches the horizon', async () => {
+  await openShadeMap({ lat: 69.65, lon: 18.96, tripDate: '2027-11-27' });
+
+  expect(screen.getByText(/^No direct sun reaches/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Always sunny/)).toBeNull();
 });
 
 it('follows an edit', async () => {

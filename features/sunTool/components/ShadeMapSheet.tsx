@@ -1,10 +1,11 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Mountain from 'lucide-react-native/icons/mountain';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 
-import { Button, CardTitle, Icon, ProgressBar, Text } from '~/components/ui';
+import { Button, CardTitle, Icon, Notice, ProgressBar, Text } from '~/components/ui';
 import {
   LocationPrompt,
   SheetPrompt,
@@ -13,18 +14,14 @@ import {
   useEditor,
   useEditorActions,
 } from '~/features/editor';
-import {
-  formatShadeSummary,
-  formatSunMinutes,
-  getDaylight,
-  PolarNotice,
-  ShadeLegend,
-} from '~/features/sun';
+import { formatShadeSummary, formatSunMinutes, getDaylight, PolarNotice } from '~/features/sun';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
+import { getItemName } from '~/lib/items/itemName';
 
 import { DayPeriodControl } from './DayPeriodControl';
+import { ShadeLegend } from './ShadeLegend';
 import { useShadeMap, useSunReading } from './ShadeMapProvider';
 import { useSunSite } from '../hooks/useSunSite';
 
@@ -38,7 +35,10 @@ function ShadeMapStatus() {
   const text =
     sunMinutes === null
       ? t(reading ? 'sun.shadeMap.outsideSite' : 'sun.shadeMap.hint')
-      : t('sun.shadeMap.reading', { value: formatSunMinutes(sunMinutes, t) });
+      : t('sun.shadeMap.reading', {
+          name: reading?.item ? getItemName(reading.item, t) : t('sun.shadeMap.spot'),
+          value: formatSunMinutes(sunMinutes, t),
+        });
   const summary = shadeMap ? formatShadeSummary(shadeMap, outline, t) : undefined;
   // A screen reader gets the summary in place of the hint to tap.
   const spokenText = reading ? text : summary;
@@ -94,6 +94,15 @@ function ShadeMapContent() {
         actionLabel={t('sun.shadeMap.noOutline.action')}
         onPress={() => setMode('outline')}
       />
+    );
+  }
+
+  if (shadeMap?.periodMinutes === 0) {
+    return (
+      <>
+        <DayPeriodControl />
+        <Notice icon={Mountain} tone="wind" message={t('sun.shadeMap.noSunlight')} />
+      </>
     );
   }
 

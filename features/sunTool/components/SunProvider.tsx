@@ -1,61 +1,61 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, type ReactNode } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { getDraftItem, ToolOutputProvider, useEditor, useNonDraggedItems } from '~/features/editor';
 import { useShadowPaths } from '~/features/scene';
-import { createSunDay, getSolarPosition, toSunTime, type SolarPosition } from '~/features/sun';
+import { getDayPercent, getSunSample, toSunTime, type SolarPosition } from '~/features/sun';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
-import { getCoordinates } from '~/lib/coordinates';
 
 import { useReadingPin } from '../hooks/useReadingPin';
-import { useSunSite } from '../hooks/useSunSite';
 import { useWesternSun } from '../hooks/useWesternSun';
 import { ShadeMapProvider } from './ShadeMapProvider';
+import { SunDayProvider, usePlaybackStore, useSunDay } from './SunDayProvider';
 
 interface DrawnSun {
-  /** Null unless the Sun sheet is open. */
+  /** Null unless the Sun or Skyline sheet is open. */
   solarPosition: SolarPosition | null;
   shadowPaths: ReturnType<typeof useShadowPaths>;
-  isPlaying: boolean;
 }
 
 const DrawnSunContext = createContext<DrawnSun | null>(null);
-const SetSweepTimeContext = createContext<((timeMs: number | null) => void) | null>(null);
+const DayPercentContext = createContext<SharedValue<number> | null>(null);
 
+/** Changes on every frame of Play. */
 export function useDrawnSun(): DrawnSun {
   return useRequiredContext(DrawnSunContext, 'DrawnSunContext');
 }
 
-/** Sets the time that Play draws, in epoch milliseconds. Null returns to the chosen step. */
-export function useSetSweepTime() {
-  return useRequiredContext(SetSweepTimeContext, 'SetSweepTimeContext');
+/** The position of the drawn time in the day, from 0 to 100, for animated styles. */
+export function useDayPercent(): SharedValue<number> {
+  return useRequiredContext(DayPercentContext, 'DayPercentContext');
 }
 
 function DrawnSunProvider({ children }: { children: ReactNode }) {
-  const site = useSunSite();
+  const { day } = useSunDay();
   const items = useNonDraggedItems();
-  const isOpen = useEditor((state) => state.overlaySheet === 'sun');
-  const draggedItem = useEditor((state) => (isOpen ? getDraftItem(state) : undefined));
+  const draggedItem = useEditor((state) => (day ? getDraftItem(state) : undefined));
+  const northBearing = useEditor((state) => state.details.northBearing);
   const sunOffsetMinutes = useEditor((state) => state.details.sunOffsetMinutes);
-  const [sweepTimeMs, setSweepTime] = useState<number | null>(null);
+  const frameTimeMs = useStore(usePlaybackStore(), ({ frame }) => frame?.timeMs);
+  const dayPercent = useSharedValue(0);
 
-  const day = useMemo(() => {
-    const coordinates = getCoordinates(site);
-    return isOpen && coordinates ? createSunDay(site.tripDate, coordinates) : null;
-  }, [isOpen, site]);
-  const solarPosition = useMemo(() => {
+  const sun = useMemo(() => {
     if (!day) return null;
-    const time = sweepTimeMs ?? toSunTime(sunOffsetMinutes, day.daylight, day.steps);
-    return getSolarPosition(new Date(time), day.coordinates);
-  }, [day, sweepTimeMs, sunOffsetMinutes]);
-  const { northBearing } = site;
+    const time = new Date(frameTimeMs ?? toSunTime(sunOffsetMinutes, day.daylight, day.steps));
+    return getSunSample(time, day.coordinates, day.site.horizonDeg);
+  }, [day, frameTimeMs, sunOffsetMinutes]);
+  const solarPosition = sun?.solarPosition ?? null;
   const shadowPaths = useShadowPaths({ items, draggedItem, solarPosition, northBearing });
 
+  useEffect(() => {
+    if (day && sun) dayPercent.set(getDayPercent(sun.time, day.daylight));
+  }, [day, sun, dayPercent]);
+
   return (
-    <SetSweepTimeContext value={setSweepTime}>
-      <DrawnSunContext value={{ solarPosition, shadowPaths, isPlaying: sweepTimeMs !== null }}>
-        {children}
-      </DrawnSunContext>
-    </SetSweepTimeContext>
+    <DayPercentContext value={dayPercent}>
+      <DrawnSunContext value={{ solarPosition, shadowPaths }}>{children}</DrawnSunContext>
+    </DayPercentContext>
   );
 }
 
@@ -70,7 +70,9 @@ export function SunProvider({ children }: { children: ReactNode }) {
   return (
     <ShadeMapProvider>
       <SunOutputProvider>
-        <DrawnSunProvider>{children}</DrawnSunProvider>
+        <SunDayProvider>
+          <DrawnSunProvider>{children}</DrawnSunProvider>
+        </SunDayProvider>
       </SunOutputProvider>
     </ShadeMapProvider>
   );

@@ -1,105 +1,100 @@
+import { closestTo } from 'date-fns/closestTo';
+import { isWithinInterval } from 'date-fns/isWithinInterval';
+import Clock from 'lucide-react-native/icons/clock';
 import Layers from 'lucide-react-native/icons/layers';
-import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import Mountain from 'lucide-react-native/icons/mountain';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Button, CardTitle, IconButton } from '~/components/ui';
-import {
-  LocationPrompt,
-  SheetScrollView,
-  useEditor,
-  useEditorActions,
-  useItems,
-} from '~/features/editor';
-import {
-  createSunDay,
-  describeSunStep,
-  ExposureList,
-  SunControls,
-  SunStepContext,
-  toSunTime,
-  usePlayback,
-  type SunDay,
-} from '~/features/sun';
+import { Button, CardTitle } from '~/components/ui';
+import { LocationPrompt, SheetScrollView, useEditorActions } from '~/features/editor';
+import { getDaylight, getSliderSteps, type SunDay } from '~/features/sun';
+import { useServices } from '~/hooks/useServices';
+import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
-import { getCoordinates } from '~/lib/coordinates';
+import { getSiteDate } from '~/lib/siteClock';
 
+import { usePlayback } from '../hooks/usePlayback';
 import { useSetSunTime } from '../hooks/useSetSunTime';
-import { useSetSweepTime } from './SunProvider';
-import { useSunSite } from '../hooks/useSunSite';
+import { ExposureList } from './ExposureList';
+import { SunControls } from './SunControls';
+import { useSunDay } from './SunDayProvider';
 
-/** Below this window width, in units of the text size, the sun's position needs the label's space. */
-const minLabelledButtonWidthPx = 385;
+/** The window width, in units of the text size, that one button needs to show its icon. */
+const minIconButtonWidthPx = 124;
 
-function ShadeMapButton() {
+/** Returns a function that shows the present time. Undefined outside the stay. */
+function useShowNow({ coordinates }: SunDay, onShow: () => void) {
+  const { t } = useTranslation();
+  const { getNow } = useServices();
+  const showToast = useToast();
+  const setSunTime = useSetSunTime();
+  const { stayDates, setDate } = useSunDay();
+  if (!stayDates.includes(getSiteDate(getNow(), coordinates))) return undefined;
+
+  return () => {
+    const now = getNow();
+    const date = getSiteDate(now, coordinates);
+    const daylight = getDaylight(date, coordinates);
+    onShow();
+    setDate(date);
+    setSunTime(closestTo(now, getSliderSteps(daylight)) ?? now, daylight);
+    if (daylight.kind === 'normal' && !isWithinInterval(now, daylight)) {
+      void showToast({ message: t('sun.nowIsDark') });
+    }
+  };
+}
+
+function SunActions({ day, onShowNow }: { day: SunDay; onShowNow: () => void }) {
   const { t } = useTranslation();
   const { openSheet } = useEditorActions();
   const { width, fontScale } = useWindowDimensions();
-  const props = {
-    label: t('sun.shadeMap.title'),
-    icon: Layers,
-    onPress: () => openSheet('shadeMap'),
-  };
-  return width / fontScale < minLabelledButtonWidthPx ? (
-    <IconButton {...props} variant="outline" />
-  ) : (
-    <Button {...props} variant="outline" size="small" />
+  const showNow = useShowNow(day, onShowNow);
+  const actions = [
+    ...(showNow ? [{ label: t('sun.now'), icon: Clock, onPress: showNow }] : []),
+    { label: t('sun.shadeMap.title'), icon: Layers, onPress: () => openSheet('shadeMap') },
+    { label: t('skyline.title'), icon: Mountain, onPress: () => openSheet('skyline') },
+  ];
+  const hasIcons = width / fontScale >= actions.length * minIconButtonWidthPx;
+  return (
+    <View className="flex-row gap-2 px-card pb-2 pt-1">
+      {actions.map(({ label, icon, onPress }) => (
+        <Button
+          key={label}
+          label={label}
+          icon={hasIcons ? icon : undefined}
+          variant="secondary"
+          size="small"
+          className="shrink grow"
+          onPress={onPress}
+        />
+      ))}
+    </View>
   );
 }
 
 function SunDayView({ day }: { day: SunDay }) {
-  const { t } = useTranslation();
-  const { selectItem, setMode } = useEditorActions();
   const setSunTime = useSetSunTime();
-  const setSweepTime = useSetSweepTime();
-  const sunOffsetMinutes = useEditor((state) => state.details.sunOffsetMinutes);
-  const time = toSunTime(sunOffsetMinutes, day.daylight, day.steps);
-  const site = useSunSite();
-  const items = useItems();
-  const selectedItemId = useEditor((state) => state.selectedItemId);
-
-  function setTime(step: Date) {
-    setSunTime(step, day.daylight);
-  }
-
-  const { isPlaying, play, pause, stop } = usePlayback({
-    steps: day.steps,
-    time,
-    onTimeChange: setTime,
-    onSweep: setSweepTime,
-  });
-
+  const { isPlaying, play, pause, stop } = usePlayback(day.steps);
   return (
-    <SunStepContext value={describeSunStep(day, time, t)}>
+    <>
       <SunControls
         day={day}
         isPlaying={isPlaying}
-        action={<ShadeMapButton />}
         onTimeChange={(step) => {
           stop();
-          setTime(step);
+          setSunTime(step, day.daylight);
         }}
         onTogglePlay={isPlaying ? pause : play}
       />
-      <ExposureList
-        site={site}
-        items={items}
-        daylight={day.daylight}
-        selectedItemId={selectedItemId}
-        onSelectItem={selectItem}
-        onPlaceGear={() => setMode('place')}
-      />
-    </SunStepContext>
+      <ExposureList day={day} />
+      <SunActions day={day} onShowNow={stop} />
+    </>
   );
 }
 
 export function SunSheet() {
   const { t } = useTranslation();
-  const site = useSunSite();
-  const day = useMemo(() => {
-    const coordinates = getCoordinates(site);
-    return coordinates && createSunDay(site.tripDate, coordinates);
-  }, [site]);
-
+  const { day } = useSunDay();
   if (day) return <SunDayView day={day} />;
   return (
     <SheetScrollView>

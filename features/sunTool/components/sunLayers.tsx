@@ -1,30 +1,123 @@
-import { useEditor, useItems } from '~/features/editor';
-import { DirectionMarkers, ShadowPath, useOverlay } from '~/features/scene';
+import { Circle, Path, Rect } from 'react-native-svg';
 
+import { useEditor } from '~/features/editor';
+import { maxCoordinateM } from '~/features/plan';
+import { DirectionMarkers, getRectBounds, SceneSvg, ShadowPath } from '~/features/scene';
+import { isSunVisible, type SunDay } from '~/features/sun';
+import { useFormatter } from '~/hooks/useFormatter';
+import { useTheme } from '~/hooks/useTheme';
+import { toScreenAngle } from '~/lib/geometry/angle';
+import { getBoundsAround } from '~/lib/geometry/bounds';
+import { clamp, roundTo } from '~/lib/math';
+
+import { getSunPathPoint, layOutSunPath } from '../util/sunPath';
+import { HourMark } from './HourMark';
+import { useSunDay } from './SunDayProvider';
 import { useDrawnSun } from './SunProvider';
 
-export function GroundShadows() {
-  return <ShadowPath path={useDrawnSun().shadowPaths.groundPath} />;
+const origin = { x: 0, y: 0 };
+/** The light is neutral from this elevation up. */
+const neutralLightDeg = 45;
+const maxWarmOpacity = 0.26;
+const hiddenSunRadiusPx = 9;
+/** Covers the canvas at any pan. */
+const wholeGround = {
+  x: -4 * maxCoordinateM,
+  y: -4 * maxCoordinateM,
+  width: 8 * maxCoordinateM,
+  height: 8 * maxCoordinateM,
+};
+
+/** The ground's shadows, over a tint that warms toward sunrise and sunset. */
+export function GroundLight() {
+  const { colors } = useTheme();
+  const { solarPosition, shadowPaths } = useDrawnSun();
+  if (!solarPosition || !isSunVisible(solarPosition)) return null;
+  const warmth = clamp(1 - solarPosition.elevationDeg / neutralLightDeg, 0, 1);
+  return (
+    <>
+      <Rect
+        testID="warm-light"
+        {...wholeGround}
+        fill={colors.sun}
+        fillOpacity={warmth * maxWarmOpacity}
+      />
+      <ShadowPath path={shadowPaths.groundPath} />
+    </>
+  );
 }
 
+/** The shade on items, or on everything while the sun is below the skyline. */
 export function ItemShade() {
-  return <ShadowPath path={useDrawnSun().shadowPaths.itemPath} />;
+  const { colors } = useTheme();
+  const { solarPosition, shadowPaths } = useDrawnSun();
+  if (solarPosition && !isSunVisible(solarPosition)) {
+    return <Rect testID="skyline-shade" {...wholeGround} fill={colors.shadow} />;
+  }
+  return <ShadowPath path={shadowPaths.itemPath} />;
 }
 
-export function CanvasSunMarker() {
-  const { solarPosition, isPlaying } = useDrawnSun();
-  const northBearing = useEditor((state) => state.details.northBearing);
+function SunPath({ day }: { day: SunDay }) {
+  const { colors } = useTheme();
+  const { formatHour } = useFormatter();
   const area = useEditor((state) => state.visibleArea);
-  const viewport = useEditor((state) => state.viewport);
-  const items = useItems();
-  const overlay = useOverlay({
-    // During Play the marker moves evenly and avoids no item.
-    items: solarPosition && !isPlaying ? items : [],
-    viewport,
-    area,
-    northBearing,
-    solarPosition,
-    showCaptions: false,
-  });
-  return <DirectionMarkers overlay={overlay} />;
+  const { dots, hourMarks } = layOutSunPath(day.samples, day.site.northBearing, area);
+  const getDotsPath = (isVisible: boolean) =>
+    dots
+      .filter((dot) => dot.isVisible === isVisible)
+      .map(({ center }) => `M${roundTo(center.x, 1)} ${roundTo(center.y, 1)}h0.01`)
+      .join('');
+
+  return (
+    <SceneSvg bounds={getRectBounds(area)} origin={origin}>
+      <Path d={getDotsPath(true)} stroke={colors.sun} strokeWidth={3} strokeLinecap="round" />
+      <Path
+        d={getDotsPath(false)}
+        stroke={colors.controlBorder}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+      />
+      {hourMarks.map(({ center, time }) => (
+        <HourMark key={time.getTime()} {...center} text={formatHour(time)} />
+      ))}
+    </SceneSvg>
+  );
+}
+
+/** On the sun's path. Behind the skyline the sun is a plain disc, since it casts no shadow. */
+function SunMarker({ northBearing }: { northBearing: number }) {
+  const { colors } = useTheme();
+  const { solarPosition } = useDrawnSun();
+  const area = useEditor((state) => state.visibleArea);
+  if (!solarPosition || solarPosition.elevationDeg <= 0) return null;
+
+  const { azimuthDeg } = solarPosition;
+  const center = getSunPathPoint(azimuthDeg, northBearing, area);
+  const bounds = getBoundsAround(origin, hiddenSunRadiusPx + 2);
+  if (!isSunVisible(solarPosition)) {
+    return (
+      <SceneSvg bounds={bounds} origin={center}>
+        <Circle
+          r={hiddenSunRadiusPx}
+          fill={colors.controlBorder}
+          stroke={colors.card}
+          strokeWidth={2}
+        />
+      </SceneSvg>
+    );
+  }
+  const arrowAngleDeg = toScreenAngle(azimuthDeg + 180, northBearing);
+  const sunMarker = { center, sourceBearingDeg: azimuthDeg, arrowAngleDeg, bounds };
+  return <DirectionMarkers overlay={{ marks: [], warningBorders: [], sunMarker }} />;
+}
+
+export function CanvasSunPath() {
+  const { day } = useSunDay();
+  if (!day) return null;
+  return (
+    <>
+      <SunPath day={day} />
+      <SunMarker northBearing={day.site.northBearing} />
+    </>
+  );
 }

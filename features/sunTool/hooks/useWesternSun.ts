@@ -4,6 +4,7 @@ import { useItems } from '~/features/editor';
 import { findWesternSun, type WesternSun } from '~/features/sun';
 import { useTaskResult } from '~/hooks/useTaskResult';
 import { getCoordinates } from '~/lib/coordinates';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { useSunSite } from './useSunSite';
 
@@ -14,7 +15,7 @@ export function useWesternSun(): readonly WesternSun[] | null {
   const site = useSunSite();
   const items = useItems();
   const createTask = useMemo(() => {
-    const canCheck = getCoordinates(site) && items.some(({ kind }) => kind === 'zone');
+    const canCheck = getCoordinates(site) && items.some((item) => getItemTraits(item).isLivingArea);
     return canCheck ? () => findWesternSun(site, items) : null;
   }, [site, items]);
   const { result } = useTaskResult(createTask);

@@ -15,6 +15,7 @@ export { scene } from './scene';
 export { settings } from './settings';
 export { share } from './share';
 export { starter } from './starter';
+export { skyline } from './skyline';
 export { suggestion } from './suggestion';
 export { sun } from './sun';
 export { transfer } from './transfer';

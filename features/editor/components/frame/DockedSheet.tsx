@@ -60,11 +60,11 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
 
   const canvasHeightPx = canvasSize?.height ?? 0;
   const toolSheet = useOpenToolSheet();
-  const { heightFraction = regularHeightFraction, hasMarkerBand } = toolSheet ?? {};
+  const { heightFraction = regularHeightFraction, minLimitPx = 0, hasMarkerBand } = toolSheet ?? {};
   const footerHeightPx = toolSheet ? 0 : modeSwitchHeightPx;
   const minHeightPx = handleHeightPx + footerHeightPx;
   const drawnHeightPx = useSharedValue(minHeightPx);
-  const regularLimitPx = canvasHeightPx * heightFraction + footerHeightPx;
+  const regularLimitPx = Math.max(canvasHeightPx * heightFraction, minLimitPx) + footerHeightPx;
   const expandedLimitPx = Math.max(regularLimitPx, canvasHeightPx - minCanvasHeightPx);
   const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
   const heightPx = minHeightPx + (detent === 'minimized' ? 0 : (contentSize?.height ?? 0));

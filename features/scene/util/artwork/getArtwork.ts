@@ -12,7 +12,7 @@ import * as vehicles from './vehicles';
 const artworkByKind: Record<ItemKind, Record<ItemShape, Artwork>> = {
   tent: { rect: tents.squareTent, circle: tents.roundTent },
   tarp: { rect: tarps.squareTarp, circle: tarps.roundTarp },
-  shade: { rect: terrain.hedge, circle: terrain.tree },
+  shade: { rect: terrain.squareTree, circle: terrain.tree },
   table: { rect: furniture.table, circle: furniture.roundTable },
   chair: { rect: furniture.chair, circle: furniture.roundChair },
   car: { rect: vehicles.car, circle: vehicles.roundCar },
@@ -42,6 +42,8 @@ const artworkByVariant: Record<ItemVariant, Artwork> = {
   suv: vehicles.suv,
   van: vehicles.van,
   rooftopTentCar: vehicles.rooftopTentCar,
+  conifer: terrain.conifer,
+  hedge: terrain.hedge,
   building: siteFeatures.building,
   wall: siteFeatures.wall,
   road: siteFeatures.road,

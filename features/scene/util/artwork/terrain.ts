@@ -2,7 +2,7 @@ import { addPoints, getMidpoint, scalePoint, type Point } from '~/lib/geometry/p
 import { getEdges } from '~/lib/geometry/polygon';
 
 import { materials } from '../palettes';
-import { formatPoint } from '../svgPath';
+import { formatPoint, getPolygonPath } from '../svgPath';
 import {
   createPolygon,
   createRegularPolygon,
@@ -36,18 +36,56 @@ export const tree: Artwork = {
 };
 
 // prettier-ignore
-const hedgeVertices = createPolygon(
+const squareCrownVertices = createPolygon(
   [-46, -46], [-25, -50], [0, -50], [25, -50], [46, -46], [50, -25], [50, 0], [50, 25],
   [46, 46], [25, 50], [0, 50], [-25, 50], [-46, 46], [-50, 25], [-50, 0], [-50, -25],
 );
 
-export const hedge: Artwork = {
+export const squareTree: Artwork = {
   palette: materials.foliage,
   body: squareBody,
   parts: [
-    { path: getLobedPath(hedgeVertices, 0.87), fill: 'dark' },
-    { path: getLobedPath(hedgeVertices, 0.58), fill: 'main' },
+    { path: getLobedPath(squareCrownVertices, 0.87), fill: 'dark' },
+    { path: getLobedPath(squareCrownVertices, 0.58), fill: 'main' },
     { path: getLobedPath(createRegularPolygon(6), 0.3), fill: 'light' },
+  ],
+};
+
+/** A tier of branches: a star whose tips reach `radius`. */
+function getTierPath(tipCount: number, radius: number): string {
+  const vertices = createRegularPolygon(2 * tipCount, radius);
+  return getPolygonPath(vertices.map((vertex, index) => scalePoint(vertex, index % 2 ? 0.76 : 1)));
+}
+
+export const conifer: Artwork = {
+  palette: materials.needles,
+  body: roundBody,
+  parts: [
+    { path: getTierPath(14, 50), fill: 'dark' },
+    { path: getTierPath(11, 35), fill: 'main' },
+    { path: getTierPath(7, 18), fill: 'light' },
+  ],
+};
+
+/** One ellipse for each shrub, which is round at the preset's proportions of 5 to 1. */
+function getShrubsPath(radius: number): string {
+  return [-40, -24, -8, 8, 24, 40]
+    .map((x) =>
+      getPolygonPath(
+        createRegularPolygon(16, radius).map((vertex) => ({ x: x + vertex.x / 5, y: vertex.y })),
+      ),
+    )
+    .join('');
+}
+
+export const hedge: Artwork = {
+  palette: materials.foliage,
+  body: squareBody,
+  cornerRadius: 0.45,
+  parts: [
+    { fill: 'dark' },
+    { path: getShrubsPath(38), fill: 'main' },
+    { path: getShrubsPath(16), fill: 'light' },
   ],
 };
 

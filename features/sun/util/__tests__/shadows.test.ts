@@ -31,6 +31,7 @@ it('sweeps a box from its footprint to height / tan(elevation) away from the sun
 it.each([
   ['a dome', { kind: 'tent' }, 0.4],
   ['a bell tent', { kind: 'tent', shape: 'circle' }, 0],
+  ['a conifer', { kind: 'shade', variant: 'conifer' }, 0],
   ['a tunnel tent', { kind: 'tent', variant: 'tunnelTent' }, 1.36],
 ])('tapers the shadow of %s to the width of its top', (_name, overrides, expectedWidthM) => {
   expect(getTipWidth(getShadow(overrides))).toBeCloseTo(expectedWidthM);
@@ -42,6 +43,12 @@ it('gives the shadow of a hexa tarp six corners', () => {
 
 it('offsets the shadow of a crown from its trunk', () => {
   expect(getBounds(getShadow({ kind: 'shade', crownBaseM: 2 })).minX).toBeCloseTo(1.2, 1);
+});
+
+it('starts the shadow of a hedge at its foot', () => {
+  expect(getBounds(getShadow({ kind: 'shade', variant: 'hedge', shape: 'rect' })).minX).toBeCloseTo(
+    -1,
+  );
 });
 
 it('treats a crown base above the top as the top', () => {

@@ -2,11 +2,9 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getDayPercent, type SunDay } from '~/features/sun';
 import { useServices } from '~/hooks/useServices';
 import type { Point } from '~/lib/geometry/point';
-
-import { getDayPercent } from '../util/readout';
-import type { SunDay } from '../util/sunDay';
 
 /** Follows a finger on the UI thread, and calls `onChange` only when it reaches another step. */
 export function useStepGesture(

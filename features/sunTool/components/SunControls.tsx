@@ -1,0 +1,95 @@
+import { format } from 'date-fns/format';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { View, type Text as NativeText } from 'react-native';
+
+import { compactFontScale, IconButton, Text } from '~/components/ui';
+import { formatSolarPosition, getSolarPosition, type SunDay } from '~/features/sun';
+import { useFormatter } from '~/hooks/useFormatter';
+import { useInitialFocus } from '~/hooks/useScreenReader';
+import { getSiteOffsetMinutes } from '~/lib/siteClock';
+
+import { DayPicker } from './DayPicker';
+import { HourAxis } from './HourAxis';
+import { useShownStep } from './SunDayProvider';
+import { SunSlider } from './SunSlider';
+
+/** Names the phone's clock and gives the campsite's. */
+function ClockNote({ day }: { day: SunDay }) {
+  const { t, formatCampTime } = useFormatter();
+  const time = new Date(useShownStep(day, (step) => step.getTime()));
+  const campTime = formatCampTime(time, day.coordinates);
+  const phoneZone = t('sun.phoneTime', { offset: format(time, 'O').replace('GMT', 'UTC') });
+  return (
+    <Text variant="caption" color="warning" isTabular maxFontSizeMultiplier={compactFontScale}>
+      {campTime ? `${phoneZone} · ${t('sun.siteTime', { time: campTime })}` : phoneZone}
+    </Text>
+  );
+}
+
+/** Its height is the same at every step, because a change of the sheet's height refits the plan. */
+function ShownTime({ day }: { day: SunDay }) {
+  const { t, formatTime } = useFormatter();
+  const headingRef = useInitialFocus<NativeText>();
+  const time = new Date(useShownStep(day, (step) => step.getTime()));
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: compactFontScale };
+  return (
+    <View className="flex-1">
+      <Text {...textProps} ref={headingRef} accessible role="heading" variant="figure" isTabular>
+        {formatTime(time)}
+      </Text>
+      <Text
+        {...textProps}
+        variant="secondary"
+        color="mutedForeground"
+        adjustsFontSizeToFit
+        className="h-5"
+      >
+        {formatSolarPosition(getSolarPosition(time, day.coordinates), t)}
+      </Text>
+    </View>
+  );
+}
+
+interface SunControlsProps {
+  day: SunDay;
+  isPlaying: boolean;
+  onTimeChange: (time: Date) => void;
+  onTogglePlay: () => void;
+}
+
+/** Play, the time, the sun's direction and height, the day, and the slider over its hour axis. */
+export function SunControls({ day, isPlaying, onTimeChange, onTogglePlay }: SunControlsProps) {
+  const { t } = useFormatter();
+  const { daylight, coordinates, skylineEffect } = day;
+  const hasPhoneClock =
+    getSiteOffsetMinutes(daylight.solarNoon, coordinates) ===
+    -daylight.solarNoon.getTimezoneOffset();
+  return (
+    <View className="px-card pb-1">
+      <View className="flex-row items-center gap-2.5">
+        <IconButton
+          label={t(isPlaying ? 'sun.pause' : 'sun.play')}
+          icon={isPlaying ? Pause : Play}
+          variant="primary"
+          onPress={onTogglePlay}
+        />
+        <ShownTime day={day} />
+        <DayPicker date={day.site.tripDate} />
+      </View>
+      {!hasPhoneClock && <ClockNote day={day} />}
+      <SunSlider day={day} onChange={onTimeChange} />
+      <HourAxis day={day} />
+      {skylineEffect.kind !== 'shortenedDay' && daylight.kind !== 'polarNight' && (
+        <Text
+          variant="caption"
+          color="mutedForeground"
+          maxFontSizeMultiplier={compactFontScale}
+          className="pt-0.5 text-center font-normal"
+        >
+          {t(`sun.skylineEffect.${skylineEffect.kind}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
