@@ -152,6 +152,23 @@ for (const [householdCount, widthM, lengthM] of [
   });
 }
 
+defineScenario('share a solo camp', async ({ page, t, language, capture }) => {
+  const items = [
+    { variant: 'soloTent', x: 1.2, y: 2 },
+    { variant: 'soloTarp', x: 3.8, y: 2 },
+    { variant: 'firePit', x: 3, y: 7 },
+  ].map((item) => buildItem({ ...itemPresets[item.variant], ...item }));
+  const chair = buildItem({ kind: 'chair', x: 3, y: 5.6 });
+  const wind = { source: 'manual', fromDeg: 315, speedMs: 3 };
+  await openShare(
+    page,
+    t,
+    buildPlanRecord({ outline: buildRectangle(6, 8), wind, items: [...items, chair] }),
+  );
+  await capture('share-solo');
+  await saveImage(page, t, 'share-solo', language);
+});
+
 defineScenario('share a crowded plan', async ({ page, t, language, capture }) => {
   const record = buildPlanRecord({
     name:

@@ -66,10 +66,12 @@ export function PlanScene(props: PlanSceneProps) {
     props.viewport ?? fitViewport(getSiteBounds(outline, items), area, { paddingPx });
   const { zoom } = viewport;
   const { groundPath, itemPath } = useShadowPaths({ items, solarPosition, northBearing });
+  const showCaptions = showLabels || isThumbnail;
   const defaultOverlay = useOverlay({
-    ...{ items, households, viewport, area, northBearing, wind, isThumbnail },
+    // Without captions the markers avoid no item, so that an animated sun moves evenly.
+    items: showCaptions ? items : [],
+    ...{ households, viewport, area, northBearing, wind, isThumbnail },
     solarPosition: props.showSunMarker ? solarPosition : null,
-    showCaptions: showLabels || isThumbnail,
   });
   const { overlay = defaultOverlay } = props;
   const layerProps = { items, households, zoom };
