@@ -15,3 +15,12 @@ export function getMultiples(minimum: number, maximum: number, step: number): nu
   const count = Math.floor(maximum / step) - firstIndex + 1;
   return Array.from({ length: count }, (_, index) => (firstIndex + index) * step);
 }
+
+/** The first of `elements` with the lowest value. Undefined when `elements` is empty. */
+export function getMinimum<Element>(
+  elements: readonly Element[],
+  getValue: (element: Element) => number,
+): Element | undefined {
+  const values = elements.map(getValue);
+  return elements[values.indexOf(Math.min(...values))];
+}

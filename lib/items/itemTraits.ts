@@ -16,6 +16,9 @@ export interface ItemTraits {
   /** Open underneath, so furniture may stand under it. */
   isRoof: boolean;
   isFurniture: boolean;
+  /** Furniture that people sit around. */
+  isTable: boolean;
+  isSeat: boolean;
   isVehicle: boolean;
   isFire: boolean;
   /** Occupies only the ground under its trunk. */
@@ -43,6 +46,8 @@ const defaultTraits: ItemTraits = {
   hasDoor: false,
   isRoof: false,
   isFurniture: false,
+  isTable: false,
+  isSeat: false,
   isVehicle: false,
   isFire: false,
   hasTrunk: false,
@@ -55,6 +60,8 @@ const defaultTraits: ItemTraits = {
   hasShapeChoice: false,
 };
 
+const furnitureTraits: ItemTraits = { ...defaultTraits, isFurniture: true };
+
 const traitsByKind: Record<ItemKind, ItemTraits> = {
   tent: {
     ...defaultTraits,
@@ -66,11 +73,11 @@ const traitsByKind: Record<ItemKind, ItemTraits> = {
   },
   tarp: { ...defaultTraits, isShelter: true, isRoof: true, solid: 'roof' },
   shade: { ...defaultTraits, isScenery: true, hasTrunk: true, blocksDoor: true, solid: 'crown' },
-  table: { ...defaultTraits, isFurniture: true },
-  chair: { ...defaultTraits, isFurniture: true },
+  table: { ...furnitureTraits, isTable: true },
+  chair: { ...furnitureTraits, isSeat: true },
   car: { ...defaultTraits, isVehicle: true, blocksDoor: true, shadePlaneShare: 1 / 3 },
   zone: { ...defaultTraits, isGround: true, isLivingArea: true, hasShapeChoice: true },
-  custom: { ...defaultTraits, isFurniture: true, hasShapeChoice: true },
+  custom: { ...furnitureTraits, hasShapeChoice: true },
 };
 
 const sceneryTraits: ItemTraits = { ...defaultTraits, isScenery: true };
@@ -79,9 +86,10 @@ const sceneryTraits: ItemTraits = { ...defaultTraits, isScenery: true };
 const traitsByVariant: Partial<Record<ItemVariant, ItemTraits>> = {
   tunnelTent: { ...traitsByKind.tent, solid: 'tunnel' },
   hexaTarp: { ...traitsByKind.tarp, solid: 'hexaRoof' },
-  firePit: { ...traitsByKind.table, isFire: true },
-  cot: traitsByKind.table,
-  cooler: traitsByKind.table,
+  firePit: { ...furnitureTraits, isFire: true },
+  kitchenStand: furnitureTraits,
+  cot: furnitureTraits,
+  cooler: furnitureTraits,
   conifer: { ...traitsByKind.shade, solid: 'conifer' },
   hedge: { ...sceneryTraits, blocksDoor: true, solid: 'hedge' },
   building: { ...sceneryTraits, blocksDoor: true },

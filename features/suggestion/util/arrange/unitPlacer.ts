@@ -1,0 +1,146 @@
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { getDirection, roundDegrees } from '~/lib/geometry/angle';
+import type { Task } from '~/lib/runInBatches';
+
+import { createUnitValidator, getUnitItems, placeUnit } from '../itemUnit';
+import { createBox, type Box } from './box';
+import type { CampUnit } from './campUnits';
+import {
+  createCandidate,
+  createCandidates,
+  getLatticeStep,
+  getLeadPlacement,
+  type Candidate,
+  type LatticeLevel,
+} from './candidates';
+import { getRotationCost, type PlacedUnit } from './layoutCost';
+import type { SiteModel } from './siteModel';
+
+export interface PitchedUnit extends PlacedUnit {
+  /** The unit's items at `box`. */
+  items: PlacedItem[];
+  siteCost: number;
+}
+
+/** What one unit is placed among. */
+export interface PlacementProblem {
+  unit: CampUnit;
+  others: readonly PitchedUnit[];
+  /** Added to a candidate's `siteCost`. */
+  getCost: (box: Box) => number;
+}
+
+const candidatesPerStep = 64;
+const minRefinementStepM = 0.08;
+const minRefinementGain = 0.01;
+const doorTurnsDeg = [-15, 15];
+
+/** Units with equal keys have the same candidates. */
+function getShapeKey(unit: CampUnit): string {
+  const { lead, followers, role } = unit;
+  if (followers.length > 0 || role !== 'tent') return `${lead.id} ${followers.length}`;
+  return [lead.shape, lead.width, lead.length, lead.guyLineMarginM].join(' ');
+}
+
+/** Finds the cheapest valid placement of one unit, and caches what the site alone decides. */
+export function createUnitPlacer(site: SiteModel) {
+  const { plan, fixedItems } = site;
+  const candidatesByKey = new Map<string, Candidate[]>();
+  const siteValidators = new Map<string, ReturnType<typeof createUnitValidator>>();
+  /** The number of candidates examined so far: a measure of work that is the same on every device. */
+  let workCount = 0;
+
+  function createValidator({ unit, others }: PlacementProblem) {
+    const key = getShapeKey(unit);
+    const isAllowed = siteValidators.get(key) ?? createUnitValidator(plan, fixedItems, unit);
+    siteValidators.set(key, isAllowed);
+    const otherItems = others.flatMap(({ items }) => items);
+    const isClear = createUnitValidator({ ...plan, outline: [] }, otherItems, unit);
+    return function isValid(candidate: Candidate): boolean {
+      workCount += 8 * getUnitItems(unit).length;
+      const placement = getLeadPlacement(unit, candidate.box);
+      candidate.isAllowed ??= isAllowed(placement);
+      return candidate.isAllowed && isClear(placement);
+    };
+  }
+
+  function pitch(unit: CampUnit, { box, siteCost }: Candidate): PitchedUnit {
+    return { unit, box, siteCost, items: placeUnit(unit, getLeadPlacement(unit, box)) };
+  }
+
+  /** The valid candidate of the lattice with the lowest cost below `maxCost`. */
+  function* findPlacement(
+    problem: PlacementProblem,
+    level: LatticeLevel,
+    maxCost = Infinity,
+  ): Task<PitchedUnit | null> {
+    const { unit, getCost } = problem;
+    const key = `${level} ${getShapeKey(unit)}`;
+    const candidates = candidatesByKey.get(key) ?? (yield* createCandidates(site, unit, level));
+    candidatesByKey.set(key, candidates);
+
+    const ranked: { candidate: Candidate; cost: number }[] = [];
+    let examinedCount = 0;
+    for (const candidate of candidates) {
+      if (candidate.isAllowed === false) continue;
+      const cost = candidate.siteCost + getCost(candidate.box);
+      if (cost < maxCost) ranked.push({ candidate, cost });
+      if (++examinedCount % candidatesPerStep === 0) yield 0;
+    }
+    workCount += examinedCount;
+    ranked.sort((first, second) => first.cost - second.cost);
+
+    const isValid = createValidator(problem);
+    for (const { candidate } of ranked) {
+      yield 0;
+      if (isValid(candidate)) return pitch(unit, candidate);
+    }
+    return null;
+  }
+
+  /** One step along each of the site's axes and diagonals. A round tent also turns its door. */
+  function getNeighbors({ size, role }: CampUnit, box: Box, stepM: number): Box[] {
+    const moves = [0, 45, 90, 135, 180, 225, 270, 315].map((angleDeg) => {
+      const { x, y } = getDirection(site.axisDeg + angleDeg);
+      return { x: box.x + x * stepM, y: box.y + y * stepM, rotation: box.rotation };
+    });
+    const turns = (role === 'tent' && size.radiusM > 0 ? doorTurnsDeg : []).map((turnDeg) => ({
+      x: box.x,
+      y: box.y,
+      rotation: roundDegrees(box.rotation + turnDeg),
+    }));
+    return [...moves, ...turns].map((placement) => createBox(size, placement));
+  }
+
+  /** Hill climbing from `start` in ever smaller steps, between the lattice's positions. */
+  function* refinePlacement(problem: PlacementProblem, start: PitchedUnit): Task<PitchedUnit> {
+    const { unit, getCost } = problem;
+    const isValid = createValidator(problem);
+    const startRotationCost = getRotationCost(site, unit, start.box);
+    const candidate: Candidate = { box: start.box, siteCost: start.siteCost, isAllowed: true };
+    let best = { candidate, cost: start.siteCost + getCost(start.box) };
+    for (let stepM = getLatticeStep(site, 'coarse') / 2; stepM >= minRefinementStepM;) {
+      const neighbors = getNeighbors(unit, best.candidate.box, stepM).flatMap((box) => {
+        const isTurned = box.rotation !== start.box.rotation;
+        const rotationCost = isTurned ? getRotationCost(site, unit, box) : startRotationCost;
+        const neighbor = createCandidate(site, unit, box, rotationCost);
+        const cost = neighbor ? neighbor.siteCost + getCost(box) : Infinity;
+        return neighbor && cost < best.cost - minRefinementGain
+          ? { candidate: neighbor, cost }
+          : [];
+      });
+      workCount += 24;
+      const next = neighbors
+        .sort((first, second) => first.cost - second.cost)
+        .find((neighbor) => isValid(neighbor.candidate));
+      if (next) best = next;
+      else stepM /= 2;
+      yield 0;
+    }
+    return pitch(unit, best.candidate);
+  }
+
+  return { findPlacement, refinePlacement, getWorkCount: () => workCount };
+}
+
+export type UnitPlacer = ReturnType<typeof createUnitPlacer>;

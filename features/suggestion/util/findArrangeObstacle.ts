@@ -1,0 +1,65 @@
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { getFootprintArea } from '~/lib/geometry/footprint';
+import { getItemTraits } from '~/lib/items/itemTraits';
+import { scaleProgress, type Task } from '~/lib/runInBatches';
+
+import type { ArrangeObstacle } from '../model/campLayout';
+import { findLayouts } from './arrange/findLayouts';
+import { createLayoutSearch } from './arrange/layoutSearch';
+import { getSafetyClaims } from './arrange/measureLayout';
+import { closeObjective } from './arrange/objectives';
+import type { ArrangeInput } from './arrangeCamp';
+import { isMovable, replaceItems } from './itemUnit';
+
+const budget = { workCount: 1, maxWorkCount: 60_000 };
+
+/** The sets of items to leave out, those that a camper would miss least first. */
+function getOmissions(items: readonly PlacedItem[]): PlacedItem[][] {
+  // The largest is last, and of equal items the latest.
+  const sorted = items
+    .filter(isMovable)
+    .sort((first, second) => getFootprintArea(first) - getFootprintArea(second));
+  const [cars = [], fires = [], roofs = [], livingAreas = [], tents = []] = (
+    ['isVehicle', 'isFire', 'isRoof', 'isLivingArea', 'hasDoor'] as const
+  ).map((trait) => sorted.filter((item) => getItemTraits(item)[trait]));
+  const omissions = [
+    cars.slice(-1),
+    fires,
+    cars.slice(-2),
+    cars,
+    roofs.slice(-1),
+    livingAreas.slice(-1),
+    tents.slice(-1),
+    [...cars, ...fires],
+    [...cars, ...fires, ...roofs.slice(-1)],
+    [...cars, ...fires, ...tents.slice(-1)],
+    [...cars, ...fires, ...roofs, ...livingAreas],
+  ].filter((omission) => omission.length > 0 && omission.length < sorted.length);
+  const getKey = (omission: PlacedItem[]) => omission.map(({ id }) => id).join();
+  return [...new Map(omissions.map((omission) => [getKey(omission), omission])).values()];
+}
+
+/** Why `arrangeCamp` found no layout for the same input. */
+export function* findArrangeObstacle({ plan, items }: ArrangeInput): Task<ArrangeObstacle> {
+  if (plan.outline.length === 0) return { type: 'noOutline' };
+  if (!items.some(isMovable)) return { type: 'nothingToMove' };
+  const omissions = getOmissions(items);
+  for (const [index, omission] of omissions.entries()) {
+    const keptItems = items.filter((item) => !omission.includes(item));
+    const task = findLayouts(createLayoutSearch(plan, keptItems), closeObjective, budget);
+    const progress = index / omissions.length;
+    const [units] = yield* scaleProgress(task, progress, progress);
+    if (!units) continue;
+    const layoutItems = replaceItems(
+      keptItems,
+      units.flatMap((unit) => unit.items),
+    );
+    const claims = yield* getSafetyClaims(plan, layoutItems);
+    return {
+      type: 'fitsWithout',
+      items: omission,
+      layout: { items: layoutItems, goal: null, claims },
+    };
+  }
+  return { type: 'siteTooSmall' };
+}
