@@ -126,8 +126,8 @@ export const wetGround: Artwork = {
     },
     {
       path: 'M-24 -16Q-18 -22 -12 -16Q-6 -10 0 -16Q6 -22 12 -16M-8 2Q-2 -4 4 2Q10 8 16 2Q22 -4 28 2M-26 20Q-20 14 -14 20Q-8 26 -2 20Q4 14 10 20',
-      stroke: 'dark',
-      lineWeight: 0.7,
+      stroke: '#EAF6FC',
+      lineWeight: 0.9,
     },
   ],
 };
