@@ -1,15 +1,15 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 
 /** In the order in which their layouts are found. */
-export const layoutGoals = ['closeTogether', 'coolAfternoon', 'sleepIn'] as const;
+export const layoutGoals = ['coolAfternoon', 'sleepIn', 'closeTogether'] as const;
 export type LayoutGoal = (typeof layoutGoals)[number];
 
 /** A statement that was measured on the layout. Shade follows the rule of the Sun sheet's readouts. */
 export type LayoutClaim =
   /** No tent is in sun before `time`. */
   | { type: 'tentsShadedUntil'; time: Date }
-  /** Every tent is in shade for at least `minutes` between sunrise and solar noon. */
-  | { type: 'tentsMorningShade'; minutes: number }
+  /** Between sunrise and solar noon each tent has `minutes` of shade: at least, or on average. */
+  | { type: 'tentsMorningShade'; minutes: number; isAverage: boolean }
   /** `item`, the main living area, tarp or table, is in shade from solar noon until `time`. */
   | { type: 'livingShadedUntil'; item: PlacedItem; time: Date }
   /** `item` is in shade for `minutes` between solar noon and sunset. */

@@ -73,11 +73,13 @@ function* measureSleepIn(input: MeasureInput): Task<GoalMeasure | null> {
   if (shade.firstSunTime && shade.isFirstSunLate) {
     return { score, claim: { type: 'tentsShadedUntil', time: shade.firstSunTime } };
   }
-  const minutes = Math.min(...shade.minutes);
-  return {
-    score,
-    claim: minutes >= minStatedMinutes ? { type: 'tentsMorningShade', minutes } : null,
-  };
+  const leastMinutes = Math.min(...shade.minutes);
+  const isAverage = leastMinutes < Math.max(minStatedMinutes, score / 2);
+  const minutes = isAverage
+    ? Math.floor(score / sampleStepMinutes) * sampleStepMinutes
+    : leastMinutes;
+  const claim = { type: 'tentsMorningShade', minutes, isAverage } as const;
+  return { score, claim: minutes >= minStatedMinutes ? claim : null };
 }
 
 function* measureCoolAfternoon(input: MeasureInput): Task<GoalMeasure | null> {
