@@ -127,7 +127,7 @@ describe('announcements', () => {
 describe('the focus', () => {
   it.each([
     ['Check layout', 'Check layout'],
-    ['Weather', 'Wind and rain'],
+    ['Weather', 'Your stay'],
   ])('moves to the heading of the sheet that %s opens', async (buttonName, heading) => {
     const services = await openSpokenEditor({ items: [buildItem()] });
 

@@ -75,6 +75,12 @@ function useHeadline(
   }
 }
 
+/** A component of its own, so that a screen reader announces it before the lines that follow it. */
+function Headline({ title, detail }: { title: string; detail?: string }) {
+  useAnnouncement([title, detail]);
+  return <Text className="font-bold">{title}</Text>;
+}
+
 function AdviceAction(props: AdviceCardProps & { advice: WeatherAdvice }) {
   const { plan, items, currentWind, advice } = props;
   const { t } = useFormatter();
@@ -118,7 +124,6 @@ export function AdviceCard(props: AdviceCardProps) {
   const advice = getWeatherAdvice(currentWind, stay, items);
   const { tarpDown, strongWind, rain } = advice;
   const { title, detail } = useHeadline(props, advice);
-  useAnnouncement([title, detail]);
   const { wind, hour, previousWind, expiredTime } = currentWind;
   // Clearing a wind that follows the stay's forecast would change nothing.
   const isClearable = wind.source !== 'day' || !hour || expiredTime !== undefined;
@@ -141,7 +146,7 @@ export function AdviceCard(props: AdviceCardProps) {
             detail={formatWarningTime(tarpDown)}
           />
         )}
-        <Text className="font-bold">{title}</Text>
+        <Headline title={title} detail={detail} />
       </View>
       {detail ? (
         <Text variant="secondary" color="mutedForeground">

@@ -1,12 +1,16 @@
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { useLayoutSize } from '~/hooks/useLayoutSize';
 
 import { ForecastChart } from './ForecastChart';
 import { getHourRowOffsetPx, HourList, type HourListProps } from './HourList';
 
 /** Window heights, in units of the font scale, below which the sheet has too little room. */
 const minCardsFirstHeightPx = 740;
-const minStickyAdviceHeightPx = 640;
+const minRegularWindowHeightPx = 640;
+/** Advice that would leave the rows less than this scrolls with them. */
+const minRowsHeightPx = 66;
 
 interface ForecastViewProps extends HourListProps {
   /** Stays above the column, or follows the advice where that would not fit below it. */
@@ -28,19 +32,23 @@ export function ForecastView(props: ForecastViewProps) {
   const { hours, plan, now, selectedIndex, onSelectHour } = props;
   const { height, fontScale } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
-  const layoutsRef = useRef<{ advice?: LayoutRectangle; list?: LayoutRectangle }>({});
-  const isSticky = height / fontScale >= minStickyAdviceHeightPx;
+  const hasOpenedRef = useRef(false);
+  const { size: viewportSize, onLayout: onViewportLayout } = useLayoutSize();
+  const { size: adviceSize, onLayout: onAdviceLayout } = useLayoutSize();
+  const [listY, setListY] = useState<number | null>(null);
+  const isWindowShort = height / fontScale < minRegularWindowHeightPx;
   const isAdviceFirst = !isOverviewFirst && height / fontScale < minCardsFirstHeightPx;
-  const isBannerPinned = isSticky || !isAdviceFirst;
+  const isBannerPinned = !isWindowShort || !isAdviceFirst;
+  const rowsHeightPx = (viewportSize?.height ?? Infinity) - (adviceSize?.height ?? 0);
+  const isSticky = !isWindowShort && rowsHeightPx >= minRowsHeightPx;
 
-  function scrollAfterFirstLayout(part: 'advice' | 'list', layout: LayoutRectangle) {
-    if (layoutsRef.current[part]) return;
-    layoutsRef.current[part] = layout;
-    const { advice: adviceLayout, list: listLayout } = layoutsRef.current;
-    if (!adviceLayout || !listLayout || !isSticky || !opensAtSelectedHour) return;
-    const rowY = listLayout.y + getHourRowOffsetPx(hours, selectedIndex, plan);
-    scrollViewRef.current?.scrollTo({ y: rowY - adviceLayout.height, animated: false });
-  }
+  useEffect(() => {
+    if (hasOpenedRef.current || !viewportSize || !adviceSize || listY === null) return;
+    hasOpenedRef.current = true;
+    if (!isSticky || !opensAtSelectedHour) return;
+    const rowY = listY + getHourRowOffsetPx(hours, selectedIndex, plan);
+    scrollViewRef.current?.scrollTo({ y: rowY - adviceSize.height, animated: false });
+  });
 
   const selectHour: HourListProps['onSelectHour'] = (hour) => {
     onSelectHour(hour);
@@ -53,13 +61,14 @@ export function ForecastView(props: ForecastViewProps) {
   return (
     <>
       {isBannerPinned && banner}
-      <ScrollView ref={scrollViewRef} stickyHeaderIndices={isSticky ? [1] : undefined}>
+      <ScrollView
+        ref={scrollViewRef}
+        onLayout={onViewportLayout}
+        stickyHeaderIndices={isSticky ? [1] : undefined}
+      >
         <View>{!isAdviceFirst && overview}</View>
         <View>
-          <View
-            onLayout={(event) => scrollAfterFirstLayout('advice', event.nativeEvent.layout)}
-            className="bg-card px-card pb-2"
-          >
+          <View onLayout={onAdviceLayout} className="bg-card px-card pb-2">
             {advice}
           </View>
         </View>
@@ -71,10 +80,7 @@ export function ForecastView(props: ForecastViewProps) {
           {notes}
           <ForecastChart {...listProps} />
         </View>
-        <View
-          onLayout={(event) => scrollAfterFirstLayout('list', event.nativeEvent.layout)}
-          className="px-card"
-        >
+        <View onLayout={(event) => setListY(event.nativeEvent.layout.y)} className="px-card">
           <HourList {...listProps} />
         </View>
       </ScrollView>
