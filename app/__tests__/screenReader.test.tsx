@@ -48,7 +48,7 @@ describe('announcements', () => {
 
     const announcements = await recordAnnouncements(services, () => press('Use my location'));
 
-    expect(announcements).toEqual(['Location access is off. Enter the coordinates below.']);
+    expect(announcements).toEqual(['Location access is off. Enter the place above.']);
   });
 
   it('include a toast with its action', async () => {
