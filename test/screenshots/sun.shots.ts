@@ -141,6 +141,27 @@ defineScenario('sun on an empty plan', async ({ page, t, capture }) => {
   await capture('shade-map-no-outline');
 });
 
+defineScenario('shade map of a 500 m site', async ({ page, t, capture }) => {
+  const { plan, items } = createRandomScene({ seed: 1, itemCount: 60, sideM: 500 });
+  await openSunSheet(page, t, { outline: plan.outline, items });
+  await tap(page, t('sun.shadeMap.title'));
+  await page.getByTestId('shade-map').waitFor();
+  await capture('shade-map-large-site');
+});
+
+defineScenario('shade map without sunlight', async ({ page, t, language, capture }) => {
+  await openSunSheet(page, t, {
+    ...buildLakeside(language),
+    lat: 69.65,
+    lon: 18.96,
+    tripDate: '2027-11-27',
+  });
+  await capture('sun-on-the-horizon');
+  await tap(page, t('sun.shadeMap.title'));
+  await page.getByText(t('sun.shadeMap.noSunlight')).waitFor();
+  await capture('shade-map-no-sunlight');
+});
+
 defineScenario('shade map of a big plan', async ({ page, t, capture }) => {
   const { plan, items } = createRandomScene({ seed: 1, itemCount: 500, sideM: 90 });
   await openSunSheet(page, t, { outline: plan.outline, items });

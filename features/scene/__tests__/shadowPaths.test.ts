@@ -1,6 +1,7 @@
+import { getFieldShadeFraction } from '~/features/sun/util/shadeFraction';
 import { getSunlight } from '~/features/sun/util/shadows';
 import { getBounds } from '~/lib/geometry/bounds';
-import { isPointInPolygon } from '~/lib/geometry/polygon';
+import { getPolygonArea, isPointInPolygon } from '~/lib/geometry/polygon';
 import { buildItem } from '~/test/builders';
 
 import {
@@ -26,6 +27,16 @@ it('shades a tent up to the end of a shadow on its plane', () => {
     maxX: expect.closeTo(0),
     maxY: 1.5,
   });
+});
+
+it('shades the share of a tent that its readout counts', () => {
+  const tent = buildItem({ x: 0, y: 0 });
+  const items = [tent, buildItem({ kind: 'shade', x: -7.5, y: 0.5 })];
+  const field = castItemShadows(items, westernSunlight);
+
+  const [polygon] = getItemShadePolygons([tent], field);
+
+  expect(getPolygonArea(polygon) / 9).toBeCloseTo(getFieldShadeFraction(field, tent), 1);
 });
 
 it('does not shade a tent with its own shadow', () => {
