@@ -27,7 +27,10 @@ function CanvasArea() {
   const TouchLayer = useOpenToolSheet()?.TouchLayer;
   return (
     <View testID="canvas-area" onLayout={onLayout} className="flex-1 overflow-hidden bg-ground">
-      <Canvas size={canvasSize ?? windowSize} />
+      {/* Clips the canvas's overscan, so that focusing a control cannot scroll the area. */}
+      <View className="absolute inset-0 overflow-hidden">
+        <Canvas size={canvasSize ?? windowSize} />
+      </View>
       <View className="pointer-events-none absolute inset-0">
         <ToolSlot name="FixedLayer" />
         <VertexLoupe />

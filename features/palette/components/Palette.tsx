@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import Trees from 'lucide-react-native/icons/trees';
 import { useState } from 'react';
-import { FlatList, Pressable, View, type GestureResponderEvent } from 'react-native';
+import { FlatList, Pressable, ScrollView, View, type GestureResponderEvent } from 'react-native';
 
 import { compactFontScale, Icon, recordOpener, SegmentedControl, Text } from '~/components/ui';
 import { gearRecordType, getGearTemplate, sortByCategoryAndName } from '~/features/gear';
@@ -112,14 +112,22 @@ export function Palette({ plan, onPlace, onPlaceItems, onAddGear }: PaletteProps
 
   return (
     <>
-      <SegmentedControl
-        label={t('palette.title')}
-        options={groups.map((value) => ({ value, label: t(`palette.groups.${value}`) }))}
-        value={group}
-        hasInitialFocus
-        onChange={setGroup}
-        className="mx-3"
-      />
+      {/* Scrolls when large text makes the groups wider than the screen. */}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow px-2"
+      >
+        <SegmentedControl
+          label={t('palette.title')}
+          options={groups.map((value) => ({ value, label: t(`palette.groups.${value}`) }))}
+          value={group}
+          hasInitialFocus
+          onChange={setGroup}
+          className="grow"
+        />
+      </ScrollView>
       <FlatList
         key={group}
         horizontal

@@ -117,7 +117,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
         onLayout={({ nativeEvent: { layout } }) => {
           if (layout.height > 0) setContentSize({ width: layout.width, height: layout.height });
         }}
-        className="absolute inset-x-0"
+        className="absolute inset-x-0 rounded-t-card bg-card"
         style={{
           top: minTargetSizePx,
           maxHeight: Math.max(0, limitPx - minHeightPx),
