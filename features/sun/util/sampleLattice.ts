@@ -74,7 +74,7 @@ export function rasterizePolygon(polygon: readonly Point[], lattice: SampleLatti
 }
 
 /** The number of set bits, summed in pairs, nibbles and bytes (Warren, Hacker's Delight, 5-1). */
-function countBits(bits: number): number {
+export function countBits(bits: number): number {
   const pairSums = bits - ((bits >> 1) & 0x55555555);
   const nibbleSums = (pairSums & 0x33333333) + ((pairSums >> 2) & 0x33333333);
   return ((nibbleSums + (nibbleSums >> 4)) & 0x0f0f0f0f) % 255;
