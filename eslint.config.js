@@ -12,7 +12,7 @@ const featureLayers = [
   ['scene', 'suggestion'],
   ['starter', 'palette', 'itemControls'],
   ['editor', 'diary', 'shareImage', 'tutorial'],
-  ['sunTool', 'weatherTool', 'planFile', 'backup'],
+  ['sunTool', 'weatherTool', 'traceTool', 'planFile', 'backup'],
   ['suggestionTool'],
 ];
 

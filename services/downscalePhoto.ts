@@ -1,25 +1,44 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-const maxEdgePx = 1600;
-const jpegQuality = 0.75;
+import type { PictureResult } from '.';
 
-/**
- * Writes a temporary JPEG of at most `maxEdgePx` and returns its URI. Re-encoding also converts
- * HEIC and drops the metadata, which can hold the position where the photo was taken.
- */
-export async function downscalePhoto(photo: {
+const photoOptions = { maxEdgePx: 1600, jpegQuality: 0.75 };
+/** Keeps a map's text legible. Android's image pipeline halves a bitmap with a longer edge. */
+const pictureOptions = { maxEdgePx: 2048, jpegQuality: 0.85 };
+/** The source is decoded whole, at 4 bytes a pixel. The limit admits a 50 megapixel camera. */
+const maxSourcePixelCount = 52_000_000;
+
+interface SourceImage {
   uri: string;
   width: number;
   height: number;
-}): Promise<string> {
-  const context = ImageManipulator.manipulate(photo.uri);
-  if (Math.max(photo.width, photo.height) > maxEdgePx) {
-    context.resize(photo.width >= photo.height ? { width: maxEdgePx } : { height: maxEdgePx });
+}
+
+/**
+ * Writes a temporary JPEG of at most `maxEdgePx`. Re-encoding also converts HEIC and drops the
+ * metadata, which can hold the position where the photo was taken.
+ */
+async function encodeJpeg(source: SourceImage, { maxEdgePx, jpegQuality }: typeof photoOptions) {
+  const context = ImageManipulator.manipulate(source.uri);
+  if (Math.max(source.width, source.height) > maxEdgePx) {
+    context.resize(source.width >= source.height ? { width: maxEdgePx } : { height: maxEdgePx });
   }
   const image = await context.renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: jpegQuality });
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: jpegQuality });
   // The bitmaps are native memory, which garbage collection would free too late for six photos.
   context.release();
   image.release();
-  return uri;
+  return result;
+}
+
+/** Returns the URI of a temporary diary photo. */
+export async function downscalePhoto(source: SourceImage): Promise<string> {
+  return (await encodeJpeg(source, photoOptions)).uri;
+}
+
+/** Makes a temporary picture for tracing. Rejects when `source` cannot be decoded. */
+export async function convertPicture(source: SourceImage): Promise<PictureResult> {
+  if (source.width * source.height > maxSourcePixelCount) return { ok: false, reason: 'tooLarge' };
+  const { uri, width, height } = await encodeJpeg(source, pictureOptions);
+  return { ok: true, picture: { uri, widthPx: width, heightPx: height } };
 }

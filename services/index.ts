@@ -68,6 +68,14 @@ export interface DatePickerProps {
   onDismiss(): void;
 }
 
+export type PictureSource = 'library' | 'camera';
+export type PictureError = 'permissionDenied' | 'tooLarge' | 'failed';
+
+/** `picture` is null when the user cancels. */
+export type PictureResult =
+  | { ok: true; picture: { uri: string; widthPx: number; heightPx: number } | null }
+  | { ok: false; reason: PictureError };
+
 export interface PhotoPicker {
   /** Never prompts. */
   isPermissionDenied(): Promise<boolean>;
@@ -75,6 +83,8 @@ export interface PhotoPicker {
   pickPhotos(
     maxCount: number,
   ): Promise<{ ok: true; uris: string[] } | { ok: false; reason: 'permissionDenied' | 'failed' }>;
+  /** One temporary JPEG without metadata, large enough to read a map's text. */
+  pickPicture(source: PictureSource): Promise<PictureResult>;
 }
 
 /** The pictures that records refer to, in app storage, addressed by file name. */

@@ -1,12 +1,17 @@
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import type { PhotoPicker } from '.';
-import { downscalePhoto } from './downscalePhoto';
+import type { PhotoPicker, PictureResult, PictureSource } from '.';
+import { convertPicture, downscalePhoto } from './downscalePhoto';
 import { files } from './files';
 
 // Android's system picker grants access to each chosen photo, so the app holds no permission there.
 const needsPermission = Platform.OS === 'ios';
+
+async function requestPermission(source: PictureSource): Promise<boolean> {
+  if (source === 'camera') return (await ImagePicker.requestCameraPermissionsAsync()).granted;
+  return !needsPermission || (await ImagePicker.requestMediaLibraryPermissionsAsync()).granted;
+}
 
 async function pickAndDownscalePhotos(maxCount: number): Promise<string[]> {
   // The picker reads a `selectionLimit` of 0 as unlimited.
@@ -28,6 +33,18 @@ async function pickAndDownscalePhotos(maxCount: number): Promise<string[]> {
   }
 }
 
+async function pickAndConvertPicture(source: PictureSource): Promise<PictureResult> {
+  const launchPicker =
+    source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+  if (!asset) return { ok: true, picture: null };
+  try {
+    return await convertPicture(asset);
+  } finally {
+    await files.remove(asset.uri);
+  }
+}
+
 export const photoPicker: PhotoPicker = {
   async isPermissionDenied() {
     if (!needsPermission) return false;
@@ -36,10 +53,16 @@ export const photoPicker: PhotoPicker = {
   },
   async pickPhotos(maxCount) {
     try {
-      if (needsPermission && !(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) {
-        return { ok: false, reason: 'permissionDenied' };
-      }
+      if (!(await requestPermission('library'))) return { ok: false, reason: 'permissionDenied' };
       return { ok: true, uris: await pickAndDownscalePhotos(maxCount) };
+    } catch {
+      return { ok: false, reason: 'failed' };
+    }
+  },
+  async pickPicture(source) {
+    try {
+      if (!(await requestPermission(source))) return { ok: false, reason: 'permissionDenied' };
+      return await pickAndConvertPicture(source);
     } catch {
       return { ok: false, reason: 'failed' };
     }

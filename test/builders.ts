@@ -63,6 +63,13 @@ export function buildPlanRecord({ items = [], draftVertices = [], ...planOverrid
   return { plan, items: items.map((item) => ({ ...item, planId: plan.id })), draftVertices };
 }
 
+/** A picture of 40 × 30 m. */
+export function buildTracing(overrides = {}) {
+  const pose = { x: 5, y: 4, scale: 0.02, rotationDeg: 0 };
+  const picture = { fileName: 'site-map.jpg', widthPx: 2000, heightPx: 1500 };
+  return { ...picture, ...pose, visibility: 'full', ...overrides };
+}
+
 export function buildGearItem(overrides = {}) {
   return {
     id: randomUUID(),

@@ -42,6 +42,13 @@ const pickPegsAndMallet = createSteps(
   () => press('Pegs', 'checkbox'),
   () => press('Mallet', 'checkbox'),
 );
+const calibratePicture = createSteps(
+  'Trace a picture',
+  'Choose a picture',
+  'Use the picture’s whole width',
+  () => press(/^It’s a parked car/),
+  'Next',
+);
 const deleteTent = createSteps('Actions for Dome tent', 'Delete');
 const longPressTent = async () =>
   fireEvent(await screen.findByRole('checkbox', { name: 'Dome tent' }), 'longPress');
@@ -71,6 +78,12 @@ export const storingActions = [
   defineAction('Delete a plan', 3, [openPlan], ['More actions', 'Delete', 'Delete'], {
     successText: /^No plans yet/,
   }),
+  defineAction(
+    'Trace a picture',
+    1,
+    [openPlan, () => press('Outline', 'radio'), calibratePicture],
+    ['Done'],
+  ),
 
   defineAction('Add gear', 1, [openGear, 'Add gear', fillName], ['Save'], { data: {} }),
   defineAction('Edit gear', 1, [openGear, 'Dome tent', fillName], ['Save']),

@@ -1,8 +1,12 @@
 import { checklistRecordType, findChecklist } from '~/features/checklist';
 import { planRecordType } from '~/features/plan';
 import { weatherCacheRecordType } from '~/features/weather';
+import { useCommit } from '~/hooks/useCommit';
+import { useDatabase } from '~/hooks/useDatabase';
+import { useServices } from '~/hooks/useServices';
 import type { Database } from '~/lib/storage/database';
 import { deleteRecord, type RecordChange } from '~/lib/storage/recordChange';
+import { getRecordFileNames, removeUnreferencedFiles } from '~/lib/storage/recordFiles';
 
 /**
  * The changes that delete a plan with its checklist and weather cache. Diary entries hold snapshots
@@ -15,6 +19,21 @@ export function getPlanDeletion(database: Database, planId: string): RecordChang
     ...(checklist ? [deleteRecord(checklistRecordType, checklist.id)] : []),
     deleteRecord(weatherCacheRecordType, planId),
   ];
+}
+
+/** The returned function resolves to whether the deletion is stored, and removes unused files. */
+export function useDeletePlan(): (planId: string) => Promise<boolean> {
+  const database = useDatabase();
+  const commit = useCommit();
+  const { photoFiles } = useServices();
+
+  return async (planId) => {
+    const record = database.getCollection(planRecordType).get(planId);
+    const fileNames = getRecordFileNames(planRecordType, record);
+    const isStored = await commit(getPlanDeletion(database, planId));
+    if (isStored) void removeUnreferencedFiles(database, photoFiles, fileNames);
+    return isStored;
+  };
 }
 
 /** Removes the checklists and weather caches that an interrupted plan deletion left behind. */

@@ -4,7 +4,7 @@ import {
   type Plan,
   type PlanDetails,
   type PlanRecord,
-  type PlanWithItems,
+  type PlanSnapshot,
 } from '~/features/plan';
 import { useCollection } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
@@ -15,7 +15,7 @@ import { putRecord } from '~/lib/storage/recordChange';
  * that exists. It resolves to null after a failed write.
  */
 export function useDuplicatePlan(): (
-  source: PlanWithItems | PlanRecord,
+  source: PlanSnapshot | PlanRecord,
   changes: Partial<PlanDetails>,
 ) => Promise<Plan | null> {
   const copyPlan = useCopyPlan();

@@ -24,7 +24,7 @@ function NewEntryForm({ planRecord, onOpenEntry }: NewEntryFormProps) {
   const { generateId } = useServices();
   const showToast = useToast();
   const diary = useCollection(diaryRecordType);
-  const { plan, items } = planRecord;
+  const { plan } = planRecord;
   const { currentWind } = usePlanWeather(plan);
   const [entryId] = useState(generateId);
   const [existingEntry, setExistingEntry] = useState(() => findTripEntry(diary.getAll(), plan));
@@ -50,7 +50,10 @@ function NewEntryForm({ planRecord, onOpenEntry }: NewEntryFormProps) {
       </EmptyState>
     );
   }
-  const snapshot = { plan: currentWind ? { ...plan, wind: currentWind.wind } : plan, items };
+  const snapshot = {
+    ...planRecord,
+    plan: currentWind ? { ...plan, wind: currentWind.wind } : plan,
+  };
   return <DiaryForm entry={createEntry(snapshot, entryId)} onSaved={showSavedEntry} />;
 }
 

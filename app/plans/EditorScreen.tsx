@@ -4,13 +4,14 @@ import { Editor, type EditorTool } from '~/features/editor';
 import { planRecordType } from '~/features/plan';
 import { suggestionTool } from '~/features/suggestionTool';
 import { sunTool } from '~/features/sunTool';
+import { traceTool } from '~/features/traceTool';
 import { weatherTool } from '~/features/weatherTool';
 import { useCollection } from '~/hooks/useDatabase';
 
 import type { StackRouteProps } from '../navigation/routes';
 import { PlanMenu } from './PlanMenu';
 
-const tools: EditorTool[] = [sunTool, weatherTool, suggestionTool];
+const tools: EditorTool[] = [traceTool, sunTool, weatherTool, suggestionTool];
 
 function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
   const { planId } = route.params;

@@ -17,13 +17,12 @@ import {
   type PlanRecord,
   type PlanStatus,
 } from '~/features/plan';
-import { useCommit } from '~/hooks/useCommit';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useDatabase, useRecord } from '~/hooks/useDatabase';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { getPlanDeletion } from '../actions/deletePlan';
+import { useDeletePlan } from '../actions/deletePlan';
 import { useDuplicatePlan } from '../actions/useDuplicatePlan';
 import type { StackParams } from '../navigation/routes';
 
@@ -47,7 +46,7 @@ export function PlanMenu({ planId, onClose, onDuplicate, onDelete }: PlanMenuPro
   const showToast = useToast();
   const updatePlan = useUpdatePlan();
   const duplicatePlan = useDuplicatePlan();
-  const commit = useCommit();
+  const deletePlan = useDeletePlan();
   const record = useRecord(planRecordType, planId);
   if (!record) return null;
 
@@ -76,7 +75,7 @@ export function PlanMenu({ planId, onClose, onDuplicate, onDelete }: PlanMenuPro
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && (await commit(getPlanDeletion(database, planId)))) onDelete?.();
+    if (isConfirmed && (await deletePlan(planId))) onDelete?.();
   }
 
   const actions: MenuAction[] = [

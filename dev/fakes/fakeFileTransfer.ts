@@ -3,6 +3,8 @@ import type {
   ImageCapture,
   IncomingFiles,
   PhotoPicker,
+  PictureError,
+  PictureSource,
   SharedFileType,
   Sharing,
 } from '~/services';
@@ -49,6 +51,8 @@ export function createFakePhotoPicker() {
     selectionCount: 1,
     shouldFail: false,
     requestedMaxCounts: [] as number[],
+    pictureError: null as PictureError | null,
+    requestedSources: [] as PictureSource[],
     isPermissionDenied: async () => photoPicker.permission === 'denied',
     async pickPhotos(maxCount: number): ReturnType<PhotoPicker['pickPhotos']> {
       photoPicker.requestedMaxCounts.push(maxCount);
@@ -60,6 +64,13 @@ export function createFakePhotoPicker() {
       const length = Math.min(maxCount, photoPicker.selectionCount);
       const uris = Array.from({ length }, () => `file:///cache/picked-${++pickedCount}.jpg`);
       return { ok: true, uris };
+    },
+    async pickPicture(source: PictureSource): ReturnType<PhotoPicker['pickPicture']> {
+      photoPicker.requestedSources.push(source);
+      if (photoPicker.pictureError) return { ok: false, reason: photoPicker.pictureError };
+      if (photoPicker.selectionCount === 0) return { ok: true, picture: null };
+      const uri = `file:///cache/picked-${++pickedCount}.jpg`;
+      return { ok: true, picture: { uri, widthPx: 2000, heightPx: 1500 } };
     },
   };
   return photoPicker satisfies PhotoPicker;

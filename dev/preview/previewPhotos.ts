@@ -1,5 +1,5 @@
 import type { PhotoFiles, PhotoPicker } from '~/services';
-import { downscalePhoto } from '~/services/downscalePhoto';
+import { convertPicture, downscalePhoto } from '~/services/downscalePhoto';
 
 import { chooseFiles } from './chooseFiles';
 
@@ -46,9 +46,13 @@ export async function openPreviewPhotoFiles(): Promise<PhotoFiles> {
   };
 }
 
-async function convertPhoto(file: File) {
+async function readImage(file: File) {
   const { width, height } = await createImageBitmap(file);
-  return downscalePhoto({ uri: URL.createObjectURL(file), width, height });
+  return { uri: URL.createObjectURL(file), width, height };
+}
+
+async function convertPhoto(file: File) {
+  return downscalePhoto(await readImage(file));
 }
 
 export function createPreviewPhotoPicker(isDenied: boolean): PhotoPicker {
@@ -59,6 +63,17 @@ export function createPreviewPhotoPicker(isDenied: boolean): PhotoPicker {
       const files = await chooseFiles({ accept: 'image/*', multiple: maxCount > 1 });
       try {
         return { ok: true, uris: await Promise.all(files.slice(0, maxCount).map(convertPhoto)) };
+      } catch {
+        return { ok: false, reason: 'failed' };
+      }
+    },
+    // The file chooser stands in for the camera too.
+    async pickPicture() {
+      if (isDenied) return { ok: false, reason: 'permissionDenied' };
+      const [file] = await chooseFiles({ accept: 'image/*', multiple: false });
+      if (!file) return { ok: true, picture: null };
+      try {
+        return await convertPicture(await readImage(file));
       } catch {
         return { ok: false, reason: 'failed' };
       }

@@ -5,10 +5,12 @@ export {
   planStatuses,
   type Plan,
   type PlanRecord,
+  type PlanSnapshot,
   type PlanStatus,
   type PlanWind,
   type PlanWithItems,
 } from './model/plan';
+export { tracingVisibilities, type Tracing } from './model/tracing';
 export { applyPlanChanges, unlinkGear } from './util/planEdits';
 export { maxHouseholdCount, type GroupGearRow, type Household } from './model/household';
 export {
@@ -37,5 +39,6 @@ export { getCopyName } from './util/copyName';
 export { getDefaultTripDate, type PlanDetails } from './util/planForm';
 export { groupPlans } from './util/planList';
 export { getRowPositions, rowSides } from './util/rowPositions';
+export { NorthDial } from './components/NorthCard';
 export { NorthDialog } from './components/NorthDialog';
 export { OpenOutlineNotice } from './components/OpenOutlineNotice';

@@ -30,3 +30,4 @@ export { CenteredLabel, SceneText } from './components/SceneText';
 export { markerBandPx } from './util/markerTrack';
 export { getPolygonPath, getSegmentPath } from './util/svgPath';
 export { estimateTextWidth } from './util/textWidth';
+export { getGridPath } from './util/grid';

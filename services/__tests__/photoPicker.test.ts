@@ -11,6 +11,8 @@ jest.mock('expo-image-picker', () => ({
   getMediaLibraryPermissionsAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -105,10 +107,63 @@ describe('the picker’s full-size copies', () => {
     expect(copies.map((copy) => copy.exists)).toEqual([false, false]);
   });
 
+  it('are deleted after picking one picture', async () => {
+    await photoPicker.pickPicture('library');
+
+    expect(copies[0].exists).toBe(false);
+  });
+
   it('are deleted at launch after an interrupted pick', () => {
     clearTemporaryFiles();
 
     expect(copies.map((copy) => copy.exists)).toEqual([false, false]);
+  });
+});
+
+describe('pickPicture', () => {
+  it('scales the longer edge to 2,048 px and returns the saved size', async () => {
+    selectPhotos([4032, 3024]);
+    image.saveAsync.mockResolvedValue({ uri: 'file:///saved.jpg', width: 2048, height: 1536 });
+
+    const { picture } = await photoPicker.pickPicture('library');
+
+    expect(context.resize).toHaveBeenCalledWith({ width: 2048 });
+    expect(picture).toEqual({ uri: 'file:///saved.jpg', widthPx: 2048, heightPx: 1536 });
+  });
+
+  it('refuses a huge picture without decoding it', async () => {
+    selectPhotos([16320, 12240]);
+
+    expect(await photoPicker.pickPicture('library')).toEqual({ ok: false, reason: 'tooLarge' });
+    expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
+  });
+
+  it('accepts the photo of a 50 megapixel camera', async () => {
+    selectPhotos([8192, 6144]);
+
+    expect((await photoPicker.pickPicture('library')).ok).toBe(true);
+  });
+
+  it('reports a picture that cannot be decoded', async () => {
+    ImageManipulator.manipulate.mockReturnValue({
+      ...context,
+      renderAsync: () => Promise.reject(new Error('Corrupted image data')),
+    });
+
+    expect(await photoPicker.pickPicture('library')).toEqual({ ok: false, reason: 'failed' });
+  });
+
+  it('returns no picture when the user leaves the camera', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await photoPicker.pickPicture('camera')).toEqual({ ok: true, picture: null });
+  });
+
+  it('reports a refused camera permission', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+
+    expect((await photoPicker.pickPicture('camera')).reason).toBe('permissionDenied');
   });
 });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { planMigrations, planWithItemsSchema } from '~/features/plan/model/plan';
+import { planMigrations, planSnapshotSchema } from '~/features/plan/model/plan';
+import { getTracingFileNames } from '~/features/plan/model/tracing';
 import { fileNameSchema, idSchema, migrateField, type RecordType } from '~/lib/storage/recordType';
 
 export const maxNotesLength = 2000;
@@ -9,7 +10,7 @@ const maxRating = 5;
 
 export const diaryEntrySchema = z.object({
   id: idSchema,
-  planSnapshot: planWithItemsSchema,
+  planSnapshot: planSnapshotSchema,
   visitDate: z.iso.date(),
   notes: z.string().max(maxNotesLength),
   rating: z.int().min(1).max(maxRating).optional(),
@@ -25,5 +26,5 @@ export const diaryRecordType: RecordType<DiaryEntry> = {
   migrations: { 2: migrateField('planSnapshot', planMigrations[2]) },
   schema: diaryEntrySchema,
   getId: (entry) => entry.id,
-  getFileNames: (entry) => entry.photoUris,
+  getFileNames: (entry) => [...entry.photoUris, ...getTracingFileNames(entry.planSnapshot)],
 };

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import type { Plan, PlanWithItems } from '~/features/plan/model/plan';
+import type { Plan, PlanSnapshot, PlanWithItems } from '~/features/plan/model/plan';
 import { applyPlanChanges } from '~/features/plan/util/planEdits';
 import { parseCalendarDate } from '~/lib/calendarDate';
 import { formatDate } from '~/lib/format';
@@ -11,10 +11,10 @@ import { compareCodeUnits, matchesSearch } from '~/lib/text';
 import type { DiaryEntry } from '../model/diaryEntry';
 
 /** An entry for a visit on the plan's date, with no notes yet. */
-export function createEntry({ plan, items }: PlanWithItems, id: string): DiaryEntry {
+export function createEntry({ plan, items, tracing }: PlanSnapshot, id: string): DiaryEntry {
   return {
     id,
-    planSnapshot: { plan, items },
+    planSnapshot: { plan, items, ...(tracing && { tracing }) },
     visitDate: plan.tripDate,
     notes: '',
     photoUris: [],

@@ -41,6 +41,20 @@ function NorthNeedle({ bearingDeg }: { bearingDeg: number }) {
   );
 }
 
+export function NorthDial(props: { bearingDeg: number; onChange: (bearingDeg: number) => void }) {
+  const { t } = useTranslation();
+  const { bearingDeg, onChange } = props;
+  return (
+    <Dial
+      label={t('plans.north.dial')}
+      valueDeg={bearingDeg}
+      valueText={`${bearingDeg}°`}
+      onChange={onChange}
+      needle={<NorthNeedle bearingDeg={bearingDeg} />}
+    />
+  );
+}
+
 export function NorthControls({ form: { control, getValues, setValue } }: { form: PlanFormApi }) {
   const { t } = useTranslation();
   const { location, haptics } = useServices();
@@ -66,13 +80,7 @@ export function NorthControls({ form: { control, getValues, setValue } }: { form
   return (
     <>
       <View className={isStacked ? 'items-center gap-3' : 'flex-row items-center gap-4'}>
-        <Dial
-          label={t('plans.north.dial')}
-          valueDeg={bearingDeg}
-          valueText={`${bearingDeg}°`}
-          onChange={setBearing}
-          needle={<NorthNeedle bearingDeg={bearingDeg} />}
-        />
+        <NorthDial bearingDeg={bearingDeg} onChange={setBearing} />
         <FormNumberField
           control={control}
           name="northBearing"

@@ -10,6 +10,7 @@ import {
   maxHouseholdCount,
 } from './household';
 import { coordinateSchema, maxItemCount, placedItemSchema } from './placedItem';
+import { getTracingFileNames, tracingSchema } from './tracing';
 
 export const maxNameLength = 60;
 export const maxPlaceNameLength = 120;
@@ -81,8 +82,12 @@ export const planWithItemsSchema = z.object({
 });
 export type PlanWithItems = z.infer<typeof planWithItemsSchema>;
 
+/** What a copy or a diary entry keeps of a plan. A plan file holds only `PlanWithItems`. */
+export const planSnapshotSchema = planWithItemsSchema.extend({ tracing: tracingSchema.optional() });
+export type PlanSnapshot = z.infer<typeof planSnapshotSchema>;
+
 /** A plan and its items are one record, so they save atomically. */
-export const planRecordSchema = planWithItemsSchema.extend({
+export const planRecordSchema = planSnapshotSchema.extend({
   /** An outline that is not closed yet. */
   draftVertices: z.array(pointSchema).max(maxVertexCount),
 });
@@ -97,4 +102,5 @@ export const planRecordType: RecordType<PlanRecord> = {
   migrations: planMigrations,
   schema: planRecordSchema,
   getId: (record) => record.plan.id,
+  getFileNames: getTracingFileNames,
 };

@@ -4,7 +4,7 @@ import { useCollection } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { putRecord, updateRecord, type RecordChange } from '~/lib/storage/recordChange';
 
-import { planRecordType, type Plan, type PlanRecord, type PlanWithItems } from '../model/plan';
+import { planRecordType, type Plan, type PlanRecord, type PlanSnapshot } from '../model/plan';
 import { copyPlan } from '../util/copyPlan';
 import { applyPlanChanges } from '../util/planEdits';
 import type { PlanDetails } from '../util/planForm';
@@ -50,7 +50,7 @@ export function useUpdatePlan(): (
  * the result of `getRelatedChanges`.
  */
 export function useCopyPlan(): (
-  source: PlanWithItems | PlanRecord,
+  source: PlanSnapshot | PlanRecord,
   changes: Partial<PlanDetails>,
   getRelatedChanges: (copy: Plan) => RecordChange[],
 ) => Promise<Plan | null> {

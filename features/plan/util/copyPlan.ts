@@ -1,4 +1,4 @@
-import type { PlanRecord, PlanWithItems } from '../model/plan';
+import type { PlanRecord, PlanSnapshot } from '../model/plan';
 import { applyPlanChanges, unlinkGear } from './planEdits';
 import type { PlanDetails } from './planForm';
 
@@ -7,7 +7,7 @@ import type { PlanDetails } from './planForm';
  * `gearId` that is not in this device's library. A copy for another date has no wind.
  */
 export function copyPlan(
-  source: PlanWithItems | PlanRecord,
+  source: PlanSnapshot | PlanRecord,
   options: {
     generateId: () => string;
     hasGear: (gearId: string) => boolean;
@@ -33,5 +33,6 @@ export function copyPlan(
       planId,
     })),
     draftVertices: 'draftVertices' in source ? source.draftVertices : [],
+    ...(source.tracing && { tracing: source.tracing }),
   };
 }

@@ -18,6 +18,7 @@ export { starter } from './starter';
 export { skyline } from './skyline';
 export { suggestion } from './suggestion';
 export { sun } from './sun';
+export { tracing } from './tracing';
 export { transfer } from './transfer';
 export { tutorial } from './tutorial';
 export { units } from './units';

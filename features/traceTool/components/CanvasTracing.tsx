@@ -1,0 +1,61 @@
+import { G, Image, Path } from 'react-native-svg';
+
+import { isEditingOutline, useEditor, useZoom } from '~/features/editor';
+import type { Tracing } from '~/features/plan';
+import { getPixelsPerMetre, getPolygonPath } from '~/features/scene';
+import { useServices } from '~/hooks/useServices';
+import { useTheme } from '~/hooks/useTheme';
+
+const fadedOpacity = 0.35;
+/** The picture is never opaque, so that labels stay legible and the site's fill shows. */
+const fullOpacity = 0.9;
+
+/** The picture covers the site's own edge. Outline mode draws the edges with its handles. */
+function SiteEdge() {
+  const { colors } = useTheme();
+  const scale = getPixelsPerMetre(useZoom());
+  const outline = useEditor((state) => (isEditingOutline(state) ? [] : state.document.outline));
+  if (outline.length === 0) return null;
+  return (
+    <Path
+      d={getPolygonPath(outline)}
+      fill="none"
+      stroke={colors.siteEdge}
+      strokeWidth={2 / scale}
+      strokeLinejoin="round"
+    />
+  );
+}
+
+function useShownTracing(): Tracing | undefined {
+  const tracing = useEditor((state) => state.extras.tracing);
+  return tracing?.visibility === 'hidden' ? undefined : tracing;
+}
+
+/** The picture in plan metres. It is part of the ground, so it receives no touches. */
+export function CanvasTracing() {
+  const { photoFiles } = useServices();
+  const tracing = useShownTracing();
+  if (!tracing) return null;
+
+  const { fileName, widthPx, heightPx, x, y, scale, rotationDeg, visibility } = tracing;
+  return (
+    <>
+      <G transform={`translate(${x} ${y}) rotate(${rotationDeg}) scale(${scale})`}>
+        <Image
+          // On Android, a node keeps the size of the first bitmap that it drew.
+          key={fileName}
+          testID="canvas-tracing"
+          href={{ uri: photoFiles.getUri(fileName) }}
+          x={-widthPx / 2}
+          y={-heightPx / 2}
+          width={widthPx}
+          height={heightPx}
+          preserveAspectRatio="none"
+          opacity={visibility === 'faded' ? fadedOpacity : fullOpacity}
+        />
+      </G>
+      <SiteEdge />
+    </>
+  );
+}

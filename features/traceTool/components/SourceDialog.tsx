@@ -1,0 +1,82 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+
+import { Button, Dialog, Notice, NoticeButton, Text } from '~/components/ui';
+import type { Tracing } from '~/features/plan';
+import { useExclusiveAction } from '~/hooks/useExclusiveAction';
+import { useServices } from '~/hooks/useServices';
+import { useTranslation } from '~/hooks/useTranslation';
+import type { PictureSource } from '~/services';
+
+import { useTracingStorage, type ImportError } from '../hooks/useTracingStorage';
+
+const sourceButtons = [
+  { source: 'library', icon: Images, variant: 'primary' },
+  { source: 'camera', icon: Camera, variant: 'secondary' },
+] as const;
+
+function ImportNotice({ error, source }: { error: ImportError; source: PictureSource }) {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const isDenied = error === 'permissionDenied';
+  const name = isDenied ? (`${source}Denied` as const) : error;
+  return (
+    <Notice
+      icon={TriangleAlert}
+      message={t(`tracing.source.errors.${name}.title`)}
+      detail={t(`tracing.source.errors.${name}.message`)}
+      action={
+        isDenied && (
+          <NoticeButton
+            label={t('common.openSettings')}
+            onPress={() => void system.openSettings()}
+          />
+        )
+      }
+    />
+  );
+}
+
+interface SourceDialogProps {
+  onImport: (tracing: Tracing) => void;
+  onClose: () => void;
+}
+
+/** Gets a picture from the photo library or the camera, and stays open after a failure. */
+export function SourceDialog({ onImport, onClose }: SourceDialogProps) {
+  const { t } = useTranslation();
+  const { importPicture } = useTracingStorage();
+  const [chosenSource, setChosenSource] = useState<PictureSource>('library');
+  const [error, setError] = useState<ImportError | null>(null);
+
+  const { run, isPending } = useExclusiveAction(async (source: PictureSource) => {
+    setChosenSource(source);
+    setError(null);
+    const result = await importPicture(source);
+    if (!result.ok) setError(result.reason);
+    else if (result.tracing) onImport(result.tracing);
+  });
+
+  return (
+    <Dialog title={t('tracing.title')} onClose={() => !isPending && onClose()}>
+      {error ? (
+        <ImportNotice error={error} source={chosenSource} />
+      ) : (
+        <Text variant="secondary" color="mutedForeground">
+          {t('tracing.source.hint')}
+        </Text>
+      )}
+      {sourceButtons.map(({ source, ...buttonProps }) => (
+        <Button
+          key={source}
+          {...buttonProps}
+          label={t(`tracing.source.${source}`)}
+          isBusy={isPending && source === chosenSource}
+          onPress={() => run(source)}
+        />
+      ))}
+    </Dialog>
+  );
+}
