@@ -7,8 +7,6 @@ import { parseCalendarDate } from './calendarDate';
 import { getCompassPoint } from './geometry/angle';
 import type { Language } from './i18n/language';
 import type { Translate } from './i18n/translator';
-import type { ItemDimensions } from './items/itemKinds';
-import { roundTo } from './math';
 
 const dateFormats = {
   en: {
@@ -61,17 +59,6 @@ export function formatDuration(durationMinutes: number, t: Translate): string {
   if (hours === 0) return t('common.duration.minutes', { minutes });
   if (minutes === 0) return t('common.duration.hours', { hours });
   return t('common.duration.hoursAndMinutes', { hours, minutes });
-}
-
-/** "3 × 4.5 m" or "ø 4 m". */
-export function formatFootprintSize({
-  shape,
-  width,
-  length,
-}: Omit<ItemDimensions, 'heightM'>): string {
-  return shape === 'circle'
-    ? `ø ${roundTo(width, 2)} m`
-    : `${roundTo(width, 2)} × ${roundTo(length, 2)} m`;
 }
 
 /** The nearest of the eight compass points, such as "NE". */

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { Badge } from '~/components/ui';
 import { createItem } from '~/features/plan';
 import { fitViewport, getPlanBounds, PlanScene } from '~/features/scene';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
-import { useTranslation } from '~/hooks/useTranslation';
-import { formatFootprintSize } from '~/lib/format';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
 /** The padding clears the badges. Small gear stays at the maximum zoom, with the grid around it. */
@@ -14,9 +13,9 @@ const placement = { id: 'preview', planId: 'preview', x: 0, y: 0, z: 0 };
 
 /** One item at true scale on the one-metre grid. */
 export function FootprintPreview({ template }: { template: ItemTemplate }) {
-  const { t } = useTranslation();
+  const { t, formatLength, formatSize } = useFormatter();
   const { size, onLayout } = useLayoutSize();
-  const sizeText = formatFootprintSize(template);
+  const sizeText = formatSize(template);
   const items = [createItem(template, placement)];
   return (
     <View
@@ -38,7 +37,7 @@ export function FootprintPreview({ template }: { template: ItemTemplate }) {
       )}
       <Badge label={sizeText} className="absolute left-2 top-2" />
       <Badge
-        label={t('gear.form.gridScale')}
+        label={t('gear.form.gridScale', { length: formatLength(1) })}
         tone="mutedForeground"
         className="absolute bottom-1 right-1"
       />

@@ -1,6 +1,6 @@
 /**
  * Reads a number as people type it: full-width digits, a decimal comma, a typographic minus and a
- * trailing metre or degree unit are accepted. Null for anything else.
+ * trailing degree unit are accepted. Null for anything else.
  */
 export function parseNumber(text: string): number | null {
   const normalizedText = text
@@ -8,6 +8,6 @@ export function parseNumber(text: string): number | null {
     .trim()
     .replace(/[,。]/, '.')
     .replace(/^[−–—]/, '-')
-    .replace(/\s*(m|公尺|米|°|度)$/i, '');
+    .replace(/\s*[°度]$/, '');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) + 0 : null;
 }

@@ -5,8 +5,8 @@ import { buildGearItem } from '~/test/builders';
 import { fillField, openTab, press } from '~/test/interactions';
 import { readStoredRecords, renderApp } from '~/test/renderApp';
 
-async function openForm(gearItem) {
-  const services = await renderApp({ gear: gearItem ? [gearItem] : [] });
+async function openForm(gearItem, settings = {}) {
+  const services = await renderApp({ gear: gearItem ? [gearItem] : [], settings });
   await openTab('Gear');
   await press(gearItem?.name ?? 'Add gear');
   return services;
@@ -86,6 +86,35 @@ it('fills the sizes from a common type', async () => {
   await press('Bell tent', 'radio');
 
   expect(screen.getByLabelText('Diameter')).toHaveDisplayValue('4');
+});
+
+it('keeps the sizes when the selected kind is pressed', async () => {
+  await openForm();
+  await press('Bell tent', 'radio');
+
+  await press('Tent', 'radio');
+
+  expect(screen.getByLabelText('Diameter')).toHaveDisplayValue('4');
+});
+
+it('changes no stored value when opened and saved in feet', async () => {
+  const tent = buildGearItem({ widthM: 2.7, lengthM: 4.05, heightM: 1.85 });
+  const services = await openForm(tent, { lengthUnit: 'ft' });
+  expect(screen.getByLabelText('Width')).toHaveDisplayValue('8.86');
+
+  await press('Save');
+
+  await screen.findByText('8.9 × 13.3 ft · 6.1 ft high');
+  expect(await readStoredRecords(services, gearRecordType)).toEqual([tent]);
+});
+
+it('offers 4.05 m for a bare 405', async () => {
+  await openForm();
+  await fillField('Width', '405');
+
+  await press(/4\.05 m/);
+
+  expect(screen.getByLabelText('Width')).toHaveDisplayValue('4.05');
 });
 
 it('follows the category with the canvas kind until one is chosen', async () => {

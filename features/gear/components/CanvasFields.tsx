@@ -1,23 +1,16 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { FormNumberField, FormRowError } from '~/components/form';
-import {
-  Card,
-  CardTitle,
-  ChipRow,
-  compactFontScale,
-  SegmentedControl,
-  Text,
-} from '~/components/ui';
-import { useTranslation } from '~/hooks/useTranslation';
-import { itemShapes, type ItemTemplate } from '~/lib/items/itemKinds';
+import { FormLengthRow } from '~/components/form';
+import { Card, CardTitle, ChipRow, SegmentedControl, Text } from '~/components/ui';
+import { useFormatter } from '~/hooks/useFormatter';
+import { heightSchema, itemShapes, sizeSchema, type ItemTemplate } from '~/lib/items/itemKinds';
 import { getVariantsOfKind } from '~/lib/items/itemTemplates';
 
 import {
   applyCanvasType,
   getPreviewFields,
+  type CanvasType,
   type GearFields,
   type GearFormValues,
 } from '../util/gearForm';
@@ -33,25 +26,44 @@ interface CanvasFieldsProps {
 
 /** The kind and size that the gear has on the canvas, with a live preview. */
 export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
-  const { t } = useTranslation();
+  const { t, units, formatLengthValue } = useFormatter();
   const { control } = form;
   const template = useWatch({
     control,
-    compute: (values: GearFormValues) => getGearTemplate(getPreviewFields(values)),
+    compute: (values: GearFormValues) =>
+      getGearTemplate(getPreviewFields(values, units.lengthUnit)),
   });
   const { kind, shape } = template;
   const variants = getVariantsOfKind(kind);
-  const sizeFieldProps = {
-    control,
-    unit: t('common.units.metres'),
-    isErrorTextHidden: true,
-    maxFontSizeMultiplier: compactFontScale,
-    // Wide enough for "12.25" and its unit at the largest scale.
-    className: 'min-w-[98px] flex-1',
-  };
+  const sizeFields = [
+    {
+      name: 'widthM',
+      label: t(shape === 'circle' ? 'items.diameter' : 'items.width'),
+      schema: sizeSchema,
+      placeholder: formatLengthValue(template.width),
+    },
+    {
+      name: 'lengthM',
+      label: t('items.length'),
+      schema: sizeSchema,
+      placeholder: formatLengthValue(template.length),
+    },
+    {
+      name: 'heightM',
+      label: t('items.height'),
+      schema: heightSchema,
+      placeholder: formatLengthValue(template.heightM),
+    },
+  ] as const;
 
-  function changeType(type: Parameters<typeof applyCanvasType>[1]) {
-    form.setValues(applyCanvasType(form.getValues(), type), { shouldDirty: true });
+  function createTypeChip(label: string, isSelected: boolean, type: CanvasType) {
+    function onPress() {
+      if (isSelected) return;
+      form.setValues(applyCanvasType(form.getValues(), type, units.lengthUnit), {
+        shouldDirty: true,
+      });
+    }
+    return { label, isSelected, onPress };
   }
 
   return (
@@ -59,20 +71,19 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
       <CardTitle title={t('gear.form.canvasTitle')} />
       <ChipRow
         label={t('gear.form.kind')}
-        chips={gearKinds.map((gearKind) => ({
-          label: t(`items.kinds.${gearKind}`),
-          isSelected: gearKind === kind,
-          onPress: () => changeType({ kind: gearKind }),
-        }))}
+        chips={gearKinds.map((value) =>
+          createTypeChip(t(`items.kinds.${value}`), value === kind, { kind: value }),
+        )}
       />
       {variants.length > 0 && (
         <ChipRow
           label={t('gear.form.preset')}
-          chips={variants.map((variant) => ({
-            label: t(`items.variants.${variant}`),
-            isSelected: variant === template.variant,
-            onPress: () => changeType({ kind, variant }),
-          }))}
+          chips={variants.map((variant) =>
+            createTypeChip(t(`items.variants.${variant}`), variant === template.variant, {
+              kind,
+              variant,
+            }),
+          )}
         />
       )}
       {renderPreview(template)}
@@ -82,29 +93,10 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
         value={shape}
         onChange={(value) => form.setValue('shape', value, { shouldDirty: true })}
       />
-      <View className="flex-row flex-wrap gap-2">
-        <FormNumberField
-          {...sizeFieldProps}
-          name="widthM"
-          label={t(shape === 'circle' ? 'items.diameter' : 'items.width')}
-          placeholder={String(template.width)}
-        />
-        {shape === 'rect' && (
-          <FormNumberField
-            {...sizeFieldProps}
-            name="lengthM"
-            label={t('items.length')}
-            placeholder={String(template.length)}
-          />
-        )}
-        <FormNumberField
-          {...sizeFieldProps}
-          name="heightM"
-          label={t('items.height')}
-          placeholder={String(template.heightM)}
-        />
-      </View>
-      <FormRowError control={control} names={['widthM', 'lengthM', 'heightM']} />
+      <FormLengthRow
+        control={control}
+        fields={sizeFields.filter(({ name }) => shape === 'rect' || name !== 'lengthM')}
+      />
       <Text variant="secondary" color="mutedForeground" className="px-1">
         {t('gear.form.sizeHint')}
       </Text>

@@ -6,9 +6,9 @@ import { FormTextField } from '~/components/form';
 import { Button, Card, ScrollBody } from '~/components/ui';
 import { useCommit } from '~/hooks/useCommit';
 import { useDiscardGuard } from '~/hooks/useDiscardGuard';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
-import { useTranslation } from '~/hooks/useTranslation';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 import { putRecord } from '~/lib/storage/recordChange';
 
@@ -25,12 +25,13 @@ interface GearFormProps {
 }
 
 export function GearForm({ gearItem, renderPreview, onSaved }: GearFormProps) {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const { generateId } = useServices();
   const commit = useCommit();
   const form = useForm({
-    resolver: zodResolver(createGearFormSchema(t)),
-    defaultValues: getGearFormValues(gearItem),
+    resolver: zodResolver(createGearFormSchema(formatter, gearItem)),
+    defaultValues: getGearFormValues(formatter.units.lengthUnit, gearItem),
   });
   const markSaved = useDiscardGuard(form.formState.isDirty);
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AdaptiveRow, IconBadge, IconButton, Text } from '~/components/ui';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
-import { useTranslation } from '~/hooks/useTranslation';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
 import type { GearItem } from '../model/gearItem';
@@ -32,10 +32,11 @@ function GearIcon({ gearItem, renderIcon }: Pick<GearRowProps, 'gearItem' | 'ren
 }
 
 export function GearRow({ gearItem, renderIcon, onEdit, onOpenMenu, onDelete }: GearRowProps) {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const isStacked = useIsLayoutStacked();
   const { name, quantity, notes } = gearItem;
-  const details = [formatGearSize(gearItem, t), notes].filter(Boolean).join(' · ');
+  const details = [formatGearSize(gearItem, formatter), notes].filter(Boolean).join(' · ');
   return (
     <SwipeToDelete testID={`swipe-${gearItem.id}`} onDelete={onDelete}>
       {(isSwiping) => (

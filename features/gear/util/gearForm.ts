@@ -1,15 +1,17 @@
 import { z } from 'zod';
 
+import type { Formatter } from '~/lib/formatter';
 import type { Translate } from '~/lib/i18n/translator';
 import {
   createNumberTextSchema,
-  createOptionalNumberTextSchema,
   createRequiredTextSchema,
   createTextSchema,
 } from '~/lib/input/fieldSchemas';
-import { parseNumber } from '~/lib/input/parseNumber';
+import { createOptionalLengthTextSchema, toLengthText } from '~/lib/input/lengthText';
+import { parseLength } from '~/lib/input/parseLength';
 import { heightSchema, itemKinds, itemShapes, sizeSchema } from '~/lib/items/itemKinds';
 import { getKnownVariant, itemPresets, type ItemVariant } from '~/lib/items/itemPresets';
+import type { LengthUnit } from '~/lib/units';
 
 import {
   gearCategories,
@@ -31,15 +33,16 @@ export function createBasicFieldsSchema(t: Translate) {
 
 export type BasicFieldValues = z.input<ReturnType<typeof createBasicFieldsSchema>>;
 
-export function createGearFormSchema(t: Translate) {
-  const sizeTextSchema = createOptionalNumberTextSchema(sizeSchema, t);
+/** An unedited size of `gearItem` keeps its stored value, whatever the unit that it is shown in. */
+export function createGearFormSchema(formatter: Formatter, gearItem?: GearItem) {
+  const { t } = formatter;
   const fieldsSchema = createBasicFieldsSchema(t).extend({
     kind: z.enum(itemKinds).optional(),
     variant: z.string().optional(),
     shape: z.enum(itemShapes).optional(),
-    widthM: sizeTextSchema,
-    lengthM: sizeTextSchema,
-    heightM: createOptionalNumberTextSchema(heightSchema, t),
+    widthM: createOptionalLengthTextSchema(sizeSchema, formatter, gearItem?.widthM),
+    lengthM: createOptionalLengthTextSchema(sizeSchema, formatter, gearItem?.lengthM),
+    heightM: createOptionalLengthTextSchema(heightSchema, formatter, gearItem?.heightM),
     notes: createTextSchema(maxGearNotesLength, t),
   });
   // A circle has no length field, so its hidden text is replaced before validation.
@@ -58,7 +61,7 @@ export function createGearFormSchema(t: Translate) {
 export type GearFormValues = z.input<ReturnType<typeof createGearFormSchema>>;
 export type GearFields = Omit<GearItem, 'id'>;
 
-export function getGearFormValues(gearItem?: GearItem): GearFormValues {
+export function getGearFormValues(unit: LengthUnit, gearItem?: GearItem): GearFormValues {
   return {
     name: gearItem?.name ?? '',
     category: gearItem?.category ?? 'shelter',
@@ -66,46 +69,54 @@ export function getGearFormValues(gearItem?: GearItem): GearFormValues {
     kind: gearItem?.kind,
     variant: gearItem?.variant,
     shape: gearItem?.shape,
-    widthM: String(gearItem?.widthM ?? ''),
-    lengthM: String(gearItem?.lengthM ?? ''),
-    heightM: String(gearItem?.heightM ?? ''),
+    widthM: toLengthText(gearItem?.widthM, unit),
+    lengthM: toLengthText(gearItem?.lengthM, unit),
+    heightM: toLengthText(gearItem?.heightM, unit),
     notes: gearItem?.notes ?? '',
   };
 }
 
 /** What the preview draws while the user types: a size that is not valid yet counts as blank. */
-export function getPreviewFields(values: GearFormValues): GearFields {
+export function getPreviewFields(values: GearFormValues, unit: LengthUnit): GearFields {
   return {
     ...values,
     quantity: 1,
-    widthM: sizeSchema.safeParse(parseNumber(values.widthM)).data,
-    lengthM: sizeSchema.safeParse(parseNumber(values.lengthM)).data,
-    heightM: heightSchema.safeParse(parseNumber(values.heightM)).data,
+    widthM: sizeSchema.safeParse(parseLength(values.widthM, unit)).data,
+    lengthM: sizeSchema.safeParse(parseLength(values.lengthM, unit)).data,
+    heightM: heightSchema.safeParse(parseLength(values.heightM, unit)).data,
   };
 }
 
-const sizeFieldNames = ['widthM', 'lengthM', 'heightM'] as const;
+export interface CanvasType {
+  kind: GearItem['kind'];
+  variant?: ItemVariant;
+}
 
-function getPresetSizeTexts(variant: ItemVariant | undefined) {
+function getPresetSizeTexts(variant: ItemVariant | undefined, unit: LengthUnit) {
   const preset = variant && itemPresets[variant];
   return {
-    widthM: String(preset?.width ?? ''),
-    lengthM: String(preset?.length ?? ''),
-    heightM: String(preset?.heightM ?? ''),
+    widthM: toLengthText(preset?.width, unit),
+    lengthM: toLengthText(preset?.length, unit),
+    heightM: toLengthText(preset?.heightM, unit),
   };
 }
 
-/** Sets what the gear is drawn as. Sizes follow the preset unless the user has typed their own. */
+/** Sets what the gear is drawn as. The footprint and the height each follow the preset unless typed. */
 export function applyCanvasType(
   values: GearFormValues,
-  { kind, variant }: { kind: GearItem['kind']; variant?: ItemVariant },
+  { kind, variant }: CanvasType,
+  unit: LengthUnit,
 ): GearFormValues {
   const previousVariant = getKnownVariant({ kind: getGearKind(values), variant: values.variant });
-  const previousSizes = getPresetSizeTexts(previousVariant);
-  const hasTypedSize = sizeFieldNames.some(
-    (name) => values[name] !== '' && values[name] !== previousSizes[name],
-  );
-  if (hasTypedSize) return { ...values, kind, variant };
-  const shape = variant && itemPresets[variant].shape;
-  return { ...values, kind, variant, shape, ...getPresetSizeTexts(variant) };
+  const previousSizes = getPresetSizeTexts(previousVariant, unit);
+  const presetSizes = getPresetSizeTexts(variant, unit);
+  const isTyped = (name: keyof typeof presetSizes) =>
+    values[name] !== '' && values[name] !== previousSizes[name];
+
+  const hasTypedFootprint = isTyped('widthM') || isTyped('lengthM');
+  const { widthM, lengthM } = hasTypedFootprint ? values : presetSizes;
+  const { heightM } = isTyped('heightM') ? values : presetSizes;
+  const typedShape = hasTypedFootprint ? values.shape : undefined;
+  const shape = variant ? itemPresets[variant].shape : typedShape;
+  return { ...values, kind, variant, shape, widthM, lengthM, heightM };
 }

@@ -1,6 +1,4 @@
-import { formatFootprintSize } from '~/lib/format';
-import type { Translate } from '~/lib/i18n/translator';
-import { roundTo } from '~/lib/math';
+import type { Formatter } from '~/lib/formatter';
 
 import type { GearItem } from '../model/gearItem';
 import { getGearTemplate } from './gearTemplate';
@@ -10,11 +8,14 @@ export function hasFootprint(gearItem: GearItem): boolean {
 }
 
 /** The sizes that the user entered, such as "3 × 4 m · 1.8 m high". Empty without any. */
-export function formatGearSize(gearItem: GearItem, t: Translate): string {
+export function formatGearSize(
+  gearItem: GearItem,
+  { t, formatLength, formatSize }: Formatter,
+): string {
   const { heightM } = gearItem;
   return [
-    hasFootprint(gearItem) && formatFootprintSize(getGearTemplate(gearItem)),
-    heightM !== undefined && t('gear.heightValue', { height: roundTo(heightM, 2) }),
+    hasFootprint(gearItem) && formatSize(getGearTemplate(gearItem)),
+    heightM !== undefined && t('gear.heightValue', { height: formatLength(heightM) }),
   ]
     .filter(Boolean)
     .join(' · ');
