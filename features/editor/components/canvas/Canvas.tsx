@@ -49,7 +49,7 @@ export function Canvas({ size }: { size: Size }) {
         aria-label={t('editor.canvas')}
         accessibilityHint={t('editor.canvasHint')}
         collapsable={false}
-        className="absolute inset-0 select-none"
+        className="absolute inset-0 select-none overflow-hidden"
       >
         <Animated.View testID="canvas-plan" style={[styles.transformed, liveStyle]}>
           <View style={[styles.transformed, inverseStyle]}>

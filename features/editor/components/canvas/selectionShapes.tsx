@@ -99,15 +99,12 @@ export function GapLines({ gaps }: { gaps: readonly Segment[] }) {
   const { colors } = useTheme();
   const viewport = useEditor((state) => state.viewport);
   if (gaps.length === 0) return null;
+  // A round cap draws a zero-length segment as a dot.
+  const dots = gaps.flatMap(({ start, end }) => [{ start, end: start }, { start: end, end }]);
   return (
-    <G fill={colors.primary}>
-      <Path d={getScreenPath(gaps, viewport)} stroke={colors.primary} strokeWidth={1.5} />
-      {gaps
-        .flatMap(({ start, end }) => [start, end])
-        .map((point, index) => {
-          const { x, y } = toPixels(point, viewport);
-          return <Circle key={index} cx={x} cy={y} r={2.5} />;
-        })}
+    <G stroke={colors.primary} strokeLinecap="round">
+      <Path d={getScreenPath(gaps, viewport)} strokeWidth={1.5} />
+      <Path d={getScreenPath(dots, viewport)} strokeWidth={5} />
     </G>
   );
 }
