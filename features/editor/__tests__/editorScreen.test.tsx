@@ -163,6 +163,15 @@ describe('the sheet', () => {
     expect(getCanvasView()).toEqual(view);
   });
 
+  it('does not refit the plan before the next sheet is measured', async () => {
+    await openWithSheet(200);
+    const view = getCanvasView();
+
+    await press('Sun');
+
+    expect(getCanvasView()).toEqual(view);
+  });
+
   it('grows from its handle when its content overflows', async () => {
     await openWithSheet(60);
     const regularLimitPx = getContentLimit();

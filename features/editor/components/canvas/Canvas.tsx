@@ -49,7 +49,7 @@ export function Canvas({ size }: { size: Size }) {
         aria-label={t('editor.canvas')}
         accessibilityHint={t('editor.canvasHint')}
         collapsable={false}
-        className="absolute inset-0 select-none overflow-hidden"
+        className="absolute inset-0 select-none"
       >
         <Animated.View testID="canvas-plan" style={[styles.transformed, liveStyle]}>
           <View style={[styles.transformed, inverseStyle]}>

@@ -100,7 +100,10 @@ export function GapLines({ gaps }: { gaps: readonly Segment[] }) {
   const viewport = useEditor((state) => state.viewport);
   if (gaps.length === 0) return null;
   // A round cap draws a zero-length segment as a dot.
-  const dots = gaps.flatMap(({ start, end }) => [{ start, end: start }, { start: end, end }]);
+  const dots = gaps.flatMap(({ start, end }) => [
+    { start, end: start },
+    { start: end, end },
+  ]);
   return (
     <G stroke={colors.primary} strokeLinecap="round">
       <Path d={getScreenPath(gaps, viewport)} strokeWidth={1.5} />

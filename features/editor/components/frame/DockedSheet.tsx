@@ -56,7 +56,8 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const sheet = useEditor(getActiveSheet);
   const [detent, setDetent] = useDetent();
   // Not `useLayoutSize`, which ignores an unchanged size: each new sheet's layout must refit the plan.
-  const [contentSize, setContentSize] = useState<Size | null>(null);
+  const [content, setContent] = useState<{ sheet: string; heightPx: number } | null>(null);
+  const measuredContent = content?.sheet === sheet ? content : null;
 
   const canvasHeightPx = canvasSize?.height ?? 0;
   const toolSheet = useOpenToolSheet();
@@ -67,15 +68,17 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const regularLimitPx = Math.max(canvasHeightPx * heightFraction, minLimitPx) + footerHeightPx;
   const expandedLimitPx = Math.max(regularLimitPx, canvasHeightPx - minCanvasHeightPx);
   const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
-  const heightPx = minHeightPx + (detent === 'minimized' ? 0 : (contentSize?.height ?? 0));
+  const heightPx = minHeightPx + (detent === 'minimized' ? 0 : (content?.heightPx ?? 0));
   const canExpand = detent === 'minimized' || (detent === 'regular' && heightPx >= limitPx - 1);
 
   useEffect(() => {
+    // Until a new sheet is measured, `heightPx` is the previous one's and would cause a second redraw.
+    if (!measuredContent) return;
     drawnHeightPx.set(withSpring(heightPx, springConfig));
-    if (!canvasSize || !contentSize) return;
+    if (!canvasSize) return;
     const size = { width: canvasSize.width, height: Math.max(0, canvasSize.height - heightPx) };
     store.dispatch({ type: 'setVisibleSize', size, hasMarkerBand });
-  }, [hasMarkerBand, canvasSize, contentSize, drawnHeightPx, heightPx, store]);
+  }, [hasMarkerBand, canvasSize, measuredContent, drawnHeightPx, heightPx, store]);
 
   function expandSheet() {
     if (canExpand) setDetent(detent === 'minimized' ? 'regular' : 'expanded');
@@ -115,7 +118,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
         key={sheet}
         testID="sheet-content"
         onLayout={({ nativeEvent: { layout } }) => {
-          if (layout.height > 0) setContentSize({ width: layout.width, height: layout.height });
+          if (layout.height > 0) setContent({ sheet, heightPx: layout.height });
         }}
         className="absolute inset-x-0 rounded-t-card bg-card"
         style={{
