@@ -56,6 +56,7 @@ export type EditorAction =
   | { type: 'selectVertex'; vertexIndex: number }
   | { type: 'setRotationSnapped'; isSnapped: boolean }
   | { type: 'setCarryingContents'; isCarrying: boolean }
+  | { type: 'setVertexStep'; stepM: number | null }
   | { type: 'closeEdgeLengthDialog' }
   | { type: 'dismissRejection' }
   | { type: 'setViewport'; viewport: Viewport }

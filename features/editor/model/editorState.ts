@@ -52,6 +52,8 @@ export interface EditorState {
   /** The latest tap, in plan metres, since the user last opened a sheet. */
   tappedPoint: Point | null;
   isRotationSnapped: boolean;
+  /** A tapped or dragged vertex snaps to multiples of this. */
+  vertexStepM: number;
   /** While true, a living area or a roof moves and turns with its furniture. */
   isCarryingContents: boolean;
 

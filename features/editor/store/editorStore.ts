@@ -57,6 +57,8 @@ function createActions(dispatch: Dispatch, generateId: () => string) {
       dispatch({ type: 'setCarryingContents', isCarrying }),
     /** Fits `bounds`, in plan metres, into the visible area. */
     showBounds: (bounds: Bounds) => dispatch({ type: 'showBounds', bounds }),
+    /** Null restores the default step. */
+    setVertexStep: (stepM: number | null) => dispatch({ type: 'setVertexStep', stepM }),
     setRotationSnapped: (isSnapped: boolean) => dispatch({ type: 'setRotationSnapped', isSnapped }),
   };
 }

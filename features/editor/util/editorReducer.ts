@@ -30,6 +30,7 @@ import {
   isOutlineClosed,
   isToolSheetOpen,
 } from './selectors';
+import { defaultVertexStepM } from './touchTolerances';
 import { commitVertices } from './vertexEdits';
 import { fitPlan, revealSelection, setVisibleSize, showBounds } from './viewportEdits';
 
@@ -165,6 +166,8 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       return { ...cancelGesture(state), previewItems: action.items, selectedItemId: null };
     case 'setCarryingContents':
       return { ...state, isCarryingContents: action.isCarrying };
+    case 'setVertexStep':
+      return { ...state, vertexStepM: action.stepM ?? defaultVertexStepM };
     case 'closeEdgeLengthDialog':
       return { ...state, editedEdgeIndex: null };
     case 'dismissRejection':

@@ -85,7 +85,7 @@ function continueGesture(state: EditorState, gesture: Gesture, point: Point): Ge
       return isSameSize ? gesture : { ...gesture, draftItem };
     }
     case 'movingVertex': {
-      const draftVertex = snapVertex(addPoints(gesture.vertex, getDisplacement(drag)));
+      const draftVertex = snapVertex(addPoints(gesture.vertex, getDisplacement(drag)), state);
       const isUnmoved = getDistance(draftVertex, gesture.draftVertex) === 0;
       return isUnmoved ? gesture : { ...gesture, draftVertex };
     }

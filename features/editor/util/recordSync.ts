@@ -5,6 +5,7 @@ import type { Size } from '~/features/scene/util/viewport';
 import type { EditorDocument, EditorMode, EditorState } from '../model/editorState';
 import { idleGesture } from '../model/gesture';
 import { areDocumentsEqual, setDocument } from './history';
+import { defaultVertexStepM } from './touchTolerances';
 import { fitPlan } from './viewportEdits';
 
 function getDocument({ plan, draftVertices, items }: PlanRecord): EditorDocument {
@@ -47,6 +48,7 @@ export function createEditorState(record: PlanRecord, visibleSize: Size): Editor
     editedEdgeIndex: null,
     tappedPoint: null,
     isRotationSnapped: true,
+    vertexStepM: defaultVertexStepM,
     isCarryingContents: true,
     previewItems: null,
     hasMarkerBand: false,

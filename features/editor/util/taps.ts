@@ -26,7 +26,7 @@ function tapOutline(state: EditorState, target: HitTarget, point: Point): Editor
       if (isOutlineClosed(state.document)) return { ...state, selectedVertexIndex: null };
       // A refit between two taps would move the next vertex's position on screen.
       const drawingState = { ...state, isFitted: false };
-      return commitVertices(drawingState, appendVertex(draftVertices, snapVertex(point)));
+      return commitVertices(drawingState, appendVertex(draftVertices, snapVertex(point, state)));
     }
   }
 }

@@ -15,6 +15,6 @@ export const resizeHandleRadiusPx = 6;
 export const selectionPaddingPx = 6;
 export const alignmentTolerancePx = 5;
 
-export const vertexStepM = 0.5;
+export const defaultVertexStepM = 0.5;
 export const sizeStepM = 0.1;
 export const rotationStepDeg = 15;

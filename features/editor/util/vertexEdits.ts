@@ -5,13 +5,12 @@ import { roundTo } from '~/lib/math';
 import type { EditorState } from '../model/editorState';
 import { commitChanges } from './history';
 import { isOutlineClosed } from './selectors';
-import { vertexStepM } from './touchTolerances';
 
 export function snapToStep(value: number, step: number): number {
   return roundTo(Math.round(value / step) * step, 3);
 }
 
-export function snapVertex({ x, y }: Point): Point {
+export function snapVertex({ x, y }: Point, { vertexStepM }: EditorState): Point {
   return { x: snapToStep(x, vertexStepM), y: snapToStep(y, vertexStepM) };
 }
 

@@ -155,3 +155,12 @@ describe.each([
     });
   });
 });
+
+it('snaps a tapped vertex to the step that a tool has set', () => {
+  const editor = createEditor({ outline: [] });
+  editor.dispatch('setVertexStep', { stepM: 0.05 });
+
+  editor.tap({ x: 1.23, y: 2.31 });
+
+  expect(editor.document.draftVertices).toEqual([{ x: 1.25, y: 2.3 }]);
+});
