@@ -75,7 +75,7 @@ export function locateOnCanvas(page, points) {
   return page.getByTestId('canvas-tracing').evaluate((image, picturePoints) => {
     const matrix = image.getScreenCTM();
     return picturePoints.map((point) => {
-      const { x, y } = matrix.transformPoint(point);
+      const { x, y } = DOMPoint.fromPoint(point).matrixTransform(matrix);
       return { x, y };
     });
   }, points);

@@ -1,6 +1,7 @@
+import { useEffect, type ReactNode } from 'react';
 import { G, Image, Path } from 'react-native-svg';
 
-import { isEditingOutline, useEditor, useZoom } from '~/features/editor';
+import { isEditingOutline, useEditor, useEditorActions, useZoom } from '~/features/editor';
 import type { Tracing } from '~/features/plan';
 import { getPixelsPerMetre, getPolygonPath } from '~/features/scene';
 import { useServices } from '~/hooks/useServices';
@@ -9,6 +10,8 @@ import { useTheme } from '~/hooks/useTheme';
 const fadedOpacity = 0.35;
 /** The picture is never opaque, so that labels stay legible and the site's fill shows. */
 const fullOpacity = 0.9;
+/** The editor's usual step would move a traced corner off the picture's. */
+const tracedVertexStepM = 0.05;
 
 /** The picture covers the site's own edge. Outline mode draws the edges with its handles. */
 function SiteEdge() {
@@ -58,4 +61,12 @@ export function CanvasTracing() {
       <SiteEdge />
     </>
   );
+}
+
+/** Refines the vertex snapping while the picture is shown. */
+export function TracingProvider({ children }: { children: ReactNode }) {
+  const { setVertexStep } = useEditorActions();
+  const isShown = useShownTracing() !== undefined;
+  useEffect(() => void setVertexStep(isShown ? tracedVertexStepM : null), [isShown, setVertexStep]);
+  return children;
 }

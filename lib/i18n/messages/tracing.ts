@@ -64,7 +64,7 @@ export const tracing = defineMessages({
     position: {
       title: 'Line it up',
       hints: {
-        emptyPlan: 'Drag your pitch to the middle and zoom in. Twist two fingers to turn it.',
+        emptyPlan: 'Drag your pitch under the cross and zoom in. Twist two fingers to turn it.',
         existingLayout: 'Drag the picture until it fits your layout. Twist two fingers to turn it.',
       },
       angle: 'Picture angle',
@@ -146,7 +146,7 @@ export const tracing = defineMessages({
     position: {
       title: '對齊位置',
       hints: {
-        emptyPlan: '把你的營位拖到中間並放大，用兩指旋轉可以把它轉正。',
+        emptyPlan: '把你的營位拖到十字下方並放大，用兩指旋轉可以把它轉正。',
         existingLayout: '拖曳底圖，對齊你的配置。用兩指可以旋轉。',
       },
       angle: '底圖角度',

@@ -10,6 +10,7 @@ import { lightColors } from '~/lib/theme/tokens';
 import type { PlanView } from '../../util/calibration';
 
 const minCellSizePx = 10;
+const crossRadiusPx = 12;
 const gridSpacingsM = [1, 5, 10, 50, 100, 500];
 
 /** What the plan holds already, which the picture is aligned with. */
@@ -18,13 +19,17 @@ export interface GuideLayout {
   items: readonly PlacedItem[];
 }
 
+function getCrossPath({ x, y }: Point, radius: number): string {
+  return `M${x - radius} ${y}h${2 * radius}M${x} ${y - radius}v${2 * radius}`;
+}
+
 interface PlanGuideProps {
   layout: GuideLayout;
   view: PlanView;
   size: Size;
 }
 
-/** The grid, the outline and the items' footprints, as lines that show on any picture. */
+/** The grid, the footprints and the outline or else the centre, as lines that show on any picture. */
 export function PlanGuide({ layout: { vertices, items }, view, size }: PlanGuideProps) {
   const { center, pixelsPerMetre: scale } = view;
   const bounds = getCenteredBounds(size.width / scale, size.height / scale);
@@ -43,7 +48,10 @@ export function PlanGuide({ layout: { vertices, items }, view, size }: PlanGuide
       opacity: 1,
     },
     {
-      path: vertices.length > 0 && getPolygonPath(vertices),
+      path:
+        vertices.length > 0
+          ? getPolygonPath(vertices)
+          : getCrossPath(center, crossRadiusPx / scale),
       color: lightColors.primary,
       widthPx: 3,
       opacity: 1,

@@ -70,6 +70,11 @@ export function ScaleStep({ tracing, initialMeasurement, onMeasure }: ScaleStepP
     setPoints(result.points);
   }
 
+  function changePose(nextPose: Pose) {
+    setError(null);
+    setPose(nextPose);
+  }
+
   function measureFullWidth() {
     setError(null);
     setPoints(getFullWidthPoints(tracing));
@@ -81,7 +86,7 @@ export function ScaleStep({ tracing, initialMeasurement, onMeasure }: ScaleStepP
       <PictureStage
         tracing={tracing}
         pose={pose}
-        onPoseChange={setPose}
+        onPoseChange={changePose}
         onTap={addPoint}
         renderDrawing={() => (
           <MeasuredLine stagePoints={points.map((point) => toTargetPoint(point, pose))} />
@@ -90,6 +95,7 @@ export function ScaleStep({ tracing, initialMeasurement, onMeasure }: ScaleStepP
         {error && (
           <Notice
             icon={TriangleAlert}
+            className="pointer-events-none"
             message={t(`tracing.scale.errors.${error}.title`)}
             detail={t(`tracing.scale.errors.${error}.message`)}
           />

@@ -30,7 +30,7 @@ export function StepPanel({ hint, action, onBack, children }: StepPanelProps) {
         style={{ maxHeight: height * maxHeightFraction }}
       >
         {/* Two lines high for every hint, so that the picture does not move between two taps. */}
-        <Text variant="secondary" color="mutedForeground" className="min-h-9 px-1">
+        <Text variant="secondary" className="min-h-9 px-1 font-medium">
           {hint}
         </Text>
         {children}
