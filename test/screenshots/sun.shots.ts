@@ -83,6 +83,12 @@ defineScenario('sun during a stay in a valley', async ({ page, t, language, capt
   await capture('skyline');
 });
 
+defineScenario('sun on a 12-hour clock', async ({ page, t, language, capture }) => {
+  const overrides = { ...buildLakeside(language), nightCount: 2, horizonDeg: valley, sunOffsetMinutes: -45 };
+  await openSunSheet(page, t, overrides, { query: { region: 'us' } });
+  await capture('sun-12-hour');
+});
+
 defineScenario('skyline entry', async ({ page, t, language, capture }) => {
   await openSunSheet(page, t, buildLakeside(language));
   await tap(page, t('skyline.title'));

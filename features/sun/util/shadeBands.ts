@@ -40,11 +40,14 @@ function getBlurredRows(
 
 /** A strip's border has a vertex for every cell, of which only the ends are needed. */
 function removeStraightRuns(ring: Point[]): Point[] {
-  return ring.filter(({ x, y }, index) => {
-    const previous = ring[index - 1];
-    const next = ring[index + 1];
-    return !((previous?.x === x && next?.x === x) || (previous?.y === y && next?.y === y));
-  });
+  const vertices: Point[] = [];
+  for (const vertex of ring) {
+    const run = vertices.slice(-2);
+    const isStraight = run.every(({ x }) => x === vertex.x) || run.every(({ y }) => y === vertex.y);
+    if (run.length === 2 && isStraight) vertices.pop();
+    vertices.push(vertex);
+  }
+  return vertices;
 }
 
 /** The shade map with its contours, for `bandCount` equal shares of the period. */

@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 
 import { Notice, NoticeButton } from '~/components/ui';
 import { getSelectedItem, useEditor, useEditorActions, useItems } from '~/features/editor';
-import { computeExposure, hasExposure, PolarNotice, type SunDay } from '~/features/sun';
+import { computeExposure, hasExposure, type SunDay } from '~/features/sun';
 import { useTaskResult } from '~/hooks/useTaskResult';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -39,7 +39,6 @@ export function ExposureList({ day }: { day: SunDay }) {
   const intervalsByItemId = new Map(
     result?.map(({ itemId, sunIntervals }) => [itemId, sunIntervals]),
   );
-  const { kind } = day.daylight;
 
   return (
     <FlatList
@@ -49,9 +48,6 @@ export function ExposureList({ day }: { day: SunDay }) {
       // Every mounted row checks its readout on each frame of Play.
       windowSize={3}
       alwaysBounceVertical={false}
-      ListHeaderComponent={
-        kind === 'normal' ? null : <PolarNotice kind={kind} className="mx-card my-1" />
-      }
       ListEmptyComponent={
         <Notice
           icon={Tent}

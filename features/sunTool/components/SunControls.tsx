@@ -9,6 +9,7 @@ import { useFormatter } from '~/hooks/useFormatter';
 import { useInitialFocus } from '~/hooks/useScreenReader';
 import { getSiteOffsetMinutes } from '~/lib/siteClock';
 
+import { formatDayNote } from '../util/skylineText';
 import { DayPicker } from './DayPicker';
 import { HourAxis } from './HourAxis';
 import { useShownStep } from './SunDayProvider';
@@ -61,7 +62,8 @@ interface SunControlsProps {
 /** Play, the time, the sun's direction and height, the day, and the slider over its hour axis. */
 export function SunControls({ day, isPlaying, onTimeChange, onTogglePlay }: SunControlsProps) {
   const { t } = useFormatter();
-  const { daylight, coordinates, skylineEffect } = day;
+  const { daylight, coordinates } = day;
+  const note = formatDayNote(day, t);
   const hasPhoneClock =
     getSiteOffsetMinutes(daylight.solarNoon, coordinates) ===
     -daylight.solarNoon.getTimezoneOffset();
@@ -80,14 +82,14 @@ export function SunControls({ day, isPlaying, onTimeChange, onTogglePlay }: SunC
       {!hasPhoneClock && <ClockNote day={day} />}
       <SunSlider day={day} onChange={onTimeChange} />
       <HourAxis day={day} />
-      {skylineEffect.kind !== 'shortenedDay' && daylight.kind !== 'polarNight' && (
+      {note !== '' && (
         <Text
           variant="caption"
           color="mutedForeground"
           maxFontSizeMultiplier={compactFontScale}
           className="pt-0.5 text-center font-normal"
         >
-          {t(`sun.skylineEffect.${skylineEffect.kind}`)}
+          {note}
         </Text>
       )}
     </View>

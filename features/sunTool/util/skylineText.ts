@@ -27,3 +27,12 @@ export function formatSkylineEffect(
     time: clear ?? leave ?? '',
   });
 }
+
+/** One line on a polar day or night and on the horizon. The times of a ridge are not part of it. */
+export function formatDayNote({ daylight, skylineEffect }: SunDay, t: Translate): string {
+  if (daylight.kind === 'polarNight') return t('sun.polarNight');
+  return [
+    ...(daylight.kind === 'polarDay' ? [t('sun.midnightSun')] : []),
+    ...(skylineEffect.kind === 'shortenedDay' ? [] : [t(`sun.skylineEffect.${skylineEffect.kind}`)]),
+  ].join(' · ');
+}

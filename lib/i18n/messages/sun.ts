@@ -39,6 +39,7 @@ export const sun = defineMessages({
     solarMidnight: 'Solar midnight %{time}',
     siteTime: 'Camp %{time}',
     phoneTime: 'Phone time (%{offset})',
+    midnightSun: 'Midnight sun',
     polarDay: 'Midnight sun: the sun doesn’t set on this date.',
     polarNight: 'Polar night: the sun doesn’t rise on this date.',
     noCoordinates: {
@@ -132,6 +133,7 @@ export const sun = defineMessages({
     solarMidnight: '當地子夜 %{time}',
     siteTime: '營地 %{time}',
     phoneTime: '手機時間（%{offset}）',
+    midnightSun: '永晝',
     polarDay: '永晝：這一天太陽不會下山。',
     polarNight: '永夜：這一天太陽不會升起。',
     noCoordinates: {
