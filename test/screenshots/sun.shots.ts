@@ -84,7 +84,12 @@ defineScenario('sun during a stay in a valley', async ({ page, t, language, capt
 });
 
 defineScenario('sun on a 12-hour clock', async ({ page, t, language, capture }) => {
-  const overrides = { ...buildLakeside(language), nightCount: 2, horizonDeg: valley, sunOffsetMinutes: -45 };
+  const overrides = {
+    ...buildLakeside(language),
+    nightCount: 2,
+    horizonDeg: valley,
+    sunOffsetMinutes: -45,
+  };
   await openSunSheet(page, t, overrides, { query: { region: 'us' } });
   await capture('sun-12-hour');
 });

@@ -90,16 +90,6 @@ export function* computeShadowSamples(
   return samples;
 }
 
-/** The runs of `samples` in which `item` is in sun. A solid with the item's `id` is the item itself. */
-export function getSunIntervals(samples: readonly ShadowSample[], item: SolidItem): TimeInterval[] {
-  const receiver = createReceiver(item);
-  const intervals: TimeInterval[] = [];
-  for (const { start, end, field } of samples) {
-    if (!isInShade(field, receiver)) appendInterval(intervals, start, end);
-  }
-  return intervals;
-}
-
 export function getTotalMinutes(intervals: readonly TimeInterval[]): number {
   const totalMs = intervals.reduce(
     (sum, { start, end }) => sum + end.getTime() - start.getTime(),

@@ -22,7 +22,7 @@ const maxDeviationDeg = 45;
 const minDurationMinutes = 30;
 
 /** The samples at which the sun is 10° to 45° high, between south-west and north-west. */
-export function getWesternSunSamples(site: SunSite): SunSample[] {
+function getWesternSunSamples(site: SunSite): SunSample[] {
   return getSunSamples(site, 'afternoon').filter(
     ({ solarPosition: { azimuthDeg, elevationDeg } }) =>
       elevationDeg >= minElevationDeg &&
@@ -32,7 +32,7 @@ export function getWesternSunSamples(site: SunSite): SunSample[] {
 }
 
 /** When the first of `sunIntervals` that lasts at least 30 minutes starts. */
-export function findSustainedSunStart(sunIntervals: readonly TimeInterval[]): Date | undefined {
+function findSustainedSunStart(sunIntervals: readonly TimeInterval[]): Date | undefined {
   return sunIntervals.find((interval) => getTotalMinutes([interval]) >= minDurationMinutes)?.start;
 }
 

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { ActionMenu, Button, SegmentedControl } from '~/components/ui';
+import { ActionMenu, Button, IconButton, SegmentedControl } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate } from '~/lib/format';
 
@@ -13,6 +13,8 @@ const segmentWidthPx = 50;
 /** The width, in units of the text size, that the rest of the picker's row needs. */
 const reservedWidthPx = 220;
 const maxSegmentCount = 4;
+/** In a narrower window, in units of the text size, the time needs the label's space. */
+const minLabelledButtonWidthPx = 280;
 
 /** Chooses a day of the stay: in segments where they fit, and otherwise from a menu. */
 export function DayPicker({ date }: { date: string }) {
@@ -44,16 +46,24 @@ export function DayPicker({ date }: { date: string }) {
     );
   }
 
+  const menuLabel = `${t('sun.day')}, ${formatDate(date, language)}`;
+  const buttonProps = {
+    icon: Calendar,
+    variant: 'outline',
+    onPress: () => setIsMenuOpen(true),
+  } as const;
   return (
     <>
-      <Button
-        label={formatDate(date, language, 'day')}
-        aria-label={`${t('sun.day')}, ${formatDate(date, language)}`}
-        icon={Calendar}
-        variant="outline"
-        size="small"
-        onPress={() => setIsMenuOpen(true)}
-      />
+      {width / fontScale < minLabelledButtonWidthPx ? (
+        <IconButton {...buttonProps} label={menuLabel} />
+      ) : (
+        <Button
+          {...buttonProps}
+          label={formatDate(date, language, 'day')}
+          aria-label={menuLabel}
+          size="small"
+        />
+      )}
       {isMenuOpen && (
         <ActionMenu
           title={t('sun.day')}

@@ -9,7 +9,7 @@ export function HourMark({ x, y, text }: Point & { text: string }) {
   const { colors } = useTheme();
   return (
     <>
-      <Circle cx={x} cy={y} r={text.length > 2 ? 13 : 10} fill={colors.card} />
+      <Circle cx={x} cy={y} r={Math.max(10, 4 + 3 * text.length)} fill={colors.card} />
       <SceneText x={x} y={y} fontSize={10} fill={colors.warning}>
         {text}
       </SceneText>

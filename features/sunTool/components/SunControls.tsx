@@ -36,7 +36,16 @@ function ShownTime({ day }: { day: SunDay }) {
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: compactFontScale };
   return (
     <View className="flex-1">
-      <Text {...textProps} ref={headingRef} accessible role="heading" variant="figure" isTabular>
+      <Text
+        {...textProps}
+        ref={headingRef}
+        accessible
+        role="heading"
+        variant="figure"
+        isTabular
+        adjustsFontSizeToFit
+        className="h-8"
+      >
         {formatTime(time)}
       </Text>
       <Text

@@ -33,6 +33,8 @@ export function formatDayNote({ daylight, skylineEffect }: SunDay, t: Translate)
   if (daylight.kind === 'polarNight') return t('sun.polarNight');
   return [
     ...(daylight.kind === 'polarDay' ? [t('sun.midnightSun')] : []),
-    ...(skylineEffect.kind === 'shortenedDay' ? [] : [t(`sun.skylineEffect.${skylineEffect.kind}`)]),
+    ...(skylineEffect.kind === 'shortenedDay'
+      ? []
+      : [t(`sun.skylineEffect.${skylineEffect.kind}`)]),
   ].join(' · ');
 }

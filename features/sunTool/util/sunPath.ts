@@ -1,7 +1,9 @@
+import { getControlBounds } from '~/features/scene/util/markerTrack';
 import type { ScreenRect } from '~/features/scene/util/viewport';
 import { isSunVisible } from '~/features/sun/util/solarPosition';
 import type { SunSample } from '~/features/sun/util/sunSamples';
 import { getDirection, normalizeDegrees, toScreenAngle } from '~/lib/geometry/angle';
+import { getBoundsAround, overlapsAny } from '~/lib/geometry/bounds';
 import { getDistance, type Point } from '~/lib/geometry/point';
 
 // The sun's path on the canvas is a ring just inside the edges of the visible area, in screen
@@ -18,7 +20,8 @@ const ringExponent = 2.5;
 const dotSpacingPx = 7;
 const azimuthStepDeg = 0.5;
 const hourMarkInterval = 3;
-const minHourMarkSpacingPx = 30;
+const minHourMarkSpacingPx = 32;
+const hourMarkClearancePx = 4;
 
 export function getSunPathPoint(azimuthDeg: number, northBearing: number, area: ScreenRect): Point {
   const { x, y } = getDirection(toScreenAngle(azimuthDeg, northBearing));
@@ -29,7 +32,7 @@ export function getSunPathPoint(azimuthDeg: number, northBearing: number, area: 
 }
 
 /** Drops each mark that is nearer than `spacingPx` to the last one kept. */
-function thinOut<Mark extends { center: Point }>(
+function dropCrowdedMarks<Mark extends { center: Point }>(
   marks: readonly Mark[],
   spacingPx: number,
 ): Mark[] {
@@ -62,7 +65,14 @@ export function layOutSunPath(
     time,
     center: getSunPathPoint(solarPosition.azimuthDeg, northBearing, area),
   }));
-  return { dots: thinOut(dots, dotSpacingPx), hourMarks: thinOut(hourMarks, minHourMarkSpacingPx) };
+  const controlBounds = getControlBounds(area, 1);
+  const uncoveredHourMarks = hourMarks.filter(
+    ({ center }) => !overlapsAny(getBoundsAround(center, hourMarkClearancePx), controlBounds),
+  );
+  return {
+    dots: dropCrowdedMarks(dots, dotSpacingPx),
+    hourMarks: dropCrowdedMarks(uncoveredHourMarks, minHourMarkSpacingPx),
+  };
 }
 
 /** The samples at every third hour of the phone's clock. */

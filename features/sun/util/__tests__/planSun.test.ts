@@ -1,9 +1,10 @@
-import { formatTime } from '~/lib/format';
+import { createFormatter } from '~/lib/formatter';
 import { buildPlan } from '~/test/builders';
 
 import { getDaylight } from '../daylight';
 import { getPlanSun, getSliderSteps, toSunOffsetMinutes, toSunTime } from '../planSun';
 
+const { formatTime } = createFormatter({ language: 'en' });
 const midsummer = getDaylight('2027-06-21', { lat: 24, lon: 121 });
 
 it('has no sun without coordinates', () => {
