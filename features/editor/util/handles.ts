@@ -44,6 +44,11 @@ export function getSelectionFrame(item: Footprint, scale: number): Footprint {
   return { ...item, width: item.width + paddingM, length: item.length + paddingM };
 }
 
+/** True when the item's longer side is at least as long on screen as a touch target. */
+export function isTargetSized({ width, length }: Footprint, { zoom }: Viewport): boolean {
+  return Math.max(width, length) * getPixelsPerMetre(zoom) >= minTargetSizePx;
+}
+
 /** From a side of the selection frame to the rotate handle, which is at the stem's end. */
 function getStem(frame: Footprint, angleDeg: number, scale: number): Segment {
   const frameDistanceM = (angleDeg % 180 === 0 ? frame.length : frame.width) / 2;
@@ -85,7 +90,7 @@ export function getHandles(
     .filter(({ end }) => isClearOfCenters(end));
   const visibleStems = stems.filter(isVisible);
   // On a smaller item, the corners' targets would surround the area that moves it.
-  const canResize = Math.max(item.width, item.length) * scale >= minTargetSizePx;
+  const canResize = isTargetSized(item, viewport);
   return {
     rotateStem: visibleStems.find(isClearOfItems) ?? visibleStems[0] ?? stems[0],
     resizeHandles: (canResize ? cornerSigns : [])

@@ -13,7 +13,7 @@ import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEdi
 import { useToolOutput } from '../../hooks/useToolOutput';
 import { getGapNotes, getWarningNotes } from '../../util/canvasNotes';
 import { findGaps } from '../../util/distances';
-import { getHandleBounds, getHandles } from '../../util/handles';
+import { getHandleBounds, getHandles, isTargetSized } from '../../util/handles';
 import {
   getDraggedItems,
   getDrawnItems,
@@ -52,7 +52,8 @@ function ItemOverlay() {
     () => checkLayout(plan, nonDraggedItems, { peak }).filter(isDrawnOnCanvas),
     [plan, nonDraggedItems, peak],
   );
-  const gaps = selectedItem && hasGaps ? findGaps(selectedItem, items, plan.outline) : [];
+  // At rest, the labels would hide an item that is small on screen.
+  const gaps = selectedItem && hasGaps && isTargetSized(selectedItem, viewport) ? findGaps(selectedItem, items, plan.outline) : [];
   const handles = selectedItem && getHandles(selectedItem, { items, viewport, visibleArea });
   const overlay = useOverlay({
     items,
