@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Button, EmptyState, IconBadge, StackScreen } from '~/components/ui';
 import { createEntry, DiaryForm, diaryRecordType, findTripEntry } from '~/features/diary';
-import { planRecordType, type PlanRecord } from '~/features/plan';
+import { OpenOutlineNotice, planRecordType, type PlanRecord } from '~/features/plan';
 import { usePlanWeather } from '~/features/weather';
 import { useCollection, useRecord } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
@@ -65,6 +65,7 @@ export function DiaryFormScreen({ navigation, route: { params } }: StackRoutePro
   if (planRecord) {
     return (
       <StackScreen title={t('diary.form.createTitle')}>
+        <OpenOutlineNotice record={planRecord} />
         <NewEntryForm
           planRecord={planRecord}
           onOpenEntry={(entryId) => navigation.replace('DiaryEntry', { entryId })}

@@ -69,6 +69,31 @@ describe('the north arrow', () => {
   });
 });
 
+describe.each(['Save to Diary'])('%s', (buttonName) => {
+  const triangle = [
+    { x: 0, y: 0 },
+    { x: 6, y: 0 },
+    { x: 6, y: 5 },
+  ];
+
+  it('closes an outline that can be closed', async () => {
+    const services = await openEditor({ outline: [], draftVertices: triangle });
+
+    await press(buttonName);
+
+    const [record] = await readStoredRecords(services, planRecordType);
+    expect(record.plan.outline).toEqual(triangle);
+  });
+
+  it('names an outline that cannot be closed', async () => {
+    await openEditor({ outline: [], draftVertices: triangle.slice(0, 2) });
+
+    await press(buttonName);
+
+    expect(await screen.findByText('The outline is not closed')).toBeOnTheScreen();
+  });
+});
+
 it('undoes and redoes from the header', async () => {
   const services = await openEditor({ items: [tent] });
   await dragCanvas(tent, { x: 5, y: 6 });

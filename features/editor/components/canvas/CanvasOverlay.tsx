@@ -53,7 +53,10 @@ function ItemOverlay() {
     [plan, nonDraggedItems, peak],
   );
   // At rest, the labels would hide an item that is small on screen.
-  const gaps = selectedItem && hasGaps && isTargetSized(selectedItem, viewport) ? findGaps(selectedItem, items, plan.outline) : [];
+  const gaps =
+    selectedItem && hasGaps && isTargetSized(selectedItem, viewport)
+      ? findGaps(selectedItem, items, plan.outline)
+      : [];
   const handles = selectedItem && getHandles(selectedItem, { items, viewport, visibleArea });
   const overlay = useOverlay({
     items,
