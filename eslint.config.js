@@ -11,7 +11,7 @@ const featureLayers = [
   ['sun', 'weather', 'checklist'],
   ['scene', 'suggestion'],
   ['starter', 'palette', 'itemControls'],
-  ['editor', 'diary', 'shareImage', 'tutorial'],
+  ['editor', 'diary', 'shareImage', 'tutorial', 'group'],
   ['sunTool', 'weatherTool', 'traceTool', 'planFile', 'backup'],
   ['suggestionTool'],
 ];

@@ -3,6 +3,15 @@ export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 }
 
+/** Control characters, direction overrides and lone surrogates. */
+const unprintableCharacters =
+  /[\u0000-\u001f\u007f-\u009f\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
+
+/** For a user's text inside a message, where it must neither add a line nor reorder one. */
+export function toSingleLine(text: string): string {
+  return text.replace(unprintableCharacters, ' ').replace(/\s+/g, ' ').trim();
+}
+
 /** Ignores case and width. 臺 and 台 are interchangeable in Taiwan's place names. */
 export function normalizeForSearch(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(/臺/g, '台');

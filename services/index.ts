@@ -143,6 +143,8 @@ export type SharedFileType = 'image' | 'planFile' | 'backup';
 export interface Sharing {
   /** Opens the system share sheet. Resolves when it closes, whether or not the user shared. */
   shareFile(uri: string, fileType: SharedFileType): Promise<void>;
+  /** Opens the system share sheet. On Android it resolves as soon as the sheet opens. */
+  shareText(text: string): Promise<void>;
 }
 
 export interface Haptics {

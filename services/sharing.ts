@@ -1,4 +1,5 @@
 import { shareAsync, type SharingOptions } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { fileTypes, genericMimeType } from '~/lib/fileTypes';
 
@@ -13,4 +14,7 @@ const optionsByFileType: Record<SharedFileType, SharingOptions> = {
 
 export const sharing: Sharing = {
   shareFile: (uri, fileType) => shareAsync(uri, optionsByFileType[fileType]),
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
 };

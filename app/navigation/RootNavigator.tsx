@@ -14,6 +14,7 @@ import { DiaryFormScreen } from '../diary/DiaryFormScreen';
 import { GearFormScreen } from '../gear/GearFormScreen';
 import { ChecklistScreen } from '../plans/ChecklistScreen';
 import { EditorScreen } from '../plans/EditorScreen';
+import { GroupScreen } from '../plans/GroupScreen';
 import { ImportPlanScreen } from '../plans/ImportPlanScreen';
 import { PlanFormScreen } from '../plans/PlanFormScreen';
 import { ShareScreen } from '../plans/ShareScreen';
@@ -57,6 +58,7 @@ export function RootNavigator() {
         {/* iOS's swipe-back would capture a canvas drag that starts near the left edge. */}
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Checklist" component={ChecklistScreen} />
+        <Stack.Screen name="Group" component={GroupScreen} />
         <Stack.Screen name="GearForm" component={GearFormScreen} />
         <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
         <Stack.Screen name="DiaryForm" component={DiaryFormScreen} />

@@ -17,6 +17,7 @@ export type StackParams = {
   /** `sheetId` names a tool's sheet to open at first. */
   Editor: { planId: string; sheetId?: string };
   Checklist: { planId: string };
+  Group: { planId: string };
   /** Without `gearId`, the form creates a gear item. */
   GearForm: { gearId: string } | undefined;
   DiaryEntry: { entryId: string };

@@ -9,9 +9,10 @@ import { weatherTool } from '~/features/weatherTool';
 import { useCollection } from '~/hooks/useDatabase';
 
 import type { StackRouteProps } from '../navigation/routes';
+import { groupTool } from './groupTool';
 import { PlanMenu } from './PlanMenu';
 
-const tools: EditorTool[] = [traceTool, sunTool, weatherTool, suggestionTool];
+const tools: EditorTool[] = [traceTool, sunTool, weatherTool, suggestionTool, groupTool];
 
 function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
   const { planId } = route.params;

@@ -15,6 +15,7 @@ import {
   StackScreen,
   Text,
 } from '~/components/ui';
+import { MyHouseholdCard } from '~/features/group';
 import type { Plan } from '~/features/plan';
 import {
   describePlanFileRefusal,
@@ -39,21 +40,20 @@ interface ImportPreviewProps {
 
 function ImportPreview({ source, onImported }: ImportPreviewProps) {
   const { t } = useTranslation();
-  const { history, importPlan } = useImportPlan(source);
+  const { plan, history, setMyHouseholdId, importPlan } = useImportPlan(source);
   const isPastTrip = source.plan.tripDate < useToday();
   const [tripDate, setTripDate] = useState(source.plan.tripDate);
   const importOnce = useSubmitLock<void>(async () => {
-    const plan = await importPlan(tripDate);
-    if (plan) onImported(plan);
-    return plan !== null;
+    const copy = await importPlan(tripDate);
+    if (copy) onImported(copy);
+    return copy !== null;
   });
-  const isDuplicate = history === 'sameVersion' || history === 'ownPlan';
   return (
     <ScrollScreen
       title={t('planFile.import.title')}
       footer={
         <Button
-          label={t(isDuplicate ? 'planFile.import.confirmAgain' : 'planFile.import.confirm')}
+          label={t(history === 'none' ? 'planFile.import.confirm' : 'planFile.import.confirmAgain')}
           icon={Download}
           onPress={() => importOnce()}
         />
@@ -62,6 +62,7 @@ function ImportPreview({ source, onImported }: ImportPreviewProps) {
       {history !== 'none' && (
         <Notice
           icon={CopyCheck}
+          tone={history === 'newerVersion' ? 'primary' : 'warning'}
           message={t(`planFile.history.${history}`)}
           detail={t('planFile.history.detail')}
         />
@@ -76,7 +77,8 @@ function ImportPreview({ source, onImported }: ImportPreviewProps) {
           />
         </Card>
       )}
-      <PlanFilePreview plan={source.plan} items={source.items} />
+      {plan.households?.length ? <MyHouseholdCard plan={plan} onChange={setMyHouseholdId} /> : null}
+      <PlanFilePreview plan={plan} items={source.items} />
       {source.notes ? (
         <Card className="gap-2">
           <CardTitle title={t('planFile.import.notes')} />

@@ -7,6 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 
 import { ActionMenu, type MenuAction } from '~/components/ui';
 import {
@@ -88,6 +89,11 @@ export function PlanMenu({ planId, onClose, onDuplicate, onDelete }: PlanMenuPro
       label: t('plans.menu.checklist'),
       icon: ListChecks,
       onPress: () => navigation.navigate('Checklist', { planId }),
+    },
+    {
+      label: t('group.title'),
+      icon: Users,
+      onPress: () => navigation.navigate('Group', { planId }),
     },
     { label: t('common.duplicate'), icon: Copy, onPress: () => void createDuplicate(record) },
     ...planStatuses

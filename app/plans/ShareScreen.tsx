@@ -1,9 +1,12 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button, compactFontScale, StackScreen, SwitchRow, Text } from '~/components/ui';
 import { diaryRecordType, getVisitedPlan } from '~/features/diary';
-import { planRecordType } from '~/features/plan';
+import { useShareTripText } from '~/features/group';
+import { OpenOutlineNotice, planRecordType } from '~/features/plan';
 import { useSharePlanFile, type PlanFileContent } from '~/features/planFile';
 import { ShareImageForm } from '~/features/shareImage';
 import { usePlanWeather } from '~/features/weather';
@@ -14,23 +17,37 @@ import { getCoordinates } from '~/lib/coordinates';
 import { MissingRecordScreen } from '../diary/MissingRecordScreen';
 import type { StackRouteProps } from '../navigation/routes';
 
-function SharePlanFileAction({ plan, items, notes }: PlanFileContent) {
+function OtherShareActions({ plan, items, notes }: PlanFileContent) {
   const { t } = useTranslation();
   const { sharePlanFile, isSharing } = useSharePlanFile();
+  const { shareTrip, isSharing: isSharingText } = useShareTripText({ plan, items });
   const { currentWind } = usePlanWeather(plan);
   const sharedPlan = plan.wind ? { ...plan, wind: currentWind?.wind } : plan;
   const [areNotesIncluded, setAreNotesIncluded] = useState(false);
   return (
     <>
-      <Button
-        label={t('planFile.share.action')}
-        icon={FileUp}
-        variant="secondary"
-        isBusy={isSharing}
-        onPress={() =>
-          sharePlanFile({ plan: sharedPlan, items, ...(areNotesIncluded && { notes }) })
-        }
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={t('transfer.shareAsText')}
+          icon={MessageSquareText}
+          variant="secondary"
+          size="small"
+          isBusy={isSharingText}
+          onPress={shareTrip}
+          className="grow gap-1.5 px-2"
+        />
+        <Button
+          label={t('planFile.share.action')}
+          icon={FileUp}
+          variant="secondary"
+          size="small"
+          isBusy={isSharing}
+          onPress={() =>
+            sharePlanFile({ plan: sharedPlan, items, ...(areNotesIncluded && { notes }) })
+          }
+          className="grow gap-1.5 px-2"
+        />
+      </View>
       {notes ? (
         <SwitchRow
           label={t('planFile.share.includeNotes')}
@@ -63,9 +80,10 @@ export function ShareScreen({ route: { params } }: StackRouteProps<'Share'>) {
   const { plan, items } = source;
   return (
     <StackScreen title={t('common.share')}>
+      <OpenOutlineNotice record={planRecord} />
       <ShareImageForm
         subject={{ plan, items, date: plan.tripDate }}
-        secondaryAction={<SharePlanFileAction plan={plan} items={items} notes={entry?.notes} />}
+        secondaryAction={<OtherShareActions plan={plan} items={items} notes={entry?.notes} />}
       />
     </StackScreen>
   );

@@ -15,13 +15,19 @@ export function createFakeSharing() {
   let openSheet: { close(): void } | undefined;
   const sharing = {
     sharedFiles: [] as { uri: string; fileType: SharedFileType }[],
+    sharedTexts: [] as string[],
     shouldFail: false,
-    /** Keeps `shareFile` pending until `closeSheet`. */
+    /** Keeps `shareFile` and `shareText` pending until `closeSheet`. */
     shouldStayOpen: false,
     closeSheet: () => openSheet?.close(),
     async shareFile(uri: string, fileType: SharedFileType) {
       if (sharing.shouldFail) throw new Error(`Simulated sharing failure for "${uri}"`);
       sharing.sharedFiles.push({ uri, fileType });
+      if (sharing.shouldStayOpen) await new Promise<void>((close) => (openSheet = { close }));
+    },
+    async shareText(text: string) {
+      if (sharing.shouldFail) throw new Error('Simulated text sharing failure');
+      sharing.sharedTexts.push(text);
       if (sharing.shouldStayOpen) await new Promise<void>((close) => (openSheet = { close }));
     },
   };

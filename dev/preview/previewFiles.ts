@@ -9,6 +9,13 @@ interface FileServices {
   sharing: Sharing;
 }
 
+function downloadFile(url: string, fileName: string) {
+  const link = document.createElement('a');
+  link.href = url;
+  link.download = fileName;
+  link.click();
+}
+
 /**
  * Files live in memory, sharing is a download, and a file dropped on the page is an incoming file.
  * `launchFileText` is the content of the file that launches the app.
@@ -67,11 +74,12 @@ export function createPreviewFileServices(launchFileText: string | undefined): F
     },
     sharing: {
       async shareFile(uri, fileType) {
-        const link = document.createElement('a');
         // A captured image is a data URI, which is not in `filesByUri`.
-        link.href = fileType === 'image' ? uri : URL.createObjectURL(getFile(uri));
-        link.download = fileType === 'image' ? 'Sunpitch.png' : getFile(uri).name;
-        link.click();
+        if (fileType === 'image') downloadFile(uri, 'Sunpitch.png');
+        else downloadFile(URL.createObjectURL(getFile(uri)), getFile(uri).name);
+      },
+      async shareText(text) {
+        downloadFile(URL.createObjectURL(new Blob([text])), 'Sunpitch.txt');
       },
     },
   };

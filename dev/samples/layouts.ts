@@ -1,13 +1,24 @@
 import type { Plan } from '~/features/plan';
 import type { ItemSpecification } from '~/features/scene/util/arrangeItems';
 
+import { createRidgeGroup, getHouseholdId } from './group';
 import { getSampleId } from './sampleId';
 
 export type Localize = (english: string, chinese: string) => string;
 
 export type SampleLayout = Pick<
   Plan,
-  'siteName' | 'lat' | 'lon' | 'northBearing' | 'outline' | 'wind'
+  | 'siteName'
+  | 'lat'
+  | 'lon'
+  | 'northBearing'
+  | 'outline'
+  | 'wind'
+  | 'nightCount'
+  | 'horizonDeg'
+  | 'households'
+  | 'myHouseholdId'
+  | 'groupGear'
 > & {
   items: ItemSpecification[];
 };
@@ -90,12 +101,15 @@ export function createCoastLayout(localize: Localize): SampleLayout {
   };
 }
 
-/** Two households and a campfire on a concave pitch. */
+/** Three households for two nights, on a concave pitch with a ridge to its east. */
 export function createRidgeLayout(localize: Localize): SampleLayout {
   return {
     siteName: localize('Cedar ridge A1', '杉嶺 A1'),
     lat: 24.6012,
     lon: 121.1348,
+    nightCount: 2,
+    horizonDeg: [8, 14, 22, 30, 34, 31, 24, 15, 8, 4, 3, 3, 4, 4, 5, 6],
+    ...createRidgeGroup(localize),
     northBearing: 0,
     outline: createOutline([0, 0], [11, 0], [11.5, 5.5], [16, 6], [16, 14], [3, 15], [0, 11]),
     items: [
@@ -105,16 +119,16 @@ export function createRidgeLayout(localize: Localize): SampleLayout {
         x: 3.2,
         y: 3.3,
         rotation: 330,
-        label: localize('Wu family', '吳家'),
+        householdId: getHouseholdId(1),
       },
       {
         variant: 'vestibuleTent',
         x: 8.6,
         y: 3.2,
         rotation: 5,
-        label: localize('Mei and Jun', '小美和阿俊'),
-        color: 'green',
+        householdId: getHouseholdId(2),
       },
+      { variant: 'domeTent2', x: 1.9, y: 7.6, rotation: 270, householdId: getHouseholdId(3) },
       { kind: 'table', x: 5.3, y: 11 },
       { kind: 'chair', x: 4.9, y: 11.9, rotation: 180 },
       { kind: 'chair', x: 5.7, y: 11.9, rotation: 180 },
@@ -123,7 +137,7 @@ export function createRidgeLayout(localize: Localize): SampleLayout {
       { variant: 'firePit', x: 10.4, y: 10.6, width: 0.7, length: 0.7 },
       { kind: 'chair', x: 9.4, y: 9.5, rotation: 318 },
       { kind: 'chair', x: 10.2, y: 12.1, rotation: 188 },
-      { variant: 'suv', x: 14.7, y: 10.4 },
+      { variant: 'suv', x: 14.7, y: 10.4, householdId: getHouseholdId(1) },
       { kind: 'shade', x: 0, y: 13.4, width: 4.4, length: 4.4, heightM: 10 },
       { kind: 'shade', x: -0.8, y: 8.6, width: 3.4, length: 3.4 },
       { kind: 'shade', x: 14.2, y: 2.6, width: 4.2, length: 4.2 },

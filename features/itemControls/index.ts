@@ -1,4 +1,6 @@
 export { ColorPicker } from './components/ColorPicker';
+export { HouseholdPicker } from './components/HouseholdPicker';
+export { OwnerPicker } from './components/OwnerPicker';
 export { LabelDialog } from './components/LabelDialog';
 export { SizeButton } from './components/SizeButton';
 export { TypePicker } from './components/TypePicker';

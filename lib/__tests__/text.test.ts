@@ -1,4 +1,4 @@
-import { matchesSearch, truncateText } from '../text';
+import { matchesSearch, toSingleLine, truncateText } from '../text';
 
 it('drops an emoji that the length limit would split', () => {
   expect(truncateText('camp🏕', 5)).toBe('camp');
@@ -14,4 +14,8 @@ it('requires every word to match', () => {
 
 it('matches both spellings of a Taiwanese place name', () => {
   expect(matchesSearch('台中', ['臺中 武陵農場'])).toBe(true);
+});
+
+it('puts text on one line and keeps its emoji', () => {
+  expect(toSingleLine(' Lin\r\nfamily\u202e 👨‍👩‍👧\ud800')).toBe('Lin family 👨‍👩‍👧');
 });

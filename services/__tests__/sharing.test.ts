@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { sharing } from '../sharing';
 
@@ -12,4 +13,12 @@ it.each([
   await sharing.shareFile('file:///cache/file', fileType);
 
   expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/file', { mimeType, UTI });
+});
+
+it('shares text as a message', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+
+  await sharing.shareText('Midsummer');
+
+  expect(share).toHaveBeenCalledWith({ message: 'Midsummer' });
 });

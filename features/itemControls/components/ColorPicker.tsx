@@ -9,10 +9,12 @@ import { cn } from '~/lib/theme/cn';
 
 interface ColorPickerProps {
   value: ItemColor | undefined;
+  /** Omits the option for no colour. */
+  isRequired?: boolean;
   onChange: (color: ItemColor | undefined) => void;
 }
 
-export function ColorPicker({ value, onChange }: ColorPickerProps) {
+export function ColorPicker({ value, isRequired, onChange }: ColorPickerProps) {
   const { t } = useTranslation();
 
   function getColorName(color: ItemColor | undefined): string {
@@ -27,7 +29,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps) {
         aria-label={t('panels.inspector.color')}
         className="-mx-3 flex-row justify-evenly"
       >
-        {[undefined, ...itemColors].map((color) => (
+        {(isRequired ? itemColors : [undefined, ...itemColors]).map((color) => (
           <Pressable
             key={color ?? 'none'}
             role="radio"

@@ -1,11 +1,16 @@
+import type { Household } from '~/features/plan/model/household';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Point } from '~/lib/geometry/point';
-import type { ItemColor, ItemKind } from '~/lib/items/itemKinds';
+import type { ItemKind } from '~/lib/items/itemKinds';
 import type { ItemVariant } from '~/lib/items/itemPresets';
+
+import { createGroupLayout, groupHouseholdCounts } from './groupLayout';
 
 export interface Layout {
   outline: Point[];
   items: PlacedItem[];
+  /** Replaces `plan.households`. */
+  households: Household[];
 }
 
 export const starterNames = ['solo', 'family', 'group'] as const;
@@ -18,14 +23,14 @@ export type StarterItem = ({ kind: ItemKind } | { variant: ItemVariant }) & {
   rotation?: number;
   width?: number;
   length?: number;
-  color?: ItemColor;
-  householdNumber?: number;
+  householdIndex?: number;
 };
 
 export interface StarterLayout {
   /** The pitch that the layout brings to a plan without an outline. */
   widthM: number;
   lengthM: number;
+  householdCount?: number;
   /** Lowest first. */
   items: readonly StarterItem[];
 }
@@ -60,25 +65,5 @@ export const starterLayouts: Record<StarterName, StarterLayout> = {
       { variant: 'cooler', x: 8.6, y: 5.8 },
     ],
   },
-  group: {
-    widthM: 18,
-    lengthM: 10,
-    items: [
-      { kind: 'zone', x: 9, y: 3, width: 7, length: 4.2 },
-      { variant: 'domeTent4', x: 2.4, y: 2.4, rotation: 270, color: 'orange', householdNumber: 1 },
-      { variant: 'bellTent', x: 2.8, y: 7.2, rotation: 255, color: 'pink', householdNumber: 2 },
-      { variant: 'tunnelTent', x: 15.6, y: 4.2, color: 'blue', householdNumber: 3 },
-      { kind: 'table', x: 9, y: 3, width: 3.2, length: 0.8 },
-      { kind: 'chair', x: 8, y: 2.1, color: 'orange' },
-      { kind: 'chair', x: 9, y: 2.1, color: 'pink' },
-      { kind: 'chair', x: 10, y: 2.1, color: 'blue' },
-      { kind: 'chair', x: 8, y: 3.9, rotation: 180, color: 'orange' },
-      { kind: 'chair', x: 9, y: 3.9, rotation: 180, color: 'pink' },
-      { kind: 'chair', x: 10, y: 3.9, rotation: 180, color: 'blue' },
-      { variant: 'kitchenStand', x: 11.8, y: 2.5, rotation: 90 },
-      { variant: 'cooler', x: 11.8, y: 3.6, rotation: 90 },
-      { variant: 'groupTarp', x: 9, y: 3, width: 8, length: 5 },
-      { variant: 'firePit', x: 9, y: 9 },
-    ],
-  },
+  group: createGroupLayout(groupHouseholdCounts.default),
 };

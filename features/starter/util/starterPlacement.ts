@@ -7,39 +7,49 @@ import { getBounds, getBoundsCenter } from '~/lib/geometry/bounds';
 import { getFootprintPolygon, toPlanPoint } from '~/lib/geometry/footprint';
 import { subtractPoints, type Point } from '~/lib/geometry/point';
 import { getRectangleVertices } from '~/lib/geometry/polygon';
-import type { Translate } from '~/lib/i18n/translator';
 import { getKindTemplate, getTemplate } from '~/lib/items/itemTemplates';
 import { roundTo } from '~/lib/math';
 
 import type { Layout, StarterItem, StarterLayout } from '../model/starterLayouts';
+import { getStarterHouseholds, type PlanGroup } from './starterHouseholds';
 
 interface StarterContext {
   planId: string;
   generateId: () => string;
-  t: Translate;
+  /** The plan's households and group gear so far. */
+  group?: PlanGroup;
 }
 
 /** Upright first, then sideways, then the angles that an irregular pitch may need. */
 const candidateRotationsDeg = [0, 90, 15, 345, 30, 330, 45, 315, 60, 300, 75, 285];
 
-function createStarterItem(entry: StarterItem, z: number, context: StarterContext): PlacedItem {
-  const { x, y, rotation = 0, color, householdNumber } = entry;
-  const template = getTemplate(entry);
-  const { width = template.width, length = template.length } = entry;
-  const label = householdNumber ? context.t('starter.household', { number: householdNumber }) : '';
-  const placement = { id: context.generateId(), planId: context.planId, x, y, z };
-  return {
-    ...createItem({ ...template, width, length, label }, placement),
-    rotation,
-    ...(color && { color }),
-  };
-}
-
 /** The starter's items on its own rectangular pitch. */
 export function createStarterLayout(starter: StarterLayout, context: StarterContext): Layout {
+  const { planId, generateId, group = {} } = context;
+  const households = getStarterHouseholds(group, starter.householdCount ?? 0, generateId);
+
+  function createStarterItem(entry: StarterItem, z: number): PlacedItem {
+    const template = getTemplate(entry);
+    const { rotation = 0, width = template.width, length = template.length } = entry;
+    const household = households[entry.householdIndex ?? -1];
+    const placement = {
+      id: generateId(),
+      planId,
+      x: roundTo(entry.x, 2),
+      y: roundTo(entry.y, 2),
+      z,
+    };
+    return {
+      ...createItem({ ...template, width: roundTo(width, 2), length }, placement),
+      rotation,
+      ...(household && { householdId: household.id }),
+    };
+  }
+
   return {
     outline: getRectangleVertices(starter.widthM, starter.lengthM),
-    items: starter.items.map((entry, z) => createStarterItem(entry, z, context)),
+    items: starter.items.map(createStarterItem),
+    households,
   };
 }
 
@@ -65,7 +75,7 @@ export function fitLayoutToOutline(layout: Layout, outline: Point[]): Layout | n
       const itemRotation = roundDegrees(original.rotation + rotation);
       return { ...original, x: roundTo(x, 2), y: roundTo(y, 2), rotation: itemRotation };
     });
-    return { outline, items: movedItems };
+    return { ...layout, outline, items: movedItems };
   }
   return null;
 }

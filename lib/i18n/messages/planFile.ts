@@ -19,6 +19,9 @@ export const planFile = defineMessages({
     },
     history: {
       sameVersion: 'You have already imported this plan',
+      newerVersion: 'This is a newer version of a plan that you already have',
+      olderVersion: 'You have already imported a newer version of this plan',
+      groupCopy: 'You already have a copy of this group’s plan',
       otherVersion: 'You imported a different version of this plan',
       ownPlan: 'This plan is already on your phone',
       detail: 'Importing adds a new copy and changes nothing you have.',
@@ -60,6 +63,9 @@ export const planFile = defineMessages({
     },
     history: {
       sameVersion: '你已經匯入過這張配置圖',
+      newerVersion: '這張配置圖你已經有了，這份是較新的版本',
+      olderVersion: '你已經匯入過這張配置圖較新的版本',
+      groupCopy: '手機上已經有這次團露的配置圖',
       otherVersion: '你匯入過這張配置圖的其他版本',
       ownPlan: '手機上已經有這張配置圖',
       detail: '匯入只會多一份，不會更動現有的資料。',

@@ -23,11 +23,13 @@ export function StarterButton({ size, className }: StarterButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const plan = useEditorPlan();
-  const { replaceLayout, setMode } = useEditorActions();
+  const { replaceLayout, setMode, updateRecord } = useEditorActions();
 
-  function applyLayout(layout: Layout) {
+  function applyLayout({ households, ...layout }: Layout) {
     setIsOpen(false);
-    if (replaceLayout(layout)) setMode('select');
+    if (!replaceLayout(layout)) return;
+    updateRecord({ plan: { households: households.length > 0 ? households : undefined } });
+    setMode('select');
   }
 
   return (

@@ -2,17 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import { checkLayout } from '~/features/layoutCheck/util/checkLayout';
 import { planWithItemsSchema } from '~/features/plan/model/plan';
+import { findHousehold } from '~/features/plan/util/households';
 import { rotatePoint } from '~/lib/geometry/angle';
 import { addPoints } from '~/lib/geometry/point';
-import { translators } from '~/lib/i18n/translator';
-import { buildPlan, buildRectangle, defaultPlanId } from '~/test/builders';
+import { buildHouseholds, buildPlan, buildRectangle, defaultPlanId } from '~/test/builders';
 
-import { starterLayouts, starterNames } from '../../model/starterLayouts';
+import { createGroupLayout } from '../../model/groupLayout';
+import { starterLayouts } from '../../model/starterLayouts';
 import { createStarterLayout, fitLayoutToOutline } from '../starterPlacement';
 
-function createLayout(name) {
-  const context = { planId: defaultPlanId, generateId: randomUUID, t: translators.en };
-  return createStarterLayout(starterLayouts[name], context);
+function createLayout(starter, group) {
+  return createStarterLayout(starter, { planId: defaultPlanId, generateId: randomUUID, group });
 }
 
 /** Without western sun, which depends on the site and not on the layout. */
@@ -20,19 +20,23 @@ function getWarnings({ outline, items }) {
   return checkLayout(buildPlan({ outline }), items).map(({ type }) => type);
 }
 
-describe.each(starterNames)('the %s layout', (name) => {
-  const { widthM, lengthM } = starterLayouts[name];
+describe.each([
+  ['solo', starterLayouts.solo],
+  ['family', starterLayouts.family],
+  ...[2, 3, 4, 5, 6, 7, 8].map((count) => [`${count}-household`, createGroupLayout(count)]),
+])('the %s layout', (_name, starter) => {
+  const { widthM, lengthM } = starter;
 
   it('can be stored', () => {
-    const { outline, items } = createLayout(name);
+    const { outline, items, households } = createLayout(starter);
 
-    expect(planWithItemsSchema.safeParse({ plan: buildPlan({ outline }), items }).success).toBe(
-      true,
-    );
+    expect(
+      planWithItemsSchema.safeParse({ plan: buildPlan({ outline, households }), items }).success,
+    ).toBe(true);
   });
 
   it('has no warning on its own pitch', () => {
-    expect(getWarnings(createLayout(name))).toEqual([]);
+    expect(getWarnings(createLayout(starter))).toEqual([]);
   });
 
   it.each([
@@ -45,26 +49,41 @@ describe.each(starterNames)('the %s layout', (name) => {
       ),
     ],
   ])('has no warning in a drawn outline %s', (_description, outline) => {
-    expect(getWarnings(fitLayoutToOutline(createLayout(name), outline))).toEqual([]);
+    expect(getWarnings(fitLayoutToOutline(createLayout(starter), outline))).toEqual([]);
   });
 });
 
 it('keeps a drawn outline', () => {
   const outline = buildRectangle(13, 11);
 
-  expect(fitLayoutToOutline(createLayout('family'), outline).outline).toBe(outline);
+  expect(fitLayoutToOutline(createLayout(starterLayouts.family), outline).outline).toBe(outline);
 });
 
 it('returns null for an outline that is too small', () => {
-  expect(fitLayoutToOutline(createLayout('group'), buildRectangle(10, 8))).toBeNull();
+  expect(fitLayoutToOutline(createLayout(starterLayouts.group), buildRectangle(10, 8))).toBeNull();
 });
 
-it('gives each of three households its own label and colour', () => {
-  const tents = createLayout('group').items.filter(({ kind }) => kind === 'tent');
+describe('households', () => {
+  const getOwnerNumbers = ({ items, households }) =>
+    items
+      .filter(({ kind }) => kind === 'tent')
+      .map(({ householdId }) => findHousehold(households, householdId).number);
 
-  expect(tents.map(({ label, color }) => [label, color])).toEqual([
-    ['Household 1', 'orange'],
-    ['Household 2', 'pink'],
-    ['Household 3', 'blue'],
-  ]);
+  it('each get one tent', () => {
+    expect(getOwnerNumbers(createLayout(createGroupLayout(8)))).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
+  });
+
+  it('that the plan has are used before new ones', () => {
+    const households = buildHouseholds(['Lin', 'Chen']);
+
+    const layout = createLayout(starterLayouts.group, { households });
+
+    expect(layout.households.map(({ name }) => name)).toEqual(['Lin', 'Chen', '']);
+  });
+
+  it('beyond those of the layout are kept only with user input', () => {
+    const households = buildHouseholds(['', 'Chen', '']);
+
+    expect(createLayout(starterLayouts.solo, { households }).households).toEqual([households[1]]);
+  });
 });

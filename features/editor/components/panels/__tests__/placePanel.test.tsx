@@ -170,7 +170,7 @@ describe('starter layouts', () => {
     const services = await openPlacePanel({ outline: [] });
 
     await press('Starter layouts');
-    await press('Three households');
+    await press('Group');
 
     expect((await leaveEditor(services)).plan.outline).toEqual(buildRectangle(18, 10));
   });
@@ -191,7 +191,7 @@ describe('starter layouts', () => {
 
     await press('Starter layouts');
 
-    expect(screen.getByRole('button', { name: 'Three households' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Group' })).toBeDisabled();
     expect(screen.getByText('Too big for your site. It needs about 18 × 10 m.')).toBeOnTheScreen();
   });
 

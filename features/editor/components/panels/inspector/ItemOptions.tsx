@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Stepper, SwitchRow, Text } from '~/components/ui';
-import { ColorPicker, LabelDialog, TypePicker } from '~/features/itemControls';
+import { LabelDialog, OwnerPicker, TypePicker } from '~/features/itemControls';
 import type { PlacedItem } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
 import { maxGuyLineMarginM } from '~/lib/items/itemKinds';
@@ -30,8 +30,9 @@ export function ItemOptions({ item }: { item: PlacedItem }) {
     useEditorActions();
   const isRotationSnapped = useEditor((state) => state.isRotationSnapped);
   const isCarryingContents = useEditor((state) => state.isCarryingContents);
+  const households = useEditor((state) => state.details.households);
   const [isRenaming, setIsRenaming] = useState(false);
-  const { isLivingArea, isNote, isRoof, isScenery, isShelter } = getItemTraits(item);
+  const { isLivingArea, isNote, isRoof, isShelter } = getItemTraits(item);
   const marginM = item.guyLineMarginM;
   const update = (changes: Partial<PlacedItem>) => updateItem(item.id, changes);
 
@@ -58,10 +59,8 @@ export function ItemOptions({ item }: { item: PlacedItem }) {
       {isRenaming && (
         <LabelDialog item={item} onChange={updateItem} onClose={() => setIsRenaming(false)} />
       )}
+      <OwnerPicker item={item} households={households} onChange={updateItem} />
       {!item.locked && <TypePicker item={item} onChange={updateItem} />}
-      {(!isScenery || item.color) && (
-        <ColorPicker value={item.color} onChange={(color) => update({ color })} />
-      )}
       <View>
         <SwitchRow
           label={t('panels.inspector.lock')}

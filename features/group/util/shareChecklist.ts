@@ -1,0 +1,41 @@
+import type { Checklist } from '~/features/checklist/model/checklist';
+import { maxQuantity } from '~/features/gear/model/gearItem';
+
+import { getNameKey, type NamedQuantity } from './groupGear';
+
+/** The rows of `share` that `checklist` lacks or has fewer of. Rows of one name are summed. */
+export function getMissingShare(
+  checklist: Checklist | undefined,
+  share: readonly NamedQuantity[],
+): NamedQuantity[] {
+  const totalsByKey = new Map<string, NamedQuantity>();
+  for (const { name, quantity } of share) {
+    const total = (totalsByKey.get(getNameKey(name))?.quantity ?? 0) + quantity;
+    totalsByKey.set(getNameKey(name), { name, quantity: Math.min(total, maxQuantity) });
+  }
+  for (const { name, quantity } of checklist?.entries ?? []) {
+    const total = totalsByKey.get(getNameKey(name));
+    if (total && quantity >= total.quantity) totalsByKey.delete(getNameKey(name));
+  }
+  return [...totalsByKey.values()];
+}
+
+/** An entry whose quantity rises loses its tick. */
+export function addShare(
+  checklist: Checklist,
+  share: readonly NamedQuantity[],
+  generateId: () => string,
+): Checklist {
+  const entries = [...checklist.entries];
+  for (const { name, quantity } of getMissingShare(checklist, share)) {
+    const index = entries.findIndex((entry) => getNameKey(entry.name) === getNameKey(name));
+    const entry = entries[index];
+    if (entry) {
+      entries[index] = { ...entry, quantity, packed: false };
+    } else {
+      const ids = { id: generateId(), checklistId: checklist.id };
+      entries.push({ ...ids, name, category: 'other', quantity, packed: false });
+    }
+  }
+  return { ...checklist, entries };
+}
