@@ -12,7 +12,12 @@ export {
 } from './model/plan';
 export { tracingVisibilities, type Tracing } from './model/tracing';
 export { applyPlanChanges, unlinkGear } from './util/planEdits';
-export { maxHouseholdCount, type GroupGearRow, type Household } from './model/household';
+export {
+  maxGroupGearRowCount,
+  maxHouseholdCount,
+  type GroupGearRow,
+  type Household,
+} from './model/household';
 export {
   createHousehold,
   findHousehold,

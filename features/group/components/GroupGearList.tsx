@@ -8,10 +8,10 @@ import { Button, Notice, ScreenFooter, Text, useDoubleTapGuard } from '~/compone
 import {
   getGroupGear,
   getHouseholds,
+  maxGroupGearRowCount,
   type GroupGearRow,
   type PlanWithItems,
 } from '~/features/plan';
-import { maxGroupGearRowCount } from '~/features/plan/model/household';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 

@@ -1,18 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { FormDialog, FormTextField } from '~/components/form';
 import { Button, SwitchRow } from '~/components/ui';
 import { ColorPicker } from '~/features/itemControls';
 import { findHousehold, getHouseholdName, type Household, type Plan } from '~/features/plan';
-import { householdSchema, maxHouseholdNameLength } from '~/features/plan/model/household';
 import { useTranslation } from '~/hooks/useTranslation';
-import { createTextSchema } from '~/lib/input/fieldSchemas';
 
 import { useDialogEdits } from '../hooks/useEditGroup';
 import { putHousehold, removeHousehold, setIsMine } from '../util/groupEdits';
+import { createHouseholdFormSchema } from '../util/groupForms';
 
 interface HouseholdDialogProps {
   plan: Plan;
@@ -27,13 +25,7 @@ export function HouseholdDialog({ plan, household, onClose }: HouseholdDialogPro
   // Read once, so that the write does not change the dialog before it closes.
   const [isNew] = useState(!findHousehold(plan.households, household.id));
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
-      z.object({
-        name: createTextSchema(maxHouseholdNameLength, t),
-        color: householdSchema.shape.color,
-        isMine: z.boolean(),
-      }),
-    ),
+    resolver: zodResolver(createHouseholdFormSchema(t)),
     defaultValues: {
       name: household.name,
       color: household.color,

@@ -1,19 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { FormDialog, FormNumberField, FormTextField } from '~/components/form';
 import { Button, Dialog } from '~/components/ui';
 import { HouseholdPicker } from '~/features/itemControls';
 import { findHousehold, getHouseholds, type GroupGearRow, type Plan } from '~/features/plan';
-import { groupGearRowSchema, maxGroupGearNameLength } from '~/features/plan/model/household';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
-import { createNumberTextSchema, createRequiredTextSchema } from '~/lib/input/fieldSchemas';
 
 import { useDialogEdits } from '../hooks/useEditGroup';
 import { putGearRow, removeGearRow } from '../util/groupEdits';
+import { createGearRowFormSchema } from '../util/groupForms';
 import { formatRow } from '../util/groupGear';
 
 interface RowDialogProps {
@@ -51,12 +49,7 @@ export function GearRowDialog({
   const { saveEdit, removeWithUndo } = useDialogEdits(plan.id, onClose);
   const [id] = useState(() => row?.id ?? generateId());
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
-      z.object({
-        name: createRequiredTextSchema(maxGroupGearNameLength, t),
-        quantity: createNumberTextSchema(groupGearRowSchema.shape.quantity, t),
-      }),
-    ),
+    resolver: zodResolver(createGearRowFormSchema(t)),
     defaultValues: { name: row?.name ?? '', quantity: String(row?.quantity ?? 1) },
   });
 
