@@ -340,7 +340,9 @@ it.each([
   ['Site name', 'lakeside b3'],
   [locationLabel, '24.001, 121.001'],
 ])('shows an earlier visit as "%s" is entered', async (label, text) => {
-  await openNewPlanForm({ diary: [buildDiaryEntry({ rating: 2, notes: 'No shade at all' })] });
+  await openNewPlanForm({
+    diary: [buildDiaryEntry({ visitDate: '2026-06-20', rating: 2, notes: 'No shade at all' })],
+  });
 
   await fillField(label, text);
 

@@ -41,7 +41,7 @@ function createTextReader(pattern: RegExp): LinkReader {
 }
 
 const routePattern =
-  /\/(?:dir|directions)\b|[?&](?:daddr|destination|rtp|route|finish|planovani-trasy)\b/i;
+  /\/(?:dir|directions)\b|[?&](?:daddr|destination|rtp|route|finish|end|planovani-trasy)\b/i;
 
 /** A route has no fallback: its start and the camera's centre are both far from the campsite. */
 const destinationReaders: LinkReader[] = [
