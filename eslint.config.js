@@ -28,6 +28,11 @@ const layerZones = [
     target: ['./index.ts', './app', './features', './components', './hooks', './services', './lib'],
     from: toolingDirectories,
   },
+  {
+    target: './features/editor',
+    from: ['./features/sun', './features/weather', './features/suggestion'],
+    message: 'The editor reaches these features only through an EditorTool.',
+  },
   ...featureLayers.flatMap((layer, layerIndex) =>
     layer.map((feature) => ({
       target: `./features/${feature}`,
