@@ -162,3 +162,14 @@ describe('deleting', () => {
     expect(await readStoredRecords(services, gearRecordType)).toEqual([stove]);
   });
 });
+
+it('shows a new item that the search would hide', async () => {
+  await openGear([tent]);
+  await fillField('Search gear', 'dome');
+  await press('Add gear');
+  await fillField('Name', 'Lantern');
+
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: 'Lantern' })).toBeOnTheScreen();
+});

@@ -1,8 +1,9 @@
+import Backpack from 'lucide-react-native/icons/backpack';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { FormLengthRow } from '~/components/form';
-import { Card, CardTitle, ChipRow, SegmentedControl, Text } from '~/components/ui';
+import { Card, CardTitle, ChipRow, Notice, SegmentedControl, Text } from '~/components/ui';
 import { useFormatter } from '~/hooks/useFormatter';
 import { heightSchema, itemShapes, sizeSchema, type ItemTemplate } from '~/lib/items/itemKinds';
 import { getVariantsOfKind } from '~/lib/items/itemTemplates';
@@ -14,7 +15,7 @@ import {
   type GearFields,
   type GearFormValues,
 } from '../util/gearForm';
-import { getGearTemplate } from '../util/gearTemplate';
+import { getGearTemplate, isPlaceable } from '../util/gearTemplate';
 
 /** Trees and living areas are not gear. */
 const gearKinds = ['tent', 'tarp', 'table', 'chair', 'car', 'custom'] as const;
@@ -28,10 +29,12 @@ interface CanvasFieldsProps {
 export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
   const { t, units, formatLengthValue } = useFormatter();
   const { control } = form;
-  const template = useWatch({
+  const { template, isOnCanvas } = useWatch({
     control,
-    compute: (values: GearFormValues) =>
-      getGearTemplate(getPreviewFields(values, units.lengthUnit)),
+    compute(values: GearFormValues) {
+      const fields = getPreviewFields(values, units.lengthUnit);
+      return { template: getGearTemplate(fields), isOnCanvas: isPlaceable(fields) };
+    },
   });
   const { kind, shape } = template;
   const variants = getVariantsOfKind(kind);
@@ -72,10 +75,10 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
       <ChipRow
         label={t('gear.form.kind')}
         chips={gearKinds.map((value) =>
-          createTypeChip(t(`items.kinds.${value}`), value === kind, { kind: value }),
+          createTypeChip(t(`items.kinds.${value}`), isOnCanvas && value === kind, { kind: value }),
         )}
       />
-      {variants.length > 0 && (
+      {isOnCanvas && variants.length > 0 && (
         <ChipRow
           label={t('gear.form.preset')}
           chips={variants.map((variant) =>
@@ -86,7 +89,11 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
           )}
         />
       )}
-      {renderPreview(template)}
+      {isOnCanvas ? (
+        renderPreview(template)
+      ) : (
+        <Notice icon={Backpack} tone="primary" message={t('gear.form.packedOnly')} isSilent />
+      )}
       <SegmentedControl
         label={t('gear.form.shape')}
         options={itemShapes.map((value) => ({ value, label: t(`items.shapes.${value}`) }))}
@@ -97,9 +104,11 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
         control={control}
         fields={sizeFields.filter(({ name }) => shape === 'rect' || name !== 'lengthM')}
       />
-      <Text variant="secondary" color="mutedForeground" className="px-1">
-        {t('gear.form.sizeHint')}
-      </Text>
+      {isOnCanvas && (
+        <Text variant="secondary" color="mutedForeground" className="px-1">
+          {t('gear.form.sizeHint')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -27,9 +27,17 @@ export function GearList({ gearItems, renderIcon, onAdd, onEdit, onDelete }: Gea
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [menuItem, setMenuItem] = useState<GearItem | null>(null);
-  const matchingItems = gearItems.filter(({ name, category, notes }) =>
-    matchesSearch(query, [name, t(`gear.categories.${category}`), notes]),
-  );
+  const [previousItems, setPreviousItems] = useState(gearItems);
+  const isMatch = ({ name, category, notes }: GearItem) =>
+    matchesSearch(query, [name, t(`gear.categories.${category}`), notes]);
+  const matchingItems = query === '' ? gearItems : gearItems.filter(isMatch);
+
+  // The search must not hide an item that was just added.
+  if (gearItems !== previousItems) {
+    const previousIds = new Set(previousItems.map(({ id }) => id));
+    if (gearItems.some((item) => !previousIds.has(item.id) && !isMatch(item))) setQuery('');
+    setPreviousItems(gearItems);
+  }
 
   return (
     <>

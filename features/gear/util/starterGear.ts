@@ -2,9 +2,10 @@ import { translators, type MessageKey, type Translate } from '~/lib/i18n/transla
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 import type { ItemVariant } from '~/lib/items/itemPresets';
 import { getKindTemplate, getVariantTemplate } from '~/lib/items/itemTemplates';
-import { normalizeForSearch } from '~/lib/text';
 
 import { gearCategories, type GearCategory, type GearItem } from '../model/gearItem';
+import { getNameKey } from './gearName';
+import { getCanvasFields } from './gearTemplate';
 
 export interface StarterItem {
   nameKey: MessageKey;
@@ -71,10 +72,10 @@ export const starterItems: Record<GearCategory, readonly StarterItem[]> = {
 
 /** The starter items whose name, in either language, is not in `library`. No category is empty. */
 export function getUnownedStarterItems(library: readonly GearItem[]) {
-  const ownedNames = new Set(library.map(({ name }) => normalizeForSearch(name)));
+  const ownedNames = new Set(library.map(({ name }) => getNameKey(name)));
 
   function isOwned({ nameKey }: StarterItem) {
-    return Object.values(translators).some((t) => ownedNames.has(normalizeForSearch(t(nameKey))));
+    return Object.values(translators).some((t) => ownedNames.has(getNameKey(t(nameKey))));
   }
 
   return gearCategories
@@ -97,13 +98,6 @@ export function createStarterGearItem(
     category,
     quantity,
     notes: '',
-    ...(template && {
-      kind: template.kind,
-      variant: template.variant,
-      shape: template.shape,
-      widthM: template.width,
-      lengthM: template.length,
-      heightM: template.heightM,
-    }),
+    ...(template && getCanvasFields(template)),
   };
 }

@@ -5,7 +5,12 @@ import { useState } from 'react';
 import { FlatList, Pressable, ScrollView, View, type GestureResponderEvent } from 'react-native';
 
 import { compactFontScale, Icon, recordOpener, SegmentedControl, Text } from '~/components/ui';
-import { gearRecordType, getGearTemplate, sortByCategoryAndName } from '~/features/gear';
+import {
+  gearRecordType,
+  getGearTemplate,
+  isPlaceable,
+  sortByCategoryAndName,
+} from '~/features/gear';
 import type { PlacedItem, Plan } from '~/features/plan';
 import { ItemPreview } from '~/features/scene';
 import { useRecords } from '~/hooks/useDatabase';
@@ -87,7 +92,7 @@ export function Palette({ plan, onPlace, onPlaceItems, onAddGear }: PaletteProps
   const [isRowDialogOpen, setIsRowDialogOpen] = useState(false);
   const templates =
     group === 'gear'
-      ? sortByCategoryAndName(library, language).map(getGearTemplate)
+      ? sortByCategoryAndName(library.filter(isPlaceable), language).map(getGearTemplate)
       : getPaletteTemplates(group);
 
   const tiles = templates.map((template, index) => (
