@@ -1,96 +1,149 @@
+import { getDownwindRotation, getWindAlignment } from '~/features/layoutCheck/util/wind';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan } from '~/features/plan/model/plan';
-import { isOutsideSite } from '~/features/plan/util/placementWarnings';
-import { getFieldShadeFraction } from '~/features/sun/util/shadeFraction';
-import { createShadowField } from '~/features/sun/util/shadowField';
-import { getShadowOffsetM, getSunlight, groundPlane } from '~/features/sun/util/shadows';
-import type { SolarPosition } from '~/features/sun/util/solarPosition';
-import { scalePoint, subtractPoints } from '~/lib/geometry/point';
-import { isPointInPolygon } from '~/lib/geometry/polygon';
-import { roundTo } from '~/lib/math';
+import { computeShadowSamples } from '~/features/sun/util/exposure';
+import { getShadowOffsetM, getSunlight, groundPlane, hasShadow } from '~/features/sun/util/shadows';
+import { isSunVisible } from '~/features/sun/util/solarPosition';
+import type { SunSample } from '~/features/sun/util/sunSamples';
+import { getDistance, scalePoint, subtractPoints, type Point } from '~/lib/geometry/point';
+import { scaleProgress, type Task } from '~/lib/runInBatches';
 
 import { minShadeGain, type Placement } from '../model/suggestion';
-import { createPlacementCheck } from './placementCheck';
+import { combineShade, getEvenSubset } from './combinedShade';
+import { findCandidates } from './findCandidates';
+import { createUnitValidator, replaceItems } from './itemUnit';
+import { getPeriodShade, type PeriodShade } from './periodShade';
+import { createPlacementFilter } from './placementFilter';
+import { findLattice, getCandidateRotations, getSquaredRotations } from './searchSpace';
+import type { ShadeEstimator } from './shadeEstimate';
 
-/** A placement may give up this share of the ideal coverage to stay valid. */
-const maxCoverageLoss = 0.25;
-const offsetStepCount = 6;
+const coarseSampleCount = 5;
+const fineSampleCount = 16;
+const shortlistCount = 3;
+const minSeparationM = 1;
+/** Of positions that give equal shade, the one that centres the shadow on the target wins. */
+const maxCenteringBonus = 0.02;
 
-const offsetSteps = Array.from(
-  { length: 2 * offsetStepCount + 1 },
-  (_, index) => index / offsetStepCount - 1,
-);
-
-/** Offsets from the ideal position in units of the search radius, nearest first. */
-const searchOffsets = offsetSteps
-  .flatMap((y) => offsetSteps.map((x) => ({ x, y })))
-  .sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y));
-
-export type TarpAimFailure = 'noShadow' | 'sunTooLow' | 'noRoom' | 'alreadyAimed';
+export type TarpAimFailure =
+  'noShadow' | 'noSunlight' | 'noRoom' | 'outOfReach' | 'alreadyShaded' | 'alreadyAimed';
 
 export interface TarpAim extends Placement {
-  /** The share of the living area in this tarp's shadow, there and where it stands now. */
-  coverage: number;
-  currentCoverage: number;
+  /** The target's shade from all items, with the tarp there and where it stands now. */
+  shade: PeriodShade;
+  currentShade: PeriodShade;
 }
 
 export interface TarpAimInput {
-  plan: Pick<Plan, 'outline' | 'northBearing'>;
+  plan: Pick<Plan, 'outline' | 'northBearing' | 'wind'>;
   items: readonly PlacedItem[];
   tarp: PlacedItem;
-  livingArea: PlacedItem;
-  solarPosition: SolarPosition;
+  /** The ground to shade. It does not have to be one of `items`. */
+  target: PlacedItem;
+  /** The period, or a single time. */
+  sunSamples: readonly SunSample[];
+}
+
+export type TarpAimResult = { ok: true; aim: TarpAim } | { ok: false; reason: TarpAimFailure };
+
+/** The tarp's own rotation first. A tarp that is set for the wind stays so. */
+function getPreferredRotations({ plan, tarp }: TarpAimInput): number[] {
+  const getAlignment = (rotation: number) =>
+    getWindAlignment({ ...tarp, rotation }, plan.wind, plan.northBearing);
+  const downwindRotation = getDownwindRotation(plan.wind, plan.northBearing) ?? tarp.rotation;
+  const ownRotation = getAlignment(tarp.rotation) === 'intoWind' ? downwindRotation : tarp.rotation;
+  const squaredRotations = getSquaredRotations({ lead: tarp, followers: [] }, plan.outline, ownRotation);
+  return [...new Set([ownRotation, ...squaredRotations])].filter(
+    (rotation) => getAlignment(ownRotation) !== 'aligned' || getAlignment(rotation) === 'aligned',
+  );
+}
+
+/** Estimates the target's mean shade from `sampleCount` of the period's samples in sunlight. */
+function* createEstimators(
+  { plan: { northBearing }, items, tarp, target, sunSamples }: TarpAimInput,
+  rotations: number[],
+  sampleCount: number,
+): Task<ShadeEstimator[]> {
+  const litSamples = sunSamples.filter(({ solarPosition }) => isSunVisible(solarPosition));
+  const subset = getEvenSubset(litSamples, sampleCount);
+  const otherItems = items.filter(({ id }) => id !== tarp.id);
+  const otherSamples = yield* computeShadowSamples(subset, otherItems, northBearing);
+  // For each sample, the tarp's position that centres its shadow on the target.
+  const centeredPositions = subset.flatMap(({ solarPosition }) => {
+    const sunlight = getSunlight(solarPosition, northBearing);
+    if (!sunlight) return [];
+    const offset = scalePoint(sunlight.direction, getShadowOffsetM(tarp.heightM, sunlight));
+    return [subtractPoints(target, offset)];
+  });
+  const reachM = Math.hypot(tarp.width, tarp.length) + Math.hypot(target.width, target.length);
+
+  const estimators: ShadeEstimator[] = [];
+  for (const rotation of rotations) {
+    const originTarp = { ...tarp, x: 0, y: 0, rotation };
+    const tarpSamples = yield* computeShadowSamples(subset, [originTarp], northBearing);
+    const { measureAt } = combineShade(target, otherSamples, tarpSamples);
+    const estimateAt = (position: Point) => {
+      const distanceM = Math.min(...centeredPositions.map((point) => getDistance(point, position)));
+      const shadeFraction = distanceM > reachM ? 0 : measureAt(subtractPoints(target, position));
+      return shadeFraction + maxCenteringBonus / (1 + distanceM);
+    };
+    estimators.push({ rotation, estimateAt });
+  }
+  return estimators;
+}
+
+function* findShortlist(input: TarpAimInput): Task<Placement[]> {
+  const { plan, items, tarp } = input;
+  const unit = { lead: tarp, followers: [] };
+  const filter = createPlacementFilter(plan, items, unit);
+  const allRotations = getCandidateRotations(unit, plan.outline, tarp.rotation);
+  for (const rotations of [getPreferredRotations(input), allRotations]) {
+    const lattice = yield* findLattice(plan.outline, rotations, filter);
+    if (!lattice) continue;
+    return yield* findCandidates({
+      ...lattice,
+      estimators: yield* scaleProgress(createEstimators(input, rotations, coarseSampleCount), 0, 0),
+      fineEstimators: yield* scaleProgress(createEstimators(input, rotations, fineSampleCount), 0, 0),
+      minSeparationM,
+      maxCount: shortlistCount,
+    });
+  }
+  return [];
+}
+
+function* measureTarget(input: TarpAimInput, items: readonly PlacedItem[]): Task<PeriodShade> {
+  const sampling = computeShadowSamples(input.sunSamples, items, input.plan.northBearing);
+  return getPeriodShade(yield* scaleProgress(sampling, 1, 1), input.target);
 }
 
 /**
- * Where the tarp's shadow, not its roof, covers the most of the living area. The tarp keeps its
- * rotation, which the wind decides.
+ * The placement without a warning in which the tarp's shadow, not its roof, gives the target the
+ * most shade. The tarp moves alone, and keeps its rotation unless another one shades more.
  */
-export function aimTarp(
-  input: TarpAimInput,
-): { ok: true; aim: TarpAim } | { ok: false; reason: TarpAimFailure } {
-  const { plan, items, tarp, livingArea, solarPosition } = input;
-  if (!tarp.castsShadow || tarp.heightM <= groundPlane.minCasterHeightM)
+export function* aimTarp(input: TarpAimInput): Task<TarpAimResult> {
+  const { plan, items, tarp, sunSamples } = input;
+  if (!hasShadow(tarp) || tarp.heightM <= groundPlane.minCasterHeightM)
     return { ok: false, reason: 'noShadow' };
-  const sunlight = getSunlight(solarPosition, plan.northBearing);
-  if (!sunlight) return { ok: false, reason: 'sunTooLow' };
+  if (!sunSamples.some(({ solarPosition }) => isSunVisible(solarPosition)))
+    return { ok: false, reason: 'noSunlight' };
 
-  function getCoverage(placement: Placement): number {
-    const field = createShadowField([{ ...tarp, ...placement }], solarPosition, plan.northBearing);
-    return getFieldShadeFraction(field, livingArea);
+  const currentShade = yield* scaleProgress(measureTarget(input, items), 0, 0);
+  let aim: TarpAim | undefined;
+  for (const placement of yield* findShortlist(input)) {
+    const shade = yield* measureTarget(input, replaceItems(items, [{ ...tarp, ...placement }]));
+    // The shortlist's order decides between placements of nearly equal shade.
+    if (!aim || shade.meanFraction > aim.shade.meanFraction + minShadeGain / 2)
+      aim = { ...placement, shade, currentShade };
   }
+  if (!aim) return { ok: false, reason: 'noRoom' };
 
-  const shadowOffset = scalePoint(sunlight.direction, getShadowOffsetM(tarp.heightM, sunlight));
-  const ideal = { ...subtractPoints(livingArea, shadowOffset), rotation: tarp.rotation };
-  const minCoverage = getCoverage(ideal) * (1 - maxCoverageLoss);
-  const radiusM = Math.max(tarp.width, tarp.length, livingArea.width, livingArea.length) / 2;
-  const currentCoverage = getCoverage(tarp);
-  // Coverage is rounded so that the stable sort keeps the nearest of equally good positions first.
-  const aims = searchOffsets
-    .map((offset) => ({
-      x: roundTo(ideal.x + offset.x * radiusM, 2),
-      y: roundTo(ideal.y + offset.y * radiusM, 2),
-      rotation: tarp.rotation,
-    }))
-    .map((placement) => ({
-      ...placement,
-      coverage: roundTo(getCoverage(placement), 2),
-      currentCoverage,
-    }))
-    .filter(({ coverage }) => coverage >= minCoverage)
-    .sort((first, second) => second.coverage - first.coverage);
-
+  const isCurrentValid = createUnitValidator(plan, items, { lead: tarp, followers: [] })(tarp);
   const otherItems = items.filter(({ id }) => id !== tarp.id);
-  const { isValid } = createPlacementCheck(plan.outline, tarp, otherItems);
-  const aim = aims.find(isValid);
-  if (isValid(tarp) && currentCoverage > (aim?.coverage ?? minCoverage) - minShadeGain) {
+  const { meanFraction: fractionWithoutTarp } = yield* measureTarget(input, otherItems);
+  if (fractionWithoutTarp > 1 - minShadeGain) return { ok: false, reason: 'alreadyShaded' };
+  const getGain = (fraction: number) => aim.shade.meanFraction - fraction;
+  const isTarpShading = currentShade.meanFraction - fractionWithoutTarp >= minShadeGain;
+  if (isCurrentValid && isTarpShading && getGain(currentShade.meanFraction) < minShadeGain)
     return { ok: false, reason: 'alreadyAimed' };
-  }
-  if (aim) return { ok: true, aim };
-
-  // The sun is the cause when the shadow's offset, not the tarp's size, puts it outside the site.
-  const isOutside = ({ x, y }: Placement) => isOutsideSite(plan.outline, { ...tarp, x, y });
-  const isSunTooLow =
-    aims.every(isOutside) && (!isOutside(livingArea) || !isPointInPolygon(ideal, plan.outline));
-  return { ok: false, reason: isSunTooLow ? 'sunTooLow' : 'noRoom' };
+  if (getGain(fractionWithoutTarp) < minShadeGain) return { ok: false, reason: 'outOfReach' };
+  return { ok: true, aim };
 }

@@ -14,11 +14,14 @@ const minRefinementStepM = 0.1;
 const minRefinementGain = 0.003;
 const neighborOffsets = [-1, 0, 1].flatMap((y) => [-1, 0, 1].map((x) => ({ x, y })));
 
-export interface CandidateSearch extends Lattice {
+export interface Estimators {
   /** One for each rotation, the preferred rotation first. */
   estimators: ShadeEstimator[];
-  /** The same with more chords, for refining the few results. */
+  /** The same but slower and more accurate, for refining the few results. */
   fineEstimators: ShadeEstimator[];
+}
+
+export interface CandidateSearch extends Lattice, Estimators {
   /** The least distance between the centres of two results. */
   minSeparationM: number;
   maxCount: number;
@@ -71,12 +74,12 @@ function getCandidatesAt(estimators: ShadeEstimator[], position: Point): Candida
 }
 
 /** Hill climbing between the lattice's positions, typically up against an obstacle. */
-function refineCandidate(
+function* refineCandidate(
   { fineEstimators, stepM }: CandidateSearch,
   start: Candidate,
   isAllowed: (candidate: Candidate) => boolean,
   canFit: (position: Point) => boolean,
-): Candidate {
+): Task<Candidate> {
   // The score only rises, so a position that was scored once has nothing more to offer.
   const visitedKeys = new Set<string>();
 
@@ -88,9 +91,13 @@ function refineCandidate(
     return canFit(position) ? getCandidatesAt(fineEstimators, position) : [];
   }
 
-  function findBetterNeighbor(candidate: Candidate, distanceM: number) {
-    return neighborOffsets
-      .flatMap((offset) => visitPosition(addPoints(candidate, scalePoint(offset, distanceM))))
+  function* findBetterNeighbor(candidate: Candidate, distanceM: number): Task<Candidate | undefined> {
+    const neighbors: Candidate[] = [];
+    for (const offset of neighborOffsets) {
+      neighbors.push(...visitPosition(addPoints(candidate, scalePoint(offset, distanceM))));
+      yield 0;
+    }
+    return neighbors
       .filter(({ score }) => score > candidate.score + minRefinementGain)
       .sort((first, second) => second.score - first.score)
       .find(isAllowed);
@@ -103,25 +110,25 @@ function refineCandidate(
     let neighbor: Candidate | undefined = best;
     while (neighbor) {
       best = neighbor;
-      neighbor = findBetterNeighbor(best, distanceM);
+      neighbor = yield* findBetterNeighbor(best, distanceM);
     }
   }
   return best;
 }
 
 /**
- * Valid, separate placements with the best estimated shade. Testing validity costs far more than
+ * Valid, separate placements with the best estimated score. Testing validity costs far more than
  * scoring, so it is done in descending order of score, and only until there are enough results.
  */
 export function* findCandidates(search: CandidateSearch): Task<Placement[]> {
-  const { estimators, check, minSeparationM, maxCount } = search;
+  const { estimators, filter, minSeparationM, maxCount } = search;
   const positionBuckets = yield* scaleProgress(bucketPositions(search), 0, 0.7);
   const candidateBuckets: Candidate[][] = [];
-  const results: Candidate[] = [];
+  const results: Placement[] = [];
   const isSeparate = (position: Point) =>
     results.every((result) => getDistance(result, position) >= minSeparationM);
-  const canFit = (position: Point) => isSeparate(position) && check.canFitNear(position, 0);
-  const isAllowed = (candidate: Candidate) => isSeparate(candidate) && check.isValid(candidate);
+  const canFit = (position: Point) => isSeparate(position) && filter.canFitNear(position, 0);
+  const isAllowed = (candidate: Candidate) => isSeparate(candidate) && filter.findValid(candidate) !== undefined;
 
   for (let index = positionBuckets.length - 1; index >= 0; index--) {
     const progress = 1 - (0.3 * index) / positionBuckets.length;
@@ -134,7 +141,11 @@ export function* findCandidates(search: CandidateSearch): Task<Placement[]> {
       yield progress;
     }
     for (const candidate of candidateBuckets[index] ?? []) {
-      if (isAllowed(candidate)) results.push(refineCandidate(search, candidate, isAllowed, canFit));
+      if (isAllowed(candidate)) {
+        const refinement = refineCandidate(search, candidate, isAllowed, canFit);
+        const result = filter.findValid(yield* scaleProgress(refinement, progress, progress));
+        if (result) results.push(result);
+      }
       if (results.length === maxCount) return results;
       yield progress;
     }

@@ -1,4 +1,3 @@
-import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { getScreenAngle, normalizeDegrees, roundDegrees } from '~/lib/geometry/angle';
 import { getBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getDistance, subtractPoints, type Point } from '~/lib/geometry/point';
@@ -6,7 +5,8 @@ import { getEdges } from '~/lib/geometry/polygon';
 import { getMultiples, roundTo } from '~/lib/math';
 import type { Task } from '~/lib/runInBatches';
 
-import type { PlacementCheck } from './placementCheck';
+import type { ItemUnit } from './itemUnit';
+import { getSymmetryDeg, type PlacementFilter } from './placementFilter';
 
 const rotationStepDeg = 15;
 const standardStepM = 0.5;
@@ -15,12 +15,6 @@ const maxSmallSiteAreaM2 = 120;
 const maxPositionCount = 40_000;
 const stepsPerBlock = 4;
 
-/** The turn after which the footprint covers the same ground. */
-function getSymmetryDeg({ shape, width, length }: PlacedItem): number {
-  if (shape === 'circle') return 1;
-  return width === length ? 90 : 180;
-}
-
 function getLongestEdgeAngle(outline: readonly Point[]): number {
   const { start, end } = getEdges(outline).reduce((longest, edge) =>
     getDistance(edge.start, edge.end) > getDistance(longest.start, longest.end) ? edge : longest,
@@ -28,32 +22,40 @@ function getLongestEdgeAngle(outline: readonly Point[]): number {
   return getScreenAngle(subtractPoints(end, start));
 }
 
-/**
- * The rotations to try, `preferredRotation` first: 15° steps, the item's own, and those parallel
- * to the outline's longest edge. Of rotations that cover the same ground, only the one nearest to
- * `preferredRotation` is listed.
- */
-export function getCandidateRotations(
-  item: PlacedItem,
+/** Of `rotations` that cover the same ground, only the one nearest to `preferredRotation`. */
+function getDistinctRotations(unit: ItemUnit, rotations: number[], preferredRotation: number) {
+  const symmetryDeg = getSymmetryDeg(unit);
+  const nearestRotations = rotations.map((rotation) => {
+    const turnDeg = normalizeDegrees(Math.round(rotation - preferredRotation)) % symmetryDeg;
+    return roundDegrees(preferredRotation + turnDeg - (turnDeg > symmetryDeg / 2 ? symmetryDeg : 0));
+  });
+  return [...new Set(nearestRotations)];
+}
+
+/** The distinct rotations that are parallel or perpendicular to the outline's longest edge. */
+export function getSquaredRotations(
+  unit: ItemUnit,
   outline: readonly Point[],
   preferredRotation: number,
 ): number[] {
-  const symmetryDeg = getSymmetryDeg(item);
   const edgeAngleDeg = getLongestEdgeAngle(outline);
-  const stepRotations = Array.from(
-    { length: 180 / rotationStepDeg },
-    (_, index) => index * rotationStepDeg,
-  );
-  const rotations = [item.rotation, edgeAngleDeg, edgeAngleDeg + 90, ...stepRotations].map(
-    (rotation) => {
-      const turnDeg = normalizeDegrees(Math.round(rotation - preferredRotation)) % symmetryDeg;
-      const nearestTurnDeg = turnDeg > symmetryDeg / 2 ? turnDeg - symmetryDeg : turnDeg;
-      return nearestTurnDeg === 0
-        ? preferredRotation
-        : roundDegrees(preferredRotation + nearestTurnDeg);
-    },
-  );
-  return [...new Set([preferredRotation, ...rotations])];
+  const rotations = [0, 90, 180, 270].map((turnDeg) => edgeAngleDeg + turnDeg);
+  return getDistinctRotations(unit, rotations, preferredRotation);
+}
+
+/** The distinct rotations to try: `preferredRotation`, the lead's own, squared ones and 15° steps. */
+export function getCandidateRotations(
+  unit: ItemUnit,
+  outline: readonly Point[],
+  preferredRotation: number,
+): number[] {
+  const rotations = [
+    preferredRotation,
+    unit.lead.rotation,
+    ...getSquaredRotations(unit, outline, preferredRotation),
+    ...getMultiples(0, 359, rotationStepDeg),
+  ];
+  return getDistinctRotations(unit, rotations, preferredRotation);
 }
 
 /** The spacings of the positions to try. A later one is for an item that no earlier one fits. */
@@ -84,7 +86,7 @@ function splitIntoBlocks(steps: number[]): { steps: number[]; middle: number }[]
 export interface Lattice {
   siteBounds: Bounds;
   stepM: number;
-  check: PlacementCheck;
+  filter: PlacementFilter;
 }
 
 /**
@@ -95,7 +97,7 @@ export interface Lattice {
 export function* getPositionBlocks({
   siteBounds: { minX, minY, maxX, maxY },
   stepM,
-  check,
+  filter,
 }: Lattice): Generator<{ positions: Point[]; progress: number }> {
   const isOnGrid = [minX, minY].every((value) => Number.isInteger(roundTo(value / stepM, 6)));
   const origins = [{ x: 0, y: 0 }, ...(isOnGrid ? [] : [{ x: minX, y: minY }])];
@@ -106,7 +108,7 @@ export function* getPositionBlocks({
   const blockRadiusM = (stepsPerBlock - 1) * stepM * Math.SQRT1_2;
   for (const [index, { row, columns }] of rows.entries()) {
     for (const column of columns) {
-      const positions = check.canFitNear({ x: column.middle, y: row.middle }, blockRadiusM)
+      const positions = filter.canFitNear({ x: column.middle, y: row.middle }, blockRadiusM)
         ? row.steps.flatMap((y) => column.steps.map((x) => ({ x, y })))
         : [];
       yield { positions, progress: index / rows.length };
@@ -118,14 +120,14 @@ export function* getPositionBlocks({
 export function* findLattice(
   outline: readonly Point[],
   rotations: number[],
-  check: PlacementCheck,
+  filter: PlacementFilter,
 ): Task<Lattice | null> {
   const hasValidRotation = ({ x, y }: Point) =>
-    check.canFitNear({ x, y }, 0) &&
-    rotations.some((rotation) => check.isValid({ x, y, rotation }));
+    filter.canFitNear({ x, y }, 0) &&
+    rotations.some((rotation) => filter.findValid({ x, y, rotation }));
 
   for (const stepM of getPositionSteps(outline)) {
-    const lattice = { siteBounds: getBounds(outline), stepM, check };
+    const lattice = { siteBounds: getBounds(outline), stepM, filter };
     for (const { positions } of getPositionBlocks(lattice)) {
       if (positions.some(hasValidRotation)) return lattice;
       yield 0;

@@ -9,7 +9,7 @@ import { toleranceM } from '~/lib/geometry/segment';
 export interface ShadeEstimator {
   rotation: number;
   /** −1 where the item would reach past the outline's bounding box. */
-  estimateAt(position: Point): number;
+  estimateAt: (position: Point) => number;
 }
 
 /** A run of cells in one row of the map. Its offsets are in cells from the footprint's centre. */
