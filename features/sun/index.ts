@@ -14,7 +14,7 @@ export {
 export { computeBandedShadeMap, type BandedShadeMap, type ShadeBand } from './util/shadeBands';
 export { getSunMinutesAt } from './util/shadeMap';
 export { formatShadeSummary } from './util/shadeSummary';
-export { getSunlight } from './util/shadows';
+export { getSunlight, groundPlane } from './util/shadows';
 export { getSkylineElevationDeg } from './util/skyline';
 export { getSolarPosition, isSunVisible, type SolarPosition } from './util/solarPosition';
 export { createSunDay, type SunDay } from './util/sunDay';

@@ -73,6 +73,7 @@ test('three households plan a June trip in Traditional Chinese', async ({ page }
     await page.getByRole('radio', { name: /^15:00/ }).tap();
     await expect(page.getByText('天幕低的一側朝東北')).toBeVisible();
     await tap(page, t('weather.advice.turn'));
+    await tap(page, t('suggestion.turn.apply'));
     await expect(page.getByText(t('weather.advice.turned'))).toBeVisible();
   });
 

@@ -62,6 +62,7 @@ test('a solo tarp camp in New Zealand is planned from Taipei, offline', async ({
     await expect(page.getByText('From W · 270°')).toBeVisible();
     await expect(page.getByText('Put the tarp’s low edge to the W')).toBeVisible();
     await tap(page, 'Turn tarp and tents');
+    await tap(page, 'Turn them');
     await tap(page, 'Share');
     await expect(page.getByTestId('share-image')).toContainText('(15:00 at camp)');
     await expect(page.getByText('Wind set by hand')).toBeVisible();

@@ -11,6 +11,7 @@ test('turns the camp to a forecast hour and keeps the wind after a reload', asyn
   await expect(page.getByText(/^Tent: door faces into the wind/)).toBeInViewport();
   await page.getByRole('radio', { name: /^08:00,/ }).tap();
   await tap(page, 'Turn tarp and tents');
+  await tap(page, 'Turn them');
   await tap(page, 'Back');
   await page.reload();
   await openPlan(page);

@@ -1,4 +1,4 @@
-import { translators } from '~/lib/i18n/translator';
+import { createFormatter } from '~/lib/formatter';
 
 import { describeSuggestion } from '../util/describeSuggestion';
 
@@ -8,10 +8,13 @@ const run = {
   minutes: 170,
 };
 
-function describeWith(shadeChanges, isDoorDownwind = false) {
+const formatter = createFormatter({ language: 'en' });
+
+function describeWith(shadeChanges, options = {}) {
+  const { isDoorDownwind = false, goal = 'shade', coordinates = null } = options;
   const currentShade = { meanFraction: 0.2, sunMinutes: 300, longestRun: null };
   const shade = { ...currentShade, ...shadeChanges };
-  return describeSuggestion({ shade, currentShade, isDoorDownwind }, translators.en);
+  return describeSuggestion({ shade, currentShade, isDoorDownwind }, goal, { formatter, coordinates });
 }
 
 it.each([
@@ -27,11 +30,30 @@ it.each([
 it.each([
   ['3 h less sun than now', { sunMinutes: 120, meanFraction: 0.7 }],
   ['More of it in shade than now', { meanFraction: 0.3 }],
-  ['Fits inside the site with no overlap', {}],
+  ['More partial shade, but 40 min more sun', { sunMinutes: 340, meanFraction: 0.3 }],
+  ['Fits with no warning, but 40 min more sun', { sunMinutes: 340 }],
+  ['Fits with no warning', {}],
 ])('has the detail "%s"', (expectedDetail, shadeChanges) => {
   expect(describeWith(shadeChanges).detail).toBe(expectedDetail);
 });
 
+it('counts added sun as the gain when seeking sun', () => {
+  expect(describeWith({ sunMinutes: 360 }, { goal: 'sun' })).toMatchObject({
+    title: '6 h of sun',
+    detail: '1 h more sun than now',
+    score: 0.8,
+  });
+});
+
+it.each([
+  ['Shaded from 13:10 phone time (14:10 at camp)', { ...run, isUntilEnd: true }],
+  ['Shaded 13:10–16:00 phone time (14:10–17:00 at camp)', run],
+])('has the title "%s" for a campsite abroad', (expectedTitle, longestRun) => {
+  const coordinates = { lat: 35.7, lon: 139.7 };
+
+  expect(describeWith({ longestRun }, { coordinates }).title).toBe(expectedTitle);
+});
+
 it('mentions a door that faces downwind', () => {
-  expect(describeWith({}, true).detail).toMatch(/door away from the wind$/);
+  expect(describeWith({}, { isDoorDownwind: true }).detail).toMatch(/door away from the wind$/);
 });

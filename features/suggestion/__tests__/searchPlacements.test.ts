@@ -1,13 +1,13 @@
-import {
-  createShadeMeasure,
-  findBestShadeExhaustively,
-  isValidPlacement,
-} from '~/bench/referenceSuggestion';
+import { createScoreMeasure, findBestScoreExhaustively } from '~/bench/referenceSuggestion';
+import { checkLayout, findAddedWarnings } from '~/features/layoutCheck/util/checkLayout';
+import { computeDayExposure, getTotalMinutes } from '~/features/sun/util/exposure';
+import { getAngleDifference } from '~/lib/geometry/angle';
 import { doFootprintsOverlap } from '~/lib/geometry/overlap';
 import { getDistance } from '~/lib/geometry/point';
 import { runInBatches } from '~/lib/runInBatches';
 import { buildItem, buildPlan, buildRectangle } from '~/test/builders';
 
+import { replaceItems } from '../util/itemUnit';
 import { searchPlacements } from '../util/searchPlacements';
 import { createSearchInput, sceneTypes } from './searchScenes';
 
@@ -29,17 +29,16 @@ function buildInput(items, planOverrides = {}) {
 describe.each(Object.keys(sceneTypes))('on a %s scene', (sceneType) => {
   it.each([501, 502])('is valid and within 0.05 of an exhaustive search, seed %s', async (seed) => {
     const input = createSearchInput(sceneTypes[sceneType], seed);
-    const item = input.items.find(({ id }) => id === input.itemId);
 
-    const placedItems = (await suggestPlacements(input)).map((placement) => ({
-      ...item,
-      ...placement,
-    }));
+    const suggestions = await suggestPlacements(input);
 
-    expect(placedItems.filter((placed) => !isValidPlacement(input, placed))).toEqual([]);
+    const addedWarnings = suggestions.flatMap(({ movedItems }) =>
+      findAddedWarnings(input.plan, input.items, replaceItems(input.items, movedItems)),
+    );
+    expect(addedWarnings).toEqual([]);
     // −1 stands for no placement, which is acceptable only when the exhaustive search has none.
-    const shade = placedItems[0] ? createShadeMeasure(input)(placedItems[0]) : -1;
-    expect(shade).toBeGreaterThan((findBestShadeExhaustively(input, rotationStepDeg) ?? -1) - 0.05);
+    const shade = suggestions[0] ? createScoreMeasure(input)(suggestions[0]) : -1;
+    expect(shade).toBeGreaterThan((findBestScoreExhaustively(input, rotationStepDeg) ?? -1) - 0.05);
   });
 });
 
@@ -94,6 +93,94 @@ it('keeps a living area off a tent, whose ground is always shaded', async () => 
   const [best] = await suggestPlacements(buildInput([livingArea, tent]));
 
   expect(doFootprintsOverlap({ ...livingArea, ...best }, tent)).toBe(false);
+});
+
+/** The warning types of the plan after each suggestion. */
+async function findWarningTypes(input) {
+  const suggestions = await suggestPlacements(input);
+  expect(suggestions).not.toEqual([]);
+  return suggestions
+    .flatMap(({ movedItems }) => checkLayout(input.plan, replaceItems(input.items, movedItems)))
+    .map(({ type }) => type);
+}
+
+describe('where the shade is greatest, a tent', () => {
+  const edgeTree = { ...tree, x: -1 };
+
+  it('keeps its pegs inside the site', async () => {
+    const input = buildInput([{ ...tent, guyLineMarginM: 1 }, edgeTree]);
+
+    expect(await findWarningTypes(input)).toEqual([]);
+  });
+
+  it('stays off the living area', async () => {
+    const livingArea = buildItem({ kind: 'zone', x: 2.5, y: 4, width: 4, length: 4 });
+
+    expect(await findWarningTypes(buildInput([tent, edgeTree, livingArea]))).toEqual([]);
+  });
+
+  it('stays out of the smoke', async () => {
+    const fire = buildItem({ kind: 'custom', variant: 'firePit', x: 8, width: 0.6, length: 0.6 });
+    const wind = { source: 'manual', fromDeg: 90, speedMs: 3 };
+    const input = buildInput([tent, edgeTree, fire], { wind, outline: buildRectangle(10, 12) });
+
+    expect(await findWarningTypes(input)).toEqual([]);
+  });
+});
+
+it('turns a door away from a car where the tent has no other room', async () => {
+  const car = buildItem({ kind: 'car', x: 1.5, y: 4, width: 3, length: 2 });
+
+  const [best] = await suggestPlacements(buildInput([tent, car], { outline: buildRectangle(3, 5) }));
+
+  expect(best.rotation).not.toBe(0);
+});
+
+describe('a living area with a tarp and a table', () => {
+  const livingArea = buildItem({ kind: 'zone', x: 3, y: 3, width: 4, length: 4 });
+  const tarp = buildItem({ kind: 'tarp', x: 3, y: 3 });
+  const table = buildItem({ kind: 'table', x: 3.5, y: 3 });
+  const items = [livingArea, tarp, table, { ...tree, x: 9, y: 6 }];
+  const outline = buildRectangle(16, 12);
+
+  it('takes both along', async () => {
+    const [{ movedItems }] = await suggestPlacements(buildInput(items, { outline }));
+
+    expect(movedItems.map(({ id }) => id)).toEqual([livingArea.id, tarp.id, table.id]);
+    expect(getDistance(movedItems[0], movedItems[2])).toBeCloseTo(0.5);
+  });
+
+  it('puts neither on a trunk', async () => {
+    expect(await findWarningTypes(buildInput(items, { outline }))).toEqual([]);
+  });
+
+  it('keeps the tarp set for the wind', async () => {
+    const wind = { source: 'manual', fromDeg: 0, speedMs: 4 };
+
+    const suggestions = await suggestPlacements(buildInput(items, { outline, wind }));
+
+    const anglesDeg = suggestions.map(({ rotation }) => getAngleDifference(rotation, 0));
+    expect(Math.max(...anglesDeg)).toBeLessThanOrEqual(45);
+  });
+
+  it('reports the time in sun that the Sun sheet then shows', async () => {
+    const input = { ...buildInput(items, { outline }), dayPeriod: 'day' };
+
+    const [{ movedItems, shade }] = await suggestPlacements(input);
+
+    const task = computeDayExposure(input.plan, replaceItems(items, movedItems));
+    const [{ sunIntervals }] = await runInBatches(task);
+    expect(shade.sunMinutes).toBe(getTotalMinutes(sunIntervals));
+  });
+});
+
+it('can seek morning sun', async () => {
+  const input = buildInput([tent, tree], { tripDate: '2027-01-15' });
+
+  const [best] = await suggestPlacements({ ...input, dayPeriod: 'morning', goal: 'sun' });
+
+  expect(best.shade.sunMinutes).toBeGreaterThan(best.currentShade.sunMinutes);
+  expect(best.shade.meanFraction).toBeLessThan(0.02);
 });
 
 it('counts any valid placement as an improvement for an item outside the site', async () => {

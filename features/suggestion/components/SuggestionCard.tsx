@@ -17,16 +17,16 @@ interface SuggestionCardProps {
 
 export function SuggestionCard({ option, rank, onPress }: SuggestionCardProps) {
   const { t } = useTranslation();
-  const { title, detail, shadeFraction } = option;
+  const { title, detail, score, goal } = option;
   const isBest = rank === 1;
-  const percentText = `${Math.round(shadeFraction * 100)}%`;
+  const percentText = `${Math.round(score * 100)}%`;
   useAnnouncement([title, detail], isBest);
 
   return (
     <Pressable
       role="button"
       aria-label={t('suggestion.card', { rank, title, detail })}
-      accessibilityHint={`${percentText} ${t('suggestion.shadeShare')}`}
+      accessibilityHint={`${percentText} ${t(`suggestion.share.${goal}`)}`}
       onPress={onPress}
       className={cn(
         'min-h-14 flex-row items-center gap-2.5 rounded-tile py-1.5 pl-3 pr-1.5 active:opacity-70',
@@ -60,7 +60,7 @@ export function SuggestionCard({ option, rank, onPress }: SuggestionCardProps) {
           {percentText}
         </Text>
         <Text variant="caption" maxFontSizeMultiplier={compactFontScale} color="mutedForeground">
-          {t('suggestion.shadeShare')}
+          {t(`suggestion.share.${goal}`)}
         </Text>
       </View>
       <Icon icon={ChevronRight} color="mutedForeground" size={18} />

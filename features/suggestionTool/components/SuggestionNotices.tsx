@@ -4,17 +4,20 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Pointer from 'lucide-react-native/icons/pointer';
 import Sunset from 'lucide-react-native/icons/sunset';
 import Tent from 'lucide-react-native/icons/tent';
 
-import { Notice, NoticeButton, type Tone } from '~/components/ui';
+import { Notice, type Tone } from '~/components/ui';
 import { LocationPrompt, SheetPrompt, useEditorActions, useItems } from '~/features/editor';
 import { fireClearanceM, type PlacedItem } from '~/features/plan';
 import type { Blocker, EmptyReason } from '~/features/suggestion';
-import { PolarNotice } from '~/features/sun';
+import { groundPlane, PolarNotice } from '~/features/sun';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getItemName } from '~/lib/items/itemName';
 import { getItemTraits } from '~/lib/items/itemTraits';
+import { cn } from '~/lib/theme/cn';
 
 interface NoticeProps<Reason> {
   reason: Reason;
@@ -23,37 +26,36 @@ interface NoticeProps<Reason> {
 
 const emptyAppearances: Record<EmptyReason, { icon: LucideIcon; tone: Tone }> = {
   nothingFits: { icon: Ban, tone: 'warning' },
-  nothingBetter: { icon: CircleCheck, tone: 'primary' },
-  noLivingArea: { icon: Info, tone: 'mutedForeground' },
+  nothingShadier: { icon: CircleCheck, tone: 'primary' },
+  nothingSunnier: { icon: CircleCheck, tone: 'primary' },
+  noSunlight: { icon: Sunset, tone: 'mutedForeground' },
+  noTarget: { icon: Pointer, tone: 'primary' },
   noShadow: { icon: Info, tone: 'mutedForeground' },
-  sunTooLow: { icon: Sunset, tone: 'warning' },
   noRoom: { icon: Ban, tone: 'warning' },
+  outOfReach: { icon: Sunset, tone: 'warning' },
+  alreadyShaded: { icon: CircleCheck, tone: 'primary' },
   alreadyAimed: { icon: CircleCheck, tone: 'primary' },
 };
 
-export function EmptyNotice({ reason, item }: NoticeProps<EmptyReason>) {
-  const { t } = useTranslation();
-  const { setMode } = useEditorActions();
-  const hasFirePit = useItems().some((other) => getItemTraits(other).isFire);
+export function EmptyNotice(props: NoticeProps<EmptyReason> & { className?: string }) {
+  const { reason, item, className } = props;
+  const { t, formatLength } = useFormatter();
+  const hasFire = useItems().some((other) => getItemTraits(other).isFire);
   const name = item ? getItemName(item, t) : '';
-  const message = t(`suggestion.notices.${reason}.message`);
-  const lacksRoom = reason === 'nothingFits' || reason === 'noRoom';
+  const minHeight = formatLength(groundPlane.minCasterHeightM);
+  const message = t(`suggestion.notices.${reason}.message`, { minHeight });
+  const hasNoValidPlacement = reason === 'nothingFits' || reason === 'noRoom';
   // Ground near a fire looks free, so the notice names the rule that excludes it.
   const detail =
-    lacksRoom && hasFirePit && item && getItemTraits(item).isShelter
-      ? t('suggestion.fireClearance', { message, clearance: fireClearanceM })
+    hasNoValidPlacement && hasFire && item && getItemTraits(item).isShelter
+      ? t('suggestion.fireClearance', { message, clearance: formatLength(fireClearanceM) })
       : message;
   return (
     <Notice
       {...emptyAppearances[reason]}
       message={t(`suggestion.notices.${reason}.title`, { name })}
       detail={detail}
-      action={
-        reason === 'noLivingArea' && (
-          <NoticeButton label={t('suggestion.actions.place')} onPress={() => setMode('place')} />
-        )
-      }
-      className="py-1"
+      className={cn('py-1', className)}
     />
   );
 }

@@ -39,6 +39,8 @@ it('says what changed after a turn, and offers to turn again', async () => {
   await press('Weather');
   await press(/^15:00,/, 'radio');
   await press('Turn tarp and tents');
+  await screen.findByText(/^Turned away from the wind/);
+  await press('Turn them');
   await screen.findByText('Tarp and tents are set for this wind');
   services.clock.set('2027-06-19T10:00:00+08:00');
   const { hours } = buildCache('2027-06-19T10:00+08:00', {}, { windSpeedMs: 13, windFromDeg: 225 });

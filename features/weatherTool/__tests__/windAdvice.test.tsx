@@ -78,6 +78,8 @@ describe('Turn tarp and tents', () => {
     const services = await openWeather({ items, northBearing: 135 });
     await tapHour('12:00');
     await press('Turn tarp and tents');
+    await screen.findByText(/^Turned away from the wind/);
+    await press('Turn them');
     return services;
   }
 

@@ -5,13 +5,10 @@ import {
   useEditorPlan,
   useItems,
 } from '~/features/editor';
-import { getDownwindRotation } from '~/features/layoutCheck';
 import type { PlanWind } from '~/features/plan';
 import { WeatherPanel } from '~/features/weather';
-import { useServices } from '~/hooks/useServices';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
-import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { useEditorWeather } from './WeatherProvider';
 
@@ -21,9 +18,8 @@ export function WeatherSheet() {
   const items = useItems();
   const storedWind = useEditor((state) => state.details.wind);
   const { weather, previewWind, setPreviewWind } = useEditorWeather();
-  const { updateItems, updateRecord } = useEditorActions();
+  const { openSheet, updateRecord } = useEditorActions();
   const { openPlanForm } = useEditorNavigation();
-  const { haptics } = useServices();
   const showToast = useToast();
   const isWindManual = storedWind?.source === 'manual';
 
@@ -45,15 +41,6 @@ export function WeatherSheet() {
     else storeWind(wind);
   }
 
-  function turnShelters() {
-    const rotation = getDownwindRotation(plan.wind, plan.northBearing);
-    if (rotation === null) return;
-    // A later forecast is compared with the wind that the shelters were turned to.
-    storeWind(plan.wind);
-    const shelters = items.filter((item) => getItemTraits(item).isShelter && !item.locked);
-    if (updateItems(shelters.map(({ id }) => ({ id, rotation })))) haptics.playSuccess();
-  }
-
   return (
     <WeatherPanel
       plan={plan}
@@ -63,7 +50,7 @@ export function WeatherSheet() {
       onChooseWind={chooseWind}
       onApplyPreview={() => void replaceWind(plan.wind)}
       onClearWind={() => (previewWind ? setPreviewWind(null) : void replaceWind(undefined))}
-      onTurnShelters={turnShelters}
+      onTurnShelters={() => openSheet('turn')}
       onEditPlan={openPlanForm}
     />
   );

@@ -20,7 +20,7 @@ const minAreaHeightPx = 220;
 
 function hasWindMarker(state: EditorState): boolean {
   const sheet = getActiveSheet(state);
-  if (sheet === 'weather') return true;
+  if (sheet === 'weather' || sheet === 'turn') return true;
   const isEditingItems = sheet === 'select' || sheet === 'checkLayout';
   return isEditingItems && getPlanArea(state).height >= minAreaHeightPx;
 }

@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+
+import { checkLayout } from '~/features/layoutCheck';
+import { buildItem, buildRectangle } from '~/test/builders';
+import { leaveEditor, openEditor, tapCanvas } from '~/test/canvas';
+import { press } from '~/test/interactions';
+
+const searchOptions = { timeout: 20_000 };
+const overlappingItems = [buildItem(), buildItem({ kind: 'tarp' })];
+
+async function openArrange(items, planOverrides = {}) {
+  const services = await openEditor({ items, ...planOverrides });
+  await press('Select', 'radio');
+  await press('Arrange my camp');
+  return services;
+}
+
+async function applyLayout(name = 'Use this layout') {
+  await screen.findByRole('button', { name }, searchOptions);
+  await press(name);
+}
+
+it('applies a layout that has no warning', async () => {
+  const services = await openArrange(overlappingItems);
+
+  await applyLayout();
+
+  const { plan, items } = await leaveEditor(services);
+  expect(checkLayout(plan, items)).toEqual([]);
+});
+
+it('is one undo step', async () => {
+  const services = await openArrange(overlappingItems);
+  await applyLayout();
+
+  await press('Undo');
+
+  expect((await leaveEditor(services)).items).toEqual(overlappingItems);
+});
+
+it('changes nothing when it is closed', async () => {
+  const services = await openArrange(overlappingItems);
+  await screen.findByRole('button', { name: 'Use this layout' }, searchOptions);
+
+  await press('Close');
+
+  expect((await leaveEditor(services)).items).toEqual(overlappingItems);
+});
+
+it('drops a layout whose plan was changed by Undo', async () => {
+  const services = await openEditor({ items: overlappingItems.slice(0, 1) });
+  await tapCanvas(overlappingItems[0]);
+  await press('Duplicate');
+  await tapCanvas({ x: 9.8, y: 0.2 });
+  await press('Arrange my camp');
+  await screen.findByRole('button', { name: 'Use this layout' }, searchOptions);
+
+  await press('Undo');
+  await applyLayout();
+
+  expect((await leaveEditor(services)).items).toHaveLength(1);
+});
+
+it('arranges a starter around the scenery of a plan that has no gear', async () => {
+  const tree = buildItem({ kind: 'shade', x: 0, y: 0 });
+  const services = await openArrange([tree]);
+  await press('Solo', 'radio');
+
+  await applyLayout();
+
+  const { items } = await leaveEditor(services);
+  expect(items[0]).toEqual(tree);
+  expect(items.map(({ variant }) => variant)).toContain('soloTent');
+});
+
+it('names what is in the way, and applies the layout without it on request', async () => {
+  const items = [buildItem(), buildItem({ kind: 'car' })];
+  const services = await openArrange(items, { outline: buildRectangle(4.5, 4.5) });
+  await screen.findByText('It fits without: Car', {}, searchOptions);
+
+  await applyLayout('Remove and use this layout');
+
+  expect((await leaveEditor(services)).items).toMatchObject([{ kind: 'tent' }]);
+});
+
+it.each([
+  ['Everything is locked', [buildItem({ locked: true })], {}],
+  ['Draw the site first', [buildItem()], { outline: [] }],
+])('can say "%s"', async (expectedText, items, planOverrides) => {
+  await openArrange(items, planOverrides);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

@@ -1,0 +1,78 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { CardTitle, Chip, IconButton, ProgressBar, Text } from '~/components/ui';
+import { SheetScrollView } from '~/features/editor';
+import { useTranslation } from '~/hooks/useTranslation';
+import { cn } from '~/lib/theme/cn';
+import { truncateText } from '~/lib/text';
+
+const maxChipLength = 24;
+
+interface SuggestionFrameProps {
+  title: string;
+  /** Between the title and the close button. */
+  chooser?: ReactNode;
+  onClose: () => void;
+  /** The main action, which stays in view below the scrolling children. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function SuggestionFrame({ title, chooser, onClose, footer, children }: SuggestionFrameProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="flex-row items-center gap-2 pl-card pr-1.5">
+        <CardTitle title={title} hasInitialFocus className={cn(!chooser && 'flex-1')} />
+        {chooser}
+        <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+      </View>
+      <SheetScrollView>{children}</SheetScrollView>
+      {footer ? <View className="px-card pb-3">{footer}</View> : null}
+    </>
+  );
+}
+
+interface ChooserProps<Id extends string> {
+  label: string;
+  choices: { id: Id; name: string }[];
+  selectedId: Id | undefined;
+  onSelect: (id: Id) => void;
+}
+
+export function Chooser<Id extends string>({ label, choices, selectedId, onSelect }: ChooserProps<Id>) {
+  return (
+    <FlatList
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      data={choices}
+      extraData={selectedId}
+      renderItem={({ item: { id, name } }) => (
+        <Chip
+          label={truncateText(name, maxChipLength)}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id)}
+        />
+      )}
+      className="flex-1"
+      contentContainerClassName="gap-1.5"
+    />
+  );
+}
+
+/** Give it the height of the result in `className`, so that the canvas does not refit. */
+export function SearchProgress(props: { label: string; progress: number; className?: string }) {
+  const { label, progress, className } = props;
+  return (
+    <View className={cn('justify-center gap-2 rounded-tile bg-background px-10', className)}>
+      <Text variant="secondary" color="mutedForeground" className="text-center">
+        {label}
+      </Text>
+      <ProgressBar label={label} fraction={progress} />
+    </View>
+  );
+}

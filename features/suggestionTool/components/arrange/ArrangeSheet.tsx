@@ -1,0 +1,124 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Lock from 'lucide-react-native/icons/lock';
+import { useMemo, useState } from 'react';
+
+import { Button, Notice, SegmentedControl, useDoubleTapGuard } from '~/components/ui';
+import { useEditorActions, useItems } from '~/features/editor';
+import type { PlacedItem, Plan } from '~/features/plan';
+import {
+  createStarterLayout,
+  starterLayouts,
+  starterNames,
+  type StarterName,
+} from '~/features/starter';
+import {
+  formatClaim,
+  formatNameList,
+  type ArrangeObstacle,
+  type Finding,
+} from '~/features/suggestion';
+import { useFormatter } from '~/hooks/useFormatter';
+import { useServices } from '~/hooks/useServices';
+import { useTranslation } from '~/hooks/useTranslation';
+import { getCoordinates } from '~/lib/coordinates';
+import { getItemTraits } from '~/lib/items/itemTraits';
+
+import { useArrangement } from '../../hooks/useArrangement';
+import { useItemNames } from '../../hooks/useItemNames';
+import { usePreview } from '../../hooks/usePreview';
+import { useSearchPlan } from '../../hooks/useSearch';
+import { FindingList } from '../FindingList';
+import { SearchProgress, SuggestionFrame } from '../SuggestionFrame';
+import { BlockerPrompt } from '../SuggestionNotices';
+import { LayoutChoices } from './LayoutChoices';
+
+/** The plan's items. Where those are all scenery, a starter's are added to them. */
+function useCampItems(plan: Plan) {
+  const { t } = useTranslation();
+  const { generateId } = useServices();
+  const planItems = useItems();
+  const [starterName, setStarterName] = useState<StarterName>('family');
+  const needsStarter = planItems.every((item) => getItemTraits(item).isScenery);
+  const items = useMemo((): PlacedItem[] => {
+    if (!needsStarter) return planItems;
+    const context = { planId: plan.id, generateId, t };
+    const starterItems = createStarterLayout(starterLayouts[starterName], context).items;
+    const firstZ = Math.max(0, ...planItems.map(({ z }) => z + 1));
+    return [...planItems, ...starterItems.map((item) => ({ ...item, z: firstZ + item.z }))];
+  }, [needsStarter, planItems, plan.id, starterName, generateId, t]);
+  return { items, starterName: needsStarter ? starterName : null, setStarterName };
+}
+
+function ObstacleNotice({ obstacle }: { obstacle: ArrangeObstacle }) {
+  const { t } = useTranslation();
+  const getName = useItemNames();
+  const { type } = obstacle;
+  if (type === 'noOutline') return <BlockerPrompt reason={type} item={undefined} />;
+  const names = type === 'fitsWithout' ? formatNameList(obstacle.items.map(getName), t) : '';
+  return (
+    <Notice
+      icon={type === 'nothingToMove' ? Lock : Ban}
+      message={t(`suggestion.arrange.obstacles.${type}.title`, { names })}
+      detail={t(`suggestion.arrange.obstacles.${type}.message`)}
+      className="py-1"
+    />
+  );
+}
+
+export function ArrangeSheet() {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const { haptics } = useServices();
+  const { closeSheet, replaceLayout } = useEditorActions();
+  const plan = useSearchPlan();
+  const { items, starterName, setStarterName } = useCampItems(plan);
+  const { layouts, obstacle, isSearching, progress } = useArrangement(plan, items);
+  const [chosenIndex, setChosenIndex] = useState(0);
+  const selectedIndex = chosenIndex < layouts.length ? chosenIndex : 0;
+  const layout = obstacle?.type === 'fitsWithout' ? obstacle.layout : layouts[selectedIndex];
+  usePreview(layout?.items);
+  useDoubleTapGuard(layout === undefined);
+
+  function applyLayout() {
+    if (!layout || !replaceLayout({ outline: plan.outline, items: layout.items })) return;
+    haptics.playSuccess();
+    closeSheet();
+  }
+
+  function renderFooter() {
+    if (!layout)
+      return isSearching && <Button label={t('common.cancel')} variant="secondary" onPress={closeSheet} />;
+    const label = t(obstacle ? 'suggestion.arrange.applyReduced' : 'suggestion.arrange.apply');
+    return <Button label={label} onPress={applyLayout} />;
+  }
+
+  const wording = { formatter, coordinates: getCoordinates(plan) };
+  const findings = (layout?.claims ?? []).map(
+    (claim): Finding => ({ kind: 'benefit', text: formatClaim(claim, wording) }),
+  );
+  if (!wording.coordinates) findings.push({ kind: 'note', text: t('suggestion.arrange.noSun') });
+
+  return (
+    <SuggestionFrame title={t('suggestion.arrange.title')} onClose={closeSheet} footer={renderFooter()}>
+      {starterName && plan.outline.length > 0 && (
+        <SegmentedControl
+          label={t('starter.open')}
+          options={starterNames.map((value) => ({ value, label: t(`starter.names.${value}`) }))}
+          value={starterName}
+          onChange={setStarterName}
+          className="-mb-1"
+        />
+      )}
+      {obstacle && <ObstacleNotice obstacle={obstacle} />}
+      {isSearching && !layout && (
+        <SearchProgress label={t('suggestion.arrange.searching')} progress={progress} className="min-h-[196px]" />
+      )}
+      {layouts.length > 0 && (
+        <>
+          <LayoutChoices {...{ plan, layouts, selectedIndex, isSearching }} onSelect={setChosenIndex} />
+          <FindingList findings={findings} className="min-h-[68px]" />
+        </>
+      )}
+    </SuggestionFrame>
+  );
+}

@@ -1,0 +1,39 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import type { PlacedItem, Plan } from '~/features/plan';
+import {
+  arrangeCamp,
+  findArrangeObstacle,
+  type ArrangeInput,
+  type CampLayout,
+} from '~/features/suggestion';
+
+import { useSearch } from './useSearch';
+
+function* findLayoutsOrObstacle(input: ArrangeInput) {
+  const layouts = yield* arrangeCamp(input);
+  return { layouts, obstacle: layouts.length > 0 ? null : yield* findArrangeObstacle(input) };
+}
+
+/** The layouts found so far for this `plan` and these `items`, or else what prevents any. */
+export function useArrangement(plan: Plan, items: readonly PlacedItem[]) {
+  const input = useMemo(() => ({ plan, items }), [plan, items]);
+  const [found, setFound] = useState({ input, layouts: [] as CampLayout[] });
+
+  const createTask = useCallback(() => {
+    const layouts: CampLayout[] = [];
+    function addLayout(layout: CampLayout) {
+      layouts.push(layout);
+      setFound({ input, layouts: [...layouts] });
+    }
+    return findLayoutsOrObstacle({ ...input, onLayout: addLayout });
+  }, [input]);
+  const { result, progress } = useSearch(createTask);
+
+  return {
+    layouts: result?.layouts ?? (found.input === input ? found.layouts : []),
+    obstacle: result?.obstacle ?? null,
+    isSearching: result === null,
+    progress,
+  };
+}
