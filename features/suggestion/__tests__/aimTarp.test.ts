@@ -59,7 +59,10 @@ it('keeps a tarp that is set for the wind so', async () => {
 
 it.each([
   ['a tent', buildItem({ x: 3, y: 6, heightM: 1 })],
-  ['a fire', buildItem({ kind: 'custom', variant: 'firePit', x: 6, y: 10.5, width: 0.6, length: 0.6 })],
+  [
+    'a fire',
+    buildItem({ kind: 'custom', variant: 'firePit', x: 6, y: 10.5, width: 0.6, length: 0.6 }),
+  ],
 ])('gives up some shade to clear %s', async (_description, obstacle) => {
   const input = buildInput({ obstacles: [obstacle] });
 

@@ -14,7 +14,10 @@ function describeWith(shadeChanges, options = {}) {
   const { isDoorDownwind = false, goal = 'shade', coordinates = null } = options;
   const currentShade = { meanFraction: 0.2, sunMinutes: 300, longestRun: null };
   const shade = { ...currentShade, ...shadeChanges };
-  return describeSuggestion({ shade, currentShade, isDoorDownwind }, goal, { formatter, coordinates });
+  return describeSuggestion({ shade, currentShade, isDoorDownwind }, goal, {
+    formatter,
+    coordinates,
+  });
 }
 
 it.each([

@@ -131,7 +131,9 @@ describe('where the shade is greatest, a tent', () => {
 it('turns a door away from a car where the tent has no other room', async () => {
   const car = buildItem({ kind: 'car', x: 1.5, y: 4, width: 3, length: 2 });
 
-  const [best] = await suggestPlacements(buildInput([tent, car], { outline: buildRectangle(3, 5) }));
+  const [best] = await suggestPlacements(
+    buildInput([tent, car], { outline: buildRectangle(3, 5) }),
+  );
 
   expect(best.rotation).not.toBe(0);
 });

@@ -29,7 +29,9 @@ it('offers no morning spot with more sun to a tent beside a tree', async () => {
 
   const offered = getOfferedSuggestions(await runInBatches(task), 'shade');
 
-  const addedMinutes = offered.map(({ shade, currentShade }) => shade.sunMinutes - currentShade.sunMinutes);
+  const addedMinutes = offered.map(
+    ({ shade, currentShade }) => shade.sunMinutes - currentShade.sunMinutes,
+  );
   expect(addedMinutes).not.toEqual([]);
   expect(Math.max(...addedMinutes)).toBeLessThanOrEqual(0);
 });

@@ -51,7 +51,11 @@ function getPreferredRotations({ plan, tarp }: TarpAimInput): number[] {
     getWindAlignment({ ...tarp, rotation }, plan.wind, plan.northBearing);
   const downwindRotation = getDownwindRotation(plan.wind, plan.northBearing) ?? tarp.rotation;
   const ownRotation = getAlignment(tarp.rotation) === 'intoWind' ? downwindRotation : tarp.rotation;
-  const squaredRotations = getSquaredRotations({ lead: tarp, followers: [] }, plan.outline, ownRotation);
+  const squaredRotations = getSquaredRotations(
+    { lead: tarp, followers: [] },
+    plan.outline,
+    ownRotation,
+  );
   return [...new Set([ownRotation, ...squaredRotations])].filter(
     (rotation) => getAlignment(ownRotation) !== 'aligned' || getAlignment(rotation) === 'aligned',
   );
@@ -102,7 +106,11 @@ function* findShortlist(input: TarpAimInput): Task<Placement[]> {
     return yield* findCandidates({
       ...lattice,
       estimators: yield* scaleProgress(createEstimators(input, rotations, coarseSampleCount), 0, 0),
-      fineEstimators: yield* scaleProgress(createEstimators(input, rotations, fineSampleCount), 0, 0),
+      fineEstimators: yield* scaleProgress(
+        createEstimators(input, rotations, fineSampleCount),
+        0,
+        0,
+      ),
       minSeparationM,
       maxCount: shortlistCount,
     });

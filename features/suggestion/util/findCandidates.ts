@@ -91,7 +91,10 @@ function* refineCandidate(
     return canFit(position) ? getCandidatesAt(fineEstimators, position) : [];
   }
 
-  function* findBetterNeighbor(candidate: Candidate, distanceM: number): Task<Candidate | undefined> {
+  function* findBetterNeighbor(
+    candidate: Candidate,
+    distanceM: number,
+  ): Task<Candidate | undefined> {
     const neighbors: Candidate[] = [];
     for (const offset of neighborOffsets) {
       neighbors.push(...visitPosition(addPoints(candidate, scalePoint(offset, distanceM))));
@@ -128,7 +131,8 @@ export function* findCandidates(search: CandidateSearch): Task<Placement[]> {
   const isSeparate = (position: Point) =>
     results.every((result) => getDistance(result, position) >= minSeparationM);
   const canFit = (position: Point) => isSeparate(position) && filter.canFitNear(position, 0);
-  const isAllowed = (candidate: Candidate) => isSeparate(candidate) && filter.findValid(candidate) !== undefined;
+  const isAllowed = (candidate: Candidate) =>
+    isSeparate(candidate) && filter.findValid(candidate) !== undefined;
 
   for (let index = positionBuckets.length - 1; index >= 0; index--) {
     const progress = 1 - (0.3 * index) / positionBuckets.length;

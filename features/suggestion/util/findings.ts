@@ -48,7 +48,11 @@ function getClaimMessage(claim: LayoutClaim) {
 }
 
 /** `time` is set when the aim is for that one time, and not for a period. */
-export function getAimFindings(aim: TarpAim, time: Date | null, context: WordingContext): Finding[] {
+export function getAimFindings(
+  aim: TarpAim,
+  time: Date | null,
+  context: WordingContext,
+): Finding[] {
   const { t, formatSiteTime } = context.formatter;
   const percent = Math.round(aim.shade.meanFraction * 100);
   const currentPercent = Math.round(aim.currentShade.meanFraction * 100);
@@ -65,7 +69,11 @@ export function getAimFindings(aim: TarpAim, time: Date | null, context: Wording
   return [{ kind, text: describeShade(aim.shade, context) }, share];
 }
 
-function formatUnturned({ item, obstacle }: UnturnedShelter, getName: GetName, formatter: Formatter): string {
+function formatUnturned(
+  { item, obstacle }: UnturnedShelter,
+  getName: GetName,
+  formatter: Formatter,
+): string {
   const { t } = formatter;
   const name = getName(item);
   if (!obstacle) return t(`suggestion.turn.${item.locked ? 'locked' : 'noRoom'}`, { name });
@@ -75,7 +83,11 @@ function formatUnturned({ item, obstacle }: UnturnedShelter, getName: GetName, f
 }
 
 /** Problems come first, so that they are read without scrolling. */
-export function getTurnFindings(rotation: ShelterRotation, getName: GetName, formatter: Formatter): Finding[] {
+export function getTurnFindings(
+  rotation: ShelterRotation,
+  getName: GetName,
+  formatter: Formatter,
+): Finding[] {
   const { t, formatLength } = formatter;
   const { turned, moved, unturned, inSmoke } = rotation;
   const findings: Finding[] = unturned.map((shelter) => ({

@@ -27,7 +27,9 @@ function getDistinctRotations(unit: ItemUnit, rotations: number[], preferredRota
   const symmetryDeg = getSymmetryDeg(unit);
   const nearestRotations = rotations.map((rotation) => {
     const turnDeg = normalizeDegrees(Math.round(rotation - preferredRotation)) % symmetryDeg;
-    return roundDegrees(preferredRotation + turnDeg - (turnDeg > symmetryDeg / 2 ? symmetryDeg : 0));
+    return roundDegrees(
+      preferredRotation + turnDeg - (turnDeg > symmetryDeg / 2 ? symmetryDeg : 0),
+    );
   });
   return [...new Set(nearestRotations)];
 }

@@ -79,7 +79,9 @@ describe('Best spot', () => {
 
     await press('Find sun', 'checkbox');
 
-    expect(await screen.findByRole('button', { name: /^Move to spot 1: .*more sun than now$/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Move to spot 1: .*more sun than now$/ }),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Morning' })).toBeChecked();
   });
 

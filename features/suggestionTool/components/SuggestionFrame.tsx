@@ -20,7 +20,13 @@ interface SuggestionFrameProps {
   children: ReactNode;
 }
 
-export function SuggestionFrame({ title, chooser, onClose, footer, children }: SuggestionFrameProps) {
+export function SuggestionFrame({
+  title,
+  chooser,
+  onClose,
+  footer,
+  children,
+}: SuggestionFrameProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -42,7 +48,12 @@ interface ChooserProps<Id extends string> {
   onSelect: (id: Id) => void;
 }
 
-export function Chooser<Id extends string>({ label, choices, selectedId, onSelect }: ChooserProps<Id>) {
+export function Chooser<Id extends string>({
+  label,
+  choices,
+  selectedId,
+  onSelect,
+}: ChooserProps<Id>) {
   return (
     <FlatList
       horizontal

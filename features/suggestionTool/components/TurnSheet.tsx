@@ -46,7 +46,11 @@ export function TurnSheet() {
       {result ? (
         <FindingList findings={getTurnFindings(result, getName, formatter)} className="min-h-12" />
       ) : (
-        <SearchProgress label={t('suggestion.turn.searching')} progress={progress} className="min-h-12" />
+        <SearchProgress
+          label={t('suggestion.turn.searching')}
+          progress={progress}
+          className="min-h-12"
+        />
       )}
     </SuggestionFrame>
   );

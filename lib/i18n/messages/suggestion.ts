@@ -63,7 +63,11 @@ export const suggestion = defineMessages({
       title: 'Arrange my camp',
       searching: 'Trying layouts…',
       layouts: 'Layouts',
-      goals: { sleepIn: 'Sleep in', coolAfternoon: 'Cool afternoon', closeTogether: 'Close together' },
+      goals: {
+        sleepIn: 'Sleep in',
+        coolAfternoon: 'Cool afternoon',
+        closeTogether: 'Close together',
+      },
       numbered: 'Layout %{number}',
       apply: 'Use this layout',
       applyReduced: 'Remove and use this layout',
@@ -86,7 +90,10 @@ export const suggestion = defineMessages({
           title: 'It fits without: %{names}',
           message: 'No layout was found for everything. The plan shows the rest.',
         },
-        nothingToMove: { title: 'Everything is locked', message: 'Unlock the items that may move.' },
+        nothingToMove: {
+          title: 'Everything is locked',
+          message: 'Unlock the items that may move.',
+        },
         siteTooSmall: {
           title: 'No layout fits this site',
           message: 'Enlarge the outline, or take out a tent or a tarp.',
@@ -112,8 +119,14 @@ export const suggestion = defineMessages({
         title: 'No spot is sunnier than this one',
         message: 'It already gets the most sun that a free spot can.',
       },
-      noSunlight: { title: 'No direct sun reaches the site then', message: 'Try another time of day.' },
-      noTarget: { title: 'Tap the spot to shade', message: 'Or place a table or a living area first.' },
+      noSunlight: {
+        title: 'No direct sun reaches the site then',
+        message: 'Try another time of day.',
+      },
+      noTarget: {
+        title: 'Tap the spot to shade',
+        message: 'Or place a table or a living area first.',
+      },
       noShadow: {
         title: '%{name} gives no shade',
         message: 'It must cast a shadow and be higher than %{minHeight}.',
@@ -124,7 +137,8 @@ export const suggestion = defineMessages({
       },
       outOfReach: {
         title: 'The tarp can’t add shade there',
-        message: 'Not from any free spot in the site. Try nearer midday, or make room on the sunny side.',
+        message:
+          'Not from any free spot in the site. Try nearer midday, or make room on the sunny side.',
       },
       alreadyShaded: { title: 'That spot is already in shade', message: 'It needs no tarp then.' },
       alreadyAimed: {
@@ -221,22 +235,34 @@ export const suggestion = defineMessages({
           message: '找不到全部都放得下的配置，圖上是其餘物件的排法。',
         },
         nothingToMove: { title: '所有物件都已鎖定', message: '請先解除可以移動的物件。' },
-        siteTooSmall: { title: '這個營位排不下', message: '把營位範圍放大，或少放一頂帳篷或天幕。' },
+        siteTooSmall: {
+          title: '這個營位排不下',
+          message: '把營位範圍放大，或少放一頂帳篷或天幕。',
+        },
       },
     },
     notices: {
       noItem: { title: '還沒有可以移動的物件', message: '先放上帳篷或客廳區，再幫你找陰涼處。' },
       noOutline: { title: '請先畫出營位範圍', message: '建議的位置都會在營位範圍內。' },
       locked: { title: '「%{name}」已鎖定', message: '解除鎖定後，才能幫它找更好的位置。' },
-      nothingFits: { title: '「%{name}」哪裡都放不下', message: '把它改小一點，或先移開其他東西。' },
+      nothingFits: {
+        title: '「%{name}」哪裡都放不下',
+        message: '把它改小一點，或先移開其他東西。',
+      },
       nothingShadier: {
         title: '沒有比現在更陰涼的位置了',
         message: '想要更多遮蔭，可以加上營地的樹，或搭個天幕。',
       },
-      nothingSunnier: { title: '沒有比現在更向陽的位置了', message: '其他空位都不會曬到更多太陽。' },
+      nothingSunnier: {
+        title: '沒有比現在更向陽的位置了',
+        message: '其他空位都不會曬到更多太陽。',
+      },
       noSunlight: { title: '這個時段陽光照不到營位', message: '換個時段試試。' },
       noTarget: { title: '點一下想遮蔭的位置', message: '也可以先放上桌子或客廳區。' },
-      noShadow: { title: '「%{name}」無法遮蔭', message: '它必須會產生陰影，而且高於 %{minHeight}。' },
+      noShadow: {
+        title: '「%{name}」無法遮蔭',
+        message: '它必須會產生陰影，而且高於 %{minHeight}。',
+      },
       noRoom: { title: '沒有空間搭天幕', message: '把它改小一點，或先移開其他東西。' },
       outOfReach: {
         title: '天幕沒辦法幫那裡多遮一點',

@@ -75,7 +75,9 @@ function useAimState() {
   const { result, progress } = useSearch(
     useMemo(
       () =>
-        tarp && target && !blocker ? () => aimTarp({ plan, items, tarp, target, sunSamples }) : null,
+        tarp && target && !blocker
+          ? () => aimTarp({ plan, items, tarp, target, sunSamples })
+          : null,
       [plan, items, tarp, target, sunSamples, blocker],
     ),
   );

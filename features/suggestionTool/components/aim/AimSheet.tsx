@@ -35,9 +35,14 @@ function AimResult({ tarp }: { tarp: PlacedItem }) {
   const time = period === 'time' && drawnSun ? drawnSun.time : null;
   const findings = getAimFindings(result.aim, time, { formatter, coordinates });
   const drawnTime = !time && drawnSun && formatSiteTime(drawnSun.time, coordinates);
-  const hint = drawnTime ? t('suggestion.aim.drawnAt', { time: drawnTime }) : t('suggestion.aim.hint');
+  const hint = drawnTime
+    ? t('suggestion.aim.drawnAt', { time: drawnTime })
+    : t('suggestion.aim.hint');
   return (
-    <FindingList findings={[...findings, { kind: 'note', text: hint }]} className={resultHeightClass} />
+    <FindingList
+      findings={[...findings, { kind: 'note', text: hint }]}
+      className={resultHeightClass}
+    />
   );
 }
 
@@ -77,7 +82,9 @@ export function AimSheet() {
     <SuggestionFrame
       {...frameProps}
       chooser={<TargetChooser tarp={tarp} />}
-      footer={<Button label={t('suggestion.aim.apply')} disabled={!previewItems} onPress={applyAim} />}
+      footer={
+        <Button label={t('suggestion.aim.apply')} disabled={!previewItems} onPress={applyAim} />
+      }
     >
       <PeriodControls />
       <AimResult tarp={tarp} />

@@ -87,19 +87,28 @@ export function ArrangeSheet() {
 
   function renderFooter() {
     if (!layout)
-      return isSearching && <Button label={t('common.cancel')} variant="secondary" onPress={closeSheet} />;
+      return (
+        isSearching && (
+          <Button label={t('common.cancel')} variant="secondary" onPress={closeSheet} />
+        )
+      );
     const label = t(obstacle ? 'suggestion.arrange.applyReduced' : 'suggestion.arrange.apply');
     return <Button label={label} onPress={applyLayout} />;
   }
 
   const wording = { formatter, coordinates: getCoordinates(plan) };
-  const findings = (layout?.claims ?? []).map(
-    (claim): Finding => ({ kind: 'benefit', text: formatClaim(claim, wording) }),
-  );
+  const findings = (layout?.claims ?? []).map((claim): Finding => ({
+    kind: 'benefit',
+    text: formatClaim(claim, wording),
+  }));
   if (!wording.coordinates) findings.push({ kind: 'note', text: t('suggestion.arrange.noSun') });
 
   return (
-    <SuggestionFrame title={t('suggestion.arrange.title')} onClose={closeSheet} footer={renderFooter()}>
+    <SuggestionFrame
+      title={t('suggestion.arrange.title')}
+      onClose={closeSheet}
+      footer={renderFooter()}
+    >
       {starterName && plan.outline.length > 0 && (
         <SegmentedControl
           label={t('starter.open')}
@@ -111,11 +120,18 @@ export function ArrangeSheet() {
       )}
       {obstacle && <ObstacleNotice obstacle={obstacle} />}
       {isSearching && !layout && (
-        <SearchProgress label={t('suggestion.arrange.searching')} progress={progress} className="min-h-[196px]" />
+        <SearchProgress
+          label={t('suggestion.arrange.searching')}
+          progress={progress}
+          className="min-h-[196px]"
+        />
       )}
       {layouts.length > 0 && (
         <>
-          <LayoutChoices {...{ plan, layouts, selectedIndex, isSearching }} onSelect={setChosenIndex} />
+          <LayoutChoices
+            {...{ plan, layouts, selectedIndex, isSearching }}
+            onSelect={setChosenIndex}
+          />
           <FindingList findings={findings} className="min-h-[68px]" />
         </>
       )}

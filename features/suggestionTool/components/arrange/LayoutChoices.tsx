@@ -36,7 +36,10 @@ export function LayoutChoices(props: LayoutChoicesProps) {
           )}
         >
           {isSearching && (
-            <ActivityIndicator aria-label={t('suggestion.arrange.searching')} color={colors.primary} />
+            <ActivityIndicator
+              aria-label={t('suggestion.arrange.searching')}
+              color={colors.primary}
+            />
           )}
         </View>
       );
@@ -72,7 +75,11 @@ export function LayoutChoices(props: LayoutChoicesProps) {
   }
 
   return (
-    <View role="radiogroup" aria-label={t('suggestion.arrange.layouts')} className="flex-row gap-1.5">
+    <View
+      role="radiogroup"
+      aria-label={t('suggestion.arrange.layouts')}
+      className="flex-row gap-1.5"
+    >
       {layoutGoals.map((_, index) => renderSlot(index))}
     </View>
   );

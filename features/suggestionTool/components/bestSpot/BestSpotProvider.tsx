@@ -67,7 +67,10 @@ export function BestSpotProvider({ children }: { children: ReactNode }) {
       [plan, items, itemId, dayPeriod, goal],
     ),
   );
-  const offered = useMemo(() => getOfferedSuggestions(suggestions ?? [], goal), [suggestions, goal]);
+  const offered = useMemo(
+    () => getOfferedSuggestions(suggestions ?? [], goal),
+    [suggestions, goal],
+  );
   const output = useMemo(() => {
     const centers = viewport ? offered.map((suggestion) => toPixels(suggestion, viewport)) : [];
     return { coveredBounds: centers.map((center) => getBoundsAround(center, rankBadgeRadiusPx)) };

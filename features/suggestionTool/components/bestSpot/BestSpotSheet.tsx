@@ -35,7 +35,12 @@ function ItemChooser({ item }: { item: PlacedItem }) {
     .sort((first, second) => Number(second.id === firstId) - Number(first.id === firstId))
     .map((choice) => ({ id: choice.id, name: getName(choice) }));
   return (
-    <Chooser label={t('suggestion.item')} choices={choices} selectedId={item.id} onSelect={selectItem} />
+    <Chooser
+      label={t('suggestion.item')}
+      choices={choices}
+      selectedId={item.id}
+      onSelect={selectItem}
+    />
   );
 }
 
@@ -54,7 +59,12 @@ function GoalControls() {
       <View className="shrink grow">
         <DayPeriodControl />
       </View>
-      <Chip label={t('suggestion.seekSun')} role="checkbox" isSelected={goal === 'sun'} onPress={toggleGoal} />
+      <Chip
+        label={t('suggestion.seekSun')}
+        role="checkbox"
+        isSelected={goal === 'sun'}
+        onPress={toggleGoal}
+      />
     </View>
   );
 }
