@@ -6,7 +6,7 @@ import { pickFile } from './files';
 import { expect, fillField, openApp, tap, test } from './preview';
 import { locateOnCanvas, locateOnStage, pickSiteMap, siteMap } from './siteMap';
 import { readStoredRecords } from './storage';
-import { getCenter, waitForIdle } from './touch';
+import { createTouchscreen, getCenter, getRestingCenter, waitForIdle } from './touch';
 
 async function startTracing(page) {
   await openApp(page, { data: { plans: [buildPlanRecord({ outline: [] })] } });
@@ -59,6 +59,27 @@ test('a traced 20 m edge measures 20 m within 1% after zooms, a turn and a resta
     expect(tracing.rotationDeg).toBeCloseTo(39, 0);
     expect(Math.abs(getDistance(...draftVertices) - 20)).toBeLessThan(0.2);
   }).toPass({ timeout: 10_000 });
+});
+
+test('moving and turning the picture redraws no SVG until the fingers lift', async ({ page }) => {
+  await startTracing(page);
+  await pickSiteMap(page, 'Choose a picture');
+  await tap(page, 'Use the picture’s whole width');
+  await fillField(page, 'Distance', '50');
+  await tap(page, 'Set scale');
+  await page.getByText('Line it up').waitFor();
+  const touchscreen = await createTouchscreen(page);
+  const center = await getRestingCenter(page.getByTestId('picture-stage'));
+  const readSvgs = () =>
+    page.locator('svg').evaluateAll((svgs) => svgs.map((svg) => svg.outerHTML));
+  const picture = page.getByTestId('stage-picture');
+  const [initialSvgs, initialBox] = [await readSvgs(), await picture.boundingBox()];
+
+  await touchscreen.dispatch('touchStart', getFingers(center, 60));
+  await touchscreen.slide(getFingers(center, 60), getFingers(center, 90, 45));
+
+  await expect.poll(() => picture.boundingBox()).not.toEqual(initialBox);
+  expect(await readSvgs()).toEqual(initialSvgs);
 });
 
 test('a damaged picture gets a message', async ({ page }) => {

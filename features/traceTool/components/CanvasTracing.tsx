@@ -7,9 +7,9 @@ import { getPixelsPerMetre, getPolygonPath } from '~/features/scene';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 
-const fadedOpacity = 0.35;
-/** The picture is never opaque, so that labels stay legible and the site's fill shows. */
-const fullOpacity = 0.9;
+const fadedOpacity = 0.28;
+/** The site's fill shows through. The dark theme's pale lines need a white map dimmed further. */
+const fullOpacities = { light: 0.85, dark: 0.55 };
 /** The editor's usual step would move a traced corner off the picture's. */
 const tracedVertexStepM = 0.05;
 
@@ -38,6 +38,7 @@ function useShownTracing(): Tracing | undefined {
 /** The picture in plan metres. It is part of the ground, so it receives no touches. */
 export function CanvasTracing() {
   const { photoFiles } = useServices();
+  const { colorScheme } = useTheme();
   const tracing = useShownTracing();
   if (!tracing) return null;
 
@@ -55,7 +56,7 @@ export function CanvasTracing() {
           width={widthPx}
           height={heightPx}
           preserveAspectRatio="none"
-          opacity={visibility === 'faded' ? fadedOpacity : fullOpacity}
+          opacity={visibility === 'faded' ? fadedOpacity : fullOpacities[colorScheme]}
         />
       </G>
       <SiteEdge />

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 
-import { Button, Dialog, Notice, NoticeButton, Text } from '~/components/ui';
+import { Button, Dialog, Notice, Text } from '~/components/ui';
 import type { Tracing } from '~/features/plan';
 import { useExclusiveAction } from '~/hooks/useExclusiveAction';
 import { useServices } from '~/hooks/useServices';
@@ -23,19 +23,20 @@ function ImportNotice({ error, source }: { error: ImportError; source: PictureSo
   const isDenied = error === 'permissionDenied';
   const name = isDenied ? (`${source}Denied` as const) : error;
   return (
-    <Notice
-      icon={TriangleAlert}
-      message={t(`tracing.source.errors.${name}.title`)}
-      detail={t(`tracing.source.errors.${name}.message`)}
-      action={
-        isDenied && (
-          <NoticeButton
-            label={t('common.openSettings')}
-            onPress={() => void system.openSettings()}
-          />
-        )
-      }
-    />
+    <>
+      <Notice
+        icon={TriangleAlert}
+        message={t(`tracing.source.errors.${name}.title`)}
+        detail={t(`tracing.source.errors.${name}.message`)}
+      />
+      {isDenied && (
+        <Button
+          label={t('common.openSettings')}
+          variant="outline"
+          onPress={() => void system.openSettings()}
+        />
+      )}
+    </>
   );
 }
 

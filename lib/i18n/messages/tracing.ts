@@ -159,7 +159,7 @@ export const tracing = defineMessages({
     },
     north: {
       title: '指出北方',
-      hint: '轉動轉盤，對準地圖上的指北針。地圖截圖通常上方就是北方。',
+      hint: '轉動轉盤，對準地圖上的指北針。截圖通常上方是北。',
       angle: '北方角度',
       pictureTop: '圖片上方是北',
     },
