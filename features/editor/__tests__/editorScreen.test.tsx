@@ -69,7 +69,7 @@ describe('the north arrow', () => {
   });
 });
 
-describe.each(['Save to Diary'])('%s', (buttonName) => {
+describe.each(['Share', 'Save to Diary'])('%s', (buttonName) => {
   const triangle = [
     { x: 0, y: 0 },
     { x: 6, y: 0 },
