@@ -6,3 +6,4 @@ export {
   type StarterName,
 } from './model/starterLayouts';
 export { createStarterLayout, fitLayoutToOutline } from './util/starterPlacement';
+export { createGroupLayout, groupHouseholdCounts } from './model/groupLayout';

@@ -73,6 +73,15 @@ it('arranges a starter around the scenery of a plan that has no gear', async () 
   expect(items.map(({ variant }) => variant)).toContain('soloTent');
 });
 
+it('stores the households of the group starter', async () => {
+  const services = await openArrange([], { outline: buildRectangle(24, 20) });
+  await press('Group', 'radio');
+
+  await applyLayout();
+
+  expect((await leaveEditor(services)).plan.households).toHaveLength(3);
+});
+
 it('names what is in the way, and applies the layout without it on request', async () => {
   const items = [buildItem(), buildItem({ kind: 'car' })];
   const services = await openArrange(items, { outline: buildRectangle(4.5, 4.5) });

@@ -1,6 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
-import type { PlacedItem, Plan } from '~/features/plan';
 import {
   arrangeCamp,
   findArrangeObstacle,
@@ -15,9 +14,8 @@ function* findLayoutsOrObstacle(input: ArrangeInput) {
   return { layouts, obstacle: layouts.length > 0 ? null : yield* findArrangeObstacle(input) };
 }
 
-/** The layouts found so far for this `plan` and these `items`, or else what prevents any. */
-export function useArrangement(plan: Plan, items: readonly PlacedItem[]) {
-  const input = useMemo(() => ({ plan, items }), [plan, items]);
+/** The layouts found so far for the memoized `input`, or else what prevents any. */
+export function useArrangement(input: ArrangeInput) {
   const [found, setFound] = useState({ input, layouts: [] as CampLayout[] });
 
   const createTask = useCallback(() => {

@@ -1,16 +1,10 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Lock from 'lucide-react-native/icons/lock';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { Button, Notice, SegmentedControl, useDoubleTapGuard } from '~/components/ui';
-import { useEditorActions, useItems } from '~/features/editor';
-import type { PlacedItem, Plan } from '~/features/plan';
-import {
-  createStarterLayout,
-  starterLayouts,
-  starterNames,
-  type StarterName,
-} from '~/features/starter';
+import { useEditorActions } from '~/features/editor';
+import { starterNames } from '~/features/starter';
 import {
   formatClaim,
   formatNameList,
@@ -21,33 +15,15 @@ import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
-import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { useArrangement } from '../../hooks/useArrangement';
+import { useCamp } from '../../hooks/useCamp';
 import { useItemNames } from '../../hooks/useItemNames';
 import { usePreview } from '../../hooks/usePreview';
-import { useSearchPlan } from '../../hooks/useSearch';
 import { FindingList } from '../FindingList';
 import { SearchProgress, SuggestionFrame } from '../SuggestionFrame';
 import { BlockerPrompt } from '../SuggestionNotices';
 import { LayoutChoices } from './LayoutChoices';
-
-/** The plan's items. Where those are all scenery, a starter's are added to them. */
-function useCampItems(plan: Plan) {
-  const { t } = useTranslation();
-  const { generateId } = useServices();
-  const planItems = useItems();
-  const [starterName, setStarterName] = useState<StarterName>('family');
-  const needsStarter = planItems.every((item) => getItemTraits(item).isScenery);
-  const items = useMemo((): PlacedItem[] => {
-    if (!needsStarter) return planItems;
-    const context = { planId: plan.id, generateId, t };
-    const starterItems = createStarterLayout(starterLayouts[starterName], context).items;
-    const firstZ = Math.max(0, ...planItems.map(({ z }) => z + 1));
-    return [...planItems, ...starterItems.map((item) => ({ ...item, z: firstZ + item.z }))];
-  }, [needsStarter, planItems, plan.id, starterName, generateId, t]);
-  return { items, starterName: needsStarter ? starterName : null, setStarterName };
-}
 
 function ObstacleNotice({ obstacle }: { obstacle: ArrangeObstacle }) {
   const { t } = useTranslation();
@@ -69,10 +45,10 @@ export function ArrangeSheet() {
   const formatter = useFormatter();
   const { t } = formatter;
   const { haptics } = useServices();
-  const { closeSheet, replaceLayout } = useEditorActions();
-  const plan = useSearchPlan();
-  const { items, starterName, setStarterName } = useCampItems(plan);
-  const { layouts, obstacle, isSearching, progress } = useArrangement(plan, items);
+  const { closeSheet, replaceLayout, updateRecord } = useEditorActions();
+  const { camp, starterName, setStarterName } = useCamp();
+  const { plan } = camp;
+  const { layouts, obstacle, isSearching, progress } = useArrangement(camp);
   const [chosenIndex, setChosenIndex] = useState(0);
   const selectedIndex = chosenIndex < layouts.length ? chosenIndex : 0;
   const layout = obstacle?.type === 'fitsWithout' ? obstacle.layout : layouts[selectedIndex];
@@ -81,6 +57,7 @@ export function ArrangeSheet() {
 
   function applyLayout() {
     if (!layout || !replaceLayout({ outline: plan.outline, items: layout.items })) return;
+    if (starterName) updateRecord({ plan: { households: plan.households } });
     haptics.playSuccess();
     closeSheet();
   }
