@@ -4,14 +4,14 @@ import { getItemTraits } from '~/lib/items/itemTraits';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
 
 import type { ArrangeObstacle } from '../model/campLayout';
-import { findLayouts } from './arrange/findLayouts';
+import { findLayout } from './arrange/findLayouts';
 import { createLayoutSearch } from './arrange/layoutSearch';
 import { getSafetyClaims } from './arrange/measureLayout';
 import { closeObjective } from './arrange/objectives';
 import type { ArrangeInput } from './arrangeCamp';
 import { isMovable, replaceItems } from './itemUnit';
 
-const budget = { workCount: 1, maxWorkCount: 60_000 };
+const budget = { construction: 0, firstLayout: 60_000, improvement: 0 };
 
 /** The sets of items to leave out, those that a camper would miss least first. */
 function getOmissions(items: readonly PlacedItem[]): PlacedItem[][] {
@@ -46,9 +46,9 @@ export function* findArrangeObstacle({ plan, items }: ArrangeInput): Task<Arrang
   const omissions = getOmissions(items);
   for (const [index, omission] of omissions.entries()) {
     const keptItems = items.filter((item) => !omission.includes(item));
-    const task = findLayouts(createLayoutSearch(plan, keptItems), closeObjective, budget);
+    const task = findLayout(createLayoutSearch(plan, keptItems), closeObjective, budget);
     const progress = index / omissions.length;
-    const [units] = yield* scaleProgress(task, progress, progress);
+    const units = yield* scaleProgress(task, progress, progress);
     if (!units) continue;
     const layoutItems = replaceItems(
       keptItems,

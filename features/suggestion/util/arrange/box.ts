@@ -14,6 +14,8 @@ export interface BoxSize {
 export interface Box extends Placement, BoxSize {
   cosine: number;
   sine: number;
+  /** The radius of the circle around the box. */
+  outerRadiusM: number;
 }
 
 export function getBoxSize({ shape, width, length }: Footprint): BoxSize {
@@ -26,7 +28,8 @@ export function createBox(size: BoxSize, { x, y, rotation }: Placement): Box {
   const { halfWidthM, halfLengthM, radiusM } = size;
   const cosine = Math.cos(toRadians(rotation));
   const sine = Math.sin(toRadians(rotation));
-  return { x, y, rotation, halfWidthM, halfLengthM, radiusM, cosine, sine };
+  const outerRadiusM = Math.sqrt(halfWidthM * halfWidthM + halfLengthM * halfLengthM) + radiusM;
+  return { x, y, rotation, halfWidthM, halfLengthM, radiusM, cosine, sine, outerRadiusM };
 }
 
 /** The distance from the rectangle of `box` to the bounds of that of `other` on the axes of `box`. */
@@ -34,12 +37,17 @@ function getAxisDistance(box: Box, other: Box): number {
   const { cosine, sine } = box;
   const offsetX = other.x - box.x;
   const offsetY = other.y - box.y;
-  const turnCosine = Math.abs(cosine * other.cosine + sine * other.sine);
-  const turnSine = Math.abs(cosine * other.sine - sine * other.cosine);
+  // The absolute values are written out, because without a JIT each call of `Math.abs` is slow.
+  const dot = cosine * other.cosine + sine * other.sine;
+  const cross = cosine * other.sine - sine * other.cosine;
+  const turnCosine = dot < 0 ? -dot : dot;
+  const turnSine = cross < 0 ? -cross : cross;
+  const localX = offsetX * cosine + offsetY * sine;
+  const localY = offsetY * cosine - offsetX * sine;
   const extentX = box.halfWidthM + other.halfWidthM * turnCosine + other.halfLengthM * turnSine;
   const extentY = box.halfLengthM + other.halfWidthM * turnSine + other.halfLengthM * turnCosine;
-  const gapX = Math.abs(offsetX * cosine + offsetY * sine) - extentX;
-  const gapY = Math.abs(offsetY * cosine - offsetX * sine) - extentY;
+  const gapX = (localX < 0 ? -localX : localX) - extentX;
+  const gapY = (localY < 0 ? -localY : localY) - extentY;
   if (gapX > 0 && gapY > 0) return Math.sqrt(gapX * gapX + gapY * gapY);
   return gapX > gapY ? gapX : gapY;
 }
@@ -55,4 +63,41 @@ export function getGap(first: Box, second: Box): number {
   if (second.radiusM > 0 || (first.rotation - second.rotation) % 90 === 0)
     return distanceM - radiiM;
   return Math.max(distanceM, getAxisDistance(second, first));
+}
+
+/** A quick test that the gap between two boxes exceeds `gapM`. False does not mean that it is less. */
+export function isFarFrom(first: Box, second: Box, gapM: number): boolean {
+  const offsetX = second.x - first.x;
+  const offsetY = second.y - first.y;
+  const distanceM = first.outerRadiusM + second.outerRadiusM + gapM;
+  return offsetX * offsetX + offsetY * offsetY > distanceM * distanceM;
+}
+
+/** The smallest gap between `box` and `others`, or `maxGapM` when that is less. */
+export function getNearestGap(box: Box, others: readonly Box[], maxGapM: number): number {
+  let nearestGapM = maxGapM;
+  for (let index = 0, other = others[0]; other; other = others[++index]) {
+    if (isFarFrom(box, other, nearestGapM > 0 ? nearestGapM : 0)) continue;
+    const gapM = getGap(box, other);
+    if (gapM < nearestGapM) nearestGapM = gapM;
+  }
+  return nearestGapM;
+}
+
+/** A circle of `radiusM` whose centre is `distanceM` before the middle of the box's front edge. */
+export function getCircleBefore(box: Box, distanceM: number, radiusM: number): Box {
+  const offsetM = box.halfLengthM + box.radiusM + distanceM;
+  const x = box.x - box.sine * offsetM;
+  const y = box.y + box.cosine * offsetM;
+  return {
+    x,
+    y,
+    rotation: 0,
+    halfWidthM: 0,
+    halfLengthM: 0,
+    radiusM,
+    cosine: 1,
+    sine: 0,
+    outerRadiusM: radiusM,
+  };
 }

@@ -12,20 +12,19 @@ import { getUnitItems, isMovable, type ItemUnit } from '../itemUnit';
 import { getBoxSize, type BoxSize } from './box';
 import { setFurniture, setInRow } from './setFurniture';
 
-/** In the order in which units are placed. */
-export const unitRoles = ['living', 'tent', 'fire', 'cars', 'gear'] as const;
-export type UnitRole = (typeof unitRoles)[number];
+export type UnitRole = 'living' | 'tent' | 'fire' | 'cars' | 'gear';
 
 /** Its items are positioned relative to the centre of its box, at rotation 0. */
 export interface CampUnit extends ItemUnit {
   role: UnitRole;
   size: BoxSize;
+  guyLineMarginM: number;
   /** The household that all of its items belong to. */
   householdKey: string | undefined;
   /** The id of the living area, tarp or table that this unit gathers around. */
   livingId: string | undefined;
-  /** The id of the locked living area or tarp that this unit is centred on. */
-  baseId?: string;
+  /** The locked living area or tarp that this unit is centred on. */
+  lockedBase?: PlacedItem;
 }
 
 export interface Camp {
@@ -43,7 +42,7 @@ interface LivingSet {
   furniture: PlacedItem[];
 }
 
-const carGapM = 0.7;
+export const carGapM = 0.7;
 const maxCarRowLength = 6;
 const defaultFurnitureWidthM = 3;
 
@@ -167,7 +166,14 @@ export function createCamp(plan: Pick<Plan, 'households'>, allItems: readonly Pl
   function createUnit(unitItems: PlacedItem[], role: UnitRole): CampUnit {
     const keys = new Set(unitItems.map(getHouseholdKey));
     const householdKey = keys.size === 1 ? [...keys][0] : undefined;
-    return { ...createShape(unitItems), role, householdKey, livingId: livingItem?.id };
+    const guyLineMarginM = Math.max(...unitItems.map((item) => item.guyLineMarginM ?? 0));
+    return {
+      ...createShape(unitItems),
+      role,
+      guyLineMarginM,
+      householdKey,
+      livingId: livingItem?.id,
+    };
   }
 
   const createSingleUnit = (item: PlacedItem) => createUnit([moveToOrigin(item)], getRole(item));
@@ -175,8 +181,10 @@ export function createCamp(plan: Pick<Plan, 'households'>, allItems: readonly Pl
   const livingUnits = sets.flatMap((set): CampUnit[] => {
     const setItems = setLivingItems(set);
     if (setItems.length === 0) return [];
-    const baseId = [set.base, set.roof].find((item) => item?.locked)?.id;
-    return [{ ...createUnit(setItems, 'living'), householdKey: getHouseholdKey(set.base), baseId }];
+    const lockedBase = [set.base, set.roof].find((item) => item?.locked);
+    return [
+      { ...createUnit(setItems, 'living'), householdKey: getHouseholdKey(set.base), lockedBase },
+    ];
   });
   if (looseFurniture.length > 0) livingUnits.push(createUnit(looseFurniture, 'living'));
 
@@ -193,9 +201,9 @@ export function createCamp(plan: Pick<Plan, 'households'>, allItems: readonly Pl
   return {
     movableUnits: [
       ...livingUnits,
+      ...carUnits,
       ...filterByTrait(movableItems, 'hasDoor').map(createSingleUnit),
       ...filterByTrait(movableItems, 'isFire').map(createSingleUnit),
-      ...carUnits,
       ...ownGear.map(createSingleUnit),
     ],
     lockedUnits: items

@@ -3,6 +3,7 @@ import { rotatePoint, roundDegrees } from '~/lib/geometry/angle';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 import { isPointInPolygon } from '~/lib/geometry/polygon';
 import { roundTo } from '~/lib/math';
+import { createRandom } from '~/lib/random';
 import type { Task } from '~/lib/runInBatches';
 
 import type { Placement } from '../../model/suggestion';
@@ -24,7 +25,7 @@ export interface Candidate {
 export const latticeLevels = ['coarse', 'fine', 'skewed'] as const;
 export type LatticeLevel = (typeof latticeLevels)[number];
 
-const positionCounts: Record<LatticeLevel, number> = { coarse: 220, fine: 900, skewed: 500 };
+const positionCounts: Record<LatticeLevel, number> = { coarse: 180, fine: 900, skewed: 500 };
 const quarterTurns = [0, 90, 180, 270];
 const skewAnglesDeg = [15, 30, 45, 60, 75];
 /** Keeps a candidate at an edge inside it after rounding. */
@@ -44,7 +45,8 @@ export function getLeadPlacement({ lead }: CampUnit, box: Placement): Placement 
 
 /** The rotations at which no shelter of `unit` faces into the wind. */
 function getRotations(site: SiteModel, unit: CampUnit, level: LatticeLevel): number[] {
-  const { plan, axisDeg, edges } = site;
+  const { plan, edges } = site;
+  const axisDeg = unit.lockedBase?.rotation ?? site.axisDeg;
   const isRound = unit.size.radiusM > 0;
   if (level === 'skewed' && isRound) return [];
   const parkingEdges = edges.filter((edge) => 2 * edge.halfWidthM >= minParkingEdgeM);
@@ -138,7 +140,12 @@ export function* createCandidates(
       yield 0;
     }
   }
-  return candidates;
+  // In lattice order, a search for the minimum would improve, and so validate, at every step.
+  const getRandom = createRandom(candidates.length);
+  return candidates
+    .map((candidate) => ({ candidate, key: candidate.siteCost + getRandom(0, 1) }))
+    .sort((first, second) => first.key - second.key)
+    .map(({ candidate }) => candidate);
 }
 
 export function getLatticeStep({ axisBounds }: SiteModel, level: LatticeLevel): number {

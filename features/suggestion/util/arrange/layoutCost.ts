@@ -5,8 +5,8 @@ import { getDistance, type Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { getUnitItems } from '../itemUnit';
-import { getGap, type Box } from './box';
-import type { CampUnit } from './campUnits';
+import { createBox, getCircleBefore, getGap, getNearestGap, isFarFrom, type Box } from './box';
+import { carGapM, type CampUnit } from './campUnits';
 import type { SiteModel } from './siteModel';
 
 // A cost says how far a layout is from what a person would pitch. It only ranks: validity is the
@@ -17,30 +17,24 @@ export interface PlacedUnit {
   box: Box;
 }
 
-export interface CostWeights {
-  /** For each metre between a tent and the living area. */
-  distance: number;
-  /** For the square of each metre that a gap is narrower than preferred. */
-  crowding: number;
-}
-
-const walkwayM = 1.2;
-const obstacleGapM = 0.5;
+const walkwayM = 1.4;
+/** The cost of the square of each metre that a gap between units is narrower than preferred. */
+const crowdingWeight = 8;
+const porchRadiusM = 0.8;
+/** Nobody walks through a narrower gap, so a goal's gain should hardly ever outweigh it. */
+const minWalkwayM = 0.8;
+const porchRangeM = 2;
+const obstacleGapM = 0.6;
 const edgeGapM = 0.4;
 const gearGapM = 0.3;
 const fireEdgeGapM = 1;
+const clearingSize = { halfWidthM: 0, halfLengthM: 0, radiusM: 2 };
 const fireGapM = fireClearanceM + 0.1;
 /** Centres or sides that are less than this apart look misaligned, and more look unrelated. */
 const alignmentRangeM = 0.6;
 
 function getShortfall(gapM: number, preferredGapM: number): number {
   return gapM < preferredGapM ? (preferredGapM - gapM) ** 2 : 0;
-}
-
-function getNearestGap(box: Box, others: readonly Box[]): number {
-  let nearestGapM = Infinity;
-  for (const other of others) nearestGapM = Math.min(nearestGapM, getGap(box, other));
-  return nearestGapM;
 }
 
 /** 0 when `direction`, a unit vector, points from `start` at `end`, and 2 when it points away. */
@@ -52,7 +46,14 @@ function getDeviation(start: Point, end: Point, directionX: number, directionY: 
 }
 
 function getDoorCost(tent: Box, target: Point): number {
-  return 3 * getDeviation(tent, target, -tent.sine, tent.cosine);
+  return 5 * getDeviation(tent, target, -tent.sine, tent.cosine);
+}
+
+/** The cost of `others` standing in the way of someone who walks out of `tent`. */
+function getPorchCost(tent: Box, others: readonly Box[]): number {
+  return (
+    -6 * getNearestGap(getCircleBefore(tent, porchRangeM - porchRadiusM, porchRadiusM), others, 0)
+  );
 }
 
 function isParallel(box: Box, angleDeg: number): boolean {
@@ -61,41 +62,56 @@ function isParallel(box: Box, angleDeg: number): boolean {
 
 /** The part of the cost that depends on the rotation only. */
 export function getRotationCost(site: SiteModel, unit: CampUnit, box: Box): number {
-  const { axisDeg, downwindRotation } = site;
-  const skewCost = box.radiusM > 0 || unit.role === 'cars' || isParallel(box, axisDeg) ? 0 : 3;
+  const { downwindRotation } = site;
+  const axisDeg = unit.lockedBase?.rotation ?? site.axisDeg;
+  const skewCost = box.radiusM > 0 || unit.role === 'cars' || isParallel(box, axisDeg) ? 0 : 8;
   const hasShelter = getUnitItems(unit).some((item) => getItemTraits(item).isShelter);
   if (downwindRotation === null || !hasShelter) return skewCost;
   const isAligned = getAngleDifference(box.rotation, downwindRotation) <= maxAlignedAngleDeg;
-  return skewCost + (isAligned ? 0 : unit.role === 'living' ? 4 : 0.6);
+  return skewCost + (isAligned ? 0 : unit.role === 'living' ? 6 : 0.6);
 }
 
-function getParkingCost(site: SiteModel, box: Box): number {
-  let cost = Infinity;
-  for (const edge of site.edges) {
-    const skewCost = isParallel(box, edge.rotation) ? 0 : 5;
-    cost = Math.min(cost, skewCost + 4 * Math.abs(getGap(box, edge) - edgeGapM));
-  }
-  return cost + (site.roads.length > 0 ? Math.max(0, getNearestGap(box, site.roads)) : 0);
+/** Cars belong at an edge, parallel or square to it, and better still in a corner or by a road. */
+function getParkingCost({ edges, roads }: SiteModel, box: Box): number {
+  const [nearestCost = 0, nextCost = 0] = edges
+    .map(
+      (edge) => (isParallel(box, edge.rotation) ? 0 : 1.5) + Math.abs(getGap(box, edge) - edgeGapM),
+    )
+    .sort((first, second) => first - second);
+  const roadGapM = roads.length > 0 ? Math.max(0, getNearestGap(box, roads, Infinity)) : 0;
+  return 14 * nearestCost + Math.min(nextCost, 3) + roadGapM;
+}
+
+/** Without a living area, tents face an open space in the middle of the site. */
+function getClearingCost({ center }: SiteModel, tent: Box): number {
+  const gapM = getGap(tent, createBox(clearingSize, { ...center, rotation: 0 }));
+  return 3 * Math.abs(gapM) + getDoorCost(tent, center);
+}
+
+function getFireCost({ crowns }: SiteModel, box: Box, gapToEdgeM: number): number {
+  const crownCost = 3 * getShortfall(getNearestGap(box, crowns, 0.5), 0.5);
+  return crownCost + 12 * getShortfall(gapToEdgeM, fireEdgeGapM);
 }
 
 /** The cost of a position among the edges and the scenery. Infinite across an edge. */
 export function getSiteCost(site: SiteModel, { unit, box }: PlacedUnit): number {
-  const gapM = getNearestGap(box, site.edges);
-  if (gapM < 0) return Infinity;
+  const gapToEdgeM = getNearestGap(box, site.edges, porchRangeM);
+  if (gapToEdgeM < 0) return Infinity;
+  const gapToObstacleM = Math.max(0, getNearestGap(box, site.obstacles, porchRangeM));
   const cost =
-    4 *
-      getShortfall(gapM, edgeGapM + (unit.role === 'tent' ? (unit.lead.guyLineMarginM ?? 0) : 0)) +
-    4 * getShortfall(Math.max(0, getNearestGap(box, site.obstacles)), obstacleGapM);
+    6 * getShortfall(gapToEdgeM, edgeGapM + unit.guyLineMarginM) +
+    20 * getShortfall(gapToObstacleM, obstacleGapM);
   switch (unit.role) {
     case 'living':
-      return cost + 0.4 * getDistance(box, site.center);
-    case 'tent':
-      if (unit.livingId !== undefined) return cost;
-      return cost + getDistance(box, site.center) + getDoorCost(box, site.center);
-    case 'fire': {
-      const isUnderCrown = getNearestGap(box, site.crowns) < 0;
-      return cost + 4 * getShortfall(gapM, fireEdgeGapM) + (isUnderCrown ? 4 : 0);
+      return cost + 0.5 * getDistance(box, site.center);
+    case 'tent': {
+      const porchCost =
+        (gapToEdgeM < porchRangeM ? getPorchCost(box, site.edges) : 0) +
+        (gapToObstacleM < porchRangeM ? getPorchCost(box, site.obstacles) : 0);
+      return cost + porchCost + (unit.livingId === undefined ? getClearingCost(site, box) : 0);
     }
+    case 'fire':
+      return cost + getFireCost(site, box, gapToEdgeM);
     case 'cars':
       return cost + getParkingCost(site, box);
     case 'gear':
@@ -103,20 +119,20 @@ export function getSiteCost(site: SiteModel, { unit, box }: PlacedUnit): number 
   }
 }
 
-function getPreferredGap({ role }: CampUnit, other: CampUnit): number {
-  if (role === 'gear' || other.role === 'gear') return gearGapM;
-  return (role === 'fire') !== (other.role === 'fire') ? fireGapM : walkwayM;
+function getPreferredGap(unit: CampUnit, other: CampUnit): number {
+  if (unit.role === 'gear' || other.role === 'gear') return gearGapM;
+  if ((unit.role === 'fire') !== (other.role === 'fire')) return fireGapM;
+  if (unit.role === 'cars' && other.role === 'cars') return carGapM;
+  return Math.max(walkwayM, unit.guyLineMarginM + other.guyLineMarginM);
 }
 
-/** From 0 to 1: how nearly two boxes share a centre line. */
-function getAlignment(box: Box, other: Box, { axisDeg }: SiteModel): number {
-  if (other.radiusM > 0 && box.radiusM > 0 && axisDeg !== 0) return 0;
-  const { cosine, sine } = box.radiusM > 0 ? other : box;
+/** From 0 to 1: how nearly two boxes share a centre line on the site's axes. */
+function getAlignment(box: Box, other: Box, { axis }: SiteModel): number {
   const offsetX = other.x - box.x;
   const offsetY = other.y - box.y;
   const offsetM = Math.min(
-    Math.abs(offsetX * cosine + offsetY * sine),
-    Math.abs(offsetY * cosine - offsetX * sine),
+    Math.abs(offsetX * axis.x + offsetY * axis.y),
+    Math.abs(offsetY * axis.x - offsetX * axis.y),
   );
   return offsetM < alignmentRangeM ? 1 - offsetM / alignmentRangeM : 0;
 }
@@ -124,7 +140,7 @@ function getAlignment(box: Box, other: Box, { axisDeg }: SiteModel): number {
 /** The cost of where `placed` is relative to the main living area. */
 function getGatheringCost(
   site: SiteModel,
-  weights: CostWeights,
+  distanceWeight: number,
   { unit, box }: PlacedUnit,
   living: Box,
   gapM: number,
@@ -132,11 +148,12 @@ function getGatheringCost(
   switch (unit.role) {
     case 'tent':
       return (
-        weights.distance * (0.6 * gapM + 0.4 * getDistance(box, living)) + getDoorCost(box, living)
+        distanceWeight * (0.3 * gapM + 0.7 * getDistance(getCircleBefore(box, 0, 0), living)) +
+        getDoorCost(box, living)
       );
     case 'fire': {
       const { downwind } = site;
-      return 0.8 * gapM + (downwind ? 5 * getDeviation(living, box, downwind.x, downwind.y) : 0);
+      return 0.8 * gapM + (downwind ? 8 * getDeviation(living, box, downwind.x, downwind.y) : 0);
     }
     case 'cars':
       return 0.5 * Math.max(0, 4 - gapM);
@@ -147,32 +164,55 @@ function getGatheringCost(
   }
 }
 
-/** Symmetric in `first` and `second`. Infinite when they overlap and both can move. */
+/** The cost of the gap between two units, and of how they line up. */
+function getSpacingCost(
+  site: SiteModel,
+  first: PlacedUnit,
+  second: PlacedUnit,
+  gapM: number,
+): number {
+  const { unit, box } = first;
+  const { unit: otherUnit, box: otherBox } = second;
+  const preferredGapM = getPreferredGap(unit, otherUnit);
+  let cost = crowdingWeight * getShortfall(gapM, preferredGapM);
+  if (gapM < minWalkwayM && preferredGapM > minWalkwayM) cost += 40 * (minWalkwayM - gapM);
+  if (gapM < porchRangeM && unit.role !== 'living' && otherUnit.role !== 'living') {
+    if (unit.role === 'tent') cost += getPorchCost(box, [otherBox]);
+    if (otherUnit.role === 'tent') cost += getPorchCost(otherBox, [box]);
+  }
+  return gapM < 2 * walkwayM ? cost - getAlignment(box, otherBox, site) : cost;
+}
+
+/** The cost of each metre between two units that belong together, and otherwise 0. */
+function getAttraction(unit: CampUnit, other: CampUnit): number {
+  if (unit.role === 'cars' && other.role === 'cars') return 1;
+  if (unit.householdKey === undefined || unit.householdKey !== other.householdKey) return 0;
+  return unit.role === 'cars' || other.role === 'cars' ? 0.3 : 5;
+}
+
+/** Symmetric for two movable units, and infinite when they overlap. Only `second` may be locked. */
 export function getPairCost(
   site: SiteModel,
-  weights: CostWeights,
+  distanceWeight: number,
   first: PlacedUnit,
   second: PlacedUnit,
 ): number {
   const { unit, box } = first;
   const { unit: otherUnit, box: otherBox } = second;
-  if (unit.baseId === otherUnit.lead.id) return 20 * getDistance(box, otherBox);
-  const gapM = getGap(box, otherBox);
-  if (gapM < 0 && !otherUnit.lead.locked) return Infinity;
+  const { id: otherId, locked: isOtherLocked } = otherUnit.lead;
+  if (unit.lockedBase?.id === otherId) return 200 * getDistance(box, otherBox);
+  const isLiving = otherUnit.livingId === unit.lead.id;
+  const isOtherLiving = unit.livingId === otherId;
+  const attraction = getAttraction(unit, otherUnit);
+  const isRelated = isLiving || isOtherLiving || attraction > 0;
+  if (!isRelated && isFarFrom(box, otherBox, fireGapM)) return 0;
   // Locked furniture may stand in a living area.
-  if (unit.role === 'living' && otherUnit.role === 'gear' && otherUnit.lead.locked) return 0;
+  if (isOtherLocked && unit.role === 'living' && otherUnit.role === 'gear') return 0;
 
-  let cost = weights.crowding * getShortfall(gapM, getPreferredGap(unit, otherUnit));
-  if (unit.livingId === otherUnit.lead.id) {
-    cost += getGatheringCost(site, weights, first, otherBox, gapM);
-  } else if (otherUnit.livingId === unit.lead.id) {
-    cost += getGatheringCost(site, weights, second, box, gapM);
-  }
-  if (unit.householdKey !== undefined && unit.householdKey === otherUnit.householdKey) {
-    cost += (unit.role === 'cars' || otherUnit.role === 'cars' ? 0.3 : 2) * gapM;
-  } else if (unit.role === 'cars' && otherUnit.role === 'cars') {
-    cost += 0.5 * gapM;
-  }
-  if (gapM < 2 * walkwayM) cost -= 0.5 * getAlignment(box, otherBox, site);
-  return cost;
+  const gapM = getGap(box, otherBox);
+  if (gapM < 0 && !isOtherLocked) return Infinity;
+  const cost =
+    attraction * gapM + (gapM < fireGapM ? getSpacingCost(site, first, second, gapM) : 0);
+  if (isOtherLiving) return cost + getGatheringCost(site, distanceWeight, first, otherBox, gapM);
+  return isLiving ? cost + getGatheringCost(site, distanceWeight, second, box, gapM) : cost;
 }

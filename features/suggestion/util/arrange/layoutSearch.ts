@@ -4,13 +4,14 @@ import type { Task } from '~/lib/runInBatches';
 
 import { createBox, type Box } from './box';
 import { createCamp, splitUnit, type Camp, type CampUnit } from './campUnits';
-import { latticeLevels } from './candidates';
-import { getPairCost, type CostWeights, type PlacedUnit } from './layoutCost';
+import type { LatticeLevel } from './candidates';
+import { getPairCost, type PlacedUnit } from './layoutCost';
 import { createSiteModel, type SiteModel } from './siteModel';
 import {
   createUnitPlacer,
   type PitchedUnit,
   type PlacementProblem,
+  type Precision,
   type UnitPlacer,
 } from './unitPlacer';
 
@@ -20,15 +21,29 @@ export interface LayoutSearch extends Camp {
   lockedPlacements: PlacedUnit[];
 }
 
-/** What a layout is built for. */
-export interface Objective {
-  weights: CostWeights;
-  /** The goal's own cost of `placed` among `others`. */
-  getGoalCost: (placed: PlacedUnit, others: readonly PlacedUnit[]) => number;
+/** The goal's own cost of adding one unit to a partial layout. */
+export interface GoalCost {
+  getCost: (box: Box) => number;
+  /** A lower bound on `getCost`. It is negative when the unit can shade another. */
+  minCost: number;
 }
 
-export type Construction =
-  { ok: true; pitchedUnits: PitchedUnit[] } | { ok: false; failedUnit: CampUnit };
+/** What a layout is built for. */
+export interface Objective {
+  /** The cost of each metre between a tent and the living area. */
+  distanceWeight: number;
+  createGoalCost: (unit: CampUnit, others: readonly PlacedUnit[]) => GoalCost;
+  /** Successive attempts place more and more of the tents before the living area. */
+  prefersTents?: boolean;
+  /** A layout for which it returns false has an infinite cost. */
+  isEligible?: (layout: readonly PitchedUnit[]) => boolean;
+}
+
+export type Insertion = { ok: true; layout: PitchedUnit[] } | { ok: false; failedUnit: CampUnit };
+
+/** What lining up with its neighbours can take off a unit's pair costs. */
+const maxAlignmentGain = 2;
+const splitCost = 25;
 
 export function createLayoutSearch(plan: Plan, items: readonly PlacedItem[]): LayoutSearch {
   const site = createSiteModel(plan, items);
@@ -42,77 +57,89 @@ export function createLayoutSearch(plan: Plan, items: readonly PlacedItem[]): La
 
 function createProblem(
   { site, lockedPlacements }: LayoutSearch,
-  { weights, getGoalCost }: Objective,
+  { distanceWeight, createGoalCost }: Objective,
   unit: CampUnit,
   others: readonly PitchedUnit[],
 ): PlacementProblem {
-  const neighbors = [...others, ...lockedPlacements];
-  function getCost(box: Box): number {
+  // The living area has the largest pair cost, so with it first `limit` is exceeded soonest.
+  const neighbors = [...others, ...lockedPlacements].sort(
+    (first, second) => Number(second.unit.role === 'living') - Number(first.unit.role === 'living'),
+  );
+  const goalCost = createGoalCost(unit, neighbors);
+  function getCost(box: Box, limit = Infinity): number {
+    const pairLimit = limit - goalCost.minCost + maxAlignmentGain;
     const placed = { unit, box };
     let cost = 0;
-    for (let index = 0, other = neighbors[0]; other; other = neighbors[++index]) {
-      cost += getPairCost(site, weights, placed, other);
-      if (cost === Infinity) return cost;
+    for (
+      let index = 0, other = neighbors[0];
+      other && cost < pairLimit;
+      other = neighbors[++index]
+    ) {
+      cost += getPairCost(site, distanceWeight, placed, other);
     }
-    return cost + getGoalCost(placed, neighbors);
+    return cost < pairLimit ? cost + goalCost.getCost(box) : Infinity;
   }
   return { unit, others, getCost };
 }
 
 /** Each pair of units is counted once. */
-export function getLayoutCost(
-  search: LayoutSearch,
-  objective: Objective,
-  pitchedUnits: readonly PitchedUnit[],
-): number {
-  return pitchedUnits.reduce((sum, { unit, box, siteCost }, index) => {
-    const { getCost } = createProblem(search, objective, unit, pitchedUnits.slice(0, index));
-    return sum + siteCost + getCost(box);
-  }, 0);
-}
-
-/** Places the units one after another, each at its cheapest valid placement. */
-export function* constructLayout(
-  search: LayoutSearch,
-  objective: Objective,
-  order: readonly CampUnit[],
-  levelCount: number,
-): Task<Construction> {
-  const { placer } = search;
-  const pitchedUnits: PitchedUnit[] = [];
-
-  function* addUnit(unit: CampUnit): Task<boolean> {
-    const problem = createProblem(search, objective, unit, [...pitchedUnits]);
-    const parts = splitUnit(unit);
-    for (const level of latticeLevels.slice(0, levelCount)) {
-      if (level === 'skewed' && parts.length > 0) break;
-      const pitched = yield* placer.findPlacement(problem, level);
-      if (!pitched) continue;
-      pitchedUnits.push(yield* placer.refinePlacement(problem, pitched));
-      return true;
-    }
-    for (const part of parts) if (!(yield* addUnit(part))) return false;
-    return parts.length > 0;
-  }
-
-  for (const unit of order) if (!(yield* addUnit(unit))) return { ok: false, failedUnit: unit };
-  return { ok: true, pitchedUnits };
-}
-
-/** Moves each unit in turn to a cheaper valid placement among all the others. */
-export function* improveLayout(
+export function* computeLayoutCost(
   search: LayoutSearch,
   objective: Objective,
   layout: readonly PitchedUnit[],
-): Task<PitchedUnit[]> {
-  const { placer } = search;
-  const pitchedUnits = [...layout];
-  for (const [index, current] of layout.entries()) {
-    const others = pitchedUnits.filter((other) => other !== current);
-    const problem = createProblem(search, objective, current.unit, others);
-    const currentCost = current.siteCost + problem.getCost(current.box);
-    const cheaper = yield* placer.findPlacement(problem, 'coarse', currentCost);
-    pitchedUnits[index] = yield* placer.refinePlacement(problem, cheaper ?? current);
+): Task<number> {
+  if (objective.isEligible?.(layout) === false) return Infinity;
+  let cost = splitCost * (layout.length - search.movableUnits.length);
+  for (const [index, { unit, box, siteCost }] of layout.entries()) {
+    cost += siteCost + createProblem(search, objective, unit, layout.slice(0, index)).getCost(box);
+    yield 0;
   }
-  return pitchedUnits;
+  return cost;
+}
+
+/**
+ * Adds `units` to `partialLayout` one after another, each at its cheapest valid placement on the
+ * first of `levels` that has one. A row of cars that fits nowhere is split.
+ */
+export function* insertUnits(
+  search: LayoutSearch,
+  objective: Objective,
+  partialLayout: readonly PitchedUnit[],
+  { units, levels }: { units: readonly CampUnit[]; levels: readonly LatticeLevel[] },
+): Task<Insertion> {
+  const { placer } = search;
+  const layout = [...partialLayout];
+
+  function* insertUnit(unit: CampUnit): Task<boolean> {
+    const problem = createProblem(search, objective, unit, [...layout]);
+    const parts = splitUnit(unit);
+    for (const level of levels) {
+      if (level === 'skewed' && parts.length > 0) break;
+      const pitched = yield* placer.findPlacement(problem, level);
+      if (!pitched) continue;
+      layout.push(yield* placer.refinePlacement(problem, pitched, 'rough'));
+      return true;
+    }
+    for (const part of parts) if (!(yield* insertUnit(part))) return false;
+    return parts.length > 0;
+  }
+
+  for (const unit of units) if (!(yield* insertUnit(unit))) return { ok: false, failedUnit: unit };
+  return { ok: true, layout };
+}
+
+/** Slides each unit in turn to a cheaper placement nearby, which evens out the gaps. */
+export function* refineLayout(
+  search: LayoutSearch,
+  objective: Objective,
+  layout: readonly PitchedUnit[],
+  precision: Precision,
+): Task<PitchedUnit[]> {
+  const refined = [...layout];
+  for (const [index, current] of layout.entries()) {
+    const others = refined.filter((other) => other !== current);
+    const problem = createProblem(search, objective, current.unit, others);
+    refined[index] = yield* search.placer.refinePlacement(problem, current, precision);
+  }
+  return refined;
 }

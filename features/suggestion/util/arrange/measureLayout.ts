@@ -1,9 +1,11 @@
+import { getDoorway } from '~/features/layoutCheck/util/itemGeometry';
 import { createPlacementChecker } from '~/features/layoutCheck/util/placementChecker';
 import { getDownwindRotation } from '~/features/layoutCheck/util/wind';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan } from '~/features/plan/model/plan';
 import { fireClearanceM } from '~/features/plan/util/clearances';
 import { computeExposure, getTotalMinutes } from '~/features/sun/util/exposure';
+import { isSunVisible } from '~/features/sun/util/solarPosition';
 import { getSunSamples, sampleStepMinutes } from '~/features/sun/util/sunSamples';
 import { getDistanceToFootprint, getFootprintPolygon } from '~/lib/geometry/footprint';
 import { getDistance } from '~/lib/geometry/point';
@@ -17,18 +19,19 @@ import type { LayoutClaim, LayoutGoal } from '../../model/campLayout';
 export interface GoalMeasure {
   /**
    * Higher is better. The tents' mean minutes of morning shade, the living area's minutes of
-   * afternoon shade, or the negated mean distance in metres from the tents to the living area.
+   * afternoon shade, or the negated mean distance in metres from their doorways to its centre.
    */
   score: number;
   claim: LayoutClaim | null;
 }
 
-export interface MeasureInput {
+/** Null for a goal that does not apply, such as a goal of shade without coordinates. */
+export type GoalMeasures = Record<LayoutGoal, GoalMeasure | null>;
+
+interface MeasureInput {
   plan: Plan;
   items: readonly PlacedItem[];
   livingId: string | undefined;
-  /** Above 1 gives an estimate of `score`, and a `claim` that must not be shown. */
-  sampleStride?: number;
 }
 
 /** Shorter times are not worth stating. */
@@ -46,20 +49,20 @@ function getTents(items: readonly PlacedItem[]): PlacedItem[] {
 
 /** The shade of `receivers` over the period. Null when it has no sun or they are empty. */
 function* measureShade(
-  { plan, items, sampleStride = 1 }: MeasureInput,
+  { plan, items }: MeasureInput,
   dayPeriod: 'morning' | 'afternoon',
   receivers: readonly PlacedItem[],
 ) {
-  const samples = getSunSamples(plan, dayPeriod, sampleStride);
-  if (samples.length === 0 || receivers.length === 0) return null;
+  const samples = getSunSamples(plan, dayPeriod);
+  const hasSun = samples.some(({ solarPosition }) => isSunVisible(solarPosition));
+  if (!hasSun || receivers.length === 0) return null;
   const exposures = yield* computeExposure(samples, plan.northBearing, items, receivers);
   const sunStarts = exposures.flatMap(({ sunIntervals }) => sunIntervals[0]?.start ?? []);
   const firstSunTime = getMinimum(sunStarts, (time) => time.getTime());
   const initialSamples = samples.filter(({ time }) => firstSunTime && time < firstSunTime);
   return {
     minutes: exposures.map(
-      ({ sunIntervals }) =>
-        sampleStride * (samples.length * sampleStepMinutes - getTotalMinutes(sunIntervals)),
+      ({ sunIntervals }) => samples.length * sampleStepMinutes - getTotalMinutes(sunIntervals),
     ),
     firstSunTime,
     isFirstSunLate: initialSamples.length * sampleStepMinutes >= minShadedUntilMinutes,
@@ -103,14 +106,14 @@ function getFootprintGap(first: PlacedItem, second: PlacedItem): number {
   );
 }
 
-/** Without a living area, the score is of the distances between the tents. */
+/** Without a living area, the score is of the distances from each doorway to the tents. */
 function measureCloseTogether({ items, livingId }: MeasureInput): GoalMeasure | null {
   const tents = getTents(items);
   const item = items.find(({ id }) => id === livingId);
   if (tents.length < (item ? 1 : 2)) return null;
   const targets = item ? [item] : tents;
   const score = -getMean(
-    tents.flatMap((tent) => targets.map((target) => getDistance(tent, target))),
+    tents.flatMap((tent) => targets.map((target) => getDistance(getDoorway(tent), target))),
   );
   if (!item) return { score, claim: null };
   const gapM = Math.max(distanceStepM, ...tents.map((tent) => getFootprintGap(tent, item)));
@@ -118,10 +121,17 @@ function measureCloseTogether({ items, livingId }: MeasureInput): GoalMeasure | 
   return { score, claim: { type: 'tentsNearLiving', item, distanceM } };
 }
 
-/** Null when the goal does not apply, as a goal of shade without coordinates. */
 export function* measureGoal(goal: LayoutGoal, input: MeasureInput): Task<GoalMeasure | null> {
   if (goal === 'closeTogether') return measureCloseTogether(input);
   return yield* goal === 'sleepIn' ? measureSleepIn(input) : measureCoolAfternoon(input);
+}
+
+export function* measureGoals(input: MeasureInput): Task<GoalMeasures> {
+  return {
+    coolAfternoon: yield* measureGoal('coolAfternoon', input),
+    sleepIn: yield* measureGoal('sleepIn', input),
+    closeTogether: yield* measureGoal('closeTogether', input),
+  };
 }
 
 /** The claims about doors, pegs and the fire. A locked item's warning withdraws its claim. */

@@ -19,6 +19,8 @@ export interface SiteModel {
   fixedItems: PlacedItem[];
   /** The rotation, below 90°, of the axes that rows are squared to: that of the longest edge. */
   axisDeg: number;
+  /** The unit vector of `axisDeg`. */
+  axis: Point;
   /** The outline and its bounds on those axes. */
   axisOutline: Point[];
   axisBounds: Bounds;
@@ -54,6 +56,7 @@ export function createSiteModel(plan: Plan, items: readonly PlacedItem[]): SiteM
     plan,
     fixedItems: items.filter((item) => !isMovable(item)),
     axisDeg,
+    axis: getDirection(axisDeg),
     axisOutline,
     axisBounds,
     center: rotatePoint(getBoundsCenter(axisBounds), axisDeg),

@@ -26,12 +26,18 @@ export interface PitchedUnit extends PlacedUnit {
 export interface PlacementProblem {
   unit: CampUnit;
   others: readonly PitchedUnit[];
-  /** Added to a candidate's `siteCost`. */
-  getCost: (box: Box) => number;
+  /** Added to a candidate's `siteCost`. It may return Infinity for a cost that exceeds `limit`. */
+  getCost: (box: Box, limit?: number) => number;
 }
 
+/** `rough` is for comparing layouts, and `exact` for the one that is offered. */
+const precisions = {
+  rough: { minStepM: 0.25, anglesDeg: [0, 90, 180, 270] },
+  exact: { minStepM: 0.05, anglesDeg: [0, 45, 90, 135, 180, 225, 270, 315] },
+};
+export type Precision = keyof typeof precisions;
+
 const candidatesPerStep = 64;
-const minRefinementStepM = 0.08;
 const minRefinementGain = 0.01;
 const doorTurnsDeg = [-15, 15];
 
@@ -79,28 +85,31 @@ export function createUnitPlacer(site: SiteModel) {
     const candidates = candidatesByKey.get(key) ?? (yield* createCandidates(site, unit, level));
     candidatesByKey.set(key, candidates);
 
-    const ranked: { candidate: Candidate; cost: number }[] = [];
-    let examinedCount = 0;
-    for (const candidate of candidates) {
-      if (candidate.isAllowed === false) continue;
-      const cost = candidate.siteCost + getCost(candidate.box);
-      if (cost < maxCost) ranked.push({ candidate, cost });
-      if (++examinedCount % candidatesPerStep === 0) yield 0;
-    }
-    workCount += examinedCount;
-    ranked.sort((first, second) => first.cost - second.cost);
-
     const isValid = createValidator(problem);
-    for (const { candidate } of ranked) {
+    let best: Candidate | undefined;
+    let bestCost = maxCost;
+    for (let index = 0, candidate = candidates[0]; candidate; candidate = candidates[++index]) {
+      if (index % candidatesPerStep === 0) yield 0;
+      if (candidate.isAllowed === false) continue;
+      workCount++;
+      const cost = candidate.siteCost + getCost(candidate.box, bestCost - candidate.siteCost);
+      if (cost >= bestCost) continue;
       yield 0;
-      if (isValid(candidate)) return pitch(unit, candidate);
+      if (!isValid(candidate)) continue;
+      best = candidate;
+      bestCost = cost;
     }
-    return null;
+    return best ? pitch(unit, best) : null;
   }
 
-  /** One step along each of the site's axes and diagonals. A round tent also turns its door. */
-  function getNeighbors({ size, role }: CampUnit, box: Box, stepM: number): Box[] {
-    const moves = [0, 45, 90, 135, 180, 225, 270, 315].map((angleDeg) => {
+  /** One step at each of `anglesDeg` from the site's axis. A round tent also turns its door. */
+  function getNeighbors(
+    { size, role }: CampUnit,
+    box: Box,
+    stepM: number,
+    anglesDeg: number[],
+  ): Box[] {
+    const moves = anglesDeg.map((angleDeg) => {
       const { x, y } = getDirection(site.axisDeg + angleDeg);
       return { x: box.x + x * stepM, y: box.y + y * stepM, rotation: box.rotation };
     });
@@ -113,23 +122,30 @@ export function createUnitPlacer(site: SiteModel) {
   }
 
   /** Hill climbing from `start` in ever smaller steps, between the lattice's positions. */
-  function* refinePlacement(problem: PlacementProblem, start: PitchedUnit): Task<PitchedUnit> {
+  function* refinePlacement(
+    problem: PlacementProblem,
+    start: PitchedUnit,
+    precision: Precision,
+  ): Task<PitchedUnit> {
+    const { minStepM, anglesDeg } = precisions[precision];
     const { unit, getCost } = problem;
     const isValid = createValidator(problem);
     const startRotationCost = getRotationCost(site, unit, start.box);
     const candidate: Candidate = { box: start.box, siteCost: start.siteCost, isAllowed: true };
     let best = { candidate, cost: start.siteCost + getCost(start.box) };
-    for (let stepM = getLatticeStep(site, 'coarse') / 2; stepM >= minRefinementStepM;) {
-      const neighbors = getNeighbors(unit, best.candidate.box, stepM).flatMap((box) => {
+    for (let stepM = Math.max(0.5, getLatticeStep(site, 'coarse') / 2); stepM >= minStepM;) {
+      const neighbors = getNeighbors(unit, best.candidate.box, stepM, anglesDeg).flatMap((box) => {
         const isTurned = box.rotation !== start.box.rotation;
         const rotationCost = isTurned ? getRotationCost(site, unit, box) : startRotationCost;
         const neighbor = createCandidate(site, unit, box, rotationCost);
-        const cost = neighbor ? neighbor.siteCost + getCost(box) : Infinity;
+        const cost = neighbor
+          ? neighbor.siteCost + getCost(box, best.cost - neighbor.siteCost)
+          : Infinity;
         return neighbor && cost < best.cost - minRefinementGain
           ? { candidate: neighbor, cost }
           : [];
       });
-      workCount += 24;
+      workCount += 5 * anglesDeg.length;
       const next = neighbors
         .sort((first, second) => first.cost - second.cost)
         .find((neighbor) => isValid(neighbor.candidate));
