@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Import from 'lucide-react-native/icons/import';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -7,7 +8,7 @@ import { Button, EmptyState, IconButton, TabScreen } from '~/components/ui';
 import { GearList, gearRecordType, StarterSetDialog } from '~/features/gear';
 import { ItemPreview, SceneIllustration } from '~/features/scene';
 import { useCommit } from '~/hooks/useCommit';
-import { useRecords } from '~/hooks/useDatabase';
+import { useRecordsWhileFocused } from '~/hooks/useRecordsWhileFocused';
 import { useTranslation } from '~/hooks/useTranslation';
 import { putRecord } from '~/lib/storage/recordChange';
 
@@ -20,10 +21,11 @@ export function GearScreen() {
   const commit = useCommit();
   const deleteGear = useDeleteGear();
   const [isStarterSetOpen, setIsStarterSetOpen] = useState(false);
-  const gearItems = useRecords(gearRecordType);
+  const gearItems = useRecordsWhileFocused(gearRecordType);
   const hasGear = gearItems.length > 0;
   const openStarterSet = () => setIsStarterSetOpen(true);
   const addGear = () => navigation.navigate('GearForm');
+  const importGear = () => navigation.navigate('GearImport');
 
   return (
     <TabScreen
@@ -31,12 +33,13 @@ export function GearScreen() {
       badge={hasGear ? t('gear.itemCount', { count: gearItems.length }) : undefined}
       actions={
         hasGear && (
+<><IconButton label={t('gearImport.title')} icon={Import} variant="secondary" onPress={importGear} />
           <IconButton
             label={t('gear.starter.open')}
             icon={ListPlus}
             variant="secondary"
             onPress={openStarterSet}
-          />
+          /></>
         )
       }
     >
@@ -61,6 +64,7 @@ export function GearScreen() {
             variant="secondary"
             onPress={openStarterSet}
           />
+<Button label={t('gearImport.title')} icon={Import} variant="ghost" onPress={importGear} />
         </EmptyState>
       )}
       {isStarterSetOpen && (

@@ -12,6 +12,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { DiaryEntryScreen } from '../diary/DiaryEntryScreen';
 import { DiaryFormScreen } from '../diary/DiaryFormScreen';
 import { GearFormScreen } from '../gear/GearFormScreen';
+import { GearImportScreen } from '../gear/GearImportScreen';
 import { ChecklistScreen } from '../plans/ChecklistScreen';
 import { EditorScreen } from '../plans/EditorScreen';
 import { GroupScreen } from '../plans/GroupScreen';
@@ -60,6 +61,7 @@ export function RootNavigator() {
         <Stack.Screen name="Checklist" component={ChecklistScreen} />
         <Stack.Screen name="Group" component={GroupScreen} />
         <Stack.Screen name="GearForm" component={GearFormScreen} />
+        <Stack.Screen name="GearImport" component={GearImportScreen} />
         <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
         <Stack.Screen name="DiaryForm" component={DiaryFormScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />

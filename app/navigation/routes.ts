@@ -20,6 +20,7 @@ export type StackParams = {
   Group: { planId: string };
   /** Without `gearId`, the form creates a gear item. */
   GearForm: { gearId: string } | undefined;
+  GearImport: undefined;
   DiaryEntry: { entryId: string };
   /** With `planId`, the form saves that plan as a new entry. */
   DiaryForm: { planId: string } | { entryId: string };

@@ -1,6 +1,7 @@
 export { BasicFields } from './components/BasicFields';
 export { CategoryList } from './components/CategoryList';
 export { GearForm } from './components/GearForm';
+export { GearImport } from './components/GearImport';
 export { GearList } from './components/GearList';
 export { QuantityText } from './components/QuantityText';
 export { StarterSetDialog } from './components/StarterSetDialog';

@@ -68,6 +68,10 @@ defineScenario('gear form', async ({ page, t, language, capture }) => {
 
   await tap(page, t('gear.add'));
   await capture('gear-form-new');
+  await fillField(page, t('gear.form.name'), t('gear.starter.items.pegs'));
+  await page.getByText(t('gear.form.packedOnly')).scrollIntoViewIfNeeded();
+  await capture('gear-form-packed-only');
+  await fillField(page, t('gear.form.name'), '');
   await tap(page, t('items.variants.tunnelTent'), 'radio');
   await page.getByRole('textbox', { name: t('gear.form.notes') }).scrollIntoViewIfNeeded();
   await capture('gear-form-preset');
@@ -91,4 +95,24 @@ defineScenario('starter set with everything owned', async ({ page, t, capture })
   await tap(page, t('gear.starter.open'));
   await page.getByText(t('gear.starter.allOwned')).waitFor();
   await capture('gear-starter-all-owned');
+});
+
+defineScenario('gear import', async ({ page, t, language, capture }) => {
+  const names = ['pegs', 'mallet', 'stove', 'chair', 'lantern'].map((key) =>
+    t(`gear.starter.items.${key}`),
+  );
+  const longName = language === 'en' ? 'Grandfather’s two-room canvas tunnel tent' : '帳'.repeat(41);
+  await openApp(page, { data: { gear: [buildGearItem({ name: names[1] })] } });
+  await tap(page, t('common.tabs.gear'), 'tab');
+  await tap(page, t('gearImport.title'));
+  await capture('gear-import');
+
+  await fillField(page, t('gearImport.text.label'), '\uFFFD');
+  await tap(page, t('gearImport.preview'));
+  await capture('gear-import-error');
+
+  const text = [longName, ...names.map((name) => `${name} x2`)].join('\n');
+  await fillField(page, t('gearImport.text.label'), text);
+  await tap(page, t('gearImport.preview'));
+  await capture('gear-import-preview');
 });

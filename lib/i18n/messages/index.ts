@@ -4,6 +4,7 @@ export { common } from './common';
 export { diary } from './diary';
 export { editor } from './editor';
 export { gear } from './gear';
+export { gearImport } from './gearImport';
 export { group } from './group';
 export { items } from './items';
 export { layoutCheck } from './layoutCheck';
