@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Import from 'lucide-react-native/icons/import';
+import Download from 'lucide-react-native/icons/download';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -33,13 +33,20 @@ export function GearScreen() {
       badge={hasGear ? t('gear.itemCount', { count: gearItems.length }) : undefined}
       actions={
         hasGear && (
-<><IconButton label={t('gearImport.title')} icon={Import} variant="secondary" onPress={importGear} />
-          <IconButton
-            label={t('gear.starter.open')}
-            icon={ListPlus}
-            variant="secondary"
-            onPress={openStarterSet}
-          /></>
+          <>
+            <IconButton
+              label={t('gearImport.title')}
+              icon={Download}
+              variant="secondary"
+              onPress={importGear}
+            />
+            <IconButton
+              label={t('gear.starter.open')}
+              icon={ListPlus}
+              variant="secondary"
+              onPress={openStarterSet}
+            />
+          </>
         )
       }
     >
@@ -64,7 +71,12 @@ export function GearScreen() {
             variant="secondary"
             onPress={openStarterSet}
           />
-<Button label={t('gearImport.title')} icon={Import} variant="ghost" onPress={importGear} />
+          <Button
+            label={t('gearImport.title')}
+            icon={Download}
+            variant="ghost"
+            onPress={importGear}
+          />
         </EmptyState>
       )}
       {isStarterSetOpen && (

@@ -101,7 +101,8 @@ defineScenario('gear import', async ({ page, t, language, capture }) => {
   const names = ['pegs', 'mallet', 'stove', 'chair', 'lantern'].map((key) =>
     t(`gear.starter.items.${key}`),
   );
-  const longName = language === 'en' ? 'Grandfather’s two-room canvas tunnel tent' : '帳'.repeat(41);
+  const longName =
+    language === 'en' ? 'Grandfather’s two-room canvas tunnel tent' : '帳'.repeat(41);
   await openApp(page, { data: { gear: [buildGearItem({ name: names[1] })] } });
   await tap(page, t('common.tabs.gear'), 'tab');
   await tap(page, t('gearImport.title'));

@@ -29,6 +29,7 @@ describe('a table', () => {
     ['a title and blank rows', 'Gear,\n,\nItem,Qty\n\nPegs,8\n,\nStove,1'],
     ['a repeated header and a total', 'Item,Qty\nPegs,8\nItem,Qty\nStove,1\nTotal,9'],
     ['an unknown name header', 'No.,Thing,Qty\n1,Pegs,8\n2,Stove,1'],
+    ['Markdown', '| Item | Qty |\n|:--|--|\n| **Pegs** | 8 |\n| Stove | 1 |\n```'],
     ['no header', 'Pegs,8\nStove,1'],
   ])('reads %s', (_description, text) => {
     expect(parseGearList(text)).toEqual({ ok: true, rows: [pegs, stove] });

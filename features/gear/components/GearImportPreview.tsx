@@ -3,7 +3,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { AdaptiveRow, Badge, Button, Notice, ProgressBar, ScreenFooter, Text } from '~/components/ui';
+import {
+  AdaptiveRow,
+  Badge,
+  Button,
+  Notice,
+  ProgressBar,
+  ScreenFooter,
+  Text,
+} from '~/components/ui';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -24,7 +32,11 @@ function PreviewRow({ name, quantity, notes, isOwned, isAdjusted }: GearImportRo
   return (
     <View accessible className="min-h-11 flex-row items-center px-card py-1.5">
       <AdaptiveRow trailing={trailing}>
-        <Text variant="subheading" color={isOwned ? 'mutedForeground' : 'foreground'} className="font-medium">
+        <Text
+          variant="subheading"
+          color={isOwned ? 'mutedForeground' : 'foreground'}
+          className="font-medium"
+        >
           {name}
         </Text>
         {notes !== '' && (

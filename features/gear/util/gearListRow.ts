@@ -23,11 +23,11 @@ const bulletPattern =
   /^(?:[-–—*+•·・‧●○◦▪■□☐☑☒✓✔✅⬜▶►→①-⑳\uFE0F\s]|\[[ xX]?\]|[(（]?\d{1,4}(?:[)）、]|[.．](?!\d)))+/;
 const totalPattern = /^((grand |sub)?total|合計|總計|小計)[:：]?$/i;
 
-/** Single-spaced, with ASCII digits and without invisible characters. */
+/** Single-spaced, with ASCII digits and without invisible characters or Markdown bold. */
 export function normalizeCell(text: string): string {
   return text
     .replace(/[０-９]/g, (digit) => digit.normalize('NFKC'))
-    .replace(/[\u200B\u200E\u200F\u2060]/g, '')
+    .replace(/[\u200B\u200E\u200F\u2060]|\*\*/g, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -52,7 +52,7 @@ export function createGearListRow(cells: {
   notes?: string;
 }): GearListRow | null {
   const { quantityText = '', category } = cells;
-  if (!/[^\s\-=_~.,;|*#]/.test(cells.name) || totalPattern.test(cells.name)) return null;
+  if (!/[^\s\-=_~.,:;|*#`]/.test(cells.name) || totalPattern.test(cells.name)) return null;
 
   const name = truncateText(cells.name, maxGearNameLength).trim();
   const parsedQuantity = parseQuantity(quantityText);

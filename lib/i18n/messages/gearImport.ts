@@ -23,7 +23,8 @@ export const gearImport = defineMessages({
     allOwned: 'You already have everything on this list.',
     adjusted: 'Changed',
     someAdjusted: { one: '1 item was changed to fit', other: '%{count} items were changed to fit' },
-    adjustedDetail: 'Names hold 40 characters and quantities are 1 to 99. The original is kept in the notes.',
+    adjustedDetail:
+      'Names hold 40 characters and quantities are 1 to 99. The original is kept in the notes.',
     adding: 'Adding your gear',
     added: { one: 'Added 1 item', other: 'Added %{count} items' },
     partlyAdded: 'Couldn’t save more than %{count} items. Free up some space, then add the rest.',
