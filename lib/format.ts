@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { lightFormat } from 'date-fns/lightFormat';
 import { enUS } from 'date-fns/locale/en-US';
 import { zhTW } from 'date-fns/locale/zh-TW';
 
@@ -46,11 +45,6 @@ export function formatDate(
 /** A YYYY-MM-DD date with its weekday, and with its year when that is not the year of `today`. */
 export function formatNearbyDate(date: string, today: string, language: Language): string {
   return formatDate(date, language, date.slice(0, 4) === today.slice(0, 4) ? 'weekday' : 'full');
-}
-
-/** 24-hour clock time in the device's time zone. */
-export function formatTime(time: Date): string {
-  return lightFormat(time, 'HH:mm');
 }
 
 export function formatDuration(durationMinutes: number, t: Translate): string {

@@ -4,4 +4,3 @@ export { PreferencesCard } from './components/PreferencesCard';
 export { PrivacyCard } from './components/PrivacyCard';
 export { settingsRecordType, type Settings } from './model/settings';
 export { useIsTutorialSeen, useSetting, useUnits, useUpdateSettings } from './store/useSettings';
-export { formatWindSpeed } from './util/windSpeed';

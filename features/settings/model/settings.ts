@@ -4,8 +4,6 @@ import { languages } from '~/lib/i18n/language';
 import type { RecordType } from '~/lib/storage/recordType';
 import { lengthUnits, metricUnits, temperatureUnits, windUnits } from '~/lib/units';
 
-export type { WindUnit } from '~/lib/units';
-
 export const appearances = ['system', 'light', 'dark'] as const;
 
 const settingsSchema = z.object({
