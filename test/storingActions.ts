@@ -4,6 +4,7 @@ import {
   buildChecklist,
   buildDiaryEntry,
   buildGearItem,
+  buildHouseholds,
   buildItem,
   buildPlanRecord,
 } from './builders';
@@ -21,6 +22,15 @@ const fullData = {
   diary: [buildDiaryEntry({ visitDate: '2026-06-21' })],
 };
 
+const households = buildHouseholds(['Lin', 'Chen']);
+const groupRecord = buildPlanRecord({
+  households,
+  myHouseholdId: households[0].id,
+  groupGear: [{ id: tent.id, name: 'Firewood', quantity: 2, householdId: households[0].id }],
+  items: [buildItem({ kind: 'tarp' })],
+});
+const groupOptions = { data: { plans: [groupRecord] } };
+
 /** Each step is a function, or the name of a button to press. */
 function createSteps(...steps) {
   return async (services) => {
@@ -31,6 +41,8 @@ function createSteps(...steps) {
 const openPlan = () => press(/^Midsummer,/);
 const openPlanMenu = async () =>
   fireEvent(await screen.findByRole('button', { name: /^Midsummer,/ }), 'longPress');
+const openGroup = createSteps(openPlanMenu, 'Group trip');
+const openGroupGear = createSteps(openGroup, () => press('Who brings what', 'radio'));
 const openGear = () => openTab('Gear');
 const openEntry = createSteps(
   () => openTab('Diary'),
@@ -63,6 +75,12 @@ function pickFile(fixtureName) {
   };
 }
 
+async function pickGroupFile({ documentPicker }) {
+  documentPicker.content = JSON.stringify({ format: 'campplan', version: 1, ...groupRecord });
+  await press('Import plan file');
+  await press('Lin', 'radio');
+}
+
 /** The last parameter holds `data`, `successText` and `retry`, which repeats `submit` by default. */
 function defineAction(name, writeCount, prepareSteps, submitSteps, options = {}) {
   const [prepare, submit] = [createSteps(...prepareSteps), createSteps(...submitSteps)];
@@ -84,6 +102,28 @@ export const storingActions = [
     [openPlan, () => press('Outline', 'radio'), calibratePicture],
     ['Done'],
   ),
+
+  defineAction('Add a household', 1, [openGroup, 'Add household', fillName], ['Add']),
+  defineAction('Edit a household', 1, [openGroup, 'Chen', fillName], ['Save'], groupOptions),
+  defineAction('Remove a household', 1, [openGroup, 'Chen'], ['Remove'], {
+    ...groupOptions,
+    successText: 'Removed “Chen”',
+  }),
+  defineAction('Undo a household’s removal', 1, [openGroup, 'Chen', 'Remove'], ['Undo'], {
+    ...groupOptions,
+    retry: pressTryAgain,
+  }),
+  defineAction('Add group gear', 1, [openGroupGear, 'Add group gear', fillName], ['Add'], groupOptions),
+  defineAction('Add group gear from the canvas', 1, [openGroupGear], ['Add 1 from the canvas'], groupOptions),
+  defineAction('Claim group gear', 1, [openGroupGear, 'Firewood × 2'], [() => press('Chen', 'radio')], groupOptions),
+  defineAction('Remove group gear', 1, [openGroupGear, 'Edit Firewood'], ['Remove'], {
+    ...groupOptions,
+    successText: 'Removed “Firewood”',
+  }),
+  defineAction('Add my share to the checklist', 1, [openGroupGear], ['Add to my checklist'], {
+    ...groupOptions,
+    successText: 'Your share is on your checklist',
+  }),
 
   defineAction('Add gear', 1, [openGear, 'Add gear', fillName], ['Save'], { data: {} }),
   defineAction('Edit gear', 1, [openGear, 'Dome tent', fillName], ['Save']),
@@ -146,6 +186,10 @@ export const storingActions = [
     retry: pressTryAgain,
   }),
   defineAction('Import plan', 2, [pickFile('plan-v1.campplan')], ['Import'], {
+    data: {},
+    successText: 'Imported as your own copy',
+  }),
+  defineAction('Import a group plan', 3, [pickGroupFile], ['Import'], {
     data: {},
     successText: 'Imported as your own copy',
   }),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { randomBytes } from 'node:crypto';
 
-import { buildDiaryEntry, buildGearItem } from '~/test/builders';
+import { buildDiaryEntry, buildGearItem, buildHouseholds, buildPlanRecord } from '~/test/builders';
 import { planWithItemsArbitrary } from '~/test/planArbitraries';
 import { readFixture } from '~/test/readFixture';
 
@@ -57,6 +57,15 @@ it('restores any valid plan on an empty device', async () => {
     }),
     { numRuns: 25 },
   );
+});
+
+it('restores which household is the user’s', async () => {
+  const households = buildHouseholds(['Lin', 'Chen']);
+  const record = buildPlanRecord({ households, myHouseholdId: households[1].id });
+
+  const target = await copyToEmptyDevice(await createDevice({ plans: [record] }));
+
+  expect((await target.readContents()).plan).toEqual([record]);
 });
 
 it('restores every byte of photos that span or exceed a read chunk', async () => {
