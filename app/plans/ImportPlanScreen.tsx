@@ -41,6 +41,7 @@ interface ImportPreviewProps {
 function ImportPreview({ source, onImported }: ImportPreviewProps) {
   const { t } = useTranslation();
   const { plan, history, setMyHouseholdId, importPlan } = useImportPlan(source);
+  const isGroupTrip = Boolean(plan.households?.length);
   const isPastTrip = source.plan.tripDate < useToday();
   const [tripDate, setTripDate] = useState(source.plan.tripDate);
   const importOnce = useSubmitLock<void>(async () => {
@@ -51,6 +52,7 @@ function ImportPreview({ source, onImported }: ImportPreviewProps) {
   return (
     <ScrollScreen
       title={t('planFile.import.title')}
+      subtitle={isGroupTrip ? plan.name : undefined}
       footer={
         <Button
           label={t(history === 'none' ? 'planFile.import.confirm' : 'planFile.import.confirmAgain')}
@@ -77,7 +79,7 @@ function ImportPreview({ source, onImported }: ImportPreviewProps) {
           />
         </Card>
       )}
-      {plan.households?.length ? <MyHouseholdCard plan={plan} onChange={setMyHouseholdId} /> : null}
+      {isGroupTrip && <MyHouseholdCard plan={plan} onChange={setMyHouseholdId} />}
       <PlanFilePreview plan={plan} items={source.items} />
       {source.notes ? (
         <Card className="gap-2">

@@ -9,6 +9,7 @@ import { getGroupGear } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import type { StackParams } from '../navigation/routes';
+import { StarterHouseholdSync } from './StarterHouseholdSync';
 
 /** Absent from a plan without households. The editor saves its edits when it loses focus. */
 function GroupButton() {
@@ -34,4 +35,8 @@ function GroupButton() {
   );
 }
 
-export const groupTool: EditorTool = { sheets: {}, SelectActions: GroupButton };
+export const groupTool: EditorTool = {
+  sheets: {},
+  Provider: StarterHouseholdSync,
+  SelectActions: GroupButton,
+};

@@ -53,6 +53,9 @@ defineScenario('start a group trip', async ({ page, t, capture }) => {
 
   await tap(page, t('starter.names.group'));
   await capture('group-canvas');
+
+  await tap(page, t('panels.check.title'));
+  await capture('group-check');
 });
 
 defineScenario('organise a group trip', async ({ page, t, language, capture }) => {
@@ -94,4 +97,15 @@ defineScenario('import a group trip', async ({ page, t, language, capture }) => 
   await pickFile(page, t('planFile.import.action'), text);
   await tap(page, names[language][0], 'radio');
   await capture('group-import');
+});
+
+defineScenario('the sample group stay', async ({ page, t, language, capture }) => {
+  await openApp(page);
+  const name = language === 'en' ? /^Campfire on the ridge,/ : /^杉嶺營火夜,/;
+  await page.getByRole('button', { name }).tap();
+  await capture('group-sample');
+
+  await page.getByRole('button', { name: t('group.householdCount', { count: 3 }) }).tap();
+  await tap(page, t('group.tabs.gear'), 'radio');
+  await capture('group-sample-gear');
 });

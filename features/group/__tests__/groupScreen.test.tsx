@@ -76,6 +76,38 @@ describe('households', () => {
   });
 });
 
+describe('undoing the group starter', () => {
+  async function undoStarter(overrides) {
+    const services = await openEditor({ outline: [], ...overrides });
+    await press('Starter layouts');
+    await press('Group');
+    await press('Undo');
+    return services;
+  }
+
+  it('removes its households', async () => {
+    const services = await undoStarter();
+
+    expect((await leaveEditor(services)).plan.households).toEqual([]);
+  });
+
+  it('keeps the households that the user named', async () => {
+    const services = await undoStarter({ households });
+
+    expect((await leaveEditor(services)).plan.households).toEqual(households);
+  });
+
+  it('is reversed by Redo', async () => {
+    const services = await undoStarter();
+
+    await press('Redo');
+
+    const { plan, items } = await leaveEditor(services);
+    const tents = items.filter(({ kind }) => kind === 'tent');
+    expect(plan.households.map(({ id }) => id)).toEqual(tents.map((tent) => tent.householdId));
+  });
+});
+
 describe('an item’s options', () => {
   async function openOptions(overrides) {
     const tent = buildItem();

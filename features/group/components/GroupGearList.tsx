@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { SectionList, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { Button, Notice, ScreenFooter, Text, useDoubleTapGuard } from '~/components/ui';
 import {
@@ -55,7 +55,7 @@ export function GroupGearList(source: PlanWithItems) {
         keyExtractor={(row) => row.id}
         stickySectionHeadersEnabled={false}
         initialNumToRender={20}
-        contentContainerClassName="px-gutter pb-3 pt-1"
+        contentContainerStyle={styles.content}
         renderSectionHeader={({ section }) => (
           <SectionHeader household={section.household} isMine={section.isMine} />
         )}
@@ -125,3 +125,8 @@ export function GroupGearList(source: PlanWithItems) {
     </>
   );
 }
+
+// NativeWind does not map `contentContainerClassName` for a `SectionList`.
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 14, paddingTop: 4, paddingBottom: 12 },
+});

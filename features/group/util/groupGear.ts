@@ -1,3 +1,4 @@
+import { getNameKey } from '~/features/gear/util/gearName';
 import {
   maxGroupGearNameLength,
   maxGroupGearQuantity,
@@ -10,14 +11,9 @@ import { findHousehold, getGroupGear } from '~/features/plan/util/households';
 import type { Translate } from '~/lib/i18n/translator';
 import { getItemName } from '~/lib/items/itemName';
 import { getItemTraits } from '~/lib/items/itemTraits';
-import { normalizeForSearch, toSingleLine, truncateText } from '~/lib/text';
+import { toSingleLine, truncateText } from '~/lib/text';
 
 export type NamedQuantity = Pick<GroupGearRow, 'name' | 'quantity'>;
-
-/** Equal for two names that differ only in case, width or spacing. */
-export function getNameKey(name: string): string {
-  return normalizeForSearch(toSingleLine(name));
-}
 
 /** One row for each distinct name, with the id of its first item. */
 export function countItemsByName(items: readonly PlacedItem[], t: Translate): GroupGearRow[] {

@@ -1,7 +1,8 @@
 import type { Checklist } from '~/features/checklist/model/checklist';
 import { maxQuantity } from '~/features/gear/model/gearItem';
+import { getNameKey } from '~/features/gear/util/gearName';
 
-import { getNameKey, type NamedQuantity } from './groupGear';
+import type { NamedQuantity } from './groupGear';
 
 /** The rows of `share` that `checklist` lacks or has fewer of. Rows of one name are summed. */
 export function getMissingShare(

@@ -4,7 +4,7 @@ import { createHousehold, getGroupGear, getHouseholds } from '~/features/plan/ut
 
 export type PlanGroup = Pick<Plan, 'households' | 'myHouseholdId' | 'groupGear'>;
 
-function hasUserInput(plan: PlanGroup, household: Household): boolean {
+export function hasUserInput(plan: PlanGroup, household: Household): boolean {
   return (
     household.name !== '' ||
     household.id === plan.myHouseholdId ||
@@ -12,19 +12,13 @@ function hasUserInput(plan: PlanGroup, household: Household): boolean {
   );
 }
 
-/**
- * The plan's households after a starter for `householdCount`: the existing ones first, then new
- * ones. A surplus household is dropped unless it has user input, so a starter that was tried and
- * undone leaves nothing in the next one.
- */
+/** The plan's households, followed by new ones until there are `householdCount`. */
 export function getStarterHouseholds(
   plan: PlanGroup,
   householdCount: number,
   generateId: () => string,
 ): Household[] {
-  const households = getHouseholds(plan).filter(
-    (household, index) => index < householdCount || hasUserInput(plan, household),
-  );
+  const households = getHouseholds(plan);
   for (let count = households.length; count < householdCount; count++) {
     const household = createHousehold(households, generateId());
     if (household) households.push(household);
