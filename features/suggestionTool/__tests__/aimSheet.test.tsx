@@ -33,7 +33,7 @@ it('changes nothing when the preview is closed', async () => {
   const services = await openAim([tarp, livingArea]);
   await screen.findByText(/% in shade/);
 
-  await press('Close');
+  await press('Close the panel');
 
   expect((await leaveEditor(services)).items).toEqual([tarp, livingArea]);
 });

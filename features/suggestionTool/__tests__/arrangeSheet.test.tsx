@@ -42,7 +42,7 @@ it('changes nothing when it is closed', async () => {
   const services = await openArrange(overlappingItems);
   await screen.findByRole('button', { name: 'Use this layout' }, searchOptions);
 
-  await press('Close');
+  await press('Close the panel');
 
   expect((await leaveEditor(services)).items).toEqual(overlappingItems);
 });

@@ -18,7 +18,7 @@ it('changes nothing when the preview is closed', async () => {
   const services = await openTurn(items);
   await screen.findByText('Turned away from the wind: Tent');
 
-  await press('Close');
+  await press('Close the panel');
 
   expect((await leaveEditor(services)).items).toEqual(items);
 });

@@ -1,10 +1,8 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { CardTitle, Chip, IconButton, ProgressBar, Text } from '~/components/ui';
+import { CardTitle, Chip, ProgressBar, Text } from '~/components/ui';
 import { SheetScrollView } from '~/features/editor';
-import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
 import { truncateText } from '~/lib/text';
 
@@ -12,9 +10,8 @@ const maxChipLength = 24;
 
 interface SuggestionFrameProps {
   title: string;
-  /** Between the title and the close button. */
+  /** Beside the title. */
   chooser?: ReactNode;
-  onClose: () => void;
   /** The main action, which stays in view below the scrolling children. */
   footer?: ReactNode;
   children: ReactNode;
@@ -23,17 +20,14 @@ interface SuggestionFrameProps {
 export function SuggestionFrame({
   title,
   chooser,
-  onClose,
   footer,
   children,
 }: SuggestionFrameProps) {
-  const { t } = useTranslation();
   return (
     <>
-      <View className="flex-row items-center gap-2 pl-card pr-1.5">
-        <CardTitle title={title} hasInitialFocus className={cn(!chooser && 'flex-1')} />
+      <View className="min-h-8 flex-row items-center gap-3 pb-1 pl-card">
+        <CardTitle title={title} hasInitialFocus className="shrink" />
         {chooser}
-        <IconButton label={t('common.close')} icon={X} onPress={onClose} />
       </View>
       <SheetScrollView>{children}</SheetScrollView>
       {footer ? <View className="px-card pb-3">{footer}</View> : null}
@@ -70,7 +64,7 @@ export function Chooser<Id extends string>({
         />
       )}
       className="flex-1"
-      contentContainerClassName="gap-1.5"
+      contentContainerClassName="gap-1.5 pr-card"
     />
   );
 }

@@ -11,7 +11,7 @@ import { useSearch, useSearchPlan } from '../hooks/useSearch';
 import { FindingList } from './FindingList';
 import { SearchProgress, SuggestionFrame } from './SuggestionFrame';
 
-/** Previews the shelters turned to the current wind. It opens from Weather and returns there. */
+/** Previews the shelters turned to the current wind. It opens from Weather and returns there when done. */
 export function TurnSheet() {
   const formatter = useFormatter();
   const { t } = formatter;
@@ -42,7 +42,7 @@ export function TurnSheet() {
       <Button label={t('suggestion.turn.apply')} disabled={!result} onPress={applyTurn} />
     );
   return (
-    <SuggestionFrame title={t('suggestion.turn.title')} onClose={returnToWeather} footer={footer}>
+    <SuggestionFrame title={t('suggestion.turn.title')} footer={footer}>
       {result ? (
         <FindingList findings={getTurnFindings(result, getName, formatter)} className="min-h-12" />
       ) : (

@@ -43,7 +43,7 @@ export const suggestion = defineMessages({
       share: '%{percent}% in shade on average, against %{currentPercent}% now',
       shareAtTime: '%{percent}% in shade at %{time}, against %{currentPercent}% now',
       hint: 'Tap the plan to aim elsewhere',
-      drawnAt: 'Shown at %{time}. Tap the plan to aim elsewhere',
+      drawnAt: 'Shown at %{time} · tap to aim elsewhere',
       apply: 'Move the tarp',
     },
     turn: {

@@ -60,27 +60,24 @@ export function AimSheet() {
   usePreview(previewItems);
   useCanvasTap((point) => changeChoice({ target: point }));
 
-  function returnToTarp() {
-    closeSheet();
-    selectItem(tarp?.id ?? null);
-  }
-
   function applyAim() {
-    if (previewItems) moveItems(previewItems);
-    returnToTarp();
+    if (!tarp || !previewItems) return;
+    moveItems(previewItems);
+    closeSheet();
+    selectItem(tarp.id);
   }
 
-  const frameProps = { title: t('suggestion.aim.title'), onClose: returnToTarp };
+  const title = t('suggestion.aim.title');
   if (blocker || !tarp) {
     return (
-      <SuggestionFrame {...frameProps}>
+      <SuggestionFrame title={title}>
         <BlockerPrompt reason={blocker ?? 'noItem'} item={tarp} />
       </SuggestionFrame>
     );
   }
   return (
     <SuggestionFrame
-      {...frameProps}
+      title={title}
       chooser={<TargetChooser tarp={tarp} />}
       footer={
         <Button label={t('suggestion.aim.apply')} disabled={!previewItems} onPress={applyAim} />

@@ -83,7 +83,6 @@ export function ArrangeSheet() {
   return (
     <SuggestionFrame
       title={t('suggestion.arrange.title')}
-      onClose={closeSheet}
       footer={renderFooter()}
     >
       {starterName && plan.outline.length > 0 && (

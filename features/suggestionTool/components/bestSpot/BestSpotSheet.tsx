@@ -119,13 +119,11 @@ function SpotResults({ item }: { item: PlacedItem }) {
 
 export function BestSpotSheet() {
   const { t } = useTranslation();
-  const { closeSheet } = useEditorActions();
   const { item, blocker } = useBestSpot();
   return (
     <SuggestionFrame
       title={t('suggestion.bestSpot')}
       chooser={item && <ItemChooser item={item} />}
-      onClose={closeSheet}
     >
       {blocker || !item ? (
         <BlockerPrompt reason={blocker ?? 'noItem'} item={item} />
