@@ -17,12 +17,7 @@ interface SuggestionFrameProps {
   children: ReactNode;
 }
 
-export function SuggestionFrame({
-  title,
-  chooser,
-  footer,
-  children,
-}: SuggestionFrameProps) {
+export function SuggestionFrame({ title, chooser, footer, children }: SuggestionFrameProps) {
   return (
     <>
       <View className="min-h-8 flex-row items-center gap-3 pb-1 pl-card">

@@ -81,10 +81,7 @@ export function ArrangeSheet() {
   if (!wording.coordinates) findings.push({ kind: 'note', text: t('suggestion.arrange.noSun') });
 
   return (
-    <SuggestionFrame
-      title={t('suggestion.arrange.title')}
-      footer={renderFooter()}
-    >
+    <SuggestionFrame title={t('suggestion.arrange.title')} footer={renderFooter()}>
       {starterName && plan.outline.length > 0 && (
         <SegmentedControl
           label={t('starter.open')}

@@ -121,10 +121,7 @@ export function BestSpotSheet() {
   const { t } = useTranslation();
   const { item, blocker } = useBestSpot();
   return (
-    <SuggestionFrame
-      title={t('suggestion.bestSpot')}
-      chooser={item && <ItemChooser item={item} />}
-    >
+    <SuggestionFrame title={t('suggestion.bestSpot')} chooser={item && <ItemChooser item={item} />}>
       {blocker || !item ? (
         <BlockerPrompt reason={blocker ?? 'noItem'} item={item} />
       ) : (
