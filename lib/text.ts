@@ -17,10 +17,15 @@ export function normalizeForSearch(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(/臺/g, '台');
 }
 
+/** Prefixes each number with a marker, so that it matches only from its first digit. */
+function toSearchText(text: string): string {
+  return normalizeForSearch(text).replace(/\d+/g, '\0$&');
+}
+
 /** True when each word of `query` occurs in one of `fields`, whatever its case or width. */
 export function matchesSearch(query: string, fields: readonly string[]): boolean {
-  const searchedText = normalizeForSearch(fields.join('\n'));
-  return normalizeForSearch(query)
+  const searchedText = toSearchText(fields.join('\n'));
+  return toSearchText(query)
     .split(/\s+/)
     .every((word) => searchedText.includes(word));
 }

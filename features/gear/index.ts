@@ -7,6 +7,6 @@ export { QuantityText } from './components/QuantityText';
 export { StarterSetDialog } from './components/StarterSetDialog';
 export { gearRecordType, type GearItem } from './model/gearItem';
 export { createBasicFieldsSchema } from './util/gearForm';
-export { getUnusedName } from './util/gearName';
+export { getGearToSave } from './util/gearName';
 export { canBeGear, getGearTemplate, isPlaceable, toGearFields } from './util/gearTemplate';
 export { sortByCategoryAndName } from './util/sortGear';

@@ -19,3 +19,10 @@ it('matches both spellings of a Taiwanese place name', () => {
 it('puts text on one line and keeps its emoji', () => {
   expect(toSingleLine(' Lin\r\nfamily\u202e 👨‍👩‍👧\ud800')).toBe('Lin family 👨‍👩‍👧');
 });
+
+it.each([
+  ['2027年1月', true],
+  ['2027年11月', false],
+])('matches a number from its first digit: 1月 in %s is %s', (field, expected) => {
+  expect(matchesSearch('1月', [field])).toBe(expected);
+});

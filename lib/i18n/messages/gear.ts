@@ -9,6 +9,8 @@ export const gear = defineMessages({
     quantityValue: 'Quantity %{quantity}.',
     heightValue: '%{height} high',
     deleteHint: 'It stays on your plans and checklists',
+    saveFromCanvas: 'Save to my gear',
+    savedFromCanvas: '“%{name}” is in your gear',
     deleted: 'Deleted “%{name}”',
     categories: {
       shelter: 'Shelter',
@@ -83,6 +85,8 @@ export const gear = defineMessages({
     quantityValue: '數量 %{quantity}。',
     heightValue: '高 %{height}',
     deleteHint: '配置圖和打包清單上的項目會保留',
+    saveFromCanvas: '存到我的裝備',
+    savedFromCanvas: '「%{name}」已在你的裝備裡',
     deleted: '已刪除「%{name}」',
     categories: {
       shelter: '帳篷天幕',

@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Stepper, SwitchRow, Text } from '~/components/ui';
-import { LabelDialog, OwnerPicker, TypePicker } from '~/features/itemControls';
+import { LabelDialog, OwnerPicker, SaveToGearButton, TypePicker } from '~/features/itemControls';
 import type { PlacedItem } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
 import { maxGuyLineMarginM } from '~/lib/items/itemKinds';
@@ -132,6 +132,7 @@ export function ItemOptions({ item }: { item: PlacedItem }) {
           />
         ))}
       </View>
+      <SaveToGearButton item={item} onChange={updateItem} />
     </>
   );
 }
