@@ -17,7 +17,7 @@ describe('the header', () => {
   });
 
   it.each([
-    ['en', '21–23 Jun 2027 (2 nights)'],
+    ['en', '21–23 Jun 2027 (3 days, 2 nights)'],
     ['zh-TW', '2027年6月21日–23日（3 天 2 夜）'],
   ])('gives the dates of the stay in %s', (language, expectedDates) => {
     expect(buildImageContent({ nightCount: 2, language }).subtitleParts).toEqual([

@@ -15,7 +15,7 @@ export const share = defineMessages({
       sharing: 'Couldn’t open the share sheet. Try again.',
     },
     image: {
-      stay: { one: '%{dates} (1 night)', other: '%{dates} (%{count} nights)' },
+      stay: { one: '%{dates} (1 night)', other: '%{dates} (%{dayCount} days, %{count} nights)' },
       smoke: 'Smoke',
       smokeKey: 'Wavy lines show where the fire’s smoke drifts.',
       fireClearance: 'Keep fabric %{distance} away',
