@@ -53,7 +53,7 @@ const alignmentPass: Pass = {
   offsets: getOffsets(1.5, 0.25),
   acceptedAngleDeg: maxAlignedAngleDeg,
 };
-const nudgePass: Pass = { offsets: getOffsets(0.5, 0.25), acceptedAngleDeg: 0 };
+const nudgePass: Pass = { offsets: getOffsets(0.5, 0.25), acceptedAngleDeg: 15 };
 
 /** Passes repeat because one shelter's turn can make room for another's. */
 const passes = [inPlacePass, inPlacePass, alignmentPass, alignmentPass, nudgePass];

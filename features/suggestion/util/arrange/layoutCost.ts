@@ -52,7 +52,7 @@ function getDoorCost(tent: Box, target: Point): number {
 /** The cost of `others` standing in the way of someone who walks out of `tent`. */
 function getPorchCost(tent: Box, others: readonly Box[]): number {
   return (
-    -6 * getNearestGap(getCircleBefore(tent, porchRangeM - porchRadiusM, porchRadiusM), others, 0)
+    -10 * getNearestGap(getCircleBefore(tent, porchRangeM - porchRadiusM, porchRadiusM), others, 0)
   );
 }
 
@@ -71,12 +71,18 @@ export function getRotationCost(site: SiteModel, unit: CampUnit, box: Box): numb
   return skewCost + (isAligned ? 0 : unit.role === 'living' ? 6 : 0.6);
 }
 
-/** Cars belong at an edge, parallel or square to it, and better still in a corner or by a road. */
+/** 0 when `box` stands along `edge`, parallel or square to it, and not past either of its ends. */
+function getEdgeMismatch(box: Box, edge: Box): number {
+  const alongM = Math.abs((box.x - edge.x) * edge.cosine + (box.y - edge.y) * edge.sine);
+  const overhangM = Math.max(0, alongM + 1 - edge.halfWidthM);
+  const skewCost = isParallel(box, edge.rotation) ? 0 : 1.5;
+  return skewCost + overhangM + Math.abs(getGap(box, edge) - edgeGapM);
+}
+
+/** Cars belong at an edge, and better still in a corner or by a road. */
 function getParkingCost({ edges, roads }: SiteModel, box: Box): number {
   const [nearestCost = 0, nextCost = 0] = edges
-    .map(
-      (edge) => (isParallel(box, edge.rotation) ? 0 : 1.5) + Math.abs(getGap(box, edge) - edgeGapM),
-    )
+    .map((edge) => getEdgeMismatch(box, edge))
     .sort((first, second) => first - second);
   const roadGapM = roads.length > 0 ? Math.max(0, getNearestGap(box, roads, Infinity)) : 0;
   return 14 * nearestCost + Math.min(nextCost, 3) + roadGapM;
@@ -90,7 +96,7 @@ function getClearingCost({ center }: SiteModel, tent: Box): number {
 
 function getFireCost({ crowns }: SiteModel, box: Box, gapToEdgeM: number): number {
   const crownCost = 3 * getShortfall(getNearestGap(box, crowns, 0.5), 0.5);
-  return crownCost + 12 * getShortfall(gapToEdgeM, fireEdgeGapM);
+  return crownCost + 20 * getShortfall(gapToEdgeM, fireEdgeGapM);
 }
 
 /** The cost of a position among the edges and the scenery. Infinite across an edge. */
@@ -153,7 +159,7 @@ function getGatheringCost(
       );
     case 'fire': {
       const { downwind } = site;
-      return 0.8 * gapM + (downwind ? 8 * getDeviation(living, box, downwind.x, downwind.y) : 0);
+      return 0.8 * gapM + (downwind ? 14 * getDeviation(living, box, downwind.x, downwind.y) : 0);
     }
     case 'cars':
       return 0.5 * Math.max(0, 4 - gapM);

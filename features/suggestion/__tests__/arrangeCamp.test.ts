@@ -1,0 +1,173 @@
+import { createRandomCamp } from '~/bench/randomCamp';
+import { runToCompletion } from '~/bench/runToCompletion';
+import { getDistanceToFootprint } from '~/lib/geometry/footprint';
+import { getDistance } from '~/lib/geometry/point';
+import { getVariantTemplate } from '~/lib/items/itemTemplates';
+import { buildHouseholds, buildItem, buildPlan, buildRectangle } from '~/test/builders';
+
+import { areLayoutsDifferent } from '../util/arrange/compareLayouts';
+import { arrangeCamp } from '../util/arrangeCamp';
+import { findArrangeObstacle } from '../util/findArrangeObstacle';
+import { buildWind, getMovableWarningTypes, tightCamps } from './camps';
+
+const openPlan = buildPlan({ outline: buildRectangle(24, 18), wind: buildWind(0) });
+
+function arrange(items, planFields = {}) {
+  return runToCompletion(arrangeCamp({ plan: { ...openPlan, ...planFields }, items }));
+}
+
+/** Stops the search at its first layout, as a user who cancels does. */
+function arrangeFirst(items, planFields = {}) {
+  const layouts = [];
+  const onLayout = (layout) => layouts.push(layout);
+  const task = arrangeCamp({ plan: { ...openPlan, ...planFields }, items, onLayout });
+  let isDone = false;
+  while (layouts.length === 0 && !isDone) isDone = task.next().done;
+  return layouts[0];
+}
+
+function buildItems(kinds) {
+  return kinds.map((kind) => buildItem({ kind }));
+}
+
+const randomCamps = [2, 4, 6].map((householdCount) => ({
+  name: `a random camp of ${householdCount}`,
+  ...createRandomCamp(7, householdCount),
+}));
+
+it.each([...tightCamps, ...randomCamps])('arranges $name without a warning', ({ plan, items }) => {
+  expect(getMovableWarningTypes(plan, arrangeFirst(items, plan).items)).toEqual([]);
+});
+
+describe('on an open site', () => {
+  const items = [
+    ...buildItems([
+      'zone',
+      'tarp',
+      'table',
+      'chair',
+      'chair',
+      'tent',
+      'tent',
+      'tent',
+      'car',
+      'car',
+    ]),
+    buildItem(getVariantTemplate('firePit')),
+    buildItem({ kind: 'shade', x: 20, y: 3 }),
+  ];
+  const streamed = [];
+  const onLayout = (layout) => streamed.push(layout);
+  const layouts = runToCompletion(arrangeCamp({ plan: openPlan, items, onLayout }));
+  const closeLayout = layouts.find(({ goal }) => goal === 'closeTogether');
+  const getItems = (kind) => closeLayout.items.filter((item) => item.kind === kind);
+  const [livingArea] = getItems('zone');
+
+  it('offers one layout for each goal', () => {
+    expect(layouts.map(({ goal }) => goal)).toEqual(['coolAfternoon', 'sleepIn', 'closeTogether']);
+  });
+
+  it('offers clearly different layouts', () => {
+    const pairs = layouts.map((layout, index) => [layout.items, layouts.at(index - 1).items]);
+
+    expect(pairs.map(([first, second]) => areLayoutsDifferent(first, second))).toEqual([
+      true,
+      true,
+      true,
+    ]);
+  });
+
+  it('hands each layout to onLayout', () => {
+    expect(streamed).toEqual(layouts);
+  });
+
+  it('gives the same result again', () => {
+    expect(arrange(items)).toEqual(layouts);
+  });
+
+  it('squares every item to the site', () => {
+    expect(closeLayout.items.filter(({ rotation }) => rotation % 90 !== 0)).toEqual([]);
+  });
+
+  it('sets the furniture under the tarp', () => {
+    const [tarp] = getItems('tarp');
+    const furniture = [...getItems('table'), ...getItems('chair')];
+
+    expect(furniture.map((item) => getDistanceToFootprint(item, tarp))).toEqual([0, 0, 0]);
+  });
+
+  it('parks the cars side by side', () => {
+    const [first, second] = getItems('car');
+
+    expect(getDistance(first, second)).toBeCloseTo(2.5);
+  });
+
+  it('puts the fire downwind of the living area', () => {
+    const [firePit] = getItems('custom');
+
+    expect(firePit.y - livingArea.y).toBeGreaterThan(Math.abs(firePit.x - livingArea.x));
+  });
+});
+
+it.each(['householdId', 'color'])('keeps the tents with one %s together', (field) => {
+  const households = buildHouseholds(['', '']);
+  const values = households.map(({ id, color }) => (field === 'color' ? color : id));
+  const tents = [...values, ...values].map((value) => buildItem({ [field]: value }));
+
+  const { items } = arrangeFirst([...tents, buildItem({ kind: 'zone' })], { households });
+
+  expect(Math.max(getDistance(items[0], items[2]), getDistance(items[1], items[3]))).toBeLessThan(
+    5.5,
+  );
+});
+
+it('centres the tarp on a locked living area, squared to it', () => {
+  const livingArea = buildItem({ kind: 'zone', x: 15, y: 9, rotation: 20, locked: true });
+
+  const { items } = arrangeFirst([livingArea, ...buildItems(['tarp', 'tent'])]);
+
+  expect(getDistance(items[1], livingArea)).toBeLessThan(0.1);
+  expect(items[1].rotation).toBe(20);
+});
+
+it('names no layout for shade without coordinates', () => {
+  const layouts = arrange(buildItems(['zone', 'tent', 'tent']), { lat: null, lon: null });
+
+  expect(layouts.map(({ goal }) => goal)).toEqual(['closeTogether', null, null]);
+});
+
+it.each([
+  { name: 'no living area', kinds: ['tent', 'tent', 'chair', 'chair', 'chair'] },
+  {
+    name: 'two living areas and three tarps',
+    kinds: ['zone', 'zone', 'tarp', 'tarp', 'tarp', 'tent'],
+  },
+  { name: 'only a car', kinds: ['car'] },
+])('arranges a camp with $name', ({ kinds }) => {
+  const { items } = arrangeFirst(buildItems(kinds), { wind: undefined });
+
+  expect(getMovableWarningTypes({ ...openPlan, wind: undefined }, items)).toEqual([]);
+});
+
+describe('when nothing fits', () => {
+  const items = buildItems(['tent', 'car', 'car']);
+
+  function findObstacle(outline) {
+    return runToCompletion(findArrangeObstacle({ plan: buildPlan({ outline }), items }));
+  }
+
+  it('offers no layout', () => {
+    expect(arrange(items, { outline: buildRectangle(5.8, 5) })).toEqual([]);
+  });
+
+  it('says that it fits without the second car', () => {
+    expect(findObstacle(buildRectangle(5.8, 5))).toMatchObject({
+      type: 'fitsWithout',
+      items: [items[2]],
+    });
+  });
+
+  it('says when the site is too small for any of it', () => {
+    expect(findObstacle(buildRectangle(2, 2))).toEqual({ type: 'siteTooSmall' });
+  });
+});
