@@ -1,3 +1,4 @@
+import { getWindAlignment } from '~/features/layoutCheck/util/wind';
 import { translators } from '~/lib/i18n/translator';
 
 import { createCanvasDriver } from './canvas';
@@ -62,10 +63,7 @@ test('three households plan a June trip in Traditional Chinese', async ({ page }
     await tap(page, t('editor.toolbar.sun'));
     await tap(page, t('sun.shadeMap.title'));
     await tap(page, t('suggestion.findShade'));
-    await page
-      .getByRole('button', { name: t('suggestion.reasons.throughout') })
-      .first()
-      .tap();
+    await page.getByRole('button', { name: /^移到位置 1：/ }).tap();
   });
 
   await test.step('orient to the forecast', async () => {
@@ -106,5 +104,7 @@ test('three households plan a June trip in Traditional Chinese', async ({ page }
   const [{ plan, items }] = await readStoredRecords(page, 'plan');
   const shelters = items.filter(({ kind }) => kind === 'tent' || kind === 'tarp');
   expect(plan.outline).toEqual(concaveOutline);
-  expect(shelters.map(({ rotation }) => rotation)).toEqual([45, 45, 45, 45]);
+  expect(shelters.map((item) => getWindAlignment(item, plan.wind, plan.northBearing))).toEqual(
+    Array(4).fill('aligned'),
+  );
 });
