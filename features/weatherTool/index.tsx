@@ -10,7 +10,7 @@ import { WindMarkerProvider } from './components/WindMarkerProvider';
 export const weatherTool: EditorTool = {
   toolbarEntry: { label: 'editor.toolbar.weather', icon: CloudSunRain, sheetId: 'weather' },
   // The band is reserved before a wind is chosen, so that choosing one does not move the plan.
-  sheets: { weather: { Content: WeatherSheet, heightFraction: 0.64, hasMarkerBand: true } },
+  sheets: { weather: { Content: WeatherSheet, heightFraction: 0.68, hasMarkerBand: true } },
   Provider: ({ children }) => (
     <WeatherProvider>
       <WindMarkerProvider>{children}</WindMarkerProvider>

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildCache } from '~/features/weather/__tests__/fixtures/buildCache';
 import { buildItem, buildPlanRecord } from '~/test/builders';
 import { openDiaryEntry } from '~/test/diary';
 import { press } from '~/test/interactions';
@@ -7,12 +8,18 @@ import { renderApp } from '~/test/renderApp';
 
 const record = buildPlanRecord({ name: '中秋/團露', items: [buildItem()] });
 
-async function openShareScreen() {
-  const services = await renderApp({ plans: [record] });
+async function openShareScreen(data = { plans: [record] }) {
+  const services = await renderApp(data);
   await press(/^中秋/);
   await press('Share');
   return services;
 }
+
+  async function shareFile({ sharing, files }) {
+    await press('Share plan file');
+    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+    return JSON.parse(files.getText(sharing.sharedFiles[0].uri));
+  }
 
 it('shares exactly the format, version, plan and items under the plan’s name', async () => {
   const { sharing, files } = await openShareScreen();
@@ -27,6 +34,17 @@ it('shares exactly the format, version, plan and items under the plan’s name',
     plan: record.plan,
     items: record.items,
   });
+});
+
+it('shares a chosen hour with the wind of the newest forecast', async () => {
+  const wind = { source: 'hour', time: '2027-06-20T07:00:00.000Z', fromDeg: 45, speedMs: 5 };
+  const cache = buildCache('2027-06-19T09:00+08:00', {}, { windSpeedMs: 13, windFromDeg: 225 });
+  const plans = [{ ...record, plan: { ...record.plan, wind } }];
+  const services = await openShareScreen({ plans, weather: [cache] });
+
+  const { plan } = await shareFile(services);
+
+  expect(plan.wind).toEqual({ ...wind, fromDeg: 225, speedMs: 13 });
 });
 
 it('opens one share sheet on a double tap', async () => {
@@ -53,12 +71,6 @@ describe('from a diary entry', () => {
     const { services } = await openDiaryEntry(overrides);
     await press('Share');
     return services;
-  }
-
-  async function shareFile({ sharing, files }) {
-    await press('Share plan file');
-    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
-    return JSON.parse(files.getText(sharing.sharedFiles[0].uri));
   }
 
   it('has the visit date as its trip date', async () => {

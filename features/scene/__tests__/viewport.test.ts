@@ -79,5 +79,12 @@ it.each([
   [1, 2, 80],
   [4, 0.5, 80],
 ])('at zoom %d the scale bar is %d m and %d px', (zoom, lengthM, lengthPx) => {
-  expect(getScaleBarLength(zoom)).toEqual({ lengthM, lengthPx });
+  expect(getScaleBarLength(zoom, 'm')).toEqual({ lengthM, lengthPx });
+});
+
+it('gives the scale bar a round length in feet', () => {
+  const { lengthM, lengthPx } = getScaleBarLength(0.25, 'ft');
+
+  expect(lengthM).toBeCloseTo(20 * 0.3048);
+  expect(lengthPx).toBeCloseTo(60.96);
 });

@@ -12,8 +12,8 @@ const textProps = { x: 0, y: -14, textAnchor: 'start' } as const;
 
 export function ScaleBar({ zoom }: { zoom: number }) {
   const { colors } = useTheme();
-  const { t, formatLength } = useFormatter();
-  const { lengthM, lengthPx } = getScaleBarLength(zoom);
+  const { t, units, formatLength } = useFormatter();
+  const { lengthM, lengthPx } = getScaleBarLength(zoom, units.lengthUnit);
   const length = formatLength(lengthM);
   return (
     <SceneSvg

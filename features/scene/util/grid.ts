@@ -1,13 +1,14 @@
 import type { Bounds } from '~/lib/geometry/bounds';
 import { getMultiples } from '~/lib/math';
+import { convertToMetric, type LengthUnit } from '~/lib/units';
 
 import { getPixelsPerMetre } from './viewport';
 
 const minScaleBarLengthPx = 48;
 /** A round length is at most 2.5 times the one before it. */
 export const maxScaleBarLengthPx = 2.5 * minScaleBarLengthPx;
-const roundLengthsM = [0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
-const maxScaleBarLengthM = 1000;
+const roundLengths = [0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000];
+const maxRoundLength = 5000;
 
 /** A line at each multiple of `spacingM` within `bounds`, in plan metres. */
 export function getGridPath({ minX, minY, maxX, maxY }: Bounds, spacingM: number): string {
@@ -26,11 +27,14 @@ export function isGridVisible(zoom: number): boolean {
   return getPixelsPerMetre(zoom) >= 4;
 }
 
-/** The shortest round length that spans at least `minScaleBarLengthPx` on screen. */
-export function getScaleBarLength(zoom: number): { lengthM: number; lengthPx: number } {
-  const scale = getPixelsPerMetre(zoom);
-  const lengthM =
-    roundLengthsM.find((candidateM) => candidateM * scale >= minScaleBarLengthPx) ??
-    maxScaleBarLengthM;
-  return { lengthM, lengthPx: lengthM * scale };
+/** The shortest length that is round in `unit` and spans at least `minScaleBarLengthPx`. */
+export function getScaleBarLength(
+  zoom: number,
+  unit: LengthUnit,
+): { lengthM: number; lengthPx: number } {
+  const pixelsPerUnit = convertToMetric(1, unit) * getPixelsPerMetre(zoom);
+  const length =
+    roundLengths.find((candidate) => candidate * pixelsPerUnit >= minScaleBarLengthPx) ??
+    maxRoundLength;
+  return { lengthM: convertToMetric(length, unit), lengthPx: length * pixelsPerUnit };
 }

@@ -2,6 +2,7 @@ import { getDirection, toScreenAngle } from '~/lib/geometry/angle';
 import { getBoundsAround, getBoundsCenter, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
 import { addPoints, getDistance, scalePoint, type Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
+import { lengthUnits } from '~/lib/units';
 
 import type { DirectionMarker } from '../model/overlay';
 import { getScaleBarLength, maxScaleBarLengthPx } from './grid';
@@ -83,6 +84,7 @@ export function getControlBounds(area: ScreenRect, zoom: number): Bounds[] {
   const { minX, minY, maxX, maxY } = getRectBounds(area);
   const radiusPx = northArrowSizePx / 2;
   const insetPx = compassInsetPx + radiusPx;
+  const scaleBarLengthsPx = lengthUnits.map((unit) => getScaleBarLength(zoom, unit).lengthPx);
   return [
     getBoundsAround({ x: minX + insetPx, y: minY + insetPx }, radiusPx),
     getBoundsAround({ x: maxX - insetPx, y: minY + insetPx }, radiusPx),
@@ -90,7 +92,7 @@ export function getControlBounds(area: ScreenRect, zoom: number): Bounds[] {
     {
       minX: minX + compassInsetPx,
       minY: maxY - compassInsetPx - scaleBarHeightPx,
-      maxX: minX + compassInsetPx + getScaleBarLength(zoom).lengthPx,
+      maxX: minX + compassInsetPx + Math.max(...scaleBarLengthsPx),
       maxY: maxY - compassInsetPx,
     },
   ];

@@ -1,7 +1,8 @@
 import { createFormatter } from '~/lib/formatter';
+import { metricUnits } from '~/lib/units';
 import { buildPlan } from '~/test/builders';
 
-import { formatWind, formatWindSource } from '../util/formatWeather';
+import { formatRain, formatWind, formatWindSource } from '../util/formatWeather';
 
 const formatter = createFormatter({ language: 'en' });
 const wind = { source: 'hour', fromDeg: 45, speedMs: 5, time: '2027-06-21T07:00:00Z' };
@@ -27,4 +28,15 @@ it.each([
   const text = formatWindSource(wind, buildPlan(planOverrides), formatter);
 
   expect(text).toBe(`Forecast for ${expectedTime}`);
+});
+
+it.each([
+  [4.24, 'm', '4.2 mm'],
+  [25.4, 'ft', '1″'],
+  [0.1, 'ft', '0.01″'],
+  [0, 'ft', '0″'],
+])('formats %d mm of rain for the length unit %s', (rainMm, lengthUnit, expectedText) => {
+  const units = { ...metricUnits, lengthUnit };
+
+  expect(formatRain(rainMm, createFormatter({ language: 'en', units }))).toBe(expectedText);
 });

@@ -1,10 +1,14 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { Text } from '~/components/ui';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
+import { useOpenLink } from '~/hooks/useOpenLink';
+import { useTranslation } from '~/hooks/useTranslation';
 
+import { licenceUrl } from '../model/forecast';
 import { ForecastChart } from './ForecastChart';
-import { getHourRowOffsetPx, HourList, type HourListProps } from './HourList';
+import { getHourRowOffsetPx, HourExcerpt, HourList, type HourListProps } from './HourList';
 
 /** Window heights, in units of the font scale, below which the sheet has too little room. */
 const minCardsFirstHeightPx = 740;
@@ -20,16 +24,36 @@ interface ForecastViewProps extends HourListProps {
   /** Keeps `overview` above `advice` in any window. */
   isOverviewFirst: boolean;
   advice: ReactNode;
+  /** Shown above the rows around `peakIndex`. */
+  hazardNotes: ReactNode;
+  /** The index in `hours` of the stay's strongest wind, or -1. */
+  peakIndex: number;
   /** Shown above the chart. */
   notes: ReactNode;
   /** Scrolls to the row at `selectedIndex` when the view opens. */
   opensAtSelectedHour: boolean;
 }
 
+function SourceCredit() {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  return (
+      <Pressable
+        role="link"
+        onPress={() => openLink(licenceUrl)}
+        className="min-h-11 justify-center active:opacity-60"
+      >
+        <Text variant="secondary" color="mutedForeground" className="text-center underline">
+          {t('weather.credit')}
+        </Text>
+      </Pressable>
+  );
+}
+
 /** One scrolling column. The advice stays in view while the hours scroll under it. */
 export function ForecastView(props: ForecastViewProps) {
   const { banner, overview, isOverviewFirst, advice, notes, opensAtSelectedHour } = props;
-  const { hours, plan, now, selectedIndex, onSelectHour } = props;
+  const { hazardNotes, peakIndex, hours, plan, now, selectedIndex, onSelectHour } = props;
   const { height, fontScale } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const hasOpenedRef = useRef(false);
@@ -76,12 +100,17 @@ export function ForecastView(props: ForecastViewProps) {
           {!isBannerPinned && banner}
           {isAdviceFirst && overview}
         </View>
-        <View className="gap-2.5 px-card pb-1">
+        <View className="px-card">
+          {hazardNotes}
+          {peakIndex >= 0 && <HourExcerpt {...listProps} centerIndex={peakIndex} />}
+        </View>
+        <View className="gap-2.5 px-card pb-1 pt-2">
           {notes}
           <ForecastChart {...listProps} />
         </View>
         <View onLayout={(event) => setListY(event.nativeEvent.layout.y)} className="px-card">
           <HourList {...listProps} />
+          <SourceCredit />
         </View>
       </ScrollView>
     </>

@@ -1,20 +1,19 @@
 import { Fragment } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { compactFontScale, Text } from '~/components/ui';
 import { useFormatter } from '~/hooks/useFormatter';
-import { useOpenLink } from '~/hooks/useOpenLink';
 import { getCoordinates } from '~/lib/coordinates';
 import { formatDate } from '~/lib/format';
 import { getStayDates } from '~/lib/stay';
 import type { Hour } from '~/services';
 
-import { licenceUrl } from '../model/forecast';
 import { getHourTense } from '../util/forecastHours';
 import { getHourDate } from '../util/formatWeather';
 import { HourRow, hourRowHeightPx, type ForecastSite } from './HourRow';
 
 const headingHeightPx = 28;
+const excerptRowCount = 3;
 
 /** The distance from the top of `HourList` to the row at `index`. */
 export function getHourRowOffsetPx(
@@ -33,7 +32,7 @@ function DayHeading({ date, hour, plan }: { date: string; hour: Hour; plan: Fore
   const textProps = { variant: 'secondary', maxFontSizeMultiplier: compactFontScale } as const;
   return (
     <View
-      className="flex-row items-center justify-between px-2.5"
+      className="flex-row items-center justify-between px-2"
       style={{ height: headingHeightPx }}
     >
       <Text
@@ -57,44 +56,41 @@ export interface HourListProps {
   hours: readonly Hour[];
   plan: ForecastSite;
   now: Date;
-  /** An index of `hours`, or -1. */
+  /** Any value that is not an index of `hours` selects no row. */
   selectedIndex: number;
   onSelectHour: (hour: Hour) => void;
 }
 
 export function HourList({ hours, plan, now, selectedIndex, onSelectHour }: HourListProps) {
-  const { t } = useFormatter();
-  const openLink = useOpenLink();
   const dates = hours.map(({ time }) => getHourDate(time, plan));
 
+  return hours.map((hour, index) => {
+    const date = dates[index];
+    return (
+      <Fragment key={hour.time}>
+        {date && date !== dates[index - 1] && <DayHeading date={date} hour={hour} plan={plan} />}
+        <HourRow
+          hour={hour}
+          plan={plan}
+          tense={getHourTense(hour, now)}
+          isSelected={index === selectedIndex}
+          onSelect={onSelectHour}
+        />
+      </Fragment>
+    );
+  });
+}
+
+/** The row at `centerIndex` and its neighbours. A screen reader has them in the whole list. */
+export function HourExcerpt({ centerIndex, ...listProps }: HourListProps & { centerIndex: number }) {
+  const startIndex = Math.max(0, centerIndex - 1);
   return (
-    <>
-      {hours.map((hour, index) => {
-        const date = dates[index];
-        return (
-          <Fragment key={hour.time}>
-            {date && date !== dates[index - 1] && (
-              <DayHeading date={date} hour={hour} plan={plan} />
-            )}
-            <HourRow
-              hour={hour}
-              plan={plan}
-              tense={getHourTense(hour, now)}
-              isSelected={index === selectedIndex}
-              onSelect={onSelectHour}
-            />
-          </Fragment>
-        );
-      })}
-      <Pressable
-        role="link"
-        onPress={() => openLink(licenceUrl)}
-        className="min-h-11 justify-center active:opacity-60"
-      >
-        <Text variant="secondary" color="mutedForeground" className="text-center underline">
-          {t('weather.credit')}
-        </Text>
-      </Pressable>
-    </>
+    <View aria-hidden testID="hour-excerpt">
+      <HourList
+        {...listProps}
+        hours={listProps.hours.slice(startIndex, startIndex + excerptRowCount)}
+        selectedIndex={listProps.selectedIndex - startIndex}
+      />
+    </View>
   );
 }

@@ -80,7 +80,7 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
       onPress={() => onSelect(hour)}
       style={{ height: hourRowHeightPx }}
       className={cn(
-        'flex-row items-center rounded-field border border-card px-2.5 active:opacity-60',
+        'flex-row items-center rounded-field border border-card px-2 active:opacity-60',
         isSelected && 'bg-accent',
         tense === 'present' && 'border-border',
       )}
@@ -101,7 +101,7 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
           {formatTemperature(hour.tempC)}
         </Cell>
       </View>
-      <View className="flex-[39] flex-row items-center gap-1">
+      <View className="flex-[42] flex-row items-center gap-1">
         <View style={{ transform: [{ rotate: `${arrowAngleDeg}deg` }] }}>
           <Icon icon={ArrowDown} color={isWindy ? 'warning' : 'wind'} size={15} strokeWidth={2.5} />
         </View>

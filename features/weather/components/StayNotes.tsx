@@ -31,6 +31,8 @@ const appearances: Record<StayNoteType, { icon: LucideIcon; tone: Tone }> = {
   coldNight: { icon: ThermometerSnowflake, tone: 'wind' },
 };
 
+const hazardTypes: StayNoteType[] = ['thunderUnderTree', 'windUnderTree', 'thunder'];
+
 function formatNames(items: readonly PlacedItem[], t: Translate): string {
   const names = new Set(items.map((item) => getItemName(item, t)));
   return [...names].join(t('weather.advice.nameSeparator'));
@@ -41,10 +43,14 @@ interface StayNotesProps {
   items: readonly PlacedItem[];
   stay: StayForecast;
   currentWind: CurrentWind;
+  /** `hazards` are the notes of `hazardTypes`, and `comfort` all others. */
+  group: 'hazards' | 'comfort';
 }
 
 /** What the forecast means for the stay, then the tents and tarps that open into the wind. */
-export function StayNotes({ plan, items, stay, currentWind: { wind, isPast } }: StayNotesProps) {
+export function StayNotes({ plan, items, stay, currentWind, group }: StayNotesProps) {
+  const { wind, isPast } = currentWind;
+  const isHazardGroup = group === 'hazards';
   const formatter = useFormatter();
   const { t } = formatter;
 
@@ -53,7 +59,7 @@ export function StayNotes({ plan, items, stay, currentWind: { wind, isPast } }: 
     return hour.isOutlook ? t('weather.notes.approximateTime', { time }) : time;
   }
 
-  const notes = getStayNotes(stay, items, wind.fromDeg).map(({ type, hour }) => ({
+  const notes = getStayNotes(stay, items, wind.fromDeg).filter(({ type }) => hazardTypes.includes(type) === isHazardGroup).map(({ type, hour }) => ({
     ...appearances[type],
     text: t(`weather.notes.${type}`, {
       time: formatNoteTime(hour),
@@ -63,7 +69,7 @@ export function StayNotes({ plan, items, stay, currentWind: { wind, isPast } }: 
     }),
   }));
   const intoWindItems = items.filter(
-    (item) => !isPast && getWindAlignment(item, wind, plan.northBearing) === 'intoWind',
+    (item) => !isHazardGroup && !isPast && getWindAlignment(item, wind, plan.northBearing) === 'intoWind',
   );
   for (const hasDoor of [true, false]) {
     const shelters = intoWindItems.filter((item) => getItemTraits(item).hasDoor === hasDoor);

@@ -49,9 +49,14 @@ export function WeatherPanel(props: WeatherPanelProps) {
     onChooseWind({ source: 'hour', time: hour.time, ...getHourWind(hour) });
   }
 
+  function findHourIndex(time: string | null | undefined) {
+    return hours.findIndex((hour) => time && getStartMs(hour) === Date.parse(time));
+  }
+
   const adviceProps = currentWind && { plan, items, stay, currentWind };
   const advice = adviceProps && <AdviceCard {...adviceProps} {...adviceActions} />;
-  const notes = adviceProps && <StayNotes {...adviceProps} />;
+  const hazardNotes = adviceProps && <StayNotes {...adviceProps} group="hazards" />;
+  const notes = adviceProps && <StayNotes {...adviceProps} group="comfort" />;
   const manualControls = (
     <ManualWindControls
       wind={currentWind?.wind}
@@ -62,7 +67,7 @@ export function WeatherPanel(props: WeatherPanelProps) {
 
   function renderForecast() {
     const time = currentWind?.time;
-    const selectedIndex = hours.findIndex((hour) => time && getStartMs(hour) === Date.parse(time));
+    const selectedIndex = findHourIndex(time);
     const coverageNotice = stay.hours.every((hour) => hour.isOutlook) && (
       <CoverageNotice plan={plan} stay={stay} now={now} onChangeDate={onEditPlan} />
     );
@@ -92,6 +97,8 @@ export function WeatherPanel(props: WeatherPanelProps) {
         overview={<View className="pb-2">{overview}</View>}
         isOverviewFirst={!stay.summary}
         advice={advice}
+        hazardNotes={hazardNotes}
+        peakIndex={findHourIndex(stay.summary?.windiestHour.time)}
         notes={
           <>
             {notes}
@@ -134,6 +141,7 @@ export function WeatherPanel(props: WeatherPanelProps) {
             />
           )}
           {advice}
+          {hazardNotes}
           {notes}
         </ScrollView>
       )}

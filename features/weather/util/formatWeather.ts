@@ -9,6 +9,7 @@ import type { Formatter } from '~/lib/formatter';
 import { roundTo } from '~/lib/math';
 import { getSiteDate } from '~/lib/siteClock';
 import { getStayDates } from '~/lib/stay';
+import { convertFromMetric, convertToMetric } from '~/lib/units';
 
 import { getHourWind } from './forecastHours';
 import { parseSymbol } from './parseSymbol';
@@ -29,8 +30,11 @@ export function formatShortWind(wind: Wind, { t, formatWindSpeed }: Formatter): 
   return `${formatCompassPoint(wind.fromDeg, t)} ${formatWindSpeed(wind.speedMs)}`;
 }
 
-export function formatRain(rainMm: number, { t }: Formatter): string {
-  return `${roundTo(rainMm, 1)} ${t('common.units.millimetres')}`;
+/** "4.2 mm", or "0.17″" where lengths are in feet. Any rain is at least 0.01″. */
+export function formatRain(rainMm: number, { units }: Formatter): string {
+  if (units.lengthUnit === 'm') return `${roundTo(rainMm, 1)} mm`;
+  const rainIn = convertFromMetric(convertToMetric(rainMm, 'mm'), 'in');
+  return `${rainMm > 0 ? Math.max(0.01, roundTo(rainIn, 2)) : 0}″`;
 }
 
 /** Hours that are not `isComplete` are never called dry. */

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { createFakeServices } from '~/dev/fakes/fakeServices';
 import { buildCache } from '~/features/weather/__tests__/fixtures/buildCache';
@@ -21,6 +21,17 @@ it('has a card for each day, and labels those from the outlook', async () => {
     await screen.findByRole('radio', { name: /^Sun 20.*29° \/ 21°.*NE 11 m\/s.*8 mm$/ }),
   ).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^Tue 22.*Dry.*outlook$/ })).toBeOnTheScreen();
+});
+
+it('shows the hours around the strongest wind with no hour chosen', async () => {
+  await openEditor({ tripDate: '2027-06-20' }, { weather: [stormyCache] });
+
+  await press('Weather');
+
+  const queryOptions = { includeHiddenElements: true };
+  const excerpt = within(await screen.findByTestId('hour-excerpt', queryOptions));
+  const times = excerpt.getAllByText(/^\d+:00$/, queryOptions).map(({ props }) => props.children);
+  expect(times).toEqual(['18:00', '19:00', '20:00']);
 });
 
 it('says that a day is forecast only in part', async () => {

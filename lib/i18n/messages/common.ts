@@ -20,7 +20,6 @@ export const common = defineMessages({
     increase: 'Increase %{label}',
     decrease: 'Decrease %{label}',
     tabs: { plans: 'Plans', gear: 'Gear', diary: 'Diary', settings: 'Settings' },
-    units: { millimetres: 'mm' },
     duration: {
       hours: '%{hours} h',
       minutes: '%{minutes} min',
@@ -79,7 +78,6 @@ export const common = defineMessages({
     increase: '增加%{label}',
     decrease: '減少%{label}',
     tabs: { plans: '配置圖', gear: '裝備', diary: '日記', settings: '設定' },
-    units: { millimetres: 'mm' },
     duration: {
       hours: '%{hours} 小時',
       minutes: '%{minutes} 分鐘',
