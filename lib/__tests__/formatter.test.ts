@@ -31,14 +31,14 @@ it('formats a wind speed in mph', () => {
 
 it.each([
   [metric, '15:05'],
-  [us, '3:05 PM'],
+  [us, '3:05\u00a0PM'],
   [chinese, '下午3:05'],
 ])('follows the clock style %#', (formatter, expectedText) => {
   expect(formatter.formatTime(time)).toBe(expectedText);
 });
 
 it('formats midnight as 12 AM', () => {
-  expect(us.formatTime(new Date('2027-06-21T00:00:00+08:00'))).toBe('12:00 AM');
+  expect(us.formatTime(new Date('2027-06-21T00:00:00+08:00'))).toBe('12:00\u00a0AM');
 });
 
 it('adds the campsite’s clock where it differs', () => {

@@ -110,6 +110,21 @@ test('a double tap on a suggestion card makes one edit', async ({ page }) => {
   await expect(getButton(page, 'Undo')).toBeDisabled();
 });
 
+test('a double tap on a preview’s close button keeps the hand-set wind', async ({ page }) => {
+  const wind = { source: 'manual', fromDeg: 225, speedMs: 4 };
+  await openApp(page, { data: { plans: [buildPlanRecord({ wind })] } });
+  await openPlan(page);
+  await tap(page, 'Weather');
+  await page
+    .getByRole('radio', { name: /^Mon 21 / })
+    .first()
+    .tap();
+
+  await doubleTap(getButton(page, 'Back to my hand-set wind'));
+
+  await expect(page.getByText('Set by hand')).toBeVisible();
+});
+
 test('six quick taps on 15° turn the tent by 90°', async ({ page }) => {
   await openInspector(page);
   const { x, y } = await getRestingCenter(getButton(page, 'Rotate 15° clockwise'));

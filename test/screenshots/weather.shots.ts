@@ -79,8 +79,9 @@ const states = {
   '11-us-units': {
     changes: { wind: stormyWind },
     query: { region: 'us' },
-    settings: { windUnit: 'mph', temperatureUnit: 'f' },
+    settings: { lengthUnit: 'ft', windUnit: 'mph', temperatureUnit: 'f' },
   },
+  '11-twelve-hour-metric': { query: { region: 'us' } },
   '12-no-cache': { query: { offline: '1' } },
   '13-suspended': { query: { weather: 'throttle' } },
   '14-no-coordinates': { changes: { lat: null, lon: null } },

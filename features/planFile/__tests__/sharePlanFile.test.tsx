@@ -15,11 +15,11 @@ async function openShareScreen(data = { plans: [record] }) {
   return services;
 }
 
-  async function shareFile({ sharing, files }) {
-    await press('Share plan file');
-    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
-    return JSON.parse(files.getText(sharing.sharedFiles[0].uri));
-  }
+async function shareFile({ sharing, files }) {
+  await press('Share plan file');
+  await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+  return JSON.parse(files.getText(sharing.sharedFiles[0].uri));
+}
 
 it('shares exactly the format, version, plan and items under the plan’s name', async () => {
   const { sharing, files } = await openShareScreen();

@@ -38,15 +38,15 @@ function SourceCredit() {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   return (
-      <Pressable
-        role="link"
-        onPress={() => openLink(licenceUrl)}
-        className="min-h-11 justify-center active:opacity-60"
-      >
-        <Text variant="secondary" color="mutedForeground" className="text-center underline">
-          {t('weather.credit')}
-        </Text>
-      </Pressable>
+    <Pressable
+      role="link"
+      onPress={() => openLink(licenceUrl)}
+      className="min-h-11 justify-center active:opacity-60"
+    >
+      <Text variant="secondary" color="mutedForeground" className="text-center underline">
+        {t('weather.credit')}
+      </Text>
+    </Pressable>
   );
 }
 

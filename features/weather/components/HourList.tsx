@@ -82,7 +82,10 @@ export function HourList({ hours, plan, now, selectedIndex, onSelectHour }: Hour
 }
 
 /** The row at `centerIndex` and its neighbours. A screen reader has them in the whole list. */
-export function HourExcerpt({ centerIndex, ...listProps }: HourListProps & { centerIndex: number }) {
+export function HourExcerpt({
+  centerIndex,
+  ...listProps
+}: HourListProps & { centerIndex: number }) {
   const startIndex = Math.max(0, centerIndex - 1);
   return (
     <View aria-hidden testID="hour-excerpt">

@@ -56,6 +56,7 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
   const tenseText = tense === 'future' ? null : t(`weather.hours.${tense}`);
   const caption = campTime ?? tenseText;
   const hasDayPeriod = formatTime(time).length > 'HH:mm'.length;
+  const variant = hasDayPeriod ? 'secondary' : 'body';
   const isPast = tense === 'past';
   const isWindy = !isPast && hasWindWarning(hour.windSpeedMs);
   const isRainy = !isPast && hasRainWarning(hour.rainMm);
@@ -85,8 +86,8 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
         tense === 'present' && 'border-border',
       )}
     >
-      <View className={hasDayPeriod ? 'flex-[26]' : 'flex-[20]'}>
-        <Cell variant={hasDayPeriod ? 'secondary' : 'body'} color={color} className="font-bold">
+      <View className={hasDayPeriod ? 'flex-[27]' : 'flex-[20]'}>
+        <Cell variant={variant} color={color} className="font-bold">
           {formatTime(time)}
         </Cell>
         {caption ? (
@@ -95,17 +96,21 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
           </Cell>
         ) : null}
       </View>
-      <View className="flex-[22] flex-row items-center gap-1.5">
+      <View className="flex-[23] flex-row items-center gap-1">
         <ConditionIcon symbol={hour.symbol} />
-        <Cell color={color} className="shrink">
+        <Cell variant={variant} color={color} className="shrink">
           {formatTemperature(hour.tempC)}
         </Cell>
       </View>
-      <View className="flex-[42] flex-row items-center gap-1">
+      <View className="flex-[40] flex-row items-center gap-1">
         <View style={{ transform: [{ rotate: `${arrowAngleDeg}deg` }] }}>
           <Icon icon={ArrowDown} color={isWindy ? 'warning' : 'wind'} size={15} strokeWidth={2.5} />
         </View>
-        <Cell color={isWindy ? 'warning' : color} className={cn('shrink', isWindy && 'font-bold')}>
+        <Cell
+          variant={variant}
+          color={isWindy ? 'warning' : color}
+          className={cn('shrink', isWindy && 'font-bold')}
+        >
           {formatter.formatWindSpeed(hour.windSpeedMs)}
         </Cell>
         <Cell variant="caption" color="mutedForeground">
@@ -115,7 +120,7 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
       <Cell
         variant="secondary"
         color={isRainy ? 'wind' : 'mutedForeground'}
-        className={cn('flex-[20] text-right', isRainy && 'font-bold')}
+        className={cn('flex-[21] text-right', isRainy && 'font-bold')}
       >
         {formatRain(hour.rainMm, formatter)}
       </Cell>

@@ -59,17 +59,20 @@ export function StayNotes({ plan, items, stay, currentWind, group }: StayNotesPr
     return hour.isOutlook ? t('weather.notes.approximateTime', { time }) : time;
   }
 
-  const notes = getStayNotes(stay, items, wind.fromDeg).filter(({ type }) => hazardTypes.includes(type) === isHazardGroup).map(({ type, hour }) => ({
-    ...appearances[type],
-    text: t(`weather.notes.${type}`, {
-      time: formatNoteTime(hour),
-      temperature: formatter.formatTemperature(hour.tempC),
-      wind: formatShortWind(getHourWind(hour), formatter),
-      names: formatNames(findTentsUnderTrees(items), t),
-    }),
-  }));
+  const notes = getStayNotes(stay, items, wind.fromDeg)
+    .filter(({ type }) => hazardTypes.includes(type) === isHazardGroup)
+    .map(({ type, hour }) => ({
+      ...appearances[type],
+      text: t(`weather.notes.${type}`, {
+        time: formatNoteTime(hour),
+        temperature: formatter.formatTemperature(hour.tempC),
+        wind: formatShortWind(getHourWind(hour), formatter),
+        names: formatNames(findTentsUnderTrees(items), t),
+      }),
+    }));
   const intoWindItems = items.filter(
-    (item) => !isHazardGroup && !isPast && getWindAlignment(item, wind, plan.northBearing) === 'intoWind',
+    (item) =>
+      !isHazardGroup && !isPast && getWindAlignment(item, wind, plan.northBearing) === 'intoWind',
   );
   for (const hasDoor of [true, false]) {
     const shelters = intoWindItems.filter((item) => getItemTraits(item).hasDoor === hasDoor);

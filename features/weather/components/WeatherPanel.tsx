@@ -37,6 +37,7 @@ export function WeatherPanel(props: WeatherPanelProps) {
   const { state, refresh } = useForecastLoader(plan);
   const [isManual, setIsManual] = useState(false);
   useDoubleTapGuard(isManual);
+  useDoubleTapGuard(props.isPreview);
 
   const { lat, lon, tripDate, nightCount, northBearing } = plan;
   const site = { lat, lon, tripDate, nightCount, northBearing };

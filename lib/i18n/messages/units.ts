@@ -11,8 +11,8 @@ export const units = defineMessages({
     names: { m: 'Metres', ft: 'Feet' },
     symbols: { c: '°C', f: '°F', ms: 'm/s', kmh: 'km/h', mph: 'mph' },
     clock: {
-      am: '%{time} AM',
-      pm: '%{time} PM',
+      am: '%{time}\u00a0AM',
+      pm: '%{time}\u00a0PM',
       amHour: '%{hour}am',
       pmHour: '%{hour}pm',
       both: '%{phoneTime} phone time (%{campTime} at camp)',
@@ -40,8 +40,9 @@ export const units = defineMessages({
     clock: {
       am: '上午%{time}',
       pm: '下午%{time}',
-      amHour: '上午%{hour}',
-      pmHour: '下午%{hour}',
+      // 上午12時 would not fit an hour mark or an axis.
+      amHour: '%{hour}am',
+      pmHour: '%{hour}pm',
       both: '手機時間 %{phoneTime}（營地 %{campTime}）',
     },
     stay: {
