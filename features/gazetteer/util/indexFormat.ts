@@ -67,6 +67,25 @@ export function findLines(indexText: string, prefix: string, maxCount: number): 
   return lines;
 }
 
+/** The first `maxCount` town lines whose key contains `text`. Scans the whole index once. */
+export function findTownLinesContaining(
+  indexText: string,
+  text: string,
+  maxCount: number,
+): string[] {
+  const lines: string[] = [];
+  let offset = indexText.indexOf(text);
+  while (offset !== -1 && lines.length < maxCount) {
+    const lineStart = getLineStart(indexText, offset);
+    const line = readLine(indexText, lineStart);
+    // The town sections precede the area sections.
+    if (line >= sections.areaAliases) break;
+    if (offset - lineStart < line.indexOf('\t')) lines.push(line);
+    offset = indexText.indexOf(text, lineStart + line.length);
+  }
+  return lines;
+}
+
 export function parseTownLine(line: string): Town {
   const [sectionAndKey = '', name, areaCode = '', lat, lon] = line.split('\t');
   return {

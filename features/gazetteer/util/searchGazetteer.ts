@@ -3,12 +3,13 @@ import type { Language } from '~/lib/i18n/language';
 import {
   createPlace,
   findLines,
+  findTownLinesContaining,
   getCountryCode,
   parseTownLine,
   sections,
   type Place,
 } from './indexFormat';
-import { getSearchWords } from './searchKey';
+import { getSearchWords, hasChinese } from './searchKey';
 
 const maxPlaceCount = 6;
 
@@ -18,6 +19,10 @@ const maxWordCount = 80;
 const maxNarrowedLineCount = 250;
 /** A shorter key matches the start of a longer name only at the end of the query. */
 const minLeadingKeyLength = 3;
+/** A query that is looked for inside names, as "lake tahoe" is inside "South Lake Tahoe". */
+const innerKeyPattern = /^(?=.{4})[a-z]+(?: [a-z]+){0,2}$/;
+/** Many codes of countries and states are English words: "us", "in", "at". */
+const areaCodePattern = /^[a-z]{2}$/;
 
 /** A name before one of these words is a street's. */
 const streetWords = new Set(
@@ -25,7 +30,7 @@ const streetWords = new Set(
 );
 
 export interface FoundPlace extends Place {
-  /** True when the query also names the place's region or country. */
+  /** True when the query also names the place's region or country, in full or in capitals. */
   isAreaMatched: boolean;
 }
 
@@ -37,8 +42,13 @@ interface Span {
 
 interface Match extends Span {
   line: string;
-  /** False when the span is only the start of the line's key. */
+  /** False when the span is only a part of the line's key. */
   isExact: boolean;
+}
+
+interface AreaMatch extends Match {
+  /** True for a code or a half-typed name, which may be an ordinary word of a sentence. */
+  isAmbiguous: boolean;
 }
 
 /** Each span of `words` that a line of `section` starts with, and the prefix of its lines. */
@@ -69,9 +79,17 @@ function findMatches(
   return lines.map((line) => ({ start, end, line, isExact: line.startsWith(exactPrefix) }));
 }
 
+/** The towns whose name has `words`, up to index `end`, after its first word. */
+function findInnerMatches(indexText: string, words: readonly string[], end: number): Match[] {
+  const key = words.slice(0, end).join(' ');
+  if (!innerKeyPattern.test(key)) return [];
+  const lines = findTownLinesContaining(indexText, ` ${key}`, maxNarrowedLineCount);
+  return lines.map((line) => ({ start: 0, end, line, isExact: false }));
+}
+
 /** Where the query names each region or country, by area code, best first. */
-function findAreaMatches(indexText: string, words: readonly string[]): Map<string, Match[]> {
-  const matchesByCode = new Map<string, Match[]>();
+function findAreaMatches(indexText: string, words: readonly string[]): Map<string, AreaMatch[]> {
+  const matchesByCode = new Map<string, AreaMatch[]>();
   if (words.length < 2) return matchesByCode;
   for (const span of findSpans(indexText, sections.areaAliases, words)) {
     const limits = { wordCount: words.length, maxCount: maxNarrowedLineCount };
@@ -79,9 +97,10 @@ function findAreaMatches(indexText: string, words: readonly string[]): Map<strin
       // The first word of "North Carolina" in the middle of an address names no area.
       if (!match.isExact && match.end < words.length) continue;
       const areaCode = match.line.slice(match.line.indexOf('\t') + 1);
+      const isAmbiguous = !match.isExact || areaCodePattern.test(span.prefix.slice(1));
       matchesByCode.set(
         areaCode,
-        [...(matchesByCode.get(areaCode) ?? []), match].sort(compareMatches),
+        [...(matchesByCode.get(areaCode) ?? []), { ...match, isAmbiguous }].sort(compareMatches),
       );
     }
   }
@@ -90,6 +109,10 @@ function findAreaMatches(indexText: string, words: readonly string[]): Map<strin
 
 function isDisjoint(first: Span, second: Span): boolean {
   return first.end <= second.start || second.end <= first.start;
+}
+
+function isAdjacent(first: Span, second: Span): boolean {
+  return first.end === second.start || second.end === first.start;
 }
 
 function getWordCount({ start, end }: Span): number {
@@ -103,20 +126,30 @@ function compareMatches(first: Match, second: Match): number {
   );
 }
 
-/** The count of matched words. A whole name with a whole area adds a fraction, to break ties. */
-function getScore(townMatch: Match, areaMatchesByCode: Map<string, Match[]>): number {
+/** Where the query names the region and the country of `townMatch`, each in words of its own. */
+function getTownAreaMatches(townMatch: Match, areaMatchesByCode: Map<string, AreaMatch[]>) {
   const [, , areaCode = ''] = townMatch.line.split('\t', 3);
-  const usedSpans: Span[] = [townMatch];
-  let score = getWordCount(townMatch);
+  const areaMatches: AreaMatch[] = [];
   for (const code of [areaCode, getCountryCode(areaCode)]) {
-    const areaMatch = areaMatchesByCode
-      .get(code)
-      ?.find((match) => usedSpans.every((span) => isDisjoint(span, match)));
-    if (!areaMatch) continue;
-    usedSpans.push(areaMatch);
-    score += getWordCount(areaMatch) + (townMatch.isExact && areaMatch.isExact ? 0.25 : 0);
+    const areaMatch = areaMatchesByCode.get(code)?.find((match) => {
+      const usedSpans = [townMatch, ...areaMatches];
+      return (
+        usedSpans.every((span) => isDisjoint(span, match)) &&
+        (!match.isAmbiguous || usedSpans.some((span) => isAdjacent(span, match)))
+      );
+    });
+    if (areaMatch) areaMatches.push(areaMatch);
   }
-  return score;
+  return areaMatches;
+}
+
+/** The count of matched words. A whole name with a whole area adds a fraction, to break ties. */
+function getScore(townMatch: Match, areaMatches: readonly Match[]): number {
+  return areaMatches.reduce(
+    (score, areaMatch) =>
+      score + getWordCount(areaMatch) + (townMatch.isExact && areaMatch.isExact ? 0.25 : 0),
+    getWordCount(townMatch),
+  );
 }
 
 /**
@@ -129,28 +162,39 @@ export function searchGazetteer(
   language: Language = 'en',
 ): FoundPlace[] {
   const words = getSearchWords(query).slice(0, maxWordCount);
+  const capitalWords = (query.match(/\b[A-Z]{2}\b/g) ?? []).map((word) => word.toLowerCase());
   const areaMatchesByCode = findAreaMatches(indexText, words);
   const areaSpans = [...areaMatchesByCode.values()].flat();
 
-  const candidates = sections.towns
+  const leadingMatches = sections.towns
     .flatMap((section) => findSpans(indexText, section, words))
     .filter(({ end }) => !streetWords.has(words[end] ?? ''))
     .flatMap((span) => {
       const isNarrowed = areaSpans.some((areaSpan) => isDisjoint(areaSpan, span));
       const maxCount = isNarrowed ? maxNarrowedLineCount : 2 * maxPlaceCount;
       return findMatches(indexText, span, { wordCount: words.length, maxCount });
+    });
+  const trailingArea = areaSpans.find(({ start, end }) => start > 0 && end === words.length);
+  const innerMatches = findInnerMatches(indexText, words, trailingArea?.start ?? words.length);
+
+  const candidates = [...leadingMatches, ...innerMatches]
+    .map((match) => {
+      const areaMatches = getTownAreaMatches(match, areaMatchesByCode);
+      return { match, areaMatches, score: getScore(match, areaMatches) };
     })
-    .map((match) => ({ match, score: getScore(match, areaMatchesByCode) }));
+    // One character of a longer query names no town: 日月潭 is not in 潭子區.
+    .filter(({ match, score }) => score > 1 || words.length === 1 || !hasChinese(match.line));
 
   const bestScore = candidates.reduce((best, { score }) => Math.max(best, score), 0);
   const towns = candidates
     .filter(({ score }) => score === bestScore)
-    .map(({ match }) => match)
-    .sort(compareMatches)
+    .sort((first, second) => compareMatches(first.match, second.match))
     .slice(0, 3 * maxPlaceCount)
-    .map((match) => ({
+    .map(({ match, areaMatches }) => ({
       ...parseTownLine(match.line),
-      isAreaMatched: bestScore > getWordCount(match),
+      isAreaMatched: areaMatches.some(
+        ({ isAmbiguous, start }) => !isAmbiguous || capitalWords.includes(words[start] ?? ''),
+      ),
     }));
 
   // A town has one line for each of its names.

@@ -1,4 +1,4 @@
-/** Letters that Unicode does not decompose, and the variant character of Taiwan's names. */
+/** Letters that Unicode does not decompose, and the variant characters of Taiwan's names. */
 const letterReplacements: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -12,6 +12,8 @@ const letterReplacements: Record<string, string> = {
   ł: 'l',
   ə: 'e',
   臺: '台',
+  峯: '峰',
+  莊: '庄',
 };
 
 const abbreviations = new Map([
@@ -38,7 +40,8 @@ export function getSearchWords(text: string): string[] {
     .replace(/[^ -~]/g, (letter) => letterReplacements[letter] ?? letter)
     // Joins initials, as in "U.S.A.".
     .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1');
-  const words = foldedText.match(/[a-z]+|\d+|[\u4E00-\u9FFF]/g) ?? [];
+  // Letters and digits stay joined, so that the postcode "CA12" does not name Canada.
+  const words = foldedText.match(/[a-z\d]+|[\u4E00-\u9FFF]/g) ?? [];
   return words.map((word, index) =>
     index < words.length - 1 ? (abbreviations.get(word) ?? word) : word,
   );

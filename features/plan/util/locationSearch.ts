@@ -1,6 +1,6 @@
 import { formatPlaceName, type Place } from '~/features/gazetteer/util/indexFormat';
 import { searchGazetteer } from '~/features/gazetteer/util/searchGazetteer';
-import { hasChinese } from '~/features/gazetteer/util/searchKey';
+import { getSearchKey, hasChinese } from '~/features/gazetteer/util/searchKey';
 import type { Language } from '~/lib/i18n/language';
 import { truncateText } from '~/lib/text';
 
@@ -45,8 +45,10 @@ export function parseLocationQuery(text: string): LocationQuery | null {
   const { links, plainText } = splitLinks(text);
   // "100 E 5th St, Austin" fails as an incomplete pair, but has words and no fraction or unit.
   const isAddress = /[a-z]{4}|[\u4E00-\u9FFF]/i.test(text) && !/\d(?:\.\d|[°度])/.test(text);
+  // A Taiwanese message names a county or city, and its "18度" is a temperature.
+  const isTaiwaneseAddress = result.reason === 'incomplete' && /[縣市]/.test(text);
   const hasNoCoordinates = ['unrecognized', 'shortPlusCode', 'shortLink', 'linkWithoutCoordinates'];
-  if (!hasNoCoordinates.includes(result.reason) && !isAddress) return null;
+  if (!hasNoCoordinates.includes(result.reason) && !isAddress && !isTaiwaneseAddress) return null;
 
   const searchText = [plainText, ...links.map(getLinkQuery)].join(' ');
   const shortPlusCode = findShortPlusCode(searchText);
@@ -81,10 +83,13 @@ export function searchTowns(
   { placeText, shortPlusCode, url }: LocationQuery,
   language: Language,
 ): LocationResult[] {
-  // Most words of a chat message are the name of some town, so only an address counts.
+  // Most words of a chat message are the name of some town, so only an address counts: a town with
+  // its area, or a township's full name (成功鎮, but not 成功).
   const isMessage = url !== null && shortPlusCode === null;
+  const isFullTownshipName = (name: string) =>
+    hasChinese(name) && getSearchKey(placeText).includes(getSearchKey(name));
   const results = searchGazetteer(indexText, placeText, language)
-    .filter(({ name, isAreaMatched }) => !isMessage || isAreaMatched || hasChinese(name))
+    .filter(({ name, isAreaMatched }) => !isMessage || isAreaMatched || isFullTownshipName(name))
     .flatMap((place) => createTownResult(place, shortPlusCode) ?? []);
   // Neighbouring towns resolve a Plus Code to one position.
   return results.filter(

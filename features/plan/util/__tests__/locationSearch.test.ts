@@ -49,14 +49,29 @@ describe('a message with a link', () => {
   it.each([
     '星空露營區\n266宜蘭縣三星鄉某某路 1 號\nhttps://maps.app.goo.gl/Ab3dE9',
     'https://maps.apple.com/?address=宜蘭縣三星鄉',
+    '三星鄉某某路 1 號 https://maps.app.goo.gl/Ab3dE9',
+    'https://www.google.com/maps/dir/台北市大安區/宜蘭縣三星鄉/@24.9,121.4,10z',
   ])('uses the address in %j', (text) => {
     expect(searchLocations(text)).toMatchObject([
       { placeName: '宜蘭縣三星鄉', isLocationApproximate: true },
     ]);
   });
 
-  it('does not take an everyday word for a town', () => {
-    expect(searchLocations('Nice spot for the weekend https://maps.app.goo.gl/Ab3dE9')).toEqual([]);
+  it('uses an address with a state’s code', () => {
+    expect(searchLocations('Site 14, Bend, OR 97701 https://maps.app.goo.gl/Ab3dE9')).toMatchObject(
+      [{ placeName: 'Bend, Oregon' }],
+    );
+  });
+
+  it.each([
+    'Nice spot for the weekend',
+    'Nice spot for us',
+    'See you at the campsite',
+    'Hope you can',
+    'Bring wood or coal',
+    '成功訂到了！',
+  ])('does not take a word of %j for a town', (text) => {
+    expect(searchLocations(`${text} https://maps.app.goo.gl/Ab3dE9`)).toEqual([]);
   });
 
   it.each([
@@ -72,6 +87,12 @@ describe('a message with a link', () => {
 it('searches an address whose street has a compass letter', () => {
   expect(searchLocations('100 E 5th St, Austin, TX')).toMatchObject([
     { placeName: 'Austin, Texas' },
+  ]);
+});
+
+it('searches a message that gives a temperature in degrees', () => {
+  expect(searchLocations('晚上 18度 新竹縣五峰鄉桃山村')).toMatchObject([
+    { placeName: '新竹縣五峰鄉' },
   ]);
 });
 

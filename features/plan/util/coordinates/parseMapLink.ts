@@ -43,10 +43,16 @@ function createTextReader(pattern: RegExp): LinkReader {
 const routePattern =
   /\/(?:dir|directions)\b|[?&](?:daddr|destination|rtp|route|finish|end|planovani-trasy)\b/i;
 
+/** The last stop in the path of a Google route. */
+const lastStopPattern = /\/maps\/dir\/(?:[^/@]*\/)+?([^/?@]+)\/?(?:@|data=|\?|$)/i;
+
+const searchTextPattern =
+  /(?:[?&](?:q|query|address|destination|daddr)=|\/maps\/(?:place|search)\/)([^&#/?]+)/i;
+
 /** A route has no fallback: its start and the camera's centre are both far from the campsite. */
 const destinationReaders: LinkReader[] = [
   createTextReader(/[?&](?:destination|daddr|finish|end|to)=(?:ll\.)?([^&#]+)/i),
-  createTextReader(/\/maps\/dir\/(?:[^/@]*\/)+?([^/?@]+)\/?(?:@|data=|\?|$)/i),
+  createTextReader(lastStopPattern),
   // Google lists the stops in order.
   createNumberReader('!2m2!1dLON!2dLAT'),
   createNumberReader('!3dLAT!4dLON'),
@@ -95,10 +101,7 @@ function decodeEscapes(link: string): string {
 /** The name, address or short Plus Code that `link` searches for, or an empty string. */
 export function getLinkQuery(link: string): string {
   const [, plusCodePath] = /\bplus\.codes\/([^?#]+)/i.exec(link) ?? [];
-  const [, query = ''] =
-    /(?:[?&](?:q|query|address|destination|daddr)=|\/maps\/(?:place|search)\/)([^&#/?]+)/i.exec(
-      link,
-    ) ?? [];
+  const [, query = ''] = searchTextPattern.exec(link) ?? lastStopPattern.exec(link) ?? [];
   return decodeEscapes(plusCodePath ?? query.replace(/\+/g, ' '));
 }
 
