@@ -13,7 +13,7 @@ const featureLayers = [
   ['starter', 'palette', 'itemControls'],
   ['editor', 'diary', 'shareImage', 'tutorial', 'group'],
   ['sunTool', 'weatherTool', 'traceTool', 'planFile', 'backup'],
-  ['suggestionTool'],
+  ['hereNow', 'suggestionTool'],
 ];
 
 const testFiles = ['test/**', '**/__tests__/**'];

@@ -9,6 +9,7 @@ import {
   buildPlanRecord,
 } from './builders';
 import { openChecklist } from './checklistNavigation';
+import { answerQuestions, waitUntilArranged } from './hereNow';
 import { fillField, openTab, press } from './interactions';
 import { readFixture } from './readFixture';
 
@@ -90,6 +91,16 @@ function defineAction(name, writeCount, prepareSteps, submitSteps, options = {})
 /** Every action that writes to storage, with its number of writes. Add each new one. */
 export const storingActions = [
   defineAction('New plan', 1, ['New plan', fillName], ['Save'], { data: {} }),
+  defineAction(
+    'I’m here now',
+    2,
+    [() => answerQuestions()],
+    ['Go on without north', waitUntilArranged],
+    {
+      data: {},
+      successText: /, low edge /,
+    },
+  ),
   defineAction('Edit details', 1, [openPlanMenu, 'Edit details', fillName], ['Save']),
   defineAction('Archive', 1, [], [openPlanMenu, 'Archive'], { successText: 'Archived' }),
   defineAction('Duplicate', 2, [], [openPlanMenu, 'Duplicate'], { successText: /^Added “/ }),

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '~/dev/fakes/fakeServices';
 import { createMetWeatherSource } from '~/features/weather';
 import { buildForecastBody } from '~/features/weather/__tests__/fixtures/syntheticForecast';
+import { createCampHere } from '~/test/hereNow';
 import { fillField, openTab, press } from '~/test/interactions';
 import { renderApp } from '~/test/renderApp';
 
@@ -21,6 +22,17 @@ function replaceNetwork() {
   };
   Object.assign(globalThis, network);
   return network;
+}
+
+function createServices() {
+  return {
+    ...createFakeServices(),
+    weatherSource: createMetWeatherSource({
+      baseUrl,
+      appVersion: '1.2.3',
+      contact: 'owner@example.com',
+    }),
+  };
 }
 
 async function planTrip() {
@@ -72,14 +84,7 @@ async function packAndRecordTrip({ sharing }) {
 
 it('makes no request but the forecast during a whole trip', async () => {
   const network = replaceNetwork();
-  const services = {
-    ...createFakeServices(),
-    weatherSource: createMetWeatherSource({
-      baseUrl,
-      appVersion: '1.2.3',
-      contact: 'owner@example.com',
-    }),
-  };
+  const services = createServices();
   await renderApp(null, services);
 
   await planTrip();
@@ -95,6 +100,21 @@ it('makes no request but the forecast during a whole trip', async () => {
         signal: expect.anything(),
       },
     ],
+  ]);
+  expect(network.XMLHttpRequest).not.toHaveBeenCalled();
+  expect(network.WebSocket).not.toHaveBeenCalled();
+});
+
+it('sends only the rounded position for “I’m here now”', async () => {
+  const network = replaceNetwork();
+  const services = createServices();
+  services.location.coordinates = { lat: 24.123456, lon: 121.654321 };
+  await renderApp({}, services);
+
+  await createCampHere();
+
+  expect(network.fetch.mock.calls.map(([url]) => url)).toEqual([
+    `${baseUrl}/compact?lat=24.1235&lon=121.6543`,
   ]);
   expect(network.XMLHttpRequest).not.toHaveBeenCalled();
   expect(network.WebSocket).not.toHaveBeenCalled();

@@ -16,6 +16,7 @@ import { GearImportScreen } from '../gear/GearImportScreen';
 import { ChecklistScreen } from '../plans/ChecklistScreen';
 import { EditorScreen } from '../plans/EditorScreen';
 import { GroupScreen } from '../plans/GroupScreen';
+import { HereNowScreen } from '../plans/HereNowScreen';
 import { ImportPlanScreen } from '../plans/ImportPlanScreen';
 import { PlanFormScreen } from '../plans/PlanFormScreen';
 import { ShareScreen } from '../plans/ShareScreen';
@@ -56,6 +57,7 @@ export function RootNavigator() {
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Tutorial" component={TutorialScreen} />
         <Stack.Screen name="PlanForm" component={PlanFormScreen} />
+        <Stack.Screen name="HereNow" component={HereNowScreen} />
         {/* iOS's swipe-back would capture a canvas drag that starts near the left edge. */}
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Checklist" component={ChecklistScreen} />

@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ArrivalReport } from '~/features/hereNow';
+
 export type TabParams = {
   Plans: undefined;
   Gear: undefined;
@@ -14,8 +16,9 @@ export type StackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   /** Without `planId`, or with the diary entry whose layout to reuse, the form creates a plan. */
   PlanForm: { planId?: string; layoutEntryId?: string } | undefined;
-  /** `sheetId` names a tool's sheet to open at first. */
-  Editor: { planId: string; sheetId?: string };
+  HereNow: undefined;
+  /** `sheetId` names a tool's sheet to open at first. `arrival` is the result of `HereNow`. */
+  Editor: { planId: string; sheetId?: string; arrival?: ArrivalReport };
   Checklist: { planId: string };
   Group: { planId: string };
   /** Without `gearId`, the form creates a gear item. */

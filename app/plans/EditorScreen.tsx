@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Editor, type EditorTool } from '~/features/editor';
+import { ArrivalReportContext, arrivalTool } from '~/features/hereNow';
 import { planRecordType } from '~/features/plan';
 import { suggestionTool } from '~/features/suggestionTool';
 import { sunTool } from '~/features/sunTool';
@@ -12,7 +13,14 @@ import type { StackRouteProps } from '../navigation/routes';
 import { groupTool } from './groupTool';
 import { PlanMenu } from './PlanMenu';
 
-const tools: EditorTool[] = [traceTool, sunTool, weatherTool, suggestionTool, groupTool];
+const tools: EditorTool[] = [
+  traceTool,
+  sunTool,
+  weatherTool,
+  suggestionTool,
+  groupTool,
+  arrivalTool,
+];
 
 function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
   const { planId } = route.params;
@@ -23,7 +31,7 @@ function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
 
   if (!initialRecord) throw new Error(`No plan has planId ${planId}`);
   return (
-    <>
+    <ArrivalReportContext value={route.params.arrival}>
       <Editor
         initialRecord={initialRecord}
         initialSheetId={route.params.sheetId}
@@ -45,7 +53,7 @@ function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
           onDelete={navigation.goBack}
         />
       )}
-    </>
+    </ArrivalReportContext>
   );
 }
 

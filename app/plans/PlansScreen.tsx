@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
@@ -22,6 +23,12 @@ export function PlansScreen() {
   const records = useRecordsWhileFocused(planRecordType);
   const [menuPlanId, setMenuPlanId] = useState<string | null>(null);
 
+  const hereNowAction = {
+    label: t('hereNow.title'),
+    icon: LocateFixed,
+    onPress: () => navigation.navigate('HereNow'),
+  };
+
   function openNewPlanForm() {
     navigation.navigate('PlanForm');
   }
@@ -39,6 +46,7 @@ export function PlansScreen() {
           title={t('plans.empty.title').replace('– ', '–\n')}
         >
           <Button label={t('plans.create')} icon={Plus} onPress={openNewPlanForm} />
+          <Button {...hereNowAction} variant="secondary" />
           <Button
             label={t('planFile.import.action')}
             icon={Download}
@@ -64,7 +72,7 @@ export function PlansScreen() {
       }
     >
       <PlanList records={records} onOpenMenu={setMenuPlanId} />
-      <Fab label={t('plans.create')} onPress={openNewPlanForm} />
+      <Fab label={t('plans.create')} onPress={openNewPlanForm} secondaryAction={hereNowAction} />
       {menuPlanId && <PlanMenu planId={menuPlanId} onClose={() => setMenuPlanId(null)} />}
     </TabScreen>
   );

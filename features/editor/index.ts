@@ -1,7 +1,7 @@
 export { Editor } from './components/Editor';
 export { LocationPrompt, SheetPrompt } from './components/frame/SheetPrompt';
 export { SheetScrollView } from './components/frame/SheetScrollView';
-export type { EditorTool } from './components/tools';
+export { ToolSlot, type EditorTool } from './components/tools';
 export {
   useCanvasTap,
   useEditor,

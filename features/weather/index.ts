@@ -1,10 +1,10 @@
-export { loadForecast } from './api/loadForecast';
+export { readForecast } from './api/loadForecast';
 export { createMetWeatherSource } from './api/metWeatherSource';
 export { ConditionIcon } from './components/ConditionIcon';
 export { StayWeatherRow } from './components/StayWeatherRow';
 export { WeatherPanel } from './components/WeatherPanel';
 export { usePlanWeather, type CachedWeather } from './hooks/usePlanWeather';
-export { weatherCacheRecordType } from './model/weatherCache';
+export { weatherCacheRecordType, type WeatherCache } from './model/weatherCache';
 export {
   formatCurrentWindSource,
   formatSummary,

@@ -34,6 +34,8 @@ interface ToolSlots {
   // Controls inside the editor's own panels.
   SelectActions?: ComponentType;
   OutlineActions?: ComponentType;
+  /** Text inside the Sun sheet, above its readouts. */
+  SunNotice?: ComponentType;
 }
 
 export interface EditorTool extends ToolSlots {

@@ -13,6 +13,8 @@ export interface ToolOutput {
   peakWeather?: { windSpeedMs: number; rainMm: number };
   /** The screen bounds of what tools draw, which labels avoid. Those of all tools are combined. */
   coveredBounds?: readonly Bounds[];
+  /** Added to the open sheet's `minLimitPx`, for text that another tool shows in it. */
+  sheetLimitGainPx?: number;
 }
 
 const ToolOutputContext = createContext<ToolOutput>({});

@@ -1,9 +1,15 @@
 import Tent from 'lucide-react-native/icons/tent';
 import { useCallback, useMemo } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Notice, NoticeButton } from '~/components/ui';
-import { getSelectedItem, useEditor, useEditorActions, useItems } from '~/features/editor';
+import {
+  getSelectedItem,
+  ToolSlot,
+  useEditor,
+  useEditorActions,
+  useItems,
+} from '~/features/editor';
 import { computeExposure, hasExposure, type SunDay } from '~/features/sun';
 import { useTaskResult } from '~/hooks/useTaskResult';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -48,6 +54,11 @@ export function ExposureList({ day }: { day: SunDay }) {
       // Every mounted row checks its readout on each frame of Play.
       windowSize={3}
       alwaysBounceVertical={false}
+      ListHeaderComponent={
+        <View className="px-card">
+          <ToolSlot name="SunNotice" />
+        </View>
+      }
       ListEmptyComponent={
         <Notice
           icon={Tent}

@@ -6,7 +6,7 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button, CardTitle } from '~/components/ui';
-import { LocationPrompt, SheetScrollView, useEditorActions } from '~/features/editor';
+import { LocationPrompt, SheetScrollView, ToolSlot, useEditorActions } from '~/features/editor';
 import { getDaylight, getSliderSteps, type SunDay } from '~/features/sun';
 import { useServices } from '~/hooks/useServices';
 import { useToast } from '~/hooks/useToast';
@@ -99,6 +99,7 @@ export function SunSheet() {
   return (
     <SheetScrollView>
       <CardTitle title={t('sun.title')} hasInitialFocus />
+      <ToolSlot name="SunNotice" />
       <LocationPrompt />
     </SheetScrollView>
   );

@@ -10,7 +10,12 @@ import {
   forecastHourCount,
   forecastTimeoutMs,
 } from '../model/forecast';
-import { hourSchema, outlookPeriodSchema, weatherCacheRecordType } from '../model/weatherCache';
+import {
+  hourSchema,
+  outlookPeriodSchema,
+  weatherCacheRecordType,
+  type WeatherCache,
+} from '../model/weatherCache';
 import { canReplaceCache, findCache, isCacheFresh } from '../util/forecastCache';
 import { sortByTime } from '../util/forecastHours';
 
@@ -18,6 +23,8 @@ import { sortByTime } from '../util/forecastHours';
 export type LoadResult =
   | { status: 'loaded' | 'noCoordinates' | 'timeout' | 'unreachable' }
   | { status: 'suspended'; retryTime: Date };
+
+type ForecastPlan = Pick<Plan, 'id' | 'lat' | 'lon'>;
 
 interface LoadOptions {
   database: Database;
@@ -36,19 +43,17 @@ async function readSource(source: WeatherSource, { lat, lon }: Coordinates) {
   return { hours: sortByTime(hours).slice(0, forecastHourCount), outlook };
 }
 
-/** Brings the plan's cache up to date. Never rejects, and a failure leaves the cache unchanged. */
-export async function loadForecast(
-  plan: Pick<Plan, 'id' | 'lat' | 'lon'>,
-  { database, services, maxAgeMs = cacheLifetimeMs, signal }: LoadOptions,
-): Promise<LoadResult> {
+/** A current forecast for the plan, from a fresh cache or a request. Stores nothing, never rejects. */
+export async function readForecast(
+  plan: ForecastPlan,
+  { database, services, maxAgeMs = cacheLifetimeMs }: Omit<LoadOptions, 'signal'>,
+): Promise<LoadResult & { cache?: WeatherCache }> {
   const coordinates = getCoordinates(plan);
   if (!coordinates) return { status: 'noCoordinates' };
   const planId = plan.id;
-  const caches = database.getCollection(weatherCacheRecordType);
-  const cache = findCache(caches.getAll(), coordinates);
+  const cache = findCache(database.getCollection(weatherCacheRecordType).getAll(), coordinates);
   if (cache && isCacheFresh(cache, services.getNow(), maxAgeMs)) {
-    if (caches.get(planId)?.hours !== cache.hours) void caches.save({ ...cache, planId });
-    return { status: 'loaded' };
+    return { status: 'loaded', cache: { ...cache, planId } };
   }
 
   try {
@@ -58,12 +63,20 @@ export async function loadForecast(
     );
     const now = services.getNow();
     if (!canReplaceCache(forecast.hours, cache, now)) return { status: 'unreachable' };
-    if (!signal?.aborted) {
-      void caches.save({ planId, ...coordinates, fetchedAt: now.toISOString(), ...forecast });
-    }
-    return { status: 'loaded' };
+    const fetchedAt = now.toISOString();
+    return { status: 'loaded', cache: { planId, ...coordinates, fetchedAt, ...forecast } };
   } catch (error) {
     if (error instanceof BackoffError) return { status: 'suspended', retryTime: error.retryTime };
     return { status: error instanceof TimeoutError ? 'timeout' : 'unreachable' };
   }
+}
+
+/** Brings the plan's cache up to date. Never rejects, and a failure leaves the cache unchanged. */
+export async function loadForecast(plan: ForecastPlan, options: LoadOptions): Promise<LoadResult> {
+  const { cache, ...result } = await readForecast(plan, options);
+  const caches = options.database.getCollection(weatherCacheRecordType);
+  if (cache && !options.signal?.aborted && caches.get(plan.id)?.hours !== cache.hours) {
+    void caches.save(cache);
+  }
+  return result;
 }

@@ -6,6 +6,7 @@ export { editor } from './editor';
 export { gear } from './gear';
 export { gearImport } from './gearImport';
 export { group } from './group';
+export { hereNow } from './hereNow';
 export { items } from './items';
 export { layoutCheck } from './layoutCheck';
 export { palette } from './palette';

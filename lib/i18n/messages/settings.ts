@@ -26,7 +26,7 @@ export const settings = defineMessages({
       },
       weather: {
         title: 'Weather is the only request',
-        text: 'When you open Weather, MET Norway receives the site’s coordinates, rounded to 4 decimals, and the app’s name and version. Like any website, it also sees your IP address.',
+        text: 'When you open Weather or tap “I’m here now”, MET Norway receives the site’s coordinates, rounded to 4 decimals, and the app’s name and version. With “I’m here now” they are your current position. Like any website, it also sees your IP address.',
       },
       photos: {
         title: 'Diary photos',
@@ -73,7 +73,7 @@ export const settings = defineMessages({
       },
       weather: {
         title: '只有查天氣會連網',
-        text: '開啟天氣時，MET Norway 會收到營地座標（取到小數第 4 位），以及 App 的名稱和版本。和一般網站一樣，對方也看得到你的 IP 位址。',
+        text: '開啟天氣或點「我到營地了」時，MET Norway 會收到營地座標（取到小數第 4 位），以及 App 的名稱和版本。點「我到營地了」時，這個座標就是你目前的位置。和一般網站一樣，對方也看得到你的 IP 位址。',
       },
       photos: {
         title: '日記照片',

@@ -7,6 +7,7 @@ import type { Size } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorStore } from '../../hooks/useEditor';
+import { useToolOutput } from '../../hooks/useToolOutput';
 import { getActiveSheet } from '../../util/selectors';
 import { minTargetSizePx } from '../../util/touchTolerances';
 import { CheckLayoutPanel, OutlinePanel, PlacePanel, SelectPanel, VertexList } from '../panels';
@@ -62,10 +63,12 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const canvasHeightPx = canvasSize?.height ?? 0;
   const toolSheet = useOpenToolSheet();
   const { heightFraction = regularHeightFraction, minLimitPx = 0, hasMarkerBand } = toolSheet ?? {};
+  const { sheetLimitGainPx = 0 } = useToolOutput();
   const footerHeightPx = toolSheet ? 0 : modeSwitchHeightPx;
   const minHeightPx = handleHeightPx + footerHeightPx;
   const drawnHeightPx = useSharedValue(minHeightPx);
-  const regularLimitPx = Math.max(canvasHeightPx * heightFraction, minLimitPx) + footerHeightPx;
+  const regularLimitPx =
+    Math.max(canvasHeightPx * heightFraction, minLimitPx + sheetLimitGainPx) + footerHeightPx;
   const expandedLimitPx = Math.max(regularLimitPx, canvasHeightPx - minCanvasHeightPx);
   const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
   const heightPx = minHeightPx + (detent === 'minimized' ? 0 : (content?.heightPx ?? 0));

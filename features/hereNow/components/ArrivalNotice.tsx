@@ -1,0 +1,87 @@
+import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { prominentFontScale, Text } from '~/components/ui';
+import { ToolOutputProvider, useEditor } from '~/features/editor';
+import { formatNameList } from '~/features/suggestion';
+import { useFormatter } from '~/hooks/useFormatter';
+import { useAnnouncement } from '~/hooks/useScreenReader';
+import { useTaskResult } from '~/hooks/useTaskResult';
+import { getCoordinates } from '~/lib/coordinates';
+
+import type { ArrivalReport, CampSummary } from '../model/arrival';
+import { formatCampSummary, measureCamp } from '../util/campSummary';
+
+/** On a short screen, the Sun sheet has room for the sentence and grows for the notes. */
+const noteHeightPx = 18;
+const maxUnscrolledNoteCount = 2;
+
+/** Provided above the editor, for the visit that follows "I'm here now". */
+export const ArrivalReportContext = createContext<ArrivalReport | undefined>(undefined);
+
+const NoticeTextContext = createContext<{ sentence: string; notes: string[] } | null>(null);
+
+/** Measures the camp again after each edit, and has no text while the sentence would differ. */
+function useNoticeText(report: ArrivalReport | undefined) {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const camp = useEditor(({ details, document }) => {
+    const { lat, lon, tripDate, northBearing, horizonDeg } = details;
+    return report && { lat, lon, tripDate, northBearing, horizonDeg, items: document.items };
+  });
+  const [arrangedCamp] = useState(camp);
+  const isEdited = camp !== arrangedCamp;
+  const { result } = useTaskResult(
+    useMemo(
+      () =>
+        report && camp && isEdited ? () => measureCamp(camp, camp.items, report.timeMs) : null,
+      [report, camp, isEdited],
+    ),
+  );
+  if (!report?.summary || !camp) return null;
+
+  const coordinates = getCoordinates(camp);
+  const formatSummary = (summary: CampSummary) =>
+    formatCampSummary(summary, coordinates, formatter);
+  const sentence = formatSummary(report.summary);
+  if (isEdited && (!result || formatSummary(result) !== sentence)) return null;
+
+  const notes = report.missingInputs
+    .filter((input) => input !== 'north' || camp.northBearing === 0)
+    .filter((input) => input !== 'position' || !coordinates)
+    .map((input) => t(`hereNow.missing.${input}`));
+  if (report.omittedNames.length > 0) {
+    notes.unshift(t('hereNow.omitted', { names: formatNameList(report.omittedNames, t) }));
+  }
+  return { sentence, notes };
+}
+
+export function ArrivalProvider({ children }: { children: ReactNode }) {
+  const text = useNoticeText(use(ArrivalReportContext));
+  const isSunOpen = useEditor((state) => state.overlaySheet === 'sun');
+  const noteCount = text && isSunOpen ? Math.min(text.notes.length, maxUnscrolledNoteCount) : 0;
+  const output = useMemo(() => ({ sheetLimitGainPx: noteCount * noteHeightPx }), [noteCount]);
+  return (
+    <NoticeTextContext value={text}>
+      <ToolOutputProvider value={output}>{children}</ToolOutputProvider>
+    </NoticeTextContext>
+  );
+}
+
+export function ArrivalNotice() {
+  const text = use(NoticeTextContext);
+  useAnnouncement([text?.sentence, ...(text?.notes ?? [])]);
+  if (!text) return null;
+  return (
+    <View className="my-0.5 rounded-field bg-accent px-3 py-1.5">
+      <Text variant="secondary" maxFontSizeMultiplier={prominentFontScale} className="font-bold">
+        {text.sentence}
+      </Text>
+      {text.notes.map((note) => (
+        <Text key={note} variant="secondary" maxFontSizeMultiplier={prominentFontScale}>
+          {note}
+        </Text>
+      ))}
+    </View>
+  );
+}
