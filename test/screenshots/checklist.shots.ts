@@ -69,3 +69,22 @@ defineScenario('checklist with long text', async ({ page, t, language, capture }
   await tap(page, t('common.save'));
   await capture('checklist-entry-error');
 });
+
+defineScenario('checklist from another trip', async ({ page, t, language, capture }) => {
+  const gear = buildLibrary(t);
+  const earlier = buildPlanRecord({ id: 'earlier', name: longNames[language].name });
+  const entries = gear.map(({ id, name, category }) => ({ gearId: id, name, category }));
+  await openChecklist(page, t, {
+    gear,
+    plans: [buildPlanRecord({ items: [buildItem()] }), earlier],
+    checklists: [buildChecklist({ planId: 'earlier', entries })],
+  });
+  await tap(page, t('checklist.source.open'));
+  await capture('checklist-sources');
+
+  await page.getByRole('dialog').getByLabel(earlier.plan.name).tap();
+  await tap(page, gear[0].name, 'checkbox');
+  await tap(page, t('checklist.editEntry', { name: gear[0].name }));
+  await tap(page, t('checklist.entry.remove'));
+  await capture('checklist-remove-packed');
+});

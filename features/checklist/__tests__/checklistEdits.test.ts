@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { buildChecklist, buildGearItem } from '~/test/builders';
 
-import { applyGearSelection, duplicateChecklist } from '../util/checklistEdits';
+import {
+  addEntries,
+  applyGearSelection,
+  duplicateChecklist,
+  editEntry,
+} from '../util/checklistEdits';
 
 const tent = buildGearItem({ name: 'Dome tent' });
 const pegs = buildGearItem({ name: 'Pegs', quantity: 16 });
@@ -25,11 +30,51 @@ describe('applyGearSelection', () => {
     expect(entries.map(({ packed }) => packed)).toEqual([true, false]);
   });
 
+  it('takes a larger quantity from the gear and clears the tick', () => {
+    const entries = selectGear([{ gearId: pegs.id, quantity: 8, packed: true }], {
+      selectedGear: [pegs],
+    });
+
+    expect(entries).toMatchObject([{ quantity: 16, packed: false }]);
+  });
+
+  it('keeps a quantity that was set for this trip', () => {
+    const checklist = buildChecklist({ entries: [{ gearId: pegs.id, quantity: 16 }] });
+    const [entry] = checklist.entries;
+    const { entries } = editEntry(checklist, entry, { ...entry, quantity: 6 });
+
+    expect(selectGear(entries, { selectedGear: [pegs] })).toMatchObject([{ quantity: 6 }]);
+  });
+
+  it('links a one-off item of the same name instead of adding a row', () => {
+    const entries = selectGear([{ name: 'dome tent', packed: true }], { selectedGear: [tent] });
+
+    expect(entries).toMatchObject([{ gearId: tent.id, packed: true }]);
+  });
+
+  it('gives two gear items of one name a row each', () => {
+    const selectedGear = [tent, buildGearItem({ name: tent.name })];
+
+    expect(selectGear([{ name: tent.name }], { selectedGear })).toHaveLength(2);
+  });
+
   it('removes deselected gear and keeps one-off items', () => {
     const entries = selectGear([{ gearId: tent.id }, { name: 'Ice' }], { deselectedGear: [tent] });
 
     expect(entries).toMatchObject([{ name: 'Ice' }]);
   });
+});
+
+it('keeps one row for a name that differs only in case and spacing', () => {
+  const checklist = buildChecklist({ entries: [{ name: 'Stove', packed: true }] });
+
+  const { entries } = addEntries(
+    checklist,
+    [{ name: 'stove ', category: 'other', quantity: 1 }],
+    randomUUID,
+  );
+
+  expect(entries).toEqual(checklist.entries);
 });
 
 it('duplicates a checklist for another plan with nothing packed', () => {

@@ -63,6 +63,41 @@ describe('gear picker', () => {
     expect(screen.getByText('1 / 2')).toBeOnTheScreen();
   });
 
+  it('asks before a selection removes a ticked entry', async () => {
+    await renderChecklist({ gear: [tent], entries: [{ gearId: tent.id, packed: true }] });
+    await press('More actions');
+    await press('Choose gear');
+    await press('None', 'radio');
+
+    await press('Update checklist');
+
+    expect(await screen.findByText('Remove 1 packed item?')).toBeOnTheScreen();
+  });
+
+  it('starts from another trip’s checklist, unticked', async () => {
+    const earlier = buildPlanRecord({ id: 'earlier', name: 'Autumn lake' });
+    const checklists = [
+      buildChecklist({ planId: 'earlier', entries: [{ name: 'Ice', packed: true }] }),
+    ];
+    await renderApp({ gear: [tent], plans: [buildPlanRecord(), earlier], checklists });
+    await press(/^Checklist for Midsummer/);
+
+    await press('Copy from a trip or the canvas');
+    await press('Autumn lake');
+
+    expect(await screen.findByRole('checkbox', { name: 'Ice' })).not.toBeChecked();
+    expect(getRowNames()).toEqual(['Ice']);
+  });
+
+  it('starts from the canvas without any gear', async () => {
+    await renderChecklist({ items: [buildItem()] });
+
+    await press('Copy from a trip or the canvas');
+    await press('What’s on the canvas');
+
+    expect(getRowNames()).toEqual(['Tent']);
+  });
+
   it('goes back to the unchanged checklist', async () => {
     await renderChecklist({ gear: [tent, stove], entries: [{ gearId: tent.id }] });
     await press('More actions');
@@ -110,10 +145,31 @@ describe('entries', () => {
     expect(getRowNames()).toEqual(['Eggs']);
   });
 
-  it('changes the quantity of gear for this trip on a long press', async () => {
+  it('keeps a ticked entry when its removal is cancelled', async () => {
+    await renderChecklist({ entries: [{ name: 'Ice', packed: true }] });
+    await press('Edit Ice');
+    await press('Remove');
+
+    await press('Cancel');
+    await press('Close');
+
+    expect(screen.getByText('1 / 1')).toBeOnTheScreen();
+  });
+
+  it('rejects renaming an entry to a listed name', async () => {
+    await renderChecklist({ entries: [{ name: 'Ice' }, { name: 'Eggs' }] });
+    await press('Edit Eggs');
+    await fillField('Name', 'ice');
+
+    await press('Save');
+
+    expect(await screen.findByText('“Ice” is already on the list')).toBeOnTheScreen();
+  });
+
+  it('changes the quantity of gear for this trip', async () => {
     await renderChecklist({ gear: [tent], entries: [{ gearId: tent.id }] });
 
-    await fireEvent(screen.getByRole('checkbox', { name: 'Dome tent' }), 'longPress');
+    await press('Edit Dome tent');
     await press('Increase Quantity');
     await press('Save');
 
@@ -184,6 +240,15 @@ describe('packing', () => {
 
     const [{ plan }] = await readStoredRecords(services, planRecordType);
     expect(plan.status).toBe('ready');
+  });
+
+  it('shares the checklist as text', async () => {
+    const { sharing } = await renderChecklist({ entries: [{ name: 'Ice' }] });
+
+    await press('More actions');
+    await press('Share as text');
+
+    expect(sharing.sharedTexts).toEqual([expect.stringContaining('☐ Ice')]);
   });
 
   it('deletes the checklist after confirmation', async () => {

@@ -6,11 +6,13 @@ import { Button } from '~/components/ui';
 import { BasicFields, createBasicFieldsSchema } from '~/features/gear';
 import { useServices } from '~/hooks/useServices';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
+import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import type { Checklist, ChecklistEntry } from '../model/checklist';
-import { useEditChecklist } from '../store/useChecklist';
-import { addEntry, removeEntry, updateEntry, type EntryFields } from '../util/checklistEdits';
+import { useChecklist, useConfirmPackedRemoval, useEditChecklist } from '../store/useChecklist';
+import { addEntries, editEntry, removeEntry, type EntryFields } from '../util/checklistEdits';
+import { createEntryFinder } from '../util/checklistQueries';
 
 interface EntryDialogProps {
   planId: string;
@@ -19,11 +21,20 @@ interface EntryDialogProps {
   onClose: () => void;
 }
 
+interface CommitOptions {
+  edit: (checklist: Checklist) => Checklist;
+  /** Shown once the edit is stored. */
+  message?: string;
+}
+
 export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
   const { t } = useTranslation();
   const { generateId } = useServices();
   const editChecklist = useEditChecklist(planId);
-  const { control, handleSubmit } = useForm({
+  const entries = useChecklist(planId)?.entries ?? [];
+  const confirmRemoval = useConfirmPackedRemoval();
+  const showToast = useToast();
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(createBasicFieldsSchema(t)),
     defaultValues: {
       name: entry?.name ?? '',
@@ -32,18 +43,29 @@ export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
     },
   });
 
-  const commitEdit = useSubmitLock(async (edit: (checklist: Checklist) => Checklist) => {
-    const isStored = await editChecklist(edit);
-    if (isStored) onClose();
-    return isStored;
+  const commitEdit = useSubmitLock(async ({ edit, message }: CommitOptions) => {
+    if (!(await editChecklist(edit))) return false;
+    onClose();
+    if (message) void showToast({ message });
+    return true;
   });
 
   function saveEntry(fields: EntryFields) {
-    return commitEdit((checklist) =>
-      entry
-        ? updateEntry(checklist, entry.id, fields)
-        : addEntry(checklist, { ...fields, id: generateId() }),
-    );
+    const namesake = createEntryFinder(entries.filter(({ id }) => id !== entry?.id))(fields);
+    const message = namesake && t('checklist.entry.alreadyListed', { name: namesake.name });
+    if (!entry) {
+      return commitEdit({
+        edit: (checklist) => addEntries(checklist, [fields], generateId),
+        message,
+      });
+    }
+    if (message && fields.name !== entry.name) return setError('name', { message });
+    return commitEdit({ edit: (checklist) => editEntry(checklist, entry, fields) });
+  }
+
+  async function remove({ id, packed }: ChecklistEntry) {
+    if (packed && !(await confirmRemoval(1))) return;
+    await commitEdit({ edit: (checklist) => removeEntry(checklist, id) });
   }
 
   return (
@@ -63,7 +85,7 @@ export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
         <Button
           label={t('checklist.entry.remove')}
           variant="destructive"
-          onPress={() => commitEdit((checklist) => removeEntry(checklist, entry.id))}
+          onPress={() => remove(entry)}
         />
       )}
     </FormDialog>

@@ -38,15 +38,13 @@ export function EntryRow({ planId, entry, onEdit }: EntryRowProps) {
         onPress={togglePacked}
         onEdit={() => onEdit(entry)}
       />
-      {!entry.gearId && (
-        <IconButton
-          label={t('checklist.editEntry', { name: entry.name })}
-          icon={Pencil}
-          color="mutedForeground"
-          className={isStacked ? 'ml-11 self-start' : '-ml-card mr-1'}
-          onPress={() => onEdit(entry)}
-        />
-      )}
+      <IconButton
+        label={t('checklist.editEntry', { name: entry.name })}
+        icon={Pencil}
+        color="mutedForeground"
+        className={isStacked ? 'ml-11 self-start' : '-ml-card mr-1'}
+        onPress={() => onEdit(entry)}
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Button, Chip, ScreenFooter, Text } from '~/components/ui';
@@ -10,8 +10,9 @@ import { useSubmitLock } from '~/hooks/useSubmitLock';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import type { Checklist } from '../model/checklist';
-import { useEditChecklist } from '../store/useChecklist';
-import { applyGearSelection } from '../util/checklistEdits';
+import { useConfirmPackedRemoval, useEditChecklist } from '../store/useChecklist';
+import { applyGearSelection, getSelectionQuantity } from '../util/checklistEdits';
+import { createEntryFinder } from '../util/checklistQueries';
 import { CheckRow } from './CheckRow';
 
 interface GearPickerProps {
@@ -19,6 +20,8 @@ interface GearPickerProps {
   library: readonly GearItem[];
   /** Its gear starts selected. Without it, the whole library does. */
   checklist?: Checklist;
+  /** A button for another way to start the checklist. */
+  otherStart?: ReactNode;
   onDone: () => void;
 }
 
@@ -27,9 +30,17 @@ function getLinkedGearIds(library: readonly GearItem[], links: readonly { gearId
   return library.map(({ id }) => id).filter((id) => linkedIds.has(id));
 }
 
-export function GearPicker({ planRecord, library, checklist, onDone }: GearPickerProps) {
+export function GearPicker({
+  planRecord,
+  library,
+  checklist,
+  otherStart,
+  onDone,
+}: GearPickerProps) {
   const { t } = useTranslation();
   const { generateId } = useServices();
+  const confirmRemoval = useConfirmPackedRemoval();
+  const findEntry = createEntryFinder(checklist?.entries ?? []);
   const editChecklist = useEditChecklist(planRecord.plan.id);
   const allIds = library.map(({ id }) => id);
   const canvasIds = getLinkedGearIds(library, planRecord.items);
@@ -56,6 +67,11 @@ export function GearPicker({ planRecord, library, checklist, onDone }: GearPicke
 
   const saveSelection = useSubmitLock(async () => {
     const deselectedGear = library.filter(({ id }) => !selectedIds.has(id));
+    const count = deselectedGear.filter(({ id, name }) => {
+      const entry = findEntry({ gearId: id, name });
+      return entry?.gearId === id && entry.packed;
+    }).length;
+    if (count > 0 && !(await confirmRemoval(count))) return false;
     const isStored = await editChecklist((current) =>
       applyGearSelection(current, { selectedGear, deselectedGear }, generateId),
     );
@@ -93,7 +109,7 @@ export function GearPicker({ planRecord, library, checklist, onDone }: GearPicke
           <CheckRow
             variant="selection"
             name={name}
-            quantity={quantity}
+            quantity={getSelectionQuantity(quantity, findEntry({ gearId: id, name }))}
             isChecked={selectedIds.has(id)}
             badge={canvasIds.includes(id) && <Badge label={t('checklist.picker.onCanvas')} />}
             onPress={() => toggleGear(id)}
@@ -105,6 +121,7 @@ export function GearPicker({ planRecord, library, checklist, onDone }: GearPicke
           label={t(checklist ? 'checklist.picker.update' : 'checklist.picker.create')}
           onPress={saveSelection}
         />
+        {otherStart}
       </ScreenFooter>
     </>
   );

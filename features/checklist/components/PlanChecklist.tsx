@@ -1,24 +1,30 @@
 import { usePreventRemove } from '@react-navigation/native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import { ActionMenu, Button, EmptyState, IconButton, StackScreen } from '~/components/ui';
 import { gearRecordType, StarterSetDialog, type GearItem } from '~/features/gear';
-import type { PlanRecord } from '~/features/plan';
+import { planRecordType, type PlanRecord } from '~/features/plan';
 import { useCommit } from '~/hooks/useCommit';
 import { useConfirm } from '~/hooks/useConfirm';
-import { useRecords } from '~/hooks/useDatabase';
+import { useCollection, useRecords } from '~/hooks/useDatabase';
+import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
-import { useTranslation } from '~/hooks/useTranslation';
+import { useShareText } from '~/hooks/useShareText';
 import { deleteRecord, putRecord } from '~/lib/storage/recordChange';
 
 import { checklistRecordType } from '../model/checklist';
 import { useChecklist, useEditChecklist } from '../store/useChecklist';
 import { applyGearSelection } from '../util/checklistEdits';
+import { formatChecklistText } from '../util/checklistText';
+import { getCanvasEntries, getTripSources } from '../util/entrySources';
 import { EntryDialog } from './EntryDialog';
+import { EntrySourceDialog } from './EntrySourceDialog';
 import { GearPicker } from './GearPicker';
 import { PackingList } from './PackingList';
 
@@ -30,7 +36,9 @@ interface PlanChecklistProps {
 
 /** The gear picker until the plan has a checklist, and the packing list from then on. */
 export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: PlanChecklistProps) {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const { shareText } = useShareText();
   const { generateId } = useServices();
   const confirm = useConfirm();
   const { plan } = planRecord;
@@ -39,7 +47,24 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
   const editChecklist = useEditChecklist(plan.id);
   const library = useRecords(gearRecordType);
   const [isChoosingGear, setIsChoosingGear] = useState(false);
-  const [dialog, setDialog] = useState<'menu' | 'oneOff' | 'starterSet' | null>(null);
+  const [dialog, setDialog] = useState<'menu' | 'oneOff' | 'source' | 'starterSet' | null>(null);
+  const plans = useCollection(planRecordType);
+  const checklists = useCollection(checklistRecordType);
+  // Other trips cannot change while this screen is open, so a tick need not list them again.
+  const [trips] = useState(() =>
+    getTripSources(
+      plan.id,
+      plans.getAll().map((record) => record.plan),
+      checklists.getAll(),
+    ),
+  );
+  const canvasEntries = getCanvasEntries(planRecord, library, t);
+  const hasSource = trips.length > 0 || canvasEntries.length > 0;
+  const sourceAction = {
+    label: t('checklist.source.open'),
+    icon: CopyPlus,
+    onPress: () => setDialog('source'),
+  };
   const isPickerVisible = library.length > 0 && (isChoosingGear || !checklist);
   const chooseGearLabel = t(library.length > 0 ? 'checklist.chooseGear' : 'gear.starter.open');
 
@@ -75,6 +100,9 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
           planRecord={planRecord}
           library={library}
           checklist={checklist}
+          otherStart={
+            hasSource && !checklist && <Button {...sourceAction} variant="ghost" size="small" />
+          }
           onDone={() => setIsChoosingGear(false)}
         />
       );
@@ -96,6 +124,7 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
         message={t('checklist.empty.message')}
       >
         <Button label={chooseGearLabel} icon={Backpack} onPress={chooseGear} />
+        {hasSource && <Button {...sourceAction} variant="secondary" />}
         <Button
           label={t('checklist.addOneOff')}
           variant="ghost"
@@ -121,13 +150,19 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
       }
     >
       {renderContent()}
-      {dialog === 'menu' && (
+      {dialog === 'menu' && checklist && (
         <ActionMenu
           title={t('checklist.title')}
           onClose={() => setDialog(null)}
           actions={[
             { label: chooseGearLabel, icon: Backpack, onPress: chooseGear },
             { label: t('checklist.addOneOff'), icon: Plus, onPress: () => setDialog('oneOff') },
+            ...(hasSource ? [sourceAction] : []),
+            {
+              label: t('transfer.shareAsText'),
+              icon: MessageSquareText,
+              onPress: () => shareText(formatChecklistText(checklist, plan, formatter)),
+            },
             {
               label: t('checklist.delete.action'),
               icon: Trash,
@@ -138,6 +173,14 @@ export function PlanChecklist({ planRecord, emptyIllustration, onMarkReady }: Pl
         />
       )}
       {dialog === 'oneOff' && <EntryDialog planId={plan.id} onClose={() => setDialog(null)} />}
+      {dialog === 'source' && (
+        <EntrySourceDialog
+          planId={plan.id}
+          canvasEntries={canvasEntries}
+          trips={trips}
+          onClose={() => setDialog(null)}
+        />
+      )}
       {dialog === 'starterSet' && (
         <StarterSetDialog onAdd={addStarterGear} onClose={() => setDialog(null)} />
       )}

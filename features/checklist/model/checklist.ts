@@ -10,6 +10,8 @@ const checklistEntrySchema = z.object({
   name: gearNameSchema,
   category: z.enum(gearCategories),
   quantity: quantitySchema,
+  /** `quantity` was set for this trip, so it does not follow the gear item's. */
+  hasTripQuantity: z.boolean().optional(),
   packed: z.boolean(),
 });
 export type ChecklistEntry = z.infer<typeof checklistEntrySchema>;

@@ -1,4 +1,5 @@
 import { useCommit } from '~/hooks/useCommit';
+import { useConfirm } from '~/hooks/useConfirm';
 import { useCollection, useRecordSelector } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { useToast } from '~/hooks/useToast';
@@ -63,4 +64,17 @@ export function useSetPacked(planId: string): (entryId: string, packed: boolean)
     const checklist = findChecklist(checklists.getAll(), planId);
     if (checklist) void checklists.save(updateEntry(checklist, entryId, { packed }));
   };
+}
+
+/** The returned function asks before `count` ticked entries leave the checklist. */
+export function useConfirmPackedRemoval(): (count: number) => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return (count) =>
+    confirm({
+      title: t('checklist.removePacked.title', { count }),
+      message: t('checklist.removePacked.message', { count }),
+      confirmLabel: t('checklist.removePacked.confirm'),
+      isDestructive: true,
+    });
 }

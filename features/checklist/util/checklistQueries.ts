@@ -1,4 +1,6 @@
-import type { Checklist } from '../model/checklist';
+import { getNameKey } from '~/features/gear/util/gearName';
+
+import type { Checklist, ChecklistEntry } from '../model/checklist';
 
 export interface ChecklistProgress {
   packedCount: number;
@@ -17,5 +19,19 @@ export function getChecklistProgress({ entries }: Checklist): ChecklistProgress 
   return {
     packedCount: entries.filter((entry) => entry.packed).length,
     totalCount: entries.length,
+  };
+}
+
+/**
+ * The returned function finds the entry of the same gear item, or else of the same name. Two
+ * different gear items never share an entry.
+ */
+export function createEntryFinder(entries: readonly ChecklistEntry[]) {
+  const entriesByGearId = new Map(entries.map((entry) => [entry.gearId, entry]));
+  const entriesByName = new Map(entries.map((entry) => [getNameKey(entry.name), entry]));
+  return function findEntry({ gearId, name }: { gearId?: string; name: string }) {
+    const namesake = entriesByName.get(getNameKey(name));
+    if (!gearId) return namesake;
+    return entriesByGearId.get(gearId) ?? (namesake?.gearId ? undefined : namesake);
   };
 }

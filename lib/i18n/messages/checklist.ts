@@ -33,7 +33,24 @@ export const checklist = defineMessages({
       namePlaceholder: 'e.g. Snacks',
       add: 'Add',
       remove: 'Remove',
+      alreadyListed: '“%{name}” is already on the list',
     },
+    removePacked: {
+      title: { one: 'Remove 1 packed item?', other: 'Remove %{count} packed items?' },
+      message: {
+        one: 'It leaves this checklist, and its tick is lost.',
+        other: 'They leave this checklist, and their ticks are lost.',
+      },
+      confirm: 'Remove from list',
+    },
+    source: {
+      open: 'Copy from a trip or the canvas',
+      title: 'Copy items from',
+      canvas: 'What’s on the canvas',
+      more: 'Older trips',
+      noneNew: 'Those items are already on the list',
+    },
+    text: { heading: '%{category}:' },
     reset: {
       action: 'Reset',
       title: 'Reset the checklist?',
@@ -78,7 +95,24 @@ export const checklist = defineMessages({
       namePlaceholder: '例如：棉花糖',
       add: '加入',
       remove: '移除',
+      alreadyListed: '「%{name}」已經在清單上',
     },
+    removePacked: {
+      title: { one: '要移除 1 項已打包的物品嗎？', other: '要移除 %{count} 項已打包的物品嗎？' },
+      message: {
+        one: '它會從這份清單移除，勾選也會消失。',
+        other: '它們會從這份清單移除，勾選也會消失。',
+      },
+      confirm: '從清單移除',
+    },
+    source: {
+      open: '從其他行程或配置圖帶入',
+      title: '從哪裡帶入？',
+      canvas: '配置圖上的物品',
+      more: '更早的行程',
+      noneNew: '這些物品都已經在清單上',
+    },
+    text: { heading: '【%{category}】' },
     reset: {
       action: '重設',
       title: '要重設清單嗎？',
