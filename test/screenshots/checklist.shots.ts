@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createStarterGearItem, starterItems } from '~/features/gear/util/starterGear';
 
 import { buildChecklist, buildGearItem, buildItem, buildPlanRecord } from '../builders';
@@ -72,12 +74,12 @@ defineScenario('checklist with long text', async ({ page, t, language, capture }
 
 defineScenario('checklist from another trip', async ({ page, t, language, capture }) => {
   const gear = buildLibrary(t);
-  const earlier = buildPlanRecord({ id: 'earlier', name: longNames[language].name });
+  const earlier = buildPlanRecord({ id: randomUUID(), name: longNames[language].name });
   const entries = gear.map(({ id, name, category }) => ({ gearId: id, name, category }));
   await openChecklist(page, t, {
     gear,
     plans: [buildPlanRecord({ items: [buildItem()] }), earlier],
-    checklists: [buildChecklist({ planId: 'earlier', entries })],
+    checklists: [buildChecklist({ planId: earlier.plan.id, entries })],
   });
   await tap(page, t('checklist.source.open'));
   await capture('checklist-sources');

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { checklistRecordType } from '~/features/checklist';
@@ -75,9 +77,9 @@ describe('gear picker', () => {
   });
 
   it('starts from another trip’s checklist, unticked', async () => {
-    const earlier = buildPlanRecord({ id: 'earlier', name: 'Autumn lake' });
+    const earlier = buildPlanRecord({ id: randomUUID(), name: 'Autumn lake' });
     const checklists = [
-      buildChecklist({ planId: 'earlier', entries: [{ name: 'Ice', packed: true }] }),
+      buildChecklist({ planId: earlier.plan.id, entries: [{ name: 'Ice', packed: true }] }),
     ];
     await renderApp({ gear: [tent], plans: [buildPlanRecord(), earlier], checklists });
     await press(/^Checklist for Midsummer/);
