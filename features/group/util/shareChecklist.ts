@@ -1,5 +1,7 @@
 import type { Checklist } from '~/features/checklist/model/checklist';
+import { addEntries } from '~/features/checklist/util/checklistEdits';
 import { maxQuantity } from '~/features/gear/model/gearItem';
+import { guessGearType } from '~/features/gear/util/gearKeywords';
 import { getNameKey } from '~/features/gear/util/gearName';
 
 import type { NamedQuantity } from './groupGear';
@@ -27,16 +29,10 @@ export function addShare(
   share: readonly NamedQuantity[],
   generateId: () => string,
 ): Checklist {
-  const entries = [...checklist.entries];
-  for (const { name, quantity } of getMissingShare(checklist, share)) {
-    const index = entries.findIndex((entry) => getNameKey(entry.name) === getNameKey(name));
-    const entry = entries[index];
-    if (entry) {
-      entries[index] = { ...entry, quantity, packed: false };
-    } else {
-      const ids = { id: generateId(), checklistId: checklist.id };
-      entries.push({ ...ids, name, category: 'other', quantity, packed: false });
-    }
-  }
-  return { ...checklist, entries };
+  const entries = getMissingShare(checklist, share).map(({ name, quantity }) => ({
+    name,
+    quantity,
+    category: guessGearType(name)?.category ?? 'other',
+  }));
+  return addEntries(checklist, entries, generateId);
 }
