@@ -41,7 +41,6 @@ export const checklist = defineMessages({
         one: 'It leaves this checklist, and its tick is lost.',
         other: 'They leave this checklist, and their ticks are lost.',
       },
-      confirm: 'Remove from list',
     },
     source: {
       open: 'Copy from a trip or the canvas',
@@ -103,7 +102,6 @@ export const checklist = defineMessages({
         one: '它會從這份清單移除，勾選也會消失。',
         other: '它們會從這份清單移除，勾選也會消失。',
       },
-      confirm: '從清單移除',
     },
     source: {
       open: '從其他行程或配置圖帶入',
