@@ -63,8 +63,6 @@ const calibratePicture = createSteps(
   'Next',
 );
 const deleteTent = createSteps('Actions for Dome tent', 'Delete');
-const longPressTent = async () =>
-  fireEvent(await screen.findByRole('checkbox', { name: 'Dome tent' }), 'longPress');
 /** A toast's button follows that of the notice above the screen. */
 const pressTryAgain = async () =>
   fireEvent.press((await screen.findAllByRole('button', { name: 'Try again' })).at(-1));
@@ -157,6 +155,23 @@ export const storingActions = [
   defineAction('Add gear', 1, [openGear, 'Add gear', fillName], ['Save'], { data: {} }),
   defineAction('Edit gear', 1, [openGear, 'Dome tent', fillName], ['Save']),
   defineAction('Add starter gear', 2, [openGear, pickPegsAndMallet], ['Add 2 items']),
+  defineAction(
+    'Import a gear list',
+    2,
+    [openGear, 'Import a list', () => fillField('Or paste a list', 'Pegs x8\nMallet'), 'Preview'],
+    ['Add 2 items'],
+    { successText: 'Added 2 items' },
+  ),
+  defineAction(
+    'Save to my gear',
+    1,
+    [openPlan, 'Check layout', 'All items (1)', 'Tent', 'Edit', 'Options for Tent'],
+    ['Save to my gear'],
+    {
+      data: { plans: [buildPlanRecord({ items: [buildItem({ x: 4, y: 4 })] })] },
+      successText: '“Tent” is in your gear',
+    },
+  ),
   defineAction('Delete gear', 3, [openGear], [deleteTent], { successText: /^Deleted “/ }),
   defineAction('Undo a gear deletion', 3, [openGear, deleteTent], ['Undo'], {
     retry: pressTryAgain,
@@ -178,7 +193,19 @@ export const storingActions = [
     [openChecklist, 'More actions', 'Add a one-off item', fillName],
     ['Add'],
   ),
-  defineAction('Remove a checklist entry', 1, [openChecklist, longPressTent], ['Remove']),
+  defineAction(
+    'Remove a checklist entry',
+    1,
+    [openChecklist, 'Edit Dome tent'],
+    ['Remove', 'Remove'],
+  ),
+  defineAction(
+    'Start a checklist from the canvas',
+    1,
+    [openChecklist, 'Copy from a trip or the canvas'],
+    ['What’s on the canvas'],
+    { data: { gear: [tent], plans }, successText: 'Added 1 item' },
+  ),
   defineAction('Tick', 1, [openChecklist], [() => press('Dome tent', 'checkbox')], {
     retry: pressTryAgain,
   }),
