@@ -4,8 +4,15 @@ import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'rea
 import { Chip, type ChipProps } from './Chip';
 import { Field } from './Field';
 
+interface ChipRowProps {
+  label: string;
+  chips: readonly ChipProps[];
+  /** Leaves `label` to screen readers. */
+  isLabelHidden?: boolean;
+}
+
 /** A labelled choice among chips that scroll sideways. It opens with the selected one in view. */
-export function ChipRow({ label, chips }: { label: string; chips: readonly ChipProps[] }) {
+export function ChipRow({ label, chips, isLabelHidden }: ChipRowProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidthPx } = useWindowDimensions();
 
@@ -14,8 +21,7 @@ export function ChipRow({ label, chips }: { label: string; chips: readonly ChipP
     scrollViewRef.current?.scrollTo({ x: offsetPx, animated: false });
   }
 
-  return (
-    <Field label={label} className="gap-0">
+  const row = (
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -35,6 +41,7 @@ export function ChipRow({ label, chips }: { label: string; chips: readonly ChipP
           </View>
         ))}
       </ScrollView>
-    </Field>
   );
+  if (isLabelHidden) return row;
+  return (<Field label={label} className="gap-0">{row}</Field>);
 }

@@ -1,10 +1,12 @@
 import type { LayoutWarning } from '~/features/layoutCheck/model/layoutWarning';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Note } from '~/features/scene/model/overlay';
+import type { Viewport } from '~/features/scene/util/viewport';
 import type { Formatter } from '~/lib/formatter';
 import { getMidpoint } from '~/lib/geometry/point';
 
 import type { Gap } from './distances';
+import { isTargetSized } from './handles';
 import { selectionPaddingPx } from './touchTolerances';
 
 /** A label would hide a shorter gap's line, so it is placed beside the line. */
@@ -32,10 +34,14 @@ export function getGapNotes(
   }));
 }
 
-/** "Outside site" and "Too windy for a fire" for any item, and "Overlapping" for `activeItem` alone. */
+/**
+ * "Outside site" and "Too windy for a fire", and "Overlapping" for `activeItem` alone. A note is not
+ * repeated for items that are small in `viewport`, since the copies would cover the plan.
+ */
 export function getWarningNotes(
   warnings: readonly LayoutWarning[],
   activeItem: PlacedItem | undefined,
+  viewport: Viewport,
   { t }: Formatter,
 ): Note[] {
   const getAnchor = (item: PlacedItem) => ({
@@ -44,6 +50,12 @@ export function getWarningNotes(
   });
   const notes = warnings
     .filter(({ type }) => type === 'outsideSite' || type === 'windyFire')
+    .filter(
+      ({ type, item }, index, all) =>
+        item.id === activeItem?.id ||
+        isTargetSized(item, viewport) ||
+        index === all.findIndex((warning) => warning.type === type),
+    )
     .slice(0, maxDangerNoteCount)
     .map(({ type, item }): Note => ({
       text: t(`layoutCheck.${type}`),

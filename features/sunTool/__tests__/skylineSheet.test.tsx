@@ -106,7 +106,7 @@ it('restores a cleared skyline on Undo', async () => {
 
 describe('height and distance', () => {
   async function enterSize(height, distance) {
-    await press('Height and distance');
+    await press('Type height');
     await fillField('Height', height);
     await fillField('Distance', distance);
     await press('Save');

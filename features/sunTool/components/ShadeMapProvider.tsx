@@ -21,7 +21,7 @@ import { isPointInPolygon } from '~/lib/geometry/polygon';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { shadeMapColors } from '~/lib/theme/tokens';
 
-import { useSunSite } from '../hooks/useSunSite';
+import { useSunDay } from './SunDayProvider';
 
 /** The sun at the latest tap. */
 interface SunReading {
@@ -59,7 +59,7 @@ function useComputedReading(
   shadeMap: BandedShadeMap | null,
   dayPeriod: DayPeriod,
 ): SunReading | null {
-  const site = useSunSite();
+  const { site } = useSunDay();
   const items = useItems();
   const outline = useEditor((state) => state.document.outline);
   const point = useEditor((state) => (shadeMap ? state.tappedPoint : null));
@@ -91,7 +91,7 @@ function useComputedReading(
 
 /** Computes the map while its sheet is open, once for both the sheet and the canvas. */
 export function ShadeMapProvider({ children }: { children: ReactNode }) {
-  const site = useSunSite();
+  const { site } = useSunDay();
   const items = useItems();
   const { outline } = useEditor((state) => state.document);
   const dayPeriodState = useState<DayPeriod>('afternoon');

@@ -23,7 +23,7 @@ import { getItemName } from '~/lib/items/itemName';
 import { DayPeriodControl } from './DayPeriodControl';
 import { ShadeLegend } from './ShadeLegend';
 import { useShadeMap, useSunReading } from './ShadeMapProvider';
-import { useSunSite } from '../hooks/useSunSite';
+import { useSunDay } from './SunDayProvider';
 
 /** One row for the progress, the hint or the tapped value, so the sheet keeps its height. */
 function ShadeMapStatus() {
@@ -76,7 +76,7 @@ function ShadeMapStatus() {
 function ShadeMapContent() {
   const { t } = useTranslation();
   const { openSheet, setMode } = useEditorActions();
-  const site = useSunSite();
+  const { site } = useSunDay();
   const hasOutline = useEditor((state) => isOutlineClosed(state.document));
   const { result: shadeMap } = useShadeMap();
 

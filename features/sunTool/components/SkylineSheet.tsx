@@ -4,7 +4,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Button, CardTitle, ChipRow, IconButton, Text } from '~/components/ui';
+import { Button, CardTitle, ChipRow, compactFontScale, IconButton, Text } from '~/components/ui';
 import { LocationPrompt, SheetScrollView, useEditorActions } from '~/features/editor';
 import { getSkylineElevationDeg, type SunDay } from '~/features/sun';
 import { useAdjustableProps } from '~/hooks/useAdjustableProps';
@@ -26,13 +26,13 @@ const sidesDeg = Array.from({ length: 360 / sideStepDeg }, (_, index) => index *
 const adjustmentStepDeg = 2;
 const minTallWindowHeightPx = 700;
 
-function SkylineHeader({
-  skyline,
-  onChange,
-}: {
+interface SkylineHeaderProps {
   skyline: Skyline;
+  sideText: string;
   onChange: (skyline: Skyline) => void;
-}) {
+}
+
+function SkylineHeader({ skyline, sideText, onChange }: SkylineHeaderProps) {
   const { t } = useFormatter();
   const { openSheet } = useEditorActions();
   const showToast = useToast();
@@ -45,7 +45,10 @@ function SkylineHeader({
 
   return (
     <View className="flex-row items-center gap-1">
-      <CardTitle title={t('skyline.title')} hasInitialFocus className="flex-1" />
+      <View className="flex-1">
+<CardTitle title={t('skyline.title')} hasInitialFocus />
+<Text variant="secondary" isTabular maxFontSizeMultiplier={compactFontScale} className="font-semibold">{sideText}</Text>
+</View>
       {skyline && (
         <IconButton label={t('skyline.clear')} icon={Eraser} onPress={() => void clearSkyline()} />
       )}
@@ -87,7 +90,7 @@ function SkylineEditor({ day }: { day: SunDay }) {
   // The panorama is in the header, so a drag on it never scrolls the sheet.
   const header = (
     <View className="-mb-2 gap-1.5">
-      <SkylineHeader skyline={skyline} onChange={storeSkyline} />
+      <SkylineHeader skyline={skyline} sideText={sideText} onChange={storeSkyline} />
       <View {...adjustableProps}>
         <SkylinePanorama
           day={day}
@@ -104,17 +107,18 @@ function SkylineEditor({ day }: { day: SunDay }) {
 
   return (
     <SheetScrollView header={header}>
-      <View className="gap-1">
+      <View>
         <Text
           variant="secondary"
           color={skyline ? 'foreground' : 'mutedForeground'}
           isTabular
-          className="font-semibold"
+          className="pb-1 font-semibold"
         >
           {skyline ? effectText : t('skyline.hint')}
         </Text>
         <ChipRow
           label={t('skyline.side')}
+isLabelHidden
           chips={sidesDeg.map((bearingDeg) => ({
             label: formatCompassPoint(bearingDeg, t),
             isSelected: bearingDeg === sideDeg,
@@ -123,6 +127,7 @@ function SkylineEditor({ day }: { day: SunDay }) {
         />
         <ChipRow
           label={sideText}
+isLabelHidden
           chips={ridgePresets.map(({ name, elevationDeg }) => ({
             label: t(`skyline.presets.${name}`),
             isSelected: elevationDeg === sideElevationDeg,

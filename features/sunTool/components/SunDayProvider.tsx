@@ -3,13 +3,15 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useEditor } from '~/features/editor';
-import { createSunDay, toSunTime, type PlaybackFrame, type SunDay } from '~/features/sun';
+import { createSunDay, toSunTime, type PlaybackFrame, type SunDay, type SunSite } from '~/features/sun';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
 import { getStayDates } from '~/lib/stay';
 
 import { useSunSite } from '../hooks/useSunSite';
 
 interface SunDayChoice {
+  /** Its `tripDate` is the chosen day. */
+  site: SunSite;
   /** Null unless the Sun or Skyline sheet is open on a plan that has coordinates. */
   day: SunDay | null;
   stayDates: string[];
@@ -24,7 +26,7 @@ const PlaybackContext = createContext<PlaybackStore | null>(null);
 
 /** Holds the chosen day of the stay, which is the arrival day until the user picks another. */
 export function SunDayProvider({ children }: { children: ReactNode }) {
-  const site = useSunSite();
+  const arrivalSite = useSunSite();
   const stay = useEditor(({ details: { tripDate, nightCount } }) => ({ tripDate, nightCount }));
   const isOpen = useEditor(
     ({ overlaySheet }) => overlaySheet === 'sun' || overlaySheet === 'skyline',
@@ -35,8 +37,9 @@ export function SunDayProvider({ children }: { children: ReactNode }) {
   const choice = useMemo(() => {
     const stayDates = getStayDates(stay);
     const tripDate = stayDates.find((date) => date === chosenDate) ?? stay.tripDate;
-    return { day: isOpen ? createSunDay({ ...site, tripDate }) : null, stayDates, setDate };
-  }, [isOpen, site, stay, chosenDate]);
+    const site = { ...arrivalSite, tripDate };
+    return { site, day: isOpen ? createSunDay(site) : null, stayDates, setDate };
+  }, [isOpen, arrivalSite, stay, chosenDate]);
 
   return (
     <SunDayContext value={choice}>

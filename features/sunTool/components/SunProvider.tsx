@@ -6,9 +6,11 @@ import { getDraftItem, ToolOutputProvider, useEditor, useNonDraggedItems } from 
 import { useShadowPaths } from '~/features/scene';
 import { getDayPercent, getSunSample, toSunTime, type SolarPosition } from '~/features/sun';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
+import { getBoundsAround, type Bounds } from '~/lib/geometry/bounds';
 
 import { useReadingPin } from '../hooks/useReadingPin';
 import { useWesternSun } from '../hooks/useWesternSun';
+import { layOutSunPath } from '../util/sunPath';
 import { ShadeMapProvider } from './ShadeMapProvider';
 import { SunDayProvider, usePlaybackStore, useSunDay } from './SunDayProvider';
 
@@ -17,6 +19,8 @@ interface DrawnSun {
   solarPosition: SolarPosition | null;
   shadowPaths: ReturnType<typeof useShadowPaths>;
 }
+
+const maxHourMarkRadiusPx = 16;
 
 const DrawnSunContext = createContext<DrawnSun | null>(null);
 const DayPercentContext = createContext<SharedValue<number> | null>(null);
@@ -59,21 +63,32 @@ function DrawnSunProvider({ children }: { children: ReactNode }) {
   );
 }
 
+/** The hour marks of the sun's path, in screen pixels. Undefined while no path is drawn. */
+function useHourMarkBounds(): Bounds[] | undefined {
+  const { day } = useSunDay();
+  const area = useEditor((state) => (day ? state.visibleArea : null));
+  return useMemo(() => {
+    if (!day || !area) return undefined;
+    const { hourMarks } = layOutSunPath(day.samples, day.site.northBearing, area);
+    return hourMarks.map(({ center }) => getBoundsAround(center, maxHourMarkRadiusPx));
+  }, [day, area]);
+}
+
 function SunOutputProvider({ children }: { children: ReactNode }) {
   const westernSun = useWesternSun();
-  const coveredBounds = useReadingPin()?.coveredBounds;
+  const pinBounds = useReadingPin()?.coveredBounds;
+  const hourMarkBounds = useHourMarkBounds();
+  const coveredBounds = pinBounds ?? hourMarkBounds;
   const output = useMemo(() => ({ westernSun, coveredBounds }), [westernSun, coveredBounds]);
   return <ToolOutputProvider value={output}>{children}</ToolOutputProvider>;
 }
 
 export function SunProvider({ children }: { children: ReactNode }) {
   return (
-    <ShadeMapProvider>
+<SunDayProvider><ShadeMapProvider>
       <SunOutputProvider>
-        <SunDayProvider>
           <DrawnSunProvider>{children}</DrawnSunProvider>
-        </SunDayProvider>
       </SunOutputProvider>
-    </ShadeMapProvider>
+    </ShadeMapProvider></SunDayProvider>
   );
 }

@@ -11,7 +11,7 @@ export const skyline = defineMessages({
     ridge: '%{direction}: %{elevation}° high',
     presets: { open: 'Open', lowHill: 'Low hill', ridge: 'Ridge', steepMountain: 'Steep mountain' },
     size: {
-      action: 'Height and distance',
+      action: 'Type height',
       title: '%{direction} ridge',
       height: 'Height',
       distance: 'Distance',
@@ -47,7 +47,7 @@ export const skyline = defineMessages({
     ridge: '%{direction}：仰角 %{elevation}°',
     presets: { open: '開闊', lowHill: '小山丘', ridge: '山脊', steepMountain: '陡峭高山' },
     size: {
-      action: '輸入高度與距離',
+      action: '輸入高度',
       title: '%{direction}的山',
       height: '高度',
       distance: '距離',

@@ -45,7 +45,7 @@ function ItemOverlay() {
   const selectedItem = useEditor((state) =>
     draggedItems.length > 0 ? undefined : getSelectedItem(state),
   );
-  const hasGaps = useEditor((state) => !isToolSheetOpen(state));
+  const hasToolSheet = useEditor(isToolSheetOpen);
   const { coveredBounds = [], peakWeather: peak } = useToolOutput();
 
   const warnings = useMemo(
@@ -54,9 +54,11 @@ function ItemOverlay() {
   );
   // At rest, the labels would hide an item that is small on screen.
   const gaps =
-    selectedItem && hasGaps && isTargetSized(selectedItem, viewport)
+    selectedItem && !hasToolSheet && isTargetSized(selectedItem, viewport)
       ? findGaps(selectedItem, items, plan.outline)
       : [];
+  // Above a tool's sheet the plan is small, so only the border and the icon mark an outside item.
+  const notedWarnings = warnings.filter(({ type }) => !hasToolSheet || type !== 'outsideSite');
   const handles = selectedItem && getHandles(selectedItem, { items, viewport, visibleArea });
   const overlay = useOverlay({
     items,
@@ -66,7 +68,7 @@ function ItemOverlay() {
     severities: getSeverityByItem(warnings),
     notes: [
       ...getGapNotes(gaps, getPixelsPerMetre(viewport.zoom), formatter),
-      ...getWarningNotes(warnings, selectedItem, formatter),
+      ...getWarningNotes(notedWarnings, selectedItem, viewport, formatter),
     ],
     reservedBounds: [...coveredBounds, ...(handles ? getHandleBounds(handles, viewport) : [])],
   });

@@ -117,7 +117,7 @@ function DraftAnnotations({ gesture, draftItem }: { gesture: Gesture; draftItem:
   };
   const notes = [
     ...(isMoving ? getGapNotes(gaps, getPixelsPerMetre(viewport.zoom), formatter) : [valueNote]),
-    ...getWarningNotes(warnings, draftItem, formatter),
+    ...getWarningNotes(warnings, draftItem, viewport, formatter),
   ];
   const overlay = useOverlay({ items, viewport, area, severities, notes, showCaptions: false });
 

@@ -2,6 +2,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -9,10 +10,14 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { useEditor, useEditorStore } from '../../hooks/useEditor';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
 
+/** In a narrower window the plan's name needs the space, and the menu opens the checklist. */
+const minChecklistButtonWidthPx = 360;
+
 export function HeaderActions() {
   const { t } = useTranslation();
   const { dispatch } = useEditorStore();
   const { openChecklist, openPlanMenu } = useEditorNavigation();
+  const { width } = useWindowDimensions();
   const canUndo = useEditor((state) => state.past.length > 0);
   const canRedo = useEditor((state) => state.future.length > 0);
   return (
@@ -29,7 +34,7 @@ export function HeaderActions() {
         disabled={!canRedo}
         onPress={() => dispatch({ type: 'redo' })}
       />
-      <IconButton label={t('checklist.title')} icon={ListChecks} onPress={openChecklist} />
+      {width >= minChecklistButtonWidthPx && (<IconButton label={t('checklist.title')} icon={ListChecks} onPress={openChecklist} />)}
       <IconButton label={t('common.moreActions')} icon={EllipsisVertical} onPress={openPlanMenu} />
     </>
   );
