@@ -22,26 +22,30 @@ export function ChipRow({ label, chips, isLabelHidden }: ChipRowProps) {
   }
 
   const row = (
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        role="radiogroup"
-        aria-label={label}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-card"
-        contentContainerClassName="gap-2 px-card"
-      >
-        {chips.map((chip) => (
-          <View
-            key={chip.label}
-            onLayout={({ nativeEvent }) => chip.isSelected && centerChip(nativeEvent.layout)}
-          >
-            <Chip {...chip} />
-          </View>
-        ))}
-      </ScrollView>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-card"
+      contentContainerClassName="gap-2 px-card"
+    >
+      {chips.map((chip) => (
+        <View
+          key={chip.label}
+          onLayout={({ nativeEvent }) => chip.isSelected && centerChip(nativeEvent.layout)}
+        >
+          <Chip {...chip} />
+        </View>
+      ))}
+    </ScrollView>
   );
   if (isLabelHidden) return row;
-  return (<Field label={label} className="gap-0">{row}</Field>);
+  return (
+    <Field label={label} className="gap-0">
+      {row}
+    </Field>
+  );
 }

@@ -18,7 +18,9 @@ it('has the tent in the shadow of a tree to its east at 07:00', async () => {
 it('has the tent in sun at 16:00', async () => {
   await slideTo('16:00');
 
-  expect(await screen.findByRole('button', { name: 'Tent in sun from 09:35' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Tent back in sun from 09:35' }),
+  ).toBeOnTheScreen();
 });
 
 it('points the shadows east at 16:00', async () => {

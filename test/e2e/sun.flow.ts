@@ -12,7 +12,7 @@ test('slides through the day, moves a tent into the shade and reads the shade ma
   await openPlan(page);
   const canvas = await createCanvasDriver(page);
   await tap(page, 'Sun');
-  await expect(page.getByRole('button', { name: 'Tent in sun from 09:35' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Tent back in sun from 09:35' })).toBeVisible();
 
   await canvas.getView();
   const center = await getCenter(page.getByRole('slider', { name: 'Time of day' }));

@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { planRecordType } from '~/features/plan';
+import { getVariantTemplate } from '~/lib/items/itemTemplates';
 import { pressAndroidBack } from '~/test/androidBack';
 import { buildItem } from '~/test/builders';
 import {
   dragCanvas,
+  getCanvasTexts,
   getCanvasView,
   layOutView,
   leaveEditor,
@@ -245,3 +247,33 @@ if (Platform.OS === 'android') {
     });
   });
 }
+
+describe('the note "Outside site"', () => {
+  const countNotes = () => getCanvasTexts().filter((text) => text === 'Outside site').length;
+
+  it('is shown once for several small items', async () => {
+    await openEditor({
+      items: [2, 5, 8].map((x) => buildItem({ kind: 'chair', x, y: 8, width: 0.3, length: 0.3 })),
+    });
+
+    expect(countNotes()).toBe(1);
+  });
+
+  it('is left off the plan above the Sun sheet', async () => {
+    await openEditor({ items: [buildItem({ x: 10 })] });
+    expect(countNotes()).toBe(1);
+
+    await press('Sun');
+
+    expect(countNotes()).toBe(0);
+  });
+});
+
+it('tells a selected fire pit which tent is too near', async () => {
+  const firePit = buildItem({ ...getVariantTemplate('firePit'), x: 6, y: 6 });
+  await openEditor({ items: [tent, firePit] });
+
+  await tapCanvas(firePit);
+
+  expect(screen.getByText('Less than 3 m from the tent')).toBeOnTheScreen();
+});

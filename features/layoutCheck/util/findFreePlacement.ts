@@ -8,7 +8,7 @@ import {
   getBoundsCenter,
   type Bounds,
 } from '~/lib/geometry/bounds';
-import { getFootprintBounds } from '~/lib/geometry/footprint';
+import { getDistanceToFootprint, getFootprintBounds } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap } from '~/lib/geometry/overlap';
 import { getDistance, type Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
@@ -72,10 +72,28 @@ function getInitialRotation(item: PlacedItem, { wind, northBearing }: LayoutSite
   return roundDegrees(90 * Math.round((getDownwindRotation(wind, northBearing) ?? 0) / 90));
 }
 
+/** The farthest from any shelter or vehicle first. */
+function sortByFireClearance(candidates: PlacedItem[], items: readonly PlacedItem[]): PlacedItem[] {
+  const flammableItems = items.filter((item) => {
+    const { isShelter, isVehicle } = getItemTraits(item);
+    return isShelter || isVehicle;
+  });
+  return candidates
+    .map((candidate) => ({
+      candidate,
+      clearanceM: Math.min(
+        ...flammableItems.map((item) => getDistanceToFootprint(candidate, item)),
+      ),
+    }))
+    .sort((first, second) => second.clearanceM - first.clearanceM)
+    .map(({ candidate }) => candidate);
+}
+
 /**
  * `item` at the free position nearest to its own. In order of preference: on empty ground without
  * a warning, off every tent and car without a warning, on empty ground in the site, and on any
- * empty ground. A position within `viewBounds` is preferred to one elsewhere in the site.
+ * empty ground. A position within `viewBounds` is preferred to one elsewhere in the site. A fire
+ * that has a warning everywhere lands as far from fabric as the site allows.
  */
 export function findFreePlacement(
   newItem: PlacedItem,
@@ -116,7 +134,9 @@ export function findFreePlacement(
   return (
     candidates.find((next) => isOnEmptyGround(next) && isValid(next)) ??
     candidates.find((next) => !findCoveredItem(next, isTentOrCar) && isValid(next)) ??
-    candidates.find((next) => isOnEmptyGround(next) && !isOutsideSite(site.outline, next)) ??
+    (getItemTraits(item).isFire ? sortByFireClearance(candidates, items) : candidates).find(
+      (next) => isOnEmptyGround(next) && !isOutsideSite(site.outline, next),
+    ) ??
     getCandidates(item, surroundings).find(isOnEmptyGround) ??
     candidates[0] ??
     item

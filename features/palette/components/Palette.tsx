@@ -2,7 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import Trees from 'lucide-react-native/icons/trees';
 import { useState } from 'react';
-import { FlatList, Pressable, ScrollView, View, type GestureResponderEvent } from 'react-native';
+import {
+  FlatList,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 
 import { compactFontScale, Icon, recordOpener, SegmentedControl, Text } from '~/components/ui';
 import {
@@ -26,6 +33,8 @@ import { TreeRowDialog } from './TreeRowDialog';
 
 const groups = [...paletteGroups, 'gear'] as const;
 const previewSizePx = 34;
+/** In a narrower window the groups extend into the sheet's gutters, so that all of them show. */
+const minGutterWidthPx = 360;
 
 interface TileProps {
   name: string;
@@ -88,6 +97,7 @@ interface PaletteProps {
 export function Palette({ plan, onPlace, onPlaceItems, onAddGear }: PaletteProps) {
   const { t, language } = useTranslation();
   const [group, setGroup] = useState<(typeof groups)[number]>('tents');
+  const { width } = useWindowDimensions();
   const library = useRecords(gearRecordType);
   const [isRowDialogOpen, setIsRowDialogOpen] = useState(false);
   const templates =
@@ -122,7 +132,7 @@ export function Palette({ plan, onPlace, onPlaceItems, onAddGear }: PaletteProps
         horizontal
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow px-2"
+        contentContainerClassName={width < minGutterWidthPx ? 'grow px-2' : 'grow px-card'}
       >
         <SegmentedControl
           label={t('palette.title')}

@@ -44,6 +44,8 @@ const maxOverhangRatio = 1.6;
 /** Smaller furniture has no caption. */
 const minCaptionedSizePx = 14;
 const pointerGapsPx = [6, 26];
+/** A pointer to a ground area that ends this near an item on it is read as that item's. */
+const pointerEndClearancePx = 10;
 
 export interface ScreenItem {
   id: string;
@@ -141,13 +143,18 @@ export function createMarkFinder(item: ScreenItem, surroundings: Surroundings) {
   /** With `mayCross`, the pointer crosses a neighbour if every position's pointer does. */
   function findOuter(size: Size, mayCross: boolean) {
     const coversNeighbor = createNeighborTest(size);
-    let crossingPosition: MarkPosition | undefined;
+    let fallback: MarkPosition | undefined;
     for (const position of iterateOuterPositions(footprint, size, container, pointerGapsPx)) {
       if (coversNeighbor(position.bounds) || !isPositionFree(position, occupiedBounds)) continue;
-      if (!getCoveredBounds(position).some(coversNeighbor)) return position;
-      crossingPosition ??= position;
+      const crossesNeighbor = getCoveredBounds(position).some(coversNeighbor);
+      const isAmbiguous =
+        traits.isGround &&
+        position.pointer &&
+        coversNeighbor(getBoundsAround(position.pointer.end, pointerEndClearancePx));
+      if (!crossesNeighbor && !isAmbiguous) return position;
+      if (mayCross || !crossesNeighbor) fallback ??= position;
     }
-    return mayCross ? crossingPosition : undefined;
+    return fallback;
   }
 
   function toMark(content: MarkContent, position: MarkPosition | undefined): Mark | undefined {

@@ -13,7 +13,14 @@ import { sampleStepMinutes } from './sunSamples';
 
 export interface Readout {
   state:
-    'pending' | 'shadeAllDay' | 'shadeUntil' | 'shadeFrom' | 'sunAllDay' | 'sunUntil' | 'sunFrom';
+    | 'pending'
+    | 'shadeAllDay'
+    | 'shadeUntil'
+    | 'shadeFrom'
+    | 'sunAllDay'
+    | 'sunUntil'
+    | 'sunFrom'
+    | 'sunAgainFrom';
   /** When the state began, or for an `Until` state when it ends. */
   changeTime?: Date;
 }
@@ -39,6 +46,7 @@ export function getReadout(
   const interval = sunIntervals.filter(({ start }) => start <= time).at(-1);
   if (!interval) return { state: 'shadeUntil', changeTime: firstInterval.start };
   if (time >= interval.end) return { state: 'shadeFrom', changeTime: interval.end };
+  if (interval !== firstInterval) return { state: 'sunAgainFrom', changeTime: interval.start };
   if (!startsAtMidnight(interval, daylight))
     return { state: 'sunFrom', changeTime: interval.start };
   return interval.end >= daylight.end

@@ -92,3 +92,14 @@ it('asks for an outline when the plan has none', async () => {
 
   expect(screen.getByRole('button', { name: 'Draw the outline' })).toBeOnTheScreen();
 });
+
+it('maps the day that is chosen in the Sun sheet', async () => {
+  // At this latitude the polar night starts during the stay.
+  await openSunSheet({ lat: 69.65, lon: 18.96, tripDate: '2027-11-24', nightCount: 7 });
+  await press(/^Day of the stay/);
+  await press('Wed 1 Dec');
+
+  await press('Shade map');
+
+  expect(screen.getByText(/^Polar night/)).toBeOnTheScreen();
+});

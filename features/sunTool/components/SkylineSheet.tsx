@@ -46,9 +46,16 @@ function SkylineHeader({ skyline, sideText, onChange }: SkylineHeaderProps) {
   return (
     <View className="flex-row items-center gap-1">
       <View className="flex-1">
-<CardTitle title={t('skyline.title')} hasInitialFocus />
-<Text variant="secondary" isTabular maxFontSizeMultiplier={compactFontScale} className="font-semibold">{sideText}</Text>
-</View>
+        <CardTitle title={t('skyline.title')} hasInitialFocus />
+        <Text
+          variant="secondary"
+          isTabular
+          maxFontSizeMultiplier={compactFontScale}
+          className="font-semibold"
+        >
+          {sideText}
+        </Text>
+      </View>
       {skyline && (
         <IconButton label={t('skyline.clear')} icon={Eraser} onPress={() => void clearSkyline()} />
       )}
@@ -112,13 +119,14 @@ function SkylineEditor({ day }: { day: SunDay }) {
           variant="secondary"
           color={skyline ? 'foreground' : 'mutedForeground'}
           isTabular
+          maxFontSizeMultiplier={compactFontScale}
           className="pb-1 font-semibold"
         >
           {skyline ? effectText : t('skyline.hint')}
         </Text>
         <ChipRow
           label={t('skyline.side')}
-isLabelHidden
+          isLabelHidden
           chips={sidesDeg.map((bearingDeg) => ({
             label: formatCompassPoint(bearingDeg, t),
             isSelected: bearingDeg === sideDeg,
@@ -127,7 +135,7 @@ isLabelHidden
         />
         <ChipRow
           label={sideText}
-isLabelHidden
+          isLabelHidden
           chips={ridgePresets.map(({ name, elevationDeg }) => ({
             label: t(`skyline.presets.${name}`),
             isSelected: elevationDeg === sideElevationDeg,

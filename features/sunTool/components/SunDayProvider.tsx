@@ -3,7 +3,13 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useEditor } from '~/features/editor';
-import { createSunDay, toSunTime, type PlaybackFrame, type SunDay, type SunSite } from '~/features/sun';
+import {
+  createSunDay,
+  toSunTime,
+  type PlaybackFrame,
+  type SunDay,
+  type SunSite,
+} from '~/features/sun';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
 import { getStayDates } from '~/lib/stay';
 

@@ -85,10 +85,12 @@ function SunOutputProvider({ children }: { children: ReactNode }) {
 
 export function SunProvider({ children }: { children: ReactNode }) {
   return (
-<SunDayProvider><ShadeMapProvider>
-      <SunOutputProvider>
+    <SunDayProvider>
+      <ShadeMapProvider>
+        <SunOutputProvider>
           <DrawnSunProvider>{children}</DrawnSunProvider>
-      </SunOutputProvider>
-    </ShadeMapProvider></SunDayProvider>
+        </SunOutputProvider>
+      </ShadeMapProvider>
+    </SunDayProvider>
   );
 }

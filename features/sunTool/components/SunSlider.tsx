@@ -16,6 +16,7 @@ import { useAdjustableProps } from '~/hooks/useAdjustableProps';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useTheme } from '~/hooks/useTheme';
+import { toRadians } from '~/lib/geometry/angle';
 import { clamp } from '~/lib/math';
 
 import { useStepGesture } from '../hooks/useStepGesture';
@@ -31,7 +32,10 @@ const curveTopPx = 3;
 /** The curve of a sun that stays below this elevation is drawn flatter. */
 const minCurveRangeDeg = 30;
 
-/** The sun's elevation over the day, behind the skyline in the sun's direction. */
+/**
+ * The sun's elevation over the day, behind the skyline in the sun's direction. Heights are sines,
+ * which keeps the curve of a sun that passes overhead an arc.
+ */
 function ElevationChart({ day, widthPx }: { day: SunDay; widthPx: number }) {
   const { colors } = useTheme();
   const { daylight, coordinates, site } = day;
@@ -48,8 +52,9 @@ function ElevationChart({ day, widthPx }: { day: SunDay; widthPx: number }) {
   function getPoints(getAngleDeg: (solarPosition: SolarPosition) => number): string {
     return samples
       .map(({ time, solarPosition }) => {
-        const risePx =
-          clamp(getAngleDeg(solarPosition) / rangeDeg, 0, 1) * (trackCenterPx - curveTopPx);
+        const fraction =
+          Math.sin(toRadians(getAngleDeg(solarPosition))) / Math.sin(toRadians(rangeDeg));
+        const risePx = clamp(fraction, 0, 1) * (trackCenterPx - curveTopPx);
         return `${(widthPx * getDayPercent(time, daylight)) / 100},${trackCenterPx - risePx}`;
       })
       .join(' ');

@@ -1,3 +1,4 @@
+import type { Household } from '~/features/plan/model/household';
 import { arrangeItems } from '~/features/scene/util/arrangeItems';
 import { fitViewport, type Size, type Viewport } from '~/features/scene/util/viewport';
 import { getSolarPosition, type SolarPosition } from '~/features/sun/util/solarPosition';
@@ -11,10 +12,15 @@ export const exampleOutline = [
   { x: 0, y: 11 },
 ];
 
+export const exampleHouseholds: Household[] = [
+  { id: 'first', name: '', number: 1, color: 'orange' },
+  { id: 'second', name: '', number: 2, color: 'blue' },
+];
+
 /** In the order of placement. */
 export const exampleItems = arrangeItems('tutorial', [
-  { variant: 'domeTent4', x: 3.2, y: 3.2, rotation: 345, color: 'orange' },
-  { variant: 'domeTent4', x: 7.8, y: 3.6, rotation: 25, color: 'blue' },
+  { variant: 'domeTent4', x: 3.2, y: 3.2, rotation: 345, householdId: 'first' },
+  { variant: 'domeTent4', x: 7.8, y: 3.6, rotation: 25, householdId: 'second' },
   { kind: 'table', x: 5.4, y: 8.4, rotation: 45 },
   { kind: 'chair', x: 6.1, y: 7.7, rotation: 45 },
   { kind: 'chair', x: 4.7, y: 9.1, rotation: 225 },

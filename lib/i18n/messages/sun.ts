@@ -50,6 +50,7 @@ export const sun = defineMessages({
     noItems: { message: 'Place a tent to see when it’s in sun.', action: 'Place items' },
     readout: {
       sunFrom: 'in sun from %{time}',
+      sunAgainFrom: 'back in sun from %{time}',
       shadeFrom: 'in shade from %{time}',
       shadeUntil: 'in shade until %{time}',
       shadeAllDay: 'in shade all day',
@@ -144,6 +145,7 @@ export const sun = defineMessages({
     noItems: { message: '放一頂帳篷，看看它何時曬到太陽。', action: '擺放物件' },
     readout: {
       sunFrom: '%{time} 起曬到太陽',
+      sunAgainFrom: '%{time} 起再曬到太陽',
       shadeFrom: '%{time} 起有遮蔭',
       shadeUntil: '%{time} 前有遮蔭',
       shadeAllDay: '全天有遮蔭',

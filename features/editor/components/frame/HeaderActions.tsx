@@ -34,7 +34,9 @@ export function HeaderActions() {
         disabled={!canRedo}
         onPress={() => dispatch({ type: 'redo' })}
       />
-      {width >= minChecklistButtonWidthPx && (<IconButton label={t('checklist.title')} icon={ListChecks} onPress={openChecklist} />)}
+      {width >= minChecklistButtonWidthPx && (
+        <IconButton label={t('checklist.title')} icon={ListChecks} onPress={openChecklist} />
+      )}
       <IconButton label={t('common.moreActions')} icon={EllipsisVertical} onPress={openPlanMenu} />
     </>
   );

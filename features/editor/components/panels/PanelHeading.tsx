@@ -28,7 +28,12 @@ export function PanelHeading({ title, figure, hint, hintClassName }: PanelHeadin
         <CardTitle title={title} hasInitialFocus className="shrink" />
         {figure}
       </View>
-      <Text variant="secondary" color="mutedForeground" className={hintClassName}>
+      <Text
+        variant="secondary"
+        color="mutedForeground"
+        maxFontSizeMultiplier={compactFontScale}
+        className={hintClassName}
+      >
         {hint}
       </Text>
     </View>

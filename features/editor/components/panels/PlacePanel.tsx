@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { compactFontScale, Text } from '~/components/ui';
+import { CardTitle, compactFontScale, Text } from '~/components/ui';
 import { LabelDialog, SizeButton } from '~/features/itemControls';
 import { Palette } from '~/features/palette';
 import type { PlacedItem } from '~/features/plan';
@@ -16,6 +16,9 @@ import { getSelectedItem } from '../../util/selectors';
 import { ItemSummary, useSummaryHeight } from './ItemSummary';
 import { StarterButton, useCanUseStarter } from './StarterButton';
 import { useItemWarnings } from './useLayoutCheck';
+
+/** In a shorter window the panel fits only with narrow gaps. */
+const minTallWindowHeightPx = 640;
 
 function PlacedItemRow({ item }: { item: PlacedItem }) {
   const { updateItem } = useEditorActions();
@@ -37,6 +40,7 @@ export function PlacePanel() {
   const selectedItem = useEditor(getSelectedItem);
   const count = useEditor((state) => state.document.items.length);
   const height = useSummaryHeight();
+  const isTall = useWindowDimensions().height >= minTallWindowHeightPx;
   const [isWritingNote, setIsWritingNote] = useState(false);
   useChangeAnnouncement([t('panels.select.itemCount', { count })]);
 
@@ -45,19 +49,25 @@ export function PlacePanel() {
   }
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-1 pb-1">
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerClassName={isTall ? 'gap-2.5 pb-3' : 'gap-1 pb-1.5'}
+    >
       <View className="flex-row items-center gap-2 px-card" style={{ height }}>
         {selectedItem ? (
           <PlacedItemRow item={selectedItem} />
         ) : (
-          <Text
-            variant="secondary"
-            color="mutedForeground"
-            maxFontSizeMultiplier={compactFontScale}
-            className="flex-1"
-          >
-            {t('panels.place.hint')}
-          </Text>
+          <View className="flex-1 gap-0.5">
+            <CardTitle title={t('editor.modes.place')} />
+            <Text
+              variant="secondary"
+              color="mutedForeground"
+              maxFontSizeMultiplier={compactFontScale}
+              numberOfLines={2}
+            >
+              {t('panels.place.hint')}
+            </Text>
+          </View>
         )}
         {canUseStarter && <StarterButton size="small" />}
       </View>

@@ -32,6 +32,11 @@ export function useLayoutCheck() {
   return { warnings, summary: getSummary(), hasProblem, isOutlineOpen };
 }
 
-export function useItemWarnings({ id }: PlacedItem): LayoutWarning[] {
-  return groupWarningsByItem(useLayoutCheck().warnings).get(id) ?? [];
+/** For a fire, this includes the items that are too near it, which Check layout lists under them. */
+export function useItemWarnings(item: PlacedItem): LayoutWarning[] {
+  const { warnings } = useLayoutCheck();
+  const fireWarnings = warnings
+    .filter(({ type, otherItem }) => type === 'nearFire' && otherItem?.id === item.id)
+    .map((warning) => ({ ...warning, item, otherItem: warning.item }));
+  return [...fireWarnings, ...(groupWarningsByItem(warnings).get(item.id) ?? [])];
 }

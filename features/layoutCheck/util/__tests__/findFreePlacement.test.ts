@@ -43,6 +43,12 @@ it('keeps a fire pit and its smoke clear of fabric', () => {
   expect(getWarningsAfterPlacing(['tent', 'tarp', 'firePit'], options)).toEqual([]);
 });
 
+it('puts a fire pit as far from fabric as a small site allows', () => {
+  const items = [buildItem({ x: 2.5, y: 4 }), buildItem({ kind: 'tarp', x: 7, y: 5 })];
+
+  expect(placeItem('firePit', { items })).toMatchObject({ x: 9.5, y: 0.5 });
+});
+
 it('leaves the view when only another part of the site is free', () => {
   const viewBounds = { minX: 0, minY: 2, maxX: 5, maxY: 7 };
 

@@ -21,6 +21,12 @@ it.each([
   expect(getReadoutText(sunIntervals, time)).toBe(expected);
 });
 
+it('does not read a later sunny interval as the first sun of the day', () => {
+  const dawn = { start: parseTime('05:15'), end: parseTime('06:10') };
+
+  expect(getReadoutText([dawn, ...sunIntervals], '12:00')).toBe('back in sun from 07:10');
+});
+
 it('reads "in shade all day" without a sunny interval', () => {
   expect(getReadoutText([], '12:00')).toBe('in shade all day');
 });

@@ -3,7 +3,12 @@ import { normalizeDegrees } from '~/lib/geometry/angle';
 import { interpolatePoint } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
-import { exampleItems, exampleOutline, getExampleViewport } from '../../util/exampleSite';
+import {
+  exampleHouseholds,
+  exampleItems,
+  exampleOutline,
+  getExampleViewport,
+} from '../../util/exampleSite';
 import { getPhase } from '../../util/timeline';
 import type { TutorialSceneProps } from './sceneProps';
 import { TouchMarker } from './TouchMarker';
@@ -32,7 +37,9 @@ export function GearScene({ size, progress }: TutorialSceneProps) {
     <PlanScene
       outline={exampleOutline}
       items={[...trees, ...placedItems, ...(draggedItem ? [draggedItem] : [])]}
+      households={exampleHouseholds}
       northBearing={0}
+      isThumbnail
       size={size}
       viewport={getExampleViewport(size)}
       showGrid

@@ -7,6 +7,7 @@ import { PlanScene } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import {
+  exampleHouseholds,
   exampleItems,
   exampleOutline,
   exampleWind,
@@ -47,7 +48,9 @@ export function ShareScene({ size, progress }: TutorialSceneProps) {
             <PlanScene
               outline={exampleOutline}
               items={exampleItems}
+              households={exampleHouseholds}
               northBearing={0}
+              isThumbnail
               size={imageSize}
               scale={imageScale}
               viewport={imageViewport}

@@ -1,6 +1,7 @@
 import { PlanScene } from '~/features/scene';
 
 import {
+  exampleHouseholds,
   exampleItems,
   exampleOutline,
   exampleWind,
@@ -18,6 +19,7 @@ export function SunScene({ size, progress }: TutorialSceneProps) {
     <PlanScene
       outline={exampleOutline}
       items={exampleItems}
+      households={exampleHouseholds}
       northBearing={0}
       size={size}
       viewport={getExampleViewport(size)}
