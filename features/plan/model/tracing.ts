@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { fileNameSchema } from '~/lib/storage/recordType';
 
 export const tracingVisibilities = ['hidden', 'faded', 'full'] as const;
-export type TracingVisibility = (typeof tracingVisibilities)[number];
 
 /** A picture of the site that lies under the plan. Copies of a plan share its file. */
 export const tracingSchema = z.object({

@@ -28,7 +28,7 @@ function describePeriod(
   if (!summary) return [];
   const { symbol, highC, lowC, totalRainMm } = summary;
   const temperatures = [highC, lowC].map(formatter.formatTemperature).join('/');
-  const rain = totalRainMm >= minNotableRainMm ? ` · ${formatRain(totalRainMm, formatter)}` : '';
+  const rain = totalRainMm >= minNotableRainMm ? ` · ${formatRain(totalRainMm)}` : '';
   return [{ symbol, text: `${label} ${temperatures}${rain}` }];
 }
 

@@ -183,7 +183,7 @@ export function AdviceCard(props: AdviceCardProps) {
           icon={CloudRain}
           tone="wind"
           text={t(rain.time ? 'weather.advice.stayRain' : 'weather.advice.rain', {
-            amount: formatRain(rain.rainMm, formatter),
+            amount: formatRain(rain.rainMm),
           })}
           detail={formatWarningTime(rain)}
         />

@@ -165,7 +165,7 @@ export function ForecastChart(props: HourListProps) {
   const { t } = formatter;
   const { size, onLayout } = useLayoutSize();
   const speed = formatter.formatWindSpeed(Math.max(...hours.map((hour) => hour.windSpeedMs)));
-  const rain = formatRain(Math.max(...hours.map((hour) => hour.rainMm)), formatter);
+  const rain = formatRain(Math.max(...hours.map((hour) => hour.rainMm)));
   const campTime = formatter.formatCampTime(now, getCoordinates(plan));
 
   return (

@@ -67,7 +67,7 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
     condition: t(`weather.conditions.${parseSymbol(hour.symbol).condition}`),
     temperature: formatTemperature(hour.tempC),
     wind: formatWind(getHourWind(hour), formatter),
-    rain: formatRain(hour.rainMm, formatter),
+    rain: formatRain(hour.rainMm),
   });
   // In the canvas's frame, so the arrow is parallel to the one that a tap draws there.
   const arrowAngleDeg = toScreenAngle(hour.windFromDeg, plan.northBearing);
@@ -122,7 +122,7 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
         color={isRainy ? 'wind' : 'mutedForeground'}
         className={cn('flex-[21] text-right', isRainy && 'font-bold')}
       >
-        {formatRain(hour.rainMm, formatter)}
+        {formatRain(hour.rainMm)}
       </Cell>
     </Pressable>
   );

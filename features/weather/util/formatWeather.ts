@@ -9,7 +9,6 @@ import type { Formatter } from '~/lib/formatter';
 import { roundTo } from '~/lib/math';
 import { getSiteDate } from '~/lib/siteClock';
 import { getStayDates } from '~/lib/stay';
-import { convertFromMetric, convertToMetric } from '~/lib/units';
 
 import { getHourWind } from './forecastHours';
 import { parseSymbol } from './parseSymbol';
@@ -30,11 +29,9 @@ export function formatShortWind(wind: Wind, { t, formatWindSpeed }: Formatter): 
   return `${formatCompassPoint(wind.fromDeg, t)} ${formatWindSpeed(wind.speedMs)}`;
 }
 
-/** "4.2 mm", or "0.17″" where lengths are in feet. Any rain is at least 0.01″. */
-export function formatRain(rainMm: number, { units }: Formatter): string {
-  if (units.lengthUnit === 'm') return `${roundTo(rainMm, 1)} mm`;
-  const rainIn = convertFromMetric(convertToMetric(rainMm, 'mm'), 'in');
-  return `${rainMm > 0 ? Math.max(0.01, roundTo(rainIn, 2)) : 0}″`;
+/** "4.2 mm", whatever the length unit. */
+export function formatRain(rainMm: number): string {
+  return `${roundTo(rainMm, 1)} mm`;
 }
 
 /** Hours that are not `isComplete` are never called dry. */
@@ -45,7 +42,7 @@ export function formatSummary(summary: WeatherSummary, isComplete: boolean, form
     condition: t(`weather.conditions.${parseSymbol(summary.symbol).condition}`),
     temperatures: `${formatTemperature(summary.highC)} / ${formatTemperature(summary.lowC)}`,
     wind: formatShortWind(getHourWind(summary.windiestHour), formatter),
-    rain: isDry ? t('weather.days.dry') : formatRain(summary.totalRainMm, formatter),
+    rain: isDry ? t('weather.days.dry') : formatRain(summary.totalRainMm),
   };
 }
 
