@@ -83,7 +83,7 @@ export interface PhotoPicker {
   pickPhotos(
     maxCount: number,
   ): Promise<{ ok: true; uris: string[] } | { ok: false; reason: 'permissionDenied' | 'failed' }>;
-  /** One temporary JPEG without metadata, large enough to read a map's text. */
+  /** One temporary WebP image without metadata, large enough to read a map's text. */
   pickPicture(source: PictureSource): Promise<PictureResult>;
 }
 

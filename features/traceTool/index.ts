@@ -1,12 +1,13 @@
 import type { EditorTool } from '~/features/editor';
 
 import { CanvasTracing, TracingProvider } from './components/CanvasTracing';
-import { TracingActions } from './components/TracingActions';
+import { TracingButton, TracingRow } from './components/TracingActions';
 
 /** List it before the other tools, whose ground layers must lie over the picture. */
 export const traceTool: EditorTool = {
   sheets: {},
   Provider: TracingProvider,
   OnGround: CanvasTracing,
-  OutlineActions: TracingActions,
+  OutlineHeadingActions: TracingButton,
+  OutlineActions: TracingRow,
 };

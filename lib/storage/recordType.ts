@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const idSchema = z.guid();
 
 /** A bare file name, so it cannot address anything outside the photo directory. */
-export const fileNameSchema = z.string().regex(/^[\w-]{1,80}\.jpg$/);
+export const fileNameSchema = z.string().regex(/^[\w-]{1,80}\.(?:jpg|webp)$/);
 
 const recordDataSchema = z.looseObject({});
 type RecordData = z.infer<typeof recordDataSchema>;

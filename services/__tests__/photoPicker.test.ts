@@ -15,7 +15,7 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
   ImageManipulator: { manipulate: jest.fn() },
 }));
 
@@ -129,6 +129,12 @@ describe('pickPicture', () => {
 
     expect(context.resize).toHaveBeenCalledWith({ width: 2048 });
     expect(picture).toEqual({ uri: 'file:///saved.jpg', widthPx: 2048, heightPx: 1536 });
+  });
+
+  it('saves in a format that keeps transparency', async () => {
+    await photoPicker.pickPicture('library');
+
+    expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'webp' }));
   });
 
   it('refuses a huge picture without decoding it', async () => {

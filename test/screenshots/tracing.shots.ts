@@ -1,4 +1,4 @@
-import { buildItem, buildPlanRecord } from '../builders';
+import { buildItem, buildPlanRecord, buildTracing } from '../builders';
 import { createCanvasDriver, openPlan } from '../e2e/canvas';
 import { fillField, openApp, tap } from '../e2e/preview';
 import { locateOnCanvas, locateOnStage, pickSiteMap, siteMap } from '../e2e/siteMap';
@@ -35,7 +35,7 @@ defineScenario('tracing: a new picture', async ({ page, t, capture }) => {
     await canvas.touchscreen.tap(corner);
   }
   await capture('tracing-08-outline');
-  await tap(page, t('tracing.menu.open'));
+  await tap(page, t('tracing.picture'));
   await capture('tracing-09-menu');
 });
 
@@ -52,9 +52,17 @@ defineScenario('tracing: under a layout', async ({ page, t, capture }) => {
   await capture('tracing-10-align');
   await tap(page, t('tracing.next'));
   await tap(page, t('common.done'));
-  await tap(page, t('tracing.visibility.faded'), 'radio');
+  await tap(page, t('tracing.picture'));
+  await tap(page, t('tracing.visibility.faded'));
   await tap(page, t('editor.modes.select'), 'radio');
   await capture('tracing-11-faded');
+});
+
+defineScenario('tracing: missing file', async ({ page, t, capture }) => {
+  await openApp(page, { data: { plans: [{ ...buildPlanRecord(), tracing: buildTracing() }] } });
+  await openPlan(page);
+  await tap(page, t('editor.modes.outline'), 'radio');
+  await capture('tracing-13-missing');
 });
 
 defineScenario('tracing: no permission', async ({ page, t, capture }) => {

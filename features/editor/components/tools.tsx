@@ -33,6 +33,8 @@ interface ToolSlots {
   FixedLayer?: ComponentType;
   // Controls inside the editor's own panels.
   SelectActions?: ComponentType;
+  /** An `IconButton`. */
+  OutlineHeadingActions?: ComponentType;
   OutlineActions?: ComponentType;
   /** Text inside the Sun sheet, above its readouts. */
   SunNotice?: ComponentType;

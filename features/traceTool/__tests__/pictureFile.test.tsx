@@ -161,7 +161,7 @@ describe('the file is kept', () => {
 
 it('does not bring a removed picture back with a pending autosave', async () => {
   const services = await openTracedOutline();
-  await press('Fade', 'radio');
+  await choosePictureAction('Fade picture');
 
   await removePicture();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '~/test/builders';
-import { leaveEditor, openEditor, tapCanvas } from '~/test/canvas';
+import { leaveEditor, openEditor, openPlan, tapCanvas } from '~/test/canvas';
 import { press } from '~/test/interactions';
 
 import {
@@ -10,10 +10,20 @@ import {
   listFiles,
   openTracedOutline,
   readStoredPlan,
+  renderTracedPlan,
   setPictureWidth,
   storedTracing,
   tapStage,
 } from './traceSteps';
+
+/** The editor stays mounted behind the Share screen. */
+const hiddenOptions = { includeHiddenElements: true };
+
+function findPictures(element) {
+  return element.queryAll(({ props }) =>
+    (props.src ?? props.source)?.uri?.endsWith(storedTracing.fileName),
+  );
+}
 
 async function choosePicture() {
   const services = await openEditor({ outline: [] });
@@ -113,7 +123,7 @@ it('realigns the picture without changing the layout or north', async () => {
 it('stores a faded picture', async () => {
   const services = await openTracedOutline();
 
-  await press('Fade', 'radio');
+  await choosePictureAction('Fade picture');
 
   expect((await leaveEditor(services)).tracing.visibility).toBe('faded');
 });
@@ -122,9 +132,29 @@ it('does not draw a hidden picture', async () => {
   await openTracedOutline();
   expect(screen.getByTestId('canvas-tracing')).toBeOnTheScreen();
 
-  await press('Hide', 'radio');
+  await choosePictureAction('Hide picture');
 
   expect(screen.queryByTestId('canvas-tracing')).toBeNull();
+});
+
+it('explains a missing picture file in the Outline panel', async () => {
+  const services = await renderTracedPlan();
+  services.photoFiles.contents.clear();
+  await openPlan();
+
+  await press('Outline', 'radio');
+
+  expect(await screen.findByText('The picture is missing or damaged')).toBeOnTheScreen();
+});
+
+it('leaves the picture out of the shared image', async () => {
+  await openTracedOutline();
+
+  await press('Share');
+
+  const sharedImage = await screen.findByTestId('share-image');
+  expect(findPictures(screen.getByTestId('canvas-area', hiddenOptions))).toHaveLength(1);
+  expect(findPictures(sharedImage)).toEqual([]);
 });
 
 it('selects an item that stands on the picture', async () => {

@@ -26,7 +26,7 @@ export async function openTracedOutline(overrides, data) {
 }
 
 export async function choosePictureAction(label) {
-  await press('Picture');
+  await press('Site picture');
   await press(label);
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { G, Image, Path } from 'react-native-svg';
+import { G, Image, Path, Rect } from 'react-native-svg';
 
 import { isEditingOutline, useEditor, useEditorActions, useZoom } from '~/features/editor';
 import type { Tracing } from '~/features/plan';
@@ -7,9 +7,14 @@ import { getPixelsPerMetre, getPolygonPath } from '~/features/scene';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 
+import { useIsPictureMissing } from '../hooks/useIsPictureMissing';
+
+/** Behind the picture's transparent parts, since a map is drawn for paper. */
+export const paperColor = 'white';
+
 const fadedOpacity = 0.28;
 /** The site's fill shows through. The dark theme's pale lines need a white map dimmed further. */
-const fullOpacities = { light: 0.85, dark: 0.55 };
+const fullOpacities = { light: 0.85, dark: 0.5 };
 /** The editor's usual step would move a traced corner off the picture's. */
 const tracedVertexStepM = 0.05;
 
@@ -32,7 +37,8 @@ function SiteEdge() {
 
 function useShownTracing(): Tracing | undefined {
   const tracing = useEditor((state) => state.extras.tracing);
-  return tracing?.visibility === 'hidden' ? undefined : tracing;
+  const isMissing = useIsPictureMissing();
+  return isMissing || tracing?.visibility === 'hidden' ? undefined : tracing;
 }
 
 /** The picture in plan metres. It is part of the ground, so it receives no touches. */
@@ -43,20 +49,21 @@ export function CanvasTracing() {
   if (!tracing) return null;
 
   const { fileName, widthPx, heightPx, x, y, scale, rotationDeg, visibility } = tracing;
+  const frame = { x: -widthPx / 2, y: -heightPx / 2, width: widthPx, height: heightPx };
+  const opacity = visibility === 'faded' ? fadedOpacity : fullOpacities[colorScheme];
   return (
     <>
       <G transform={`translate(${x} ${y}) rotate(${rotationDeg}) scale(${scale})`}>
+        {/* Black lines need paper on the dark ground. A group's opacity costs Android a bitmap. */}
+        {colorScheme === 'dark' && <Rect {...frame} fill={paperColor} opacity={opacity / 2} />}
         <Image
           // On Android, a node keeps the size of the first bitmap that it drew.
           key={fileName}
           testID="canvas-tracing"
           href={{ uri: photoFiles.getUri(fileName) }}
-          x={-widthPx / 2}
-          y={-heightPx / 2}
-          width={widthPx}
-          height={heightPx}
+          {...frame}
           preserveAspectRatio="none"
-          opacity={visibility === 'faded' ? fadedOpacity : fullOpacities[colorScheme]}
+          opacity={opacity}
         />
       </G>
       <SiteEdge />

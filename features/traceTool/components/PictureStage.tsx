@@ -14,6 +14,7 @@ import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useStageGesture, type StageInput } from '../hooks/useStageGesture';
+import { paperColor } from './CanvasTracing';
 
 /** The side of a square that fits the stage in every step. */
 export function useStageFitSize(): number {
@@ -87,6 +88,7 @@ export function PictureStage(props: PictureStageProps) {
                 top: (height - tracing.heightPx) / 2,
                 width: tracing.widthPx,
                 height: tracing.heightPx,
+                backgroundColor: paperColor,
               }}
             />
           </Animated.View>

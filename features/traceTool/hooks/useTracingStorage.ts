@@ -34,7 +34,7 @@ export function useTracingStorage() {
     if (!result.picture) return { ok: true, tracing: null };
 
     const { uri, ...size } = result.picture;
-    const fileName = `${generateId()}.jpg`;
+    const fileName = `${generateId()}.webp`;
     try {
       await photoFiles.add(uri, fileName);
     } catch {

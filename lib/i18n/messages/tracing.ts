@@ -81,9 +81,8 @@ export const tracing = defineMessages({
       angle: 'North angle',
       pictureTop: 'Top of picture',
     },
-    visibility: { label: 'Show the picture', hidden: 'Hide', faded: 'Fade', full: 'Show' },
+    visibility: { hidden: 'Hide picture', faded: 'Fade picture', full: 'Show in full' },
     menu: {
-      open: 'Picture',
       realign: 'Move or turn',
       rescale: 'Set the scale again',
       replace: 'Replace picture',
@@ -163,9 +162,8 @@ export const tracing = defineMessages({
       angle: '北方角度',
       pictureTop: '圖片上方是北',
     },
-    visibility: { label: '底圖顯示方式', hidden: '隱藏', faded: '淡化', full: '顯示' },
+    visibility: { hidden: '隱藏底圖', faded: '淡化底圖', full: '完整顯示' },
     menu: {
-      open: '底圖',
       realign: '移動或旋轉',
       rescale: '重設比例',
       replace: '更換底圖',

@@ -71,8 +71,8 @@ export function OutlinePanel() {
 
   return (
     <SheetScrollView>
-      <View className="flex-row items-center">
-        <View className="flex-1">
+      <View className="-mr-2.5 flex-row items-center">
+        <View className="mr-1 flex-1">
           <OutlineHeading />
         </View>
         {isClosed && (
@@ -81,9 +81,9 @@ export function OutlinePanel() {
             icon={ListOrdered}
             color="primary"
             onPress={openVertexList}
-            className="-mr-2.5 ml-1"
           />
         )}
+        <ToolSlot name="OutlineHeadingActions" />
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
         {hasVertices && (
