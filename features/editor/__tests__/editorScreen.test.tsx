@@ -251,9 +251,9 @@ if (Platform.OS === 'android') {
 describe('the note "Outside site"', () => {
   const countNotes = () => getCanvasTexts().filter((text) => text === 'Outside site').length;
 
-  it('is shown once for several small items', async () => {
+  it('is shown once for several narrow items', async () => {
     await openEditor({
-      items: [2, 5, 8].map((x) => buildItem({ kind: 'chair', x, y: 8, width: 0.3, length: 0.3 })),
+      items: [2, 5, 8].map((x) => buildItem({ kind: 'chair', x, y: 8, width: 0.3, length: 3 })),
     });
 
     expect(countNotes()).toBe(1);

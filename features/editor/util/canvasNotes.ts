@@ -1,17 +1,17 @@
 import type { LayoutWarning } from '~/features/layoutCheck/model/layoutWarning';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Note } from '~/features/scene/model/overlay';
-import type { Viewport } from '~/features/scene/util/viewport';
+import { getPixelsPerMetre, type Viewport } from '~/features/scene/util/viewport';
 import type { Formatter } from '~/lib/formatter';
 import { getMidpoint } from '~/lib/geometry/point';
 
 import type { Gap } from './distances';
-import { isTargetSized } from './handles';
 import { selectionPaddingPx } from './touchTolerances';
 
 /** A label would hide a shorter gap's line, so it is placed beside the line. */
 const minLabelledGapPx = 56;
 const maxDangerNoteCount = 12;
+const minNotedItemSizePx = 44;
 /** Clears the selection frame and its resize handles. */
 export const selectionNoteMarginPx = 2 * selectionPaddingPx;
 
@@ -36,7 +36,7 @@ export function getGapNotes(
 
 /**
  * "Outside site" and "Too windy for a fire", and "Overlapping" for `activeItem` alone. A note is not
- * repeated for items that are small in `viewport`, since the copies would cover the plan.
+ * repeated for items that are narrow in `viewport`, since the copies would cover the plan.
  */
 export function getWarningNotes(
   warnings: readonly LayoutWarning[],
@@ -53,7 +53,8 @@ export function getWarningNotes(
     .filter(
       ({ type, item }, index, all) =>
         item.id === activeItem?.id ||
-        isTargetSized(item, viewport) ||
+        Math.min(item.width, item.length) * getPixelsPerMetre(viewport.zoom) >=
+          minNotedItemSizePx ||
         index === all.findIndex((warning) => warning.type === type),
     )
     .slice(0, maxDangerNoteCount)
