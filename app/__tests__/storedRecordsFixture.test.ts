@@ -4,18 +4,20 @@ import { readFixture } from '~/test/readFixture';
 
 import { recordTypes } from '../recordTypes';
 
-const envelopes = Object.entries(JSON.parse(readFixture('storage-v1.json')));
+describe.each(['storage-v1.json', 'storage-v2.json'])('%s', (fileName) => {
+  const envelopes = Object.entries(JSON.parse(readFixture(fileName)));
 
-it.each(recordTypes)('loads every field of the version 1 $name records', async (recordType) => {
-  const values = new Map(envelopes.map(([key, envelope]) => [key, JSON.stringify(envelope)]));
-  const expected = envelopes
-    .filter(([key]) => key.startsWith(`sunpitch/${recordType.name}/`))
-    .map(([, { data }]) => data);
+  it.each(recordTypes)('loads every field of the $name records', async (recordType) => {
+    const values = new Map(envelopes.map(([key, envelope]) => [key, JSON.stringify(envelope)]));
+    const expected = envelopes
+      .filter(([key]) => key.startsWith(`sunpitch/${recordType.name}/`))
+      .map(([, { data }]) => data);
 
-  const database = await openDatabase(createMemoryStorage(values), recordTypes);
+    const database = await openDatabase(createMemoryStorage(values), recordTypes);
 
-  expect(expected).not.toEqual([]);
-  expect(database.getCollection(recordType).getAll()).toMatchObject(expected);
+    expect(expected).not.toEqual([]);
+    expect(database.getCollection(recordType).getAll()).toMatchObject(expected);
+  });
 });
 
 it.each(recordTypes)('has a migration to every version of $name', ({ version, migrations }) => {

@@ -29,16 +29,19 @@ const parseLines = (text) =>
     .split('\n')
     .map((line) => JSON.parse(line));
 
-it('writes every value of the version 1 fixture again after importing it', async () => {
-  const fixtureText = readFixture('backup-v1.campbackup');
-  const device = await createDevice();
-  device.services.clock.set('2027-06-23T12:40:00Z');
+it.each([1, 2])(
+  'writes every value of a version %d backup again after importing it',
+  async (version) => {
+    const fixtureText = readFixture(`backup-v${version}.campbackup`);
+    const device = await createDevice();
+    device.services.clock.set('2027-06-23T12:40:00Z');
 
-  await device.importText(fixtureText);
+    await device.importText(fixtureText);
 
-  const expected = parseLines(fixtureText).map(({ version: _version, ...line }) => line);
-  expect(parseLines(await device.exportText())).toMatchObject(expected);
-});
+    const expected = parseLines(fixtureText).map(({ version: _version, ...line }) => line);
+    expect(parseLines(await device.exportText())).toMatchObject(expected);
+  },
+);
 
 it('declares a version that Sunpitch 1.0 refuses as newer', async () => {
   const [header] = parseLines(await (await createDevice()).exportText());

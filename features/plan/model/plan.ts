@@ -32,7 +32,7 @@ const windFields = {
   speedMs: z.number().min(0).max(maxWindSpeedMs),
 };
 
-/** The wind that the user chose: set by hand, one forecast hour, or the trip day's prevailing wind. */
+/** The wind that the user chose: set by hand, one forecast hour, or the stay's strongest wind. */
 const planWindSchema = z.discriminatedUnion('source', [
   z.object({ source: z.literal('manual'), ...windFields }),
   z.object({ source: z.literal('hour'), ...windFields, time: timestampSchema }),

@@ -23,11 +23,14 @@ function parseFile({ plan, items = [], ...envelope }) {
 }
 
 describe('accepted files', () => {
-  it.each(['plan-v1.campplan', 'plan-v1-minimal.campplan'])('loads every field of %s', (name) => {
-    const { plan, items } = JSON.parse(readFixture(name));
+  it.each(['plan-v1.campplan', 'plan-v1-minimal.campplan', 'plan-v1-group.campplan'])(
+    'loads every field of %s',
+    (name) => {
+      const { plan, items } = JSON.parse(readFixture(name));
 
-    expect(parseText(readFixture(name))).toEqual({ ok: true, plan, items });
-  });
+      expect(parseText(readFixture(name))).toEqual({ ok: true, plan, items });
+    },
+  );
 
   it.each([
     ['a byte-order mark', `\uFEFF${fixtureText}`],
