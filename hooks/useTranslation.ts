@@ -1,11 +1,7 @@
-import { createContext, use } from 'react';
+import type { Formatter } from '~/lib/formatter';
 
-import type { Language } from '~/lib/i18n/language';
-import { translators } from '~/lib/i18n/translator';
+import { useFormatter } from './useFormatter';
 
-export const LanguageContext = createContext<Language>('en');
-
-export function useTranslation() {
-  const language = use(LanguageContext);
-  return { t: translators[language], language };
+export function useTranslation(): Pick<Formatter, 't' | 'language'> {
+  return useFormatter();
 }

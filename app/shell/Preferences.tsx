@@ -9,7 +9,6 @@ import { useSetting, useUnits, type Settings } from '~/features/settings';
 import { useAppStateChange } from '~/hooks/useAppStateChange';
 import { FormatterContext } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
-import { LanguageContext } from '~/hooks/useTranslation';
 import { createFormatter } from '~/lib/formatter';
 import { resolveLanguage } from '~/lib/i18n/language';
 import { getRegionalUnits, type Units } from '~/lib/units';
@@ -58,14 +57,12 @@ export function DevicePreferences({
   useEffect(() => nativeColorScheme.set(appearance), [appearance]);
 
   return (
-    <LanguageContext value={formatter.language}>
-      <FormatterContext value={formatter}>
-        <ThemeScope colorScheme={colorScheme} className="flex-1 bg-background">
-          <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-          {children}
-        </ThemeScope>
-      </FormatterContext>
-    </LanguageContext>
+    <FormatterContext value={formatter}>
+      <ThemeScope colorScheme={colorScheme} className="flex-1 bg-background">
+        <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+        {children}
+      </ThemeScope>
+    </FormatterContext>
   );
 }
 
