@@ -6,6 +6,7 @@ export {
   getVisibleBounds,
   toPixels,
   toPlanBounds,
+  toScreenBounds,
   type Size,
   type Viewport,
 } from './util/viewport';

@@ -66,10 +66,6 @@ export function uniteBounds(first: Bounds, second: Bounds): Bounds {
   };
 }
 
-export function scaleBounds({ minX, minY, maxX, maxY }: Bounds, factor: number): Bounds {
-  return { minX: minX * factor, minY: minY * factor, maxX: maxX * factor, maxY: maxY * factor };
-}
-
 export function translateBounds({ minX, minY, maxX, maxY }: Bounds, x: number, y: number): Bounds {
   return { minX: minX + x, minY: minY + y, maxX: maxX + x, maxY: maxY + y };
 }

@@ -1,11 +1,4 @@
-import {
-  getBounds,
-  getBoundsCenter,
-  scaleBounds,
-  translateBounds,
-  uniteBounds,
-  type Bounds,
-} from '~/lib/geometry/bounds';
+import { getBounds, getBoundsCenter, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds, type Footprint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
 import { toleranceM } from '~/lib/geometry/segment';
@@ -62,8 +55,11 @@ export function toPlanBounds({ minX, minY, maxX, maxY }: Bounds, viewport: Viewp
 }
 
 /** Converts bounds in plan metres to screen pixels. */
-export function toScreenBounds(bounds: Bounds, { zoom, offsetX, offsetY }: Viewport): Bounds {
-  return translateBounds(scaleBounds(bounds, getPixelsPerMetre(zoom)), offsetX, offsetY);
+export function toScreenBounds({ minX, minY, maxX, maxY }: Bounds, viewport: Viewport): Bounds {
+  return getBounds([
+    toPixels({ x: minX, y: minY }, viewport),
+    toPixels({ x: maxX, y: maxY }, viewport),
+  ]);
 }
 
 /** Converts a footprint in plan metres to screen pixels. A circle's `length` becomes its diameter. */

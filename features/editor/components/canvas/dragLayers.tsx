@@ -9,14 +9,14 @@ import {
   getPlanBounds,
   GroundLayer,
   OverlayLayer,
-  toPixels,
+  toScreenBounds,
   useOverlay,
   type Note,
   type Viewport,
 } from '~/features/scene';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
-import { expandBounds, getBounds, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
+import { expandBounds, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
 import type { Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
@@ -36,12 +36,8 @@ const fireMarginM = 10;
 /** Contains the selection frame and the strokes. */
 const layerMarginPx = 24;
 
-function getLayerBounds({ minX, minY, maxX, maxY }: Bounds, viewport: Viewport): Bounds {
-  const corners = [
-    toPixels({ x: minX, y: minY }, viewport),
-    toPixels({ x: maxX, y: maxY }, viewport),
-  ];
-  return expandBounds(getBounds(corners), layerMarginPx);
+function getLayerBounds(planBounds: Bounds, viewport: Viewport): Bounds {
+  return expandBounds(toScreenBounds(planBounds, viewport), layerMarginPx);
 }
 
 /** The first of `items` is the one that was grabbed. */
