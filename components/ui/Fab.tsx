@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { ToastHeightContext } from './toastHeight';
+import { ToastHeightContext } from './ToastProvider';
 
 const marginPx = 18;
 

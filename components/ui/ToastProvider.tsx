@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -9,7 +9,6 @@ import { ToastContext, type ToastOptions } from '~/hooks/useToast';
 
 import { blockSecondTap } from './DoubleTapGuard';
 import { prominentFontScale, Text } from './Text';
-import { ToastHeightContext } from './toastHeight';
 
 const toastDurationMs = 3500;
 export const actionToastDurationMs = 6000;
@@ -22,6 +21,9 @@ const bottomOffsetPx = 82;
 interface Toast extends ToastOptions {
   resolve: (isActionPressed: boolean) => void;
 }
+
+/** The height of the visible toast in pixels, or 0. */
+export const ToastHeightContext = createContext(0);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { screenReader } = useServices();

@@ -1,10 +1,24 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useAppStateChange } from '~/hooks/useAppStateChange';
 import { useDatabase } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { removeUnreferencedFiles } from '~/lib/storage/recordFiles';
 
-import { usePhotoPermission } from './usePhotoPermission';
+/** Checked again on return to the foreground, since the user changes it in the phone's settings. */
+function usePhotoPermission() {
+  const { photoPicker } = useServices();
+  const [isDenied, setIsDenied] = useState(false);
+
+  useEffect(() => {
+    void photoPicker.isPermissionDenied().then(setIsDenied);
+  }, [photoPicker]);
+  useAppStateChange((isActive) => {
+    if (isActive) void photoPicker.isPermissionDenied().then(setIsDenied);
+  });
+
+  return { isDenied, markDenied: () => setIsDenied(true) };
+}
 
 export type PhotoImport = ReturnType<typeof usePhotoImport>;
 

@@ -7,7 +7,23 @@ import { useServices } from '~/hooks/useServices';
 
 import { loadForecast, type LoadResult } from '../api/loadForecast';
 import { cacheLifetimeMs, minRefreshIntervalMs } from '../model/forecast';
-import { useIsConnected } from './useIsConnected';
+
+/** Null until the first reading. */
+function useIsConnected(): boolean | null {
+  const { connectivity } = useServices();
+  const [isConnected, setIsConnected] = useState<boolean | null>(null);
+
+  useEffect(() => {
+    // When the reading fails, a request is the only way to find out.
+    void connectivity
+      .isConnected()
+      .catch(() => true)
+      .then((initialValue) => setIsConnected((value) => value ?? initialValue));
+    return connectivity.subscribe(setIsConnected);
+  }, [connectivity]);
+
+  return isConnected;
+}
 
 export type LoadState = LoadResult | { status: 'loading' | 'offline' };
 

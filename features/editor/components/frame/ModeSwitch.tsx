@@ -1,13 +1,12 @@
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
 import Pentagon from 'lucide-react-native/icons/pentagon';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { SegmentedControl } from '~/components/ui';
+import { compactFontScale, SegmentedControl } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorActions } from '../../hooks/useEditor';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 export const modeSwitchHeightPx = 52;
 
@@ -16,6 +15,15 @@ const modeIcons = [
   { value: 'place', icon: CirclePlus },
   { value: 'select', icon: MousePointer2 },
 ] as const;
+
+/** The smallest phone's width. The editor's controls are laid out to fit it at a font scale of 1. */
+const minFullLayoutWidthPx = 320;
+
+/** True when large text leaves the editor's controls less room than on the smallest phone. */
+function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.min(fontScale, compactFontScale) < minFullLayoutWidthPx;
+}
 
 /** Fixed to the bottom of the sheet, so a change of the sheet's height does not move it. */
 export function ModeSwitch() {
