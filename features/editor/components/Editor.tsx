@@ -27,7 +27,7 @@ function CanvasArea() {
   const TouchLayer = useOpenToolSheet()?.TouchLayer;
   return (
     <View testID="canvas-area" onLayout={onLayout} className="flex-1 overflow-hidden bg-ground">
-      {/* Clips the canvas's overscan, so that focusing a control cannot scroll the area. */}
+      {/* Clips the canvas's overdraw, so that focusing a control cannot scroll the area. */}
       <View className="absolute inset-0 overflow-hidden">
         <Canvas size={canvasSize ?? windowSize} />
       </View>

@@ -15,7 +15,7 @@ import { playHaptics } from '../store/playHaptics';
 import { createEditorState } from '../util/recordSync';
 import { EditorToolsContext, type EditorTool } from './tools';
 
-/** The share of the window above the sheet, assumed until the first layout measures it. */
+/** The fraction of the window height above the sheet, assumed until the first layout measures it. */
 const estimatedVisibleFraction = 0.55;
 
 export interface EditorProviderProps {

@@ -8,31 +8,31 @@ import type { Segment } from '~/lib/geometry/segment';
 import type { AlignmentGuide, AlignmentGuides } from '../model/gesture';
 
 /** The start, the centre and the end of the item's bounds along each axis. */
-function getStops(item: PlacedItem) {
+function getAlignmentCoordinates(item: PlacedItem) {
   const { minX, minY, maxX, maxY } = getFootprintBounds(item);
   return { x: [minX, item.x, maxX], y: [minY, item.y, maxY] };
 }
 
-/** The displacements that align `item` with one of `others`, or with a level or upright edge. */
+/** The displacements that align `item` with one of `others`, or with an axis-parallel edge. */
 export function getAlignmentGuides(
   item: PlacedItem,
   others: readonly PlacedItem[],
   outline: readonly Point[],
 ): AlignmentGuides {
-  const stops = getStops(item);
-  // A tent does not align with each chair.
+  const coordinates = getAlignmentCoordinates(item);
+  // Furniture is a reference only for other furniture.
   const references = others.filter(
     (other) => getItemTraits(item).isFurniture || !getItemTraits(other).isFurniture,
   );
 
   function getGuides(axis: keyof Point): AlignmentGuide[] {
-    const createGuide = (anchor: Point, stopIndex: number) => ({
+    const createGuide = (anchor: Point, coordinateIndex: number) => ({
       anchor,
-      displacementM: anchor[axis] - (stops[axis][stopIndex] ?? 0),
+      displacementM: anchor[axis] - (coordinates[axis][coordinateIndex] ?? 0),
     });
     const itemGuides = references.flatMap((other) =>
-      getStops(other)[axis].map((stopM, index) =>
-        createGuide({ x: other.x, y: other.y, [axis]: stopM }, index),
+      getAlignmentCoordinates(other)[axis].map((coordinateM, index) =>
+        createGuide({ x: other.x, y: other.y, [axis]: coordinateM }, index),
       ),
     );
     const edgeGuides = getEdges(outline)
@@ -70,7 +70,7 @@ export function snapDisplacement(
   };
 }
 
-/** For each axis on which `draftItem` is aligned, a line to the nearest thing that it aligns with. */
+/** For each axis on which `draftItem` is aligned, a line to the nearest matching `anchor`. */
 export function getAlignmentLines(
   item: PlacedItem,
   draftItem: PlacedItem,

@@ -46,7 +46,7 @@ function isNeighbor(item: PlacedItem, other: PlacedItem): boolean {
   return !isFurniture || isFire || (getItemTraits(item).isFurniture && !getItemTraits(item).isFire);
 }
 
-/** From `item` to the nearest edge of `outline` and to its nearest neighbours. A tree is its trunk. */
+/** From `item` to the nearest edge of `outline` and to its nearest neighbours. A tree is measured at its trunk. */
 export function findGaps(
   item: PlacedItem,
   items: readonly PlacedItem[],

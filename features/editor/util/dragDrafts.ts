@@ -26,10 +26,10 @@ export function getMovedItem(item: PlacedItem, displacement: Point): PlacedItem 
 }
 
 export function getRotatedItem(item: PlacedItem, drag: Drag, isSnapped: boolean): PlacedItem {
-  const turnDeg =
+  const rotationChangeDeg =
     getScreenAngle(subtractPoints(drag.point, item)) -
     getScreenAngle(subtractPoints(drag.startPoint, item));
-  const rotation = snapToStep(item.rotation + turnDeg, isSnapped ? rotationStepDeg : 1);
+  const rotation = snapToStep(item.rotation + rotationChangeDeg, isSnapped ? rotationStepDeg : 1);
   return normalizeItem({ ...item, rotation });
 }
 

@@ -112,14 +112,14 @@ export function getHandleBounds(
   ];
 }
 
-/** A length label for each edge that has room for one between its two vertex handles. */
+/** A length label for each edge that is long enough for one between its two vertex handles. */
 export function getEdgeLengthLabels(edges: readonly Segment[], scale: number) {
   const { width, height } = edgeLengthLabelSizePx;
   return edges.flatMap(({ start, end }, index) => {
-    const hasRoom =
+    const isLongEnough =
       Math.abs(end.x - start.x) * scale >= width + targetRadiusPx ||
       Math.abs(end.y - start.y) * scale >= height + targetRadiusPx;
-    return hasRoom
+    return isLongEnough
       ? [{ index, point: getMidpoint(start, end), lengthM: getDistance(start, end) }]
       : [];
   });

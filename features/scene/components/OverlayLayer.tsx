@@ -20,8 +20,8 @@ const warningStyles = {
 const exclamationPath = 'M0 -3.5V0.8M0 4V4.1';
 
 /**
- * A household's number is round and any other number is square. Like the gear that it lies on, a
- * badge has the same colours in both colour schemes.
+ * A household's number is round and any other number is square. A badge has the same colours in
+ * both colour schemes, as items do.
  */
 function Badge({
   bounds,

@@ -75,7 +75,7 @@ export function PlanScene(props: PlanSceneProps) {
   });
   const { overlay = defaultOverlay } = props;
   const layerProps = { items, households, zoom };
-  const inPlanUnits = (layer: ReactNode) => (
+  const applyViewport = (layer: ReactNode) => (
     <G transform={getViewportTransform(viewport)}>{layer}</G>
   );
 
@@ -87,22 +87,22 @@ export function PlanScene(props: PlanSceneProps) {
       >
         <SceneSvg bounds={getRectBounds(area)}>
           <SceneStack
-            ground={inPlanUnits(
+            ground={applyViewport(
               <GroundLayer
                 {...layerProps}
                 outline={outline}
                 gridBounds={props.showGrid ? getVisibleBounds(viewport, area) : undefined}
               />,
             )}
-            groundShadows={inPlanUnits(<ShadowPath path={groundPath} />)}
-            items={inPlanUnits(
+            groundShadows={applyViewport(<ShadowPath path={groundPath} />)}
+            items={applyViewport(
               <ItemsLayer
                 {...layerProps}
                 clearances={props.showClearances ? { wind, northBearing } : undefined}
               />,
             )}
-            itemShadows={inPlanUnits(<ShadowPath path={itemPath} />)}
-            foreground={inPlanUnits(props.children)}
+            itemShadows={applyViewport(<ShadowPath path={itemPath} />)}
+            foreground={applyViewport(props.children)}
             overlay={<OverlayLayer overlay={overlay} />}
           />
         </SceneSvg>

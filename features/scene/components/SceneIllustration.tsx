@@ -9,7 +9,7 @@ import { PlanScene } from './PlanScene';
 const maxDiameterPx = 228;
 const maxWindowHeightFraction = 0.27;
 
-/** The round picture of an empty state. It shrinks on a short screen to leave room for the text. */
+/** The round picture of an empty state. Its diameter is limited by the window height. */
 export function SceneIllustration({ subject }: { subject: IllustrationSubject }) {
   const { height: windowHeight } = useWindowDimensions();
   const diameterPx = Math.min(maxDiameterPx, Math.round(windowHeight * maxWindowHeightFraction));

@@ -44,7 +44,7 @@ const maxOverhangRatio = 1.6;
 /** Smaller furniture has no caption. */
 const minCaptionedSizePx = 14;
 const pointerGapsPx = [6, 26];
-/** A pointer to a ground area that ends this near an item on it is read as that item's. */
+/** A pointer to a ground area is ambiguous if it ends within this distance of an item. */
 const pointerEndClearancePx = 10;
 
 export interface ScreenItem {
@@ -60,7 +60,7 @@ export function toScreenItem(item: PlacedItem, viewport: Viewport): ScreenItem {
   return { id: item.id, traits: getItemTraits(item), footprint, bounds };
 }
 
-/** Ground areas and tree crowns stay recognisable under a mark, and a mark is not read as theirs. */
+/** Ground areas and tree crowns stay recognisable under a mark, so a mark may cover them. */
 export function isObstacle({ traits }: ScreenItem): boolean {
   return !traits.isGround && !traits.hasTrunk;
 }
@@ -100,21 +100,21 @@ export function isPositionFree(position: MarkPosition, occupiedBounds: readonly 
   return getCoveredBounds(position).every((bounds) => !overlapsAny(bounds, occupiedBounds));
 }
 
-interface Surroundings {
+interface MarkConstraints {
   obstacles: readonly ScreenItem[];
   container: Bounds;
-  /** The controls and the marks so far. It is read anew by each search. */
+  /** The controls and the marks so far. Each search reads its current elements. */
   occupiedBounds: readonly Bounds[];
 }
 
 /** Searches for the marks of `item`. A result is undefined when the mark has no valid position. */
-export function createMarkFinder(item: ScreenItem, surroundings: Surroundings) {
-  const { obstacles, container, occupiedBounds } = surroundings;
+export function createMarkFinder(item: ScreenItem, constraints: MarkConstraints) {
+  const { obstacles, container, occupiedBounds } = constraints;
   const { traits, footprint } = item;
-  const isLandmark = traits.isShelter || traits.isVehicle || traits.isLivingArea;
+  const isMajorItem = traits.isShelter || traits.isVehicle || traits.isLivingArea;
   const isCaptioned = !traits.isFurniture || getShortSide(item) >= minCaptionedSizePx;
 
-  /** Tests only the neighbours that a mark of `size` can reach. */
+  /** Tests only the neighbours that a mark of `size` can overlap. */
   function createNeighborTest(size: Size): (bounds: Bounds) => boolean {
     const searchBounds = expandBounds(item.bounds, size.width + Math.max(...pointerGapsPx));
     const neighbors = obstacles.filter(
@@ -124,7 +124,7 @@ export function createMarkFinder(item: ScreenItem, surroundings: Surroundings) {
     return (bounds) => neighbors.some((neighbor) => coversItem(bounds, neighbor));
   }
 
-  function findInner(
+  function findInnerPosition(
     size: Size,
     region: 'center' | 'edge',
     isAccepted = (_bounds: Bounds) => true,
@@ -141,7 +141,7 @@ export function createMarkFinder(item: ScreenItem, surroundings: Surroundings) {
   }
 
   /** With `mayCross`, the pointer crosses a neighbour if every position's pointer does. */
-  function findOuter(size: Size, mayCross: boolean) {
+  function findOuterPosition(size: Size, mayCross: boolean) {
     const coversNeighbor = createNeighborTest(size);
     let fallback: MarkPosition | undefined;
     for (const position of iterateOuterPositions(footprint, size, container, pointerGapsPx)) {
@@ -162,7 +162,8 @@ export function createMarkFinder(item: ScreenItem, surroundings: Surroundings) {
   }
 
   function findWarningIcon(severity: WarningSeverity) {
-    const position = findInner(warningIconSize, 'edge') ?? findOuter(warningIconSize, true);
+    const position =
+      findInnerPosition(warningIconSize, 'edge') ?? findOuterPosition(warningIconSize, true);
     return toMark({ type: 'warningIcon', severity }, position);
   }
 
@@ -172,13 +173,22 @@ export function createMarkFinder(item: ScreenItem, surroundings: Surroundings) {
     const size = getLabelSize(name);
     if (badge.householdColor) {
       const badgeSize = { ...size, width: size.width + labelHeightPx - 2 };
-      const position = findInner(badgeSize, 'center', (bounds) => isWithinItem(bounds, item));
+      const position = findInnerPosition(badgeSize, 'center', (bounds) =>
+        isWithinItem(bounds, item),
+      );
       return toMark({ type: 'badge', name, ...badge }, position);
     }
     if (size.width > (traits.isNote ? maxNoteWidthPx : maxNameWidthPx)) return undefined;
     const isNarrow = size.width <= maxOverhangRatio * (item.bounds.maxX - item.bounds.minX);
-    const inner = findInner(size, 'center', (bounds) => isNarrow && !coversDoor(bounds, item));
-    return toMark({ type: 'label', text: name, tone: 'card' }, inner ?? findOuter(size, false));
+    const inner = findInnerPosition(
+      size,
+      'center',
+      (bounds) => isNarrow && !coversDoor(bounds, item),
+    );
+    return toMark(
+      { type: 'label', text: name, tone: 'card' },
+      inner ?? findOuterPosition(size, false),
+    );
   }
 
   /** Furniture shows its household by colour, and by number only where that fits on it. */
@@ -188,13 +198,13 @@ export function createMarkFinder(item: ScreenItem, surroundings: Surroundings) {
     const diameterPx = clamp(0.45 * getShortSide(item), minDiameterPx, badgeDiameterPx.max);
     const size = { width: diameterPx, height: diameterPx };
     const content = { type: 'badge', number, householdColor } as const;
-    const inner = findInner(size, 'center');
-    if (inner || isThumbnail || (householdColor && !isLandmark)) return toMark(content, inner);
+    const inner = findInnerPosition(size, 'center');
+    if (inner || isThumbnail || (householdColor && !isMajorItem)) return toMark(content, inner);
 
     // A household's number is shown even where its item has neighbours on every side.
     const center = { bounds: getBoundsAt(footprint, size) };
     const fallback = householdColor && isPositionFree(center, occupiedBounds) ? center : undefined;
-    return toMark(content, findOuter(size, true) ?? fallback);
+    return toMark(content, findOuterPosition(size, true) ?? fallback);
   }
 
   return { isCaptioned, findWarningIcon, findName, findNumber };

@@ -97,8 +97,8 @@ export function getSegmentPositions(
 /** Covering one pixel of a reserved area costs as much as covering this many pixels of an item. */
 const reservedAreaWeight = 100;
 
-/** The first of `candidates`, which must not be empty, that covers least. */
-export function findClearestPosition<Candidate extends { bounds: Bounds }>(
+/** The first of `candidates`, which must not be empty, with the least weighted overlap. */
+export function findLeastCoveringPosition<Candidate extends { bounds: Bounds }>(
   candidates: readonly Candidate[],
   reservedBounds: readonly Bounds[],
   itemBounds: readonly Bounds[],

@@ -11,7 +11,7 @@ import {
 } from './itemMarks';
 import { getControlBounds, getMarkerPositions } from './markerTrack';
 import {
-  findClearestPosition,
+  findLeastCoveringPosition,
   iterateOuterPositions,
   getSegmentPositions,
   toFootprint,
@@ -21,7 +21,7 @@ import { getRectBounds, toPixels, toScreenFootprint, type Viewport } from './vie
 
 const areaInsetPx = 3;
 const markGapPx = 1;
-/** Limits the search time. A screen has no room for more icons or names than this. */
+/** Limits the search time. No more icons or names than this fit on a screen. */
 const maxMarksPerType = 40;
 const noteGapsPx = [6, 30];
 const pointAnchor = { shape: 'circle', width: 0, length: 0, rotation: 0 } as const;
@@ -90,28 +90,32 @@ export function layOutOverlay(input: OverlayInput): Overlay {
   ];
   const overlay: Overlay = { warningBorders: [], marks: [] };
 
-  function occupy(position: MarkPosition) {
-    occupiedBounds.push(...getCoveredBounds(position).map((box) => expandBounds(box, markGapPx)));
+  function reservePosition(position: MarkPosition) {
+    occupiedBounds.push(
+      ...getCoveredBounds(position).map((bounds) => expandBounds(bounds, markGapPx)),
+    );
   }
 
-  function takeClearest<Position extends MarkPosition>(positions: Position[]): Position {
-    const position = findClearestPosition(positions, occupiedBounds, obstacleBounds);
-    occupy(position);
+  function reserveLeastCovering<Position extends MarkPosition>(positions: Position[]): Position {
+    const position = findLeastCoveringPosition(positions, occupiedBounds, obstacleBounds);
+    reservePosition(position);
     return position;
   }
 
   function addMark(mark: Mark | undefined) {
     if (!mark) return;
-    occupy(mark);
+    reservePosition(mark);
     overlay.marks.push(mark);
   }
 
   if (sun && sun.elevationDeg > 0) {
-    overlay.sunMarker = takeClearest(getMarkerPositions(sun.azimuthDeg, northBearing, area));
+    overlay.sunMarker = reserveLeastCovering(
+      getMarkerPositions(sun.azimuthDeg, northBearing, area),
+    );
   }
   if (wind) {
-    const marker = takeClearest(getMarkerPositions(wind.fromDeg, northBearing, area));
-    const label = takeClearest(getAdjacentPositions(marker.bounds, wind.text, container));
+    const marker = reserveLeastCovering(getMarkerPositions(wind.fromDeg, northBearing, area));
+    const label = reserveLeastCovering(getAdjacentPositions(marker.bounds, wind.text, container));
     overlay.windMarker = { ...marker, text: wind.text, labelBounds: label.bounds };
   }
 
@@ -130,7 +134,7 @@ export function layOutOverlay(input: OverlayInput): Overlay {
   if (isThumbnail) return overlay;
   for (const note of notes.filter(({ isOptional }) => !isOptional)) {
     const candidates = getNoteMarks(note, viewport, container);
-    if (candidates.length > 0) overlay.marks.push(takeClearest(candidates));
+    if (candidates.length > 0) overlay.marks.push(reserveLeastCovering(candidates));
   }
   for (const { severity, finder } of entries
     .filter((entry) => entry.severity)

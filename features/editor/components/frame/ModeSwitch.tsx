@@ -19,7 +19,7 @@ const modeIcons = [
 /** The smallest phone's width. The editor's controls are laid out to fit it at a font scale of 1. */
 const minFullLayoutWidthPx = 320;
 
-/** True when large text leaves the editor's controls less room than on the smallest phone. */
+/** True when the window width, divided by the font scale, is below `minFullLayoutWidthPx`. */
 function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / Math.min(fontScale, compactFontScale) < minFullLayoutWidthPx;

@@ -15,7 +15,7 @@ const flickDurationS = 0.15;
 
 interface SheetHandleProps {
   label: string;
-  /** The sheet's drawn height, which follows the finger during a drag. */
+  /** The sheet's drawn height, which a drag updates on the UI thread. */
   heightPx: SharedValue<number>;
   minHeightPx: number;
   maxHeightPx: number;
@@ -35,7 +35,7 @@ export function SheetHandle({
   const startHeightPx = useSharedValue(0);
   const startY = useSharedValue(0);
 
-  // Window coordinates, because the handle itself moves with the finger.
+  // Window coordinates, because the handle itself moves during the drag.
   const gesture = Gesture.Pan()
     .withTestId('sheet-handle')
     .activeOffsetY([-dragThresholdPx, dragThresholdPx])
@@ -58,7 +58,7 @@ export function SheetHandle({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.passThrough}>
-        {/* The card's whole top edge drags. The button is narrow, as its upper half covers canvas. */}
+        {/* The drag target is the card's top edge. The button is narrow, as it overlaps the canvas. */}
         <View
           className="absolute inset-x-0 bottom-0 rounded-t-card border-t border-border bg-card"
           style={{ height: handleHeightPx }}

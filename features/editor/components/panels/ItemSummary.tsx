@@ -21,7 +21,7 @@ export function useSummaryHeight(): number {
   return summaryHeightPx * clamp(useWindowDimensions().fontScale, 1, compactFontScale);
 }
 
-/** The words for an item and its warnings, for display and for a screen reader. */
+/** The texts of an item and its warnings, for display and for a screen reader. */
 export function useItemTexts(item: PlacedItem, warnings: readonly LayoutWarning[]) {
   const formatter = useFormatter();
   const plan = useEditor((state) => state.details);
@@ -34,7 +34,7 @@ export function useItemTexts(item: PlacedItem, warnings: readonly LayoutWarning[
   };
 }
 
-/** The item's drawing, with the number that stands for its name on the canvas. */
+/** The item's drawing, with the number that replaces its name on the canvas. */
 function ItemPicture({ item }: { item: PlacedItem }) {
   const { t } = useTranslation();
   const households = useEditor((state) => state.details.households);

@@ -11,7 +11,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { useEditor, useEditorPlan, useItems } from '../../hooks/useEditor';
 import { useToolOutput } from '../../hooks/useToolOutput';
 
-/** The plan's warnings, and a summary that is an all-clear only when every check ran and passed. */
+/** The plan's warnings, and a summary that reports no warnings only when every check ran and passed. */
 export function useLayoutCheck() {
   const { t } = useTranslation();
   const plan = useEditorPlan();

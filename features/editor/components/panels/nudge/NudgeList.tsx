@@ -90,7 +90,7 @@ export function NudgeList({ title, summary, rows, selectedIndex, nudges }: Nudge
   }, []);
 
   useEffect(() => {
-    // A visible row does not scroll, so a tapped row stays under the finger.
+    // A visible row does not scroll, so a tap does not move the tapped row.
     if (selectedIndex >= 0 && !visibleIndicesRef.current.includes(selectedIndex)) {
       listRef.current?.scrollToIndex({ index: selectedIndex });
     }

@@ -58,7 +58,7 @@ export function RectangleDialog({ onClose }: { onClose: () => void }) {
   const typedSize = useWatch({ control, name: sideNames }).join(' × ');
 
   const submit = handleSubmit(({ width, length }) => {
-    // Keeping the top left corner keeps the placed items on the pitch.
+    // Keeping the top left corner keeps the placed items inside the outline.
     const topLeft = {
       x: Math.min(hasOutline ? minX : 0, maxCoordinateM - width),
       y: Math.min(hasOutline ? minY : 0, maxCoordinateM - length),
