@@ -3,6 +3,7 @@ import getTimeZone from '@photostructure/tz-lookup';
 import { getSearchKey } from '~/features/gazetteer/util/searchKey';
 import type { Coordinates } from '~/lib/coordinates';
 
+import { otherNamesByFamousTown } from './famousTowns';
 import { readPackageJson, type SourceArea, type SourceTown } from './source';
 
 type City = Record<'name' | 'lat' | 'lng' | 'country' | 'admin1' | 'admin2', string>;
@@ -102,15 +103,16 @@ export function readWorld(): { towns: SourceTown[]; areas: SourceArea[] } {
     const regionName = regionNames.get(regionCode);
     const countyName = countyNames.get(`${regionCode}.${city.admin2}`);
     const shortName = name.replace(/ City$/, '');
-    const tier = getTier(city, getSearchKey(shortName), regionName, countyName);
+    const otherNames = otherNamesByFamousTown[`${name}, ${regionName}`];
+    const tier = otherNames ? 0 : getTier(city, getSearchKey(shortName), regionName, countyName);
     return {
       name,
       lat,
       lon,
       areaCode: regionName ? regionCode : country,
-      searchNames: tier === 0 ? [name, shortName] : [name],
+      searchNames: tier === 0 ? [name, shortName, ...(otherNames ?? [])] : [name],
       tier,
-      prominence: countNeighbors(city),
+      prominence: countNeighbors(city) + (otherNames ? cities.length : 0),
     };
   });
 

@@ -73,7 +73,9 @@ function findMatches(
   const exactPrefix = `${prefix}\t`;
   const isLast = end === wordCount;
   const lines = findLines(indexText, isLast ? prefix : exactPrefix, maxCount);
-  if (!isLast && prefix.length > minLeadingKeyLength) {
+  // 台北市南京東路 is in no particular district, although 台北市南 starts 台北市南港區.
+  const isInsideTownship = /[縣市] ./.test(prefix);
+  if (!isLast && prefix.length > minLeadingKeyLength && !isInsideTownship) {
     lines.push(...findLines(indexText, `${prefix} `, maxCount));
   }
   return lines.map((line) => ({ start, end, line, isExact: line.startsWith(exactPrefix) }));

@@ -24,14 +24,13 @@ function SiteEdge() {
   const scale = getPixelsPerMetre(useZoom());
   const outline = useEditor((state) => (isEditingOutline(state) ? [] : state.document.outline));
   if (outline.length === 0) return null;
+  const path = getPolygonPath(outline);
   return (
-    <Path
-      d={getPolygonPath(outline)}
-      fill="none"
-      stroke={colors.siteEdge}
-      strokeWidth={2 / scale}
-      strokeLinejoin="round"
-    />
+    <G fill="none" strokeLinejoin="round">
+      {/* A satellite picture's grass has the edge's own colour. */}
+      <Path d={path} stroke={colors.card} strokeWidth={5 / scale} />
+      <Path d={path} stroke={colors.siteEdge} strokeWidth={2 / scale} />
+    </G>
   );
 }
 

@@ -83,6 +83,10 @@ describe('searchGazetteer', () => {
     ['paris', 'Paris/Île-de-France/France'],
     ['paris usa', expect.stringMatching(/^Paris\/.*\/United States$/)],
     ['london', 'London/England/United Kingdom'],
+    ['cambridge', 'Cambridge/England/United Kingdom'],
+    ['victoria', 'Victoria/British Columbia/Canada'],
+    ['münchen', 'Munich/Bavaria/Germany'],
+    ['東京', 'Tokyo/Tokyo/Japan'],
     ['new york', 'New York City/New York/United States'],
     ['san jose ca', 'San Jose/California/United States'],
     ['san franc', expect.stringMatching(/^San Francisco\//)],
@@ -103,6 +107,10 @@ describe('searchGazetteer', () => {
     const regions = searchGazetteer(indexText, '苗栗縣').map(({ region }) => region);
 
     expect(regions).toEqual(Array(6).fill('苗栗縣'));
+  });
+
+  it('does not take the start of a street for a district', () => {
+    expect(searchLabels('台北市南京東路三段')).toEqual(searchLabels('台北市'));
   });
 
   it('names the country in the given language', () => {
