@@ -147,3 +147,12 @@ describe('createImportRows', () => {
     expect(createImportRows([{ name, quantity: 1 }], [])).toMatchObject([{ category }]);
   });
 });
+
+it.each([
+  ['椅子兩張', { name: '椅子', quantity: 2 }],
+  ['營燈 三盞', { name: '營燈', quantity: 3 }],
+  ['餐具四件組', { name: '餐具四件組', quantity: 1 }],
+  ['營釘十二支', { name: '營釘十二支', quantity: 1 }],
+])('reads the Chinese numeral of "%s" only as a count from 1 to 10', (line, expectedRow) => {
+  expect(parseGearList(line).rows).toEqual([expectedRow]);
+});

@@ -32,10 +32,12 @@ export function GearList({ gearItems, renderIcon, onAdd, onEdit, onDelete }: Gea
     matchesSearch(query, [name, t(`gear.categories.${category}`), notes]);
   const matchingItems = query === '' ? gearItems : gearItems.filter(isMatch);
 
-  // The search must not hide an item that was just added.
+  // The search must not hide a new item. One item becomes the query, which shows it without scrolling.
   if (gearItems !== previousItems) {
     const previousIds = new Set(previousItems.map(({ id }) => id));
-    if (gearItems.some((item) => !previousIds.has(item.id) && !isMatch(item))) setQuery('');
+    const newItems = gearItems.filter(({ id }) => !previousIds.has(id));
+    const [onlyItem] = newItems.length === 1 ? newItems : [];
+    if (!newItems.every(isMatch)) setQuery(onlyItem?.name ?? '');
     setPreviousItems(gearItems);
   }
 

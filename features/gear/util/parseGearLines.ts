@@ -27,14 +27,23 @@ const quantityPatterns = [
   String.raw`(?<digits>\d\d?) (?!${measure}\b|[x×人])(?<name>\D.*)`,
 ].map((source) => new RegExp(`^${source}$`, 'i'));
 
+const numerals = '一二三四五六七八九十';
+/** A quantity of 1 to 10 in Chinese at the end of a line, as in "椅子兩張". */
+const numeralPattern = new RegExp(`([^${numerals} ]) ?([${numerals}兩])(?=${counter}$)`);
+
 const headingPattern = /^(?:#+ (.+)|[【[](.+)[】\]]|(.+)[:：])$/;
 const titlePattern = /\b(check)?list\b|清單|列表|^sep=/i;
 const isNumber = (cell: string) => /^[x×]? ?\d+$/i.test(cell);
 
 function splitQuantity(text: string): { name: string; quantityText?: string } {
   if (text.length > maxItemTextLength) return { name: text };
+  const digitText = text.replace(
+    numeralPattern,
+    (_match, previous: string, numeral: string) =>
+      `${previous} ${numerals.indexOf(numeral.replace('兩', '二')) + 1}`,
+  );
   for (const pattern of quantityPatterns) {
-    const { name, digits } = text.match(pattern)?.groups ?? {};
+    const { name, digits } = digitText.match(pattern)?.groups ?? {};
     if (name) return { name: name.replace(/[\s,，:：-]+$/, ''), quantityText: digits };
   }
   return { name: text };
