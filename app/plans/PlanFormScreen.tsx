@@ -9,7 +9,9 @@ import {
   useCreatePlan,
   useUpdatePlan,
   type PlanDetails,
+  type PlanRecord,
 } from '~/features/plan';
+import { useConfirm } from '~/hooks/useConfirm';
 import { useRecord, useRecords } from '~/hooks/useDatabase';
 import { useTranslation } from '~/hooks/useTranslation';
 import { compareCodeUnits } from '~/lib/text';
@@ -19,9 +21,10 @@ import type { StackRouteProps } from '../navigation/routes';
 
 export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'>) {
   const { t } = useTranslation();
-  const plan = useRecord(planRecordType, route.params?.planId)?.plan;
+  const confirm = useConfirm();
+  const editedRecord = useRecord(planRecordType, route.params?.planId);
+  const plan = editedRecord?.plan;
   const layout = useRecord(diaryRecordType, route.params?.layoutEntryId)?.planSnapshot;
-  const isEditing = plan !== undefined && !layout;
   const earlierPlans = [
     ...useRecords(planRecordType).map((record) => record.plan),
     ...useRecords(diaryRecordType).map((entry) => entry.planSnapshot.plan),
@@ -32,19 +35,36 @@ export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'
   const updatePlan = useUpdatePlan();
   const duplicatePlan = useDuplicatePlan();
 
+  async function confirmReplacement({ plan: { outline }, items, draftVertices, tracing }: PlanRecord) {
+    const isBlank = outline.length + items.length + draftVertices.length === 0 && !tracing;
+    if (isBlank) return true;
+    return confirm({
+      title: t('diary.reuse.replaceTitle'),
+      message: t('diary.reuse.replaceMessage'),
+      confirmLabel: t('diary.reuse.replace'),
+      isDestructive: true,
+    });
+  }
+
   async function savePlan(details: PlanDetails) {
-    if (layout) return duplicatePlan(layout, details);
+    if (layout) {
+      if (editedRecord && !(await confirmReplacement(editedRecord))) return null;
+      return duplicatePlan(layout, details, plan);
+    }
     if (!plan) return createPlan(details);
     return (await updatePlan(plan.id, details)) ? plan : null;
   }
 
   function leaveForm(planId: string) {
-    if (isEditing) navigation.goBack();
-    else navigation.popTo('Editor', { planId });
+    if (!plan) return navigation.popTo('Editor', { planId });
+    if (!layout) return navigation.goBack();
+    // An editor below has the mode, viewport and history of the replaced layout.
+    navigation.popToTop();
+    navigation.navigate('Editor', { planId });
   }
 
   return (
-    <StackScreen title={t(isEditing ? 'plans.menu.edit' : 'plans.create')}>
+    <StackScreen title={t(plan ? 'plans.menu.edit' : 'plans.create')}>
       <PlanForm
         plan={plan}
         earlierPlans={earlierPlans}

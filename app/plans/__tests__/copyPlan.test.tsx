@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
 import { checklistRecordType } from '~/features/checklist';
@@ -5,9 +7,11 @@ import { planRecordType } from '~/features/plan';
 import {
   buildChecklist,
   buildDiaryEntry,
+  buildHouseholds,
   buildItem,
   buildPlan,
   buildPlanRecord,
+  defaultPlanId,
 } from '~/test/builders';
 import { openEditor } from '~/test/canvas';
 import { openDiaryEntry } from '~/test/diary';
@@ -137,5 +141,67 @@ describe('Reuse layout from a plan form', () => {
     await press('Save');
 
     expect(await readStoredRecords(services, planRecordType)).toMatchObject([{ items: [] }]);
+  });
+});
+
+describe('Reuse layout from Edit details', () => {
+  const table = buildItem({ kind: 'table' });
+
+  async function chooseLayout(planOverrides) {
+    const plan = buildPlan({ id: randomUUID(), name: 'Last year', northBearing: 40 });
+    const planSnapshot = { plan, items: [buildItem({ planId: plan.id })] };
+    const diary = [buildDiaryEntry({ planSnapshot, visitDate: '2026-06-21', rating: 4 })];
+    const services = await openEditor(planOverrides, { diary });
+    await press('More actions');
+    await press('Edit details');
+    await press(/^You were here/);
+    await press('Reuse layout');
+    await screen.findByText('With the layout of “Last year”');
+    return services;
+  }
+
+  it('gives a blank plan the layout, and creates no other plan', async () => {
+    const services = await chooseLayout({ outline: [] });
+
+    await press('Save');
+
+    expect(await screen.findByText('1 item')).toBeOnTheScreen();
+    expect(await readStoredRecords(services, planRecordType)).toMatchObject([
+      {
+        plan: { id: defaultPlanId, name: 'Midsummer', northBearing: 40 },
+        items: [{ kind: 'tent', planId: defaultPlanId }],
+      },
+    ]);
+  });
+
+  it('keeps the plan’s layout until the replacement is confirmed', async () => {
+    const services = await chooseLayout({ items: [table] });
+
+    await press('Save');
+
+    await screen.findByText('Replace this plan’s layout?');
+    expect(await readStoredRecords(services, planRecordType)).toMatchObject([{ items: [table] }]);
+  });
+
+  it('keeps the plan’s households', async () => {
+    const households = buildHouseholds(['Lin']);
+    const services = await chooseLayout({ items: [table], households });
+
+    await press('Save');
+    await press('Replace');
+
+    expect(await readStoredRecords(services, planRecordType)).toMatchObject([
+      { plan: { households }, items: [{ kind: 'tent' }] },
+    ]);
+  });
+
+  it('keeps the plan’s north once the layout is removed', async () => {
+    const services = await chooseLayout({ northBearing: 10 });
+
+    await press('Don’t use this layout');
+    await press('Save');
+
+    const [{ plan }] = await readStoredRecords(services, planRecordType);
+    expect(plan.northBearing).toBe(10);
   });
 });

@@ -24,11 +24,15 @@ export function usePlanForm(plan: Plan | undefined, layoutPlan?: Plan): PlanForm
     defaultValues: getPlanFormValues(plan, getNow()),
     mode: 'onTouched',
   });
-  const { getValues, reset } = form;
+  const { getValues, reset, setValue } = form;
 
   useEffect(() => {
-    if (layoutPlan) reset(fillFromLayout(getValues(), layoutPlan), { keepDefaultValues: true });
-  }, [layoutPlan, getValues, reset]);
+    if (!layoutPlan) return;
+    const values = getValues();
+    reset(fillFromLayout(values, layoutPlan), { keepDefaultValues: true });
+    // The layout's north applies only to the layout's outline.
+    return () => setValue('northBearing', values.northBearing, { shouldDirty: true });
+  }, [layoutPlan, getValues, reset, setValue]);
 
   return form;
 }

@@ -5,7 +5,7 @@ import { useServices } from '~/hooks/useServices';
 import { putRecord, updateRecord, type RecordChange } from '~/lib/storage/recordChange';
 
 import { planRecordType, type Plan, type PlanRecord, type PlanSnapshot } from '../model/plan';
-import { copyPlan } from '../util/copyPlan';
+import { copyPlan, replaceLayout } from '../util/copyPlan';
 import { applyPlanChanges } from '../util/planEdits';
 import type { PlanDetails } from '../util/planForm';
 
@@ -47,23 +47,25 @@ export function useUpdatePlan(): (
 
 /**
  * The returned function stores a new draft plan with the layout of `source`, and in the same commit
- * the result of `getRelatedChanges`.
+ * the result of `getRelatedChanges`. With `target`, that plan gets the layout and no plan is created.
  */
 export function useCopyPlan(): (
   source: PlanSnapshot | PlanRecord,
   changes: Partial<PlanDetails>,
   getRelatedChanges: (copy: Plan) => RecordChange[],
+  target?: Plan,
 ) => Promise<Plan | null> {
   const commit = useCommit();
   const gear = useCollection(gearRecordType);
   const { generateId, getNow } = useServices();
-  return async (source, changes, getRelatedChanges) => {
-    const record = copyPlan(source, {
+  return async (source, changes, getRelatedChanges, target) => {
+    const options = {
       generateId,
-      hasGear: (gearId) => gear.get(gearId) !== undefined,
+      hasGear: (gearId: string) => gear.get(gearId) !== undefined,
       now: getNow(),
       changes,
-    });
+    };
+    const record = target ? replaceLayout(target, source, options) : copyPlan(source, options);
     const isStored = await commit([
       putRecord(planRecordType, record),
       ...getRelatedChanges(record.plan),

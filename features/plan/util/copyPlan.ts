@@ -1,6 +1,13 @@
-import type { PlanRecord, PlanSnapshot } from '../model/plan';
+import type { Plan, PlanRecord, PlanSnapshot } from '../model/plan';
 import { applyPlanChanges, unlinkGear } from './planEdits';
 import type { PlanDetails } from './planForm';
+
+interface CopyOptions {
+  generateId: () => string;
+  hasGear: (gearId: string) => boolean;
+  now: Date;
+  changes?: Partial<PlanDetails>;
+}
 
 /**
  * A new draft plan with the source's layout. Its items differ only in `id`, `planId`, and a
@@ -8,12 +15,7 @@ import type { PlanDetails } from './planForm';
  */
 export function copyPlan(
   source: PlanSnapshot | PlanRecord,
-  options: {
-    generateId: () => string;
-    hasGear: (gearId: string) => boolean;
-    now: Date;
-    changes?: Partial<PlanDetails>;
-  },
+  options: CopyOptions,
 ): PlanRecord {
   const { generateId, hasGear, now, changes } = options;
   const planId = generateId();
@@ -35,4 +37,20 @@ export function copyPlan(
     draftVertices: 'draftVertices' in source ? source.draftVertices : [],
     ...(source.tracing && { tracing: source.tracing }),
   };
+}
+
+/** `target` with the source's layout. It keeps its own skyline and households, if it has any. */
+export function replaceLayout(target: Plan, source: PlanSnapshot, options: CopyOptions): PlanRecord {
+  const copy = copyPlan(source, options);
+  const { households, myHouseholdId, groupGear } = target.households?.length ? target : copy.plan;
+  const plan = applyPlanChanges(target, {
+    ...options.changes,
+    outline: copy.plan.outline,
+    horizonDeg: target.horizonDeg ?? copy.plan.horizonDeg,
+    households,
+    myHouseholdId,
+    groupGear,
+    updatedAt: copy.plan.updatedAt,
+  });
+  return { ...copy, plan, items: copy.items.map((item) => ({ ...item, planId: plan.id })) };
 }
