@@ -85,6 +85,14 @@ describe('a newer file of an imported plan', () => {
     expect(await screen.findByRole('radio', { name: 'Chen' })).toBeChecked();
   });
 
+  it('gets another name than the earlier copy', async () => {
+    await openFile(data);
+
+    await confirmImport();
+
+    expect(await screen.findByRole('heading', { name: 'Midsummer copy' })).toBeOnTheScreen();
+  });
+
   it('leaves the earlier copy unchanged', async () => {
     const services = await openFile(data);
 

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { checklistRecordType } from '~/features/checklist';
 import { createEntry, diaryRecordType } from '~/features/diary';
 import { addShare, getMyShare } from '~/features/group';
-import { planRecordType, useCopyPlan, type Plan } from '~/features/plan';
+import { getCopyName, planRecordType, useCopyPlan, type Plan } from '~/features/plan';
 import { useCollection } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
+import { useTranslation } from '~/hooks/useTranslation';
 import { putRecord, type RecordChange } from '~/lib/storage/recordChange';
 
 import type { PlanFileContent } from '../model/planFile';
@@ -13,6 +14,7 @@ import { findMyHouseholdId, getImportHistory } from '../util/importHistory';
 
 /** The returned `plan` is the file's, with the user's `myHouseholdId` instead of the sender's. */
 export function useImportPlan(source: PlanFileContent) {
+  const { t } = useTranslation();
   const { generateId } = useServices();
   const copyPlan = useCopyPlan();
   const plans = useCollection(planRecordType);
@@ -35,6 +37,14 @@ export function useImportPlan(source: PlanFileContent) {
     return [putRecord(checklistRecordType, addShare(checklist, share, generateId))];
   }
 
+  /** Two plans of one name and date would have identical cards. */
+  function getDistinctName(tripDate: string): string {
+    const takenNames = getPlans()
+      .filter((other) => other.tripDate === tripDate)
+      .map(({ name }) => name);
+    return takenNames.includes(plan.name) ? getCopyName(plan.name, t, takenNames) : plan.name;
+  }
+
   /** The entry is written last, so a stop between the writes never marks a lost plan as imported. */
   function importPlan(tripDate: string): Promise<Plan | null> {
     const snapshot = { plan, items: source.items };
@@ -43,7 +53,7 @@ export function useImportPlan(source: PlanFileContent) {
       notes: source.notes ?? '',
       sourceImported: true,
     };
-    return copyPlan(snapshot, { tripDate }, (copy) => [
+    return copyPlan(snapshot, { tripDate, name: getDistinctName(tripDate) }, (copy) => [
       ...getChecklistChanges(copy),
       putRecord(diaryRecordType, entry),
     ]);
