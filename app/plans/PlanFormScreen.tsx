@@ -35,7 +35,12 @@ export function PlanFormScreen({ navigation, route }: StackRouteProps<'PlanForm'
   const updatePlan = useUpdatePlan();
   const duplicatePlan = useDuplicatePlan();
 
-  async function confirmReplacement({ plan: { outline }, items, draftVertices, tracing }: PlanRecord) {
+  async function confirmReplacement({
+    plan: { outline },
+    items,
+    draftVertices,
+    tracing,
+  }: PlanRecord) {
     const isBlank = outline.length + items.length + draftVertices.length === 0 && !tracing;
     if (isBlank) return true;
     return confirm({

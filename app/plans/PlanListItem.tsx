@@ -8,7 +8,7 @@ import { PlanThumbnail } from '~/features/scene';
 import { StayWeatherRow } from '~/features/weather';
 
 import type { TabRouteProps } from '../navigation/routes';
-import { TripDiaryRow } from './TripDiaryRow';
+import { GroupRow, TripDiaryRow } from './planCardRows';
 
 interface PlanListItemProps {
   record: PlanRecord;
@@ -56,6 +56,11 @@ export const PlanListItem = memo(function PlanListItem({
                 }
               />
             )}
+            <GroupRow
+              plan={plan}
+              items={items}
+              onPress={() => navigation.navigate('Group', { planId: plan.id })}
+            />
             <ReturnVisitRow trip={plan} onOpenEntry={openEntry} />
           </>
         )

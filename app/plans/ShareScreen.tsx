@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button, compactFontScale, StackScreen, SwitchRow, Text } from '~/components/ui';
 import { diaryRecordType, getVisitedPlan } from '~/features/diary';
-import { useShareTripText } from '~/features/group';
+import { seedGroupGear, useShareTripText } from '~/features/group';
 import { OpenOutlineNotice, planRecordType } from '~/features/plan';
 import { useSharePlanFile, type PlanFileContent } from '~/features/planFile';
 import { ShareImageForm } from '~/features/shareImage';
@@ -82,7 +82,7 @@ export function ShareScreen({ route: { params } }: StackRouteProps<'Share'>) {
     <StackScreen title={t('common.share')}>
       <OpenOutlineNotice record={planRecord} />
       <ShareImageForm
-        subject={{ plan, items, date: plan.tripDate }}
+        subject={{ plan: seedGroupGear(source, t), items, date: plan.tripDate }}
         secondaryAction={<OtherShareActions plan={plan} items={items} notes={entry?.notes} />}
       />
     </StackScreen>

@@ -15,9 +15,8 @@ function ownsAny(household: Household, items: readonly PlacedItem[]): boolean {
 export function StarterHouseholdSync({ children }: { children: ReactNode }) {
   const { updateRecord } = useEditorActions();
   const items = useItems();
-  const group = useEditor(({ details: { households, myHouseholdId, groupGear } }) => ({
+  const group = useEditor(({ details: { households, groupGear } }) => ({
     households,
-    myHouseholdId,
     groupGear,
   }));
   const previousItemsRef = useRef(items);

@@ -4,8 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 
 import { Button } from '~/components/ui';
 import { useEditorPlan, useItems, type EditorTool } from '~/features/editor';
-import { seedGroupGear } from '~/features/group';
-import { getGroupGear } from '~/features/plan';
+import { formatGroupSummary } from '~/features/group';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import type { StackParams } from '../navigation/routes';
@@ -15,18 +14,13 @@ import { StarterHouseholdSync } from './StarterHouseholdSync';
 function GroupButton() {
   const { t } = useTranslation();
   const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
-  const plan = seedGroupGear({ plan: useEditorPlan(), items: useItems() }, t);
-  const count = plan.households?.length ?? 0;
-  if (count === 0) return null;
+  const plan = useEditorPlan();
+  const summary = formatGroupSummary({ plan, items: useItems() }, t);
+  if (!summary) return null;
 
-  const rowCount = getGroupGear(plan, undefined).length;
-  const labels = [
-    t('group.householdCount', { count }),
-    rowCount > 0 && t('group.unclaimedCount', { rowCount }),
-  ];
   return (
     <Button
-      label={labels.filter(Boolean).join(' · ')}
+      label={summary}
       icon={Users}
       variant="secondary"
       size="small"

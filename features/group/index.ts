@@ -1,5 +1,5 @@
 export { GroupTrip } from './components/GroupTrip';
 export { MyHouseholdCard } from './components/MyHouseholdCard';
 export { useShareTripText } from './hooks/useShareTripText';
-export { getMyShare, seedGroupGear } from './util/groupGear';
+export { formatGroupSummary, getMyShare, seedGroupGear } from './util/groupGear';
 export { addShare } from './util/shareChecklist';

@@ -7,4 +7,4 @@ export {
 } from './model/starterLayouts';
 export { createStarterLayout, fitLayoutToOutline } from './util/starterPlacement';
 export { createGroupLayout, groupHouseholdCounts } from './model/groupLayout';
-export { hasUserInput } from './util/starterHouseholds';
+export { getStarterGroup, hasUserInput } from './util/starterHouseholds';

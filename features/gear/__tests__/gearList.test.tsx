@@ -164,7 +164,9 @@ describe('deleting', () => {
 });
 
 it('shows a new item that the search would hide, also at the end of a long list', async () => {
-  await openGear(Array.from({ length: 100 }, (_, index) => buildGearItem({ name: `Dome ${index}` })));
+  await openGear(
+    Array.from({ length: 100 }, (_, index) => buildGearItem({ name: `Dome ${index}` })),
+  );
   await fillField('Search gear', 'dome');
   await press('Add gear');
   await fillField('Name', 'Lantern');

@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { checklistRecordType } from '~/features/checklist';
 import { planRecordType } from '~/features/plan';
-import { buildHouseholds, buildItem } from '~/test/builders';
+import { buildHouseholds, buildItem, buildPlanRecord } from '~/test/builders';
 import { leaveEditor, openEditor, tapCanvas } from '~/test/canvas';
 import { fillField, press } from '~/test/interactions';
-import { readStoredRecords } from '~/test/renderApp';
+import { readStoredRecords, renderApp } from '~/test/renderApp';
 
 const households = buildHouseholds(['Lin', 'Chen']);
 const [lin, chen] = households;
@@ -74,6 +74,34 @@ describe('households', () => {
 
     expect((await leaveEditor(services)).plan.households).toHaveLength(4);
   });
+});
+
+it('marks the group starter’s first household as the user’s', async () => {
+  const services = await openEditor({ outline: [] });
+  await press('Starter layouts');
+
+  await press('Group');
+
+  const { plan } = await leaveEditor(services);
+  expect(plan.myHouseholdId).toBe(plan.households[0].id);
+});
+
+it('opens from the plan’s card', async () => {
+  await renderApp({
+    plans: [buildPlanRecord({ households, items: [buildItem({ kind: 'tarp' })] })],
+  });
+
+  await press('2 households · 1 unclaimed, Midsummer');
+
+  expect(await screen.findByRole('heading', { name: 'Group trip' })).toBeOnTheScreen();
+});
+
+it('lists the seeded gear in the shared image', async () => {
+  await openEditor({ households, items: [buildItem({ kind: 'tarp' })] });
+
+  await press('Share');
+
+  expect(await screen.findByText(/: Tarp$/)).toBeOnTheScreen();
 });
 
 describe('undoing the group starter', () => {

@@ -58,6 +58,18 @@ export function getMyShare(plan: Plan): GroupGearRow[] {
   return household ? getGroupGear(plan, household) : [];
 }
 
+/** "5 households · 2 unclaimed". Null for a plan without households. */
+export function formatGroupSummary(source: PlanWithItems, t: Translate): string | null {
+  const count = source.plan.households?.length ?? 0;
+  if (count === 0) return null;
+  const rowCount = getGroupGear(seedGroupGear(source, t), undefined).length;
+  const parts = [
+    t('group.householdCount', { count }),
+    rowCount > 0 && t('group.unclaimedCount', { rowCount }),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** "Tarp" or "Chair × 4". */
 export function formatRow({ name, quantity }: NamedQuantity): string {
   return toSingleLine(quantity > 1 ? `${name} × ${quantity}` : name);

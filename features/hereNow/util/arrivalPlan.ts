@@ -3,6 +3,7 @@ import { isWithinInterval } from 'date-fns/isWithinInterval';
 
 import { maxNameLength, type Plan, type PlanRecord } from '~/features/plan/model/plan';
 import type { Layout } from '~/features/starter/model/starterLayouts';
+import { getStarterGroup } from '~/features/starter/util/starterHouseholds';
 import { getDaylight } from '~/features/sun/util/daylight';
 import { getSliderSteps } from '~/features/sun/util/planSun';
 import { toStoredSunOffset } from '~/features/sunTool/util/storedSunOffset';
@@ -59,7 +60,7 @@ function createPlan(input: ArrivalInput, { t, language }: Formatter): Plan {
     status: 'draft',
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
-    ...(gear.households.length > 0 && { households: gear.households }),
+    ...getStarterGroup({}, gear.households),
     ...(sunTime && { sunOffsetMinutes: toStoredSunOffset(sunTime, daylight) }),
   };
 }

@@ -13,10 +13,7 @@ interface CopyOptions {
  * A new draft plan with the source's layout. Its items differ only in `id`, `planId`, and a
  * `gearId` that is not in this device's library. A copy for another date has no wind.
  */
-export function copyPlan(
-  source: PlanSnapshot | PlanRecord,
-  options: CopyOptions,
-): PlanRecord {
+export function copyPlan(source: PlanSnapshot | PlanRecord, options: CopyOptions): PlanRecord {
   const { generateId, hasGear, now, changes } = options;
   const planId = generateId();
   const plan = applyPlanChanges(source.plan, {
@@ -40,7 +37,11 @@ export function copyPlan(
 }
 
 /** `target` with the source's layout. It keeps its own skyline and households, if it has any. */
-export function replaceLayout(target: Plan, source: PlanSnapshot, options: CopyOptions): PlanRecord {
+export function replaceLayout(
+  target: Plan,
+  source: PlanSnapshot,
+  options: CopyOptions,
+): PlanRecord {
   const copy = copyPlan(source, options);
   const { households, myHouseholdId, groupGear } = target.households?.length ? target : copy.plan;
   const plan = applyPlanChanges(target, {

@@ -2,7 +2,7 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useState } from 'react';
 
 import { Button } from '~/components/ui';
-import { StarterDialog, type Layout } from '~/features/starter';
+import { getStarterGroup, StarterDialog, type Layout } from '~/features/starter';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditor, useEditorActions, useEditorPlan } from '../../hooks/useEditor';
@@ -28,7 +28,7 @@ export function StarterButton({ size, className }: StarterButtonProps) {
   function applyLayout({ households, ...layout }: Layout) {
     setIsOpen(false);
     if (!replaceLayout(layout)) return;
-    updateRecord({ plan: { households: households.length > 0 ? households : undefined } });
+    updateRecord({ plan: getStarterGroup(plan, households) });
     setMode('select');
   }
 
