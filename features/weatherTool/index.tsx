@@ -2,10 +2,9 @@ import CloudSunRain from 'lucide-react-native/icons/cloud-sun-rain';
 
 import type { EditorTool } from '~/features/editor';
 
-import { CanvasWind } from './components/CanvasWind';
 import { WeatherProvider } from './components/WeatherProvider';
 import { WeatherSheet } from './components/WeatherSheet';
-import { WindMarkerProvider } from './components/WindMarkerProvider';
+import { CanvasWind, WindMarkerProvider } from './components/windMarker';
 
 export const weatherTool: EditorTool = {
   toolbarEntry: { label: 'editor.toolbar.weather', icon: CloudSunRain, sheetId: 'weather' },

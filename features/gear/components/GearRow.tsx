@@ -8,8 +8,7 @@ import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 
 import type { GearItem } from '../model/gearItem';
-import { formatGearSize, hasFootprint } from '../util/gearSize';
-import { getGearTemplate } from '../util/gearTemplate';
+import { formatGearSize, getGearTemplate, hasFootprint } from '../util/gearTemplate';
 import { categoryIcons } from './categoryIcons';
 import { QuantityText } from './QuantityText';
 import { SwipeToDelete } from './SwipeToDelete';

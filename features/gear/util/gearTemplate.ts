@@ -1,3 +1,4 @@
+import type { Formatter } from '~/lib/formatter';
 import type { Translate } from '~/lib/i18n/translator';
 import {
   defaultDimensions,
@@ -78,4 +79,22 @@ export function toGearFields(item: ItemTemplate, t: Translate): Omit<GearItem, '
   const guess = guessGearType(getItemTypeName(item, t)) ?? guessGearType(name);
   const category = getItemTraits(item).isVehicle ? 'other' : (guess?.category ?? 'other');
   return { name, category, quantity: 1, notes: '', ...getCanvasFields(item) };
+}
+
+export function hasFootprint(gearItem: GearItem): boolean {
+  return gearItem.widthM !== undefined;
+}
+
+/** The sizes that the user entered, such as "3 × 4 m · 1.8 m high". Empty without any. */
+export function formatGearSize(
+  gearItem: GearItem,
+  { t, formatLength, formatSize }: Formatter,
+): string {
+  const { heightM } = gearItem;
+  return [
+    hasFootprint(gearItem) && formatSize(getGearTemplate(gearItem)),
+    heightM !== undefined && t('gear.heightValue', { height: formatLength(heightM) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

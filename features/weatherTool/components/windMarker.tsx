@@ -1,15 +1,14 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
 
 import {
-  getPlanArea,
-  getSelectedItem,
   getActiveSheet,
+  getSelectedItem,
   ToolOutputProvider,
-  type EditorState,
   useEditor,
   useItems,
+  type EditorState,
 } from '~/features/editor';
-import { toPlanBounds, useOverlay } from '~/features/scene';
+import { DirectionMarkers, toPlanBounds, useOverlay, WindStreaks } from '~/features/scene';
 import { doBoundsOverlap, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
@@ -22,7 +21,7 @@ function hasWindMarker(state: EditorState): boolean {
   const sheet = getActiveSheet(state);
   if (sheet === 'weather' || sheet === 'turn') return true;
   const isEditingItems = sheet === 'select' || sheet === 'checkLayout';
-  return isEditingItems && getPlanArea(state).height >= minAreaHeightPx;
+  return isEditingItems && state.visibleArea.height >= minAreaHeightPx;
 }
 
 function coversEditedItem(state: EditorState, pixelBounds: Bounds): boolean {
@@ -37,7 +36,7 @@ function useWindMarkerLayout() {
   const wind = isShown && currentWind ? { ...currentWind.wind, isPast: currentWind.isPast } : null;
   const northBearing = useEditor((state) => state.details.northBearing);
   const viewport = useEditor((state) => state.viewport);
-  const area = useEditor(getPlanArea);
+  const area = useEditor((state) => state.visibleArea);
   const items = useItems();
   const overlay = useOverlay({ items, viewport, area, northBearing, wind, showCaptions: false });
 
@@ -62,7 +61,16 @@ export function WindMarkerProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** The wind marker's layout and the screen pixels that it covers, or null while it is hidden. */
-export function useWindMarker() {
-  return use(WindMarkerContext);
+export function CanvasWind() {
+  const marker = use(WindMarkerContext);
+  const isWeatherOpen = useEditor((state) => state.overlaySheet === 'weather');
+  const area = useEditor((state) => state.visibleArea);
+  if (!marker) return null;
+
+  return (
+    <>
+      {isWeatherOpen && <WindStreaks arrowAngleDeg={marker.windMarker.arrowAngleDeg} area={area} />}
+      <DirectionMarkers overlay={marker.overlay} />
+    </>
+  );
 }
