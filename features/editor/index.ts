@@ -1,6 +1,7 @@
 export { Editor } from './components/Editor';
 export { LocationPrompt, SheetPrompt } from './components/frame/SheetPrompt';
 export { SheetScrollView } from './components/frame/SheetScrollView';
+export { useCanUseStarter } from './components/panels/StarterButton';
 export { ToolSlot, type EditorTool } from './components/tools';
 export {
   useCanvasTap,
@@ -13,7 +14,7 @@ export {
 } from './hooks/useEditor';
 export { useEditorNavigation } from './hooks/useEditorNavigation';
 export { ToolOutputProvider, useToolOutput, type ToolOutput } from './hooks/useToolOutput';
-export type { EditorState } from './model/editorState';
+export type { EditorState, LayoutPreview } from './model/editorState';
 export {
   getActiveSheet,
   getDraftItem,

@@ -9,6 +9,7 @@ import type {
   EditorDocument,
   EditorMode,
   ItemChanges,
+  LayoutPreview,
   PlanDetails,
   RecordExtras,
 } from './editorState';
@@ -51,7 +52,7 @@ export type EditorAction =
   // Not saved.
   | { type: 'setMode'; mode: EditorMode }
   | { type: 'setOverlaySheet'; sheet: string | null }
-  | { type: 'setPreviewItems'; items: PlacedItem[] | null }
+  | { type: 'setPreview'; preview: LayoutPreview }
   | { type: 'selectItem'; itemId: string | null }
   | { type: 'selectVertex'; vertexIndex: number }
   | { type: 'setRotationSnapped'; isSnapped: boolean }

@@ -19,6 +19,11 @@ export type PlanDetails = Omit<Plan, 'outline'>;
 /** The record's fields beside the plan and the document, also saved without an undo step. */
 export type RecordExtras = Omit<PlanRecord, 'plan' | keyof EditorDocument>;
 
+/** A suggestion, drawn in place of the plan's own values. */
+export interface LayoutPreview extends Partial<Pick<Plan, 'outline' | 'households'>> {
+  items: PlacedItem[];
+}
+
 export type EditorMode = 'outline' | 'place' | 'select';
 
 /** Why the latest edit was rejected. Each rejection is a new object. */
@@ -43,8 +48,8 @@ export interface EditorState {
   mode: EditorMode;
   /** The id of the sheet that replaces the mode's own: 'checkLayout', 'vertexList' or a tool's. */
   overlaySheet: string | null;
-  /** Drawn instead of `document.items`, and not editable, until the overlay sheet changes. */
-  previewItems: PlacedItem[] | null;
+  /** Not editable, and cleared when the overlay sheet changes. */
+  preview: LayoutPreview | null;
   selectedItemId: string | null;
   selectedVertexIndex: number | null;
   /** The edge whose length dialog is open. */

@@ -10,6 +10,7 @@ import type {
   EditorMode,
   EditorState,
   ItemChanges,
+  LayoutPreview,
   PlanDetails,
   RecordExtras,
 } from '../model/editorState';
@@ -52,7 +53,7 @@ function createActions(dispatch: Dispatch, generateId: () => string) {
     closeSheet: () => dispatch({ type: 'setOverlaySheet', sheet: null }),
     selectItem: (itemId: string | null) => dispatch({ type: 'selectItem', itemId }),
     selectVertex: (vertexIndex: number) => dispatch({ type: 'selectVertex', vertexIndex }),
-    setPreviewItems: (items: PlacedItem[] | null) => dispatch({ type: 'setPreviewItems', items }),
+    setPreview: (preview: LayoutPreview) => dispatch({ type: 'setPreview', preview }),
     setCarryingContents: (isCarrying: boolean) =>
       dispatch({ type: 'setCarryingContents', isCarrying }),
     /** Fits `bounds`, in plan metres, into the visible area. */

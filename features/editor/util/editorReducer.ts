@@ -9,7 +9,7 @@ import {
 import { getMidpoint } from '~/lib/geometry/point';
 
 import type { EditorAction, Layout } from '../model/editorAction';
-import type { EditorState } from '../model/editorState';
+import type { EditorState, LayoutPreview } from '../model/editorState';
 import { cancelGesture, movePointer, pressPointer, releasePointer } from './gestures';
 import { commitChanges, redoStep, undoStep } from './history';
 import {
@@ -25,6 +25,7 @@ import {
 import { syncRecord, unlinkDeletedGear } from './recordSync';
 import {
   findItem,
+  getDrawnOutline,
   getOutlineEdges,
   getVertices,
   isOutlineClosed,
@@ -62,13 +63,19 @@ function setOverlaySheet(state: EditorState, overlaySheet: string | null): Edito
   const nextState = {
     ...cancelGesture(isDrawing ? state : closeOutlineIfValid(state)),
     overlaySheet,
-    previewItems: null,
+    preview: null,
     tappedPoint: null,
     selectedVertexIndex: null,
     isViewportHeld: false,
   };
   // A tool describes the whole plan. The `setVisibleSize` after the new sheet's layout does the fit.
   return { ...nextState, isFitted: nextState.isFitted || isToolSheetOpen(nextState) };
+}
+
+function setPreview(state: EditorState, preview: LayoutPreview): EditorState {
+  const nextState = { ...cancelGesture(state), preview, selectedItemId: null };
+  const hasOtherOutline = getDrawnOutline(nextState) !== getDrawnOutline(state);
+  return hasOtherOutline ? fitPlan(nextState) : nextState;
 }
 
 export function reduceEditor(state: EditorState, action: EditorAction): EditorState {
@@ -162,8 +169,8 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       return { ...state, selectedVertexIndex: action.vertexIndex };
     case 'setRotationSnapped':
       return { ...state, isRotationSnapped: action.isSnapped };
-    case 'setPreviewItems':
-      return { ...cancelGesture(state), previewItems: action.items, selectedItemId: null };
+    case 'setPreview':
+      return setPreview(state, action.preview);
     case 'setCarryingContents':
       return { ...state, isCarryingContents: action.isCarrying };
     case 'setVertexStep':

@@ -117,7 +117,7 @@ function findOutlineTargetAt(state: EditorState, point: Point): HitTarget | unde
 }
 
 function findItemTargetAt(state: EditorState, point: Point): HitTarget | undefined {
-  if (state.previewItems) return undefined;
+  if (state.preview) return undefined;
   const selectedItem = getSelectedItem(state);
   // Inside the selection, a drag moves it, whichever handle or smaller item is there.
   if (selectedItem && !selectedItem.locked && getDistanceToFootprint(point, selectedItem) === 0) {

@@ -50,7 +50,7 @@ export function createEditorState(record: PlanRecord, visibleSize: Size): Editor
     isRotationSnapped: true,
     vertexStepM: defaultVertexStepM,
     isCarryingContents: true,
-    previewItems: null,
+    preview: null,
     hasMarkerBand: false,
     viewport: { zoom: 1, offsetX: 0, offsetY: 0 },
     visibleArea: { x: 0, y: 0, width: visibleSize.width, height: visibleSize.height },

@@ -1,3 +1,4 @@
+import type { Household } from '~/features/plan/model/household';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { getCarriedItems } from '~/features/plan/util/carriedItems';
 import { getPixelsPerMetre } from '~/features/scene/util/viewport';
@@ -43,7 +44,17 @@ export function getLiveVertices({ document, gesture }: EditorState): Point[] {
 }
 
 export function getDrawnItems(state: EditorState): PlacedItem[] {
-  return state.previewItems ?? state.document.items;
+  return state.preview?.items ?? state.document.items;
+}
+
+/** Empty unless the outline is closed. */
+export function getDrawnOutline(state: EditorState): Point[] {
+  if (state.preview?.outline) return state.preview.outline;
+  return isOutlineClosed(state.document) ? getLiveVertices(state) : state.document.outline;
+}
+
+export function getDrawnHouseholds(state: EditorState): Household[] | undefined {
+  return state.preview?.households ?? state.details.households;
 }
 
 export function findItem(state: EditorState, itemId: string | null): PlacedItem | undefined {

@@ -32,7 +32,7 @@ function tapOutline(state: EditorState, target: HitTarget, point: Point): Editor
 }
 
 function tapItems(state: EditorState, target: HitTarget, point: Point): EditorState {
-  if (state.previewItems) return { ...state, tappedPoint: point };
+  if (state.preview) return { ...state, tappedPoint: point };
   const { tappedPoint, selectedItemId } = state;
   const stack = findItemStackAt(state, point);
   const isRepeated =

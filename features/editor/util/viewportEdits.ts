@@ -38,7 +38,8 @@ export function getPlanArea(state: EditorState): ScreenRect {
 }
 
 export function fitPlan(state: EditorState): EditorState {
-  const { document, visibleArea } = state;
+  const { preview, visibleArea } = state;
+  const document = { ...state.document, outline: preview?.outline ?? state.document.outline };
   const bounds = getPlanBounds(getVertices(document), document.items);
   const isClosed = isOutlineClosed(document);
   const paddingPx = isEditingOutline(state) ? outlineFitPaddingPx : fitPaddingPx;

@@ -1,23 +1,27 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { CardTitle, Chip, ProgressBar, Text } from '~/components/ui';
+import { CardTitle, Chip, ProgressBar, Text, ToastHeightContext } from '~/components/ui';
 import { SheetScrollView } from '~/features/editor';
 import { cn } from '~/lib/theme/cn';
 import { truncateText } from '~/lib/text';
 
 const maxChipLength = 24;
+/** Between a toast and the editor's toolbar. */
+const toastGapPx = 20;
 
 interface SuggestionFrameProps {
   title: string;
   /** Beside the title. */
   chooser?: ReactNode;
-  /** The main action, which stays in view below the scrolling children. */
+  /** The main action, which stays in view below the scrolling children and above a toast. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 export function SuggestionFrame({ title, chooser, footer, children }: SuggestionFrameProps) {
+  const toastHeightPx = use(ToastHeightContext);
+  const marginBottom = toastHeightPx > 0 ? toastHeightPx + toastGapPx : 0;
   return (
     <>
       <View className="min-h-8 flex-row items-center gap-3 pb-1 pl-card">
@@ -25,7 +29,7 @@ export function SuggestionFrame({ title, chooser, footer, children }: Suggestion
         {chooser}
       </View>
       <SheetScrollView>{children}</SheetScrollView>
-      {footer ? <View className="px-card pb-3">{footer}</View> : null}
+      {footer ? <View className="px-card pb-3" style={{ marginBottom }}>{footer}</View> : null}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { useItems } from '~/features/editor';
+import { useCanUseStarter, useItems } from '~/features/editor';
 import type { Plan } from '~/features/plan';
 import {
   createGroupLayout,
@@ -22,11 +22,15 @@ function getStarter(name: StarterName, { households }: Plan) {
   return createGroupLayout(clamp(households.length, min, max));
 }
 
-/** What to arrange. A plan that has only scenery gets the items and households of a starter. */
+/**
+ * What to arrange. A plan that has only scenery gets the items and households of a starter, and a
+ * blank plan gets its pitch too.
+ */
 export function useCamp() {
   const { generateId } = useServices();
   const plan = useSearchPlan();
   const items = useItems();
+  const isBlank = useCanUseStarter() && plan.outline.length === 0;
   const [chosenName, setStarterName] = useState<StarterName>('family');
   const starterName = items.every((item) => getItemTraits(item).isScenery) ? chosenName : null;
 
@@ -36,9 +40,9 @@ export function useCamp() {
     const starter = createStarterLayout(getStarter(starterName, plan), context);
     const firstZ = Math.max(0, ...items.map(({ z }) => z + 1));
     return {
-      plan: { ...plan, households: starter.households.length > 0 ? starter.households : undefined },
+      plan: { ...plan, outline: isBlank ? starter.outline : plan.outline, households: starter.households.length > 0 ? starter.households : undefined },
       items: [...items, ...starter.items.map((item) => ({ ...item, z: firstZ + item.z }))],
     };
-  }, [plan, items, starterName, generateId]);
+  }, [plan, items, starterName, isBlank, generateId]);
   return { camp, starterName, setStarterName };
 }

@@ -1,19 +1,22 @@
 import { useLayoutEffect } from 'react';
 
-import { useEditorActions, useItems } from '~/features/editor';
+import { useEditorActions, useItems, type LayoutPreview } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
 import { useServices } from '~/hooks/useServices';
 
 /**
- * Draws `previewItems`, which must be memoized, in place of the plan's until the sheet closes. The
- * canvas edits nothing meanwhile, also while there is no preview yet.
+ * Draws `previewItems`, which must be memoized, in place of the plan's until the sheet closes, and
+ * likewise `outline` and `households`. The canvas edits nothing meanwhile, also without items.
  */
-export function usePreview(previewItems: PlacedItem[] | undefined): void {
+export function usePreview(
+  previewItems: PlacedItem[] | undefined,
+  { outline, households }: Omit<LayoutPreview, 'items'> = {},
+): void {
   const items = useItems();
-  const { setPreviewItems } = useEditorActions();
+  const { setPreview } = useEditorActions();
   useLayoutEffect(() => {
-    setPreviewItems(previewItems ?? items);
-  }, [previewItems, items, setPreviewItems]);
+    setPreview({ items: previewItems ?? items, outline, households });
+  }, [previewItems, items, outline, households, setPreview]);
 }
 
 /** Gives the plan's items the positions and rotations of `movedItems`, as one undo step. */

@@ -16,6 +16,7 @@ import { findGaps } from '../../util/distances';
 import { getHandleBounds, getHandles, isTargetSized } from '../../util/handles';
 import {
   getDraggedItems,
+  getDrawnHouseholds,
   getDrawnItems,
   getSelectedItem,
   isEditingOutline,
@@ -36,6 +37,7 @@ function ItemOverlay() {
   const formatter = useFormatter();
   const plan = useEditorPlan();
   const items = useEditor(getDrawnItems);
+  const households = useEditor(getDrawnHouseholds);
   const nonDraggedItems = useNonDraggedItems();
   const draggedItems = useEditor(getDraggedItems);
   const { viewport, visibleArea } = useEditor(({ viewport, visibleArea }) => ({
@@ -64,7 +66,7 @@ function ItemOverlay() {
     items,
     viewport,
     area: visibleArea,
-    households: plan.households,
+    households,
     severities: getSeverityByItem(warnings),
     notes: [
       ...getGapNotes(gaps, getPixelsPerMetre(viewport.zoom), formatter),

@@ -3,16 +3,14 @@ import { GroundLayer, ItemsLayer, toPlanBounds } from '~/features/scene';
 
 import { useEditor, useNonDraggedItems, useZoom } from '../../hooks/useEditor';
 import { useToolOutput } from '../../hooks/useToolOutput';
-import { getLiveVertices, isOutlineClosed, isToolSheetOpen } from '../../util/selectors';
+import { getDrawnHouseholds, getDrawnOutline, isToolSheetOpen } from '../../util/selectors';
 import { ToolSlot } from '../tools';
 import { CanvasSvg, PlanSpace, useDrawnBounds } from './CanvasSvg';
 
 export function CanvasGround() {
-  const outline = useEditor((state) =>
-    isOutlineClosed(state.document) ? getLiveVertices(state) : [],
-  );
+  const outline = useEditor(getDrawnOutline);
   const viewport = useEditor((state) => state.viewport);
-  const households = useEditor((state) => state.details.households);
+  const households = useEditor(getDrawnHouseholds);
   const items = useNonDraggedItems();
   const gridBounds = toPlanBounds(useDrawnBounds(), viewport);
   return (
@@ -30,7 +28,7 @@ export function CanvasGround() {
 /** `items` other than flat ones, with their guy lines and fire clearances, in plan metres. */
 export function StandingItems({ items }: { items: readonly PlacedItem[] }) {
   const { wind } = useToolOutput();
-  const households = useEditor((state) => state.details.households);
+  const households = useEditor(getDrawnHouseholds);
   const clearances = useEditor(({ details }) => ({
     wind: wind ?? details.wind,
     northBearing: details.northBearing,

@@ -25,7 +25,7 @@ it('returns false for a rejected edit', () => {
 it('draws previewed items without changing the document', () => {
   const store = createStore();
 
-  store.actions.setPreviewItems(layout);
+  store.actions.setPreview({ items: layout });
 
   expect(getDrawnItems(store.getState())).toEqual(layout);
   expect(store.getState().document.items).toEqual([tent]);
@@ -34,7 +34,7 @@ it('draws previewed items without changing the document', () => {
 it('ends a preview when its sheet closes', () => {
   const store = createStore();
   store.actions.openSheet('arrange');
-  store.actions.setPreviewItems(layout);
+  store.actions.setPreview({ items: layout });
 
   store.actions.closeSheet();
 

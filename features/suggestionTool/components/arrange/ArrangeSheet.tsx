@@ -52,7 +52,7 @@ export function ArrangeSheet() {
   const [chosenIndex, setChosenIndex] = useState(0);
   const selectedIndex = chosenIndex < layouts.length ? chosenIndex : 0;
   const layout = obstacle?.type === 'fitsWithout' ? obstacle.layout : layouts[selectedIndex];
-  usePreview(layout?.items);
+  usePreview(layout?.items, plan);
   useDoubleTapGuard(layout === undefined);
 
   function applyLayout() {
