@@ -7,9 +7,9 @@ export { arrangeCamp, type ArrangeInput } from './util/arrangeCamp';
 export { describeSuggestion, type DescribedPlacement } from './util/describeSuggestion';
 export { findArrangeObstacle } from './util/findArrangeObstacle';
 export {
-  formatClaim,
   formatNameList,
   getAimFindings,
+  getLayoutFindings,
   getTurnFindings,
   type Finding,
 } from './util/findings';

@@ -1,11 +1,15 @@
+import { checkLayout } from '~/features/layoutCheck/util/checkLayout';
 import { formatWarning } from '~/features/layoutCheck/util/formatWarning';
+import { layoutRules } from '~/features/layoutCheck/util/rules';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
+import type { Plan } from '~/features/plan/model/plan';
+import { getCoordinates } from '~/lib/coordinates';
 import { formatDuration } from '~/lib/format';
 import type { Formatter } from '~/lib/formatter';
 import type { Translate } from '~/lib/i18n/translator';
 import { getItemName } from '~/lib/items/itemName';
 
-import type { LayoutClaim } from '../model/campLayout';
+import type { CampLayout, LayoutClaim } from '../model/campLayout';
 import type { TarpAim } from './aimTarp';
 import { describeShade, type WordingContext } from './describeSuggestion';
 import type { ShelterRotation, UnturnedShelter } from './rotateShelters';
@@ -28,7 +32,7 @@ export function formatNameList(names: readonly string[], t: Translate): string {
     .join(t('suggestion.nameSeparator'));
 }
 
-export function formatClaim(claim: LayoutClaim, { formatter, coordinates }: WordingContext) {
+function formatClaim(claim: LayoutClaim, { formatter, coordinates }: WordingContext) {
   const { t, formatLength, formatSiteTime } = formatter;
   const values = {
     name: 'item' in claim ? getItemName(claim.item, t) : '',
@@ -37,6 +41,31 @@ export function formatClaim(claim: LayoutClaim, { formatter, coordinates }: Word
     distance: 'distanceM' in claim ? formatLength(claim.distanceM, 1) : '',
   };
   return t(`suggestion.arrange.claims.${getClaimMessage(claim)}`, values);
+}
+
+/** The layout's claims, and then what the search could not improve. */
+export function getLayoutFindings(
+  { items, claims }: CampLayout,
+  plan: Plan,
+  getName: GetName,
+  formatter: Formatter,
+): Finding[] {
+  const { t } = formatter;
+  const coordinates = getCoordinates(plan);
+  const findings = claims.map((claim): Finding => ({
+    kind: 'benefit',
+    text: formatClaim(claim, { formatter, coordinates }),
+  }));
+  const warnings = checkLayout(plan, items).filter(({ type }) => layoutRules[type].isPlacement);
+  const lockedItems = items.filter(
+    (item) => item.locked && warnings.some((warning) => warning.item.id === item.id),
+  );
+  if (lockedItems.length > 0) {
+    const names = formatNameList(lockedItems.map(getName), t);
+    findings.push({ kind: 'problem', text: t('suggestion.arrange.lockedWarning', { names }) });
+  }
+  if (!coordinates) findings.push({ kind: 'note', text: t('suggestion.arrange.noSun') });
+  return findings;
 }
 
 function getClaimMessage(claim: LayoutClaim) {

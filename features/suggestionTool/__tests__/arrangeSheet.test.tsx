@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { checkLayout } from '~/features/layoutCheck';
 import { buildItem, buildRectangle } from '~/test/builders';
-import { leaveEditor, openEditor, tapCanvas } from '~/test/canvas';
+import { getCanvasTexts, leaveEditor, openEditor, tapCanvas } from '~/test/canvas';
 import { press } from '~/test/interactions';
 
 const searchOptions = { timeout: 20_000 };
@@ -71,6 +71,42 @@ it('arranges a starter around the scenery of a plan that has no gear', async () 
   const { items } = await leaveEditor(services);
   expect(items[0]).toEqual(tree);
   expect(items.map(({ variant }) => variant)).toContain('soloTent');
+});
+
+it('gives a blank plan the pitch of the starter', async () => {
+  const services = await openArrange([], { outline: [] });
+  await press('Solo', 'radio');
+
+  await applyLayout();
+
+  expect((await leaveEditor(services)).plan.outline).toEqual(buildRectangle(6, 8));
+});
+
+it('previews the households of the group starter on the canvas', async () => {
+  await openArrange([], { outline: [] });
+
+  await press('Group', 'radio');
+  await screen.findByRole('button', { name: 'Use this layout' }, searchOptions);
+
+  expect(getCanvasTexts()).toEqual(expect.arrayContaining(['1', '2', '3']));
+});
+
+it('names a locked item whose warning stays', async () => {
+  await openArrange([buildItem({ label: 'Cabin', x: 0, locked: true }), buildItem({ x: 7 })]);
+
+  const text = 'Locked, so a warning stays: Cabin';
+  expect(await screen.findByText(text, {}, searchOptions)).toBeOnTheScreen();
+});
+
+it('changes nothing when the search is cancelled', async () => {
+  // No layout fits, so none arrives before Cancel.
+  const items = [buildItem(), buildItem({ kind: 'car' })];
+  const services = await openArrange(items, { outline: buildRectangle(4.5, 4.5) });
+
+  await press('Cancel');
+
+  expect(screen.queryByText('Trying layouts…')).toBeNull();
+  expect((await leaveEditor(services)).items).toEqual(items);
 });
 
 it('stores the households of the group starter', async () => {

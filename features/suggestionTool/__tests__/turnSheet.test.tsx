@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildItem, buildRectangle } from '~/test/builders';
 import { leaveEditor, openEditor } from '~/test/canvas';
@@ -45,4 +45,19 @@ it('says when the smoke of the fire still reaches a shelter', async () => {
   await openTurn([buildItem(), fire]);
 
   expect(await screen.findByText(/^The fire’s smoke still reaches Tent/)).toBeOnTheScreen();
+});
+
+it('turns to the new wind when the wind changes during the preview', async () => {
+  const stay = { tripDate: '2027-06-19', nightCount: 1 };
+  const services = await openEditor({ items: [buildItem({ rotation: 200 })], wind, ...stay });
+  await press('Weather');
+  await press('Clear wind');
+  await press('Turn tarp and tents');
+  await screen.findByText('Turned away from the wind: Tent');
+
+  await fireEvent.press(within(screen.getByTestId('toast')).getByRole('button', { name: 'Undo' }));
+  await screen.findByText('Turned away from the wind: Tent');
+  await press('Turn them');
+
+  expect((await leaveEditor(services)).items[0].rotation).toBe(wind.fromDeg);
 });

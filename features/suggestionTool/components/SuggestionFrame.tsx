@@ -29,7 +29,11 @@ export function SuggestionFrame({ title, chooser, footer, children }: Suggestion
         {chooser}
       </View>
       <SheetScrollView>{children}</SheetScrollView>
-      {footer ? <View className="px-card pb-3" style={{ marginBottom }}>{footer}</View> : null}
+      {footer ? (
+        <View className="px-card pb-3" style={{ marginBottom }}>
+          {footer}
+        </View>
+      ) : null}
     </>
   );
 }

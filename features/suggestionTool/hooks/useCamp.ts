@@ -40,7 +40,11 @@ export function useCamp() {
     const starter = createStarterLayout(getStarter(starterName, plan), context);
     const firstZ = Math.max(0, ...items.map(({ z }) => z + 1));
     return {
-      plan: { ...plan, outline: isBlank ? starter.outline : plan.outline, households: starter.households.length > 0 ? starter.households : undefined },
+      plan: {
+        ...plan,
+        outline: isBlank ? starter.outline : plan.outline,
+        households: starter.households.length > 0 ? starter.households : undefined,
+      },
       items: [...items, ...starter.items.map((item) => ({ ...item, z: firstZ + item.z }))],
     };
   }, [plan, items, starterName, isBlank, generateId]);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { checkLayout } from '~/features/layoutCheck/util/checkLayout';
-import { buildItem, buildPlan } from '~/test/builders';
+import { buildItem, buildPlan, buildRectangle } from '~/test/builders';
 
 import { getPlanWeather } from '../util/planWeather';
 import { getShelterState, getWeatherAdvice } from '../util/weatherAdvice';
@@ -133,8 +133,15 @@ describe('for any forecast with a stay hour ahead that reaches a warning thresho
 it.each([
   ['none', [buildItem({ kind: 'car' })]],
   ['aligned', [buildItem({ rotation: 45 }), buildItem({ kind: 'tarp', rotation: 80 })]],
-  ['turnable', [buildItem({ rotation: 45 }), buildItem({ rotation: 0 })]],
+  ['turnable', [buildItem({ rotation: 45 }), buildItem({ x: 7.5, rotation: 0 })]],
   ['locked', [buildItem({ rotation: 45 }), buildItem({ rotation: 135, locked: true })]],
 ])('rates shelters under a NE wind as %s', (expectedState, items) => {
-  expect(getShelterState(items, { fromDeg: 45, speedMs: 5 }, 0)).toBe(expectedState);
+  expect(getShelterState(items, { fromDeg: 45, speedMs: 5 }, buildPlan())).toBe(expectedState);
+});
+
+it('rates a shelter that fits only at exactly 45° from downwind as aligned', () => {
+  const tent = buildItem({ x: 1, width: 2, length: 6 });
+  const plan = buildPlan({ outline: buildRectangle(2, 8) });
+
+  expect(getShelterState([tent], { fromDeg: 45, speedMs: 5 }, plan)).toBe('aligned');
 });

@@ -98,7 +98,7 @@ function AdviceAction(props: AdviceCardProps & { advice: WeatherAdvice }) {
   }
   if (advice.headline !== 'direction') return null;
 
-  switch (getShelterState(items, currentWind.wind, plan.northBearing)) {
+  switch (getShelterState(items, currentWind.wind, plan)) {
     case 'turnable':
       return (
         <Button

@@ -1,3 +1,5 @@
+import type { LayoutSite } from '~/features/layoutCheck/model/layoutWarning';
+import { findAddedWarnings } from '~/features/layoutCheck/util/checkLayout';
 import {
   getDownwindRotation,
   getWindLevel,
@@ -69,16 +71,20 @@ export type ShelterState = 'none' | 'aligned' | 'locked' | 'turnable';
 export function getShelterState(
   items: readonly PlacedItem[],
   wind: Wind,
-  northBearing: number,
+  site: Pick<LayoutSite, 'outline' | 'northBearing'>,
 ): ShelterState {
   const shelters = items.filter((item) => getItemTraits(item).isShelter);
   if (shelters.length === 0) return 'none';
-  const rotation = getDownwindRotation(wind, northBearing);
-  // At exactly `maxAlignedAngleDeg` a shelter faces the next compass point, not the advised one.
-  const misalignedShelters = shelters.filter(
-    (item) =>
-      rotation !== null && getAngleDifference(item.rotation, rotation) >= maxAlignedAngleDeg,
-  );
+  const rotation = getDownwindRotation(wind, site.northBearing);
+  if (rotation === null) return 'aligned';
+
+  const misalignedShelters = shelters.filter((shelter) => {
+    const angleDeg = getAngleDifference(shelter.rotation, rotation);
+    if (angleDeg !== maxAlignedAngleDeg) return angleDeg > maxAlignedAngleDeg;
+    // It faces the compass point beside the advised one, which is accepted only if a turn has no room.
+    const turnedItems = items.map((item) => (item === shelter ? { ...item, rotation } : item));
+    return findAddedWarnings({ ...site, wind }, items, turnedItems).length === 0;
+  });
   if (misalignedShelters.length === 0) return 'aligned';
   return misalignedShelters.every((item) => item.locked) ? 'locked' : 'turnable';
 }

@@ -40,6 +40,7 @@ export const suggestion = defineMessages({
       tappedSpot: 'Tapped spot',
       time: 'Time',
       shadeAt: 'Shade it at',
+      shadeAtPhoneTime: 'Phone time (%{campTime} at camp)',
       share: '%{percent}% in shade on average, against %{currentPercent}% now',
       shareAtTime: '%{percent}% in shade at %{time}, against %{currentPercent}% now',
       hint: 'Tap the plan to aim elsewhere',
@@ -71,12 +72,13 @@ export const suggestion = defineMessages({
       numbered: 'Layout %{number}',
       apply: 'Use this layout',
       applyReduced: 'Remove and use this layout',
+      lockedWarning: 'Locked, so a warning stays: %{names}',
       noSun: 'Add the campsite’s location to arrange for the sun too',
       claims: {
         tentsShadedUntil: 'Every tent is shaded until %{time} or later',
         tentsMorningShade: 'Every tent gets at least %{duration} of morning shade',
         tentsAverageMorningShade: 'Tents get %{duration} of morning shade on average',
-        livingShadedUntil: '%{name} is shaded from midday until %{time}',
+        livingShadedUntil: '%{name} is shaded from midday to %{time}',
         livingAfternoonShade: '%{name} gets %{duration} of afternoon shade',
         livingAlwaysShaded: '%{name} is shaded all afternoon',
         tentsNearLiving: 'Every tent is within %{distance} of %{name}',
@@ -121,7 +123,7 @@ export const suggestion = defineMessages({
       },
       noSunlight: {
         title: 'No direct sun reaches the site then',
-        message: 'Try another time of day.',
+        message: 'The sun is too low, or behind the skyline.',
       },
       noTarget: {
         title: 'Tap the spot to shade',
@@ -188,6 +190,7 @@ export const suggestion = defineMessages({
       tappedSpot: '點選的位置',
       time: '時間',
       shadeAt: '何時要有遮蔭',
+      shadeAtPhoneTime: '手機時間（營地 %{campTime}）',
       share: '平均遮蔭 %{percent}%，現在是 %{currentPercent}%',
       shareAtTime: '%{time} 遮蔭 %{percent}%，現在是 %{currentPercent}%',
       hint: '點一下配置圖，可改遮別處',
@@ -215,6 +218,7 @@ export const suggestion = defineMessages({
       numbered: '配置 %{number}',
       apply: '使用這個配置',
       applyReduced: '移除並使用這個配置',
+      lockedWarning: '已鎖定，所以仍有警告：%{names}',
       noSun: '加上營地位置，就能一併考慮日照',
       claims: {
         tentsShadedUntil: '每頂帳篷至少到 %{time} 都有遮蔭',
@@ -257,7 +261,7 @@ export const suggestion = defineMessages({
         title: '沒有比現在更向陽的位置了',
         message: '其他空位都不會曬到更多太陽。',
       },
-      noSunlight: { title: '這個時段陽光照不到營位', message: '換個時段試試。' },
+      noSunlight: { title: '這個時段陽光照不到營位', message: '太陽太低，或被稜線擋住了。' },
       noTarget: { title: '點一下想遮蔭的位置', message: '也可以先放上桌子或客廳區。' },
       noShadow: {
         title: '「%{name}」無法遮蔭',

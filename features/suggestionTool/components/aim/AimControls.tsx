@@ -38,7 +38,7 @@ export function TargetChooser({ tarp }: { tarp: PlacedItem }) {
 
 /** Steps the Sun sheet's time. */
 function SunTimeStepper() {
-  const { t, formatTime } = useFormatter();
+  const { t, formatTime, formatCampTime } = useFormatter();
   const setSunTime = useSetSunTime();
   const details = useEditor((state) => state.details);
   const coordinates = getCoordinates(details);
@@ -47,10 +47,18 @@ function SunTimeStepper() {
   const daylight = getDaylight(details.tripDate, coordinates);
   const steps = getSliderSteps(daylight);
   const time = toSunTime(details.sunOffsetMinutes, daylight);
+  const campTime = formatCampTime(time, coordinates);
   return (
     <View className="flex-row items-center gap-3">
-      <Text color="mutedForeground" maxFontSizeMultiplier={compactFontScale} className="flex-1">
-        {t('suggestion.aim.shadeAt')}
+      <Text
+        variant="secondary"
+        color="mutedForeground"
+        maxFontSizeMultiplier={compactFontScale}
+        className="flex-1"
+      >
+        {campTime
+          ? t('suggestion.aim.shadeAtPhoneTime', { campTime })
+          : t('suggestion.aim.shadeAt')}
       </Text>
       <Stepper
         label={t('suggestion.aim.time')}

@@ -5,16 +5,10 @@ import { useState } from 'react';
 import { Button, Notice, SegmentedControl, useDoubleTapGuard } from '~/components/ui';
 import { useEditorActions } from '~/features/editor';
 import { starterNames } from '~/features/starter';
-import {
-  formatClaim,
-  formatNameList,
-  type ArrangeObstacle,
-  type Finding,
-} from '~/features/suggestion';
+import { formatNameList, getLayoutFindings, type ArrangeObstacle } from '~/features/suggestion';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
-import { getCoordinates } from '~/lib/coordinates';
 
 import { useArrangement } from '../../hooks/useArrangement';
 import { useCamp } from '../../hooks/useCamp';
@@ -48,6 +42,7 @@ export function ArrangeSheet() {
   const { closeSheet, replaceLayout, updateRecord } = useEditorActions();
   const { camp, starterName, setStarterName } = useCamp();
   const { plan } = camp;
+  const getName = useItemNames();
   const { layouts, obstacle, isSearching, progress } = useArrangement(camp);
   const [chosenIndex, setChosenIndex] = useState(0);
   const selectedIndex = chosenIndex < layouts.length ? chosenIndex : 0;
@@ -73,13 +68,6 @@ export function ArrangeSheet() {
     return <Button label={label} onPress={applyLayout} />;
   }
 
-  const wording = { formatter, coordinates: getCoordinates(plan) };
-  const findings = (layout?.claims ?? []).map((claim): Finding => ({
-    kind: 'benefit',
-    text: formatClaim(claim, wording),
-  }));
-  if (!wording.coordinates) findings.push({ kind: 'note', text: t('suggestion.arrange.noSun') });
-
   return (
     <SuggestionFrame title={t('suggestion.arrange.title')} footer={renderFooter()}>
       {starterName && plan.outline.length > 0 && (
@@ -99,13 +87,16 @@ export function ArrangeSheet() {
           className="min-h-[196px]"
         />
       )}
-      {layouts.length > 0 && (
+      {layout && !obstacle && (
         <>
           <LayoutChoices
             {...{ plan, layouts, selectedIndex, isSearching }}
             onSelect={setChosenIndex}
           />
-          <FindingList findings={findings} className="min-h-[68px]" />
+          <FindingList
+            findings={getLayoutFindings(layout, plan, getName, formatter)}
+            className="min-h-[68px]"
+          />
         </>
       )}
     </SuggestionFrame>
