@@ -32,5 +32,4 @@ export { compactFontScale, prominentFontScale, Text, type TextProps } from './Te
 export { TextField, type TextFieldProps } from './TextField';
 export { ThemeScope } from './ThemeScope';
 export { ThumbnailRow } from './ThumbnailRow';
-export { ToastHeightContext } from './toastHeight';
-export { actionToastDurationMs, ToastProvider } from './ToastProvider';
+export { actionToastDurationMs, ToastHeightContext, ToastProvider } from './ToastProvider';

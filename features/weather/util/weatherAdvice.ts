@@ -6,9 +6,9 @@ import {
   hasRainWarning,
   hasWindWarning,
   maxAlignedAngleDeg,
-  type Wind,
 } from '~/features/layoutCheck/util/wind';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
+import type { PlanWind } from '~/features/plan/model/plan';
 import { getAngleDifference } from '~/lib/geometry/angle';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
@@ -70,7 +70,7 @@ export type ShelterState = 'none' | 'aligned' | 'locked' | 'turnable';
 
 export function getShelterState(
   items: readonly PlacedItem[],
-  wind: Wind,
+  wind: PlanWind,
   site: Pick<LayoutSite, 'outline' | 'northBearing'>,
 ): ShelterState {
   const shelters = items.filter((item) => getItemTraits(item).isShelter);
