@@ -24,7 +24,7 @@ export function PanelHeading({ title, figure, hint, hintClassName }: PanelHeadin
   useChangeAnnouncement([hint]);
   return (
     <View className="gap-1">
-      <View className="min-h-6 flex-row items-center justify-between gap-3">
+      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-3">
         <CardTitle title={title} hasInitialFocus className="shrink" />
         {figure}
       </View>
