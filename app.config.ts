@@ -11,7 +11,7 @@ import { withAsyncStorageLimit } from './plugins/withAsyncStorageLimit';
 import { withLaunchIntentReset } from './plugins/withLaunchIntentReset';
 
 /** Both stores refuse an upload unless this is higher than in the previous one. */
-const buildNumber = 1;
+const buildNumber = 2;
 
 /** Each variant has its own identifier and scheme, so all three can be installed side by side. */
 const variants = {
