@@ -23,8 +23,10 @@ async function createFontRule(): Promise<string> {
 export const previewImageCapture: ImageCapture = {
   async capturePng(view, { widthPx, heightPx }) {
     const fontRule = await createFontRule();
-    const copy = (view.current as unknown as HTMLElement).cloneNode(true) as HTMLElement;
-    Object.assign(copy.style, { position: 'fixed', top: 0, left: 0, zIndex: -1 });
+    const source = view.current as unknown as HTMLElement;
+    const copy = source.cloneNode(true) as HTMLElement;
+    const width = `${source.offsetWidth}px`;
+    Object.assign(copy.style, { position: 'fixed', top: 0, left: 0, zIndex: -1, width });
     for (const svg of copy.querySelectorAll('svg:has(text)')) {
       svg.appendChild(document.createElementNS(svg.namespaceURI, 'style')).textContent = fontRule;
     }

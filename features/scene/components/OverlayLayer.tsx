@@ -74,6 +74,10 @@ export function NumberBadge({ number, householdColor, sizePx }: Caption & { size
   );
 }
 
+function getMarkKey({ type, itemId }: Mark, index: number): string {
+  return `${type}-${itemId ?? index}`;
+}
+
 function Pointer({ segment }: { segment: Segment }) {
   const { colors } = useTheme();
   const { x, y } = segment.end;
@@ -117,6 +121,7 @@ export function OverlayLayer({ overlay, hiddenItemIds = [] }: OverlayLayerProps)
   const { colors } = useTheme();
   const isShown = ({ itemId }: { itemId?: string }) => !itemId || !hiddenItemIds.includes(itemId);
   const borders = overlay.warningBorders.filter(isShown);
+  const marks = overlay.marks.filter(isShown);
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
       {(['caution', 'danger'] as const).map((severity) => {
@@ -136,11 +141,12 @@ export function OverlayLayer({ overlay, hiddenItemIds = [] }: OverlayLayerProps)
           />
         );
       })}
-      {overlay.marks.filter(isShown).map((mark, index) => (
-        <G key={`${mark.type}-${mark.itemId ?? index}`}>
-          {mark.pointer && <Pointer segment={mark.pointer} />}
-          <MarkShape mark={mark} />
-        </G>
+      {/* Pointers are drawn first, since one may pass under another item's mark. */}
+      {marks.map(
+        (mark, index) => mark.pointer && <Pointer key={getMarkKey(mark, index)} segment={mark.pointer} />,
+      )}
+      {marks.map((mark, index) => (
+        <MarkShape key={getMarkKey(mark, index)} mark={mark} />
       ))}
     </G>
   );

@@ -17,6 +17,7 @@ import {
   type Footprint,
 } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap } from '~/lib/geometry/overlap';
+import { interpolatePoint } from '~/lib/geometry/point';
 import { getItemTraits, type ItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
 
@@ -44,6 +45,8 @@ const maxOverhangRatio = 1.6;
 /** Smaller furniture has no caption. */
 const minCaptionedSizePx = 14;
 const pointerGapsPx = [6, 26];
+const distantGapsPx = [26, 46, 66, 86, 106];
+const pointerSampleFractions = [0.1, 0.25, 0.4, 0.55, 0.7, 0.85];
 /** A pointer to a ground area is ambiguous if it ends within this distance of an item. */
 const pointerEndClearancePx = 10;
 
@@ -100,6 +103,15 @@ export function isPositionFree(position: MarkPosition, occupiedBounds: readonly 
   return getCoveredBounds(position).every((bounds) => !overlapsAny(bounds, occupiedBounds));
 }
 
+/** The number of `occupiedBounds` that the position's pointer passes through. */
+function countCrossings({ pointer }: MarkPosition, occupiedBounds: readonly Bounds[]): number {
+  if (!pointer) return 0;
+  const samples = pointerSampleFractions.map((fraction) =>
+    getBoundsAround(interpolatePoint(pointer.start, pointer.end, fraction), 1),
+  );
+  return occupiedBounds.filter((bounds) => overlapsAny(bounds, samples)).length;
+}
+
 interface MarkConstraints {
   obstacles: readonly ScreenItem[];
   container: Bounds;
@@ -115,8 +127,8 @@ export function createMarkFinder(item: ScreenItem, constraints: MarkConstraints)
   const isCaptioned = !traits.isFurniture || getShortSide(item) >= minCaptionedSizePx;
 
   /** Tests only the neighbours that a mark of `size` can overlap. */
-  function createNeighborTest(size: Size): (bounds: Bounds) => boolean {
-    const searchBounds = expandBounds(item.bounds, size.width + Math.max(...pointerGapsPx));
+  function createNeighborTest(size: Size, gapsPx = pointerGapsPx): (bounds: Bounds) => boolean {
+    const searchBounds = expandBounds(item.bounds, size.width + Math.max(...gapsPx));
     const neighbors = obstacles.filter(
       (other) =>
         doBoundsOverlap(searchBounds, other.bounds) && other !== item && !isUnderRoof(item, other),
@@ -203,9 +215,21 @@ export function createMarkFinder(item: ScreenItem, constraints: MarkConstraints)
 
     // A household's number is shown even where its item has neighbours on every side.
     const center = { bounds: getBoundsAt(footprint, size) };
-    const fallback = householdColor && isPositionFree(center, occupiedBounds) ? center : undefined;
+    const fitsOnItem = getShortSide(item) >= diameterPx && isPositionFree(center, occupiedBounds);
+    const fallback = householdColor && fitsOnItem ? center : undefined;
     return toMark(content, findOuterPosition(size, true) ?? fallback);
   }
 
-  return { isCaptioned, findWarningIcon, findName, findNumber };
+  /** For a small tent amid others: the free position whose pointer crosses the fewest marks. */
+  function findDistantNumber({ number, householdColor }: Caption) {
+    const size = { width: badgeDiameterPx.min, height: badgeDiameterPx.min };
+    const coversNeighbor = createNeighborTest(size, distantGapsPx);
+    const [best] = [...iterateOuterPositions(footprint, size, container, distantGapsPx)]
+      .filter(({ bounds }) => !overlapsAny(bounds, occupiedBounds) && !coversNeighbor(bounds))
+      .map((position) => ({ position, crossingCount: countCrossings(position, occupiedBounds) }))
+      .sort((first, second) => first.crossingCount - second.crossingCount);
+    return toMark({ type: 'badge', number, householdColor }, best?.position);
+  }
+
+  return { isCaptioned, findWarningIcon, findName, findNumber, findDistantNumber };
 }

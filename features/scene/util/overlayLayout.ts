@@ -1,3 +1,4 @@
+import { maxHouseholdCount } from '~/features/plan/model/household';
 import { doBoundsOverlap, expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds, getFootprintPolygon } from '~/lib/geometry/footprint';
 
@@ -124,14 +125,21 @@ export function layOutOverlay(input: OverlayInput): Overlay {
     .map((item) => ({
       caption: captions?.get(item.id),
       severity: severities?.get(item.id),
+      isTent: item.traits.hasDoor,
       finder: createMarkFinder(item, { obstacles, container, occupiedBounds }),
     }));
-  for (const { caption, finder } of entries) {
+  const unnumberedTents = [];
+  for (const { caption, finder, isTent } of entries) {
     if (!caption?.householdColor) continue;
     const name = isThumbnail ? undefined : finder.findName(caption);
-    addMark(name ?? finder.findNumber(caption, isThumbnail));
+    const mark = name ?? finder.findNumber(caption, isThumbnail);
+    addMark(mark);
+    if (!mark && isTent) unnumberedTents.push({ caption, finder });
   }
   if (isThumbnail) return overlay;
+  for (const { caption, finder } of unnumberedTents.slice(0, maxHouseholdCount)) {
+    addMark(finder.findDistantNumber(caption));
+  }
   for (const note of notes.filter(({ isOptional }) => !isOptional)) {
     const candidates = getNoteMarks(note, viewport, container);
     if (candidates.length > 0) overlay.marks.push(reserveLeastCovering(candidates));
