@@ -143,7 +143,8 @@ export function OverlayLayer({ overlay, hiddenItemIds = [] }: OverlayLayerProps)
       })}
       {/* Pointers are drawn first, since one may pass under another item's mark. */}
       {marks.map(
-        (mark, index) => mark.pointer && <Pointer key={getMarkKey(mark, index)} segment={mark.pointer} />,
+        (mark, index) =>
+          mark.pointer && <Pointer key={getMarkKey(mark, index)} segment={mark.pointer} />,
       )}
       {marks.map((mark, index) => (
         <MarkShape key={getMarkKey(mark, index)} mark={mark} />

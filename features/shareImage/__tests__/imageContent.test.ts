@@ -142,17 +142,20 @@ it("adds the campsite's time of the shadows when its clock differs from the phon
   expect(footnotes[0]).toContain('Shadows at 11:00 phone time (15:00 at camp)');
 });
 
-it.each([3, 4, 6])('numbers 12 tents in a block of %i columns on a 60 × 30 m site', (columnCount) => {
-  const households = buildHouseholds(Array(12).fill(''));
-  const items = households.map(({ id }, index) =>
-    buildItem({
-      householdId: id,
-      x: 3 + 3.2 * (index % columnCount),
-      y: 3 + 3.2 * Math.floor(index / columnCount),
-    }),
-  );
+it.each([3, 4, 6])(
+  'numbers 12 tents in a block of %i columns on a 60 × 30 m site',
+  (columnCount) => {
+    const households = buildHouseholds(Array(12).fill(''));
+    const items = households.map(({ id }, index) =>
+      buildItem({
+        householdId: id,
+        x: 3 + 3.2 * (index % columnCount),
+        y: 3 + 3.2 * Math.floor(index / columnCount),
+      }),
+    );
 
-  const { scene } = buildImageContent({ outline: buildRectangle(60, 30), households, items });
+    const { scene } = buildImageContent({ outline: buildRectangle(60, 30), households, items });
 
-  expect(scene.overlay.marks.filter(({ type }) => type === 'badge')).toHaveLength(12);
-});
+    expect(scene.overlay.marks.filter(({ type }) => type === 'badge')).toHaveLength(12);
+  },
+);
