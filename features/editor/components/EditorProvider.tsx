@@ -57,7 +57,7 @@ export function EditorProvider({
 
   useAppStateChange((isActive) => {
     if (isActive) return;
-    store.dispatch({ type: 'cancelGesture' });
+    store.actions.cancelGesture();
     autosave.flush();
   });
 
@@ -70,7 +70,7 @@ export function EditorProvider({
 
   function closeOutlineBefore(navigate: () => void) {
     return () => {
-      store.dispatch({ type: 'closeOutlineIfValid' });
+      store.actions.closeOutlineIfValid();
       autosave.flush();
       navigate();
     };

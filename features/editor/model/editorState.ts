@@ -33,6 +33,8 @@ export interface Rejection {
 
 export type ItemChanges = Partial<Omit<PlacedItem, 'id' | 'planId' | 'z'>>;
 
+export type ItemUpdate = { id: string } & ItemChanges;
+
 export interface EditorState {
   details: PlanDetails;
   extras: RecordExtras;

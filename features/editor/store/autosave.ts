@@ -41,7 +41,7 @@ export function createAutosave(
     const previousRecord = knownRecord;
     if (!record || !previousRecord || record === previousRecord) return;
     knownRecord = record;
-    store.dispatch({ type: 'syncRecord', record, previousRecord });
+    store.actions.syncRecord(record, previousRecord);
   }
 
   function start() {
@@ -58,7 +58,7 @@ export function createAutosave(
       }),
       plans.store.subscribe(syncRecord),
       gear.store.subscribe(({ records }) =>
-        store.dispatch({ type: 'unlinkDeletedGear', existingGearIds: new Set(records.keys()) }),
+        store.actions.unlinkDeletedGear(new Set(records.keys())),
       ),
     ];
     return () => {

@@ -17,7 +17,7 @@ interface ActiveTouch extends ScreenPoint {
   id: number;
 }
 
-/** What a single touch does past the drag threshold. The reducer's hit test decides it. */
+/** What a single touch does past the drag threshold. The store's hit test decides it. */
 type DragEffect = { kind: 'edit' } | { kind: 'pan' } | { kind: 'move'; guides: AlignmentGuides };
 
 function getDragEffect(gesture: EditorGesture): DragEffect {
@@ -33,9 +33,10 @@ function toActiveTouch({ id, x, y }: TouchData): ActiveTouch {
 
 /**
  * Routes the canvas's touches. The UI thread updates `liveViewport` during a pan or pinch, and
- * `dragOffset` while an item moves. Every touch that may edit also goes to the reducer.
+ * `dragOffset` while an item moves. Every touch that may edit also goes to the store.
  */
 export function createCanvasInput(store: EditorStore) {
+  const { movePointer, releasePointer, cancelGesture } = store.actions;
   const liveViewport = makeMutable<Viewport>({ ...store.getState().viewport });
   /** The UI thread's copies of the store's `viewport` and `visibleArea`. */
   const drawnViewport = makeMutable<Viewport>({ ...store.getState().viewport });
@@ -49,22 +50,14 @@ export function createCanvasInput(store: EditorStore) {
   let pannedViewport: Viewport | null = null;
 
   function pressPointer(screenPoint: ScreenPoint) {
-    store.dispatch({ type: 'pressPointer', screenPoint });
+    store.actions.pressPointer(screenPoint);
     dragOffset.set({ x: 0, y: 0 });
     dragEffect.set(getDragEffect(store.getState().gesture));
   }
 
-  function movePointer(screenPoint: ScreenPoint) {
-    store.dispatch({ type: 'movePointer', screenPoint });
-  }
-
-  function endPointer(type: 'releasePointer' | 'cancelGesture') {
-    store.dispatch({ type });
-  }
-
   function setViewport(viewport: Viewport) {
     pannedViewport = viewport;
-    store.dispatch({ type: 'setViewport', viewport });
+    store.actions.setViewport(viewport);
   }
 
   function requestRedraw() {
@@ -76,14 +69,14 @@ export function createCanvasInput(store: EditorStore) {
   function beginPan() {
     'worklet';
     isPanning.set(true);
-    scheduleOnRN(endPointer, 'cancelGesture');
+    scheduleOnRN(cancelGesture);
   }
 
-  function endTouch(type: 'releasePointer' | 'cancelGesture') {
+  function endTouch(isCancelled: boolean) {
     'worklet';
     activeTouches.set([]);
     if (isPanning.get()) requestRedraw();
-    else scheduleOnRN(endPointer, type);
+    else scheduleOnRN(isCancelled ? cancelGesture : releasePointer);
     isPanning.set(false);
   }
 
@@ -133,12 +126,12 @@ export function createCanvasInput(store: EditorStore) {
       .get()
       .filter((touch) => !changedTouches.some(({ id }) => id === touch.id));
     if (remainingTouches.length > 0) activeTouches.set(remainingTouches);
-    else endTouch('releasePointer');
+    else endTouch(false);
   }
 
   function handleTouchesCancelled() {
     'worklet';
-    endTouch('cancelGesture');
+    endTouch(true);
   }
 
   // Only the raw touches are used. A pan recognizer supplies them until the last one ends.
@@ -155,7 +148,7 @@ export function createCanvasInput(store: EditorStore) {
     liveViewport.set(withTiming({ ...viewport }, refitTiming));
   }
 
-  /** Animates to each viewport that the reducer chooses, until the returned function is called. */
+  /** Animates to each viewport that a transition sets, until the returned function is called. */
   function subscribeToStore(): () => void {
     animateTo(store.getState().viewport);
     const unsubscribe = store.subscribe(({ viewport, visibleArea }, previousState) => {

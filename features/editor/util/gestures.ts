@@ -1,6 +1,5 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { moveCarriedItems } from '~/features/plan/util/carriedItems';
-import { moveVertex } from '~/features/plan/util/outlineEdits';
 import { getVisibleBounds } from '~/features/scene/util/viewport';
 import { doBoundsOverlap } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
@@ -13,10 +12,10 @@ import { getDisplacement, getMovedItem, getResizedItem, getRotatedItem } from '.
 import { findTargetAt } from './hitTest';
 import { updateItems } from './itemEdits';
 import { toPlanPoint } from './panZoom';
-import { findCarriedItems, getScale, getVertices, isOutlineClosed } from './selectors';
+import { findCarriedItems, getScale } from './selectors';
 import { applyTap } from './taps';
 import { alignmentTolerancePx, dragThresholdPx } from './touchTolerances';
-import { commitVertices, snapVertex } from './vertexEdits';
+import { commitVertexMove, snapVertex } from './vertexEdits';
 import { revealSelection } from './viewportEdits';
 
 function createMove(state: EditorState, item: PlacedItem, startPoint: Point): Gesture {
@@ -114,7 +113,7 @@ export function cancelGesture(state: EditorState): EditorState {
 
 /** Selection changes only here, so a touch that turns into a pinch selects nothing. */
 export function releasePointer(state: EditorState): EditorState {
-  const { gesture, document } = state;
+  const { gesture } = state;
   const idleState = cancelGesture(state);
   switch (gesture.kind) {
     case 'idle':
@@ -122,14 +121,10 @@ export function releasePointer(state: EditorState): EditorState {
     case 'pressing':
       return applyTap(idleState, gesture.target, gesture.startPoint);
     case 'movingVertex':
-      return commitVertices(
+      return commitVertexMove(
         { ...idleState, isFitted: false },
-        moveVertex(
-          getVertices(document),
-          gesture.index,
-          gesture.draftVertex,
-          isOutlineClosed(document),
-        ),
+        gesture.index,
+        gesture.draftVertex,
       );
     default:
       return revealSelection({

@@ -25,8 +25,7 @@ import {
 import { clamp } from '~/lib/math';
 import { truncateText } from '~/lib/text';
 
-import type { ItemUpdate } from '../model/editorAction';
-import type { EditorState, ItemChanges } from '../model/editorState';
+import type { EditorState, ItemChanges, ItemUpdate } from '../model/editorState';
 import { commitChanges } from './history';
 import { findCarriedItems, findItem } from './selectors';
 import { revealSelection } from './viewportEdits';

@@ -1,10 +1,10 @@
-import type { OutlineEditResult } from '~/features/plan/util/outlineEdits';
+import { moveVertex, type OutlineEditResult } from '~/features/plan/util/outlineEdits';
 import type { Point } from '~/lib/geometry/point';
 import { roundTo } from '~/lib/math';
 
 import type { EditorState } from '../model/editorState';
 import { commitChanges } from './history';
-import { isOutlineClosed } from './selectors';
+import { getVertices, isOutlineClosed } from './selectors';
 
 export function snapToStep(value: number, step: number): number {
   return roundTo(Math.round(value / step) * step, 3);
@@ -24,5 +24,13 @@ export function commitVertices(
   return commitChanges(
     state,
     isClosed ? { outline: result.vertices, draftVertices: [] } : { draftVertices: result.vertices },
+  );
+}
+
+export function commitVertexMove(state: EditorState, index: number, point: Point): EditorState {
+  const { document } = state;
+  return commitVertices(
+    state,
+    moveVertex(getVertices(document), index, point, isOutlineClosed(document)),
   );
 }

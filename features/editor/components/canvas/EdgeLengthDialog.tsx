@@ -24,6 +24,7 @@ function EdgeLengthForm({
   const formatter = useFormatter();
   const { t, units } = formatter;
   const store = useEditorStore();
+  const { setEdgeLength, dismissRejection, closeEdgeLengthDialog: closeDialog } = store.actions;
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(
       z.object({ lengthM: createLengthTextSchema(edgeLengthSchema, formatter, initialLengthM) }),
@@ -31,17 +32,13 @@ function EdgeLengthForm({
     defaultValues: { lengthM: toLengthText(initialLengthM, units.lengthUnit) },
   });
 
-  function closeDialog() {
-    store.dispatch({ type: 'closeEdgeLengthDialog' });
-  }
-
   const submitLength = handleSubmit(({ lengthM }) => {
     if (lengthM === initialLengthM) return closeDialog();
-    const isAccepted = store.dispatch({ type: 'setEdgeLength', edgeIndex, lengthM });
+    const isAccepted = setEdgeLength(edgeIndex, lengthM);
     const { rejection } = store.getState();
     if (isAccepted || !rejection) return closeDialog();
     // The dialog covers the canvas's notice, so the reason moves to the field.
-    store.dispatch({ type: 'dismissRejection' });
+    dismissRejection();
     setError('lengthM', { message: Object.values(describeRejection(rejection, t)).join('\n') });
   });
 

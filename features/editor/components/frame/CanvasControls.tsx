@@ -8,7 +8,7 @@ import { NorthDialog } from '~/features/plan';
 import { NorthArrow, ScaleBar } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useEditor, useEditorPlan, useEditorStore } from '../../hooks/useEditor';
+import { useEditor, useEditorActions, useEditorPlan } from '../../hooks/useEditor';
 import { isToolSheetOpen } from '../../util/selectors';
 import { isWholePlanShown } from '../../util/viewportEdits';
 import { floatingShadow } from './floatingShadow';
@@ -24,7 +24,7 @@ function FloatingButton(props: ComponentProps<typeof IconButton>) {
 /** The controls in the corners of the part of the canvas that the sheet leaves visible. */
 export function CanvasControls() {
   const { t } = useTranslation();
-  const { dispatch, actions } = useEditorStore();
+  const actions = useEditorActions();
   const plan = useEditorPlan();
   const zoom = useEditor((state) => state.viewport.zoom);
   const height = useEditor((state) => state.visibleArea.height);
@@ -58,11 +58,7 @@ export function CanvasControls() {
       <View className="flex-row items-end justify-between pl-1" style={styles.passThrough}>
         <ScaleBar zoom={zoom} />
         {isFitButtonShown && (
-          <FloatingButton
-            label={t('editor.fit')}
-            icon={Scan}
-            onPress={() => dispatch({ type: 'fitViewport' })}
-          />
+          <FloatingButton label={t('editor.fit')} icon={Scan} onPress={actions.fitViewport} />
         )}
       </View>
       {isNorthDialogOpen && (

@@ -54,7 +54,7 @@ function useDetent() {
   return [choice.detent, (detent: Detent) => setChoice({ contentKey, detent })] as const;
 }
 
-/** As tall as its content, up to the detent's limit. Dispatches the size of the canvas above it. */
+/** As tall as its content, up to the detent's limit. Sets `visibleArea` to the canvas above it. */
 export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const { t } = useTranslation();
   const store = useEditorStore();
@@ -84,7 +84,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
     drawnHeightPx.set(withSpring(heightPx, springConfig));
     if (!canvasSize) return;
     const size = { width: canvasSize.width, height: Math.max(0, canvasSize.height - heightPx) };
-    store.dispatch({ type: 'setVisibleSize', size, hasMarkerBand });
+    store.actions.setVisibleSize(size, hasMarkerBand);
   }, [hasMarkerBand, canvasSize, measuredContent, drawnHeightPx, heightPx, store]);
 
   function expandSheet() {

@@ -7,7 +7,7 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useEditor, useEditorStore } from '../../hooks/useEditor';
+import { useEditor, useEditorActions } from '../../hooks/useEditor';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
 
 /** In a narrower window the plan's name needs the space, and the menu opens the checklist. */
@@ -15,25 +15,15 @@ const minChecklistButtonWidthPx = 360;
 
 export function HeaderActions() {
   const { t } = useTranslation();
-  const { dispatch } = useEditorStore();
+  const { undo, redo } = useEditorActions();
   const { openChecklist, openPlanMenu } = useEditorNavigation();
   const { width } = useWindowDimensions();
   const canUndo = useEditor((state) => state.past.length > 0);
   const canRedo = useEditor((state) => state.future.length > 0);
   return (
     <>
-      <IconButton
-        label={t('common.undo')}
-        icon={Undo2}
-        disabled={!canUndo}
-        onPress={() => dispatch({ type: 'undo' })}
-      />
-      <IconButton
-        label={t('editor.redo')}
-        icon={Redo2}
-        disabled={!canRedo}
-        onPress={() => dispatch({ type: 'redo' })}
-      />
+      <IconButton label={t('common.undo')} icon={Undo2} disabled={!canUndo} onPress={undo} />
+      <IconButton label={t('editor.redo')} icon={Redo2} disabled={!canRedo} onPress={redo} />
       {width >= minChecklistButtonWidthPx && (
         <IconButton label={t('checklist.title')} icon={ListChecks} onPress={openChecklist} />
       )}

@@ -7,7 +7,7 @@ import { Notice, prominentFontScale } from '~/components/ui';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useEditor, useEditorStore } from '../../hooks/useEditor';
+import { useEditor, useEditorActions } from '../../hooks/useEditor';
 import { describeRejection } from '../../util/describeRejection';
 import { floatingShadow } from './floatingShadow';
 
@@ -20,7 +20,7 @@ const rejectionDurationMs = 4000;
 export function RejectionNotice() {
   const { t } = useTranslation();
   const { screenReader } = useServices();
-  const store = useEditorStore();
+  const { dismissRejection } = useEditorActions();
   // In an array, so that a second rejection for the same reason is announced and timed again.
   const [rejection] = useEditor((state) => [state.rejection]);
 
@@ -28,19 +28,16 @@ export function RejectionNotice() {
     if (!rejection) return;
     const { message, detail } = describeRejection(rejection, t);
     screenReader.announce([message, detail].filter(Boolean).join(', '));
-    const timer = setTimeout(
-      () => store.dispatch({ type: 'dismissRejection' }),
-      rejectionDurationMs,
-    );
+    const timer = setTimeout(dismissRejection, rejectionDurationMs);
     return () => clearTimeout(timer);
-  }, [rejection, screenReader, store, t]);
+  }, [rejection, screenReader, dismissRejection, t]);
 
   if (!rejection) return null;
   return (
     <Animated.View entering={FadeInUp.duration(150)} style={styles.position}>
       <Pressable
         accessible={false}
-        onPress={() => store.dispatch({ type: 'dismissRejection' })}
+        onPress={dismissRejection}
         className="rounded-field"
         style={floatingShadow}
       >

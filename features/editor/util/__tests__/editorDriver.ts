@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { buildPlanRecord } from '~/test/builders';
 
-import { reduceEditor } from '../editorReducer';
 import { getHandles } from '../handles';
 import { toScreenPoint } from '../panZoom';
 import { createEditorState } from '../recordSync';
 import { getSelectedItem } from '../selectors';
+import { createTransitions } from '../transitions';
 
-/** Drives the reducer as a user would. Points are in plan metres. */
+export const transitions = createTransitions(randomUUID);
+
+/** Drives the transitions as a user would. Points are in plan metres. */
 export function createEditor(recordOverrides = {}, { zoom = 1 } = {}) {
   const record = buildPlanRecord(recordOverrides);
   const editor = {
@@ -28,16 +30,14 @@ export function createEditor(recordOverrides = {}, { zoom = 1 } = {}) {
       const item = getSelectedItem(editor.state);
       return item && getHandles(item, { ...editor.state, items: editor.items });
     },
-    dispatch(type, fields = {}) {
-      editor.state = reduceEditor(editor.state, { type, ...fields });
+    dispatch(name, ...parameters) {
+      editor.state = transitions[name](editor.state, ...parameters);
     },
-    addItem: (template) => editor.dispatch('addItem', { template, newItemId: randomUUID() }),
-    updateItem: (item, changes) => editor.dispatch('updateItem', { itemId: item.id, changes }),
-    select: (item) => editor.dispatch('selectItem', { itemId: item.id }),
-    press: (point) =>
-      editor.dispatch('pressPointer', { screenPoint: toScreenPoint(point, editor.state.viewport) }),
-    move: (point) =>
-      editor.dispatch('movePointer', { screenPoint: toScreenPoint(point, editor.state.viewport) }),
+    addItem: (template) => editor.dispatch('addItem', template),
+    updateItem: (item, changes) => editor.dispatch('updateItem', item.id, changes),
+    select: (item) => editor.dispatch('selectItem', item.id),
+    press: (point) => editor.dispatch('pressPointer', toScreenPoint(point, editor.state.viewport)),
+    move: (point) => editor.dispatch('movePointer', toScreenPoint(point, editor.state.viewport)),
     release: () => editor.dispatch('releasePointer'),
     tap(point) {
       editor.press(point);

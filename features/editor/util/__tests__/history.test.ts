@@ -4,9 +4,8 @@ import { planRecordSchema } from '~/features/plan/model/plan';
 import { getDraftOutlineError } from '~/features/plan/util/outline';
 import { buildItem } from '~/test/builders';
 
-import { reduceEditor } from '../editorReducer';
 import { toRecord } from '../recordSync';
-import { createEditor } from './editorDriver';
+import { createEditor, transitions } from './editorDriver';
 import { userActions } from './userActions';
 
 function createEditorWithSteps(stepCount) {
@@ -39,7 +38,7 @@ it('discards the redo steps on a new edit', () => {
 it('leaves the wind and the sun time out of the history', () => {
   const editor = createEditorWithSteps(1);
   const wind = { source: 'manual', fromDeg: 45, speedMs: 5 };
-  editor.dispatch('updateRecord', { details: { wind, sunOffsetMinutes: 120 } });
+  editor.dispatch('updateRecord', { plan: { wind, sunOffsetMinutes: 120 } });
 
   editor.dispatch('undo');
 
@@ -49,9 +48,9 @@ it('leaves the wind and the sun time out of the history', () => {
 it('never restores a link to deleted gear', () => {
   const tent = buildItem({ gearId: '22222222-2222-4222-8222-222222222222' });
   const editor = createEditor({ items: [tent] });
-  editor.dispatch('deleteItem', { itemId: tent.id });
+  editor.dispatch('deleteItem', tent.id);
 
-  editor.dispatch('unlinkDeletedGear', { existingGearIds: new Set() });
+  editor.dispatch('unlinkDeletedGear', new Set());
   editor.dispatch('undo');
 
   expect(editor.items).toEqual([{ ...tent, gearId: undefined }]);
@@ -99,19 +98,19 @@ describe('after any sequence of up to 50 actions', () => {
 
 describe('10,000 random actions', () => {
   /** The state before and after each action. */
-  const transitions = [];
+  const steps = [];
   const editor = createEditor({ items: [buildItem()] });
 
   beforeAll(() => {
     for (const perform of fc.sample(userActions, 10_000)) {
       const before = editor.state;
       perform(editor);
-      transitions.push({ before, after: editor.state });
+      steps.push({ before, after: editor.state });
     }
   });
 
   function getEdits() {
-    return transitions.filter(({ before, after }) => after.document !== before.document);
+    return steps.filter(({ before, after }) => after.document !== before.document);
   }
 
   it('edit the document thousands of times', () => {
@@ -132,7 +131,7 @@ describe('10,000 random actions', () => {
   it('can each be reverted exactly, by one undo or, after an undo, one redo', () => {
     const inexactEdit = getEdits().find(({ before, after }) => {
       const wasUndo = after.document === before.past.at(-1);
-      return reduceEditor(after, { type: wasUndo ? 'redo' : 'undo' }).document !== before.document;
+      return transitions[wasUndo ? 'redo' : 'undo'](after).document !== before.document;
     });
 
     expect(inexactEdit?.after.document).toBeUndefined();

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { getPlacementWarnings } from '~/features/plan/util/placementWarnings';
 import { toPixels } from '~/features/scene/util/viewport';
 import { defaultDimensions } from '~/lib/items/itemKinds';
@@ -37,7 +35,7 @@ describe('adding an item', () => {
   it('puts the item in view when the site is panned out of view', () => {
     const editor = createEditor();
     const viewport = { zoom: 1, offsetX: -4000, offsetY: -4000 };
-    editor.dispatch('setViewport', { viewport });
+    editor.dispatch('setViewport', viewport);
 
     editor.addItem(tentTemplate);
 
@@ -83,7 +81,7 @@ describe('updating items', () => {
     const editor = createEditor({ items: [buildItem(), buildItem()] });
     const updates = editor.items.map(({ id }) => ({ id, rotation: 90 }));
 
-    editor.dispatch('updateItems', { updates });
+    editor.dispatch('updateItems', updates);
     editor.dispatch('undo');
 
     expect(editor.items).toEqual(editor.record.items);
@@ -102,7 +100,7 @@ it('duplicates a locked item as an unlocked copy beside it', () => {
   const original = buildItem({ label: 'Lin', locked: true });
   const editor = createEditor({ items: [original] });
 
-  editor.dispatch('duplicateItem', { itemId: original.id, newItemId: randomUUID() });
+  editor.dispatch('duplicateItem', original.id);
 
   expect(editor.items[1].label).toBe('Lin');
   expect(editor.items[1].locked).toBeUndefined();
@@ -114,7 +112,7 @@ it('clears the selection when the selected item is deleted', () => {
   const editor = createEditor({ items: [item] });
   editor.select(item);
 
-  editor.dispatch('deleteItem', { itemId: item.id });
+  editor.dispatch('deleteItem', item.id);
 
   expect(editor.state.selectedItemId).toBeNull();
 });
@@ -129,7 +127,7 @@ describe('reordering', () => {
   it('brings an item forward past the next item that it overlaps', () => {
     const editor = createEditor({ items: [table, distantCar, tarp] });
 
-    editor.dispatch('reorderItem', { itemId: table.id, direction: 'forward' });
+    editor.dispatch('reorderItem', table.id, 'forward');
 
     expect(getIdsByZ(editor.items)).toEqual([distantCar.id, tarp.id, table.id]);
   });
@@ -137,7 +135,7 @@ describe('reordering', () => {
   it('sends an item back past the next item that it overlaps', () => {
     const editor = createEditor({ items: [table, distantCar, tarp] });
 
-    editor.dispatch('reorderItem', { itemId: tarp.id, direction: 'back' });
+    editor.dispatch('reorderItem', tarp.id, 'back');
 
     expect(getIdsByZ(editor.items)).toEqual([tarp.id, table.id, distantCar.id]);
   });
@@ -147,7 +145,7 @@ it('replaces the outline and the items in one undo step', () => {
   const editor = createEditor({ outline: [] });
   const layout = { outline: buildRectangle(6, 6), items: [buildItem()] };
 
-  editor.dispatch('replaceLayout', { layout });
+  editor.dispatch('replaceLayout', layout);
 
   expect(editor.document).toEqual({ ...layout, draftVertices: [] });
   expect(editor.state.past).toHaveLength(1);

@@ -70,7 +70,7 @@ describe('tapping', () => {
 
   it('reports the tapped point to an overlay sheet', () => {
     const editor = createEditor();
-    editor.dispatch('setOverlaySheet', { sheet: 'sun' });
+    editor.dispatch('openSheet', 'sun');
 
     editor.tap({ x: 2, y: 3 });
 
@@ -143,7 +143,7 @@ describe('rotating', () => {
     'turns to $expectedRotation° when isSnapped is $isSnapped',
     ({ isSnapped, expectedRotation }) => {
       const editor = createEditorWithSelectedTent();
-      editor.dispatch('setRotationSnapped', { isSnapped });
+      editor.dispatch('setRotationSnapped', isSnapped);
 
       editor.drag(editor.handles.rotateStem.end, { x: 10, y: 1 });
 
@@ -153,7 +153,7 @@ describe('rotating', () => {
 
   it('keeps the grab offset', () => {
     const editor = createEditorWithSelectedTent();
-    editor.dispatch('setRotationSnapped', { isSnapped: false });
+    editor.dispatch('setRotationSnapped', false);
     const distanceM = 5 - editor.handles.rotateStem.end.y;
     const offsetM = 18 * pointM;
 

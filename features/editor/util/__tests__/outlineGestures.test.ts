@@ -6,7 +6,7 @@ const triangle = buildRectangle(6, 6).slice(0, 3);
 
 function createOutlineEditor(recordOverrides = {}) {
   const editor = createEditor(recordOverrides);
-  editor.dispatch('setMode', { mode: 'outline' });
+  editor.dispatch('setMode', 'outline');
   return editor;
 }
 
@@ -102,7 +102,7 @@ describe('a closed outline', () => {
     const editor = createOutlineEditor();
 
     editor.tap({ x: 0, y: 8 });
-    editor.dispatch('deleteVertex', { vertexIndex: editor.state.selectedVertexIndex });
+    editor.dispatch('deleteVertex', editor.state.selectedVertexIndex);
 
     expect(editor.document.outline).toEqual(buildRectangle(10, 8).slice(0, 3));
   });
@@ -110,7 +110,7 @@ describe('a closed outline', () => {
   it('keeps its last three vertices', () => {
     const editor = createOutlineEditor({ outline: triangle });
 
-    editor.dispatch('deleteVertex', { vertexIndex: 0 });
+    editor.dispatch('deleteVertex', 0);
 
     expect(editor.state.rejection).toEqual({ reason: 'tooFewVertices' });
   });
@@ -125,10 +125,10 @@ describe('a closed outline', () => {
 });
 
 describe.each([
-  ['setMode', { mode: 'place' }],
-  ['setOverlaySheet', { sheet: 'sun' }],
-  ['setOverlaySheet', { sheet: 'checkLayout' }],
-])('%s with %j', (type, fields) => {
+  ['setMode', 'place'],
+  ['openSheet', 'sun'],
+  ['openSheet', 'checkLayout'],
+])('%s with %j', (name, parameter) => {
   const triangle = [
     { x: 0, y: 0 },
     { x: 6, y: 0 },
@@ -138,7 +138,7 @@ describe.each([
   it('closes an outline that can be closed', () => {
     const editor = createEditor({ outline: [], draftVertices: triangle });
 
-    editor.dispatch(type, fields);
+    editor.dispatch(name, parameter);
 
     expect(editor.document).toMatchObject({ outline: triangle, draftVertices: [] });
   });
@@ -147,7 +147,7 @@ describe.each([
     const draftVertices = triangle.slice(0, 2);
     const editor = createEditor({ outline: [], draftVertices });
 
-    editor.dispatch(type, fields);
+    editor.dispatch(name, parameter);
 
     expect(editor.state).toMatchObject({
       document: { outline: [], draftVertices },
@@ -158,7 +158,7 @@ describe.each([
 
 it('snaps a tapped vertex to the step that a tool has set', () => {
   const editor = createEditor({ outline: [] });
-  editor.dispatch('setVertexStep', { stepM: 0.05 });
+  editor.dispatch('setVertexStep', 0.05);
 
   editor.tap({ x: 1.23, y: 2.31 });
 

@@ -127,7 +127,7 @@ describe.each([
 
   it('stays when carrying is switched off', () => {
     const editor = selectItem(carrier, [chair]);
-    editor.dispatch('setCarryingContents', { isCarrying: false });
+    editor.dispatch('setCarryingContents', false);
 
     editor.drag(carrier, { x: 6, y: 4.5 });
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import fc from 'fast-check';
 
 import { addPoints } from '~/lib/geometry/point';
@@ -54,15 +52,11 @@ function defineAction(arbitraries, perform, weight = 1) {
   return { weight, arbitrary };
 }
 
-function defineItemAction(type, arbitrary, weight = 1) {
+function defineItemAction(name, arbitraries, weight = 1) {
   return defineAction(
-    [fc.nat(), arbitrary],
-    (editor, index, fields) =>
-      editor.dispatch(type, {
-        itemId: pickElement(editor.items, index)?.id,
-        newItemId: randomUUID(),
-        ...fields,
-      }),
+    [fc.nat(), ...arbitraries],
+    (editor, index, ...values) =>
+      editor.dispatch(name, pickElement(editor.items, index)?.id, ...values),
     weight,
   );
 }
@@ -95,27 +89,25 @@ export const userActions = fc.oneof(
     (editor, index, changes) => editor.updateItem(pickElement(editor.items, index) ?? {}, changes),
     2,
   ),
-  defineItemAction('duplicateItem', fc.constant({})),
-  defineItemAction('deleteItem', fc.constant({}), 4),
-  defineItemAction('reorderItem', fc.record({ direction: fc.constantFrom('forward', 'back') })),
+  defineItemAction('duplicateItem', []),
+  defineItemAction('deleteItem', [], 4),
+  defineItemAction('reorderItem', [fc.constantFrom('forward', 'back')]),
   defineAction(
     [fc.constantFrom('outline', 'place', 'select')],
-    (editor, mode) => editor.dispatch('setMode', { mode }),
+    (editor, mode) => editor.dispatch('setMode', mode),
     2,
   ),
   defineAction([createNumbers(0, 30), createNumbers(0, 30)], (editor, widthM, lengthM) =>
-    editor.dispatch('setOutline', { vertices: buildRectangle(widthM, lengthM) }),
+    editor.dispatch('setOutline', buildRectangle(widthM, lengthM)),
   ),
   defineAction([fc.nat(6), createNumbers(0, 40)], (editor, edgeIndex, lengthM) =>
-    editor.dispatch('setEdgeLength', { edgeIndex, lengthM }),
+    editor.dispatch('setEdgeLength', edgeIndex, lengthM),
   ),
   defineAction([fc.nat(6), points], (editor, vertexIndex, point) =>
-    editor.dispatch('moveVertex', { vertexIndex, point }),
+    editor.dispatch('moveVertex', vertexIndex, point),
   ),
-  defineAction([fc.nat(6)], (editor, edgeIndex) => editor.dispatch('splitEdge', { edgeIndex })),
-  defineAction([fc.nat(6)], (editor, vertexIndex) =>
-    editor.dispatch('deleteVertex', { vertexIndex }),
-  ),
+  defineAction([fc.nat(6)], (editor, edgeIndex) => editor.dispatch('splitEdge', edgeIndex)),
+  defineAction([fc.nat(6)], (editor, vertexIndex) => editor.dispatch('deleteVertex', vertexIndex)),
   defineAction(
     [fc.constantFrom('clearOutline', 'closeOutline', 'fitViewport')],
     (editor, type) => editor.dispatch(type),

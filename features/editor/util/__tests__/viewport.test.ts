@@ -72,17 +72,17 @@ it('opens with the whole site in view', () => {
 it('refits the plan into the space above a taller sheet', () => {
   const editor = createEditor();
 
-  editor.dispatch('setVisibleSize', { size: { width: 390, height: 250 } });
+  editor.dispatch('setVisibleSize', { width: 390, height: 250 });
 
   expect(editor.document.outline.every((vertex) => isInArea(vertex, editor.state))).toBe(true);
 });
 
 it('shows the whole of a panned plan once the Sun sheet is laid out', () => {
   const editor = createEditor();
-  editor.dispatch('setViewport', { viewport: { zoom: 3, offsetX: 0, offsetY: 200 } });
+  editor.dispatch('setViewport', { zoom: 3, offsetX: 0, offsetY: 200 });
 
-  editor.dispatch('setOverlaySheet', { sheet: 'sun' });
-  editor.dispatch('setVisibleSize', { size: editor.state.visibleArea });
+  editor.dispatch('openSheet', 'sun');
+  editor.dispatch('setVisibleSize', editor.state.visibleArea);
 
   expect(editor.document.outline.every((vertex) => isInArea(vertex, editor.state))).toBe(true);
 });
@@ -92,7 +92,7 @@ it('does not move the plan before a new sheet is laid out', () => {
   editor.dispatch('fitViewport');
   const { viewport } = editor.state;
 
-  editor.dispatch('setOverlaySheet', { sheet: 'sun' });
+  editor.dispatch('openSheet', 'sun');
 
   expect(editor.state.viewport).toBe(viewport);
 });
@@ -103,7 +103,7 @@ describe('a sheet that is laid out during a touch', () => {
     editor.dispatch('fitViewport');
     const { viewport } = editor.state;
     editor.press({ x: 1, y: 1 });
-    editor.dispatch('setVisibleSize', { size: { width: 390, height: 250 } });
+    editor.dispatch('setVisibleSize', { width: 390, height: 250 });
     return { editor, viewport };
   }
 
@@ -130,7 +130,7 @@ it.each([
 ])('fits %d × %d m in %d × %d px clear of the north arrow', (widthM, lengthM, width, height) => {
   const editor = createEditor({ outline: buildRectangle(widthM, lengthM) });
 
-  editor.dispatch('setVisibleSize', { size: { width, height } });
+  editor.dispatch('setVisibleSize', { width, height });
 
   const { viewport, visibleArea } = editor.state;
   const siteBounds = getBounds(editor.document.outline.map((vertex) => toPixels(vertex, viewport)));
@@ -140,9 +140,9 @@ it.each([
 
 it('shows the whole of a 60 × 40 m site on the smallest phone', () => {
   const editor = createEditor({ outline: [] });
-  editor.dispatch('setVisibleSize', { size: { width: 320, height: 220 } });
+  editor.dispatch('setVisibleSize', { width: 320, height: 220 });
 
-  editor.dispatch('setOutline', { vertices: buildRectangle(60, 40) });
+  editor.dispatch('setOutline', buildRectangle(60, 40));
 
   expect(editor.document.outline.filter((vertex) => isInArea(vertex, editor.state))).toHaveLength(
     4,
@@ -153,10 +153,10 @@ describe('when selecting an item makes the sheet taller', () => {
   function selectItemAt(y) {
     const table = buildItem({ kind: 'table', x: 5, y });
     const editor = createEditor({ items: [table] });
-    editor.dispatch('setVisibleSize', { size: phoneSize });
+    editor.dispatch('setVisibleSize', phoneSize);
     const { viewport } = editor.state;
     editor.tap(table);
-    editor.dispatch('setVisibleSize', { size: { width: 390, height: 300 } });
+    editor.dispatch('setVisibleSize', { width: 390, height: 300 });
     return { editor, viewport };
   }
 
@@ -177,10 +177,10 @@ describe('when selecting an item makes the sheet taller', () => {
 it("keeps the user's zoom and pans the selection clear of a taller sheet", () => {
   const tent = buildItem({ x: 3, y: 7 });
   const editor = createEditor({ items: [tent] });
-  editor.dispatch('setViewport', { viewport: { zoom: 1.2, offsetX: 0, offsetY: 200 } });
+  editor.dispatch('setViewport', { zoom: 1.2, offsetX: 0, offsetY: 200 });
   editor.tap(tent);
 
-  editor.dispatch('setVisibleSize', { size: { width: 390, height: 300 } });
+  editor.dispatch('setVisibleSize', { width: 390, height: 300 });
 
   expect(editor.state.viewport.zoom).toBe(1.2);
   expect(isInArea({ x: 3, y: 8.5 }, editor.state)).toBe(true);
@@ -196,7 +196,7 @@ it('pans to an item that was dropped under the sheet', () => {
 
 it('shows the whole outline again when a smaller one is undone', () => {
   const editor = createEditor({ outline: buildRectangle(40, 30) });
-  editor.dispatch('setOutline', { vertices: buildRectangle(6, 6) });
+  editor.dispatch('setOutline', buildRectangle(6, 6));
 
   editor.dispatch('undo');
 
@@ -208,7 +208,7 @@ it('keeps the ground still when the sheet resizes while an outline is being draw
   editor.tap({ x: 1, y: 1 });
   const { viewport } = editor.state;
 
-  editor.dispatch('setVisibleSize', { size: phoneSize });
+  editor.dispatch('setVisibleSize', phoneSize);
 
   expect(editor.state.viewport).toBe(viewport);
 });
@@ -218,8 +218,8 @@ it('shows the whole of a drawn outline above the Place sheet', () => {
   const vertices = buildRectangle(10, 8);
   for (const vertex of [...vertices, vertices[0]]) editor.tap(vertex);
 
-  editor.dispatch('setMode', { mode: 'place' });
-  editor.dispatch('setVisibleSize', { size: phoneSize });
+  editor.dispatch('setMode', 'place');
+  editor.dispatch('setVisibleSize', phoneSize);
 
   expect(vertices.every((vertex) => isInArea(vertex, editor.state))).toBe(true);
 });
@@ -244,9 +244,9 @@ it('shows the loupe on screen and clear of the finger wherever a vertex is dragg
 
 it('keeps bounds that a tool shows when the sheet is laid out again', () => {
   const editor = createEditor();
-  editor.dispatch('showBounds', { bounds: { minX: 100, minY: 100, maxX: 130, maxY: 120 } });
+  editor.dispatch('showBounds', { minX: 100, minY: 100, maxX: 130, maxY: 120 });
 
-  editor.dispatch('setVisibleSize', { size: editor.state.visibleArea });
+  editor.dispatch('setVisibleSize', editor.state.visibleArea);
 
   expect(isInArea({ x: 130, y: 120 }, editor.state)).toBe(true);
 });
