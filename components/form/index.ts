@@ -4,3 +4,4 @@ export { FormNumberField, FormTextField } from './FormTextField';
 export { FormDialog } from './FormDialog';
 export { FormRowError } from './FormRowError';
 export { FormLengthRow, type LengthField } from './FormLengthRow';
+export { LengthDialog } from './LengthDialog';

@@ -1,12 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Car from 'lucide-react-native/icons/car';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormDialog, FormLengthRow } from '~/components/form';
+import { LengthDialog } from '~/components/form';
 import { Button } from '~/components/ui';
 import { useFormatter } from '~/hooks/useFormatter';
-import { createLengthTextSchema, toLengthText } from '~/lib/input/lengthText';
 import { defaultDimensions } from '~/lib/items/itemKinds';
 
 const distanceSchema = z.number().min(0.5).max(2000);
@@ -19,36 +16,16 @@ interface DistanceDialogProps {
 }
 
 export function DistanceDialog({ initialDistanceM, onSubmit, onClose }: DistanceDialogProps) {
-  const formatter = useFormatter();
-  const { t, units, formatLength } = formatter;
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
-      z.object({ distanceM: createLengthTextSchema(distanceSchema, formatter, initialDistanceM) }),
-    ),
-    defaultValues: { distanceM: toLengthText(initialDistanceM, units.lengthUnit) },
-  });
-  const submitDistance = handleSubmit(({ distanceM }) => onSubmit(distanceM));
-
+  const { t, formatLength } = useFormatter();
+  const label = t('tracing.distance.label');
   return (
-    <FormDialog
+    <LengthDialog
       title={t('tracing.distance.title')}
       submitLabel={t('tracing.distance.submit')}
-      control={control}
-      onSubmit={submitDistance}
+      fields={[{ name: 'distanceM', label, schema: distanceSchema, initialM: initialDistanceM }]}
+      onSubmit={({ distanceM }) => onSubmit(distanceM)}
       onClose={onClose}
     >
-      <FormLengthRow
-        control={control}
-        fields={[
-          {
-            name: 'distanceM',
-            label: t('tracing.distance.label'),
-            schema: distanceSchema,
-            autoFocus: true,
-          },
-        ]}
-        onSubmitEditing={submitDistance}
-      />
       <Button
         label={t('tracing.distance.parkedCar', { length: formatLength(carLengthM, 1) })}
         icon={Car}
@@ -56,6 +33,6 @@ export function DistanceDialog({ initialDistanceM, onSubmit, onClose }: Distance
         size="small"
         onPress={() => onSubmit(carLengthM)}
       />
-    </FormDialog>
+    </LengthDialog>
   );
 }
