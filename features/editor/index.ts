@@ -23,4 +23,3 @@ export {
   isEditingOutline,
   isOutlineClosed,
 } from './util/selectors';
-export { getPlanArea } from './util/viewportEdits';

@@ -21,7 +21,6 @@ export interface ToolSheet {
 /** A slot is rendered whether or not a sheet of its own tool is open. */
 interface ToolSlots {
   // SVG elements in plan metres, bottom to top.
-  UnderGround?: ComponentType;
   /** Above the site's fill and below the grid. */
   OnGround?: ComponentType;
   /** This and `OverItems` are rendered only while some tool's sheet is open. */

@@ -5,7 +5,6 @@ import {
   getPlanBounds,
   getVisibleBounds,
   panIntoView,
-  type ScreenRect,
   type Size,
 } from '~/features/scene/util/viewport';
 import { containsBounds, expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
@@ -32,10 +31,6 @@ const maxFitZoom = 1.5;
 const draftMarginM = 2;
 const maxDraftZoom = 0.75;
 const revealMarginPx = 12;
-
-export function getPlanArea(state: EditorState): ScreenRect {
-  return state.visibleArea;
-}
 
 export function fitPlan(state: EditorState): EditorState {
   const { preview, visibleArea } = state;

@@ -16,7 +16,6 @@ export function CanvasGround() {
   return (
     <CanvasSvg testID="canvas-ground">
       <PlanSpace testID="canvas-metres">
-        <ToolSlot name="UnderGround" />
         <GroundLayer {...{ outline, items, households, gridBounds }} zoom={viewport.zoom}>
           <ToolSlot name="OnGround" />
         </GroundLayer>
