@@ -109,13 +109,14 @@ it('changes nothing when the search is cancelled', async () => {
   expect((await leaveEditor(services)).items).toEqual(items);
 });
 
-it('stores the households of the group starter', async () => {
+it('stores the households of the group starter, the first as the user’s', async () => {
   const services = await openArrange([], { outline: buildRectangle(24, 20) });
   await press('Group', 'radio');
 
   await applyLayout();
 
-  expect((await leaveEditor(services)).plan.households).toHaveLength(3);
+  const { households, myHouseholdId } = (await leaveEditor(services)).plan;
+  expect(households.map(({ id }) => id === myHouseholdId)).toEqual([true, false, false]);
 });
 
 it('names what is in the way, and applies the layout without it on request', async () => {

@@ -3,8 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 
 import { Button, Notice, SegmentedControl, useDoubleTapGuard } from '~/components/ui';
-import { useEditorActions } from '~/features/editor';
-import { starterNames } from '~/features/starter';
+import { useEditorActions, useEditorPlan } from '~/features/editor';
+import { getStarterGroup, starterNames } from '~/features/starter';
 import { formatNameList, getLayoutFindings, type ArrangeObstacle } from '~/features/suggestion';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
@@ -42,6 +42,7 @@ export function ArrangeSheet() {
   const { closeSheet, replaceLayout, updateRecord } = useEditorActions();
   const { camp, starterName, setStarterName } = useCamp();
   const { plan } = camp;
+  const editorPlan = useEditorPlan();
   const getName = useItemNames();
   const { layouts, obstacle, isSearching, progress } = useArrangement(camp);
   const [chosenIndex, setChosenIndex] = useState(0);
@@ -52,7 +53,7 @@ export function ArrangeSheet() {
 
   function applyLayout() {
     if (!layout || !replaceLayout({ outline: plan.outline, items: layout.items })) return;
-    if (starterName) updateRecord({ plan: { households: plan.households } });
+    if (starterName) updateRecord({ plan: getStarterGroup(editorPlan, plan.households) });
     haptics.playSuccess();
     closeSheet();
   }
