@@ -129,6 +129,10 @@ const arrangeStates = {
     outline: buildRectangle(14, 11),
     items: [buildItem({ kind: 'shade', x: 0 })],
   },
+  '22-arrange-locked': {
+    outline: buildRectangle(14, 11),
+    items: [buildItem({ x: 1, locked: true }), buildItem({ x: 7 }), buildItem({ kind: 'tarp' })],
+  },
   '23-arrange-without': {
     outline: buildRectangle(4.5, 4.5),
     items: [buildItem({ x: 2, y: 2 }), buildItem({ kind: 'car', x: 2, y: 2 })],

@@ -63,3 +63,17 @@ it('aims for one time, which the user steps', async () => {
 
   expect(await screen.findByText('100% in shade at 12:15, against 0% now')).toBeOnTheScreen();
 });
+
+it('labels the stepped time with the campsite’s clock when that differs', async () => {
+  await openAim([tarp], { lat: 35.7, lon: 139.7, sunOffsetMinutes: 0 });
+
+  await press('Time', 'radio');
+
+  expect(screen.getByText('Phone time 11:45 at camp')).toBeOnTheScreen();
+});
+
+it('names the low sun as the cause on a day without direct sunlight', async () => {
+  await openAim([tarp, livingArea], { lat: 69.65, lon: 18.96, tripDate: '2027-11-27' });
+
+  expect(await screen.findByText('The sun is too low, or behind the skyline.')).toBeOnTheScreen();
+});
