@@ -1,5 +1,6 @@
 import { createRandomCamp } from '~/bench/randomCamp';
 import { runToCompletion } from '~/bench/runToCompletion';
+import { getWindAlignment } from '~/features/layoutCheck/util/wind';
 import { getDistanceToFootprint } from '~/lib/geometry/footprint';
 import { getDistance } from '~/lib/geometry/point';
 import { getVariantTemplate } from '~/lib/items/itemTemplates';
@@ -130,10 +131,46 @@ it('centres the tarp on a locked living area, squared to it', () => {
   expect(items[1].rotation).toBe(20);
 });
 
-it('names no layout for shade without coordinates', () => {
+it('offers no layout for shade without coordinates', () => {
   const layouts = arrange(buildItems(['zone', 'tent', 'tent']), { lat: null, lon: null });
 
-  expect(layouts.map(({ goal }) => goal)).toEqual(['closeTogether', null, null]);
+  expect(layouts.map(({ goal }) => goal)).toEqual(['closeTogether']);
+});
+
+it('offers one layout without a goal when the camp meets none', () => {
+  expect(arrange(buildItems(['tent'])).map(({ goal }) => goal)).toEqual([null]);
+});
+
+it('names every layout of a camp that has room for fewer than three', () => {
+  const layouts = runToCompletion(arrangeCamp(tightCamps[6]));
+
+  expect(layouts.map(({ goal }) => goal)).not.toContain(null);
+});
+
+it.each([0, 90, 180, 270])(
+  'aligns the shelters with a strong wind at north %i°',
+  (northBearing) => {
+    const wind = { ...buildWind(65), speedMs: 11 };
+
+    const { items } = arrangeFirst(buildItems(['tarp', 'tent', 'zone']), { wind, northBearing });
+
+    expect(items.slice(0, 2).map((item) => getWindAlignment(item, wind, northBearing))).toEqual([
+      'aligned',
+      'aligned',
+    ]);
+  },
+);
+
+it('parks each household’s car on the side of its own tent', () => {
+  const households = buildHouseholds(['', '']);
+  const tents = households.map(({ id }, index) =>
+    buildItem({ householdId: id, x: 16 - 8 * index, y: 9, locked: true }),
+  );
+  const cars = households.map(({ id }) => buildItem({ kind: 'car', householdId: id }));
+
+  const { items } = arrangeFirst([...cars, ...tents], { households });
+
+  expect(items[0].x - items[1].x).toBeCloseTo(2.5);
 });
 
 it.each([

@@ -1,7 +1,16 @@
 import { createRandomScene } from '~/bench/randomScene';
 import { runToCompletion } from '~/bench/runToCompletion';
 import { checkLayout, findAddedWarnings } from '~/features/layoutCheck/util/checkLayout';
-import { computeExposure, getTotalMinutes } from '~/features/sun/util/exposure';
+import { getWindAlignment } from '~/features/layoutCheck/util/wind';
+import {
+  computeExposure,
+  computeShadowSamples,
+  getTotalMinutes,
+} from '~/features/sun/util/exposure';
+import {
+  createReceiver,
+  measureShade as measureShadeFraction,
+} from '~/features/sun/util/shadeFraction';
 import { getSunSamples, sampleStepMinutes } from '~/features/sun/util/sunSamples';
 import { getDistanceToFootprint, getFootprintPolygon } from '~/lib/geometry/footprint';
 import { createRandom } from '~/lib/random';
@@ -35,32 +44,46 @@ const scenes = Array.from({ length: 8 }, (_, index) => {
   return { ...scene, layouts: runToCompletion(arrangeCamp(scene)) };
 });
 
-/** Each returns the plan's items after each of the action's suggestions. */
-const actions = {
-  'Arrange my camp': ({ layouts }) => layouts.map(({ items }) => items),
-  Turn: (scene) => [runToCompletion(rotateShelters(scene)).items],
-  'Best spot': ({ plan, items }) =>
-    findMovable(items, ['tent', 'zone'])
-      .flatMap(({ id }) =>
-        runToCompletion(searchPlacements({ plan, items, itemId: id, dayPeriod: 'afternoon' })),
-      )
-      .map(({ movedItems }) => replaceItems(items, movedItems)),
-  'Aim the tarp': ({ plan, items }) =>
-    findMovable(items, ['tarp']).flatMap((tarp) => {
-      const target = items.find(({ kind }) => kind === 'zone');
-      const sunSamples = getSunSamples(plan, 'afternoon');
-      const result = runToCompletion(aimTarp({ plan, items, tarp, target, sunSamples }));
-      if (!result.ok) return [];
-      const { x, y, rotation } = result.aim;
-      return [replaceItems(items, [{ ...tarp, x, y, rotation }])];
-    }),
+/** Each suggestion with the scene's items after it, and the item whose shade its card states. */
+function suggestSpots({ plan, items }) {
+  return findMovable(items, ['tent', 'zone']).flatMap((item, index) => {
+    const [dayPeriod, goal] = index % 2 === 0 ? ['afternoon', 'shade'] : ['morning', 'sun'];
+    const input = { plan, items, itemId: item.id, dayPeriod, goal };
+    return runToCompletion(searchPlacements(input)).map((card) => ({
+      card,
+      dayPeriod,
+      receiverId: item.id,
+      nextItems: replaceItems(items, card.movedItems),
+    }));
+  });
+}
+
+function suggestAims({ plan, items }) {
+  const target = items.find(({ kind }) => kind === 'zone');
+  const sunSamples = getSunSamples(plan, 'afternoon');
+  return findMovable(items, ['tarp']).flatMap((tarp) => {
+    const result = runToCompletion(aimTarp({ plan, items, tarp, target, sunSamples }));
+    if (!result.ok) return [];
+    const { x, y, rotation } = result.aim;
+    const nextItems = replaceItems(items, [{ ...tarp, x, y, rotation }]);
+    return { card: result.aim, dayPeriod: 'afternoon', receiverId: target.id, nextItems };
+  });
+}
+
+function collectResults(suggest) {
+  return scenes.flatMap((scene) => suggest(scene).map((result) => ({ ...scene, ...result })));
+}
+
+const resultsByAction = {
+  'Arrange my camp': collectResults(({ layouts }) =>
+    layouts.map(({ items }) => ({ nextItems: items })),
+  ),
+  Turn: collectResults((scene) => [{ nextItems: runToCompletion(rotateShelters(scene)).items }]),
+  'Best spot': collectResults(suggestSpots),
+  'Aim the tarp': collectResults(suggestAims),
 };
 
-describe.each(Object.keys(actions))('%s', (name) => {
-  const results = scenes.flatMap((scene) =>
-    actions[name](scene).map((nextItems) => ({ ...scene, nextItems })),
-  );
-
+describe.each(Object.entries(resultsByAction))('%s', (_name, results) => {
   it('adds no warning', () => {
     expect(results.length).toBeGreaterThan(2);
     expect(
@@ -82,6 +105,7 @@ function measureShade({ plan, items }, dayPeriod, receivers) {
   const exposures = runToCompletion(computeExposure(samples, plan.northBearing, items, receivers));
   return exposures.map(({ sunIntervals }) => ({
     minutes: samples.length * sampleStepMinutes - getTotalMinutes(sunIntervals),
+    sunIntervals,
     firstSunTime: sunIntervals[0]?.start ?? Infinity,
   }));
 }
@@ -131,4 +155,56 @@ it('makes only true claims about an arranged camp', () => {
   );
 
   expect(falseClaims).toEqual([]);
+});
+
+/** The shade of the card's item among `items`, measured on the whole plan as the Sun sheet does. */
+function measureCardShade({ plan, dayPeriod, receiverId }, items) {
+  const receiver = items.find(({ id }) => id === receiverId);
+  const [{ sunIntervals }] = measureShade({ plan, items }, dayPeriod, [receiver]);
+  const fractions = runToCompletion(
+    computeShadowSamples(getSunSamples(plan, dayPeriod), items, plan.northBearing),
+  ).map(({ field }) => measureShadeFraction(field, createReceiver(receiver)));
+  const meanFraction = fractions.reduce((sum, fraction) => sum + fraction) / fractions.length;
+  return { sunIntervals, sunMinutes: getTotalMinutes(sunIntervals), meanFraction };
+}
+
+describe.each(['Best spot', 'Aim the tarp'])('the card of %s', (name) => {
+  const results = resultsByAction[name].map((result) => ({
+    ...result.card,
+    before: measureCardShade(result, result.items),
+    after: measureCardShade(result, result.nextItems),
+  }));
+
+  it('states the true time in sun, before and after', () => {
+    expect(
+      results.map(({ currentShade, shade }) => [currentShade.sunMinutes, shade.sunMinutes]),
+    ).toEqual(results.map(({ before, after }) => [before.sunMinutes, after.sunMinutes]));
+  });
+
+  it('states the true share of shade, before and after', () => {
+    expect(
+      results.map(({ currentShade, shade }) => [currentShade.meanFraction, shade.meanFraction]),
+    ).toEqual(
+      results.map(({ before, after }) => [
+        expect.closeTo(before.meanFraction),
+        expect.closeTo(after.meanFraction),
+      ]),
+    );
+  });
+
+  it('states times of shade that have no sun between them', () => {
+    const sunIntervalsInRuns = results.flatMap(({ shade: { longestRun: run }, after }) =>
+      after.sunIntervals.filter(({ start, end }) => run && start < run.end && end > run.start),
+    );
+
+    expect(sunIntervalsInRuns).toEqual([]);
+  });
+});
+
+it('says that a Best spot has its door away from the wind only when it has', () => {
+  const alignments = resultsByAction['Best spot']
+    .filter(({ card }) => card.isDoorDownwind)
+    .map(({ plan, card }) => getWindAlignment(card.movedItems[0], plan.wind, plan.northBearing));
+
+  expect(new Set(alignments)).toEqual(new Set(['aligned']));
 });

@@ -24,7 +24,7 @@ export type LayoutClaim =
 export interface CampLayout {
   /** Every item of the plan, in the order of the input. */
   items: PlacedItem[];
-  /** Null when the layout is valid and different, but not the best of those offered at its goal. */
+  /** Null when the camp meets no goal. The layout is then the only one offered. */
   goal: LayoutGoal | null;
   /** At most three. The first supports `goal`. */
   claims: LayoutClaim[];

@@ -7,7 +7,7 @@ import type { ArrangeObstacle } from '../model/campLayout';
 import { findLayout } from './arrange/findLayouts';
 import { createLayoutSearch } from './arrange/layoutSearch';
 import { getSafetyClaims } from './arrange/measureLayout';
-import { closeObjective } from './arrange/objectives';
+import { neutralObjective } from './arrange/objectives';
 import type { ArrangeInput } from './arrangeCamp';
 import { isMovable, replaceItems } from './itemUnit';
 
@@ -46,7 +46,7 @@ export function* findArrangeObstacle({ plan, items }: ArrangeInput): Task<Arrang
   const omissions = getOmissions(items);
   for (const [index, omission] of omissions.entries()) {
     const keptItems = items.filter((item) => !omission.includes(item));
-    const task = findLayout(createLayoutSearch(plan, keptItems), closeObjective, budget);
+    const task = findLayout(createLayoutSearch(plan, keptItems), neutralObjective, budget);
     const progress = index / omissions.length;
     const units = yield* scaleProgress(task, progress, progress);
     if (!units) continue;

@@ -21,6 +21,8 @@ export interface CampUnit extends ItemUnit {
   guyLineMarginM: number;
   /** The household that all of its items belong to. */
   householdKey: string | undefined;
+  /** The household of each of its items, by item id. */
+  householdKeyById: ReadonlyMap<string, string | undefined>;
   /** The id of the living area, tarp or table that this unit gathers around. */
   livingId: string | undefined;
   /** The locked living area or tarp that this unit is centred on. */
@@ -164,7 +166,8 @@ export function createCamp(plan: Pick<Plan, 'households'>, allItems: readonly Pl
   const livingItem = mainSet?.base ?? looseFurniture[0];
 
   function createUnit(unitItems: PlacedItem[], role: UnitRole): CampUnit {
-    const keys = new Set(unitItems.map(getHouseholdKey));
+    const householdKeyById = new Map(unitItems.map((item) => [item.id, getHouseholdKey(item)]));
+    const keys = new Set(householdKeyById.values());
     const householdKey = keys.size === 1 ? [...keys][0] : undefined;
     const guyLineMarginM = Math.max(...unitItems.map((item) => item.guyLineMarginM ?? 0));
     return {
@@ -172,6 +175,7 @@ export function createCamp(plan: Pick<Plan, 'households'>, allItems: readonly Pl
       role,
       guyLineMarginM,
       householdKey,
+      householdKeyById,
       livingId: livingItem?.id,
     };
   }

@@ -56,7 +56,11 @@ function getRotations(site: SiteModel, unit: CampUnit, level: LatticeLevel): num
   const angles = [...axisAngles, ...edgeAngles.slice(0, maxCornerCount)];
 
   // A unit without a front covers the same ground after a half turn, and a round one after any.
-  const hasFront = unit.role === 'tent' || unit.role === 'living';
+  // A row of cars of several households counts as having one, because a half turn reverses it.
+  const hasFront =
+    unit.role === 'tent' ||
+    unit.role === 'living' ||
+    new Set(unit.householdKeyById.values()).size > 1;
   const turns = quarterTurns.slice(0, hasFront ? 4 : isRound ? 1 : 2);
   const rotations = angles.flatMap((angleDeg) =>
     turns.map((turnDeg) => (roundDegrees(angleDeg) % 90) + turnDeg),

@@ -34,6 +34,7 @@ const maxFailureCount = 400;
 const maxImprovementCount = 40;
 const finalistCount = 2;
 const maxRemovedCount = 3;
+const maxRankNoise = 2;
 /** The cost of a unit at an avoided position, which fades to 0 over `avoidanceRangeM`. */
 const avoidanceCost = 8;
 const avoidanceRangeM = 3.5;
@@ -82,25 +83,41 @@ function addRandomPull(
   });
 }
 
+/** The movable units by the rank of their role in `roleOrder`, to which `getNoise` is added. */
+function orderUnits(
+  { movableUnits }: LayoutSearch,
+  { roleOrder }: Objective,
+  getNoise: () => number,
+): CampUnit[] {
+  return movableUnits
+    .map((unit) => {
+      const rank = roleOrder.includes(unit.role) ? roleOrder.indexOf(unit.role) : roleOrder.length;
+      return { unit, key: rank + getNoise() };
+    })
+    .sort((first, second) => first.key - second.key)
+    .map(({ unit }) => unit);
+}
+
 function moveUnit(units: readonly CampUnit[], movedUnit: CampUnit, index: number): CampUnit[] {
   const others = units.filter((unit) => unit !== movedUnit);
   return [...others.slice(0, index), movedUnit, ...others.slice(index)];
 }
 
 /**
- * Valid layouts from repeated attempts, cheapest first. Each attempt avoids the earlier layouts. After
- * a failure, the unit that found no room goes earlier, lattices get finer and chance counts more.
+ * Valid layouts from repeated attempts, cheapest first. Each attempt avoids the earlier layouts and
+ * varies the order. After a failure, the unit that found no room goes earlier, lattices get
+ * finer and chance counts more.
  */
 function* constructLayouts(
   search: LayoutSearch,
   objective: Objective,
   budget: SearchBudget,
 ): Task<RankedLayout[]> {
-  const { placer, movableUnits } = search;
+  const { placer } = search;
   const startWorkCount = placer.getWorkCount();
   const getRandom = createRandom(startWorkCount);
   const ranked: RankedLayout[] = [];
-  let units = [...movableUnits];
+  let units = orderUnits(search, objective, () => 0);
   let failureCount = 0;
 
   while (ranked.length < maxLayoutCount && failureCount < maxFailureCount) {
@@ -126,10 +143,7 @@ function* constructLayouts(
       const { layout } = result;
       ranked.push({ layout, cost: yield* computeLayoutCost(search, objective, layout) });
       failureCount = Math.floor(failureCount / 2);
-      const nextTent = units.find(
-        ({ role }, index) => role === 'tent' && units[index - 1]?.role !== 'tent' && index > 0,
-      );
-      if (objective.prefersTents && nextTent) units = moveUnit(units, nextTent, 0);
+      units = orderUnits(search, objective, () => getRandom(0, maxRankNoise));
       continue;
     }
     const { failedUnit } = result;

@@ -1,4 +1,4 @@
-import { maxAlignedAngleDeg } from '~/features/layoutCheck/util/wind';
+import { hasWindWarning, maxAlignedAngleDeg } from '~/features/layoutCheck/util/wind';
 import { fireClearanceM } from '~/features/plan/util/clearances';
 import { getAngleDifference } from '~/lib/geometry/angle';
 import { getDistance, type Point } from '~/lib/geometry/point';
@@ -17,12 +17,26 @@ export interface PlacedUnit {
   box: Box;
 }
 
-const walkwayM = 1.4;
+/** How tents gather around the main living area. */
+export interface Gathering {
+  /** The cost of each metre from a doorway to the living area's centre. */
+  costPerM: number;
+  /** The preferred gap between a tent and the living area. */
+  gapM: number;
+}
+
+export const walkwayM = 1.4;
 /** The cost of the square of each metre that a gap between units is narrower than preferred. */
 const crowdingWeight = 8;
+const doorwayOffsetM = 0.5;
 const porchRadiusM = 0.8;
-/** Nobody walks through a narrower gap, so a goal's gain should hardly ever outweigh it. */
+/** Nobody walks through a narrower gap. */
 const minWalkwayM = 0.8;
+/** The cost of each metre below `minWalkwayM`, which a goal's gain should hardly ever outweigh. */
+const narrowGapWeight = 160;
+const carWalkWeight = 2.5;
+/** More than a goal gains by turning one shelter. */
+const strongCrosswindCost = 400;
 const porchRangeM = 2;
 const obstacleGapM = 0.6;
 const edgeGapM = 0.4;
@@ -46,13 +60,13 @@ function getDeviation(start: Point, end: Point, directionX: number, directionY: 
 }
 
 function getDoorCost(tent: Box, target: Point): number {
-  return 5 * getDeviation(tent, target, -tent.sine, tent.cosine);
+  return 12 * getDeviation(tent, target, -tent.sine, tent.cosine);
 }
 
 /** The cost of `others` standing in the way of someone who walks out of `tent`. */
 function getPorchCost(tent: Box, others: readonly Box[]): number {
   return (
-    -10 * getNearestGap(getCircleBefore(tent, porchRangeM - porchRadiusM, porchRadiusM), others, 0)
+    -90 * getNearestGap(getCircleBefore(tent, porchRangeM - porchRadiusM, porchRadiusM), others, 0)
   );
 }
 
@@ -64,11 +78,13 @@ function isParallel(box: Box, angleDeg: number): boolean {
 export function getRotationCost(site: SiteModel, unit: CampUnit, box: Box): number {
   const { downwindRotation } = site;
   const axisDeg = unit.lockedBase?.rotation ?? site.axisDeg;
-  const skewCost = box.radiusM > 0 || unit.role === 'cars' || isParallel(box, axisDeg) ? 0 : 8;
+  const skewCost = box.radiusM > 0 || unit.role === 'cars' || isParallel(box, axisDeg) ? 0 : 25;
   const hasShelter = getUnitItems(unit).some((item) => getItemTraits(item).isShelter);
   if (downwindRotation === null || !hasShelter) return skewCost;
-  const isAligned = getAngleDifference(box.rotation, downwindRotation) <= maxAlignedAngleDeg;
-  return skewCost + (isAligned ? 0 : unit.role === 'living' ? 6 : 0.6);
+  const angleDeg = getAngleDifference(box.rotation, downwindRotation);
+  if (angleDeg <= maxAlignedAngleDeg) return skewCost;
+  if (hasWindWarning(site.plan.wind?.speedMs ?? 0)) return skewCost + strongCrosswindCost;
+  return skewCost + (unit.role === 'living' ? 8 : 1) * (angleDeg > 90 ? 2 : 1);
 }
 
 /** 0 when `box` stands along `edge`, parallel or square to it, and not past either of its ends. */
@@ -85,7 +101,7 @@ function getParkingCost({ edges, roads }: SiteModel, box: Box): number {
     .map((edge) => getEdgeMismatch(box, edge))
     .sort((first, second) => first - second);
   const roadGapM = roads.length > 0 ? Math.max(0, getNearestGap(box, roads, Infinity)) : 0;
-  return 14 * nearestCost + Math.min(nextCost, 3) + roadGapM;
+  return 30 * nearestCost + Math.min(nextCost, 3) + roadGapM;
 }
 
 /** Without a living area, tents face an open space in the middle of the site. */
@@ -106,7 +122,7 @@ export function getSiteCost(site: SiteModel, { unit, box }: PlacedUnit): number 
   const gapToObstacleM = Math.max(0, getNearestGap(box, site.obstacles, porchRangeM));
   const cost =
     6 * getShortfall(gapToEdgeM, edgeGapM + unit.guyLineMarginM) +
-    20 * getShortfall(gapToObstacleM, obstacleGapM);
+    10 * getShortfall(gapToObstacleM, obstacleGapM);
   switch (unit.role) {
     case 'living':
       return cost + 0.5 * getDistance(box, site.center);
@@ -146,7 +162,7 @@ function getAlignment(box: Box, other: Box, { axis }: SiteModel): number {
 /** The cost of where `placed` is relative to the main living area. */
 function getGatheringCost(
   site: SiteModel,
-  distanceWeight: number,
+  gathering: Gathering,
   { unit, box }: PlacedUnit,
   living: Box,
   gapM: number,
@@ -154,12 +170,12 @@ function getGatheringCost(
   switch (unit.role) {
     case 'tent':
       return (
-        distanceWeight * (0.3 * gapM + 0.7 * getDistance(getCircleBefore(box, 0, 0), living)) +
+        gathering.costPerM * getDistance(getCircleBefore(box, doorwayOffsetM, 0), living) +
         getDoorCost(box, living)
       );
     case 'fire': {
       const { downwind } = site;
-      return 0.8 * gapM + (downwind ? 14 * getDeviation(living, box, downwind.x, downwind.y) : 0);
+      return 0.8 * gapM + (downwind ? 35 * getDeviation(living, box, downwind.x, downwind.y) : 0);
     }
     case 'cars':
       return 0.5 * Math.max(0, 4 - gapM);
@@ -176,12 +192,13 @@ function getSpacingCost(
   first: PlacedUnit,
   second: PlacedUnit,
   gapM: number,
+  preferredGapM: number,
 ): number {
   const { unit, box } = first;
   const { unit: otherUnit, box: otherBox } = second;
-  const preferredGapM = getPreferredGap(unit, otherUnit);
+  const minGapM = preferredGapM < minWalkwayM ? preferredGapM : minWalkwayM;
   let cost = crowdingWeight * getShortfall(gapM, preferredGapM);
-  if (gapM < minWalkwayM && preferredGapM > minWalkwayM) cost += 40 * (minWalkwayM - gapM);
+  if (gapM < minGapM) cost += narrowGapWeight * (minGapM - gapM);
   if (gapM < porchRangeM && unit.role !== 'living' && otherUnit.role !== 'living') {
     if (unit.role === 'tent') cost += getPorchCost(box, [otherBox]);
     if (otherUnit.role === 'tent') cost += getPorchCost(otherBox, [box]);
@@ -192,33 +209,54 @@ function getSpacingCost(
 /** The cost of each metre between two units that belong together, and otherwise 0. */
 function getAttraction(unit: CampUnit, other: CampUnit): number {
   if (unit.role === 'cars' && other.role === 'cars') return 1;
-  if (unit.householdKey === undefined || unit.householdKey !== other.householdKey) return 0;
-  return unit.role === 'cars' || other.role === 'cars' ? 0.3 : 5;
+  if (unit.role === 'cars' || other.role === 'cars') return 0;
+  return unit.householdKey !== undefined && unit.householdKey === other.householdKey ? 12 : 0;
+}
+
+/** The cost of the walk from `tent` to each car of its household in `row`. */
+function getCarWalkCost(row: PlacedUnit, tent: PlacedUnit): number {
+  const { householdKey, role } = tent.unit;
+  if (row.unit.role !== 'cars' || role !== 'tent' || householdKey === undefined) return 0;
+  const { x, y, cosine, sine } = row.box;
+  let cost = 0;
+  for (const car of getUnitItems(row.unit)) {
+    if (row.unit.householdKeyById.get(car.id) !== householdKey) continue;
+    // The cars of a row stand along its x axis.
+    cost += carWalkWeight * getDistance({ x: x + car.x * cosine, y: y + car.x * sine }, tent.box);
+  }
+  return cost;
 }
 
 /** Symmetric for two movable units, and infinite when they overlap. Only `second` may be locked. */
 export function getPairCost(
   site: SiteModel,
-  distanceWeight: number,
+  gathering: Gathering,
   first: PlacedUnit,
   second: PlacedUnit,
 ): number {
   const { unit, box } = first;
   const { unit: otherUnit, box: otherBox } = second;
   const { id: otherId, locked: isOtherLocked } = otherUnit.lead;
-  if (unit.lockedBase?.id === otherId) return 200 * getDistance(box, otherBox);
+  if (unit.lockedBase?.id === otherId) return 2000 * getDistance(box, otherBox);
   const isLiving = otherUnit.livingId === unit.lead.id;
   const isOtherLiving = unit.livingId === otherId;
   const attraction = getAttraction(unit, otherUnit);
   const isRelated = isLiving || isOtherLiving || attraction > 0;
-  if (!isRelated && isFarFrom(box, otherBox, fireGapM)) return 0;
+  const hasCars = unit.role === 'cars' || otherUnit.role === 'cars';
+  const walkCost = hasCars ? getCarWalkCost(first, second) + getCarWalkCost(second, first) : 0;
+  if (!isRelated && isFarFrom(box, otherBox, fireGapM)) return walkCost;
   // Locked furniture may stand in a living area.
   if (isOtherLocked && unit.role === 'living' && otherUnit.role === 'gear') return 0;
 
   const gapM = getGap(box, otherBox);
   if (gapM < 0 && !isOtherLocked) return Infinity;
-  const cost =
-    attraction * gapM + (gapM < fireGapM ? getSpacingCost(site, first, second, gapM) : 0);
-  if (isOtherLiving) return cost + getGatheringCost(site, distanceWeight, first, otherBox, gapM);
-  return isLiving ? cost + getGatheringCost(site, distanceWeight, second, box, gapM) : cost;
+  let cost = walkCost + attraction * gapM;
+  if (gapM < fireGapM) {
+    const isGathered =
+      (isLiving && otherUnit.role === 'tent') || (isOtherLiving && unit.role === 'tent');
+    const preferredGapM = isGathered ? gathering.gapM : getPreferredGap(unit, otherUnit);
+    cost += getSpacingCost(site, first, second, gapM, preferredGapM);
+  }
+  if (isOtherLiving) return cost + getGatheringCost(site, gathering, first, otherBox, gapM);
+  return isLiving ? cost + getGatheringCost(site, gathering, second, box, gapM) : cost;
 }

@@ -3,9 +3,9 @@ import type { Plan } from '~/features/plan/model/plan';
 import type { Task } from '~/lib/runInBatches';
 
 import { createBox, type Box } from './box';
-import { createCamp, splitUnit, type Camp, type CampUnit } from './campUnits';
+import { createCamp, splitUnit, type Camp, type CampUnit, type UnitRole } from './campUnits';
 import type { LatticeLevel } from './candidates';
-import { getPairCost, type PlacedUnit } from './layoutCost';
+import { getPairCost, type Gathering, type PlacedUnit } from './layoutCost';
 import { createSiteModel, type SiteModel } from './siteModel';
 import {
   createUnitPlacer,
@@ -30,11 +30,10 @@ export interface GoalCost {
 
 /** What a layout is built for. */
 export interface Objective {
-  /** The cost of each metre between a tent and the living area. */
-  distanceWeight: number;
+  gathering: Gathering;
   createGoalCost: (unit: CampUnit, others: readonly PlacedUnit[]) => GoalCost;
-  /** Successive attempts place more and more of the tents before the living area. */
-  prefersTents?: boolean;
+  /** The roles whose units choose their positions first. Other roles follow. */
+  roleOrder: readonly UnitRole[];
   /** A layout for which it returns false has an infinite cost. */
   isEligible?: (layout: readonly PitchedUnit[]) => boolean;
 }
@@ -43,7 +42,7 @@ export type Insertion = { ok: true; layout: PitchedUnit[] } | { ok: false; faile
 
 /** What lining up with its neighbours can take off a unit's pair costs. */
 const maxAlignmentGain = 2;
-const splitCost = 25;
+const splitCost = 80;
 
 export function createLayoutSearch(plan: Plan, items: readonly PlacedItem[]): LayoutSearch {
   const site = createSiteModel(plan, items);
@@ -57,7 +56,7 @@ export function createLayoutSearch(plan: Plan, items: readonly PlacedItem[]): La
 
 function createProblem(
   { site, lockedPlacements }: LayoutSearch,
-  { distanceWeight, createGoalCost }: Objective,
+  { gathering, createGoalCost }: Objective,
   unit: CampUnit,
   others: readonly PitchedUnit[],
 ): PlacementProblem {
@@ -75,7 +74,7 @@ function createProblem(
       other && cost < pairLimit;
       other = neighbors[++index]
     ) {
-      cost += getPairCost(site, distanceWeight, placed, other);
+      cost += getPairCost(site, gathering, placed, other);
     }
     return cost < pairLimit ? cost + goalCost.getCost(box) : Infinity;
   }

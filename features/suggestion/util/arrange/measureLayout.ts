@@ -25,9 +25,6 @@ export interface GoalMeasure {
   claim: LayoutClaim | null;
 }
 
-/** Null for a goal that does not apply, such as a goal of shade without coordinates. */
-export type GoalMeasures = Record<LayoutGoal, GoalMeasure | null>;
-
 interface MeasureInput {
   plan: Plan;
   items: readonly PlacedItem[];
@@ -121,17 +118,10 @@ function measureCloseTogether({ items, livingId }: MeasureInput): GoalMeasure | 
   return { score, claim: { type: 'tentsNearLiving', item, distanceM } };
 }
 
+/** Null for a goal that does not apply, such as a goal of shade without coordinates. */
 export function* measureGoal(goal: LayoutGoal, input: MeasureInput): Task<GoalMeasure | null> {
   if (goal === 'closeTogether') return measureCloseTogether(input);
   return yield* goal === 'sleepIn' ? measureSleepIn(input) : measureCoolAfternoon(input);
-}
-
-export function* measureGoals(input: MeasureInput): Task<GoalMeasures> {
-  return {
-    coolAfternoon: yield* measureGoal('coolAfternoon', input),
-    sleepIn: yield* measureGoal('sleepIn', input),
-    closeTogether: yield* measureGoal('closeTogether', input),
-  };
 }
 
 /** The claims about doors, pegs and the fire. A locked item's warning withdraws its claim. */

@@ -10,7 +10,7 @@ import { placeUnit } from '../itemUnit';
 import type { Box } from './box';
 import type { CampUnit } from './campUnits';
 import { getLeadPlacement } from './candidates';
-import type { PlacedUnit } from './layoutCost';
+import { walkwayM, type PlacedUnit } from './layoutCost';
 import type { GoalCost, LayoutSearch, Objective } from './layoutSearch';
 import {
   computeShadowMasks,
@@ -22,9 +22,27 @@ import {
 
 const noGoalCost: GoalCost = { getCost: () => 0, minCost: 0 };
 
-export const closeObjective: Objective = { distanceWeight: 4, createGoalCost: () => noGoalCost };
-/** For a further alternative, when a goal does not apply. */
-export const looseObjective: Objective = { ...closeObjective, distanceWeight: 0.9 };
+/** The cost of each minute of sun, and of each metre from the living area, as a mean over the units. */
+const costPerSunMinute = 2.4;
+const costPerMeanDistanceM = 90;
+const gapPerTentM = 0.2;
+
+/** Favours no goal. */
+export const neutralObjective: Objective = {
+  gathering: { costPerM: 0.9, gapM: walkwayM },
+  roleOrder: ['living', 'cars', 'tent'],
+  createGoalCost: () => noGoalCost,
+};
+
+/** One tent joins the tarp. Each further tent widens the gap, so that people can pass between them. */
+function createCloseObjective({ movableUnits }: LayoutSearch): Objective {
+  const tentCount = Math.max(1, movableUnits.filter(({ role }) => role === 'tent').length);
+  const gathering = {
+    costPerM: costPerMeanDistanceM / tentCount,
+    gapM: Math.min(walkwayM, gapPerTentM * tentCount),
+  };
+  return { ...neutralObjective, gathering, roleOrder: ['living', 'tent'] };
+}
 
 /** A Fibonacci lattice: `count` evenly spread points, as shares of an item's size from its centre. */
 function getSampleShares(count: number, step: number): Point[] {
@@ -36,12 +54,8 @@ function getSampleShares(count: number, step: number): Point[] {
 }
 
 const shadeGoals = {
-  sleepIn: { dayPeriod: 'morning', costPerSunMinute: 0.14, sampleShares: getSampleShares(5, 2) },
-  coolAfternoon: {
-    dayPeriod: 'afternoon',
-    costPerSunMinute: 0.3,
-    sampleShares: getSampleShares(13, 8),
-  },
+  sleepIn: { dayPeriod: 'morning', roleOrder: ['tent', 'living'] },
+  coolAfternoon: { dayPeriod: 'afternoon', roleOrder: neutralObjective.roleOrder },
 } as const;
 
 /** How far beyond a movable unit its shadow is followed. */
@@ -72,12 +86,14 @@ function* createShadeObjective(
   goal: keyof typeof shadeGoals,
 ): Task<Objective | null> {
   const { plan } = site;
-  const { dayPeriod, costPerSunMinute, sampleShares } = shadeGoals[goal];
+  const { dayPeriod, roleOrder } = shadeGoals[goal];
   const isReceiver = ({ role, lead }: CampUnit) =>
     goal === 'sleepIn' ? role === 'tent' : lead.id === livingItem?.id;
   const receivers = [...movableUnits, ...lockedPlacements.map(({ unit }) => unit)].filter(
     isReceiver,
   );
+  // The errors of a rough estimate average out over many receivers.
+  const sampleShares = receivers.length > 3 ? getSampleShares(5, 2) : getSampleShares(13, 8);
   const typicalReceiver = receivers[Math.floor(receivers.length / 2)];
 
   // `| 1` makes the stride odd.
@@ -86,7 +102,7 @@ function* createShadeObjective(
     ({ solarPosition }) => getSunlight(solarPosition, plan.northBearing) ?? [],
   );
   if (!typicalReceiver || sunlights.length === 0) return null;
-  const costPerSample = costPerSunMinute * stride * sampleStepMinutes;
+  const costPerSample = (costPerSunMinute * stride * sampleStepMinutes) / receivers.length;
   const lighting = {
     sunlights,
     plane: { ...getShadePlane(typicalReceiver.lead), excludedItemId: null },
@@ -171,13 +187,15 @@ function* createShadeObjective(
   }
 
   return {
-    distanceWeight: looseObjective.distanceWeight,
+    ...neutralObjective,
     createGoalCost,
-    prefersTents: goal === 'sleepIn',
+    roleOrder,
   };
 }
 
 /** Null when `goal` does not apply to the camp. */
 export function* createObjective(search: LayoutSearch, goal: LayoutGoal): Task<Objective | null> {
-  return goal === 'closeTogether' ? closeObjective : yield* createShadeObjective(search, goal);
+  return goal === 'closeTogether'
+    ? createCloseObjective(search)
+    : yield* createShadeObjective(search, goal);
 }

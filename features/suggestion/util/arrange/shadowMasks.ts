@@ -28,7 +28,7 @@ export function* computeShadowMasks(
   area: readonly Point[],
   { sunlights, plane }: { sunlights: readonly Sunlight[]; plane: ShadePlane },
 ): Task<ShadowMasks> {
-  const grid = createGrid(area, { targetCellCount: 40_000, minCellSizeM: 0.3 });
+  const grid = createGrid(area, { targetCellCount: 40_000, minCellSizeM: 0.2 });
   const masks = new Uint16Array(grid.columnCount * grid.rowCount);
   for (const solid of createSolids(items).filter((caster) => canShade(caster, plane))) {
     for (const [sampleIndex, sunlight] of sunlights.entries()) {

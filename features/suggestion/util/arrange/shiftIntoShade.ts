@@ -2,6 +2,8 @@ import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { getSunlight } from '~/features/sun/util/shadows';
 import { getSunSamples } from '~/features/sun/util/sunSamples';
 import { getDirection } from '~/lib/geometry/angle';
+import { getFootprintPolygon } from '~/lib/geometry/footprint';
+import { isFootprintInPolygon } from '~/lib/geometry/overlap';
 import { addPoints, getDotProduct, scalePoint } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { roundTo } from '~/lib/math';
@@ -11,13 +13,13 @@ import { createUnitValidator, placeUnit, replaceItems } from '../itemUnit';
 import type { LayoutSearch } from './layoutSearch';
 import { measureGoal } from './measureLayout';
 
-/** On each of the site's axes. The furniture stays under a roof that overhangs by this much more. */
-const offsetM = 0.45;
-const minGainMinutes = 10;
+/** On each of the site's axes. */
+const stepM = 0.4;
+const maxStepCount = 2;
 
 /**
  * Moves the living area and its furniture a little toward where their roof's afternoon shadow falls,
- * when that is valid and gives more shade. `items` is a finished layout.
+ * while that is valid, gives more shade and keeps the furniture under the roof.
  */
 export function* shiftIntoShade(
   { site, movableUnits, livingItem }: LayoutSearch,
@@ -27,7 +29,9 @@ export function* shiftIntoShade(
   const isRoof = (item: PlacedItem) => getItemTraits(item).isRoof;
   const campUnit = movableUnits.find(({ lead }) => lead.id === livingItem?.id);
   const lead = items.find(({ id }) => id === livingItem?.id);
-  if (!lead || !campUnit?.followers.some(isRoof)) return items;
+  const roofId = campUnit?.followers.find(isRoof)?.id;
+  const roof = items.find(({ id }) => id === roofId);
+  if (!lead || !campUnit || !roof) return items;
   const furnitureIds = campUnit.followers.filter((item) => !isRoof(item)).map(({ id }) => id);
   const unit = { lead, followers: items.filter(({ id }) => furnitureIds.includes(id)) };
   const isValid = createUnitValidator(plan, items, unit);
@@ -36,7 +40,7 @@ export function* shiftIntoShade(
     .flatMap(({ solarPosition }) => getSunlight(solarPosition, plan.northBearing)?.direction ?? [])
     .reduce(addPoints, { x: 0, y: 0 });
   const axisOffsets = [0, 90, 180, 270]
-    .map((angleDeg) => scalePoint(getDirection(axisDeg + angleDeg), offsetM))
+    .map((angleDeg) => scalePoint(getDirection(axisDeg + angleDeg), stepM))
     .filter((offset) => getDotProduct(offset, shadowDirection) > 0);
   const offsets = [...axisOffsets, axisOffsets.reduce(addPoints, { x: 0, y: 0 })];
 
@@ -49,17 +53,22 @@ export function* shiftIntoShade(
     return measure?.score ?? 0;
   }
 
+  const roofPolygon = getFootprintPolygon(roof);
+  const countCovered = (unitItems: PlacedItem[]) =>
+    unitItems.filter((item) => isFootprintInPolygon(item, roofPolygon)).length;
+
   let best = { items, minutes: yield* measureMinutes(items) };
-  for (const { x, y } of offsets) {
-    const placement = {
-      x: roundTo(lead.x + x, 2),
-      y: roundTo(lead.y + y, 2),
-      rotation: lead.rotation,
-    };
-    if (!isValid(placement)) continue;
-    const shiftedItems = replaceItems(items, placeUnit(unit, placement));
-    const minutes = yield* measureMinutes(shiftedItems);
-    if (minutes >= best.minutes + minGainMinutes) best = { items: shiftedItems, minutes };
+  for (let stepCount = 1; stepCount <= maxStepCount; stepCount++) {
+    for (const offset of offsets) {
+      const { x, y } = addPoints(lead, scalePoint(offset, stepCount));
+      const placement = { x: roundTo(x, 2), y: roundTo(y, 2), rotation: lead.rotation };
+      const unitItems = placeUnit(unit, placement);
+      const isCovered = countCovered(unitItems.slice(1)) >= countCovered(unit.followers);
+      if (!isCovered || !isValid(placement)) continue;
+      const shiftedItems = replaceItems(items, unitItems);
+      const minutes = yield* measureMinutes(shiftedItems);
+      if (minutes > best.minutes) best = { items: shiftedItems, minutes };
+    }
   }
   return best.items;
 }
