@@ -48,7 +48,9 @@ function EditorLayout() {
   const today = useToday();
   const name = useEditor((state) => state.details.name);
   const siteName = useEditor((state) => state.details.siteName);
-  const dateText = useEditor((state) => formatStay(state.details, today));
+  const tripDate = useEditor((state) => state.details.tripDate);
+  const nightCount = useEditor((state) => state.details.nightCount);
+  const dateText = formatStay({ tripDate, nightCount }, today);
   const { width, fontScale } = useWindowDimensions();
   const hasSiteName = siteName !== '' && width / fontScale >= minSiteNameWidthPx;
   useAndroidBack();

@@ -32,9 +32,14 @@ export function ToolOutputProvider({
   children: ReactNode;
 }) {
   const outer = useToolOutput();
-  const output = useMemo(() => {
-    const coveredBounds = [...(outer.coveredBounds ?? []), ...(value.coveredBounds ?? [])];
-    return { ...outer, ...value, coveredBounds };
-  }, [outer, value]);
+  // Memoized separately, because a new array lays out the labels again.
+  const coveredBounds = useMemo(
+    () => [...(outer.coveredBounds ?? []), ...(value.coveredBounds ?? [])],
+    [outer.coveredBounds, value.coveredBounds],
+  );
+  const output = useMemo(
+    () => ({ ...outer, ...value, coveredBounds }),
+    [outer, value, coveredBounds],
+  );
   return <ToolOutputContext value={output}>{children}</ToolOutputContext>;
 }

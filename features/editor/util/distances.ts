@@ -55,12 +55,18 @@ export function findGaps(
   if (getItemTraits(item).isNote) return [];
   const footprint = getOccupiedFootprint(item);
   const polygon = getFootprintPolygon(footprint);
-  const neighborGaps = items
+  const candidates = items
     .filter((other) => isNeighbor(item, other))
     .map(getOccupiedFootprint)
     .map((other) => ({ other, distanceM: getDistanceToFootprint(item, other) }))
     .sort((first, second) => first.distanceM - second.distanceM)
-    .slice(0, candidateCount)
+    .slice(0, candidateCount);
+  // A gap is `distanceM` less a length between the footprint's inner and outer radius.
+  const { width, length } = footprint;
+  const radiusRangeM = (Math.hypot(width, length) - Math.min(width, length)) / 2;
+  const maxDistanceM = (candidates[neighborCount - 1]?.distanceM ?? Infinity) + radiusRangeM;
+  const neighborGaps = candidates
+    .filter(({ distanceM }) => distanceM <= maxDistanceM)
     .map(({ other }) =>
       doFootprintsOverlap(footprint, other)
         ? { start: item, end: item, lengthM: 0 }

@@ -6,8 +6,8 @@ import { putRecord } from '~/lib/storage/recordChange';
 
 import { gearRecordType, type GearItem } from '../model/gearItem';
 
-/** A commit validates and applies its records in one synchronous step, which this keeps short. */
-export const storeBatchSize = 25;
+/** A larger commit blocks the thread longer, and each commit sorts the mounted Gear list again. */
+export const storeBatchSize = 100;
 
 /**
  * `storeGear` adds items in batches and resolves to the number stored, which is short of all after

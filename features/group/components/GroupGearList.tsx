@@ -55,6 +55,7 @@ export function GroupGearList(source: PlanWithItems) {
         keyExtractor={(row) => row.id}
         stickySectionHeadersEnabled={false}
         initialNumToRender={20}
+        windowSize={3}
         contentContainerStyle={styles.content}
         renderSectionHeader={({ section }) => (
           <SectionHeader household={section.household} isMine={section.isMine} />
