@@ -57,11 +57,13 @@ interface DayCardsProps {
 
 export function DayCards({ days, selectedDate, onSelectHour }: DayCardsProps) {
   const { t, language } = useFormatter();
+  const isSingleDay = days.length === 1;
   const minWidth = minCardWidthPx * Math.min(useWindowDimensions().fontScale, compactFontScale);
 
   return (
     <ScrollView
-      horizontal
+      horizontal={!isSingleDay}
+      scrollEnabled={!isSingleDay}
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="grow gap-2 px-card"
@@ -82,7 +84,10 @@ export function DayCards({ days, selectedDate, onSelectHour }: DayCardsProps) {
             onPress={() => summary && onSelectHour(summary.windiestHour)}
             style={{ minWidth }}
             className={cn(
-              'flex-1 items-center rounded-tile border px-1 py-1.5 active:opacity-60',
+              'items-center rounded-tile border px-1 py-1.5 active:opacity-60',
+              isSingleDay
+                ? 'min-h-11 flex-row flex-wrap content-center justify-evenly gap-x-2'
+                : 'flex-1',
               date === selectedDate
                 ? 'border-primary bg-accent'
                 : 'border-background bg-background',
