@@ -60,13 +60,13 @@ function getDeviation(start: Point, end: Point, directionX: number, directionY: 
 }
 
 function getDoorCost(tent: Box, target: Point): number {
-  return 12 * getDeviation(tent, target, -tent.sine, tent.cosine);
+  return 20 * getDeviation(tent, target, -tent.sine, tent.cosine);
 }
 
 /** The cost of `others` standing in the way of someone who walks out of `tent`. */
 function getPorchCost(tent: Box, others: readonly Box[]): number {
   return (
-    -90 * getNearestGap(getCircleBefore(tent, porchRangeM - porchRadiusM, porchRadiusM), others, 0)
+    -200 * getNearestGap(getCircleBefore(tent, porchRangeM - porchRadiusM, porchRadiusM), others, 0)
   );
 }
 
@@ -112,7 +112,7 @@ function getClearingCost({ center }: SiteModel, tent: Box): number {
 
 function getFireCost({ crowns }: SiteModel, box: Box, gapToEdgeM: number): number {
   const crownCost = 3 * getShortfall(getNearestGap(box, crowns, 0.5), 0.5);
-  return crownCost + 20 * getShortfall(gapToEdgeM, fireEdgeGapM);
+  return crownCost + 80 * getShortfall(gapToEdgeM, fireEdgeGapM);
 }
 
 /** The cost of a position among the edges and the scenery. Infinite across an edge. */
@@ -175,7 +175,7 @@ function getGatheringCost(
       );
     case 'fire': {
       const { downwind } = site;
-      return 0.8 * gapM + (downwind ? 35 * getDeviation(living, box, downwind.x, downwind.y) : 0);
+      return 0.8 * gapM + (downwind ? 50 * getDeviation(living, box, downwind.x, downwind.y) : 0);
     }
     case 'cars':
       return 0.5 * Math.max(0, 4 - gapM);

@@ -39,7 +39,8 @@ export type Precision = keyof typeof precisions;
 
 const candidatesPerStep = 64;
 const minRefinementGain = 0.01;
-const doorTurnsDeg = [-15, 15];
+const roundTentTurnsDeg = [-15, 15, 180];
+const tentTurnsDeg = [90, 180, 270];
 
 /** Units with equal keys have the same candidates. */
 function getShapeKey(unit: CampUnit): string {
@@ -102,7 +103,7 @@ export function createUnitPlacer(site: SiteModel) {
     return best ? pitch(unit, best) : null;
   }
 
-  /** One step at each of `anglesDeg` from the site's axis. A round tent also turns its door. */
+  /** One step at each of `anglesDeg` from the site's axis. A tent also turns its door. */
   function getNeighbors(
     { size, role }: CampUnit,
     box: Box,
@@ -113,7 +114,8 @@ export function createUnitPlacer(site: SiteModel) {
       const { x, y } = getDirection(site.axisDeg + angleDeg);
       return { x: box.x + x * stepM, y: box.y + y * stepM, rotation: box.rotation };
     });
-    const turns = (role === 'tent' && size.radiusM > 0 ? doorTurnsDeg : []).map((turnDeg) => ({
+    const turnsDeg = size.radiusM > 0 ? roundTentTurnsDeg : tentTurnsDeg;
+    const turns = (role === 'tent' ? turnsDeg : []).map((turnDeg) => ({
       x: box.x,
       y: box.y,
       rotation: roundDegrees(box.rotation + turnDeg),
