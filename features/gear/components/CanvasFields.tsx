@@ -61,7 +61,8 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
 
   function createTypeChip(label: string, isSelected: boolean, type: CanvasType) {
     function onPress() {
-      if (isSelected) return;
+      // A kind that was guessed from the name becomes the user's choice, and no size changes.
+      if (isSelected) return form.setValue('kind', type.kind);
       form.setValues(applyCanvasType(form.getValues(), type, units.lengthUnit), {
         shouldDirty: true,
       });
