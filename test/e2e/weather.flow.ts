@@ -1,11 +1,14 @@
 import { buildItem, buildPlanRecord, buildWeatherCache } from '../builders';
-import { openPlan } from './canvas';
+import { createCanvasDriver, openPlan } from './canvas';
 import { expect, openApp, tap, test } from './preview';
 
 test('picks an hour by a tap on the chart', async ({ page }) => {
   await openApp(page, { data: { plans: [buildPlanRecord({ tripDate: '2027-06-20' })] } });
   await openPlan(page);
   await tap(page, 'Weather');
+  // Until the sheet has risen, its lower part lies under the toolbar.
+  await expect(page.getByTestId('hour-excerpt')).toBeInViewport();
+  await (await createCanvasDriver(page)).getView();
 
   await page
     .getByRole('img', { name: /^Chart of wind/ })
