@@ -12,9 +12,9 @@ export function createRidgeGroup(
   localize: Localize,
 ): Pick<Plan, 'households' | 'myHouseholdId' | 'groupGear'> {
   const households = [
-    { name: localize('Wu family', '吳家'), number: 1, color: 'orange' },
-    { name: localize('Mei and Jun', '小美和阿俊'), number: 2, color: 'blue' },
-    { name: localize('Hao', '阿豪'), number: 3, color: 'yellow' },
+    { name: localize('Early birds', '早起隊'), number: 1, color: 'orange' },
+    { name: localize('Night owls', '夜貓隊'), number: 2, color: 'blue' },
+    { name: localize('Solo', '單人帳'), number: 3, color: 'yellow' },
   ] as const;
   const rows = [
     { name: localize('Canopy', '客廳帳'), quantity: 1, householdId: getHouseholdId(1) },

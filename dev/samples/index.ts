@@ -107,7 +107,7 @@ export function createSampleData(now: Date, language: Language): SeedData {
     56,
     createRidgeLayout,
     'ridge',
-    localize('Campfire on the ridge', '杉嶺營火夜'),
+    localize('Ridge campfire', '杉嶺營火夜'),
     'draft',
   );
   const river = createTripIn(

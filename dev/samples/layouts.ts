@@ -104,7 +104,7 @@ export function createCoastLayout(localize: Localize): SampleLayout {
 /** Three households for two nights, on a concave pitch with a ridge to its east. */
 export function createRidgeLayout(localize: Localize): SampleLayout {
   return {
-    siteName: localize('Cedar ridge A1', '杉嶺 A1'),
+    siteName: localize('Cedar A1', '杉嶺 A1'),
     lat: 24.6012,
     lon: 121.1348,
     nightCount: 2,

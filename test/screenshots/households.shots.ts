@@ -101,7 +101,7 @@ defineScenario('import a group trip', async ({ page, t, language, capture }) => 
 
 defineScenario('the sample group stay', async ({ page, t, language, capture }) => {
   await openApp(page);
-  const name = language === 'en' ? /^Campfire on the ridge,/ : /^杉嶺營火夜,/;
+  const name = language === 'en' ? /^Ridge campfire,/ : /^杉嶺營火夜,/;
   await page.getByRole('button', { name }).tap();
   await capture('group-sample');
 

@@ -9,7 +9,7 @@ defineScenario('overview', async ({ page, t, language, capture }) => {
   const data = createSampleData(new Date('2027-06-19'), language);
   const { plan } = data.plans.find((record) => record.plan.households);
   // The group's stay becomes the next trip, within the range of the forecast.
-  plan.tripDate = '2027-06-20';
+  plan.tripDate = '2027-06-21';
   await openApp(page, { data });
   await capture('overview-1-plans');
   await openPlan(page, plan.name);
