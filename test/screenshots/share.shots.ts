@@ -206,7 +206,11 @@ defineScenario('share an empty plan', async ({ page, t, capture }) => {
 defineScenario('share an entry that is deleted meanwhile', async ({ page, t, capture }) => {
   const planText = readFixture('plan-v1.campplan');
   const plan = buildPlan({ siteName: JSON.parse(planText).plan.siteName });
-  const entry = buildDiaryEntry({ planSnapshot: { plan, items: [buildItem()] }, notes: 'Breezy' });
+  const entry = buildDiaryEntry({
+    planSnapshot: { plan, items: [buildItem()] },
+    notes: 'Breezy',
+    visitDate: '2027-05-01',
+  });
   await openApp(page, { data: { diary: [entry] } });
   await tap(page, t('common.tabs.diary'), 'tab');
   await page.getByRole('button', { name: /2027/ }).tap();
