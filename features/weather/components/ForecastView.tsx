@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '~/components/ui';
@@ -60,6 +60,8 @@ export function ForecastView(props: ForecastViewProps) {
   const { size: viewportSize, onLayout: onViewportLayout } = useLayoutSize();
   const { size: adviceSize, onLayout: onAdviceLayout } = useLayoutSize();
   const [listY, setListY] = useState<number | null>(null);
+  // The 48 rows render after the first commit, in a background render that touches interrupt.
+  const isListMounted = useDeferredValue(true, false);
   const isWindowShort = height / fontScale < minRegularWindowHeightPx;
   const isAdviceFirst = !isOverviewFirst && height / fontScale < minCardsFirstHeightPx;
   const isBannerPinned = !isWindowShort || !isAdviceFirst;
@@ -108,10 +110,10 @@ export function ForecastView(props: ForecastViewProps) {
           {notes}
           <ForecastChart {...listProps} />
         </View>
-        <View onLayout={(event) => setListY(event.nativeEvent.layout.y)} className="px-card">
+        {isListMounted && (<View onLayout={(event) => setListY(event.nativeEvent.layout.y)} className="px-card">
           <HourList {...listProps} />
           <SourceCredit />
-        </View>
+        </View>)}
       </ScrollView>
     </>
   );
