@@ -7,7 +7,7 @@ import { starterLayouts } from '~/features/starter/model/starterLayouts';
 import { createStarterLayout } from '~/features/starter/util/starterPlacement';
 import { createFormatter } from '~/lib/formatter';
 import { getFootprintPolygon } from '~/lib/geometry/footprint';
-import { isFootprintInPolygon } from '~/lib/geometry/overlap';
+import { doFootprintsOverlap, isFootprintInPolygon } from '~/lib/geometry/overlap';
 import { runInBatches } from '~/lib/runInBatches';
 import { buildWeatherCache, defaultPlanId } from '~/test/builders';
 
@@ -54,6 +54,17 @@ it('moves the tarp toward the afternoon sun in dry weather', async () => {
   expect(offset.direction).toContain('W');
   expect(offset.distanceM).toBeGreaterThan(1);
 });
+
+it.each([0, 90, 180, 270])(
+  'leaves a gap between tarp and tent at heading %d',
+  async (headingDeg) => {
+    const { record } = await arrive({ headingDeg, forecast: buildForecast(0) });
+
+    const { tarp, tent } = findSummaryItems(record.items);
+    const tarpWithGap = { ...tarp, width: tarp.width + 1, length: tarp.length + 1 };
+    expect(doFootprintsOverlap(tarpWithGap, tent)).toBe(false);
+  },
+);
 
 it('keeps the tarp over the table when rain is forecast', async () => {
   const { record } = await arrive({ forecast: buildForecast(2) });

@@ -7,8 +7,9 @@ import { findArrangeObstacle } from '~/features/suggestion/util/findArrangeObsta
 import { createUnitValidator, replaceItems } from '~/features/suggestion/util/itemUnit';
 import { getBounds, getBoundsCenter } from '~/lib/geometry/bounds';
 import { getFootprintPolygon } from '~/lib/geometry/footprint';
-import { isFootprintInPolygon } from '~/lib/geometry/overlap';
+import { doFootprintsOverlap, isFootprintInPolygon } from '~/lib/geometry/overlap';
 import { interpolatePoint } from '~/lib/geometry/point';
+import { getItemTraits } from '~/lib/items/itemTraits';
 import { roundTo } from '~/lib/math';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
 
@@ -16,6 +17,13 @@ import { findSummaryItems } from './campSummary';
 
 /** Of the way from the tarp's position to the aimed one, preferred first. */
 const moveFractions = [1, 0.8, 0.6, 0.4, 0.2];
+const minTentGapM = 0.6;
+
+function isClearOfTents(tarp: PlacedItem, items: readonly PlacedItem[]): boolean {
+  const size = { width: tarp.width + 2 * minTentGapM, length: tarp.length + 2 * minTentGapM };
+  const tents = items.filter((item) => getItemTraits(item).hasDoor);
+  return !tents.some((tent) => doFootprintsOverlap({ ...tarp, ...size }, tent));
+}
 
 /** Stops the search at its first layout, which favours a cool afternoon. */
 function* findFirstLayout(plan: Plan, items: readonly PlacedItem[]): Task<PlacedItem[] | null> {
@@ -67,6 +75,6 @@ export function* shadeTable(
       return { ...tarp, x: roundTo(x, 2), y: roundTo(y, 2), rotation: result.aim.rotation };
     })
     .filter((moved) => !isRainExpected || isFootprintInPolygon(table, getFootprintPolygon(moved)))
-    .find(isValid);
+    .find((moved) => isValid(moved) && isClearOfTents(moved, items));
   return movedTarp ? replaceItems(items, [movedTarp]) : items;
 }

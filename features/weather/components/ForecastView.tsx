@@ -110,10 +110,12 @@ export function ForecastView(props: ForecastViewProps) {
           {notes}
           <ForecastChart {...listProps} />
         </View>
-        {isListMounted && (<View onLayout={(event) => setListY(event.nativeEvent.layout.y)} className="px-card">
-          <HourList {...listProps} />
-          <SourceCredit />
-        </View>)}
+        {isListMounted && (
+          <View onLayout={(event) => setListY(event.nativeEvent.layout.y)} className="px-card">
+            <HourList {...listProps} />
+            <SourceCredit />
+          </View>
+        )}
       </ScrollView>
     </>
   );
