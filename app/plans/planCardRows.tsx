@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { Pressable } from 'react-native';
 
 import { Icon, Text } from '~/components/ui';
-import { diaryRecordType } from '~/features/diary';
+import { diaryRecordType, findTripEntry } from '~/features/diary';
 import { formatGroupSummary } from '~/features/group';
 import type { Plan, PlanWithItems } from '~/features/plan';
 import { useRecords } from '~/hooks/useDatabase';
@@ -45,12 +45,7 @@ interface TripDiaryRowProps {
 /** The last row of a past trip's card: its diary entry, or an invitation to write one. */
 export function TripDiaryRow({ plan, onOpenEntry, onCreateEntry }: TripDiaryRowProps) {
   const { t } = useTranslation();
-  const entry = useRecords(diaryRecordType).find(
-    ({ planSnapshot, sourceImported }) =>
-      !sourceImported &&
-      planSnapshot.plan.id === plan.id &&
-      planSnapshot.plan.tripDate === plan.tripDate,
-  );
+  const entry = findTripEntry(useRecords(diaryRecordType), plan);
   return (
     <CardRow
       icon={entry ? BookOpen : BookPlus}
