@@ -40,21 +40,21 @@ function getVariant() {
 const permissionPrompts = {
   en: {
     NSLocationWhenInUseUsageDescription:
-      'Sunpitch uses your location to fill in the campsite’s coordinates and to find true north.',
+      'Sunpitch uses your location to fill in the site’s coordinates and to find true north.',
     NSPhotoLibraryUsageDescription:
-      'Sunpitch adds the pictures you choose to your camping diary, or under a plan as a site map.',
+      'Sunpitch adds the pictures you choose to your camping diary, or under a plan to trace.',
     NSPhotoLibraryAddUsageDescription: 'Sunpitch saves the picture of your plan to your photos.',
-    NSCameraUsageDescription: 'Sunpitch uses the camera to photograph a site map for you to trace.',
+    NSCameraUsageDescription:
+      'Sunpitch uses the camera to photograph the campground’s map for you to trace.',
     NSMotionUsageDescription:
-      'Sunpitch uses the phone’s tilt to measure how high the hills around your campsite rise.',
+      'Sunpitch uses the phone’s tilt to measure how high the ridges around your site rise.',
   },
   'zh-Hant': {
     NSLocationWhenInUseUsageDescription: 'Sunpitch 會用你的位置填入營地座標，並找出正北方。',
-    NSPhotoLibraryUsageDescription:
-      'Sunpitch 會把你挑選的照片加進露營日記，或當作配置圖的營區地圖。',
+    NSPhotoLibraryUsageDescription: 'Sunpitch 會把你挑選的照片加進日記，或當作配置圖的底圖。',
     NSPhotoLibraryAddUsageDescription: 'Sunpitch 會把配置圖的圖片儲存到你的相簿。',
-    NSCameraUsageDescription: 'Sunpitch 會用相機拍下營區地圖，讓你照著描出營位。',
-    NSMotionUsageDescription: 'Sunpitch 會用手機的傾斜角度，測量營地周圍的山有多高。',
+    NSCameraUsageDescription: 'Sunpitch 會用相機拍下營地平面圖，讓你照著描出營位。',
+    NSMotionUsageDescription: 'Sunpitch 會用手機的傾斜角度，測量營位周圍的稜線有多高。',
   },
 };
 

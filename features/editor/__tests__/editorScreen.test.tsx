@@ -214,7 +214,7 @@ describe('the sheet', () => {
 
     await press('Shrink the panel');
 
-    expect(screen.queryByText('Tap an item to move, turn or resize it.')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Tap an item to move, rotate or resize it.')).not.toBeOnTheScreen();
   });
 
   it('comes back when an item is tapped', async () => {

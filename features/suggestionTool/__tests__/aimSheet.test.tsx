@@ -75,5 +75,5 @@ it('labels the stepped time with the campsite’s clock when that differs', asyn
 it('names the low sun as the cause on a day without direct sunlight', async () => {
   await openAim([tarp, livingArea], { lat: 69.65, lon: 18.96, tripDate: '2027-11-27' });
 
-  expect(await screen.findByText('The sun is too low, or behind the skyline.')).toBeOnTheScreen();
+  expect(await screen.findByText('The sun is too low, or behind the ridge.')).toBeOnTheScreen();
 });

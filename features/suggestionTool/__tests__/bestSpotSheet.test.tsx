@@ -97,7 +97,7 @@ describe('Best spot', () => {
   it.each([
     ['No spot is shadier than this one', {}],
     ['Tent doesn’t fit anywhere', { outline: buildRectangle(2.5, 6) }],
-    ['Where is the campsite?', { lat: null, lon: null }],
+    ['Where is the site?', { lat: null, lon: null }],
   ])('can say "%s"', async (expectedText, planOverrides) => {
     await openSuggestions([tent], planOverrides);
 

@@ -142,7 +142,7 @@ describe('the file is kept', () => {
 
   it('when realigning is cancelled', async () => {
     const services = await openTracedOutline();
-    await choosePictureAction('Move or turn');
+    await choosePictureAction('Move or rotate');
 
     await press('Cancel');
 

@@ -51,7 +51,7 @@ it('turns north with the picture in an empty plan', async () => {
   const services = await choosePicture();
   await setPictureWidth('50');
 
-  await press('Turn picture 90° right');
+  await press('Rotate picture 90° right');
   await finishSteps();
 
   expect((await readStoredPlan(services)).plan.northBearing).toBe(90);
@@ -109,8 +109,8 @@ it('realigns the picture without changing the layout or north', async () => {
   const services = await openTracedOutline({ items: [buildItem()], northBearing: 20 });
   const { plan, items } = await readStoredPlan(services);
 
-  await choosePictureAction('Move or turn');
-  await press('Turn picture 90° right');
+  await choosePictureAction('Move or rotate');
+  await press('Rotate picture 90° right');
   await finishSteps();
 
   expect(await readStoredPlan(services)).toMatchObject({

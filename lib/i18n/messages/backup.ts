@@ -41,7 +41,7 @@ export const backup = defineMessages({
       copiesDetail: 'This phone has other versions, so you keep both.',
       settings: 'Your settings come along too.',
       settingsSkipped: 'The backup’s settings are left out',
-      settingsSkippedDetail: 'This phone keeps its own language, look and units.',
+      settingsSkippedDetail: 'This phone keeps its own language, appearance and units.',
       damagedPhotos: {
         one: '1 photo is damaged and is left out',
         other: '%{count} photos are damaged and are left out',
@@ -121,7 +121,7 @@ export const backup = defineMessages({
         other: '有 %{count} 筆資料會另存成副本',
       },
       copiesDetail: '手機上的版本和備份不同，兩邊都會保留。',
-      settings: '你的設定也會一起還原。',
+      settings: '你的設定也會一起匯入。',
       settingsSkipped: '不會套用備份裡的設定',
       settingsSkippedDetail: '這支手機的語言、外觀和單位維持不變。',
       damagedPhotos: {
@@ -148,7 +148,7 @@ export const backup = defineMessages({
     refusal: {
       title: '無法匯入這份備份',
       otherFormatTitle: '這個檔案不是本 App 的備份',
-      notBackup: '請在原本的手機打開「設定」，點「匯出所有資料」。',
+      notBackup: '請在原本的手機開啟「設定」，點「匯出所有資料」。',
       newerVersion: '這份備份來自較新版的 Sunpitch，請更新 App 後再開啟。',
       unreadable: '無法讀取檔案。請先把它存到手機，再選一次。',
       incomplete: '檔案不完整，請重新下載或匯出。',

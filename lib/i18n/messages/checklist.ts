@@ -59,14 +59,14 @@ export const checklist = defineMessages({
     delete: {
       action: 'Delete checklist',
       title: 'Delete this checklist?',
-      message: 'Its ticks and one-off items are removed. Your gear library is not affected.',
+      message: 'Its ticks and one-off items are removed. Your gear is not affected.',
     },
   },
   'zh-TW': {
     title: '打包清單',
     remaining: '還有 %{remainingCount} 項',
     allPacked: '全部打包好了',
-    nothingLeft: '沒有要打包的東西了',
+    nothingLeft: '沒有要打包的物品了',
     markReady: '標示為準備好了',
     planIsReady: '都準備好了，露營愉快！',
     addOneOff: '新增臨時物品',
@@ -76,7 +76,7 @@ export const checklist = defineMessages({
     filters: { all: '全部', unpacked: '還沒打包' },
     empty: {
       title: '清單還是空的',
-      message: '從裝備建立清單，再加上這趟的東西。',
+      message: '從裝備建立清單，再加上這趟的臨時物品。',
     },
     picker: {
       title: '這趟要帶哪些？',
@@ -90,7 +90,7 @@ export const checklist = defineMessages({
     },
     entry: {
       newTitle: '臨時物品',
-      editTitle: '編輯這趟的項目',
+      editTitle: '編輯這趟的物品',
       namePlaceholder: '例如：棉花糖',
       add: '加入',
       remove: '移除',
@@ -106,7 +106,7 @@ export const checklist = defineMessages({
     source: {
       open: '從其他行程或配置圖帶入',
       title: '從哪裡帶入？',
-      canvas: '配置圖上的物品',
+      canvas: '配置圖上的物件',
       more: '更早的行程',
       noneNew: '這些物品都已經在清單上',
     },
@@ -114,7 +114,7 @@ export const checklist = defineMessages({
     reset: {
       action: '重設',
       title: '要重設清單嗎？',
-      message: '會清除所有勾選，項目會保留。',
+      message: '會清除所有勾選，物品會保留。',
       confirm: '清除勾選',
     },
     delete: {

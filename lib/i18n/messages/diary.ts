@@ -28,7 +28,7 @@ export const diary = defineMessages({
       label: 'Rating',
       stars: { one: '1 star', other: '%{count} stars' },
       value: '%{rating} out of 5 stars',
-      unrated: 'Tap a star to rate the pitch',
+      unrated: 'Tap a star to rate the site',
       meanings: {
         star1: 'Wouldn’t go back',
         star2: 'So-so',
@@ -40,8 +40,8 @@ export const diary = defineMessages({
     form: {
       createTitle: 'Save to Diary',
       editTitle: 'Edit diary entry',
-      visit: 'Visit',
-      visitDate: 'Visit date',
+      visit: 'Trip',
+      visitDate: 'Trip date',
       snapshotHint: 'The layout is kept as it is now, even if you change or delete the plan.',
       notes: 'Notes',
       notesPlaceholder: 'What worked, and what would you change next time?',
@@ -88,14 +88,14 @@ export const diary = defineMessages({
     imported: '已匯入',
     upcoming: '還沒出發',
     existing: {
-      title: '這一露已經存入日記了',
-      message: '可以打開原本的日記補上心得和照片，或把目前的配置另存一篇。',
-      open: '打開日記',
+      title: '這趟已經存入日記了',
+      message: '可以開啟原本的日記補上心得和照片，或把目前的配置另存一篇。',
+      open: '開啟日記',
       saveAnother: '另存一篇',
     },
     empty: {
-      title: '還沒有露營日記',
-      message: '打開配置圖並選「存入日記」，就能留下配置、心得和照片。',
+      title: '還沒有日記',
+      message: '開啟配置圖並選「存入日記」，就能留下配置、心得和照片。',
       action: '前往我的配置圖',
     },
     noMatch: {
@@ -120,7 +120,7 @@ export const diary = defineMessages({
     form: {
       createTitle: '存入日記',
       editTitle: '編輯日記',
-      visit: '這一露',
+      visit: '這趟行程',
       visitDate: '露營日期',
       snapshotHint: '會保留目前的配置，之後修改或刪除配置圖都不影響。',
       notes: '心得',
@@ -143,7 +143,7 @@ export const diary = defineMessages({
     },
     entry: {
       layout: '配置',
-      shadowTime: '%{time} 的陰影',
+      shadowTime: '%{time} 的影子',
       addNotes: '加上評分、心得或照片',
       delete: '刪除日記',
       deleteTitle: '要刪除這篇日記嗎？',
@@ -151,7 +151,7 @@ export const diary = defineMessages({
     },
     reuse: {
       action: '沿用配置',
-      message: '這次哪天出發？日照會隨日期改變。',
+      message: '這趟哪天出發？日照會隨日期改變。',
       confirm: '建立配置圖',
       chosen: '沿用「%{name}」的配置',
       remove: '不沿用這個配置',
@@ -160,6 +160,6 @@ export const diary = defineMessages({
       replace: '取代',
     },
     returnVisit: '你在%{date}來過',
-    importedVisit: '朋友分享的%{date}紀錄',
+    importedVisit: '露友分享的%{date}紀錄',
   },
 });

@@ -22,7 +22,7 @@ export const gear = defineMessages({
     },
     empty: {
       title: 'Add your first item',
-      message: 'Your gear goes on the canvas at its real size and fills your packing list.',
+      message: 'Your gear goes on the canvas at its real size and fills your checklists.',
     },
     noMatches: {
       title: 'No gear matches',
@@ -41,7 +41,7 @@ export const gear = defineMessages({
       preset: 'Common types',
       shape: 'Shape',
       sizeHint: 'Sizes are optional. Without them, the standard size is used.',
-      packedOnly: 'Only for packing lists. Choose a type or enter a size to put it on the canvas.',
+      packedOnly: 'Only for checklists. Choose a type or enter a size to put it on the canvas.',
       incompleteFootprint: 'Enter both width and length',
       preview: 'Preview: %{size}',
       gridScale: '1 square = %{length}',
@@ -84,7 +84,7 @@ export const gear = defineMessages({
     actionsFor: '「%{name}」的選項',
     quantityValue: '數量 %{quantity}。',
     heightValue: '高 %{height}',
-    deleteHint: '配置圖和打包清單上的項目會保留',
+    deleteHint: '仍會留在配置圖和打包清單上',
     saveFromCanvas: '存到我的裝備',
     savedFromCanvas: '「%{name}」已在你的裝備裡',
     deleted: '已刪除「%{name}」',
@@ -97,7 +97,7 @@ export const gear = defineMessages({
       other: '其他',
     },
     empty: {
-      title: '新增你的第一件裝備',
+      title: '新增你的第一項裝備',
       message: '裝備會以實際尺寸放上配置圖，也能直接變成打包清單。',
     },
     noMatches: {
@@ -117,7 +117,7 @@ export const gear = defineMessages({
       preset: '常見款式',
       shape: '形狀',
       sizeHint: '尺寸可以不填，沒填就使用預設尺寸。',
-      packedOnly: '只會出現在打包清單。選擇類型或填入尺寸，就能放上配置圖。',
+      packedOnly: '只會出現在打包清單。選擇款式或填入尺寸，就能放上配置圖。',
       incompleteFootprint: '寬度和長度都要填',
       preview: '預覽：%{size}',
       gridScale: '1 格 = %{length}',

@@ -27,7 +27,8 @@ export const gearImport = defineMessages({
       'Names hold 40 characters and quantities are 1 to 99. The original is kept in the notes.',
     adding: 'Adding your gear',
     added: { one: 'Added 1 item', other: 'Added %{count} items' },
-    partlyAdded: 'Couldn’t save more than %{count} items. Free up some space, then add the rest.',
+    partlyAdded:
+      'Couldn’t save more than %{count} items. Free up space on your phone, then add the rest.',
     errors: {
       empty: 'No gear found. Put one item on each line, such as “Pegs x8”.',
       tooLarge: 'This is over 2 MB, too large for a gear list. Use a CSV with only your gear.',
@@ -64,7 +65,7 @@ export const gearImport = defineMessages({
     adjustedDetail: '名稱最多 40 個字，數量為 1 到 99。原本的內容會留在備註。',
     adding: '正在加入裝備',
     added: { one: '已加入 1 項', other: '已加入 %{count} 項' },
-    partlyAdded: '只儲存了 %{count} 項。請清出一些空間，再加入其餘的。',
+    partlyAdded: '只儲存了 %{count} 項。請清出手機的儲存空間，再加入其餘的。',
     errors: {
       empty: '找不到裝備。請一行寫一項，例如「營釘 x8」。',
       tooLarge: '超過 2 MB，太大了。請改用只有裝備的 CSV 檔。',

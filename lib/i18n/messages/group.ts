@@ -38,7 +38,7 @@ export const group = defineMessages({
       quantity: 'Quantity',
       addFromCanvas: 'Add %{rowCount} from the canvas',
       empty: 'List what the group shares, such as the tarp, the stove and firewood.',
-      limit: 'The list holds up to %{max} rows',
+      limit: 'The list holds up to %{max} items',
       addToChecklist: 'Add to my checklist',
       addedToChecklist: 'Your share is on your checklist',
     },

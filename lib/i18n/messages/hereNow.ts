@@ -5,14 +5,14 @@ export const hereNow = defineMessages({
     title: 'I’m here now',
     defaultName: 'Camp on %{date}',
     status: { near: 'Near %{placeName}', found: 'Location found', failed: 'No location' },
-    size: { title: 'How big is your pitch?', hint: 'Roughly, width by depth as you face it.' },
+    size: { title: 'How big is your site?', hint: 'Roughly, width by depth as you face it.' },
     gear: {
       title: 'What did you bring?',
       hint: 'You can change everything afterwards.',
       usual: 'My usual gear',
     },
     north: {
-      title: 'Point the phone into your pitch',
+      title: 'Point the phone into your site',
       hint: 'Stand at its edge and hold the phone flat. This sets north.',
       confirm: 'Set north and arrange',
       holdStill: 'Hold still…',
@@ -62,7 +62,7 @@ export const hereNow = defineMessages({
     noPosition: {
       title: '無法取得你的位置',
       message:
-        '定位權限未開啟，或這裡收不到訊號。仍然可以排營位，只是不考慮日照、風向和方位，之後可以再補上。',
+        '定位權限未開啟，或這裡收不到訊號。仍然可以排營位，只是不考慮日照、風向和北方，之後可以再補上。',
     },
     missing: {
       position: '無法定位，北方只是假設。',

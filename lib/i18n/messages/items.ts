@@ -76,7 +76,7 @@ export const items = defineMessages({
       zone: '客廳區',
       custom: '自訂',
     },
-    shapes: { rect: '方形', circle: '圓形' },
+    shapes: { rect: '長方形', circle: '圓形' },
     variants: {
       soloTent: '單人帳',
       domeTent2: '雙人圓頂帳',

@@ -65,7 +65,7 @@ export const planFile = defineMessages({
       sameVersion: '你已經匯入過這張配置圖',
       newerVersion: '這張配置圖你已經有了，這份是較新的版本',
       olderVersion: '你已經匯入過這張配置圖較新的版本',
-      groupCopy: '手機上已經有這次團露的配置圖',
+      groupCopy: '手機上已經有這趟團露的配置圖',
       otherVersion: '你匯入過這張配置圖的其他版本',
       ownPlan: '手機上已經有這張配置圖',
       detail: '匯入只會多一份，不會更動現有的資料。',
@@ -73,7 +73,7 @@ export const planFile = defineMessages({
     refusal: {
       title: '無法匯入這張配置圖',
       otherFormatTitle: '這個檔案不是本 App 的配置圖',
-      notPlanFile: '請朋友打開配置圖，點「分享」，再選「分享配置檔」。',
+      notPlanFile: '請露友開啟配置圖，點「分享」，再選「分享配置檔」。',
       newerVersion: '這個檔案來自較新版的 Sunpitch，請更新 App 後再開啟。',
       unreadable: '無法讀取檔案。請先把它存到手機，再選一次。',
       tooLarge: '檔案超過配置檔的上限 %{maxSizeMb} MB。',

@@ -23,7 +23,7 @@ export const plans = defineMessages({
       menu: 'More actions for %{name}',
       checklist: 'Checklist for %{name}',
       checklistProgress: 'Checklist for %{name}, %{packedCount} of %{totalCount} packed',
-      startChecklist: 'Start a packing checklist',
+      startChecklist: 'Start a checklist',
     },
     menu: {
       edit: 'Edit details',
@@ -63,15 +63,14 @@ export const plans = defineMessages({
     },
     north: {
       title: 'North',
-      purpose: 'Turn the needle to where north lies on your drawing. At 0° it is straight up.',
+      purpose: 'Turn the needle to where north lies on your plan. At 0° it is straight up.',
       dial: 'North dial',
       bearing: 'North bearing',
       useCompass: 'Use compass',
       pending: 'Hold the phone flat and still',
-      pendingHint:
-        'Point it at the top edge of your drawing, away from metal. It can take a minute.',
+      pendingHint: 'Point it at the top edge of your plan, away from metal. It can take a minute.',
       compassHint:
-        'On site? Hold the phone flat, point it at the top edge of your drawing, then use the compass.',
+        'On site? Hold the phone flat, point it at the top edge of your plan, then use the compass.',
       errors: {
         permissionDenied: 'The compass needs location access to find true north.',
         timeout:
@@ -97,7 +96,7 @@ export const plans = defineMessages({
     card: {
       today: '今天',
       underWay: '露營中',
-      writeDiary: '這次露得如何？存入日記',
+      writeDiary: '這趟露得如何？存入日記',
       openDiary: '查看這趟的日記',
       daysUntil: { one: '明天', other: '%{count} 天後' },
       menu: '更多選項：%{name}',
@@ -112,7 +111,7 @@ export const plans = defineMessages({
       statusChanged: { draft: '已移回草稿', ready: '已標示為準備好了', archived: '已封存' },
       duplicated: '已將「%{name}」加入草稿',
       deleteTitle: '要刪除「%{name}」嗎？',
-      deleteMessage: '配置和打包清單會一併刪除，露營日記會保留。',
+      deleteMessage: '配置和打包清單會一併刪除，日記會保留。',
     },
     form: {
       name: '名稱',
@@ -122,7 +121,7 @@ export const plans = defineMessages({
       tripDate: '露營日期',
       nights: '住幾晚',
       dayTrip: '當天來回',
-      until: '%{date} 撤營',
+      until: '%{date} 拔營',
       positionDetails: '座標與北方',
     },
     location: {
@@ -148,7 +147,7 @@ export const plans = defineMessages({
       useCompass: '使用指南針',
       pending: '請把手機平放，保持不動',
       pendingHint: '頂端朝向圖的上緣，並遠離金屬，可能需要一分鐘。',
-      compassHint: '人在營地嗎？把手機平放，頂端朝向圖的上緣，再按「使用指南針」。',
+      compassHint: '人在營地嗎？把手機平放，頂端朝向圖的上緣，再點「使用指南針」。',
       errors: {
         permissionDenied: '指南針需要定位權限才能找到正北。',
         timeout: '指南針讀數不穩定。請到空曠處、遠離金屬，拿手機畫幾次 8 字再試一次。',

@@ -8,14 +8,14 @@ export const settings = defineMessages({
     appearance: 'Appearance',
     appearances: { system: 'System', light: 'Light', dark: 'Dark' },
     data: 'Your data',
-    importPlanHint: 'Open a layout that a friend sent',
+    importPlanHint: 'Open a plan that a friend sent',
     help: 'Help',
     replayTutorial: 'Replay tutorial',
     replayTutorialHint: 'The basics in four cards',
     about: {
       title: 'About',
       hint: 'Privacy, credits and version',
-      tagline: 'Plan your pitch around sun, shade and wind.',
+      tagline: 'Plan your site around sun, shade and wind.',
       version: 'Version %{version}',
     },
     privacy: {
@@ -34,7 +34,7 @@ export const settings = defineMessages({
       },
       sharing: {
         title: 'You decide what is shared',
-        text: 'Images and files leave the app only when you share them. Plan files and exports include the site’s coordinates.',
+        text: 'Images and files leave the app only when you share them. Plan files and backups include the site’s coordinates.',
       },
     },
     credits: {
@@ -55,7 +55,7 @@ export const settings = defineMessages({
     appearance: '外觀',
     appearances: { system: '跟隨系統', light: '淺色', dark: '深色' },
     data: '你的資料',
-    importPlanHint: '開啟露友傳來的配置',
+    importPlanHint: '開啟露友傳來的配置圖',
     help: '說明',
     replayTutorial: '重看教學',
     replayTutorialHint: '四張卡片快速上手',
@@ -81,7 +81,7 @@ export const settings = defineMessages({
       },
       sharing: {
         title: '要分享什麼由你決定',
-        text: '只有在你分享時，圖片和檔案才會離開 App。配置檔和匯出的資料包含營地座標。',
+        text: '只有在你分享時，圖片和檔案才會離開 App。配置檔和備份包含營地座標。',
       },
     },
     credits: {

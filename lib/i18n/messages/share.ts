@@ -11,7 +11,7 @@ export const share = defineMessages({
       noLegend: 'This plan has no tents, tarps or cars',
     },
     errors: {
-      capture: 'Couldn’t make the image. Free up some space and try again.',
+      capture: 'Couldn’t make the image. Free up space on your phone and try again.',
       sharing: 'Couldn’t open the share sheet. Try again.',
     },
     image: {
@@ -37,7 +37,7 @@ export const share = defineMessages({
   },
   'zh-TW': {
     shareImage: '分享圖片',
-    options: { showWind: '風向箭頭', showSun: '日照時間與陰影', showLegend: '圖例' },
+    options: { showWind: '風向箭頭', showSun: '日照時間與影子', showLegend: '圖例' },
     unavailable: {
       noWind: '這張配置圖還沒選擇風向',
       pastWind: '選擇的時段已經過了，請到「天氣」重新選擇。',
@@ -45,7 +45,7 @@ export const share = defineMessages({
       noLegend: '這張配置圖還沒有帳篷、天幕或車',
     },
     errors: {
-      capture: '無法產生圖片。請清出一些儲存空間後再試一次。',
+      capture: '無法產生圖片。請清出手機的儲存空間後再試一次。',
       sharing: '無法開啟分享選單，請再試一次。',
     },
     image: {

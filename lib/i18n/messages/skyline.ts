@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const skyline = defineMessages({
   en: {
     title: 'Skyline',
-    hint: 'Drag to draw the hills around you, or pick a side.',
+    hint: 'Drag to draw the ridges around you, or pick a side.',
     clear: 'Clear the skyline',
     cleared: 'Skyline cleared',
     side: 'Side',
@@ -15,14 +15,14 @@ export const skyline = defineMessages({
       title: '%{direction} ridge',
       height: 'Height',
       distance: 'Distance',
-      hint: 'The height above your pitch, not above sea level, and the distance on a map.',
+      hint: 'The height above your site, not above sea level, and the distance on a map.',
       tooSteep: 'That would be %{elevation}° high, and the limit is %{max}°. Check both numbers.',
     },
     sighting: {
       action: 'Sight on site',
       title: 'Sight the ridge',
       instructions:
-        'Stand on your pitch and tap Start. Lift the phone to your eye, screen up, aim along its long edge at the ridge, and hold still until it buzzes. Never aim at the sun.',
+        'Stand on your site and tap Start. Lift the phone to your eye, screen up, aim along its long edge at the ridge, and hold still until it buzzes. Never aim at the sun.',
       start: 'Start',
       startAgain: 'Sight another point',
       pending: 'Aim at the ridge and hold still',
@@ -39,7 +39,7 @@ export const skyline = defineMessages({
   },
   'zh-TW': {
     title: '稜線',
-    hint: '拖曳畫出周圍的山，或先選一個方位。',
+    hint: '拖曳畫出周圍的稜線，或先選一個方位。',
     clear: '清除稜線',
     cleared: '已清除稜線',
     side: '方位',
@@ -48,7 +48,7 @@ export const skyline = defineMessages({
     presets: { open: '開闊', lowHill: '小山丘', ridge: '山脊', steepMountain: '陡峭高山' },
     size: {
       action: '輸入高度',
-      title: '%{direction}的山',
+      title: '%{direction}的稜線',
       height: '高度',
       distance: '距離',
       hint: '高度是比營位高出多少，不是海拔；距離是地圖上的直線距離。',
@@ -58,7 +58,7 @@ export const skyline = defineMessages({
       action: '現場測量',
       title: '測量稜線',
       instructions:
-        '站在營位上按「開始」，把手機螢幕朝上舉到眼前，沿著長邊瞄準稜線，保持不動直到手機震動。請勿對著太陽。',
+        '站在營位上點「開始」，把手機螢幕朝上舉到眼前，沿著長邊瞄準稜線，保持不動直到手機震動。請勿對著太陽。',
       start: '開始',
       startAgain: '再測一個點',
       pending: '請瞄準稜線，保持不動',

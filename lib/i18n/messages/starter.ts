@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const starter = defineMessages({
   en: {
     open: 'Starter layouts',
-    newOutlineHint: 'Each comes with its own pitch. You can change everything afterwards.',
+    newOutlineHint: 'Each comes with its own outline. You can change everything afterwards.',
     ownOutlineHint: 'Your outline stays as you drew it.',
     tooLarge: 'Too big for your site. It needs about %{size}.',
     householdCount: 'Households',

@@ -43,7 +43,7 @@ export const suggestion = defineMessages({
       shadeAtPhoneTime: 'Phone time\n%{campTime} at camp',
       share: '%{percent}% in shade on average, against %{currentPercent}% now',
       shareAtTime: '%{percent}% in shade at %{time}, against %{currentPercent}% now',
-      hint: 'Tap the plan to aim elsewhere',
+      hint: 'Tap the canvas to aim elsewhere',
       drawnAt: 'Shown at %{time} · tap to aim elsewhere',
       apply: 'Move the tarp',
     },
@@ -73,7 +73,7 @@ export const suggestion = defineMessages({
       apply: 'Use this layout',
       applyReduced: 'Remove and use this layout',
       lockedWarning: 'Locked, so a warning stays: %{names}',
-      noSun: 'Add the campsite’s location to arrange for the sun too',
+      noSun: 'Add the site’s location to arrange for the sun too',
       claims: {
         tentsShadedUntil: 'Every tent is shaded until %{time} or later',
         tentsMorningShade: 'Every tent gets at least %{duration} of morning shade',
@@ -123,7 +123,7 @@ export const suggestion = defineMessages({
       },
       noSunlight: {
         title: 'No direct sun reaches the site then',
-        message: 'The sun is too low, or behind the skyline.',
+        message: 'The sun is too low, or behind the ridge.',
       },
       noTarget: {
         title: 'Tap the spot to shade',
@@ -265,7 +265,7 @@ export const suggestion = defineMessages({
       noTarget: { title: '點一下想遮蔭的位置', message: '也可以先放上桌子或客廳區。' },
       noShadow: {
         title: '「%{name}」無法遮蔭',
-        message: '它必須會產生陰影，而且高於 %{minHeight}。',
+        message: '它必須會產生影子，而且高於 %{minHeight}。',
       },
       noRoom: { title: '沒有空間搭天幕', message: '把它改小一點，或先移開其他東西。' },
       outOfReach: {

@@ -8,7 +8,7 @@ export const tracing = defineMessages({
     next: 'Next',
     previousStep: 'Previous step',
     source: {
-      hint: 'Put the campground’s site map or a satellite screenshot under your plan, and draw over it. It is left out when you share the plan.',
+      hint: 'Put the campground’s map or a satellite screenshot under your plan, and draw over it. It is left out when you share the plan.',
       library: 'Choose a picture',
       camera: 'Take a photo',
       errors: {
@@ -38,7 +38,7 @@ export const tracing = defineMessages({
     scale: {
       title: 'Set the scale',
       hints: {
-        firstPoint: 'Tap one end of a length you know: a pitch’s side, a scale bar or a car.',
+        firstPoint: 'Tap one end of a length you know: a side of the site, a scale bar or a car.',
         secondPoint: 'Now tap its other end. Pinch to zoom in for a closer look.',
         adjust: 'Tap again to move the nearer point, or enter the distance.',
       },
@@ -64,16 +64,17 @@ export const tracing = defineMessages({
     position: {
       title: 'Line it up',
       hints: {
-        emptyPlan: 'Drag your pitch under the cross and zoom in. Twist two fingers to turn it.',
-        existingLayout: 'Drag the picture until it fits your layout. Twist two fingers to turn it.',
+        emptyPlan: 'Drag your site under the cross and zoom in. Twist two fingers to rotate it.',
+        existingLayout:
+          'Drag the picture until it fits your layout. Twist two fingers to rotate it.',
       },
       angle: 'Picture angle',
       left: 'Move picture left',
       up: 'Move picture up',
       down: 'Move picture down',
       right: 'Move picture right',
-      turnLeft: 'Turn picture %{angle}° left',
-      turnRight: 'Turn picture %{angle}° right',
+      turnLeft: 'Rotate picture %{angle}° left',
+      turnRight: 'Rotate picture %{angle}° right',
     },
     north: {
       title: 'Point to north',
@@ -83,7 +84,7 @@ export const tracing = defineMessages({
     },
     visibility: { hidden: 'Hide picture', faded: 'Fade picture', full: 'Show in full' },
     menu: {
-      realign: 'Move or turn',
+      realign: 'Move or rotate',
       rescale: 'Set the scale again',
       replace: 'Replace picture',
       remove: 'Remove picture',
@@ -95,17 +96,17 @@ export const tracing = defineMessages({
     },
     missing: {
       title: 'The picture is missing or damaged',
-      message: 'Replace it, or restore a backup.',
+      message: 'Replace it, or import a backup.',
     },
   },
   'zh-TW': {
     title: '照著圖片描',
-    picture: '營區底圖',
+    picture: '營地底圖',
     progress: '第 %{number} 步，共 %{total} 步',
     next: '下一步',
     previousStep: '上一步',
     source: {
-      hint: '把營區地圖或衛星空照截圖墊在配置圖下面，照著描出營位。分享配置圖時不會附上底圖。',
+      hint: '把營地平面圖或衛星空照截圖墊在配置圖下面，照著描出營位。分享配置圖時不會附上底圖。',
       library: '選擇圖片',
       camera: '拍照',
       errors: {
@@ -117,7 +118,7 @@ export const tracing = defineMessages({
         },
         failed: {
           title: '無法開啟這張圖片',
-          message: '檔案可能已損壞，請再試一次或改選其他圖片。',
+          message: '檔案可能已損毀，請再試一次或改選其他圖片。',
         },
         writeFailed: { title: '無法儲存圖片', message: '請清出手機的儲存空間後再試一次。' },
       },
@@ -174,6 +175,6 @@ export const tracing = defineMessages({
       message: '營位範圍和上面的物件都會保留。',
       confirm: '移除',
     },
-    missing: { title: '底圖遺失或已損壞', message: '請更換底圖，或還原備份。' },
+    missing: { title: '底圖遺失或已損毀', message: '請更換底圖，或匯入備份。' },
   },
 });

@@ -29,11 +29,11 @@ export const tutorial = defineMessages({
     position: '第 %{cardNumber} 張，共 %{cardCount} 張',
     outline: {
       title: '畫出你的營位',
-      text: '點出每個角、輸入尺寸，或照著營區地圖描。一格就是一公尺。',
+      text: '點出頂點、輸入尺寸，或照著營地平面圖描。一格就是一公尺。',
     },
     gear: {
       title: '擺上裝備',
-      text: '帳篷、天幕和樹都是實際尺寸。自己拖到定位，或按「幫我排營位」。',
+      text: '帳篷、天幕和樹都是實際尺寸。自己拖到定位，或點「幫我排營位」。',
     },
     sun: {
       title: '看日照和風向',

@@ -4,7 +4,7 @@ export const units = defineMessages({
   en: {
     title: 'Units',
     length: 'Length',
-    lengthHint: 'A grid cell is always one metre.',
+    lengthHint: 'One square is always one metre.',
     temperature: 'Temperature',
     wind: 'Wind speed',
     clockHint: 'Times follow your phone’s 12- or 24-hour setting.',
@@ -31,7 +31,7 @@ export const units = defineMessages({
   'zh-TW': {
     title: '單位',
     length: '長度',
-    lengthHint: '畫布上的一格固定是 1 公尺。',
+    lengthHint: '配置圖上的一格固定是 1 公尺。',
     temperature: '溫度',
     wind: '風速',
     clockHint: '時間會跟著手機的 12 或 24 小時制。',

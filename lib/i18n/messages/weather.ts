@@ -34,7 +34,7 @@ export const weather = defineMessages({
       pastTrip: 'This trip is in the past',
       pastTripDetail: 'Showing the latest forecast.',
       changeDate: 'Change date',
-      noCoordinates: 'Where is the campsite?',
+      noCoordinates: 'Where is the site?',
       noCoordinatesDetail: 'Add its location for an hourly forecast, or set the wind by hand.',
       addLocation: 'Add location',
     },
