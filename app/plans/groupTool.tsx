@@ -31,6 +31,6 @@ function GroupButton() {
 
 export const groupTool: EditorTool = {
   sheets: {},
-  Provider: StarterHouseholdSync,
+  providers: [StarterHouseholdSync],
   SelectActions: GroupButton,
 };

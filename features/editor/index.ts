@@ -13,7 +13,7 @@ export {
   useZoom,
 } from './hooks/useEditor';
 export { useEditorNavigation } from './hooks/useEditorNavigation';
-export { ToolOutputProvider, useToolOutput, type ToolOutput } from './hooks/useToolOutput';
+export { createToolState } from './hooks/useToolOutput';
 export type { EditorState, LayoutPreview } from './model/editorState';
 export {
   getActiveSheet,

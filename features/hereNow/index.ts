@@ -8,6 +8,6 @@ export type { ArrivalReport } from './model/arrival';
 
 export const arrivalTool: EditorTool = {
   sheets: {},
-  Provider: ArrivalProvider,
+  providers: [ArrivalProvider],
   SunNotice: ArrivalNotice,
 };

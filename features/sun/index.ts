@@ -12,7 +12,7 @@ export {
   getReadout,
 } from './util/readout';
 export { computeBandedShadeMap, type BandedShadeMap, type ShadeBand } from './util/shadeBands';
-export { getSunMinutesAt } from './util/shadeMap';
+export { getSunMinutesAt, type ShadeMapInput } from './util/shadeMap';
 export { formatShadeSummary } from './util/shadeSummary';
 export { getSunlight, groundPlane } from './util/shadows';
 export { getSkylineElevationDeg } from './util/skyline';

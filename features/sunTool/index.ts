@@ -6,12 +6,14 @@ import { CanvasShadeMap, CanvasSunReading } from './components/shadeMapLayers';
 import { ShadeMapSheet } from './components/ShadeMapSheet';
 import { CanvasSunPath, GroundLight, ItemShade } from './components/sunLayers';
 import { SkylineSheet } from './components/SkylineSheet';
-import { SunProvider } from './components/SunProvider';
 import { SunSheet } from './components/SunSheet';
+import { DrawnSunProvider } from './hooks/useDrawnSun';
+import { ShadeMapProvider } from './hooks/useShadeMap';
+import { SunDayProvider } from './hooks/useSunDay';
+import { SunMarksProvider } from './hooks/useSunMarks';
 
 export { DayPeriodControl } from './components/DayPeriodControl';
-export { useDayPeriod } from './components/ShadeMapProvider';
-export { useSetSunTime } from './hooks/useSetSunTime';
+export { useSunDay } from './hooks/useSunDay';
 
 export const sunTool: EditorTool = {
   toolbarEntry: { label: 'editor.toolbar.sun', icon: Sun, sheetId: 'sun' },
@@ -20,7 +22,7 @@ export const sunTool: EditorTool = {
     skyline: { Content: SkylineSheet, heightFraction: 0.62, minLimitPx: 356, hasMarkerBand: true },
     shadeMap: { Content: ShadeMapSheet, heightFraction: 0.56 },
   },
-  Provider: SunProvider,
+  providers: [SunDayProvider, ShadeMapProvider, SunMarksProvider, DrawnSunProvider],
   OnGround: CanvasShadeMap,
   UnderItems: GroundLight,
   OverItems: ItemShade,

@@ -6,7 +6,7 @@ import { TracingButton, TracingRow } from './components/TracingActions';
 /** List it before the other tools, whose ground layers must lie over the picture. */
 export const traceTool: EditorTool = {
   sheets: {},
-  Provider: TracingProvider,
+  providers: [TracingProvider],
   OnGround: CanvasTracing,
   OutlineHeadingActions: TracingButton,
   OutlineActions: TracingRow,

@@ -44,8 +44,8 @@ export interface EditorTool extends ToolSlots {
   sheets: Record<string, ToolSheet>;
   /** Highlighted while any of `sheets` is open. */
   toolbarEntry?: { label: MessageKey; icon: LucideIcon; sheetId: string };
-  /** Holds the tool's state. It wraps the editor and the providers of later tools. */
-  Provider?: ComponentType<{ children: ReactNode }>;
+  /** Usually from `createToolState`. Each can read those before it, also of earlier tools. */
+  providers?: ComponentType<{ children: ReactNode }>[];
   InspectorActions?: ComponentType<{ item: PlacedItem }>;
 }
 
@@ -64,10 +64,9 @@ export function useOpenToolSheet(): ToolSheet | undefined {
 }
 
 export function ToolProviders({ children }: { children: ReactNode }) {
-  return useTools().reduceRight(
-    (content, { Provider }) => (Provider ? <Provider>{content}</Provider> : content),
-    children,
-  );
+  return useTools()
+    .flatMap(({ providers = [] }) => providers)
+    .reduceRight((content, Provider) => <Provider>{content}</Provider>, children);
 }
 
 export function ToolSlot({ name }: { name: keyof ToolSlots }) {

@@ -1,6 +1,8 @@
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 
 import type { PlanWind } from '~/features/plan';
+import { useRequiredContext } from '~/hooks/useRequiredContext';
+import { useStableValue } from '~/hooks/useStableValue';
 import type { Bounds } from '~/lib/geometry/bounds';
 
 /** Values that tools compute and the editor reads. */
@@ -23,23 +25,33 @@ export function useToolOutput(): ToolOutput {
   return use(ToolOutputContext);
 }
 
-/** Render it in a tool's `Provider` to add `value`, which should be memoized, to the output. */
-export function ToolOutputProvider({
-  value,
-  children,
-}: {
-  value: ToolOutput;
-  children: ReactNode;
-}) {
+function OutputProvider({ value, children }: { value: ToolOutput; children: ReactNode }) {
   const outer = useToolOutput();
-  // Memoized separately, because a new array lays out the labels again.
-  const coveredBounds = useMemo(
-    () => [...(outer.coveredBounds ?? []), ...(value.coveredBounds ?? [])],
-    [outer.coveredBounds, value.coveredBounds],
-  );
-  const output = useMemo(
-    () => ({ ...outer, ...value, coveredBounds }),
-    [outer, value, coveredBounds],
-  );
+  // Stable separately, because a new array lays out the labels again.
+  const bounds = useStableValue([...(outer.coveredBounds ?? []), ...(value.coveredBounds ?? [])]);
+  const output = useStableValue({ ...outer, ...value, coveredBounds: bounds });
   return <ToolOutputContext value={output}>{children}</ToolOutputContext>;
+}
+
+/**
+ * Calls `useValue` once for all sheets and layers of a tool. Returns a component for the tool's
+ * `providers` and the hook that reads the value. The editor reads the value's `output`, which must be
+ * present in every render or in none.
+ */
+export function createToolState<Value extends object & { output?: ToolOutput }>(
+  useValue: () => Value,
+) {
+  const Context = createContext<Value | null>(null);
+
+  function Provider({ children }: { children: ReactNode }) {
+    const value = useValue();
+    const content = <Context value={value}>{children}</Context>;
+    return value.output ? <OutputProvider value={value.output}>{content}</OutputProvider> : content;
+  }
+
+  function useToolState(): Value {
+    return useRequiredContext(Context, useValue.name);
+  }
+
+  return [Provider, useToolState] as const;
 }

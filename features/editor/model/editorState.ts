@@ -2,6 +2,7 @@ import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan, PlanRecord } from '~/features/plan/model/plan';
 import type { OutlineEditError } from '~/features/plan/util/outlineEdits';
 import type { ScreenRect, Viewport } from '~/features/scene/util/viewport';
+import type { Footprint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
 
 import type { Gesture } from './gesture';
@@ -22,6 +23,10 @@ export type RecordExtras = Omit<PlanRecord, 'plan' | keyof EditorDocument>;
 /** A suggestion, drawn in place of the plan's own values. */
 export interface LayoutPreview extends Partial<Pick<Plan, 'outline' | 'households'>> {
   items: PlacedItem[];
+  /** The sun that casts the items' shadows. */
+  solarPosition?: { azimuthDeg: number; elevationDeg: number };
+  /** Drawn with a dashed outline. */
+  target?: Footprint;
 }
 
 export type EditorMode = 'outline' | 'place' | 'select';

@@ -1,9 +1,11 @@
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useState } from 'react';
 import { View } from 'react-native';
 
 import { prominentFontScale, Text } from '~/components/ui';
-import { ToolOutputProvider, useEditor } from '~/features/editor';
+import { createToolState, useEditor } from '~/features/editor';
+import type { PlacedItem } from '~/features/plan';
 import { formatNameList } from '~/features/suggestion';
+import type { SunSite } from '~/features/sun';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTaskResult } from '~/hooks/useTaskResult';
@@ -19,7 +21,9 @@ const maxUnscrolledNoteCount = 2;
 /** Provided above the editor, for the visit that follows "I'm here now". */
 export const ArrivalReportContext = createContext<ArrivalReport | undefined>(undefined);
 
-const NoticeTextContext = createContext<{ sentence: string; notes: string[] } | null>(null);
+function measureEditedCamp(camp: SunSite & { items: PlacedItem[]; timeMs: number }) {
+  return measureCamp(camp, camp.items, camp.timeMs);
+}
 
 /** Measures the camp again after each edit, and has no text while the sentence would differ. */
 function useNoticeText(report: ArrivalReport | undefined) {
@@ -31,13 +35,8 @@ function useNoticeText(report: ArrivalReport | undefined) {
   });
   const [arrangedCamp] = useState(camp);
   const isEdited = camp !== arrangedCamp;
-  const { result } = useTaskResult(
-    useMemo(
-      () =>
-        report && camp && isEdited ? () => measureCamp(camp, camp.items, report.timeMs) : null,
-      [report, camp, isEdited],
-    ),
-  );
+  const editedCamp = report && camp && isEdited ? { ...camp, timeMs: report.timeMs } : null;
+  const { result } = useTaskResult(measureEditedCamp, editedCamp);
   if (!report?.summary || !camp) return null;
 
   const coordinates = getCoordinates(camp);
@@ -56,20 +55,17 @@ function useNoticeText(report: ArrivalReport | undefined) {
   return { sentence, notes };
 }
 
-export function ArrivalProvider({ children }: { children: ReactNode }) {
+function useArrivalState() {
   const text = useNoticeText(use(ArrivalReportContext));
   const isSunOpen = useEditor((state) => state.overlaySheet === 'sun');
   const noteCount = text && isSunOpen ? Math.min(text.notes.length, maxUnscrolledNoteCount) : 0;
-  const output = useMemo(() => ({ sheetLimitGainPx: noteCount * noteHeightPx }), [noteCount]);
-  return (
-    <NoticeTextContext value={text}>
-      <ToolOutputProvider value={output}>{children}</ToolOutputProvider>
-    </NoticeTextContext>
-  );
+  return { text, output: { sheetLimitGainPx: noteCount * noteHeightPx } };
 }
 
+export const [ArrivalProvider, useArrival] = createToolState(useArrivalState);
+
 export function ArrivalNotice() {
-  const text = use(NoticeTextContext);
+  const { text } = useArrival();
   useAnnouncement([text?.sentence, ...(text?.notes ?? [])]);
   if (!text) return null;
   return (

@@ -5,8 +5,7 @@ import { maxNameLength, type Plan, type PlanRecord } from '~/features/plan/model
 import type { Layout } from '~/features/starter/model/starterLayouts';
 import { getStarterGroup } from '~/features/starter/util/starterHouseholds';
 import { getDaylight } from '~/features/sun/util/daylight';
-import { getSliderSteps } from '~/features/sun/util/planSun';
-import { toStoredSunOffset } from '~/features/sunTool/util/storedSunOffset';
+import { getSliderSteps, toSunOffsetMinutes } from '~/features/sun/util/planSun';
 import type { WeatherCache } from '~/features/weather/model/weatherCache';
 import { getPlanWeather } from '~/features/weather/util/planWeather';
 import { minNotableRainMm } from '~/features/weather/util/stayForecast';
@@ -61,7 +60,7 @@ function createPlan(input: ArrivalInput, { t, language }: Formatter): Plan {
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
     ...getStarterGroup({}, gear.households),
-    ...(sunTime && { sunOffsetMinutes: toStoredSunOffset(sunTime, daylight) }),
+    ...(sunTime && { sunOffsetMinutes: toSunOffsetMinutes(sunTime, daylight) }),
   };
 }
 

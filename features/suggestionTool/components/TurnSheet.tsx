@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { Button } from '~/components/ui';
 import { useEditorActions, useEditorPlan, useItems } from '~/features/editor';
 import { getTurnFindings, rotateShelters } from '~/features/suggestion';
@@ -21,10 +19,8 @@ export function TurnSheet() {
   const { openSheet, updateRecord } = useEditorActions();
   const getName = useItemNames();
   const moveItems = useMoveItems();
-  const { result, progress } = useSearch(
-    useCallback(() => rotateShelters({ plan, items }), [plan, items]),
-  );
-  usePreview(result?.items);
+  const { result, progress } = useSearch(rotateShelters, { plan, items });
+  usePreview({ items: result?.items });
   const returnToWeather = () => openSheet('weather');
 
   function applyTurn() {

@@ -1,16 +1,22 @@
-import { useMemo } from 'react';
-import { Path } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
-import { useEditor, useNonDraggedItems, useZoom } from '~/features/editor';
-import { getPixelsPerMetre, getPolygonPath, ShadowPath, useShadowPaths } from '~/features/scene';
-import { getPlanSun, type SunSample } from '~/features/sun';
+import { useEditor, useZoom } from '~/features/editor';
+import {
+  getPixelsPerMetre,
+  getPolygonPath,
+  ItemShape,
+  SceneText,
+  ShadowPath,
+  useShadowPaths,
+} from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { getFootprintPolygon, type Footprint } from '~/lib/geometry/footprint';
 
-import { useAim } from './aim/AimProvider';
+import { rankBadgeRadiusPx, useBestSpot } from '../hooks/useBestSpot';
 
-/** In plan metres. */
-export function DashedOutlines({ footprints }: { footprints: readonly Footprint[] }) {
+const previewOpacity = 0.5;
+
+function DashedOutlines({ footprints }: { footprints: readonly Footprint[] }) {
   const { colors } = useTheme();
   const pixelM = 1 / getPixelsPerMetre(useZoom());
   return (
@@ -25,32 +31,52 @@ export function DashedOutlines({ footprints }: { footprints: readonly Footprint[
   );
 }
 
-function Shadows({ sun, layer }: { sun: SunSample; layer: 'groundPath' | 'itemPath' }) {
-  const items = useNonDraggedItems();
-  const northBearing = useEditor((state) => state.details.northBearing);
-  const paths = useShadowPaths({ items, solarPosition: sun.solarPosition, northBearing });
-  return <ShadowPath path={paths[layer]} />;
+/** The shadows of a previewed aim or layout. */
+export function PreviewShadows({ layer = 'groundPath' }: { layer?: 'groundPath' | 'itemPath' }) {
+  const input = useEditor(({ preview, details, document }) => ({
+    items: preview?.items ?? document.items,
+    solarPosition: preview?.solarPosition,
+    northBearing: details.northBearing,
+  }));
+  return <ShadowPath path={useShadowPaths(input)[layer]} />;
 }
 
-/** The sun that a previewed aim or layout is drawn in. */
-function usePreviewSun(): SunSample | null | undefined {
-  const { drawnSun } = useAim();
-  const details = useEditor((state) => (state.overlaySheet === 'arrange' ? state.details : null));
-  const planSun = useMemo(() => details && getPlanSun(details), [details]);
-  return drawnSun ?? planSun;
+/** The shade on items, the target of an aim, and each offered spot with the items that move along. */
+export function PreviewOverItems() {
+  const target = useEditor((state) => state.preview?.target);
+  const units = useBestSpot().offered.map(({ movedItems }) => movedItems);
+  return (
+    <>
+      <PreviewShadows layer="itemPath" />
+      {target && <DashedOutlines footprints={[target]} />}
+      {units.length > 0 && (
+        <G testID="placement-previews">
+          {units.flat().map((item, index) => (
+            <ItemShape key={index} item={item} opacity={previewOpacity} />
+          ))}
+          <DashedOutlines footprints={units.flatMap((items) => items.slice(0, 1))} />
+        </G>
+      )}
+    </>
+  );
 }
 
-export function PreviewGroundShadows() {
-  const sun = usePreviewSun();
-  return sun && <Shadows sun={sun} layer="groundPath" />;
-}
-
-export function PreviewItemShade() {
-  const sun = usePreviewSun();
-  return sun && <Shadows sun={sun} layer="itemPath" />;
-}
-
-export function AimTargetOutline() {
-  const { target } = useAim();
-  return target && <DashedOutlines footprints={[target]} />;
+/** The number that ties each offered spot to its card, in screen pixels. */
+export function SpotRanks() {
+  const { colors } = useTheme();
+  return useBestSpot().badges.centers.map(({ x, y }, index) => (
+    <G key={index}>
+      <Circle
+        cx={x}
+        cy={y}
+        r={rankBadgeRadiusPx}
+        fill={colors.primary}
+        stroke={colors.card}
+        strokeWidth={2}
+      />
+      <SceneText x={x} y={y} fill={colors.onPrimary} fontSize={14} fontWeight="700">
+        {String(index + 1)}
+      </SceneText>
+    </G>
+  ));
 }

@@ -9,27 +9,25 @@ import {
 
 import { useSearch } from './useSearch';
 
-function* findLayoutsOrObstacle(input: ArrangeInput) {
-  const layouts = yield* arrangeCamp(input);
-  return { layouts, obstacle: layouts.length > 0 ? null : yield* findArrangeObstacle(input) };
+type SearchInput = ArrangeInput & { onFound: (layouts: CampLayout[]) => void };
+
+function* findLayoutsOrObstacle({ onFound, ...camp }: SearchInput) {
+  let found: CampLayout[] = [];
+  function onLayout(layout: CampLayout) {
+    found = [...found, layout];
+    onFound(found);
+  }
+  const layouts = yield* arrangeCamp({ ...camp, onLayout });
+  return { layouts, obstacle: layouts.length > 0 ? null : yield* findArrangeObstacle(camp) };
 }
 
-/** The layouts found so far for the memoized `input`, or else what prevents any. */
-export function useArrangement(input: ArrangeInput) {
-  const [found, setFound] = useState({ input, layouts: [] as CampLayout[] });
-
-  const createTask = useCallback(() => {
-    const layouts: CampLayout[] = [];
-    function addLayout(layout: CampLayout) {
-      layouts.push(layout);
-      setFound({ input, layouts: [...layouts] });
-    }
-    return findLayoutsOrObstacle({ ...input, onLayout: addLayout });
-  }, [input]);
-  const { result, progress } = useSearch(createTask);
-
+/** The layouts found so far for the memoized `camp`, or else what prevents any. */
+export function useArrangement(camp: ArrangeInput) {
+  const [found, setFound] = useState({ camp, layouts: [] as CampLayout[] });
+  const onFound = useCallback((layouts: CampLayout[]) => setFound({ camp, layouts }), [camp]);
+  const { result, progress } = useSearch(findLayoutsOrObstacle, { ...camp, onFound });
   return {
-    layouts: result?.layouts ?? (found.input === input ? found.layouts : []),
+    layouts: result?.layouts ?? (found.camp === camp ? found.layouts : []),
     obstacle: result?.obstacle ?? null,
     isSearching: result === null,
     progress,

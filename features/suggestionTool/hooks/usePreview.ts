@@ -3,20 +3,17 @@ import { useLayoutEffect } from 'react';
 import { useEditorActions, useItems, type LayoutPreview } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
 import { useServices } from '~/hooks/useServices';
+import { useStableValue } from '~/hooks/useStableValue';
 
 /**
- * Draws `previewItems`, which must be memoized, in place of the plan's until the sheet closes, and
- * likewise `outline` and `households`. The canvas edits nothing meanwhile, also without items.
+ * Draws `preview`, whose fields must be memoized, until the sheet closes. Without `items` it shows
+ * the plan's own. The canvas edits nothing meanwhile.
  */
-export function usePreview(
-  previewItems: PlacedItem[] | undefined,
-  { outline, households }: Omit<LayoutPreview, 'items'> = {},
-): void {
+export function usePreview(preview: Partial<LayoutPreview>): void {
   const items = useItems();
   const { setPreview } = useEditorActions();
-  useLayoutEffect(() => {
-    setPreview({ items: previewItems ?? items, outline, households });
-  }, [previewItems, items, outline, households, setPreview]);
+  const stablePreview = useStableValue({ ...preview, items: preview.items ?? items });
+  useLayoutEffect(() => void setPreview(stablePreview), [stablePreview, setPreview]);
 }
 
 /** Gives the plan's items the positions and rotations of `movedItems`, as one undo step. */

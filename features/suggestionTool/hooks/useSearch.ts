@@ -21,19 +21,11 @@ export function useSearchPlan(): Plan {
   return plan;
 }
 
-function* runWithSource<Result>(createTask: () => Task<Result>) {
-  return { createTask, value: yield* createTask() };
-}
-
-/**
- * Runs `createTask`, which must be memoized on its inputs. `result` is null from the render in
- * which they change, so a result for an earlier plan or wind can never be applied.
- */
-export function useSearch<Result>(createTask: (() => Task<Result>) | null) {
-  const createRun = useMemo(() => createTask && (() => runWithSource(createTask)), [createTask]);
-  const { result, progress } = useTaskResult(createRun);
-  return {
-    result: result && result.createTask === createTask ? result.value : null,
-    progress: progress ?? 0,
-  };
+/** `result` is null from the render in which `input` changes, so a stale one can never be applied. */
+export function useSearch<Input extends object, Result>(
+  search: (input: Input) => Task<Result>,
+  input: NoInfer<Input> | null,
+) {
+  const { result, progress, isStale } = useTaskResult(search, input);
+  return { result: isStale ? null : result, progress: progress ?? 0 };
 }

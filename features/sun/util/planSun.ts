@@ -3,8 +3,9 @@ import { closestTo } from 'date-fns/closestTo';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
-import type { Plan } from '~/features/plan/model/plan';
+import { maxSunOffsetMinutes, type Plan } from '~/features/plan/model/plan';
 import { getCoordinates } from '~/lib/coordinates';
+import { clamp } from '~/lib/math';
 
 import { getDaylight, type Daylight } from './daylight';
 import { getClockSteps, getSunSample, type SunSample } from './sunSamples';
@@ -19,9 +20,10 @@ export function getSliderSteps(daylight: Daylight): Date[] {
   return [roundToNearestMinutes(daylight.start, { nearestTo: sliderStepMinutes })];
 }
 
-/** The stored form of a slider step. */
+/** The stored form of a slider step, within the range that `planSchema` accepts. */
 export function toSunOffsetMinutes(time: Date, daylight: Daylight): number {
-  return differenceInMinutes(time, daylight.solarNoon);
+  const offsetMinutes = differenceInMinutes(time, daylight.solarNoon);
+  return clamp(offsetMinutes, -maxSunOffsetMinutes, maxSunOffsetMinutes);
 }
 
 /** The slider step nearest to a stored offset, or to mid-afternoon when there is none. */

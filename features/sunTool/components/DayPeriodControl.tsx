@@ -2,11 +2,11 @@ import { SegmentedControl } from '~/components/ui';
 import { dayPeriods } from '~/features/sun';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useDayPeriod } from './ShadeMapProvider';
+import { useSunDay } from '../hooks/useSunDay';
 
 export function DayPeriodControl() {
   const { t } = useTranslation();
-  const [dayPeriod, setDayPeriod] = useDayPeriod();
+  const { dayPeriod, setDayPeriod } = useSunDay();
   return (
     <SegmentedControl
       label={t('sun.shadeMap.period')}

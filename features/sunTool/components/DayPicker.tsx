@@ -7,7 +7,7 @@ import { ActionMenu, Button, IconButton, SegmentedControl } from '~/components/u
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate } from '~/lib/format';
 
-import { useSunDay } from './SunDayProvider';
+import { useSunDay } from '../hooks/useSunDay';
 
 const segmentWidthPx = 50;
 /** The width, in units of the text size, that the rest of the picker's row needs. */

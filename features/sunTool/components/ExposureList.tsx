@@ -1,15 +1,15 @@
 import Tent from 'lucide-react-native/icons/tent';
-import { useCallback, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Notice, NoticeButton } from '~/components/ui';
 import {
-  getSelectedItem,
   ToolSlot,
   useEditor,
   useEditorActions,
   useItems,
+  type EditorState,
 } from '~/features/editor';
+import type { PlacedItem } from '~/features/plan';
 import { computeExposure, hasExposure, type SunDay } from '~/features/sun';
 import { useTaskResult } from '~/hooks/useTaskResult';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -17,31 +17,25 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { getReadoutRows, hasPermanentRow } from '../util/readoutRows';
 import { ExposureRow } from './ExposureRow';
 
-/** Keeps its identity during a drag, and while the selection moves among items that always have a row. */
-function useRowItems() {
-  const items = useItems();
-  const extraItemId = useEditor((state) => {
-    const item = getSelectedItem(state);
-    return item && hasExposure(item) && !hasPermanentRow(item) ? item.id : null;
-  });
-  return useMemo(
-    () => items.filter((item) => hasPermanentRow(item) || item.id === extraItemId),
-    [items, extraItemId],
+/** Shelters and living areas, and the selected item. */
+function getRowItems(state: EditorState): PlacedItem[] {
+  return state.document.items.filter(
+    (item) => hasPermanentRow(item) || (item.id === state.selectedItemId && hasExposure(item)),
   );
+}
+
+function computeRows(input: { day: SunDay; items: PlacedItem[]; rowItems: PlacedItem[] }) {
+  const { day, items, rowItems } = input;
+  return computeExposure(day.samples, day.site.northBearing, items, rowItems);
 }
 
 export function ExposureList({ day }: { day: SunDay }) {
   const { t } = useTranslation();
   const { setMode } = useEditorActions();
   const items = useItems();
-  const rowItems = useRowItems();
+  const rowItems = useEditor(getRowItems);
   const households = useEditor((state) => state.details.households);
-  const { result } = useTaskResult(
-    useCallback(
-      () => computeExposure(day.samples, day.site.northBearing, items, rowItems),
-      [day, items, rowItems],
-    ),
-  );
+  const { result } = useTaskResult(computeRows, { day, items, rowItems });
   const intervalsByItemId = new Map(
     result?.map(({ itemId, sunIntervals }) => [itemId, sunIntervals]),
   );

@@ -17,9 +17,8 @@ import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { cn } from '~/lib/theme/cn';
 import { shadeMapColors } from '~/lib/theme/tokens';
 
+import { useShownStep, useSunDay } from '../hooks/useSunDay';
 import type { ReadoutRow } from '../util/readoutRows';
-import { useShownStep } from './SunDayProvider';
-import { useDayPercent } from './SunProvider';
 
 const shadeColor = shadeMapColors[1];
 const sunColor = shadeMapColors[4];
@@ -36,8 +35,8 @@ function Timeline({ day: { daylight, samples }, sunIntervals }: TimelineProps) {
   // The minutes between sunrise and the first sunlit sample are not shade.
   const firstSunTime =
     samples.find(({ solarPosition }) => solarPosition.elevationDeg > 0)?.time ?? daylight.start;
-  const percent = useDayPercent();
-  const cursorStyle = useAnimatedStyle(() => ({ left: `${percent.get()}%` }));
+  const { dayPercent } = useSunDay();
+  const cursorStyle = useAnimatedStyle(() => ({ left: `${dayPercent.get()}%` }));
   return (
     <View className="h-3 justify-center">
       <View className="h-2 overflow-hidden rounded-full bg-muted">

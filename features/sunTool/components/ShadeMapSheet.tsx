@@ -20,17 +20,16 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 import { getItemName } from '~/lib/items/itemName';
 
+import { useShadeMap } from '../hooks/useShadeMap';
+import { useSunDay } from '../hooks/useSunDay';
 import { DayPeriodControl } from './DayPeriodControl';
 import { ShadeLegend } from './ShadeLegend';
-import { useShadeMap, useSunReading } from './ShadeMapProvider';
-import { useSunDay } from './SunDayProvider';
 
 /** One row for the progress, the hint or the tapped value, so the sheet keeps its height. */
 function ShadeMapStatus() {
   const { t } = useTranslation();
-  const { progress, result: shadeMap } = useShadeMap();
+  const { shadeMap, progress, reading } = useShadeMap();
   const { outline } = useEditor((state) => state.document);
-  const reading = useSunReading();
   const sunMinutes = reading?.sunMinutes ?? null;
   const text =
     sunMinutes === null
@@ -78,7 +77,7 @@ function ShadeMapContent() {
   const { openSheet, setMode } = useEditorActions();
   const { site } = useSunDay();
   const hasOutline = useEditor((state) => isOutlineClosed(state.document));
-  const { result: shadeMap } = useShadeMap();
+  const { shadeMap } = useShadeMap();
 
   const coordinates = getCoordinates(site);
   if (!coordinates) return <LocationPrompt />;

@@ -14,12 +14,12 @@ import { useToast } from '~/hooks/useToast';
 import { formatCompassPoint } from '~/lib/format';
 import { normalizeDegrees } from '~/lib/geometry/angle';
 
+import { useSunDay } from '../hooks/useSunDay';
 import { ridgePresets, setRidge, type Skyline } from '../util/skylineEdits';
 import { formatRidge, formatSkylineEffect } from '../util/skylineText';
 import { RidgeSizeDialog } from './RidgeSizeDialog';
 import { SightingDialog } from './SightingDialog';
 import { SkylinePanorama } from './SkylinePanorama';
-import { useSunDay } from './SunDayProvider';
 
 const sideStepDeg = 45;
 const sidesDeg = Array.from({ length: 360 / sideStepDeg }, (_, index) => index * sideStepDeg);

@@ -9,10 +9,10 @@ import { useFormatter } from '~/hooks/useFormatter';
 import { useInitialFocus } from '~/hooks/useScreenReader';
 import { getSiteOffsetMinutes } from '~/lib/siteClock';
 
+import { useShownStep } from '../hooks/useSunDay';
 import { formatDayNote } from '../util/skylineText';
 import { DayPicker } from './DayPicker';
 import { HourAxis } from './HourAxis';
-import { useShownStep } from './SunDayProvider';
 import { SunSlider } from './SunSlider';
 
 /** Names the phone's clock and gives the campsite's. */

@@ -14,10 +14,9 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { getSiteDate } from '~/lib/siteClock';
 
 import { usePlayback } from '../hooks/usePlayback';
-import { useSetSunTime } from '../hooks/useSetSunTime';
+import { useSunDay } from '../hooks/useSunDay';
 import { ExposureList } from './ExposureList';
 import { SunControls } from './SunControls';
-import { useSunDay } from './SunDayProvider';
 
 /** The window width, in units of the text size, that one button needs to show its icon. */
 const minIconButtonWidthPx = 124;
@@ -27,8 +26,7 @@ function useShowNow({ coordinates }: SunDay, onShow: () => void) {
   const { t } = useTranslation();
   const { getNow } = useServices();
   const showToast = useToast();
-  const setSunTime = useSetSunTime();
-  const { stayDates, setDate } = useSunDay();
+  const { stayDates, setDate, storeSunTime } = useSunDay();
   if (!stayDates.includes(getSiteDate(getNow(), coordinates))) return undefined;
 
   return () => {
@@ -37,7 +35,7 @@ function useShowNow({ coordinates }: SunDay, onShow: () => void) {
     const daylight = getDaylight(date, coordinates);
     onShow();
     setDate(date);
-    setSunTime(closestTo(now, getSliderSteps(daylight)) ?? now, daylight);
+    storeSunTime(closestTo(now, getSliderSteps(daylight)) ?? now, daylight);
     if (daylight.kind === 'normal' && !isWithinInterval(now, daylight)) {
       void showToast({ message: t('sun.nowIsDark') });
     }
@@ -73,7 +71,7 @@ function SunActions({ day, onShowNow }: { day: SunDay; onShowNow: () => void }) 
 }
 
 function SunDayView({ day }: { day: SunDay }) {
-  const setSunTime = useSetSunTime();
+  const { storeSunTime } = useSunDay();
   const { isPlaying, play, pause, stop } = usePlayback(day.steps);
   return (
     <>
@@ -82,7 +80,7 @@ function SunDayView({ day }: { day: SunDay }) {
         isPlaying={isPlaying}
         onTimeChange={(step) => {
           stop();
-          setSunTime(step, day.daylight);
+          storeSunTime(step, day.daylight);
         }}
         onTogglePlay={isPlaying ? pause : play}
       />

@@ -20,9 +20,8 @@ import { toRadians } from '~/lib/geometry/angle';
 import { clamp } from '~/lib/math';
 
 import { useStepGesture } from '../hooks/useStepGesture';
+import { useShownStep, useSunDay } from '../hooks/useSunDay';
 import { formatSkylineEffect } from '../util/skylineText';
-import { useShownStep } from './SunDayProvider';
-import { useDayPercent } from './SunProvider';
 
 const heightPx = 62;
 const thumbSizePx = 24;
@@ -83,8 +82,8 @@ function ElevationChart({ day, widthPx }: { day: SunDay; widthPx: number }) {
 }
 
 function Track() {
-  const percent = useDayPercent();
-  const thumbStyle = useAnimatedStyle(() => ({ left: `${percent.get()}%` }));
+  const { dayPercent } = useSunDay();
+  const thumbStyle = useAnimatedStyle(() => ({ left: `${dayPercent.get()}%` }));
   return (
     <>
       <View

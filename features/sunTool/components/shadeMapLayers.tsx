@@ -7,8 +7,7 @@ import type { ShadeBand } from '~/features/sun';
 import { useTheme } from '~/hooks/useTheme';
 import { shadeMapColors } from '~/lib/theme/tokens';
 
-import { useShadeMap } from './ShadeMapProvider';
-import { pinRadiusPx, useReadingPin } from '../hooks/useReadingPin';
+import { pinRadiusPx, useShadeMap } from '../hooks/useShadeMap';
 
 const siteEdgeWidthPx = 2;
 
@@ -25,7 +24,7 @@ function ShadeBands({ bands }: { bands: ShadeBand[] }) {
 
 export function CanvasShadeMap() {
   const { colors } = useTheme();
-  const { result: shadeMap } = useShadeMap();
+  const { shadeMap } = useShadeMap();
   const outline = useEditor((state) => state.document.outline);
   const zoom = useZoom();
   const clipId = useId();
@@ -56,7 +55,7 @@ export function CanvasShadeMap() {
 /** A pin with the hours of sun at the tapped point, in screen pixels. */
 export function CanvasSunReading() {
   const { colors } = useTheme();
-  const pin = useReadingPin();
+  const { pin } = useShadeMap();
   if (!pin) return null;
 
   return (

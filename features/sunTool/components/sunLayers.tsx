@@ -3,17 +3,17 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { useEditor } from '~/features/editor';
 import { maxCoordinateM } from '~/features/plan';
 import { DirectionMarkers, getRectBounds, SceneSvg, ShadowPath } from '~/features/scene';
-import { isSunVisible, type SunDay } from '~/features/sun';
+import { isSunVisible } from '~/features/sun';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
 import { toScreenAngle } from '~/lib/geometry/angle';
 import { getBoundsAround } from '~/lib/geometry/bounds';
 import { clamp, roundTo } from '~/lib/math';
 
-import { getSunPathPoint, layOutSunPath } from '../util/sunPath';
+import { useDrawnSun } from '../hooks/useDrawnSun';
+import { useSunMarks } from '../hooks/useSunMarks';
+import { getSunPathPoint, type SunPathLayout } from '../util/sunPath';
 import { HourMark } from './HourMark';
-import { useSunDay } from './SunDayProvider';
-import { useDrawnSun } from './SunProvider';
 
 const origin = { x: 0, y: 0 };
 /** The light is neutral from this elevation up. */
@@ -57,11 +57,10 @@ export function ItemShade() {
   return <ShadowPath path={shadowPaths.itemPath} />;
 }
 
-function SunPath({ day }: { day: SunDay }) {
+function SunPath({ dots, hourMarks }: SunPathLayout) {
   const { colors } = useTheme();
   const { formatHour } = useFormatter();
   const area = useEditor((state) => state.visibleArea);
-  const { dots, hourMarks } = layOutSunPath(day.samples, day.site.northBearing, area);
   const getDotsPath = (isVisible: boolean) =>
     dots
       .filter((dot) => dot.isVisible === isVisible)
@@ -85,10 +84,11 @@ function SunPath({ day }: { day: SunDay }) {
 }
 
 /** On the sun's path. Behind the skyline the sun is a plain disc, since it casts no shadow. */
-function SunMarker({ northBearing }: { northBearing: number }) {
+function SunMarker() {
   const { colors } = useTheme();
   const { solarPosition } = useDrawnSun();
   const area = useEditor((state) => state.visibleArea);
+  const northBearing = useEditor((state) => state.details.northBearing);
   if (!solarPosition || solarPosition.elevationDeg <= 0) return null;
 
   const { azimuthDeg } = solarPosition;
@@ -112,12 +112,12 @@ function SunMarker({ northBearing }: { northBearing: number }) {
 }
 
 export function CanvasSunPath() {
-  const { day } = useSunDay();
-  if (!day) return null;
+  const { sunPath } = useSunMarks();
+  if (!sunPath) return null;
   return (
     <>
-      <SunPath day={day} />
-      <SunMarker northBearing={day.site.northBearing} />
+      <SunPath {...sunPath} />
+      <SunMarker />
     </>
   );
 }

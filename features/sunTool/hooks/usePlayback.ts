@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { getPlaybackFrame } from '~/features/sun';
 import { useAppStateChange } from '~/hooks/useAppStateChange';
 
-import { usePlaybackStore } from '../components/SunDayProvider';
+import { useSunDay } from './useSunDay';
 
 /**
  * Plays the day from its first step. A pause holds the current step, and Play resumes from it. The
@@ -13,7 +13,7 @@ import { usePlaybackStore } from '../components/SunDayProvider';
  */
 export function usePlayback(steps: readonly Date[]) {
   const navigation = useNavigation();
-  const store = usePlaybackStore();
+  const { playbackStore: store } = useSunDay();
   const isMotionReduced = useReducedMotion();
   const [playingSteps, setPlayingSteps] = useState<readonly Date[] | null>(null);
   const isPlaying = playingSteps === steps;

@@ -10,7 +10,7 @@ import { WeatherPanel } from '~/features/weather';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useEditorWeather } from './WeatherProvider';
+import { useEditorWeather } from '../hooks/useEditorWeather';
 
 export function WeatherSheet() {
   const { t } = useTranslation();

@@ -1,9 +1,7 @@
-import { createContext, use, useMemo, type ReactNode } from 'react';
-
 import {
+  createToolState,
   getActiveSheet,
   getSelectedItem,
-  ToolOutputProvider,
   useEditor,
   useItems,
   type EditorState,
@@ -12,7 +10,7 @@ import { DirectionMarkers, toPlanBounds, useOverlay, WindStreaks } from '~/featu
 import { doBoundsOverlap, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
-import { useEditorWeather } from './WeatherProvider';
+import { useEditorWeather } from '../hooks/useEditorWeather';
 
 /** In a shorter plan area, the marker would leave too little room for editing. */
 const minAreaHeightPx = 220;
@@ -30,7 +28,8 @@ function coversEditedItem(state: EditorState, pixelBounds: Bounds): boolean {
   return doBoundsOverlap(toPlanBounds(pixelBounds, state.viewport), getFootprintBounds(item));
 }
 
-function useWindMarkerLayout() {
+/** Finds the marker's position once, for both the marker and the labels that avoid it. */
+function useWindMarkerState() {
   const { currentWind } = useEditorWeather().weather;
   const isShown = useEditor(hasWindMarker);
   const wind = isShown && currentWind ? { ...currentWind.wind, isPast: currentWind.isPast } : null;
@@ -45,24 +44,14 @@ function useWindMarkerLayout() {
   const isCoveringItem = useEditor((state) =>
     coveredBounds.some((bounds) => coversEditedItem(state, bounds)),
   );
-  return windMarker && !isCoveringItem ? { overlay, windMarker, coveredBounds } : null;
+  const marker = windMarker && !isCoveringItem ? { overlay, windMarker } : null;
+  return { marker, output: { coveredBounds: marker ? coveredBounds : [] } };
 }
 
-const WindMarkerContext = createContext<ReturnType<typeof useWindMarkerLayout>>(null);
-
-/** Finds the marker's position once, for both the marker and the labels that avoid it. */
-export function WindMarkerProvider({ children }: { children: ReactNode }) {
-  const marker = useWindMarkerLayout();
-  const output = useMemo(() => ({ coveredBounds: marker?.coveredBounds }), [marker]);
-  return (
-    <WindMarkerContext value={marker}>
-      <ToolOutputProvider value={output}>{children}</ToolOutputProvider>
-    </WindMarkerContext>
-  );
-}
+export const [WindMarkerProvider, useWindMarker] = createToolState(useWindMarkerState);
 
 export function CanvasWind() {
-  const marker = use(WindMarkerContext);
+  const { marker } = useWindMarker();
   const isWeatherOpen = useEditor((state) => state.overlaySheet === 'weather');
   const area = useEditor((state) => state.visibleArea);
   if (!marker) return null;

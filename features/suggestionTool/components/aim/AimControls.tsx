@@ -6,19 +6,18 @@ import { useEditor, useItems } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
 import { getAimTargets, pointTargetId } from '~/features/suggestion';
 import { dayPeriods, getDaylight, getSliderSteps, toSunTime } from '~/features/sun';
-import { useSetSunTime } from '~/features/sunTool';
+import { useSunDay } from '~/features/sunTool';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
+import type { Aim, AimPeriod } from '../../hooks/useAim';
 import { useItemNames } from '../../hooks/useItemNames';
 import { Chooser } from '../SuggestionFrame';
-import { useAim, type AimPeriod } from './AimProvider';
 
 /** A tapped spot comes first, so its chip is in view without scrolling. */
-export function TargetChooser({ tarp }: { tarp: PlacedItem }) {
+export function TargetChooser({ tarp, target, setTarget }: Aim & { tarp: PlacedItem }) {
   const { t } = useTranslation();
-  const { target, changeChoice } = useAim();
   const getName = useItemNames();
   const choices = getAimTargets(tarp, useItems()).map((item) => ({
     id: item.id,
@@ -31,7 +30,7 @@ export function TargetChooser({ tarp }: { tarp: PlacedItem }) {
       label={t('suggestion.aim.target')}
       choices={choices}
       selectedId={target?.id}
-      onSelect={(id) => id !== pointTargetId && changeChoice({ target: id })}
+      onSelect={(id) => id !== pointTargetId && setTarget(id)}
     />
   );
 }
@@ -39,7 +38,7 @@ export function TargetChooser({ tarp }: { tarp: PlacedItem }) {
 /** Steps the Sun sheet's time. */
 function SunTimeStepper() {
   const { t, formatTime, formatCampTime } = useFormatter();
-  const setSunTime = useSetSunTime();
+  const { storeSunTime } = useSunDay();
   const details = useEditor((state) => state.details);
   const coordinates = getCoordinates(details);
   if (!coordinates) return null;
@@ -66,15 +65,14 @@ function SunTimeStepper() {
         valueText={formatTime(time)}
         min={0}
         max={steps.length - 1}
-        onChange={(index) => setSunTime(steps[index] ?? time, daylight)}
+        onChange={(index) => storeSunTime(steps[index] ?? time, daylight)}
       />
     </View>
   );
 }
 
-export function PeriodControls() {
+export function PeriodControls({ period, setPeriod }: Aim) {
   const { t } = useTranslation();
-  const { period = 'afternoon', changeChoice } = useAim();
   return (
     <View className="gap-1.5">
       <SegmentedControl<AimPeriod>
@@ -84,7 +82,7 @@ export function PeriodControls() {
           { value: 'time', label: t('suggestion.aim.time') },
         ]}
         value={period}
-        onChange={(value) => changeChoice({ period: value })}
+        onChange={setPeriod}
       />
       {period === 'time' && <SunTimeStepper />}
     </View>

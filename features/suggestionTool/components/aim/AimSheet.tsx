@@ -2,27 +2,25 @@ import { useMemo } from 'react';
 
 import { Button } from '~/components/ui';
 import { useCanvasTap, useEditorActions, useEditorPlan, useItems } from '~/features/editor';
-import type { PlacedItem } from '~/features/plan';
 import { getAimFindings, replaceItems } from '~/features/suggestion';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 
+import { useAim, type Aim } from '../../hooks/useAim';
 import { useMoveItems, usePreview } from '../../hooks/usePreview';
 import { FindingList } from '../FindingList';
 import { SearchProgress, SuggestionFrame } from '../SuggestionFrame';
 import { BlockerPrompt, EmptyNotice } from '../SuggestionNotices';
 import { PeriodControls, TargetChooser } from './AimControls';
-import { useAim } from './AimProvider';
 
 /** Three findings, so that the canvas does not refit between two searches. */
 const resultHeightClass = 'min-h-[68px]';
 
-function AimResult({ tarp }: { tarp: PlacedItem }) {
+function AimResult({ tarp, target, period, result, progress, drawnSun }: Aim) {
   const formatter = useFormatter();
   const { t, formatSiteTime } = formatter;
   const coordinates = getCoordinates(useEditorPlan());
-  const { target, period, result, progress, drawnSun } = useAim();
 
   if (!target) return <EmptyNotice reason="noTarget" item={tarp} />;
   if (!result) {
@@ -51,14 +49,15 @@ export function AimSheet() {
   const items = useItems();
   const { closeSheet, selectItem } = useEditorActions();
   const moveItems = useMoveItems();
-  const { tarp, blocker, result, changeChoice } = useAim();
+  const aim = useAim();
+  const { tarp, target, blocker, result, drawnSun } = aim;
   const previewItems = useMemo(() => {
     if (!tarp || !result?.ok) return undefined;
     const { x, y, rotation } = result.aim;
     return replaceItems(items, [{ ...tarp, x, y, rotation }]);
   }, [items, tarp, result]);
-  usePreview(previewItems);
-  useCanvasTap((point) => changeChoice({ target: point }));
+  usePreview({ items: previewItems, target, solarPosition: drawnSun?.solarPosition });
+  useCanvasTap(aim.setTarget);
 
   function applyAim() {
     if (!tarp || !previewItems) return;
@@ -78,13 +77,13 @@ export function AimSheet() {
   return (
     <SuggestionFrame
       title={title}
-      chooser={<TargetChooser tarp={tarp} />}
+      chooser={<TargetChooser {...aim} tarp={tarp} />}
       footer={
         <Button label={t('suggestion.aim.apply')} disabled={!previewItems} onPress={applyAim} />
       }
     >
-      <PeriodControls />
-      <AimResult tarp={tarp} />
+      <PeriodControls {...aim} />
+      <AimResult {...aim} />
     </SuggestionFrame>
   );
 }

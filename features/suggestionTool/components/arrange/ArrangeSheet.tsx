@@ -1,11 +1,12 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Button, Notice, SegmentedControl, useDoubleTapGuard } from '~/components/ui';
-import { useEditorActions, useEditorPlan } from '~/features/editor';
+import { useEditor, useEditorActions } from '~/features/editor';
 import { getStarterGroup, starterNames } from '~/features/starter';
 import { formatNameList, getLayoutFindings, type ArrangeObstacle } from '~/features/suggestion';
+import { getPlanSun } from '~/features/sun';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -42,18 +43,20 @@ export function ArrangeSheet() {
   const { closeSheet, replaceLayout, updateRecord } = useEditorActions();
   const { camp, starterName, setStarterName } = useCamp();
   const { plan } = camp;
-  const editorPlan = useEditorPlan();
+  const { outline, households } = plan;
+  const details = useEditor((state) => state.details);
+  const solarPosition = useMemo(() => getPlanSun(details)?.solarPosition, [details]);
   const getName = useItemNames();
   const { layouts, obstacle, isSearching, progress } = useArrangement(camp);
   const [chosenIndex, setChosenIndex] = useState(0);
   const selectedIndex = chosenIndex < layouts.length ? chosenIndex : 0;
   const layout = obstacle?.type === 'fitsWithout' ? obstacle.layout : layouts[selectedIndex];
-  usePreview(layout?.items, plan);
+  usePreview({ items: layout?.items, outline, households, solarPosition });
   useDoubleTapGuard(layout === undefined);
 
   function applyLayout() {
-    if (!layout || !replaceLayout({ outline: plan.outline, items: layout.items })) return;
-    if (starterName) updateRecord({ plan: getStarterGroup(editorPlan, plan.households) });
+    if (!layout || !replaceLayout({ outline, items: layout.items })) return;
+    if (starterName) updateRecord({ plan: getStarterGroup(details, households) });
     haptics.playSuccess();
     closeSheet();
   }
@@ -71,7 +74,7 @@ export function ArrangeSheet() {
 
   return (
     <SuggestionFrame title={t('suggestion.arrange.title')} footer={renderFooter()}>
-      {starterName && plan.outline.length > 0 && (
+      {starterName && outline.length > 0 && (
         <SegmentedControl
           label={t('starter.open')}
           options={starterNames.map((value) => ({ value, label: t(`starter.names.${value}`) }))}

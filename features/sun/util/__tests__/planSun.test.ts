@@ -49,3 +49,7 @@ it('restores every step from its stored offset', () => {
 
   expect(restoredSteps).toEqual(steps);
 });
+
+it('limits the sun time to the range that a plan can store', () => {
+  expect(toSunOffsetMinutes(new Date('2027-06-19T00:00Z'), midsummer)).toBe(-720);
+});

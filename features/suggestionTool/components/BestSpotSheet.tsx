@@ -12,17 +12,17 @@ import {
   type Suggestion,
 } from '~/features/suggestion';
 import { getSunSamples, isSunVisible } from '~/features/sun';
-import { DayPeriodControl, useDayPeriod } from '~/features/sunTool';
+import { DayPeriodControl, useSunDay } from '~/features/sunTool';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
 import { getDistanceToFootprint } from '~/lib/geometry/footprint';
 
-import { useItemNames } from '../../hooks/useItemNames';
-import { useMoveItems } from '../../hooks/usePreview';
-import { Chooser, SearchProgress, SuggestionFrame } from '../SuggestionFrame';
-import { BlockerPrompt, EmptyNotice } from '../SuggestionNotices';
-import { useBestSpot } from './BestSpotProvider';
+import { useBestSpot } from '../hooks/useBestSpot';
+import { useItemNames } from '../hooks/useItemNames';
+import { useMoveItems } from '../hooks/usePreview';
+import { Chooser, SearchProgress, SuggestionFrame } from './SuggestionFrame';
+import { BlockerPrompt, EmptyNotice } from './SuggestionNotices';
 
 /** The item that the sheet opened with comes first, so its chip is in view without scrolling. */
 function ItemChooser({ item }: { item: PlacedItem }) {
@@ -47,7 +47,7 @@ function ItemChooser({ item }: { item: PlacedItem }) {
 function GoalControls() {
   const { t } = useTranslation();
   const { goal, setGoal } = useBestSpot();
-  const [, setDayPeriod] = useDayPeriod();
+  const { setDayPeriod } = useSunDay();
 
   function toggleGoal() {
     if (goal === 'shade') setDayPeriod('morning');
@@ -72,7 +72,7 @@ function GoalControls() {
 function SpotResults({ item }: { item: PlacedItem }) {
   const formatter = useFormatter();
   const plan = useEditorPlan();
-  const [dayPeriod] = useDayPeriod();
+  const { dayPeriod } = useSunDay();
   const { closeSheet, selectItem } = useEditorActions();
   const moveItems = useMoveItems();
   const { goal, progress, suggestions, offered } = useBestSpot();

@@ -1,0 +1,50 @@
+import { useMemo, useState } from 'react';
+
+import { createToolState, useEditor, useItems } from '~/features/editor';
+import type { PlacedItem } from '~/features/plan';
+import { findWesternSun, type SunSite, type WesternSun } from '~/features/sun';
+import { useTaskResult } from '~/hooks/useTaskResult';
+import { getCoordinates } from '~/lib/coordinates';
+import { getBoundsAround } from '~/lib/geometry/bounds';
+import { getItemTraits } from '~/lib/items/itemTraits';
+
+import { layOutSunPath } from '../util/sunPath';
+import { useSunDay } from './useSunDay';
+
+const maxHourMarkRadiusPx = 16;
+const noWesternSun: readonly WesternSun[] = [];
+
+function checkWesternSun({ site, items }: { site: SunSite; items: PlacedItem[] }) {
+  return findWesternSun(site, items);
+}
+
+/** The result of the latest finished background check. Null until the first one ends. */
+function useWesternSun(site: SunSite): readonly WesternSun[] | null {
+  const items = useItems();
+  const canCheck = getCoordinates(site) && items.some((item) => getItemTraits(item).isLivingArea);
+  const { result } = useTaskResult(checkWesternSun, canCheck ? { site, items } : null);
+
+  // A warning that disappeared during each check would resize the sheet and refit the plan.
+  const [latestResult, setLatestResult] = useState<readonly WesternSun[] | null>(null);
+  const currentResult = canCheck ? (result ?? latestResult) : noWesternSun;
+  if (currentResult !== latestResult) setLatestResult(currentResult);
+  return currentResult;
+}
+
+/** The sun's path in screen pixels, or null while none is drawn, and the western sun warnings. */
+function useSunMarksState() {
+  const { day, arrivalSite } = useSunDay();
+  const westernSun = useWesternSun(arrivalSite);
+  const area = useEditor((state) => (day ? state.visibleArea : null));
+  const sunPath = useMemo(
+    () => day && area && layOutSunPath(day.samples, day.site.northBearing, area),
+    [day, area],
+  );
+  const coveredBounds = useMemo(
+    () => sunPath?.hourMarks.map(({ center }) => getBoundsAround(center, maxHourMarkRadiusPx)),
+    [sunPath],
+  );
+  return { sunPath, output: { westernSun, coveredBounds } };
+}
+
+export const [SunMarksProvider, useSunMarks] = createToolState(useSunMarksState);
