@@ -6,18 +6,19 @@ interface BatchOptions {
   onProgress?: (fraction: number) => void;
 }
 
-/** Half a frame, so touches are handled between batches even when a last step overruns. */
-const batchDurationMs = 8;
+/** Most of a 60 Hz frame, because on a phone a timer fires with the next frame at the earliest. */
+const batchDurationMs = 12;
 
-/**
- * Resolves after pending touches and renders. On a phone, `setTimeout(0)` would also wait for the
- * next frame. Node has no `requestIdleCallback`.
- */
-export function yieldToEventLoop(): Promise<unknown> {
-  return new Promise((resolve) => {
-    if (typeof requestIdleCallback === 'function') requestIdleCallback(resolve, { timeout: 1 });
-    else setTimeout(resolve, 0);
-  });
+/** Resolves after pending touches and renders. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Runs `task` at once, without yielding to the event loop. */
+export function runToCompletion<Result>(task: Task<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
 }
 
 /** Runs `task` in short batches, yielding to the event loop before each. Rejects once aborted. */

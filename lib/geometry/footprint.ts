@@ -59,6 +59,11 @@ export function getFootprintBounds({ shape, x, y, width, length, rotation }: Foo
   return { minX: x - extentX, minY: y - extentY, maxX: x + extentX, maxY: y + extentY };
 }
 
+/** `footprint` with `gapM` more on every side. */
+export function expandFootprint(footprint: Footprint, gapM: number): Footprint {
+  return { ...footprint, width: footprint.width + 2 * gapM, length: footprint.length + 2 * gapM };
+}
+
 export function getFootprintArea({ shape, width, length }: Footprint): number {
   return shape === 'circle' ? (Math.PI * width * width) / 4 : width * length;
 }

@@ -6,7 +6,7 @@ import { arrangeCamp } from '~/features/suggestion/util/arrangeCamp';
 import { findArrangeObstacle } from '~/features/suggestion/util/findArrangeObstacle';
 import { createUnitValidator, replaceItems } from '~/features/suggestion/util/itemUnit';
 import { getBounds, getBoundsCenter } from '~/lib/geometry/bounds';
-import { getFootprintPolygon } from '~/lib/geometry/footprint';
+import { expandFootprint, getFootprintPolygon } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap, isFootprintInPolygon } from '~/lib/geometry/overlap';
 import { interpolatePoint } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
@@ -20,9 +20,8 @@ const moveFractions = [1, 0.8, 0.6, 0.4, 0.2];
 const minTentGapM = 0.6;
 
 function isClearOfTents(tarp: PlacedItem, items: readonly PlacedItem[]): boolean {
-  const size = { width: tarp.width + 2 * minTentGapM, length: tarp.length + 2 * minTentGapM };
   const tents = items.filter((item) => getItemTraits(item).hasDoor);
-  return !tents.some((tent) => doFootprintsOverlap({ ...tarp, ...size }, tent));
+  return !tents.some((tent) => doFootprintsOverlap(expandFootprint(tarp, minTentGapM), tent));
 }
 
 /** Stops the search at its first layout, which favours a cool afternoon. */

@@ -8,11 +8,18 @@ import {
   getBoundsCenter,
   type Bounds,
 } from '~/lib/geometry/bounds';
-import { getDistanceToFootprint, getFootprintBounds } from '~/lib/geometry/footprint';
+import {
+  expandFootprint,
+  getDistanceToFootprint,
+  getFootprintBounds,
+  type Footprint,
+} from '~/lib/geometry/footprint';
 import { doFootprintsOverlap } from '~/lib/geometry/overlap';
 import { getDistance, type Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
+import { runToCompletion } from '~/lib/runInBatches';
+import { findCheapest, getLatticePoints } from '~/lib/search';
 
 import type { LayoutSite } from '../model/layoutWarning';
 import { createPlacementChecker } from './placementChecker';
@@ -23,23 +30,17 @@ const maxStepsPerAxis = 40;
 /** The preferred gap between a new item and its neighbours. */
 const gapM = 0.2;
 
-function getAxisCoordinates(minM: number, maxM: number): number[] {
-  const stepM = gridStepM * Math.max(1, Math.ceil((maxM - minM) / gridStepM / maxStepsPerAxis));
-  const firstIndex = Math.ceil(minM / stepM);
-  const count = Math.max(0, Math.floor(maxM / stepM) - firstIndex + 1);
-  return Array.from({ length: count }, (_, index) =>
-    clamp((firstIndex + count - 1 - index) * stepM, -maxCoordinateM, maxCoordinateM),
-  );
-}
-
-/** Copies of `item` at the grid positions that keep it within `area`, nearest to `item` first. */
-function getCandidates(item: PlacedItem, area: Bounds): PlacedItem[] {
-  const { maxX, maxY } = getFootprintBounds({ ...item, x: 0, y: 0 });
-  const rows = getAxisCoordinates(area.minY + maxY, area.maxY - maxY);
-  return getAxisCoordinates(area.minX + maxX, area.maxX - maxX)
-    .flatMap((x) => rows.map((y) => ({ x, y, distanceM: getDistance({ x, y }, item) })))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ x, y }) => ({ ...item, x, y }));
+/** The grid positions that keep `item` within `area`, the rightmost first. */
+function getPositions(item: PlacedItem, area: Bounds): Point[] {
+  const extent = getFootprintBounds({ ...item, x: 0, y: 0 });
+  const [minX, maxX] = [area.minX + extent.maxX, area.maxX - extent.maxX];
+  const [minY, maxY] = [area.minY + extent.maxY, area.maxY - extent.maxY];
+  const stepCount = Math.max(maxX - minX, maxY - minY) / gridStepM;
+  const stepM = gridStepM * Math.max(1, Math.ceil(stepCount / maxStepsPerAxis));
+  const clampCoordinate = (valueM: number) => clamp(valueM, -maxCoordinateM, maxCoordinateM);
+  return getLatticePoints({ minX, minY, maxX, maxY }, stepM)
+    .map(({ x, y }) => ({ x: clampCoordinate(x), y: clampCoordinate(y) }))
+    .reverse();
 }
 
 /**
@@ -72,21 +73,13 @@ function getInitialRotation(item: PlacedItem, { wind, northBearing }: LayoutSite
   return roundDegrees(90 * Math.round((getDownwindRotation(wind, northBearing) ?? 0) / 90));
 }
 
-/** The farthest from any shelter or vehicle first. */
-function sortByFireClearance(candidates: PlacedItem[], items: readonly PlacedItem[]): PlacedItem[] {
+/** The distance from `position` to the nearest shelter or vehicle. */
+function getFireClearanceM(position: Point, items: readonly PlacedItem[]): number {
   const flammableItems = items.filter((item) => {
     const { isShelter, isVehicle } = getItemTraits(item);
     return isShelter || isVehicle;
   });
-  return candidates
-    .map((candidate) => ({
-      candidate,
-      clearanceM: Math.min(
-        ...flammableItems.map((item) => getDistanceToFootprint(candidate, item)),
-      ),
-    }))
-    .sort((first, second) => second.clearanceM - first.clearanceM)
-    .map(({ candidate }) => candidate);
+  return Math.min(...flammableItems.map((item) => getDistanceToFootprint(position, item)));
 }
 
 /**
@@ -105,7 +98,7 @@ export function findFreePlacement(
   const { isValid } = createPlacementChecker(site, items);
   const obstacles = items.map((other) => ({ other, bounds: getFootprintBounds(other) }));
 
-  function findCoveredItem(candidate: PlacedItem, filter?: (other: PlacedItem) => boolean) {
+  function findCoveredItem(candidate: Footprint, filter?: (other: PlacedItem) => boolean) {
     const candidateBounds = getFootprintBounds(candidate);
     return obstacles.find(
       ({ other, bounds }) =>
@@ -116,8 +109,7 @@ export function findFreePlacement(
   }
 
   function isOnEmptyGround(candidate: PlacedItem): boolean {
-    const size = { width: item.width + 2 * gapM, length: item.length + 2 * gapM };
-    return !findCoveredItem({ ...candidate, ...size });
+    return !findCoveredItem(expandFootprint(candidate, gapM));
   }
 
   function isTentOrCar(other: PlacedItem): boolean {
@@ -125,20 +117,37 @@ export function findFreePlacement(
     return hasDoor || isVehicle;
   }
 
+  /** The cheapest placement in the first of `areas` that has an allowed one. */
+  function findPlacement(
+    areas: Bounds[],
+    isAllowed: (candidate: PlacedItem) => boolean,
+    getCost = (position: Point) => getDistance(position, item),
+  ): PlacedItem | undefined {
+    const problem = { getCost, isValid: (position: Point) => isAllowed({ ...item, ...position }) };
+    for (const area of areas) {
+      const best = runToCompletion(findCheapest(getPositions(item, area), problem));
+      if (best) return { ...item, ...best.candidate };
+    }
+    return undefined;
+  }
+
   const siteBounds = getBounds(site.outline);
-  const isSiteInView = doBoundsOverlap(siteBounds, viewBounds);
-  const candidates = [viewBounds, ...(isSiteInView ? [siteBounds] : [])].flatMap((area) =>
-    getCandidates(item, area),
-  );
+  const areas = doBoundsOverlap(siteBounds, viewBounds) ? [viewBounds, siteBounds] : [viewBounds];
   const surroundings = expandBounds(viewBounds, Math.max(item.width, item.length));
+  const isOnEmptySite = (next: PlacedItem) =>
+    isOnEmptyGround(next) && !isOutsideSite(site.outline, next);
   return (
-    candidates.find((next) => isOnEmptyGround(next) && isValid(next)) ??
-    candidates.find((next) => !findCoveredItem(next, isTentOrCar) && isValid(next)) ??
-    (getItemTraits(item).isFire ? sortByFireClearance(candidates, items) : candidates).find(
-      (next) => isOnEmptyGround(next) && !isOutsideSite(site.outline, next),
-    ) ??
-    getCandidates(item, surroundings).find(isOnEmptyGround) ??
-    candidates[0] ??
+    findPlacement(areas, (next) => isOnEmptyGround(next) && isValid(next)) ??
+    findPlacement(areas, (next) => !findCoveredItem(next, isTentOrCar) && isValid(next)) ??
+    (getItemTraits(item).isFire
+      ? findPlacement(
+          [...areas].reverse(),
+          isOnEmptySite,
+          (next) => -getFireClearanceM(next, items),
+        )
+      : findPlacement(areas, isOnEmptySite)) ??
+    findPlacement([surroundings], isOnEmptyGround) ??
+    findPlacement(areas, () => true) ??
     item
   );
 }

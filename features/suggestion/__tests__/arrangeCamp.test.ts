@@ -1,9 +1,9 @@
 import { createRandomCamp } from '~/bench/randomCamp';
-import { runToCompletion } from '~/bench/runToCompletion';
 import { getWindAlignment } from '~/features/layoutCheck/util/wind';
 import { getDistanceToFootprint } from '~/lib/geometry/footprint';
 import { getDistance } from '~/lib/geometry/point';
 import { getVariantTemplate } from '~/lib/items/itemTemplates';
+import { runToCompletion } from '~/lib/runInBatches';
 import { buildHouseholds, buildItem, buildPlan, buildRectangle } from '~/test/builders';
 
 import { areLayoutsDifferent } from '../util/arrange/compareLayouts';

@@ -1,5 +1,4 @@
 import { createRandomScene } from '~/bench/randomScene';
-import { runToCompletion } from '~/bench/runToCompletion';
 import { checkLayout, findAddedWarnings } from '~/features/layoutCheck/util/checkLayout';
 import { getWindAlignment } from '~/features/layoutCheck/util/wind';
 import {
@@ -14,6 +13,7 @@ import {
 import { getSunSamples, sampleStepMinutes } from '~/features/sun/util/sunSamples';
 import { getDistanceToFootprint, getFootprintPolygon } from '~/lib/geometry/footprint';
 import { createRandom } from '~/lib/random';
+import { runToCompletion } from '~/lib/runInBatches';
 
 import { aimTarp } from '../util/aimTarp';
 import { arrangeCamp } from '../util/arrangeCamp';

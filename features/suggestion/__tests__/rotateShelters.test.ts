@@ -1,7 +1,7 @@
-import { runToCompletion } from '~/bench/runToCompletion';
 import { findAddedWarnings } from '~/features/layoutCheck/util/checkLayout';
 import { getWindAlignment } from '~/features/layoutCheck/util/wind';
 import { getVariantTemplate } from '~/lib/items/itemTemplates';
+import { runToCompletion } from '~/lib/runInBatches';
 import { buildItem, buildPlan, buildRectangle } from '~/test/builders';
 
 import { rotateShelters } from '../util/rotateShelters';

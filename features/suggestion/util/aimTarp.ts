@@ -9,13 +9,12 @@ import { getDistance, scalePoint, subtractPoints, type Point } from '~/lib/geome
 import { scaleProgress, type Task } from '~/lib/runInBatches';
 
 import { minShadeGain, type Placement } from '../model/suggestion';
+import { getCandidateRotations, getSquaredRotations } from './candidateRotations';
 import { combineShade, getEvenSubset } from './combinedShade';
-import { findCandidates } from './findCandidates';
+import { findShortlist, type CostEstimator } from './findShortlist';
 import { createUnitValidator, replaceItems } from './itemUnit';
 import { getPeriodShade, type PeriodShade } from './periodShade';
 import { createPlacementFilter } from './placementFilter';
-import { findLattice, getCandidateRotations, getSquaredRotations } from './searchSpace';
-import type { ShadeEstimator } from './shadeEstimate';
 
 const coarseSampleCount = 5;
 const fineSampleCount = 16;
@@ -61,12 +60,11 @@ function getPreferredRotations({ plan, tarp }: TarpAimInput): number[] {
   );
 }
 
-/** Estimates the target's mean shade from `sampleCount` of the period's samples in sunlight. */
-function* createEstimators(
+/** For each rotation, the target's mean shade at `sampleCount` of the samples in sunlight, negated. */
+function* prepareCostFunctions(
   { plan: { northBearing }, items, tarp, target, sunSamples }: TarpAimInput,
-  rotations: number[],
   sampleCount: number,
-): Task<ShadeEstimator[]> {
+) {
   const litSamples = sunSamples.filter(({ solarPosition }) => isSunVisible(solarPosition));
   const subset = getEvenSubset(litSamples, sampleCount);
   const otherItems = items.filter(({ id }) => id !== tarp.id);
@@ -80,40 +78,40 @@ function* createEstimators(
   });
   const reachM = Math.hypot(tarp.width, tarp.length) + Math.hypot(target.width, target.length);
 
-  const estimators: ShadeEstimator[] = [];
-  for (const rotation of rotations) {
+  return function* createCostFunction(rotation: number): Task<(position: Point) => number> {
     const originTarp = { ...tarp, x: 0, y: 0, rotation };
     const tarpSamples = yield* computeShadowSamples(subset, [originTarp], northBearing);
     const { measureAt } = combineShade(target, otherSamples, tarpSamples);
-    const estimateAt = (position: Point) => {
+    return (position) => {
       const distanceM = Math.min(...centeredPositions.map((point) => getDistance(point, position)));
       const shadeFraction = distanceM > reachM ? 0 : measureAt(subtractPoints(target, position));
-      return shadeFraction + maxCenteringBonus / (1 + distanceM);
+      return -shadeFraction - maxCenteringBonus / (1 + distanceM);
     };
-    estimators.push({ rotation, estimateAt });
+  };
+}
+
+function* createEstimators(input: TarpAimInput, rotations: number[]): Task<CostEstimator[]> {
+  const createCoarseFunction = yield* prepareCostFunctions(input, coarseSampleCount);
+  const createFineFunction = yield* prepareCostFunctions(input, fineSampleCount);
+  const estimators: CostEstimator[] = [];
+  for (const rotation of rotations) {
+    const estimateCost = yield* createCoarseFunction(rotation);
+    estimators.push({ rotation, estimateCost, measureCost: yield* createFineFunction(rotation) });
   }
   return estimators;
 }
 
-function* findShortlist(input: TarpAimInput): Task<Placement[]> {
+/** Tries every rotation only when the tarp fits at none of the preferred ones. */
+function* findAims(input: TarpAimInput): Task<Placement[]> {
   const { plan, items, tarp } = input;
   const unit = { lead: tarp, followers: [] };
   const filter = createPlacementFilter(plan, items, unit);
+  const search = { outline: plan.outline, filter, minSeparationM, maxCount: shortlistCount };
   const allRotations = getCandidateRotations(unit, plan.outline, tarp.rotation);
   for (const rotations of [getPreferredRotations(input), allRotations]) {
-    const lattice = yield* findLattice(plan.outline, rotations, filter);
-    if (!lattice) continue;
-    return yield* findCandidates({
-      ...lattice,
-      estimators: yield* scaleProgress(createEstimators(input, rotations, coarseSampleCount), 0, 0),
-      fineEstimators: yield* scaleProgress(
-        createEstimators(input, rotations, fineSampleCount),
-        0,
-        0,
-      ),
-      minSeparationM,
-      maxCount: shortlistCount,
-    });
+    const estimators = yield* scaleProgress(createEstimators(input, rotations), 0, 0);
+    const placements = yield* findShortlist({ ...search, estimators });
+    if (placements.length > 0) return placements;
   }
   return [];
 }
@@ -136,7 +134,7 @@ export function* aimTarp(input: TarpAimInput): Task<TarpAimResult> {
 
   const currentShade = yield* scaleProgress(measureTarget(input, items), 0, 0);
   let aim: TarpAim | undefined;
-  for (const placement of yield* findShortlist(input)) {
+  for (const placement of yield* findAims(input)) {
     const shade = yield* measureTarget(input, replaceItems(items, [{ ...tarp, ...placement }]));
     // The shortlist's order decides between placements of nearly equal shade.
     if (!aim || shade.meanFraction > aim.shade.meanFraction + minShadeGain / 2)

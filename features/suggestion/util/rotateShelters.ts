@@ -4,11 +4,14 @@ import { createPlacementChecker } from '~/features/layoutCheck/util/placementChe
 import { getDownwindRotation, maxAlignedAngleDeg } from '~/features/layoutCheck/util/wind';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { getAngleDifference, roundDegrees } from '~/lib/geometry/angle';
+import { getBoundsAround } from '~/lib/geometry/bounds';
 import { getDistance, type Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
-import { getMultiples, roundTo } from '~/lib/math';
+import { getMultiples } from '~/lib/math';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
+import { findCheapest, getLatticePoints } from '~/lib/search';
 
+import type { Placement } from '../model/suggestion';
 import { createUnitValidator, isMovable, replaceItems } from './itemUnit';
 
 export interface UnturnedShelter {
@@ -32,28 +35,19 @@ export interface ShelterRotation {
 
 interface Pass {
   /** From the shelter's original position. */
-  offsets: Point[];
+  maxMoveM: number;
   /** A shelter that is within this angle of downwind is skipped. */
   acceptedAngleDeg: number;
 }
 
 const angleStepDeg = 5;
+const moveStepM = 0.25;
+/** Lattice points are rounded to a millimetre. */
+const roundingM = 0.001;
 
-/** The lattice points within `radiusM` of the origin, nearest first. */
-function getOffsets(radiusM: number, stepM: number): Point[] {
-  const steps = getMultiples(-radiusM, radiusM, stepM);
-  return steps
-    .flatMap((y) => steps.map((x) => ({ x, y })))
-    .filter(({ x, y }) => Math.hypot(x, y) <= radiusM)
-    .sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y));
-}
-
-const inPlacePass: Pass = { offsets: [{ x: 0, y: 0 }], acceptedAngleDeg: 0 };
-const alignmentPass: Pass = {
-  offsets: getOffsets(1.5, 0.25),
-  acceptedAngleDeg: maxAlignedAngleDeg,
-};
-const nudgePass: Pass = { offsets: getOffsets(0.5, 0.25), acceptedAngleDeg: 15 };
+const inPlacePass: Pass = { maxMoveM: 0, acceptedAngleDeg: 0 };
+const alignmentPass: Pass = { maxMoveM: 1.5, acceptedAngleDeg: maxAlignedAngleDeg };
+const nudgePass: Pass = { maxMoveM: 0.5, acceptedAngleDeg: 15 };
 
 /** Passes repeat because one shelter's turn can make room for another's. */
 const passes = [inPlacePass, inPlacePass, alignmentPass, alignmentPass, nudgePass];
@@ -72,23 +66,23 @@ function getBetterRotations(shelter: PlacedItem, downwindRotation: number): numb
     .sort((first, second) => getAngle(first) - getAngle(second));
 }
 
-/** `shelter` at the first of `positions` where one of `rotations` adds no warning. */
+/** `shelter` at the position nearest to `origin` where one of `rotations` adds no warning. */
 function* findTurn(
   site: LayoutSite,
   items: readonly PlacedItem[],
   shelter: PlacedItem,
-  { positions, rotations }: { positions: Point[]; rotations: number[] },
+  { origin, maxMoveM, rotations }: { origin: Point; maxMoveM: number; rotations: number[] },
 ): Task<PlacedItem> {
   // A tarp turns over its furniture, which stays squared to the living area.
   const unit = { lead: shelter, followers: [] };
   const isValid = createUnitValidator(site, items, unit, { keepsWarnings: true });
-  for (const { x, y } of positions) {
-    for (const rotation of rotations) {
-      if (isValid({ x, y, rotation })) return { ...shelter, x, y, rotation };
-      yield 0;
-    }
-  }
-  return shelter;
+  const area = getBoundsAround(origin, maxMoveM + moveStepM);
+  const placements = getLatticePoints(area, moveStepM, origin).flatMap(({ x, y }) =>
+    rotations.map((rotation) => ({ x, y, rotation })),
+  );
+  const getCost = (placement: Placement) => getDistance(placement, origin);
+  const best = yield* findCheapest(placements, { getCost, isValid }, maxMoveM + roundingM);
+  return best ? { ...shelter, ...best.candidate } : shelter;
 }
 
 function* describeRotation(
@@ -131,18 +125,14 @@ export function* rotateShelters(input: {
   const downwindRotation = getDownwindRotation(plan.wind, plan.northBearing);
   if (downwindRotation === null) return { items, turned: [], moved: [], unturned: [], inSmoke: [] };
 
-  for (const [passIndex, { offsets, acceptedAngleDeg }] of passes.entries()) {
+  for (const [passIndex, { maxMoveM, acceptedAngleDeg }] of passes.entries()) {
     const progress = passIndex / passes.length;
     for (const [index, original] of input.items.entries()) {
       const shelter = items[index] ?? original;
       if (!getItemTraits(shelter).isShelter || !isMovable(shelter)) continue;
       if (getAngleDifference(shelter.rotation, downwindRotation) <= acceptedAngleDeg) continue;
-      const positions = offsets.map(({ x, y }) => ({
-        x: x === 0 ? original.x : roundTo(original.x + x, 3),
-        y: y === 0 ? original.y : roundTo(original.y + y, 3),
-      }));
       const rotations = getBetterRotations(shelter, downwindRotation);
-      const search = findTurn(plan, items, shelter, { positions, rotations });
+      const search = findTurn(plan, items, shelter, { origin: original, maxMoveM, rotations });
       items = replaceItems(items, [yield* scaleProgress(search, progress, progress)]);
       yield progress;
     }

@@ -2,6 +2,7 @@ import { getDownwindRotation, getWindAlignment } from '~/features/layoutCheck/ut
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan } from '~/features/plan/model/plan';
 import { computeShadowSamples, type ShadowSample } from '~/features/sun/util/exposure';
+import { castShadows, createSolids } from '~/features/sun/util/shadowField';
 import { getSunSamples, type DayPeriod } from '~/features/sun/util/sunSamples';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
@@ -13,11 +14,11 @@ import {
   type Placement,
   type SpotGoal,
 } from '../model/suggestion';
-import { findCandidates, rotationTolerance } from './findCandidates';
+import { getCandidateRotations } from './candidateRotations';
+import { findShortlist, rotationTolerance } from './findShortlist';
 import { createUnitValidator, getItemUnit, placeUnit, type ItemUnit } from './itemUnit';
 import { getPeriodShade, type PeriodShade } from './periodShade';
 import { createPlacementFilter, type PlacementFilter } from './placementFilter';
-import { findLattice, getCandidateRotations } from './searchSpace';
 import { createSpotEstimators, getAttachedCasters, type SpotScene } from './spotEstimators';
 
 const minSeparationM = 2;
@@ -60,39 +61,33 @@ function keepsWindAlignment(plan: Plan, unit: ItemUnit, rotation: number): boole
   );
 }
 
-function* findShortlist(context: SearchContext): Task<Placement[]> {
+function* findSpots(context: SearchContext): Task<Placement[]> {
   const { plan, unit, filter, preferredRotation } = context;
   const rotations = getCandidateRotations(unit, plan.outline, preferredRotation).filter(
     (rotation) => keepsWindAlignment(plan, unit, rotation),
   );
-  const lattice = yield* findLattice(plan.outline, rotations, filter);
-  if (!lattice) return [];
-
   const search = {
-    ...lattice,
-    ...(yield* scaleProgress(createSpotEstimators(context, rotations), 0, 0.5)),
+    outline: plan.outline,
+    filter,
+    estimators: yield* scaleProgress(createSpotEstimators(context, rotations), 0, 0.3),
     minSeparationM: Math.max(minSeparationM, (unit.lead.width + unit.lead.length) / 2),
     maxCount: shortlistCount,
   };
-  return yield* scaleProgress(findCandidates(search), 0.5, 1);
+  return yield* scaleProgress(findShortlist(search), 0.3, 1);
 }
 
 /** The exact shade at `placement`. `samples` holds the shadows of the items that do not move. */
 function* measurePlacement(
-  { plan, unit, casters, dayPeriod }: SearchContext,
+  { unit }: SearchContext,
   samples: ShadowSample[],
   { x, y, rotation }: Placement,
 ) {
   const movedItems = placeUnit(unit, { x, y, rotation });
-  const attachedCasters = getAttachedCasters(movedItems);
-  const allSamples =
-    attachedCasters.length === 0
-      ? samples
-      : yield* computeShadowSamples(
-          getSunSamples(plan, dayPeriod),
-          [...casters, ...attachedCasters],
-          plan.northBearing,
-        );
+  const solids = createSolids(getAttachedCasters(movedItems));
+  const allSamples = samples.map((sample) => {
+    const { sunlight, shadows } = castShadows(solids, sample.field.sunlight);
+    return { ...sample, field: { sunlight, shadows: shadows.concat(sample.field.shadows) } };
+  });
   const shade = getPeriodShade(allSamples, { ...unit.lead, x, y, rotation });
   yield 1;
   return { x, y, rotation, movedItems, shade };
@@ -135,7 +130,7 @@ export function* searchPlacements(input: SuggestionInput): Task<Suggestion[]> {
     preferredRotation: downwindRotation ?? item.rotation,
   };
 
-  const shortlist = yield* scaleProgress(findShortlist(context), 0, 0.8);
+  const shortlist = yield* scaleProgress(findSpots(context), 0, 0.8);
   if (shortlist.length === 0) return [];
   const sunSamples = getSunSamples(plan, dayPeriod);
   const sampling = computeShadowSamples(sunSamples, context.casters, plan.northBearing);

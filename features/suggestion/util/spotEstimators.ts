@@ -8,11 +8,11 @@ import { getBounds } from '~/lib/geometry/bounds';
 import { clamp } from '~/lib/math';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
 
-import { getGoalScore, type SpotGoal } from '../model/suggestion';
+import type { SpotGoal } from '../model/suggestion';
 import { combineShade, getEvenSubset } from './combinedShade';
-import type { Estimators } from './findCandidates';
+import type { CostEstimator } from './findShortlist';
+import { prepareSunEstimators } from './footprintSun';
 import { placeUnit, type ItemUnit } from './itemUnit';
-import { prepareShadeEstimators, type ShadeEstimator } from './shadeEstimate';
 
 /** The map only picks the shortlist, which is then measured on every sample. */
 const sampleStride = 7;
@@ -42,46 +42,11 @@ function getMapResolution({ width, length }: PlacedItem) {
   return { targetCellCount: 160_000, minCellSizeM: clamp(cellSizeM, 0.2, 0.3) };
 }
 
-function mapEstimate(
-  { rotation, estimateAt }: ShadeEstimator,
-  transform: (shadeFraction: number) => number,
-): ShadeEstimator {
-  return {
-    rotation,
-    estimateAt(position) {
-      const shadeFraction = estimateAt(position);
-      return shadeFraction < 0 ? shadeFraction : transform(shadeFraction);
-    },
-  };
-}
-
-/**
- * Adds the shade of a tarp that moves with the item. The coarse estimate treats it as independent
- * of the map's shade, and the fine one measures both at a few sun positions.
- */
-function* addAttachedShade(scene: SpotScene, mapEstimators: ShadeEstimator[]): Task<Estimators> {
-  const { plan, unit, casters, dayPeriod } = scene;
-  const sunSamples = getEvenSubset(getSunSamples(plan, dayPeriod), attachedSampleCount);
-  const otherSamples = yield* computeShadowSamples(sunSamples, casters, plan.northBearing);
-  const result: Estimators = { estimators: [], fineEstimators: [] };
-  for (const estimator of mapEstimators) {
-    const { rotation } = estimator;
-    const origin = { x: 0, y: 0, rotation };
-    const attachedCasters = getAttachedCasters(placeUnit(unit, origin));
-    const samples = yield* computeShadowSamples(sunSamples, attachedCasters, plan.northBearing);
-    const item = { ...unit.lead, ...origin };
-    const { attachedFraction, measureAt } = combineShade(item, samples, otherSamples);
-    result.estimators.push(
-      mapEstimate(estimator, (fraction) => attachedFraction + (1 - attachedFraction) * fraction),
-    );
-    result.fineEstimators.push({ rotation, estimateAt: measureAt });
-  }
-  return result;
-}
-
-/** Estimators of how well the unit meets the scene's goal, one for each of `rotations`. */
-export function* createSpotEstimators(scene: SpotScene, rotations: number[]): Task<Estimators> {
-  const { plan, unit, casters, dayPeriod, goal } = scene;
+/** The cost is the lead's mean share in sun, negated for the goal `sun`. */
+export function* createSpotEstimators(
+  { plan, unit, casters, dayPeriod, goal }: SpotScene,
+  rotations: number[],
+): Task<CostEstimator[]> {
   const { lead, followers } = unit;
   const shadeMap = yield* computeShadeMap({
     site: plan,
@@ -92,20 +57,33 @@ export function* createSpotEstimators(scene: SpotScene, rotations: number[]): Ta
     resolution: getMapResolution(lead),
     sampleStride,
   });
-  const createEstimator = prepareShadeEstimators(shadeMap, getBounds(plan.outline), lead);
-  const createAll = (chordCount: number) =>
-    rotations.map((rotation) => createEstimator(rotation, chordCount));
-  const hasAttachedShade =
-    shadeMap.periodMinutes > 0 && getAttachedCasters([lead, ...followers]).length > 0;
-  const shade = hasAttachedShade
-    ? yield* scaleProgress(addAttachedShade(scene, createAll(coarseChordCount)), 1, 1)
-    : { estimators: createAll(coarseChordCount), fineEstimators: createAll(fineChordCount) };
-  if (goal === 'shade') return shade;
+  const createEstimator = prepareSunEstimators(shadeMap, getBounds(plan.outline), lead);
+  const sign = goal === 'shade' ? 1 : -1;
+  if (shadeMap.periodMinutes === 0 || getAttachedCasters([lead, ...followers]).length === 0) {
+    return rotations.map((rotation) => ({
+      rotation,
+      estimateCost: createEstimator(rotation, coarseChordCount, sign),
+      measureCost: createEstimator(rotation, fineChordCount, sign),
+    }));
+  }
 
-  const toGoalEstimator = (estimator: ShadeEstimator) =>
-    mapEstimate(estimator, (fraction) => Math.max(0, getGoalScore(goal, fraction)));
-  return {
-    estimators: shade.estimators.map(toGoalEstimator),
-    fineEstimators: shade.fineEstimators.map(toGoalEstimator),
-  };
+  // A tarp moves with the lead. `estimateCost` treats its shade as independent of the map's, and
+  // `measureCost` measures both at a few sun positions.
+  const sunSamples = getEvenSubset(getSunSamples(plan, dayPeriod), attachedSampleCount);
+  const sampleShadows = (items: PlacedItem[]) =>
+    scaleProgress(computeShadowSamples(sunSamples, items, plan.northBearing), 1, 1);
+  const otherSamples = yield* sampleShadows(casters);
+  const estimators: CostEstimator[] = [];
+  for (const rotation of rotations) {
+    const origin = { x: 0, y: 0, rotation };
+    const samples = yield* sampleShadows(getAttachedCasters(placeUnit(unit, origin)));
+    const shade = combineShade({ ...lead, ...origin }, samples, otherSamples);
+    const weight = sign * (1 - shade.attachedFraction);
+    estimators.push({
+      rotation,
+      estimateCost: createEstimator(rotation, coarseChordCount, weight),
+      measureCost: (position) => sign * (1 - shade.measureAt(position)),
+    });
+  }
+  return estimators;
 }

@@ -1,8 +1,8 @@
 import { createRandomScene } from '~/bench/randomScene';
 import { createReferenceMeasure, getReferenceDayExposure } from '~/bench/referenceExposure';
 import { getReferenceFootprint } from '~/bench/referenceShadows';
-import { runToCompletion } from '~/bench/runToCompletion';
 import { createFormatter } from '~/lib/formatter';
+import { runToCompletion } from '~/lib/runInBatches';
 import { buildItem, buildPlan } from '~/test/builders';
 
 import { computeDayExposure, getTotalMinutes } from '../exposure';

@@ -1,7 +1,7 @@
 import { createRandomScene } from '~/bench/randomScene';
 import { getReferenceSunMinutes } from '~/bench/referenceShadeMap';
-import { runToCompletion } from '~/bench/runToCompletion';
 import { isPointInPolygon } from '~/lib/geometry/polygon';
+import { runToCompletion } from '~/lib/runInBatches';
 import { buildItem, buildPlan, buildRectangle } from '~/test/builders';
 
 import { createGrid } from '../grid';

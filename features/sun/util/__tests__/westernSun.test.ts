@@ -1,5 +1,5 @@
-import { runToCompletion } from '~/bench/runToCompletion';
 import { createFormatter } from '~/lib/formatter';
+import { runToCompletion } from '~/lib/runInBatches';
 import { buildItem, buildPlan } from '~/test/builders';
 
 import { findWesternSun } from '../westernSun';

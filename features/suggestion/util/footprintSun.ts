@@ -5,13 +5,6 @@ import type { Point } from '~/lib/geometry/point';
 import { getEdges } from '~/lib/geometry/polygon';
 import { toleranceM } from '~/lib/geometry/segment';
 
-/** Estimates the mean shade fraction of an item at one rotation. */
-export interface ShadeEstimator {
-  rotation: number;
-  /** −1 where the item would reach past the outline's bounding box. */
-  estimateAt: (position: Point) => number;
-}
-
 /** A run of cells in one row of the map. Its offsets are in cells from the footprint's centre. */
 interface Chord {
   rowOffset: number;
@@ -46,11 +39,11 @@ function getPrefixSums(values: ArrayLike<number>): Float64Array {
 }
 
 /**
- * The mean over time of a footprint's shade fraction equals the mean over the footprint of each
- * point's share of time in shade. With prefix sums of a shade map, a chord takes two array reads.
- * The returned function creates the estimator of one rotation.
+ * The mean over time of a footprint's share in sun equals the mean over the footprint of each
+ * point's share of time in sun. With prefix sums of a shade map, a chord takes two array reads.
+ * An estimator returns that share times `weight`, or Infinity where `item` leaves `siteBounds`.
  */
-export function prepareShadeEstimators(
+export function prepareSunEstimators(
   { grid, sunMinutes, periodMinutes }: ShadeMap,
   siteBounds: Bounds,
   item: Footprint,
@@ -58,7 +51,7 @@ export function prepareShadeEstimators(
   const { originX, originY, cellSizeM, columnCount } = grid;
   const prefixSums = getPrefixSums(sunMinutes);
 
-  return function createEstimator(rotation: number, chordCount: number): ShadeEstimator {
+  return function createEstimator(rotation: number, chordCount: number, weight: number) {
     const footprint = { ...item, x: 0, y: 0, rotation };
     const extent = getFootprintBounds(footprint);
     const minX = siteBounds.minX - extent.minX - toleranceM;
@@ -70,8 +63,8 @@ export function prepareShadeEstimators(
     // A period without sun has no minutes, and is all shade.
     const maxSunMinutes = cellCount * periodMinutes || 1;
 
-    function estimateAt({ x, y }: Point): number {
-      if (x < minX || x > maxX || y < minY || y > maxY) return -1;
+    return function estimateSun({ x, y }: Point): number {
+      if (x < minX || x > maxX || y < minY || y > maxY) return Infinity;
       const column = (x - originX) / cellSizeM;
       const row = (y - originY) / cellSizeM;
       let sunMinutesSum = 0;
@@ -81,9 +74,7 @@ export function prepareShadeEstimators(
           ((row + chord.rowOffset) | 0) * columnCount + ((column + chord.columnOffset) | 0);
         sunMinutesSum += (prefixSums[start + chord.cellCount] ?? 0) - (prefixSums[start] ?? 0);
       }
-      return 1 - sunMinutesSum / maxSunMinutes;
-    }
-
-    return { rotation, estimateAt };
+      return (weight * sunMinutesSum) / maxSunMinutes;
+    };
   };
 }
