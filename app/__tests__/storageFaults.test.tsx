@@ -100,7 +100,7 @@ describe('on a full disk', () => {
     await press('Try again');
     await press(/^Lakeside,/);
 
-    expect(await screen.findByText('1 item')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: '1 item' })).toBeOnTheScreen();
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
   });
 

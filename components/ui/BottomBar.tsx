@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Platform, Pressable, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { cn } from '~/lib/theme/cn';
 
 import { Icon } from './Icon';
@@ -26,6 +27,7 @@ const rolesByVariant: Record<BottomBarProps['variant'], BarRoles> = {
 /** The row of labelled icons above the home bar: the app's tabs or a screen's toolbar. */
 export function BottomBar({ variant, buttons }: BottomBarProps) {
   const insets = useSafeAreaInsets();
+  const isStacked = useIsLayoutStacked();
   const isTabs = variant === 'tabs';
   const roles = rolesByVariant[variant];
   const inactiveColor = isTabs ? 'mutedForeground' : 'foreground';
@@ -43,7 +45,11 @@ export function BottomBar({ variant, buttons }: BottomBarProps) {
           aria-label={label}
           aria-selected={isActive}
           onPress={onPress}
-          className="min-h-14 flex-1 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60"
+          className={cn(
+            'min-h-14 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60',
+            // At equal widths, a long label in large text would take a second line.
+            isStacked ? 'shrink grow' : 'flex-1',
+          )}
         >
           <Icon icon={icon} size={23} color={isActive ? 'primary' : inactiveColor} />
           <Text

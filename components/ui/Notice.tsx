@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useFontScale } from '~/hooks/useFontScale';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { cn } from '~/lib/theme/cn';
 
@@ -37,7 +38,8 @@ export function Notice({
   className,
 }: NoticeProps) {
   useAnnouncement([message, detail], !isSilent);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isActionInline =
     width / Math.min(fontScale, maxFontSizeMultiplier) >= minInlineActionWidthPx;
   return (

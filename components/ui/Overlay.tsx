@@ -3,6 +3,7 @@ import { PortalHost } from '@rn-primitives/portal';
 import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FontScaleLimitContext } from '~/hooks/useFontScale';
 import { focusDelayMs } from '~/hooks/useScreenReader';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
@@ -61,8 +62,10 @@ export function Overlay({ onClose, children }: { onClose: () => void; children: 
           colorScheme={colorScheme}
           className="pointer-events-auto absolute inset-0"
         >
-          {/* A portal can mount outside the app's own `DoubleTapGuard`. */}
-          <DoubleTapGuard>{children}</DoubleTapGuard>
+          {/* A portal can mount outside the app's own `DoubleTapGuard`, or inherit a sheet's limit. */}
+          <DoubleTapGuard>
+            <FontScaleLimitContext value={Infinity}>{children}</FontScaleLimitContext>
+          </DoubleTapGuard>
         </ThemeScope>
       </DialogPrimitive.Portal>
     </DialogPrimitive.Root>

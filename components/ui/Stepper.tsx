@@ -37,7 +37,7 @@ export function Stepper({
   }
 
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="max-w-full flex-row items-center gap-2">
       <IconButton
         label={t('common.decrease', { label })}
         icon={Minus}
@@ -45,7 +45,7 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => changeBy(-step)}
       />
-      <Text variant="subheading" isTabular className="min-w-12 text-center">
+      <Text variant="subheading" isTabular className="min-w-12 shrink text-center">
         {valueText}
       </Text>
       <IconButton

@@ -1,7 +1,8 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { Ref } from 'react';
+import { use, type Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { FontScaleLimitContext } from '~/hooks/useFontScale';
 import { cn } from '~/lib/theme/cn';
 
 const getTextClasses = cva('font-sans', {
@@ -45,10 +46,12 @@ export interface TextProps extends NativeTextProps, VariantProps<typeof getTextC
 
 export function Text({ variant, color, isTabular, className, style, ...textProps }: TextProps) {
   const isLarge = variant === 'title' || variant === 'figure';
+  const ownLimit = textProps.maxFontSizeMultiplier ?? (isLarge ? prominentFontScale : maxFontScale);
+  const fontScaleLimit = Math.min(ownLimit, use(FontScaleLimitContext));
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? prominentFontScale : maxFontScale}
       {...textProps}
+      maxFontSizeMultiplier={fontScaleLimit}
       className={cn(getTextClasses({ variant, color }), className)}
       // Not an array: NativeWind can append the classes to it, and a memoized one keeps old colours.
       style={StyleSheet.flatten([

@@ -14,6 +14,7 @@ export { DoubleTapGuard, useDoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { Fab } from './Fab';
 export { Field, FieldError, type FieldProps } from './Field';
+export { FontScaleLimit } from './FontScaleLimit';
 export { Icon, IconBadge, type Tone } from './Icon';
 export { IconText } from './IconText';
 export { ListRow } from './ListRow';

@@ -165,7 +165,7 @@ describe('Reuse layout from Edit details', () => {
 
     await press('Save');
 
-    expect(await screen.findByText('1 item')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: '1 item' })).toBeOnTheScreen();
     expect(await readStoredRecords(services, planRecordType)).toMatchObject([
       {
         plan: { id: defaultPlanId, name: 'Midsummer', northBearing: 40 },

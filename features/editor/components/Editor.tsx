@@ -18,8 +18,8 @@ import { HeaderActions } from './frame/HeaderActions';
 import { RejectionNotice } from './frame/RejectionNotice';
 import { ToolProviders, ToolSlot, useOpenToolSheet } from './tools';
 
-/** In a narrower window, in units of the text size, the subtitle has space for the date only. */
-const minSiteNameWidthPx = 370;
+/** In a narrower window, in units of the text size, the subtitle omits the site and the year. */
+const minFullSubtitleWidthPx = 370;
 
 function CanvasArea() {
   const { size: canvasSize, onLayout } = useLayoutSize();
@@ -50,9 +50,10 @@ function EditorLayout() {
   const siteName = useEditor((state) => state.details.siteName);
   const tripDate = useEditor((state) => state.details.tripDate);
   const nightCount = useEditor((state) => state.details.nightCount);
-  const dateText = formatStay({ tripDate, nightCount }, today);
   const { width, fontScale } = useWindowDimensions();
-  const hasSiteName = siteName !== '' && width / fontScale >= minSiteNameWidthPx;
+  const isWide = width / fontScale >= minFullSubtitleWidthPx;
+  const hasSiteName = isWide && siteName !== '';
+  const dateText = formatStay({ tripDate, nightCount }, isWide ? today : tripDate);
   useAndroidBack();
 
   return (

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
-import { compactFontScale, Icon, prominentFontScale, Text } from '~/components/ui';
+import { Icon, Text } from '~/components/ui';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
@@ -34,32 +34,21 @@ export function SuggestionCard({ option, rank, onPress }: SuggestionCardProps) {
       )}
     >
       <View className="h-7 w-7 items-center justify-center rounded-full bg-primary">
-        <Text color="onPrimary" maxFontSizeMultiplier={compactFontScale} className="font-bold">
+        <Text color="onPrimary" className="font-bold">
           {rank}
         </Text>
       </View>
       <View className="flex-1">
-        <Text maxFontSizeMultiplier={prominentFontScale} className="font-bold">
-          {title}
-        </Text>
-        <Text
-          variant="secondary"
-          color="mutedForeground"
-          maxFontSizeMultiplier={prominentFontScale}
-        >
+        <Text className="font-bold">{title}</Text>
+        <Text variant="secondary" color="mutedForeground">
           {detail}
         </Text>
       </View>
       <View className="-mr-1.5 items-center">
-        <Text
-          color="primary"
-          isTabular
-          maxFontSizeMultiplier={compactFontScale}
-          className="font-bold"
-        >
+        <Text color="primary" isTabular className="font-bold">
           {percentText}
         </Text>
-        <Text variant="caption" maxFontSizeMultiplier={compactFontScale} color="mutedForeground">
+        <Text variant="caption" color="mutedForeground">
           {t(`suggestion.share.${goal}`)}
         </Text>
       </View>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { compactFontScale, Text } from '~/components/ui';
+import { Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDuration } from '~/lib/format';
 import { shadeMapColors } from '~/lib/theme/tokens';
@@ -16,21 +16,10 @@ export function ShadeLegend({ periodMinutes }: { periodMinutes: number | undefin
         ))}
       </View>
       <View className="flex-row justify-between gap-3">
-        <Text
-          variant="secondary"
-          color="mutedForeground"
-          maxFontSizeMultiplier={compactFontScale}
-          className="shrink"
-        >
+        <Text variant="secondary" color="mutedForeground" className="shrink">
           {t('sun.shadeMap.fullShade')}
         </Text>
-        <Text
-          variant="secondary"
-          color="mutedForeground"
-          isTabular
-          maxFontSizeMultiplier={compactFontScale}
-          className="shrink text-right"
-        >
+        <Text variant="secondary" color="mutedForeground" isTabular className="shrink text-right">
           {periodMinutes === undefined
             ? t('sun.shadeMap.fullSun')
             : t('sun.shadeMap.fullSunWithDuration', { duration: formatDuration(periodMinutes, t) })}

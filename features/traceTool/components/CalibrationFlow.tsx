@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import {
   compactFontScale,
+  FontScaleLimit,
   IconButton,
   Overlay,
   OverlayContent,
@@ -132,34 +133,36 @@ export function CalibrationFlow(props: CalibrationFlowProps) {
       <OverlayContent>
         <View style={{ height: (overlaySize ?? windowSize).height }}>
           <Screen key={step}>
-            <StepHeader step={step} onClose={() => void requestClose()} />
-            {step === 'scale' && (
-              <ScaleStep
-                tracing={tracing}
-                initialMeasurement={measurement}
-                onMeasure={applyMeasurement}
-              />
-            )}
-            {step === 'position' && (
-              <PositionStep
-                alignment={alignment}
-                layout={layout}
-                hasLayout={hasLayout}
-                onChange={setAlignment}
-                onBack={() => setStep('scale')}
-                onNext={() => setStep('north')}
-              />
-            )}
-            {step === 'north' && (
-              <NorthStep
-                tracing={tracing}
-                northBearing={northBearing}
-                isSaving={saving.isPending}
-                onChange={setChosenBearing}
-                onBack={() => setStep('position')}
-                onDone={saving.run}
-              />
-            )}
+            <FontScaleLimit>
+              <StepHeader step={step} onClose={() => void requestClose()} />
+              {step === 'scale' && (
+                <ScaleStep
+                  tracing={tracing}
+                  initialMeasurement={measurement}
+                  onMeasure={applyMeasurement}
+                />
+              )}
+              {step === 'position' && (
+                <PositionStep
+                  alignment={alignment}
+                  layout={layout}
+                  hasLayout={hasLayout}
+                  onChange={setAlignment}
+                  onBack={() => setStep('scale')}
+                  onNext={() => setStep('north')}
+                />
+              )}
+              {step === 'north' && (
+                <NorthStep
+                  tracing={tracing}
+                  northBearing={northBearing}
+                  isSaving={saving.isPending}
+                  onChange={setChosenBearing}
+                  onBack={() => setStep('position')}
+                  onDone={saving.run}
+                />
+              )}
+            </FontScaleLimit>
           </Screen>
         </View>
       </OverlayContent>

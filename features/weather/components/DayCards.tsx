@@ -1,8 +1,9 @@
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
-import { compactFontScale, Text } from '~/components/ui';
+import { Text } from '~/components/ui';
 import type { TextProps } from '~/components/ui/Text';
 import { hasWindWarning } from '~/features/layoutCheck';
+import { useFontScale } from '~/hooks/useFontScale';
 import { useFormatter } from '~/hooks/useFormatter';
 import { formatDate } from '~/lib/format';
 import { cn } from '~/lib/theme/cn';
@@ -17,13 +18,7 @@ const minCardWidthPx = 88;
 
 function CardText({ className, ...textProps }: TextProps) {
   return (
-    <Text
-      variant="secondary"
-      isTabular
-      maxFontSizeMultiplier={compactFontScale}
-      className={cn('text-center', className)}
-      {...textProps}
-    />
+    <Text variant="secondary" isTabular className={cn('text-center', className)} {...textProps} />
   );
 }
 
@@ -58,7 +53,7 @@ interface DayCardsProps {
 export function DayCards({ days, selectedDate, onSelectHour }: DayCardsProps) {
   const { t, language } = useFormatter();
   const isSingleDay = days.length === 1;
-  const minWidth = minCardWidthPx * Math.min(useWindowDimensions().fontScale, compactFontScale);
+  const minWidth = minCardWidthPx * useFontScale();
 
   return (
     <ScrollView

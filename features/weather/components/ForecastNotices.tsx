@@ -3,7 +3,7 @@ import History from 'lucide-react-native/icons/history';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { compactFontScale, Notice, NoticeButton } from '~/components/ui';
+import { Notice, NoticeButton } from '~/components/ui';
 import type { Plan } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
@@ -32,7 +32,6 @@ export function OfflineNotice({ cache, state }: { cache: WeatherCache; state: Lo
           ? t('weather.status.retryAt', { time: formatPhoneTime(state.retryTime, now, formatter) })
           : undefined
       }
-      maxFontSizeMultiplier={compactFontScale}
       className="mx-card mb-2 min-h-0"
     />
   );

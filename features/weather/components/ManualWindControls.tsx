@@ -79,7 +79,7 @@ export function ManualWindControls({ wind, northBearing, onWindChange }: ManualW
   }
 
   return (
-    <View className="-mx-3 flex-row flex-wrap items-center justify-evenly gap-y-2">
+    <View className="-mx-2 flex-row items-center justify-evenly">
       <Dial
         label={t('weather.manual.direction')}
         valueDeg={wind ? toScreenAngle(fromDeg, northBearing) : unsetAngleDeg}
@@ -88,11 +88,11 @@ export function ManualWindControls({ wind, northBearing, onWindChange }: ManualW
         face={<CompassFace northBearing={northBearing} />}
         needle={wind && <WindNeedle />}
       />
-      <View className="min-w-[160px] items-center">
+      <View className="shrink items-center">
         <Text variant="secondary" color="mutedForeground">
           {t('weather.manual.direction')}
         </Text>
-        <Text variant="heading" isTabular>
+        <Text variant="subheading" isTabular className="text-center">
           {directionText}
         </Text>
         <Text variant="secondary" color="mutedForeground" className="mb-1 mt-3">

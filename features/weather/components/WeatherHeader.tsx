@@ -1,9 +1,8 @@
-import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Compass from 'lucide-react-native/icons/compass';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import { Button, CardTitle, compactFontScale, Icon, IconButton, Text } from '~/components/ui';
+import { Button, CardTitle, Icon, IconButton, Text } from '~/components/ui';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
@@ -49,13 +48,7 @@ function RefreshButton({ cache, state: { status }, onRefresh }: WeatherHeaderPro
       }}
       className="min-h-11 shrink flex-row items-center gap-1.5 px-1 active:opacity-60"
     >
-      <Text
-        variant="secondary"
-        color="mutedForeground"
-        isTabular
-        maxFontSizeMultiplier={compactFontScale}
-        className="shrink text-right"
-      >
+      <Text variant="secondary" color="mutedForeground" isTabular className="shrink text-right">
         {updatedText}
       </Text>
       {isLoading ? (
@@ -72,11 +65,10 @@ export function WeatherHeader(props: WeatherHeaderProps) {
   const { t } = useFormatter();
   return (
     <View className="-mr-2.5 -mt-2 min-h-11 flex-row items-center">
-      <CardTitle title={t('weather.title')} hasInitialFocus className="mr-auto max-w-[60%]" />
+      <CardTitle title={t('weather.title')} hasInitialFocus className="mr-auto" />
       {isManual ? (
         <Button
           label={t('weather.manual.showForecast')}
-          icon={CloudSun}
           variant="ghost"
           size="small"
           onPress={() => onManualChange(false)}

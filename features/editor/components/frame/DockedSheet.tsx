@@ -2,7 +2,7 @@ import { useEffect, useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { useDoubleTapGuard } from '~/components/ui';
+import { FontScaleLimit, useDoubleTapGuard } from '~/components/ui';
 import type { Size } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -30,7 +30,7 @@ const panelsBySheetId: Record<string, ComponentType> = {
 
 type Detent = 'minimized' | 'regular' | 'expanded';
 
-const regularHeightFraction = 0.48;
+const defaultLimits = { heightFraction: 0.48, minLimitPx: 246 };
 /** The canvas height that remains above an expanded sheet. */
 const minCanvasHeightPx = 170;
 const detentTravelPx = 40;
@@ -66,9 +66,10 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
 
   const canvasHeightPx = canvasSize?.height ?? 0;
   const toolSheet = useOpenToolSheet();
-  const { heightFraction = regularHeightFraction, minLimitPx = 0, hasMarkerBand } = toolSheet ?? {};
+  const { heightFraction, minLimitPx, hasMarkerBand } = { ...defaultLimits, ...toolSheet };
   const { sheetLimitGainPx = 0 } = useToolOutput();
-  const footerHeightPx = toolSheet ? 0 : modeSwitchHeightPx;
+  const hasModeSwitch = useEditor((state) => state.overlaySheet === null);
+  const footerHeightPx = hasModeSwitch ? modeSwitchHeightPx : 0;
   const minHeightPx = handleHeightPx + footerHeightPx;
   const drawnHeightPx = useSharedValue(minHeightPx);
   const regularLimitPx =
@@ -93,7 +94,7 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
 
   function shrinkSheet() {
     if (detent === 'expanded') setDetent('regular');
-    else if (store.getState().overlaySheet) store.actions.closeSheet();
+    else if (!hasModeSwitch) store.actions.closeSheet();
     else setDetent('minimized');
   }
 
@@ -134,9 +135,9 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
           display: detent === 'minimized' ? 'none' : 'flex',
         }}
       >
-        {Content && <Content />}
+        <FontScaleLimit>{Content && <Content />}</FontScaleLimit>
       </View>
-      {!toolSheet && <ModeSwitch />}
+      {hasModeSwitch && <ModeSwitch />}
     </Animated.View>
   );
 }

@@ -1,16 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { compactFontScale, Icon, Text } from '~/components/ui';
+import { Icon, Text } from '~/components/ui';
 import { describeItem, getItemTitle } from '~/features/itemControls';
 import { formatWarning, layoutRules, type LayoutWarning } from '~/features/layoutCheck';
 import type { PlacedItem } from '~/features/plan';
 import { getCaptions, ItemPreview, NumberBadge } from '~/features/scene';
+import { useFontScale } from '~/hooks/useFontScale';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
-import { clamp } from '~/lib/math';
 
 import { useEditor, useItems } from '../../hooks/useEditor';
 
@@ -18,7 +18,7 @@ const summaryHeightPx = 58;
 
 /** The height of a summary's three lines. A row of this height does not change with its warnings. */
 export function useSummaryHeight(): number {
-  return summaryHeightPx * clamp(useWindowDimensions().fontScale, 1, compactFontScale);
+  return summaryHeightPx * Math.max(1, useFontScale());
 }
 
 /** The texts of an item and its warnings, for display and for a screen reader. */
@@ -64,23 +64,23 @@ export function ItemSummary(props: ItemSummaryProps) {
   const { title, description, warningTexts } = useItemTexts(item, warnings);
   const shownWarnings = isExpanded ? warnings : warnings.slice(0, 1);
   const hiddenCount = warnings.length - shownWarnings.length;
-  const textProps = {
-    numberOfLines: isExpanded ? undefined : 1,
-    maxFontSizeMultiplier: isExpanded ? undefined : compactFontScale,
-  };
+  const numberOfLines = isExpanded ? undefined : 1;
+  // A time on two clocks needs a second line, which it takes from the description.
+  const hasLongWarning = isExpanded ? warnings.length > 0 : warnings[0]?.start !== undefined;
+  const warningLineCount = hasLongWarning ? 2 : 1;
 
   return (
     <View className="flex-1 flex-row items-center gap-3">
       {hasPicture && <ItemPicture item={item} />}
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
-          <Text variant="subheading" {...textProps} className="shrink">
+          <Text variant="subheading" numberOfLines={numberOfLines} className="shrink">
             {title}
           </Text>
           {titleIcon && <Icon icon={titleIcon} size={16} color="primary" strokeWidth={2.5} />}
         </View>
-        {!(isExpanded && warnings.length > 0) && (
-          <Text variant="secondary" color="mutedForeground" {...textProps}>
+        {!hasLongWarning && (
+          <Text variant="secondary" color="mutedForeground" numberOfLines={numberOfLines}>
             {description}
           </Text>
         )}
@@ -92,13 +92,13 @@ export function ItemSummary(props: ItemSummaryProps) {
               <Text
                 variant="secondary"
                 color={tone}
-                {...textProps}
+                numberOfLines={isExpanded ? undefined : warningLineCount}
                 className="shrink font-semibold"
               >
                 {warningTexts[index]}
               </Text>
               {hiddenCount > 0 && (
-                <Text variant="secondary" color={tone} {...textProps}>
+                <Text variant="secondary" color={tone}>
                   +{hiddenCount}
                 </Text>
               )}

@@ -1,41 +1,32 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CardTitle, compactFontScale, Text } from '~/components/ui';
+import { CardTitle, Text } from '~/components/ui';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
-
-export function PanelFigure({ text }: { text: string }) {
-  return (
-    <Text variant="subheading" isTabular maxFontSizeMultiplier={compactFontScale}>
-      {text}
-    </Text>
-  );
-}
 
 interface PanelHeadingProps {
   title: string;
-  /** A `PanelFigure`. */
+  /** Text at the end of the title's row. */
   figure?: ReactNode;
   hint: string;
-  hintClassName?: string;
+  /** `IconButton`s at the end of the hint's row. */
+  actions?: ReactNode;
 }
 
-export function PanelHeading({ title, figure, hint, hintClassName }: PanelHeadingProps) {
+export function PanelHeading({ title, figure, hint, actions }: PanelHeadingProps) {
   useChangeAnnouncement([hint]);
   return (
-    <View className="gap-1">
+    <View>
       <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-3">
         <CardTitle title={title} hasInitialFocus className="shrink" />
         {figure}
       </View>
-      <Text
-        variant="secondary"
-        color="mutedForeground"
-        maxFontSizeMultiplier={compactFontScale}
-        className={hintClassName}
-      >
-        {hint}
-      </Text>
+      <View className="-mr-2.5 flex-row items-center">
+        <Text variant="secondary" color="mutedForeground" className="flex-1 pr-1 pt-1">
+          {hint}
+        </Text>
+        {actions}
+      </View>
     </View>
   );
 }

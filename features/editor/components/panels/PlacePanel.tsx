@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { CardTitle, compactFontScale, Text } from '~/components/ui';
+import { CardTitle, Text } from '~/components/ui';
 import { LabelDialog, SizeButton } from '~/features/itemControls';
 import { Palette } from '~/features/palette';
 import type { PlacedItem } from '~/features/plan';
@@ -59,17 +59,12 @@ export function PlacePanel() {
         ) : (
           <View className="flex-1 gap-0.5">
             <CardTitle title={t('editor.modes.place')} />
-            <Text
-              variant="secondary"
-              color="mutedForeground"
-              maxFontSizeMultiplier={compactFontScale}
-              numberOfLines={2}
-            >
+            <Text variant="secondary" color="mutedForeground" numberOfLines={2}>
               {t('panels.place.hint')}
             </Text>
           </View>
         )}
-        {canUseStarter && <StarterButton size="small" />}
+        {canUseStarter && <StarterButton />}
       </View>
       <Palette
         plan={plan}

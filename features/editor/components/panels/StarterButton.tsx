@@ -14,12 +14,7 @@ export function useCanUseStarter(): boolean {
   );
 }
 
-interface StarterButtonProps {
-  size?: 'regular' | 'small';
-  className?: string;
-}
-
-export function StarterButton({ size, className }: StarterButtonProps) {
+export function StarterButton({ className }: { className?: string }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const plan = useEditorPlan();
@@ -38,7 +33,7 @@ export function StarterButton({ size, className }: StarterButtonProps) {
         label={t('starter.open')}
         icon={LayoutTemplate}
         variant="secondary"
-        size={size}
+        size="small"
         onPress={() => setIsOpen(true)}
         className={className}
       />

@@ -1,13 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, IconButton, ScreenFooter, Text } from '~/components/ui';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
-
-/** With large text, the hint and the controls scroll so that the picture keeps its room. */
-const maxHeightFraction = 0.3;
 
 interface StepPanelProps {
   hint: string;
@@ -20,21 +17,14 @@ interface StepPanelProps {
 /** The part of a step below the picture. */
 export function StepPanel({ hint, action, onBack, children }: StepPanelProps) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   useAnnouncement([hint]);
   return (
     <ScreenFooter>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerClassName="gap-2"
-        style={{ maxHeight: height * maxHeightFraction }}
-      >
-        {/* Two lines high for every hint, so that the picture does not move between two taps. */}
-        <Text variant="secondary" className="min-h-9 px-1 font-medium">
-          {hint}
-        </Text>
-        {children}
-      </ScrollView>
+      {/* Two lines high for every hint, so that the picture does not move between two taps. */}
+      <Text variant="secondary" className="min-h-9 px-1 font-medium">
+        {hint}
+      </Text>
+      {children}
       <View className="flex-row items-center gap-2">
         {onBack && (
           <IconButton

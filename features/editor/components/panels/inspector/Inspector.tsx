@@ -8,7 +8,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { Button, IconButton, useDoubleTapGuard } from '~/components/ui';
+import { IconButton, useDoubleTapGuard } from '~/components/ui';
 import { SizeButton } from '~/features/itemControls';
 import { usePlacementPress } from '~/features/palette';
 import type { PlacedItem } from '~/features/plan';
@@ -18,6 +18,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 
 import { useEditorActions } from '../../../hooks/useEditor';
 import { rotationStepDeg } from '../../../util/touchTolerances';
+import { SheetButton, sheetButtonClasses, SheetButtonRow } from '../../frame/SheetButton';
 import { SheetScrollView } from '../../frame/SheetScrollView';
 import { ToolInspectorActions } from '../../tools';
 import { ItemSummary, useItemTexts, useSummaryHeight } from '../ItemSummary';
@@ -33,13 +34,10 @@ function ItemActions({ item }: { item: PlacedItem }) {
   const angle = rotationStepDeg;
   if (item.locked) {
     return (
-      <Button
+      <SheetButton
         label={t('panels.inspector.unlock')}
         icon={LockKeyholeOpen}
-        variant="secondary"
-        size="small"
         onPress={() => updateItem(item.id, { locked: undefined })}
-        className="grow"
       />
     );
   }
@@ -47,20 +45,17 @@ function ItemActions({ item }: { item: PlacedItem }) {
   return (
     <>
       {[-angle, angle].map((changeDeg) => (
-        <Button
+        <SheetButton
           key={changeDeg}
           label={`${angle}°`}
           aria-label={t(`panels.inspector.${changeDeg < 0 ? 'rotateLeft' : 'rotateRight'}`, {
             angle,
           })}
           icon={changeDeg < 0 ? RotateCcw : RotateCw}
-          variant="secondary"
-          size="small"
           onPress={() => updateItem(item.id, { rotation: item.rotation + changeDeg })}
-          className="grow gap-1 px-1.5"
         />
       ))}
-      <SizeButton item={item} onChange={updateItem} className="grow gap-1 px-1.5" />
+      <SizeButton item={item} onChange={updateItem} className={sheetButtonClasses} />
     </>
   );
 }
@@ -133,10 +128,10 @@ export function Inspector({ item }: { item: PlacedItem }) {
       {isOptionsPage ? (
         <ItemOptions item={item} />
       ) : (
-        <View className="flex-row flex-wrap gap-1.5">
+        <SheetButtonRow>
           <ItemActions item={item} />
           <ToolInspectorActions item={item} />
-        </View>
+        </SheetButtonRow>
       )}
     </SheetScrollView>
   );

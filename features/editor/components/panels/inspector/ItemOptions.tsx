@@ -10,7 +10,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Stepper, SwitchRow, Text } from '~/components/ui';
+import { Stepper, SwitchRow, Text } from '~/components/ui';
 import { LabelDialog, OwnerPicker, SaveToGearButton, TypePicker } from '~/features/itemControls';
 import type { PlacedItem } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
@@ -20,6 +20,7 @@ import { getItemTraits, hasHeight } from '~/lib/items/itemTraits';
 
 import { useEditor, useEditorActions } from '../../../hooks/useEditor';
 import { rotationStepDeg } from '../../../util/touchTolerances';
+import { SheetButton, SheetButtonRow } from '../../frame/SheetButton';
 
 const marginStepM = 0.25;
 
@@ -38,24 +39,18 @@ export function ItemOptions({ item }: { item: PlacedItem }) {
 
   return (
     <>
-      <View className="flex-row gap-2">
-        <Button
+      <SheetButtonRow>
+        <SheetButton
           label={t(isNote ? 'panels.inspector.editText' : 'panels.inspector.rename')}
           icon={Pencil}
-          variant="secondary"
-          size="small"
           onPress={() => setIsRenaming(true)}
-          className="flex-1"
         />
-        <Button
+        <SheetButton
           label={t('panels.check.title')}
           icon={ListChecks}
-          variant="secondary"
-          size="small"
           onPress={() => openSheet('checkLayout')}
-          className="flex-1"
         />
-      </View>
+      </SheetButtonRow>
       {isRenaming && (
         <LabelDialog item={item} onChange={updateItem} onClose={() => setIsRenaming(false)} />
       )}
@@ -113,25 +108,22 @@ export function ItemOptions({ item }: { item: PlacedItem }) {
         )}
         <SwitchRow
           label={t('panels.inspector.snapRotation', { angle: rotationStepDeg })}
-          description={t('panels.inspector.snapRotationHint')}
           icon={Magnet}
           value={isRotationSnapped}
           onChange={setRotationSnapped}
         />
       </View>
-      <View className="flex-row gap-2">
+      <SheetButtonRow>
         {(['back', 'forward'] as const).map((direction) => (
-          <Button
+          <SheetButton
             key={direction}
             label={t(`panels.inspector.${direction}`)}
             icon={direction === 'back' ? SendToBack : BringToFront}
             variant="outline"
-            size="small"
             onPress={() => reorderItem(item.id, direction)}
-            className="flex-1"
           />
         ))}
-      </View>
+      </SheetButtonRow>
       <SaveToGearButton item={item} onChange={updateItem} />
     </>
   );

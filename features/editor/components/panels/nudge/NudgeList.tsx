@@ -8,7 +8,7 @@ import {
   type ViewToken,
 } from 'react-native';
 
-import { CardTitle, compactFontScale, IconButton, Text } from '~/components/ui';
+import { CardTitle, IconButton, Text } from '~/components/ui';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
@@ -102,9 +102,7 @@ export function NudgeList({ title, summary, rows, selectedIndex, nudges }: Nudge
       <View className="flex-row items-center pb-1 pl-card pr-2">
         <View className="flex-1">
           <CardTitle title={title} hasInitialFocus />
-          <Text variant="subheading" maxFontSizeMultiplier={compactFontScale}>
-            {summary}
-          </Text>
+          <Text variant="subheading">{summary}</Text>
         </View>
         <IconButton
           label={t('common.close')}

@@ -4,9 +4,8 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { Button, IconButton } from '~/components/ui';
+import { IconButton, Text } from '~/components/ui';
 import { minVertexCount } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -16,9 +15,10 @@ import { roundTo } from '~/lib/math';
 import { useEditor, useEditorActions } from '../../../hooks/useEditor';
 import type { EditorState } from '../../../model/editorState';
 import { getLiveVertices, getVertices, isOutlineClosed } from '../../../util/selectors';
+import { SheetButton, sheetButtonClasses, SheetButtonRow } from '../../frame/SheetButton';
 import { SheetScrollView } from '../../frame/SheetScrollView';
 import { ToolSlot } from '../../tools';
-import { PanelFigure, PanelHeading } from '../PanelHeading';
+import { PanelHeading } from '../PanelHeading';
 import { StarterButton, useCanUseStarter } from '../StarterButton';
 import { RectangleDialog } from './RectangleDialog';
 
@@ -33,20 +33,12 @@ function getOutlinePhase({ document, selectedVertexIndex }: EditorState) {
 function AreaFigure() {
   const { formatArea } = useFormatter();
   const areaM2 = useEditor((state) => roundTo(getPolygonArea(getLiveVertices(state)), 2));
-  return areaM2 > 0 && <PanelFigure text={formatArea(areaM2)} />;
-}
-
-function OutlineHeading() {
-  const { t } = useTranslation();
-  const phase = useEditor(getOutlinePhase);
   return (
-    <PanelHeading
-      title={t('panels.outline.title')}
-      figure={<AreaFigure />}
-      hint={t(`panels.outline.hints.${phase}`)}
-      // Two lines high for every hint, so that the canvas does not move between two taps.
-      hintClassName="min-h-9"
-    />
+    areaM2 > 0 && (
+      <Text variant="subheading" isTabular>
+        {formatArea(areaM2)}
+      </Text>
+    )
   );
 }
 
@@ -54,6 +46,7 @@ export function OutlinePanel() {
   const { t } = useTranslation();
   const { clearOutline, closeOutline, deleteVertex, openSheet, selectVertex, setMode } =
     useEditorActions();
+  const phase = useEditor(getOutlinePhase);
   const hasVertices = useEditor((state) => getVertices(state.document).length > 0);
   const selectedVertexIndex = useEditor((state) => state.selectedVertexIndex);
   const isClosed = useEditor((state) => isOutlineClosed(state.document));
@@ -71,21 +64,25 @@ export function OutlinePanel() {
 
   return (
     <SheetScrollView>
-      <View className="-mr-2.5 flex-row items-center">
-        <View className="mr-1 flex-1">
-          <OutlineHeading />
-        </View>
-        {isClosed && (
-          <IconButton
-            label={t('panels.outline.listCorners')}
-            icon={ListOrdered}
-            color="primary"
-            onPress={openVertexList}
-          />
-        )}
-        <ToolSlot name="OutlineHeadingActions" />
-      </View>
-      <View className="flex-row flex-wrap items-center gap-2">
+      <PanelHeading
+        title={t('panels.outline.title')}
+        figure={<AreaFigure />}
+        hint={t(`panels.outline.hints.${phase}`)}
+        actions={
+          <>
+            {isClosed && (
+              <IconButton
+                label={t('panels.outline.listCorners')}
+                icon={ListOrdered}
+                color="primary"
+                onPress={openVertexList}
+              />
+            )}
+            <ToolSlot name="OutlineHeadingActions" />
+          </>
+        }
+      />
+      <SheetButtonRow>
         {hasVertices && (
           <IconButton
             label={t('panels.outline.startOver')}
@@ -95,32 +92,29 @@ export function OutlinePanel() {
           />
         )}
         {selectedVertexIndex === null ? (
-          <Button
+          <SheetButton
             label={t('panels.outline.rectangle')}
             icon={RectangleHorizontal}
-            variant="secondary"
             onPress={() => setIsRectangleOpen(true)}
-            className="shrink grow px-2"
           />
         ) : (
-          <Button
+          <SheetButton
             label={t('panels.outline.deleteCorner')}
             icon={Trash}
             variant="destructive"
             onPress={() => deleteVertex(selectedVertexIndex)}
-            className="shrink grow px-2"
           />
         )}
         {hasVertices && (
-          <Button
+          <SheetButton
             label={t('common.done')}
             icon={Check}
+            variant="primary"
             onPress={finishOutline}
-            className="shrink grow px-2"
           />
         )}
-        {!hasVertices && canUseStarter && <StarterButton className="shrink grow px-2" />}
-      </View>
+        {!hasVertices && canUseStarter && <StarterButton className={sheetButtonClasses} />}
+      </SheetButtonRow>
       <ToolSlot name="OutlineActions" />
       {isRectangleOpen && <RectangleDialog onClose={() => setIsRectangleOpen(false)} />}
     </SheetScrollView>

@@ -1,0 +1,17 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '~/components/ui';
+
+/** Fills its share of a `SheetButtonRow`. */
+export function SheetButton(props: Omit<ComponentProps<typeof Button>, 'size' | 'className'>) {
+  return <Button variant="secondary" {...props} size="small" className={sheetButtonClasses} />;
+}
+
+/** For a button of an earlier feature, which cannot import `SheetButton`. */
+export const sheetButtonClasses = 'shrink grow gap-1 px-1.5';
+
+/** Wraps where large text makes its buttons wider than the sheet. */
+export function SheetButtonRow({ children }: { children: ReactNode }) {
+  return <View className="flex-row flex-wrap items-center gap-1.5">{children}</View>;
+}
