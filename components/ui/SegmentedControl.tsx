@@ -21,7 +21,8 @@ const appearances = {
 interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly Option<Value>[];
-  value: Value;
+  /** Undefined until the user has chosen. */
+  value: Value | undefined;
   onChange: (value: Value) => void;
   variant?: keyof typeof appearances;
   /** For the first control of a panel that has no title: a screen reader continues from here. */
@@ -39,7 +40,8 @@ export function SegmentedControl<Value extends string>({
   className,
 }: SegmentedControlProps<Value>) {
   const appearance = appearances[variant];
-  const selectedRef = useInitialFocus<View>(hasInitialFocus);
+  const focusRef = useInitialFocus<View>(hasInitialFocus);
+  const focusValue = value ?? options[0]?.value;
   return (
     <View
       role="radiogroup"
@@ -52,7 +54,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Pressable
             key={option.value}
-            ref={isSelected ? selectedRef : undefined}
+            ref={option.value === focusValue ? focusRef : undefined}
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}

@@ -8,9 +8,11 @@ export type PaletteGroup = (typeof paletteGroups)[number];
 
 export const treeTemplate = getKindTemplate('shade');
 
-/** The default of each kind precedes the presets, and a plain shape comes last. */
+/** The default of each kind except the plain shapes. */
+export const basicTemplates = itemKinds.filter((kind) => kind !== 'custom').map(getKindTemplate);
+
 const paletteTemplates: readonly ItemTemplate[] = [
-  ...itemKinds.filter((kind) => kind !== 'custom').map(getKindTemplate),
+  ...basicTemplates,
   ...itemVariants.map(getVariantTemplate),
   getKindTemplate('custom'),
   { ...getKindTemplate('custom'), shape: 'circle' },

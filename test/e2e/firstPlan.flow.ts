@@ -28,14 +28,7 @@ test('a new user draws a site, places gear, sees the sun and finds it all after 
   ];
   for (const vertex of [...outline, outline[0]]) await canvas.tap(vertex);
   await tap(page, 'Done');
-  for (const [group, name] of [
-    ['Tents', 'Tent'],
-    ['Tarps', 'Tarp'],
-    ['Site', 'Tree'],
-  ]) {
-    await tap(page, group, 'radio');
-    await tap(page, name);
-  }
+  for (const name of ['Tent', 'Tarp', 'Tree']) await tap(page, name);
 
   await tap(page, 'Sun');
   const slider = page.getByRole('slider', { name: 'Time of day' });

@@ -26,7 +26,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import type { ItemTemplate } from '~/lib/items/itemKinds';
 import { getItemName } from '~/lib/items/itemName';
 import { getItemTraits } from '~/lib/items/itemTraits';
-import { getPaletteTemplates, paletteGroups } from '~/lib/items/palette';
+import { basicTemplates, getPaletteTemplates, paletteGroups } from '~/lib/items/palette';
 
 import { usePlacementPress } from '../hooks/usePlacementPress';
 import { TreeRowDialog } from './TreeRowDialog';
@@ -93,19 +93,24 @@ interface PaletteProps {
   onAddGear: () => void;
 }
 
-/** A choice of group above one row of tiles. A tap places the tile's template. */
+/**
+ * A choice of group above one row of tiles. A tap places the tile's template. Until a group is
+ * chosen the row has one tile of each kind, so that a first plan needs no choice of group.
+ */
 export function Palette({ plan, onPlace, onPlaceItems, onAddGear }: PaletteProps) {
   const { t, language } = useTranslation();
-  const [group, setGroup] = useState<(typeof groups)[number]>('tents');
+  const [group, setGroup] = useState<(typeof groups)[number]>();
   const { width } = useWindowDimensions();
   const library = useRecords(gearRecordType);
   const [isRowDialogOpen, setIsRowDialogOpen] = useState(false);
-  const templates =
-    group === 'gear'
-      ? sortByCategoryAndName(library.filter(isPlaceable), language).map(getGearTemplate)
-      : getPaletteTemplates(group);
 
-  const tiles = templates.map((template, index) => (
+  function getTemplates(): ItemTemplate[] {
+    if (!group) return basicTemplates;
+    if (group !== 'gear') return getPaletteTemplates(group);
+    return sortByCategoryAndName(library.filter(isPlaceable), language).map(getGearTemplate);
+  }
+
+  const tiles = getTemplates().map((template, index) => (
     <TemplateTile key={template.gearId ?? index} template={template} onPlace={onPlace} />
   ));
   if (group === 'site') {

@@ -4,27 +4,16 @@ import { buildGearItem, buildItem, buildRectangle } from '~/test/builders';
 import { leaveEditor, openEditor } from '~/test/canvas';
 import { fillField, press } from '~/test/interactions';
 
-const groupsByName = {
-  Tent: 'Tents',
-  Tarp: 'Tarps',
-  Tree: 'Site',
-  Table: 'Living',
-  Chair: 'Living',
-  Car: 'Cars',
-  'Living area': 'Living',
-};
-
 async function openPlacePanel(overrides, data) {
   const services = await openEditor(overrides, data);
   await press('Place', 'radio');
   return services;
 }
 
-it('places each kind at its default size', async () => {
+it('places each kind at its default size, without a choice of group', async () => {
   const services = await openPlacePanel();
 
-  for (const name of Object.keys(groupsByName)) {
-    await press(groupsByName[name], 'radio');
+  for (const name of ['Tent', 'Tarp', 'Tree', 'Table', 'Chair', 'Car', 'Living area']) {
     await press(name);
   }
 
@@ -53,7 +42,6 @@ describe('two taps', () => {
     ['Chair', 150, 2],
   ])('on %s, %i ms apart, place %i', async (name, intervalMs, expectedCount) => {
     const services = await openPlacePanel();
-    await press(groupsByName[name], 'radio');
 
     await pressTwice(name, intervalMs);
 
