@@ -128,7 +128,7 @@ export function createRidgeLayout(localize: Localize): SampleLayout {
         rotation: 5,
         householdId: getHouseholdId(2),
       },
-      { variant: 'domeTent2', x: 1.9, y: 7.6, rotation: 270, householdId: getHouseholdId(3) },
+      { variant: 'domeTent2', x: 1.9, y: 7.4, rotation: 0, householdId: getHouseholdId(3) },
       { kind: 'table', x: 5.3, y: 11 },
       { kind: 'chair', x: 4.9, y: 11.9, rotation: 180 },
       { kind: 'chair', x: 5.7, y: 11.9, rotation: 180 },

@@ -1,16 +1,32 @@
+import { createFakeHours, createFakeOutlook } from '~/dev/fakes/fakeWeatherSource';
 import { createSampleData } from '~/dev/samples';
 
+import { buildWeatherCache } from '../builders';
 import { openPlan } from '../e2e/canvas';
 import { expect, openApp, tap } from '../e2e/preview';
 import { defineScenario } from './scenario';
 
+const now = new Date('2027-06-19T09:12:00+08:00');
+
+/** A dry forecast that is calm enough for a fire, with a breeze that peaks at 15:00. */
+function buildFairWeather({ id, lat, lon }) {
+  const hours = createFakeHours(now).map((hour) => ({
+    ...hour,
+    windSpeedMs: 4 - Math.abs(new Date(hour.time).getUTCHours() - 7) / 8,
+    windFromDeg: 45,
+    rainMm: 0,
+    symbol: hour.symbol.startsWith('clearsky') ? hour.symbol : 'cloudy',
+  }));
+  return buildWeatherCache(now, { planId: id, lat, lon, hours, outlook: createFakeOutlook(now) });
+}
+
 /** The screens of docs/images/overview.png. */
 defineScenario('overview', async ({ page, t, language, capture }) => {
-  const data = createSampleData(new Date('2027-06-19'), language);
+  const data = createSampleData(now, language);
   const { plan } = data.plans.find((record) => record.plan.households);
   // The group's stay becomes the next trip, within the range of the forecast.
-  plan.tripDate = '2027-06-21';
-  await openApp(page, { data });
+  plan.tripDate = '2027-06-20';
+  await openApp(page, { data: { ...data, weather: [buildFairWeather(plan)] } });
   await capture('overview-1-plans');
   await openPlan(page, plan.name);
   await capture('overview-2-canvas');
