@@ -40,7 +40,7 @@ async function planTrip() {
   await press('New plan');
   await fillField('Name', 'Lakeside');
   await fillField('Where?', 'estes park co');
-  await press('Estes Park');
+  await press(/^Estes Park/);
   await fillField('Where?', 'https://maps.app.goo.gl/Ab3dE9');
   await screen.findByRole('button', { name: 'Open link' });
   await fillField('Where?', 'https://maps.example/?q=24.123456,121.654321');

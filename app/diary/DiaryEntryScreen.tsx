@@ -1,6 +1,6 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
@@ -8,7 +8,6 @@ import { Button, IconButton, ScrollScreen } from '~/components/ui';
 import {
   DiaryEntryDetails,
   diaryRecordType,
-  getEntryTitle,
   ReuseLayoutDialog,
   useDiaryActions,
   type DiaryEntry,
@@ -68,13 +67,13 @@ export function DiaryEntryScreen({ navigation, route }: StackRouteProps<'DiaryEn
 
   return (
     <ScrollScreen
-      title={getEntryTitle(entry)}
+      title={t('common.tabs.diary')}
       actions={
         <>
           <IconButton label={t('common.edit')} icon={Pencil} onPress={openForm} />
           <IconButton
             label={t('common.share')}
-            icon={Share}
+            icon={Share2}
             onPress={() => navigation.navigate('Share', { entryId })}
           />
           <IconButton

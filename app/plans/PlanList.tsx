@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
 import { Button, CardTitle } from '~/components/ui';
@@ -12,11 +12,12 @@ import { PlanListItem } from './PlanListItem';
 
 interface PlanListProps {
   records: readonly PlanRecord[];
+  header: ReactElement;
   onOpenMenu: (planId: string) => void;
 }
 
 /** Upcoming trips, then past ones, then archived ones on request. */
-export function PlanList({ records, onOpenMenu }: PlanListProps) {
+export function PlanList({ records, header, onOpenMenu }: PlanListProps) {
   const { t } = useTranslation();
   const today = useToday();
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
@@ -28,6 +29,7 @@ export function PlanList({ records, onOpenMenu }: PlanListProps) {
   return (
     <SectionList
       sections={sections}
+      ListHeaderComponent={header}
       keyExtractor={({ plan }) => plan.id}
       renderSectionHeader={({ section: { key } }) =>
         key === 'archived' ? (
@@ -57,7 +59,7 @@ export function PlanList({ records, onOpenMenu }: PlanListProps) {
       initialNumToRender={8}
       maxToRenderPerBatch={4}
       windowSize={3}
-      contentContainerStyle={{ gap: 12, paddingHorizontal: 14, paddingBottom: 96 }}
+      contentContainerStyle={{ gap: 12, paddingHorizontal: 14, paddingTop: 4, paddingBottom: 96 }}
     />
   );
 }

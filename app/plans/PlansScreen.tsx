@@ -23,11 +23,14 @@ export function PlansScreen() {
   const records = useRecordsWhileFocused(planRecordType);
   const [menuPlanId, setMenuPlanId] = useState<string | null>(null);
 
-  const hereNowAction = {
-    label: t('hereNow.title'),
-    icon: LocateFixed,
-    onPress: () => navigation.navigate('HereNow'),
-  };
+  const hereNowButton = (
+    <Button
+      label={t('hereNow.title')}
+      icon={LocateFixed}
+      variant="secondary"
+      onPress={() => navigation.navigate('HereNow')}
+    />
+  );
 
   function openNewPlanForm() {
     navigation.navigate('PlanForm');
@@ -46,7 +49,7 @@ export function PlansScreen() {
           title={t('plans.empty.title').replace('– ', '–\n')}
         >
           <Button label={t('plans.create')} icon={Plus} onPress={openNewPlanForm} />
-          <Button {...hereNowAction} variant="secondary" />
+          {hereNowButton}
           <Button
             label={t('planFile.import.action')}
             icon={Download}
@@ -71,8 +74,8 @@ export function PlansScreen() {
         />
       }
     >
-      <PlanList records={records} onOpenMenu={setMenuPlanId} />
-      <Fab label={t('plans.create')} onPress={openNewPlanForm} secondaryAction={hereNowAction} />
+      <PlanList records={records} header={hereNowButton} onOpenMenu={setMenuPlanId} />
+      <Fab label={t('plans.create')} onPress={openNewPlanForm} />
       {menuPlanId && <PlanMenu planId={menuPlanId} onClose={() => setMenuPlanId(null)} />}
     </TabScreen>
   );

@@ -3,7 +3,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, compactFontScale, StackScreen, SwitchRow, Text } from '~/components/ui';
+import { Button, Card, StackScreen, SwitchRow, Text } from '~/components/ui';
 import { diaryRecordType, getVisitedPlan } from '~/features/diary';
 import { seedGroupGear, useShareTripText } from '~/features/group';
 import { OpenOutlineNotice, planRecordType } from '~/features/plan';
@@ -25,7 +25,7 @@ function OtherShareActions({ plan, items, notes }: PlanFileContent) {
   const sharedPlan = plan.wind ? { ...plan, wind: currentWind?.wind } : plan;
   const [areNotesIncluded, setAreNotesIncluded] = useState(false);
   return (
-    <>
+    <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('transfer.shareAsText')}
@@ -49,23 +49,20 @@ function OtherShareActions({ plan, items, notes }: PlanFileContent) {
         />
       </View>
       {notes ? (
-        <SwitchRow
-          label={t('planFile.share.includeNotes')}
-          value={areNotesIncluded}
-          onChange={setAreNotesIncluded}
-        />
+        <Card className="py-1">
+          <SwitchRow
+            label={t('planFile.share.includeNotes')}
+            value={areNotesIncluded}
+            onChange={setAreNotesIncluded}
+          />
+        </Card>
       ) : null}
       {getCoordinates(plan) && (
-        <Text
-          variant="secondary"
-          color="mutedForeground"
-          maxFontSizeMultiplier={compactFontScale}
-          className="text-center"
-        >
+        <Text variant="secondary" color="mutedForeground" className="text-center">
           {t('planFile.share.coordinatesNote')}
         </Text>
       )}
-    </>
+    </View>
   );
 }
 
@@ -83,7 +80,7 @@ export function ShareScreen({ route: { params } }: StackRouteProps<'Share'>) {
       <OpenOutlineNotice record={planRecord} />
       <ShareImageForm
         subject={{ plan: seedGroupGear(source, t), items, date: plan.tripDate }}
-        secondaryAction={<OtherShareActions plan={plan} items={items} notes={entry?.notes} />}
+        otherActions={<OtherShareActions plan={plan} items={items} notes={entry?.notes} />}
       />
     </StackScreen>
   );

@@ -2,6 +2,7 @@ import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 
+import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { useTheme } from '~/hooks/useTheme';
 import { cn } from '~/lib/theme/cn';
 
@@ -42,6 +43,7 @@ interface BaseButtonProps extends Omit<PressableProps, 'children' | 'style'> {
 }
 
 export interface ButtonProps extends BaseButtonProps {
+  /** Left out when large text needs the width. */
   icon?: LucideIcon;
   size?: 'regular' | 'small';
   /** Shows a spinner and ignores presses. */
@@ -60,6 +62,7 @@ export function Button({
   ...pressableProps
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isStacked = useIsLayoutStacked();
   const color = contentColors[variant];
   return (
     <Pressable
@@ -75,7 +78,9 @@ export function Button({
       className={cn(getButtonClasses({ variant, size, isDisabled: disabled }), className)}
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
-      {icon && !isBusy && <Icon icon={icon} color={color} size={size === 'small' ? 16 : 18} />}
+      {icon && !isBusy && !isStacked && (
+        <Icon icon={icon} color={color} size={size === 'small' ? 16 : 18} />
+      )}
       <Text
         variant={size === 'small' ? 'secondary' : 'subheading'}
         color={color}

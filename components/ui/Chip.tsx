@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { cn } from '~/lib/theme/cn';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { prominentFontScale, Text } from './Text';
 
 export interface ChipProps {
   label: string;
@@ -32,7 +32,12 @@ export function Chip({ label, icon, isSelected, role = 'radio', onPress }: ChipP
         )}
       >
         {icon && <Icon icon={icon} color={color} size={15} />}
-        <Text variant="secondary" color={color} className="shrink text-center font-semibold">
+        <Text
+          variant="secondary"
+          color={color}
+          maxFontSizeMultiplier={prominentFontScale}
+          className="shrink text-center font-semibold"
+        >
           {label}
         </Text>
       </View>

@@ -31,6 +31,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
         <Dialog
           title={request.title}
           onClose={() => settleRequest(false)}
+          hasCancelButton
           footer={
             <>
               <Button

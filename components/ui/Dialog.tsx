@@ -21,6 +21,8 @@ interface DialogProps {
   onClose: () => void;
   /** Buttons that stay visible below the scrolling children. */
   footer?: ReactNode;
+  /** Omits the close button, for a `footer` that has a button for `onClose`. */
+  hasCancelButton?: boolean;
   children?: ReactNode;
 }
 
@@ -29,7 +31,7 @@ const marginPx = 10;
 const compactHeightPx = 360;
 
 /** A modal card at the bottom of the screen, above the keyboard. It is open while mounted. */
-export function Dialog({ title, onClose, footer, children }: DialogProps) {
+export function Dialog({ title, onClose, footer, hasCancelButton, children }: DialogProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
@@ -78,12 +80,14 @@ export function Dialog({ title, onClose, footer, children }: DialogProps) {
                       </Text>
                     </DialogPrimitive.Title>
                   </View>
-                  <IconButton
-                    label={t('common.close')}
-                    icon={X}
-                    color="mutedForeground"
-                    onPress={onClose}
-                  />
+                  {!hasCancelButton && (
+                    <IconButton
+                      label={t('common.close')}
+                      icon={X}
+                      color="mutedForeground"
+                      onPress={onClose}
+                    />
+                  )}
                 </View>
                 <ErrorRevealingScrollView contentClassName="gap-3 px-card">
                   {children}

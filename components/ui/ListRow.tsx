@@ -11,18 +11,28 @@ export interface ListRowProps {
   icon: LucideIcon;
   label: string;
   description?: string;
+  /** Replaces `label` and `description` for a screen reader, where labels are not unique. */
+  accessibleName?: string;
   tone?: Tone;
   hasChevron?: boolean;
   onPress: () => void;
 }
 
 /** A pressable row of a menu or a settings card. */
-export function ListRow({ icon, label, description, tone, hasChevron, onPress }: ListRowProps) {
+export function ListRow({
+  icon,
+  label,
+  description,
+  accessibleName,
+  tone,
+  hasChevron,
+  onPress,
+}: ListRowProps) {
   return (
     <Pressable
       role="button"
-      aria-label={label}
-      accessibilityHint={description}
+      aria-label={accessibleName ?? label}
+      accessibilityHint={accessibleName ? undefined : description}
       onPress={(event) => {
         recordOpener(event);
         onPress();

@@ -14,7 +14,7 @@ export function createSampleGear(localize: Localize): GearItem[] {
     { id: 'sleeping-bag', category: 'sleeping', name: localize('Sleeping bag', '睡袋'), quantity: 3 },
     { id: 'cot', category: 'sleeping', name: localize('Cot', '行軍床'), kind: 'custom', variant: 'cot', widthM: 0.7, lengthM: 1.9, heightM: 0.4 },
     { id: 'stove', category: 'kitchen', name: localize('Twin burner', '雙口爐') },
-    { id: 'cooler', category: 'kitchen', name: localize('Cool box', '冰桶'), kind: 'custom', variant: 'cooler', widthM: 0.6, lengthM: 0.4, heightM: 0.4 },
+    { id: 'cooler', category: 'kitchen', name: localize('Cooler', '冰桶'), kind: 'custom', variant: 'cooler', widthM: 0.6, lengthM: 0.4, heightM: 0.4 },
     { id: 'gas', category: 'kitchen', name: localize('Gas canister', '瓦斯罐'), quantity: 3 },
     { id: 'table', category: 'furniture', name: localize('Roll-top table', '蛋捲桌'), kind: 'table', widthM: 1.2, lengthM: 0.7, heightM: 0.7 },
     { id: 'chair', category: 'furniture', name: localize('Low chair', '露營椅'), kind: 'chair', quantity: 5, widthM: 0.6, lengthM: 0.6, heightM: 0.8 },

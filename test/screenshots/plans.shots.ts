@@ -95,7 +95,7 @@ defineScenario('place search', async ({ page, t, language, capture }) => {
   await page.getByRole('textbox', { name: label }).tap();
   await capture('place-earlier-sites');
   await fillField(page, label, query);
-  const townButton = page.getByRole('button', { name: townName, exact: true }).first();
+  const townButton = page.getByRole('button', { name: `${townName},` }).first();
   await townButton.waitFor();
   await capture('place-results');
   await townButton.tap();

@@ -41,7 +41,7 @@ it('saves a chosen town as an approximate location', async () => {
   const services = await openNamedPlanForm();
 
   await fillField('Where?', 'estes park co');
-  await press('Estes Park');
+  await press(/^Estes Park, Colorado/);
 
   expect(await savePlan(services)).toMatchObject({ lat: 40.38, lon: -105.52, ...town });
 });
@@ -58,7 +58,7 @@ it('lists an earlier site before the towns, and copies its name and position', a
   const planSnapshot = { plan: buildPlan({ siteName: 'Moab Rim' }), items: [] };
   const services = await openNamedPlanForm({ diary: [buildDiaryEntry({ planSnapshot })] });
   await fillField('Where?', 'moab');
-  await screen.findByRole('button', { name: 'Moab' });
+  await screen.findByRole('button', { name: /^Moab, Utah/ });
 
   await fireEvent.press(screen.getAllByRole('button', { name: /^Moab/ })[0]);
 

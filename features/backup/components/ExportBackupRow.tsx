@@ -68,6 +68,7 @@ export function ExportBackupRow() {
         <Dialog
           title={t('backup.export.title')}
           onClose={progress.cancel}
+          hasCancelButton
           footer={
             <Button
               label={t('common.cancel')}

@@ -2,10 +2,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 
 import { IconButton } from '~/components/ui';
-import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
-import { cn } from '~/lib/theme/cn';
 
 import type { ChecklistEntry } from '../model/checklist';
 import { useSetPacked } from '../store/useChecklist';
@@ -20,7 +18,6 @@ interface EntryRowProps {
 export function EntryRow({ planId, entry, onEdit }: EntryRowProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const isStacked = useIsLayoutStacked();
   const setPacked = useSetPacked(planId);
 
   function togglePacked() {
@@ -29,7 +26,7 @@ export function EntryRow({ planId, entry, onEdit }: EntryRowProps) {
   }
 
   return (
-    <View className={cn(!isStacked && 'flex-row items-center')}>
+    <View className="flex-row items-center">
       <CheckRow
         variant="packing"
         name={entry.name}
@@ -42,7 +39,7 @@ export function EntryRow({ planId, entry, onEdit }: EntryRowProps) {
         label={t('checklist.editEntry', { name: entry.name })}
         icon={Pencil}
         color="mutedForeground"
-        className={isStacked ? 'ml-11 self-start' : '-ml-card mr-1'}
+        className="-ml-card mr-1"
         onPress={() => onEdit(entry)}
       />
     </View>

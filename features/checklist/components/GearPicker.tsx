@@ -91,7 +91,11 @@ export function GearPicker({
             <Text color="mutedForeground" className="px-1">
               {countText}
             </Text>
-            <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
+            <View
+              role="radiogroup"
+              aria-label={t('checklist.picker.title')}
+              className="flex-row flex-wrap gap-x-2"
+            >
               {shortcuts.map(({ label, ids }) => (
                 <Chip
                   key={label}

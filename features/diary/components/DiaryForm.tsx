@@ -3,7 +3,7 @@ import { Controller, useForm, useFormState, useWatch, type Control } from 'react
 import { View } from 'react-native';
 
 import { FormDateField, FormTextField } from '~/components/form';
-import { Button, Card, CardTitle, ScrollBody, Text, ThumbnailRow } from '~/components/ui';
+import { Button, Card, ScrollBody, Text, ThumbnailRow } from '~/components/ui';
 import { PlanThumbnail } from '~/features/scene';
 import { useDiscardGuard } from '~/hooks/useDiscardGuard';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
@@ -81,7 +81,6 @@ export function DiaryForm({ entry, onSaved }: DiaryFormProps) {
         </ThumbnailRow>
       </Card>
       <Card className="gap-3">
-        <CardTitle title={t('diary.form.visit')} />
         <FormDateField control={control} name="visitDate" label={t('diary.form.visitDate')} />
         <Controller
           control={control}

@@ -72,6 +72,9 @@ export function PhotosCard({ form, photoImport }: PhotosCardProps) {
           {`${names.length} / ${maxPhotoCount}`}
         </Text>
       </View>
+      {error && (
+        <Notice icon={TriangleAlert} tone="destructive" message={t(`diary.photos.${error}`)} />
+      )}
       {(canAdd || names.length > 0) && (
         <PhotoGrid
           names={names}
@@ -80,9 +83,6 @@ export function PhotosCard({ form, photoImport }: PhotosCardProps) {
             canAdd && <AddPhotosTile isBusy={isImporting} onPress={() => void addPhotos()} />
           }
         />
-      )}
-      {error && (
-        <Notice icon={TriangleAlert} tone="destructive" message={t(`diary.photos.${error}`)} />
       )}
       {isPermissionDenied && (
         <>
@@ -93,7 +93,7 @@ export function PhotosCard({ form, photoImport }: PhotosCardProps) {
           />
           <Button
             label={t('common.openSettings')}
-            variant="secondary"
+            variant="ghost"
             size="small"
             onPress={() => void system.openSettings()}
           />

@@ -64,7 +64,7 @@ it('offers to show all gear when nothing matches', async () => {
   await openGear([tent]);
   await fillField('Search gear', 'kayak');
 
-  await press('Show all gear');
+  await press('Clear search');
 
   expect(screen.getByText('Dome tent')).toBeOnTheScreen();
 });

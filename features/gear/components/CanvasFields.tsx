@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { FormLengthRow } from '~/components/form';
-import { Card, CardTitle, ChipRow, Notice, SegmentedControl, Text } from '~/components/ui';
+import { Card, CardTitle, ChipRow, Notice, SegmentedControl } from '~/components/ui';
 import { useFormatter } from '~/hooks/useFormatter';
 import { heightSchema, itemShapes, sizeSchema, type ItemTemplate } from '~/lib/items/itemKinds';
 import { getVariantsOfKind } from '~/lib/items/itemTemplates';
@@ -105,11 +105,6 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
         control={control}
         fields={sizeFields.filter(({ name }) => shape === 'rect' || name !== 'lengthM')}
       />
-      {isOnCanvas && (
-        <Text variant="secondary" color="mutedForeground" className="px-1">
-          {t('gear.form.sizeHint')}
-        </Text>
-      )}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View, type Text as NativeText } from 'react-native';
 
 import {
   AdaptiveRow,
@@ -12,7 +12,7 @@ import {
   ScreenFooter,
   Text,
 } from '~/components/ui';
-import { useAnnouncement } from '~/hooks/useScreenReader';
+import { useInitialFocus } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import type { GearImportRow } from '../util/gearImport';
@@ -55,16 +55,15 @@ const PreviewList = memo(function PreviewList({ rows }: { rows: readonly GearImp
   const newRows = rows.filter(({ isOwned }) => !isOwned);
   const ownedCount = rows.length - newRows.length;
   const adjustedCount = newRows.filter(({ isAdjusted }) => isAdjusted).length;
-  const title = t('gearImport.found', { count: rows.length });
-  useAnnouncement([title]);
+  const headingRef = useInitialFocus<NativeText>();
   return (
     <CategoryList
       items={rows}
       renderRow={(row) => <PreviewRow {...row} />}
       header={
         <View className="gap-2 pb-3 pt-1">
-          <Text role="heading" variant="heading" className="px-1">
-            {title}
+          <Text ref={headingRef} accessible role="heading" variant="heading" className="px-1">
+            {t('gearImport.found', { count: rows.length })}
           </Text>
           {ownedCount > 0 && (
             <Notice

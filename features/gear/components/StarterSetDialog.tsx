@@ -48,11 +48,7 @@ export function StarterSetDialog({ onAdd, onClose }: StarterSetDialogProps) {
 
   if (groups.length === 0) {
     return (
-      <Dialog
-        title={t('gear.starter.title')}
-        onClose={onClose}
-        footer={<Button label={t('common.done')} className="flex-1" onPress={onClose} />}
-      >
+      <Dialog title={t('gear.starter.title')} onClose={onClose}>
         <Notice icon={CircleCheck} tone="primary" message={t('gear.starter.allOwned')} />
       </Dialog>
     );

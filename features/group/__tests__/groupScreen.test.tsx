@@ -209,7 +209,7 @@ describe('Share as text', () => {
     await press('Share as text');
 
     await waitFor(() =>
-      expect(sharing.sharedTexts).toEqual([expect.stringContaining('Nobody yet: Tarp')]),
+      expect(sharing.sharedTexts).toEqual([expect.stringContaining('Unclaimed: Tarp')]),
     );
   });
 

@@ -39,7 +39,7 @@ it('gives the dates, the place and who brings what, unclaimed gear first', () =>
     'Map: https://www.google.com/maps/search/?api=1&query=24%2C121',
     '',
     'Who brings what',
-    'Nobody yet: Firewood',
+    'Unclaimed: Firewood',
     '1. Lin: Chair × 4',
     '2. Household 2: nothing yet',
   ]);

@@ -12,6 +12,7 @@ import {
   type GroupGearRow,
   type PlanWithItems,
 } from '~/features/plan';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -41,6 +42,11 @@ export function GroupGearList(source: PlanWithItems) {
       data: getGroupGear(plan, household),
     }))
     .filter(({ data }) => data.length > 0);
+  const unclaimedCount = getGroupGear(plan, undefined).length;
+  useChangeAnnouncement(
+    [t('group.unclaimedCount', { rowCount: unclaimedCount })],
+    unclaimedCount > 0,
+  );
   useDoubleTapGuard(sections.map(({ data }) => data.length).join());
 
   function openNewRow() {

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
 import { IconButton, StackScreen } from '~/components/ui';
+import { useChangeAnnouncement } from '~/hooks/useScreenReader';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Translate } from '~/lib/i18n/translator';
@@ -37,6 +38,8 @@ export function HereNowFlow({ onCreated, onCancel }: HereNowFlowProps) {
   const { status, getSurvey } = useSiteSurvey(planId);
   const [size, setSize] = useState<PitchSize | null>(null);
   const [gear, setGear] = useState<CampGear | null>(null);
+  const statusText = formatStatus(status, t);
+  useChangeAnnouncement([statusText]);
 
   usePreventRemove(size !== null, ({ data: { action } }) => {
     if (!backActionTypes.includes(action.type)) navigation.dispatch(action);
@@ -53,8 +56,9 @@ export function HereNowFlow({ onCreated, onCancel }: HereNowFlowProps) {
   return (
     <StackScreen
       title={t('hereNow.title')}
-      subtitle={formatStatus(status, t)}
-      actions={<IconButton label={t('common.cancel')} icon={X} onPress={onCancel} />}
+      subtitle={statusText}
+      // On the first question, Back cancels.
+      actions={size && <IconButton label={t('common.cancel')} icon={X} onPress={onCancel} />}
     >
       {renderStep()}
     </StackScreen>

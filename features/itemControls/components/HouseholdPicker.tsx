@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { Field, Text, type FieldProps } from '~/components/ui';
+import { Field, prominentFontScale, Text, type FieldProps } from '~/components/ui';
 import { getHouseholdName, type Household } from '~/features/plan';
 import { NumberBadge } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -43,7 +43,11 @@ export function HouseholdPicker(props: HouseholdPickerProps) {
                   sizePx={28}
                 />
               )}
-              <Text variant="secondary" className="shrink font-semibold">
+              <Text
+                variant="secondary"
+                maxFontSizeMultiplier={prominentFontScale}
+                className="shrink font-semibold"
+              >
                 {name}
               </Text>
             </Pressable>

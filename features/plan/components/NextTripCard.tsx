@@ -5,7 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Badge, cardClasses, Icon, IconButton, IconText, ProgressBar, Text } from '~/components/ui';
 import { useFormatter } from '~/hooks/useFormatter';
@@ -14,7 +14,9 @@ import { parseCalendarDate } from '~/lib/calendarDate';
 
 import { getChecklistLabel, type PlanCardProps } from './planCardProps';
 
-const thumbnailHeightPx = 204;
+const maxThumbnailHeightPx = 204;
+/** Of the window height, so that a short screen also shows the rest of the card. */
+const maxThumbnailFraction = 0.25;
 
 function ChecklistRow(props: PlanCardProps) {
   const { t } = useTranslation();
@@ -49,6 +51,11 @@ function ChecklistRow(props: PlanCardProps) {
 export function NextTripCard(props: PlanCardProps) {
   const { plan, today, thumbnail, footer } = props;
   const { t, formatStay } = useFormatter();
+  const { height } = useWindowDimensions();
+  const thumbnailHeightPx = Math.min(
+    maxThumbnailHeightPx,
+    Math.round(height * maxThumbnailFraction),
+  );
   const dayCount = differenceInCalendarDays(
     parseCalendarDate(plan.tripDate),
     parseCalendarDate(today),

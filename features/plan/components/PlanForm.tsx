@@ -53,7 +53,8 @@ function NightsRow({ control }: Pick<PlanFormApi, 'control'>) {
   const tripDate = useWatch({ control, name: 'tripDate' });
   const { field } = useController({ control, name: 'nightCount' });
   const label = t('plans.form.nights');
-  const date = formatDate(getDepartureDate({ tripDate, nightCount: field.value }), language);
+  const departureDate = getDepartureDate({ tripDate, nightCount: field.value });
+  const date = formatDate(departureDate, language).replaceAll(' ', '\u00a0');
   return (
     <View className="flex-row pl-1">
       <AdaptiveRow

@@ -2,10 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { FormTextField } from '~/components/form';
-import { Card, CardTitle, compactFontScale, Icon, Text } from '~/components/ui';
+import { Button, Card, CardTitle, compactFontScale, Text } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useLocationFields } from '../hooks/useLocationFields';
@@ -70,18 +70,14 @@ export function PositionDetails({ form }: { form: PlanFormApi }) {
 
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={t('plans.form.positionDetails')}
+      <Button
+        label={t('plans.form.positionDetails')}
+        icon={isExpanded ? ChevronUp : ChevronDown}
         aria-expanded={isExpanded}
+        variant="ghost"
+        className="-my-2"
         onPress={() => setIsExpanded(!isExpanded)}
-        className="-my-1.5 min-h-11 flex-row items-center justify-center gap-1.5 active:opacity-60"
-      >
-        <Text color="primary" className="shrink text-center font-semibold">
-          {t('plans.form.positionDetails')}
-        </Text>
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="primary" size={18} />
-      </Pressable>
+      />
       {isExpanded && (
         <>
           <CoordinatesCard form={form} />

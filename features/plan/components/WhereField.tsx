@@ -7,7 +7,14 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Button, IconButton, ListRow, TextField, useDoubleTapGuard } from '~/components/ui';
+import {
+  Button,
+  compactFontScale,
+  IconButton,
+  ListRow,
+  TextField,
+  useDoubleTapGuard,
+} from '~/components/ui';
 import { useOpenLink } from '~/hooks/useOpenLink';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -29,15 +36,20 @@ function ResultList({ results, onChoose }: ResultListProps) {
   useAnnouncement([t('placeSearch.resultCount', { count: results.length })]);
   return (
     <View>
-      {results.map((result) => (
-        <ListRow
-          key={[result.source, result.name, result.location.lat, result.location.lon].join()}
-          icon={iconsBySource[result.source]}
-          label={result.name}
-          description={t(`placeSearch.sources.${result.source}`, { area: result.description })}
-          onPress={() => onChoose(result)}
-        />
-      ))}
+      {results.map((result) => {
+        const { source, name, location } = result;
+        const description = t(`placeSearch.sources.${source}`, { area: result.description });
+        return (
+          <ListRow
+            key={[source, name, location.lat, location.lon].join()}
+            icon={iconsBySource[source]}
+            label={name}
+            description={description}
+            accessibleName={`${name}, ${description}`}
+            onPress={() => onChoose(result)}
+          />
+        );
+      })}
     </View>
   );
 }
@@ -89,6 +101,7 @@ export function WhereField({ form, earlierPlans, status }: WhereFieldProps) {
         value={search.displayedText}
         error={errorMessage}
         hint={hint}
+        maxFontSizeMultiplier={compactFontScale}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -53,7 +53,7 @@ it('lists the group gear that no household has claimed', () => {
 
   const { legend } = buildImageContent({ households: buildHouseholds(['Lin']), groupGear });
 
-  expect(legend.footnotes).toEqual(['Not claimed yet: Stove']);
+  expect(legend.footnotes).toEqual(['Unclaimed: Stove']);
 });
 
 describe('on a 60 × 30 m site', () => {

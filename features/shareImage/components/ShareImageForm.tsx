@@ -18,8 +18,8 @@ import { ImagePreview } from './ImagePreview';
 import { ShareOptionsCard } from './ShareOptionsCard';
 
 const gutterPx = 14;
-/** The header, the options and the footer at the default font scale. */
-const controlsHeightPx = 390;
+/** The header, the options, the other actions and the footer at the default font scale. */
+const controlsHeightPx = 396;
 const minPreviewHeightPx = 300;
 /** Height over width, until the image has been measured. */
 const defaultAspectRatio = 1.35;
@@ -27,11 +27,11 @@ const defaultAspectRatio = 1.35;
 interface ShareImageFormProps {
   /** `date` is a plan's trip date, or a diary entry's visit date, as YYYY-MM-DD. */
   subject: PlanWithItems & { date: string };
-  /** Shown below "Share image". */
-  secondaryAction: ReactNode;
+  /** Shown below the options. */
+  otherActions: ReactNode;
 }
 
-export function ShareImageForm({ subject, secondaryAction }: ShareImageFormProps) {
+export function ShareImageForm({ subject, otherActions }: ShareImageFormProps) {
   const formatter = useFormatter();
   const { t } = formatter;
   const window = useWindowDimensions();
@@ -72,7 +72,6 @@ export function ShareImageForm({ subject, secondaryAction }: ShareImageFormProps
             isBusy={isSharing}
             onPress={() => shareImage(scales.pixelSize)}
           />
-          {secondaryAction}
         </>
       }
     >
@@ -80,6 +79,7 @@ export function ShareImageForm({ subject, secondaryAction }: ShareImageFormProps
         <ImagePreview {...{ content, scales, imageRef, onImageLayout }} />
       </View>
       <ShareOptionsCard unavailableReasons={getUnavailableReasons(imageSubject)} />
+      {otherActions}
     </ScrollBody>
   );
 }

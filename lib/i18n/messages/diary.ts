@@ -40,9 +40,8 @@ export const diary = defineMessages({
     form: {
       createTitle: 'Save to Diary',
       editTitle: 'Edit diary entry',
-      visit: 'Trip',
       visitDate: 'Trip date',
-      snapshotHint: 'The layout is kept as it is now, even if you change or delete the plan.',
+      snapshotHint: 'Later changes to the plan don’t affect this entry.',
       notes: 'Notes',
       notesPlaceholder: 'What worked, and what would you change next time?',
       saved: 'Saved to your diary',
@@ -120,9 +119,8 @@ export const diary = defineMessages({
     form: {
       createTitle: '存入日記',
       editTitle: '編輯日記',
-      visit: '這趟行程',
       visitDate: '露營日期',
-      snapshotHint: '會保留目前的配置，之後修改或刪除配置圖都不影響。',
+      snapshotHint: '之後修改配置圖，不會影響這篇日記。',
       notes: '心得',
       notesPlaceholder: '哪裡很滿意？下次想怎麼調整？',
       saved: '已存入日記',

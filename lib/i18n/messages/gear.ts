@@ -27,7 +27,7 @@ export const gear = defineMessages({
     noMatches: {
       title: 'No gear matches',
       message: 'Try another name, category or word from your notes.',
-      action: 'Show all gear',
+      action: 'Clear search',
     },
     form: {
       newTitle: 'New gear',
@@ -40,7 +40,6 @@ export const gear = defineMessages({
       kind: 'Show as',
       preset: 'Common types',
       shape: 'Shape',
-      sizeHint: 'Sizes are optional. Without them, the standard size is used.',
       packedOnly: 'Only for checklists. Choose a type or enter a size to put it on the canvas.',
       incompleteFootprint: 'Enter both width and length',
       preview: 'Preview: %{size}',
@@ -51,7 +50,7 @@ export const gear = defineMessages({
     starter: {
       open: 'Pick from a starter set',
       title: 'Starter set',
-      message: 'Tap what you own. The sizes are typical ones, and you can change them later.',
+      message: 'Tap what you own. You can change the sizes later.',
       allOwned: 'Everything in the starter set is already in your gear.',
       pickSome: 'Pick your gear',
       add: { one: 'Add 1 item', other: 'Add %{count} items' },
@@ -103,7 +102,7 @@ export const gear = defineMessages({
     noMatches: {
       title: '找不到符合的裝備',
       message: '換個名稱、分類或備註裡的字試試看。',
-      action: '顯示所有裝備',
+      action: '清除搜尋',
     },
     form: {
       newTitle: '新增裝備',
@@ -116,7 +115,6 @@ export const gear = defineMessages({
       kind: '顯示為',
       preset: '常見款式',
       shape: '形狀',
-      sizeHint: '尺寸可以不填，沒填就使用預設尺寸。',
       packedOnly: '只會出現在打包清單。選擇款式或填入尺寸，就能放上配置圖。',
       incompleteFootprint: '寬度和長度都要填',
       preview: '預覽：%{size}',
@@ -127,7 +125,7 @@ export const gear = defineMessages({
     starter: {
       open: '從常見裝備挑選',
       title: '常見裝備',
-      message: '點選你有的裝備。尺寸是常見規格，之後可修改。',
+      message: '點選你有的裝備。尺寸之後都能再修改。',
       allOwned: '這些常見裝備你都有了。',
       pickSome: '請挑選裝備',
       add: { one: '加入 1 項', other: '加入 %{count} 項' },

@@ -17,8 +17,8 @@ export const gearImport = defineMessages({
     found: { one: '1 item on this list', other: '%{count} items on this list' },
     owned: 'In your gear',
     someOwned: {
-      one: '1 is already in your gear and stays as it is.',
-      other: '%{count} are already in your gear and stay as they are.',
+      one: '1 is already in your gear.',
+      other: '%{count} are already in your gear.',
     },
     allOwned: 'You already have everything on this list.',
     adjusted: 'Changed',
@@ -56,8 +56,8 @@ export const gearImport = defineMessages({
     found: { one: '清單上有 1 項', other: '清單上有 %{count} 項' },
     owned: '已經有了',
     someOwned: {
-      one: '有 1 項已在你的裝備裡，不會更動。',
-      other: '有 %{count} 項已在你的裝備裡，不會更動。',
+      one: '有 1 項已在你的裝備裡。',
+      other: '有 %{count} 項已在你的裝備裡。',
     },
     allOwned: '這份清單上的裝備你都有了。',
     adjusted: '已調整',

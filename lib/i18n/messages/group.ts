@@ -27,7 +27,7 @@ export const group = defineMessages({
       limit: 'A plan holds up to %{max} households',
     },
     gear: {
-      unclaimed: 'Nobody yet',
+      unclaimed: 'Unclaimed',
       allClaimed: 'Everything is claimed',
       claim: 'Claim',
       whoBrings: 'Who brings it?',

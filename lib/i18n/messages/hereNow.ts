@@ -23,7 +23,7 @@ export const hereNow = defineMessages({
     noPosition: {
       title: 'Your location isn’t available',
       message:
-        'Location access is off, or there is no signal here. Your camp can still be arranged, without sun, wind or north. You can add them afterwards.',
+        'Location access is off, or there is no signal. You can add sun, wind and north afterwards.',
     },
     missing: {
       position: 'No location, so north is a guess.',
@@ -61,8 +61,7 @@ export const hereNow = defineMessages({
     },
     noPosition: {
       title: '無法取得你的位置',
-      message:
-        '定位權限未開啟，或這裡收不到訊號。仍然可以排營位，只是不考慮日照、風向和北方，之後可以再補上。',
+      message: '定位權限未開啟，或這裡收不到訊號。日照、風向和北方可以之後再補上。',
     },
     missing: {
       position: '無法定位，北方只是假設。',

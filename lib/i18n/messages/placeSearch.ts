@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const placeSearch = defineMessages({
   en: {
     label: 'Where?',
-    placeholder: 'Town, address or map link',
+    placeholder: 'Town, address or link',
     purpose: 'For sun and weather. You can add it later.',
     loading: 'Searching…',
     loadFailed:
@@ -40,7 +40,7 @@ export const placeSearch = defineMessages({
   },
   'zh-TW': {
     label: '去哪裡？',
-    placeholder: '鄉鎮、地址、地圖連結或座標',
+    placeholder: '鄉鎮、地址或地圖連結',
     purpose: '用來算日照、查天氣，可以之後再填。',
     loading: '搜尋中…',
     loadFailed: '無法讀取地名清單。請再試一次，或貼上地圖連結、座標。',

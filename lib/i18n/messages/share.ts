@@ -20,7 +20,7 @@ export const share = defineMessages({
       smokeKey: 'Wavy lines show where the fire’s smoke drifts.',
       fireClearance: 'Keep fabric %{distance} away',
       brings: 'Brings %{gear}',
-      unclaimed: 'Not claimed yet: %{gear}',
+      unclaimed: 'Unclaimed: %{gear}',
       listSeparator: ', ',
       moreItems: '+ %{itemCount} more',
       gridScale: '1 square = %{length}',

@@ -20,8 +20,10 @@ import type { TutorialSceneProps } from './sceneProps';
 const imageSize = { width: 380, height: 400 };
 const imageViewport = getExampleViewport(imageSize);
 const solarPosition = getExampleSun(1);
-/** The height of the reply and the margins. */
-const reservedHeightPx = 120;
+const marginsHeightPx = 44;
+const replyHeightPx = 76;
+/** A shorter scene, as above large text, omits the reply. */
+const minReplySceneHeightPx = 240;
 
 function getEntranceStyle(phase: number) {
   return { opacity: phase, transform: [{ translateY: 24 * (1 - phase) }] };
@@ -30,6 +32,8 @@ function getEntranceStyle(phase: number) {
 /** Animates a chat message with the plan's image, then a reaction and a reply. */
 export function ShareScene({ size, progress }: TutorialSceneProps) {
   const { t } = useTranslation();
+  const hasReply = size.height >= minReplySceneHeightPx;
+  const reservedHeightPx = marginsHeightPx + (hasReply ? replyHeightPx : 0);
   const imageScale = Math.min(
     (size.width * 0.76) / imageSize.width,
     (size.height - reservedHeightPx) / imageSize.height,
@@ -67,15 +71,17 @@ export function ShareScene({ size, progress }: TutorialSceneProps) {
           <IconBadge icon={ThumbsUp} tone="warning" />
         </View>
       </View>
-      <View
-        className="flex-row items-end gap-2 pr-6"
-        style={getEntranceStyle(getPhase(progress, 0.5, 0.65))}
-      >
-        <IconBadge icon={UserRound} />
-        <View className="shrink rounded-tile rounded-bl-md bg-card px-3.5 py-2.5">
-          <Text allowFontScaling={false}>{t('tutorial.share.reply')}</Text>
+      {hasReply && (
+        <View
+          className="flex-row items-end gap-2 pr-6"
+          style={getEntranceStyle(getPhase(progress, 0.5, 0.65))}
+        >
+          <IconBadge icon={UserRound} />
+          <View className="shrink rounded-tile rounded-bl-md bg-card px-3.5 py-2.5">
+            <Text allowFontScaling={false}>{t('tutorial.share.reply')}</Text>
+          </View>
         </View>
-      </View>
+      )}
     </View>
   );
 }

@@ -26,6 +26,7 @@ export function SunScene({ size, progress }: TutorialSceneProps) {
       solarPosition={getExampleSun(getPhase(progress, 0, windStartProgress))}
       wind={progress >= windStartProgress ? exampleWind : null}
       showGrid
+      showLabels
       showSunMarker
     />
   );
