@@ -139,7 +139,7 @@ export function createRidgeLayout(localize: Localize): SampleLayout {
       { kind: 'chair', x: 10.2, y: 12.1, rotation: 188 },
       { variant: 'suv', x: 14.7, y: 10.4, householdId: getHouseholdId(1) },
       { kind: 'shade', x: 0, y: 13.4, width: 4.4, length: 4.4, heightM: 10 },
-      { kind: 'shade', x: -0.8, y: 8.6, width: 3.4, length: 3.4 },
+      { kind: 'shade', x: -1.4, y: 8.6, width: 5, length: 5, heightM: 9 },
       { kind: 'shade', x: 14.2, y: 2.6, width: 4.2, length: 4.2 },
     ],
   };

@@ -100,7 +100,7 @@ it('says that the index could not be read, and retries on the next edit', async 
   gazetteer.shouldFail = false;
   await fillField('Where?', 'tromso');
 
-  expect(await screen.findByRole('button', { name: 'Tromsø' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Tromsø,/ })).toBeOnTheScreen();
 });
 
 it('keeps the town when another field is edited', async () => {
