@@ -1,5 +1,3 @@
-import '../global.css';
-
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -13,11 +11,12 @@ import type { Services } from '~/services';
 
 import { removeOrphanedPlanRecords } from './actions/deletePlan';
 import { RootNavigator } from './navigation/RootNavigator';
-import { ErrorBoundary } from './shell/ErrorBoundary';
-import { LoadFailedScreen } from './shell/FailureScreens';
+import { ErrorBoundary, LoadFailedScreen } from './shell/FailureScreens';
 import { DevicePreferences, StoredPreferences } from './shell/Preferences';
 import { StorageNotices } from './shell/StorageNotices';
 import { useOpenDatabase } from './shell/useOpenDatabase';
+
+import '../global.css';
 
 function AppContent({ services }: { services: Services }) {
   const { state, retry } = useOpenDatabase(services.keyValueStorage);

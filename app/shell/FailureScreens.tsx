@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Component, type ReactNode } from 'react';
 
 import { Button, EmptyState, IconBadge, Screen } from '~/components/ui';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -36,7 +37,7 @@ export function LoadFailedScreen({ onRetry }: { onRetry: () => void }) {
   );
 }
 
-export function CrashScreen({ onReset }: { onReset: () => void }) {
+function CrashScreen({ onReset }: { onReset: () => void }) {
   const { t } = useTranslation();
   return (
     <FailureScreen
@@ -46,4 +47,18 @@ export function CrashScreen({ onReset }: { onReset: () => void }) {
       onAction={onReset}
     />
   );
+}
+
+/** Resetting remounts the children, so navigation starts again at the Plans tab. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashScreen onReset={() => this.setState({ hasError: false })} />;
+  }
 }

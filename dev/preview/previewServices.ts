@@ -17,15 +17,13 @@ import { installData, isStorageEmpty } from '../installData';
 import { createSampleData } from '../samples';
 import type { SeedData } from '../seed';
 import { CalendarDatePicker } from './CalendarDatePicker';
-import { emulateFontScale } from './emulateFontScale';
-import { overrideSwitchThumbColor } from './overrideSwitchThumbColor';
+import { emulateFontScale, overrideSwitchThumbColor, suppressGhostClicks } from './phoneEmulation';
 import { createPreviewFileServices } from './previewFiles';
 import { loadPreviewFonts } from './previewFonts';
 import { previewGazetteer } from './previewGazetteer';
 import { previewImageCapture } from './previewImageCapture';
 import { consumePreviewOptions, type PreviewOptions } from './previewOptions';
 import { createPreviewPhotoPicker, openPreviewPhotoFiles } from './previewPhotos';
-import { suppressGhostClicks } from './suppressGhostClicks';
 
 /** What a browser test can set on `window` before the page loads. */
 interface TestInput {

@@ -40,7 +40,7 @@ export { NextTripCard } from './components/NextTripCard';
 export { useSensorRequest } from './hooks/useSensorRequest';
 export { PlanForm } from './components/PlanForm';
 export { useCopyPlan, useCreatePlan, useUpdatePlan } from './store/usePlanActions';
-export { getCopyName } from './util/copyName';
+export { getCopyName } from './util/copyPlan';
 export { getDefaultTripDate, type PlanDetails } from './util/planForm';
 export { groupPlans } from './util/planList';
 export { getRowPositions, rowSides } from './util/rowPositions';

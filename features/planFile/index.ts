@@ -2,6 +2,5 @@ export { PlanFilePreview } from './components/PlanFilePreview';
 export { useImportPlan } from './hooks/useImportPlan';
 export { usePlanFile } from './hooks/usePlanFile';
 export { useSharePlanFile } from './hooks/useSharePlanFile';
-export { describePlanFileRefusal } from './util/describeRefusal';
 export { isPlanFileStart, probeByteCount } from './util/parsePlanFile';
-export type { PlanFileContent } from './model/planFile';
+export { describePlanFileRefusal, type PlanFileContent } from './model/planFile';

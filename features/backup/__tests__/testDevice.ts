@@ -4,9 +4,8 @@ import { seedStorage } from '~/dev/seed';
 import { openDatabase } from '~/lib/storage/database';
 
 import { exportBackup } from '../api/exportBackup';
-import { prepareMerge } from '../api/prepareMerge';
 import { readBackup } from '../api/readBackup';
-import { restoreBackup } from '../api/restoreBackup';
+import { prepareMerge, restoreBackup } from '../api/restoreBackup';
 import { collectRecords, recordTypesByName } from '../model/backup';
 
 export const transferOptions = { signal: new AbortController().signal, onProgress() {} };

@@ -1,11 +1,32 @@
+import { runInBatches } from '~/lib/runInBatches';
 import type { Database } from '~/lib/storage/database';
 import { putRecord } from '~/lib/storage/recordChange';
-import type { Services } from '~/services';
+import type { PhotoFiles, Services } from '~/services';
 
 import { photoLineSchema, recordTypeNames, recordTypesByName, type Backup } from '../model/backup';
-import { getAdditionCount, type Merge } from '../util/mergeBackup';
+import { getAdditionCount, mergeBackup, type Merge } from '../util/mergeBackup';
 import { parseBackupLine } from '../util/parseBackupLine';
 import { createProgressReporter, type TransferOptions } from './progressReporter';
+
+/** Compares `backup` with the device, in batches that leave touches responsive. Never rejects. */
+export async function prepareMerge(
+  backup: Backup,
+  device: { database: Database; photoFiles: PhotoFiles },
+  getPlanCopyName: (name: string) => string,
+): Promise<Merge> {
+  const { database, photoFiles } = device;
+  const yieldAtIntervals = createProgressReporter({
+    signal: new AbortController().signal,
+    onProgress() {},
+  });
+  const fileByteCounts = new Map<string, number>();
+  for (const name of await photoFiles.listNames().catch(() => [])) {
+    fileByteCounts.set(name, await photoFiles.getSize(name).catch(() => 0));
+    await yieldAtIntervals(0);
+  }
+  const { getCollection } = database;
+  return runInBatches(mergeBackup(backup, { getCollection, fileByteCounts, getPlanCopyName }));
+}
 
 /**
  * Writes `merge`, and rejects at the first failed write or once aborted. The order makes every

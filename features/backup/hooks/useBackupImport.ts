@@ -6,9 +6,8 @@ import { useExclusiveAction } from '~/hooks/useExclusiveAction';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { prepareMerge } from '../api/prepareMerge';
 import { readBackup } from '../api/readBackup';
-import { restoreBackup } from '../api/restoreBackup';
+import { prepareMerge, restoreBackup } from '../api/restoreBackup';
 import type { Backup, BackupRefusal } from '../model/backup';
 import { getAdditionCount, type Merge } from '../util/mergeBackup';
 

@@ -5,6 +5,7 @@ import { diaryRecordType, type DiaryEntry } from '~/features/diary/model/diaryEn
 import { gearRecordType, type GearItem } from '~/features/gear/model/gearItem';
 import { planRecordType, type PlanRecord } from '~/features/plan/model/plan';
 import { settingsRecordType, type Settings } from '~/features/settings/model/settings';
+import type { Translate } from '~/lib/i18n/translator';
 import { fileNameSchema, type RecordType } from '~/lib/storage/recordType';
 
 export const backupFormat = 'campbackup';
@@ -100,3 +101,10 @@ export interface BackupRefusal {
 }
 
 export type BackupResult = { ok: true; backup: Backup } | BackupRefusal;
+
+export function describeBackupRefusal({ reason, lineNumber = 0 }: BackupRefusal, t: Translate) {
+  return {
+    title: t(reason === 'notBackup' ? 'backup.refusal.otherFormatTitle' : 'backup.refusal.title'),
+    message: t(`backup.refusal.${reason}`, { lineNumber, maxLineCount, maxLineSizeMb }),
+  };
+}

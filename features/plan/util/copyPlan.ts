@@ -1,4 +1,7 @@
-import type { Plan, PlanRecord, PlanSnapshot } from '../model/plan';
+import type { Translate } from '~/lib/i18n/translator';
+import { truncateText } from '~/lib/text';
+
+import { maxNameLength, type Plan, type PlanRecord, type PlanSnapshot } from '../model/plan';
 import { applyPlanChanges, unlinkGear } from './planEdits';
 import type { PlanDetails } from './planForm';
 
@@ -54,4 +57,22 @@ export function replaceLayout(
     updatedAt: copy.plan.updatedAt,
   });
   return { ...copy, plan, items: copy.items.map((item) => ({ ...item, planId: plan.id })) };
+}
+
+/**
+ * The first of "Lake copy", "Lake copy 2" … that is not in `takenNames`. A long `name` is shortened
+ * so that the suffix fits in `maxNameLength`.
+ */
+export function getCopyName(
+  name: string,
+  t: Translate,
+  takenNames: readonly string[] = [],
+): string {
+  for (let copyNumber = 1; ; copyNumber++) {
+    const numberText = copyNumber === 1 ? '' : ` ${copyNumber}`;
+    const suffixLength = t('plans.copyName', { name: '' }).length + numberText.length;
+    const baseName = truncateText(name, maxNameLength - suffixLength).trimEnd();
+    const copyName = t('plans.copyName', { name: baseName }) + numberText;
+    if (!takenNames.includes(copyName)) return copyName;
+  }
 }

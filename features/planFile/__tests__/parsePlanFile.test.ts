@@ -6,7 +6,7 @@ import { buildHouseholds, buildItem, buildPlan } from '~/test/builders';
 import { buildMutationArbitrary, planWithItemsArbitrary } from '~/test/planArbitraries';
 import { readFixture } from '~/test/readFixture';
 
-import { readPlanFile } from '../api/readPlanFile';
+import { readPlanFile } from '../hooks/usePlanFile';
 import { maxPlanFileBytes } from '../model/planFile';
 import { parsePlanFile } from '../util/parsePlanFile';
 import { serializePlanFile } from '../util/serializePlanFile';

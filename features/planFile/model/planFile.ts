@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { diaryEntrySchema } from '~/features/diary/model/diaryEntry';
 import { householdSchema, maxHouseholdCount } from '~/features/plan/model/household';
-import { placedItemSchema } from '~/features/plan/model/placedItem';
+import { maxItemCount, placedItemSchema } from '~/features/plan/model/placedItem';
 import { planSchema, type PlanWithItems } from '~/features/plan/model/plan';
+import type { Translate } from '~/lib/i18n/translator';
 import { itemColors } from '~/lib/items/itemKinds';
 
 export const planFileFormat = 'campplan';
@@ -59,3 +60,11 @@ export interface PlanFileRefusal {
 }
 
 export type PlanFileResult = ({ ok: true } & PlanFileContent) | PlanFileRefusal;
+
+export function describePlanFileRefusal({ reason, path = '' }: PlanFileRefusal, t: Translate) {
+  const isOtherFormat = reason === 'notPlanFile' || reason === 'newerVersion';
+  return {
+    title: t(isOtherFormat ? 'planFile.refusal.otherFormatTitle' : 'planFile.refusal.title'),
+    message: t(`planFile.refusal.${reason}`, { path, maxItemCount, maxSizeMb: maxPlanFileSizeMb }),
+  };
+}

@@ -10,7 +10,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { useAnimationProgress } from '../hooks/useAnimationProgress';
 import { GearScene } from './scenes/GearScene';
 import { OutlineScene } from './scenes/OutlineScene';
-import type { TutorialSceneProps } from './scenes/sceneProps';
+import type { TutorialSceneProps } from './scenes/sceneParts';
 import { ShareScene } from './scenes/ShareScene';
 import { SunScene } from './scenes/SunScene';
 

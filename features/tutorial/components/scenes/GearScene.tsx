@@ -9,9 +9,7 @@ import {
   exampleOutline,
   getExampleViewport,
 } from '../../util/exampleSite';
-import { getPhase } from '../../util/timeline';
-import type { TutorialSceneProps } from './sceneProps';
-import { TouchMarker } from './TouchMarker';
+import { getPhase, TouchMarker, type TutorialSceneProps } from './sceneParts';
 
 /** Below the visible area, where the palette is in the editor. */
 const dragOrigin = { x: 5.5, y: 19 };

@@ -5,9 +5,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { interpolatePoint } from '~/lib/geometry/point';
 
 import { exampleOutline, getExampleViewport } from '../../util/exampleSite';
-import { getPhase } from '../../util/timeline';
-import type { TutorialSceneProps } from './sceneProps';
-import { TouchMarker } from './TouchMarker';
+import { getPhase, TouchMarker, type TutorialSceneProps } from './sceneParts';
 
 /** Animates a tap on each vertex of `exampleOutline`, and a last tap on the first vertex. */
 export function OutlineScene({ size, progress }: TutorialSceneProps) {

@@ -14,8 +14,7 @@ import {
   getExampleSun,
   getExampleViewport,
 } from '../../util/exampleSite';
-import { getPhase } from '../../util/timeline';
-import type { TutorialSceneProps } from './sceneProps';
+import { getPhase, type TutorialSceneProps } from './sceneParts';
 
 const imageSize = { width: 380, height: 400 };
 const imageViewport = getExampleViewport(imageSize);

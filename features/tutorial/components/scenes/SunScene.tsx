@@ -8,8 +8,7 @@ import {
   getExampleSun,
   getExampleViewport,
 } from '../../util/exampleSite';
-import { getPhase } from '../../util/timeline';
-import type { TutorialSceneProps } from './sceneProps';
+import { getPhase, type TutorialSceneProps } from './sceneParts';
 
 const windStartProgress = 0.85;
 

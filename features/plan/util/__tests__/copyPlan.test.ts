@@ -1,6 +1,6 @@
 import { translators } from '~/lib/i18n/translator';
 
-import { getCopyName } from '../copyName';
+import { getCopyName } from '../copyPlan';
 
 it('shortens a long name so that the suffix fits in 60 characters', () => {
   expect(getCopyName('x'.repeat(60), translators.en)).toBe(`${'x'.repeat(55)} copy`);

@@ -1,3 +1,26 @@
+import { Dimensions } from 'react-native';
+
+import { lightColors } from '~/lib/theme/tokens';
+
+/**
+ * react-native-web always reports a `fontScale` of 1. After each resize, this reports the
+ * `window.fontScale` that a screenshot scenario has set. Call it before the app subscribes.
+ */
+export function emulateFontScale(): void {
+  Dimensions.addEventListener('change', (dimensions) => {
+    dimensions.window.fontScale = (window as { fontScale?: number }).fontScale ?? 1;
+  });
+}
+
+/** A phone applies `thumbColor` in both states; react-native-web paints the active thumb teal. */
+export function overrideSwitchThumbColor(): void {
+  const style = document.createElement('style');
+  style.textContent = `div:has(+ input[role="switch"]) {
+    background-color: ${lightColors.card} !important;
+  }`;
+  document.head.append(style);
+}
+
 function countDialogs(): number {
   return document.querySelectorAll('[role="dialog"]').length;
 }
