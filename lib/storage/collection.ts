@@ -22,10 +22,19 @@ export interface Collection<Value> {
   remove(id: string): Promise<boolean>;
 }
 
+interface PreparedWrite<Value> extends TransactionWrite {
+  typeName: string;
+  id: string;
+  /** The value for memory once the write is stored. */
+  getCommittedValue(): Value | undefined;
+}
+
 /** A collection with the members that only the database calls. */
 export interface TransactionalCollection<Value> extends Collection<Value> {
   isWritable(id: string): boolean;
-  prepareWrite(change: RecordChange<Value>): TransactionWrite;
+  prepareWrite(change: RecordChange<Value>): PreparedWrite<Value>;
+  /** Applies those of `writes` that are of this collection's type to memory, as one update. */
+  applyWrites(writes: readonly PreparedWrite<Value>[]): void;
 }
 
 const keyPrefix = 'sunpitch/';
@@ -64,10 +73,12 @@ export function createCollection<Value>(options: {
   }
 
   // Memory keeps `value` itself, so its unchanged parts keep their identity for memoization.
-  function setValue(id: string, value: Value | undefined) {
+  function setValues(entries: readonly (readonly [string, Value | undefined])[]) {
     const records = new Map(store.getState().records);
-    if (value === undefined) records.delete(id);
-    else records.set(id, value);
+    for (const [id, value] of entries) {
+      if (value === undefined) records.delete(id);
+      else records.set(id, value);
+    }
     store.setState({ records });
   }
 
@@ -82,21 +93,31 @@ export function createCollection<Value>(options: {
 
   function saveValue(id: string, value: Value | undefined) {
     const text = serializeValue(value);
-    setValue(id, value);
+    setValues([[id, value]]);
     if (!isWritable(id)) return Promise.resolve(false);
     const getText = () => (get(id) === value ? text : serializeValue(get(id)));
     return writeQueue.write(createMemoryWrite(id, getText));
   }
 
-  function prepareWrite({ id, getNextValue }: RecordChange<Value>): TransactionWrite {
+  function prepareWrite({ id, getNextValue }: RecordChange<Value>): PreparedWrite<Value> {
     const baseValue = get(id);
     const nextValue = getNextValue(baseValue);
     return {
+      typeName: recordType.name,
+      id,
       text: serializeValue(nextValue),
       rollback: createMemoryWrite(id),
       // After a `save` during the transaction, that call's queued write stores the merged value.
-      onCommit: () => setValue(id, get(id) === baseValue ? nextValue : getNextValue(get(id))),
+      getCommittedValue: () => (get(id) === baseValue ? nextValue : getNextValue(get(id))),
     };
+  }
+
+  function applyWrites(writes: readonly PreparedWrite<Value>[]) {
+    setValues(
+      writes
+        .filter(({ typeName }) => typeName === recordType.name)
+        .map(({ id, getCommittedValue }) => [id, getCommittedValue()]),
+    );
   }
 
   return {
@@ -108,5 +129,6 @@ export function createCollection<Value>(options: {
     save: (value) => saveValue(recordType.getId(value), value),
     remove: (id) => saveValue(id, undefined),
     prepareWrite,
+    applyWrites,
   };
 }

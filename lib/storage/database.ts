@@ -69,9 +69,12 @@ export async function openDatabase(
     if (!changes.every(({ recordType, id }) => getCollection(recordType).isWritable(id))) {
       return false;
     }
-    return writeQueue.runTransaction(() =>
-      changes.map((change) => getCollection(change.recordType).prepareWrite(change)),
-    );
+    const changedCollections = new Set(changes.map(({ recordType }) => getCollection(recordType)));
+    return writeQueue.runTransaction(() => {
+      const writes = changes.map((change) => getCollection(change.recordType).prepareWrite(change));
+      const onCommit = () => changedCollections.forEach(({ applyWrites }) => applyWrites(writes));
+      return { writes, onCommit };
+    });
   }
 
   return {

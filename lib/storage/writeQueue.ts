@@ -16,7 +16,11 @@ export interface MemoryWrite {
 export interface TransactionWrite {
   text: StoredText;
   rollback: MemoryWrite;
-  /** Called once every write of the transaction has succeeded. */
+}
+
+export interface Transaction {
+  writes: TransactionWrite[];
+  /** Called once every write has succeeded. */
   onCommit(): void;
 }
 
@@ -24,7 +28,7 @@ export interface WriteQueue {
   /** Resolves to whether this attempt succeeded. */
   write(memoryWrite: MemoryWrite): Promise<boolean>;
   /** Stores every write, or rolls back at the first failure and resolves to false. */
-  runTransaction(getWrites: () => TransactionWrite[]): Promise<boolean>;
+  runTransaction(prepareTransaction: () => Transaction): Promise<boolean>;
   retryFailedWrites(): Promise<void>;
   /** Stops the retry timer. */
   close(): void;
@@ -74,22 +78,23 @@ export function createWriteQueue(
     for (const memoryWrite of [...failedWrites.values()]) await attemptWrite(memoryWrite);
   }
 
-  async function attemptTransaction(getWrites: () => TransactionWrite[]) {
+  async function attemptTransaction(prepareTransaction: () => Transaction) {
     // Completes the rollback of an earlier attempt, whose records this one would duplicate.
     await attemptFailedWrites();
-    const writes = getWrites();
+    const { writes, onCommit } = prepareTransaction();
     for (const [index, { text, rollback }] of writes.entries()) {
       if (await storeText(rollback.key, text)) continue;
       for (const stored of writes.slice(0, index).reverse()) await attemptWrite(stored.rollback);
       return false;
     }
-    for (const { onCommit } of writes) onCommit();
+    onCommit();
     return true;
   }
 
   return {
     write: (memoryWrite) => enqueueTask(() => attemptWrite(memoryWrite)),
-    runTransaction: (getWrites) => enqueueTask(() => attemptTransaction(getWrites)),
+    runTransaction: (prepareTransaction) =>
+      enqueueTask(() => attemptTransaction(prepareTransaction)),
     retryFailedWrites: () => enqueueTask(attemptFailedWrites),
     close() {
       isClosed = true;

@@ -6,7 +6,7 @@ import { putRecord } from '~/lib/storage/recordChange';
 
 import { gearRecordType, type GearItem } from '../model/gearItem';
 
-/** A larger commit blocks the thread longer, and each commit sorts the mounted Gear list again. */
+/** A commit validates all of its records at once, so a larger one blocks the thread longer. */
 export const storeBatchSize = 100;
 
 /**

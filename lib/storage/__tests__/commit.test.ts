@@ -49,6 +49,16 @@ it('applies every change to storage and memory', async () => {
   expect(getState()).toEqual({ memory: changedNotes, stored: changedNotes });
 });
 
+it('notifies a subscriber once for all changes of a collection', async () => {
+  const { database, notes } = await openNotes();
+  const listener = jest.fn();
+  notes.store.subscribe(listener);
+
+  await database.commit(changes);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 it.each([0, 1, 2])('changes nothing when write %i fails', async (failingIndex) => {
   const { storage, database, getState } = await openNotes();
   storage.shouldFailWrite = (writeIndex) => writeIndex === failingIndex;
