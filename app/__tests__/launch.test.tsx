@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { buildPlanRecord } from '~/test/builders';
 import { renderApp } from '~/test/renderApp';
 
-// `npm run bench` also runs this file.
 it('lists the plans without reading the gazetteer', async () => {
   const { gazetteer } = await renderApp({ plans: [buildPlanRecord()] });
 
