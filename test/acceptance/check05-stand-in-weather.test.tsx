@@ -3,10 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { buildItem } from '../builders';
 import { openEditor } from '../canvas';
 import { press } from '../interactions';
+import { findHourRows } from '../weatherSheet';
 
 async function tapNorthEastHour() {
   await openEditor({ items: [buildItem({ kind: 'tarp' })] });
   await press('Weather');
+  await findHourRows();
   await press(/^08:00, .*From NE, 5 m\/s/, 'radio');
 }
 

@@ -6,6 +6,7 @@ import { pickDate } from './datePicker';
 import { shareFile } from './files';
 import { expect, fillField, openApp, tap, test } from './preview';
 import { readStoredRecords, waitForStoredItems } from './storage';
+import { tapHour } from './weatherSheet';
 
 /** 20 × 16 m with a notch in its south-eastern corner. */
 const concaveOutline = [
@@ -68,7 +69,7 @@ test('three households plan a June trip in Traditional Chinese', async ({ page }
 
   await test.step('orient to the forecast', async () => {
     await tap(page, t('editor.toolbar.weather'));
-    await page.getByRole('radio', { name: /^15:00/ }).tap();
+    await tapHour(page, '15:00');
     await expect(page.getByText('天幕低的一側朝東北')).toBeVisible();
     await tap(page, t('weather.advice.turn'));
     await tap(page, t('suggestion.turn.apply'));

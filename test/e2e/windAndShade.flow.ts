@@ -1,6 +1,7 @@
 import { buildItem, buildPlanRecord } from '../builders';
 import { createCanvasDriver, openPlan } from './canvas';
 import { expect, openApp, tap, test } from './preview';
+import { tapHour } from './weatherSheet';
 
 test('turns the camp to a forecast hour and keeps the wind after a reload', async ({ page }) => {
   const items = [buildItem({ rotation: 225 }), buildItem({ kind: 'tarp', x: 7 })];
@@ -9,7 +10,7 @@ test('turns the camp to a forecast hour and keeps the wind after a reload', asyn
 
   await tap(page, 'Weather');
   await expect(page.getByText(/^Tent: door faces into the wind/)).toBeVisible();
-  await page.getByRole('radio', { name: /^08:00,/ }).tap();
+  await tapHour(page, '08:00');
   await tap(page, 'Turn tarp and tents');
   await tap(page, 'Turn them');
   await tap(page, 'Back');

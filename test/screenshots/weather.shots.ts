@@ -4,6 +4,7 @@ import { createSampleData } from '~/dev/samples';
 import { buildWeatherCache } from '../builders';
 import { openPlan } from '../e2e/canvas';
 import { openApp, tap } from '../e2e/preview';
+import { tapHour } from '../e2e/weatherSheet';
 import { defineScenario } from './scenario';
 
 const now = new Date('2027-06-19T09:12:00+08:00');
@@ -36,10 +37,6 @@ async function openWeather(context, options) {
 async function waitUntilLoaded({ page, t }) {
   await page.getByRole('heading', { name: t('weather.title') }).waitFor();
   await page.getByText(t('weather.status.loading')).waitFor({ state: 'hidden' });
-}
-
-async function tapHour(page, time) {
-  await page.getByRole('radio', { name: new RegExp(`^${time}`) }).tap();
 }
 
 defineScenario('weather: forecast', async (context) => {

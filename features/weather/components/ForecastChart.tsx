@@ -50,7 +50,7 @@ function LegendEntry({ label, swatchClassName }: { label: string; swatchClassNam
 }
 
 function Plot(props: HourListProps & { widthPx: number }) {
-  const { hours, plan, now, selectedIndex, onSelectHour, widthPx } = props;
+  const { hours, plan, now, selectedHour, onSelectHour, widthPx } = props;
   const { t, language, formatHour, formatTemperature, formatWindSpeed } = useFormatter();
   const { colors } = useTheme();
   const area = {
@@ -62,7 +62,6 @@ function Plot(props: HourListProps & { widthPx: number }) {
   const bottomY = area.y + area.height;
   const chart = layOutChart(hours, area);
   const { getX, hourWidthPx } = chart;
-  const selectedHour = hours[selectedIndex];
   const presentHour = hours.find((hour) => getHourTense(hour, now) === 'present');
   const dates = hours.map(({ time }) => getHourDate(time, plan));
   const days = [...new Set(dates)].map((date) => {
@@ -158,7 +157,7 @@ function Plot(props: HourListProps & { widthPx: number }) {
   );
 }
 
-/** Wind, temperature and rain. A tap picks an hour; a screen reader picks it in `HourList`. */
+/** Wind, temperature and rain. A tap picks an hour; a screen reader picks its row. */
 export function ForecastChart(props: HourListProps) {
   const { hours, plan, now } = props;
   const formatter = useFormatter();

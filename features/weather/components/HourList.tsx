@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { compactFontScale, Text } from '~/components/ui';
@@ -15,24 +14,32 @@ import { HourRow, hourRowHeightPx, type ForecastSite } from './HourRow';
 const headingHeightPx = 28;
 const excerptRowCount = 3;
 
-/** The distance from the top of `HourList` to the row at `index`. */
-export function getHourRowOffsetPx(
-  hours: readonly Hour[],
-  index: number,
-  plan: ForecastSite,
-): number {
-  const dates = new Set(hours.slice(0, index + 1).map(({ time }) => getHourDate(time, plan)));
-  return dates.size * headingHeightPx + index * hourRowHeightPx;
+/** The row of `hour`, or the heading of the day that begins with it. */
+export interface HourListEntry {
+  key: string;
+  hour: Hour;
+  isHeading: boolean;
+  heightPx: number;
 }
 
-function DayHeading({ date, hour, plan }: { date: string; hour: Hour; plan: ForecastSite }) {
+export function getHourListEntries(hours: readonly Hour[], plan: ForecastSite): HourListEntry[] {
+  const dates = hours.map(({ time }) => getHourDate(time, plan));
+  return hours.flatMap((hour, index) => {
+    const row = { key: hour.time, hour, isHeading: false, heightPx: hourRowHeightPx };
+    const heading = { key: `${dates[index]}`, hour, isHeading: true, heightPx: headingHeightPx };
+    return dates[index] === dates[index - 1] ? [row] : [heading, row];
+  });
+}
+
+function DayHeading({ hour, plan }: { hour: Hour; plan: ForecastSite }) {
   const { t, language, formatCampTime } = useFormatter();
+  const date = getHourDate(hour.time, plan);
   const isStayDay = getStayDates(plan).includes(date);
   const dateText = formatDate(date, language);
   const textProps = { variant: 'secondary', maxFontSizeMultiplier: compactFontScale } as const;
   return (
     <View
-      className="flex-row items-center justify-between px-2"
+      className="mx-card flex-row items-center justify-between px-2"
       style={{ height: headingHeightPx }}
     >
       <Text
@@ -56,44 +63,34 @@ export interface HourListProps {
   hours: readonly Hour[];
   plan: ForecastSite;
   now: Date;
-  /** Any value that is not an index of `hours` selects no row. */
-  selectedIndex: number;
+  selectedHour: Hour | undefined;
   onSelectHour: (hour: Hour) => void;
 }
 
-export function HourList({ hours, plan, now, selectedIndex, onSelectHour }: HourListProps) {
-  const dates = hours.map(({ time }) => getHourDate(time, plan));
-
-  return hours.map((hour, index) => {
-    const date = dates[index];
-    return (
-      <Fragment key={hour.time}>
-        {date && date !== dates[index - 1] && <DayHeading date={date} hour={hour} plan={plan} />}
-        <HourRow
-          hour={hour}
-          plan={plan}
-          tense={getHourTense(hour, now)}
-          isSelected={index === selectedIndex}
-          onSelect={onSelectHour}
-        />
-      </Fragment>
-    );
-  });
+export function HourListItem(props: HourListProps & { entry: HourListEntry }) {
+  const { entry, plan, now, selectedHour, onSelectHour } = props;
+  const { hour, isHeading } = entry;
+  if (isHeading) return <DayHeading hour={hour} plan={plan} />;
+  return (
+    <HourRow
+      hour={hour}
+      plan={plan}
+      tense={getHourTense(hour, now)}
+      isSelected={hour === selectedHour}
+      onSelect={onSelectHour}
+    />
+  );
 }
 
-/** The row at `centerIndex` and its neighbours. A screen reader has them in the whole list. */
-export function HourExcerpt({
-  centerIndex,
-  ...listProps
-}: HourListProps & { centerIndex: number }) {
-  const startIndex = Math.max(0, centerIndex - 1);
+/** The row of `centerHour` and its neighbours. A screen reader has them in the whole list. */
+export function HourExcerpt({ centerHour, ...listProps }: HourListProps & { centerHour: Hour }) {
+  const startIndex = Math.max(0, listProps.hours.indexOf(centerHour) - 1);
+  const hours = listProps.hours.slice(startIndex, startIndex + excerptRowCount);
   return (
     <View aria-hidden testID="hour-excerpt">
-      <HourList
-        {...listProps}
-        hours={listProps.hours.slice(startIndex, startIndex + excerptRowCount)}
-        selectedIndex={listProps.selectedIndex - startIndex}
-      />
+      {getHourListEntries(hours, listProps.plan).map((entry) => (
+        <HourListItem key={entry.key} entry={entry} {...listProps} />
+      ))}
     </View>
   );
 }

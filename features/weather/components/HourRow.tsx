@@ -2,7 +2,6 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { compactFontScale, Icon, Text } from '~/components/ui';
-import type { TextProps } from '~/components/ui/Text';
 import { hasRainWarning, hasWindWarning } from '~/features/layoutCheck';
 import type { Plan } from '~/features/plan';
 import { useFormatter } from '~/hooks/useFormatter';
@@ -27,19 +26,6 @@ export type ForecastSite = StayPlan & Pick<Plan, 'northBearing'>;
 /** The window width that a row fills at a font scale of 1. */
 const minWindowWidthPx = 320;
 
-function Cell(textProps: TextProps) {
-  const maxFontScale = clamp(useWindowDimensions().width / minWindowWidthPx, 1, compactFontScale);
-  return (
-    <Text
-      isTabular
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={maxFontScale}
-      {...textProps}
-    />
-  );
-}
-
 interface HourRowProps {
   hour: Hour;
   plan: ForecastSite;
@@ -51,6 +37,13 @@ interface HourRowProps {
 export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProps) {
   const formatter = useFormatter();
   const { t, formatTime, formatTemperature } = formatter;
+  const { width } = useWindowDimensions();
+  const cellProps = {
+    isTabular: true,
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    maxFontSizeMultiplier: clamp(width / minWindowWidthPx, 1, compactFontScale),
+  };
   const time = new Date(hour.time);
   const campTime = formatter.formatCampTime(time, getCoordinates(plan));
   const tenseText = tense === 'future' ? null : t(`weather.hours.${tense}`);
@@ -81,49 +74,55 @@ export function HourRow({ hour, plan, tense, isSelected, onSelect }: HourRowProp
       onPress={() => onSelect(hour)}
       style={{ height: hourRowHeightPx }}
       className={cn(
-        'flex-row items-center rounded-field border border-card px-2 active:opacity-60',
+        'mx-card flex-row items-center rounded-field border border-card px-2 active:opacity-60',
         isSelected && 'bg-accent',
         tense === 'present' && 'border-border',
       )}
     >
       <View className={hasDayPeriod ? 'flex-[27]' : 'flex-[20]'}>
-        <Cell variant={variant} color={color} className="font-bold">
+        <Text {...cellProps} variant={variant} color={color} className="font-bold">
           {formatTime(time)}
-        </Cell>
+        </Text>
         {caption ? (
-          <Cell variant="caption" color={tense === 'present' ? 'primary' : 'mutedForeground'}>
+          <Text
+            {...cellProps}
+            variant="caption"
+            color={tense === 'present' ? 'primary' : 'mutedForeground'}
+          >
             {caption}
-          </Cell>
+          </Text>
         ) : null}
       </View>
       <View className="flex-[23] flex-row items-center gap-1">
         <ConditionIcon symbol={hour.symbol} />
-        <Cell variant={variant} color={color} className="shrink">
+        <Text {...cellProps} variant={variant} color={color} className="shrink">
           {formatTemperature(hour.tempC)}
-        </Cell>
+        </Text>
       </View>
       <View className="flex-[40] flex-row items-center gap-1">
         <View style={{ transform: [{ rotate: `${arrowAngleDeg}deg` }] }}>
           <Icon icon={ArrowDown} color={isWindy ? 'warning' : 'wind'} size={15} strokeWidth={2.5} />
         </View>
-        <Cell
+        <Text
+          {...cellProps}
           variant={variant}
           color={isWindy ? 'warning' : color}
           className={cn('shrink', isWindy && 'font-bold')}
         >
           {formatter.formatWindSpeed(hour.windSpeedMs)}
-        </Cell>
-        <Cell variant="caption" color="mutedForeground">
+        </Text>
+        <Text {...cellProps} variant="caption" color="mutedForeground">
           {formatCompassPoint(hour.windFromDeg, t)}
-        </Cell>
+        </Text>
       </View>
-      <Cell
+      <Text
+        {...cellProps}
         variant="secondary"
         color={isRainy ? 'wind' : 'mutedForeground'}
         className={cn('flex-[21] text-right', isRainy && 'font-bold')}
       >
         {formatRain(hour.rainMm)}
-      </Cell>
+      </Text>
     </Pressable>
   );
 }

@@ -59,6 +59,7 @@ export function StayNotes({ plan, items, stay, currentWind, group }: StayNotesPr
     return hour.isOutlook ? t('weather.notes.approximateTime', { time }) : time;
   }
 
+  const names = formatNames(findTentsUnderTrees(items), t);
   const notes = getStayNotes(stay, items, wind.fromDeg)
     .filter(({ type }) => hazardTypes.includes(type) === isHazardGroup)
     .map(({ type, hour }) => ({
@@ -67,7 +68,7 @@ export function StayNotes({ plan, items, stay, currentWind, group }: StayNotesPr
         time: formatNoteTime(hour),
         temperature: formatter.formatTemperature(hour.tempC),
         wind: formatShortWind(getHourWind(hour), formatter),
-        names: formatNames(findTentsUnderTrees(items), t),
+        names,
       }),
     }));
   const intoWindItems = items.filter(

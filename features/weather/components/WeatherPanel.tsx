@@ -50,8 +50,8 @@ export function WeatherPanel(props: WeatherPanelProps) {
     onChooseWind({ source: 'hour', time: hour.time, ...getHourWind(hour) });
   }
 
-  function findHourIndex(time: string | null | undefined) {
-    return hours.findIndex((hour) => time && getStartMs(hour) === Date.parse(time));
+  function findHour(time: string | null | undefined) {
+    return hours.find((hour) => time && getStartMs(hour) === Date.parse(time));
   }
 
   const adviceProps = currentWind && { plan, items, stay, currentWind };
@@ -68,7 +68,7 @@ export function WeatherPanel(props: WeatherPanelProps) {
 
   function renderForecast() {
     const time = currentWind?.time;
-    const selectedIndex = findHourIndex(time);
+    const selectedHour = findHour(time);
     const coverageNotice = stay.hours.every((hour) => hour.isOutlook) && (
       <CoverageNotice plan={plan} stay={stay} now={now} onChangeDate={onEditPlan} />
     );
@@ -90,16 +90,14 @@ export function WeatherPanel(props: WeatherPanelProps) {
         hours={hours}
         plan={site}
         now={now}
-        selectedIndex={selectedIndex}
+        selectedHour={selectedHour}
         onSelectHour={chooseHour}
-        opensAtSelectedHour={
-          currentWind?.wind.source === 'hour' && selectedIndex >= 0 && !isBeyondForecast
-        }
+        opensAtSelectedHour={currentWind?.wind.source === 'hour' && !isBeyondForecast}
         overview={<View className="pb-2">{overview}</View>}
         isOverviewFirst={!stay.summary}
         advice={advice}
         hazardNotes={hazardNotes}
-        peakIndex={findHourIndex(stay.summary?.windiestHour.time)}
+        peakHour={findHour(stay.summary?.windiestHour.time)}
         notes={
           <>
             {notes}

@@ -38,10 +38,11 @@ export interface CachedWeather extends PlanWeather {
 /** Reads the cache and makes no request. Updates with the cache and with each hour. */
 export function usePlanWeather(plan: StayPlan & Pick<Plan, 'wind'>): CachedWeather {
   const { lat, lon, tripDate, nightCount, wind } = plan;
-  const now = new Date(useCurrentHourMs());
+  const hourMs = useCurrentHourMs();
   const cache = useRecordSelector(weatherCacheRecordType, (records) => {
     const coordinates = getCoordinates({ lat, lon });
     return coordinates ? findCache(records.values(), coordinates) : undefined;
   });
+  const now = new Date(hourMs);
   return { ...getPlanWeather({ lat, lon, tripDate, nightCount, wind }, cache, now), cache, now };
 }

@@ -7,6 +7,7 @@ import { buildPlanRecord, buildWeatherCache } from '~/test/builders';
 import { openEditor, openPlan } from '~/test/canvas';
 import { fillField, press } from '~/test/interactions';
 import { readStoredRecords, renderApp } from '~/test/renderApp';
+import { findHourRows } from '~/test/weatherSheet';
 
 // The fake clock reads 09:12 on 19 June.
 const expiredCache = buildWeatherCache('2027-06-19T07:00:00+08:00');
@@ -18,10 +19,6 @@ async function openWeather({ plan = {}, cache, mode = 'normal', isConnected = tr
   await openEditor(plan, { weather: cache ? [cache] : [] }, services);
   await press('Weather');
   return services;
-}
-
-function findHourRows() {
-  return screen.findAllByLabelText(/, rain /);
 }
 
 it('makes no request until Weather is opened', async () => {
@@ -36,6 +33,14 @@ it('lists 48 hours with the fetch time and marks the trip day', async () => {
   expect(await findHourRows()).toHaveLength(48);
   expect(screen.getByText('Updated 09:12')).toBeOnTheScreen();
   expect(screen.getByText('Mon 21 Jun · trip day')).toBeOnTheScreen();
+});
+
+it('renders no hour row until the list is laid out', async () => {
+  await openWeather();
+
+  await screen.findByTestId('forecast-list');
+
+  expect(screen.queryByLabelText(/, rain /)).toBeNull();
 });
 
 it('links the credit to the licence', async () => {

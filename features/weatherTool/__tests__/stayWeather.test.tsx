@@ -7,6 +7,7 @@ import { buildItem, buildPlanRecord } from '~/test/builders';
 import { openEditor } from '~/test/canvas';
 import { press } from '~/test/interactions';
 import { renderApp } from '~/test/renderApp';
+import { findHourRows, pressHour } from '~/test/weatherSheet';
 
 // The fake clock reads 09:12 on 19 June.
 const fetchTime = '2027-06-19T09:00:00+08:00';
@@ -48,7 +49,7 @@ it('says what changed after a turn, and offers to turn again', async () => {
     items: [buildItem({ rotation: 180 })],
   });
   await press('Weather');
-  await press(/^15:00,/, 'radio');
+  await pressHour('15:00');
   await press('Turn tarp and tents');
   await screen.findByText(/^Turned away from the wind/);
   await press('Turn them');
@@ -119,13 +120,15 @@ it('marks every hour of a five-day-old cache as past', async () => {
   await openEditor({}, { weather: [buildCache('2027-06-14T09:00:00+08:00')] }, services);
 
   await press('Weather');
+  await findHourRows();
 
-  expect(await screen.findAllByLabelText(/, Past$/)).toHaveLength(48);
+  expect(screen.getAllByLabelText(/, Past$/)).toHaveLength(48);
 });
 
 it('moves the present hour on with the clock', async () => {
   const services = await openEditor({ tripDate: '2027-06-19' });
   await press('Weather');
+  await findHourRows();
   await screen.findByLabelText(/^09:00, .*, Now$/);
 
   services.clock.set('2027-06-19T10:01:00+08:00');

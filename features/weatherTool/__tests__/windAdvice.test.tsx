@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildItem } from '~/test/builders';
 import { leaveEditor, openEditor } from '~/test/canvas';
 import { press } from '~/test/interactions';
+import { findHourRows, pressHour } from '~/test/weatherSheet';
 
 const strongWindText = 'Strong wind – add guy lines';
 const severeWindText = 'Take the tarp down';
@@ -14,14 +15,10 @@ async function openWeather(planOverrides = {}, data = {}) {
   return services;
 }
 
-function tapHour(time) {
-  return press(new RegExp(`^${time},`), 'radio');
-}
-
 it('gives no direction in a calm, but still warns of rain', async () => {
   await openWeather();
 
-  await tapHour('04:00');
+  await pressHour('04:00');
 
   expect(screen.queryByText(/low edge/)).toBeNull();
   expect(screen.getByText('Rain warning – 1.2 mm in this hour')).toBeOnTheScreen();
@@ -47,7 +44,7 @@ it('leads with taking the tarp down at 11 m/s', async () => {
 it('names a tent whose door faces into the wind', async () => {
   await openWeather({ items: [buildItem({ label: 'Lin family', rotation: 225 })] });
 
-  await tapHour('12:00');
+  await pressHour('12:00');
 
   expect(screen.getByText('Lin family: door faces into the wind')).toBeOnTheScreen();
 });
@@ -55,7 +52,7 @@ it('names a tent whose door faces into the wind', async () => {
 it('dates the advice for an hour outside the trip day', async () => {
   await openWeather();
 
-  await tapHour('Sat 19 Jun 12:00');
+  await pressHour('Sat 19 Jun 12:00');
 
   expect(screen.getByText('Forecast for Sat 19 Jun 12:00')).toBeOnTheScreen();
 });
@@ -63,7 +60,9 @@ it('dates the advice for an hour outside the trip day', async () => {
 it('uses the wind unit from Settings', async () => {
   await openWeather({}, { settings: { windUnit: 'kmh' } });
 
-  expect(await screen.findByRole('radio', { name: /^12:00, .*18 km\/h/ })).toBeOnTheScreen();
+  await findHourRows();
+
+  expect(screen.getByRole('radio', { name: /^12:00, .*18 km\/h/ })).toBeOnTheScreen();
 });
 
 describe('Turn tarp and tents', () => {
@@ -76,7 +75,7 @@ describe('Turn tarp and tents', () => {
 
   async function turnShelters() {
     const services = await openWeather({ items, northBearing: 135 });
-    await tapHour('12:00');
+    await pressHour('12:00');
     await press('Turn tarp and tents');
     await screen.findByText(/^Turned away from the wind/);
     await press('Turn them');
@@ -103,7 +102,7 @@ describe('with a hand-set wind, a tap on an hour', () => {
 
   async function tapTodayHour() {
     const services = await openWeather({ tripDate: '2027-07-20', wind });
-    await tapHour('Sat 19 Jun 12:00');
+    await pressHour('Sat 19 Jun 12:00');
     return services;
   }
 
