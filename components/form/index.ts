@@ -1,4 +1,5 @@
 export { FormChoiceField } from './FormChoiceField';
+export { FormCountField } from './FormCountField';
 export { FormDateField } from './FormDateField';
 export { FormNumberField, FormTextField } from './FormTextField';
 export { FormDialog } from './FormDialog';

@@ -10,7 +10,7 @@ import { cn } from '~/lib/theme/cn';
 
 import { Field, fieldBoxClasses, type FieldProps } from './Field';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { compactFontScale, Text } from './Text';
 
 interface DateFieldProps extends FieldProps {
   /** YYYY-MM-DD. */
@@ -36,7 +36,9 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
         }}
         className={cn(fieldBoxClasses, 'active:opacity-70', isOpen && 'border-primary')}
       >
-        <Text className="flex-1 py-1 text-subheading">{dateText}</Text>
+        <Text maxFontSizeMultiplier={compactFontScale} className="flex-1 py-1 text-subheading">
+          {dateText}
+        </Text>
         <Icon icon={Calendar} color="primary" />
       </Pressable>
       {isOpen && (

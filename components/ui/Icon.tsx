@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
+import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { useTheme } from '~/hooks/useTheme';
 import { cn } from '~/lib/theme/cn';
 import type { ColorToken } from '~/lib/theme/tokens';
@@ -65,4 +66,9 @@ export function IconBadge({
       <Icon icon={icon} color={tone} size={isLarge ? 34 : 20} />
     </View>
   );
+}
+
+/** A decorative badge before text. It gives way to large text, whose long words need the width. */
+export function RowBadge(props: { icon: LucideIcon; tone?: Tone }) {
+  return useIsLayoutStacked() ? null : <IconBadge {...props} />;
 }

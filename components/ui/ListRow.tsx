@@ -2,9 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
-import { Icon, type Tone } from './Icon';
+import { Icon, RowBadge, type Tone } from './Icon';
 import { recordOpener } from './overlayStack';
-import { RowBadge } from './RowBadge';
 import { Text } from './Text';
 
 export interface ListRowProps {

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { resolveLanguage } from '~/lib/i18n/language';
 import type { KeyValueStorage } from '~/lib/storage/keyValueStorage';
+import { version } from '~/package.json';
 import type { Services } from '~/services';
 
 import {
@@ -97,6 +98,7 @@ export async function createPreviewServices(): Promise<Services> {
     screenReader: createFakeScreenReader(),
     system: {
       ...createFakeSystem(),
+      appVersion: version,
       getLanguageTags: () => [...navigator.languages],
       ...(options.region === 'us' && {
         getRegionalSettings: () => ({

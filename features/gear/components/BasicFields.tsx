@@ -1,57 +1,13 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import { useController, type Control } from 'react-hook-form';
-import { View } from 'react-native';
+import type { Control } from 'react-hook-form';
 
-import { FormChoiceField, FormNumberField, FormTextField } from '~/components/form';
-import { IconButton } from '~/components/ui';
+import { FormChoiceField, FormCountField, FormTextField } from '~/components/form';
 import { useTranslation } from '~/hooks/useTranslation';
-import { parseNumber } from '~/lib/input/parseNumber';
-import { clamp } from '~/lib/math';
 
 import { gearCategories, maxQuantity } from '../model/gearItem';
 import type { BasicFieldValues } from '../util/gearForm';
 import { categoryIcons } from './categoryIcons';
 
 type BasicControl = Control<BasicFieldValues, unknown, unknown>;
-
-function QuantityField({ control }: { control: BasicControl }) {
-  const { t } = useTranslation();
-  const { field } = useController({ control, name: 'quantity' });
-  const label = t('gear.form.quantity');
-  const quantity = Math.round(parseNumber(field.value) ?? 0);
-
-  function changeQuantityBy(delta: number) {
-    field.onChange(String(clamp(quantity + delta, 1, maxQuantity)));
-  }
-
-  return (
-    <FormNumberField
-      control={control}
-      name="quantity"
-      label={label}
-      keyboardType="number-pad"
-      trailing={
-        <View className="-mr-3 flex-row">
-          <IconButton
-            label={t('common.decrease', { label })}
-            icon={Minus}
-            color="primary"
-            disabled={quantity <= 1}
-            onPress={() => changeQuantityBy(-1)}
-          />
-          <IconButton
-            label={t('common.increase', { label })}
-            icon={Plus}
-            color="primary"
-            disabled={quantity >= maxQuantity}
-            onPress={() => changeQuantityBy(1)}
-          />
-        </View>
-      }
-    />
-  );
-}
 
 interface BasicFieldsProps<Values extends BasicFieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -86,7 +42,12 @@ export function BasicFields<Values extends BasicFieldValues, Output>(
           icon: categoryIcons[category],
         }))}
       />
-      <QuantityField control={control} />
+      <FormCountField
+        control={control}
+        name="quantity"
+        label={t('gear.form.quantity')}
+        max={maxQuantity}
+      />
     </>
   );
 }

@@ -68,10 +68,10 @@ function NightsRow({ control }: Pick<PlanFormApi, 'control'>) {
           />
         }
       >
-        <Text variant="secondary" color="mutedForeground" className="font-semibold">
-          {label}
+        <Text className="font-medium">{label}</Text>
+        <Text variant="secondary" color="mutedForeground">
+          {field.value === 0 ? t('plans.form.dayTrip') : t('plans.form.until', { date })}
         </Text>
-        <Text>{field.value === 0 ? t('plans.form.dayTrip') : t('plans.form.until', { date })}</Text>
       </AdaptiveRow>
     </View>
   );

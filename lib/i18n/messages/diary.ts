@@ -85,7 +85,7 @@ export const diary = defineMessages({
     count: { one: '1 篇', other: '%{count} 篇' },
     search: '搜尋營地或心得',
     imported: '已匯入',
-    upcoming: '還沒出發',
+    upcoming: '即將出發',
     existing: {
       title: '這趟已經存入日記了',
       message: '可以開啟原本的日記補上心得和照片，或把目前的配置另存一篇。',

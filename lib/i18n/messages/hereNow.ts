@@ -51,7 +51,7 @@ export const hereNow = defineMessages({
     size: { title: '你的營位多大？', hint: '面向營位，選最接近的寬度和深度。' },
     gear: { title: '你帶了哪些裝備？', hint: '之後都能再修改。', usual: '我常用的裝備' },
     north: {
-      title: '把手機指向營位裡面',
+      title: '把手機指向營位',
       hint: '站在營位邊，手機平放，定出北方。',
       confirm: '設定北方並排好營位',
       holdStill: '請保持不動…',

@@ -36,7 +36,7 @@ export const plans = defineMessages({
     },
     form: {
       name: 'Name',
-      namePlaceholder: 'Lake weekend',
+      namePlaceholder: 'e.g. Lake trip',
       siteName: 'Site name',
       siteNamePlaceholder: 'Optional',
       tripDate: 'Trip date',
@@ -115,7 +115,7 @@ export const plans = defineMessages({
     },
     form: {
       name: '名稱',
-      namePlaceholder: '湖畔週末團露',
+      namePlaceholder: '例如：跨年露',
       siteName: '營地名稱',
       siteNamePlaceholder: '選填',
       tripDate: '露營日期',
