@@ -9,9 +9,9 @@ import { createFormatter } from '~/lib/formatter';
 import { getFootprintPolygon } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap, isFootprintInPolygon } from '~/lib/geometry/overlap';
 import { runInBatches } from '~/lib/runInBatches';
-import { buildWeatherCache, defaultPlanId } from '~/test/builders';
+import { buildPlan, buildWeatherCache, defaultPlanId } from '~/test/builders';
 
-import { createArrivalPlan } from '../util/arrivalPlan';
+import { completePlan, createArrivalPlan } from '../util/arrivalPlan';
 import { findSummaryItems } from '../util/campSummary';
 
 const now = new Date('2027-06-19T14:00:00+08:00');
@@ -96,4 +96,34 @@ it('reports the dark, and claims no shade, after sunset', async () => {
 
   expect(report.missingInputs).toContain('daylight');
   expect(report.summary.shade).toBeNull();
+});
+
+describe('a late position', () => {
+  const createdAt = now.toISOString();
+  const createdPlan = buildPlan({ name: 'Camp on 19 Jun', lat: null, lon: null, createdAt });
+  const reading = { coordinates: { lat: 24, lon: 121 }, placeName: 'Puli', now };
+  const completeAfter = (edit) => completePlan({ ...createdPlan, ...edit }, createdPlan, reading);
+
+  it('gives the plan its coordinates and the name of the place', () => {
+    expect(completeAfter({})).toMatchObject({ lat: 24, lon: 121, name: 'Puli' });
+  });
+
+  it.each([{ name: 'Riverside' }, { tripDate: '2027-08-01' }, { northBearing: 40 }])(
+    'keeps the edit %j',
+    (edit) => {
+      expect(completeAfter(edit)).toMatchObject({ lat: 24, ...edit });
+    },
+  );
+
+  it('changes nothing once the user has entered coordinates', () => {
+    const edit = { lat: 46, lon: 8 };
+
+    expect(completeAfter(edit)).toEqual({ ...createdPlan, ...edit });
+  });
+
+  it('is ignored an hour later, when the phone may be elsewhere', () => {
+    const lateReading = { ...reading, now: new Date('2027-06-19T15:00:00+08:00') };
+
+    expect(completePlan(createdPlan, createdPlan, lateReading)).toBe(createdPlan);
+  });
 });

@@ -99,6 +99,45 @@ it('goes on by itself when the position never arrives', async () => {
   ]);
 });
 
+describe('a position that arrives after the camp is arranged', () => {
+  /** The first request times out. The returned function answers the second. */
+  async function createCampWithoutPosition() {
+    let resolvePosition;
+    const services = await renderAppWith(({ location }) => {
+      location.getTrueHeading = neverSettle;
+      location.getCurrentCoordinates = jest
+        .fn()
+        .mockResolvedValueOnce({ ok: false, reason: 'timeout' })
+        .mockReturnValueOnce(new Promise((resolve) => (resolvePosition = resolve)));
+    });
+    await createCampHere();
+    async function deliverPosition() {
+      resolvePosition({ ok: true, coordinates: { lat: 24, lon: 121 } });
+      await advanceTime(2000);
+    }
+    return { services, deliverPosition };
+  }
+
+  it('is stored with its forecast', async () => {
+    const { services, deliverPosition } = await createCampWithoutPosition();
+
+    await deliverPosition();
+
+    expect(await readPlans(services)).toMatchObject([{ plan: { lat: 24, lon: 121 } }]);
+    expect(await readStoredRecords(services, weatherCacheRecordType)).toHaveLength(1);
+  });
+
+  it('shows the sun at Now, the shade, and that north is still a guess', async () => {
+    const { deliverPosition } = await createCampWithoutPosition();
+
+    await deliverPosition();
+
+    expect(await findCampSummary()).toHaveTextContent(/, shaded /);
+    expect(getShownTime()).toHaveTextContent('09:15');
+    expect(screen.getByText('North is a guess: tap N to set it.')).toBeOnTheScreen();
+  });
+});
+
 it('lets the camper leave a compass that does not settle', async () => {
   await renderAppWith(({ location }) => (location.getTrueHeading = neverSettle));
   await answerQuestions();

@@ -8,6 +8,8 @@ import type { Services } from '~/services';
 
 /** About 0.1 m. */
 const fractionDigits = 6;
+/** Each attempt has the location service's timeout. In a valley, the first often reaches it. */
+const maxAttemptCount = 5;
 
 /** Each promise resolves to null on failure, and none rejects. */
 export interface SiteSurvey {
@@ -15,6 +17,8 @@ export interface SiteSurvey {
   placeName: Promise<string | null>;
   /** Not stored yet, so that a cancelled plan leaves no record. */
   forecast: Promise<WeatherCache | null>;
+  /** Stops the wait for a position. */
+  cancel: () => void;
 }
 
 interface SurveyOptions {
@@ -22,16 +26,21 @@ interface SurveyOptions {
   language: Language;
   database: Database;
   services: Services;
-  signal: AbortSignal;
 }
 
 /** Starts reading the position, and then the nearest place's name and the forecast. */
 export function surveySite(options: SurveyOptions): SiteSurvey {
-  const { planId, language, database, services, signal } = options;
+  const { planId, language, database, services } = options;
+  const controller = new AbortController();
+  const { signal } = controller;
 
-  async function readCoordinates() {
+  async function readCoordinates(attemptCount = 1): Promise<Coordinates | null> {
     const result = await services.location.getCurrentCoordinates(signal);
-    if (!result.ok || signal.aborted) return null;
+    if (signal.aborted) return null;
+    if (!result.ok) {
+      const canRetry = result.reason === 'timeout' && attemptCount < maxAttemptCount;
+      return canRetry ? readCoordinates(attemptCount + 1) : null;
+    }
     const { lat, lon } = result.coordinates;
     return { lat: roundTo(lat, fractionDigits), lon: roundTo(lon, fractionDigits) };
   }
@@ -56,5 +65,6 @@ export function surveySite(options: SurveyOptions): SiteSurvey {
     forecast: coordinates
       .then((position) => position && readSiteForecast(position))
       .catch(() => null),
+    cancel: () => controller.abort(),
   };
 }

@@ -11,7 +11,7 @@ import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTaskResult } from '~/hooks/useTaskResult';
 import { getCoordinates } from '~/lib/coordinates';
 
-import type { ArrivalReport, CampSummary } from '../model/arrival';
+import type { ArrivalReport, MissingInput } from '../model/arrival';
 import { formatCampSummary, measureCamp } from '../util/campSummary';
 
 /** On a short screen, the Sun sheet has room for the sentence and grows for the notes. */
@@ -25,7 +25,10 @@ function measureEditedCamp(camp: SunSite & { items: PlacedItem[]; timeMs: number
   return measureCamp(camp, camp.items, camp.timeMs);
 }
 
-/** Measures the camp again after each edit, and has no text while the sentence would differ. */
+/**
+ * Measures the camp again after each edit. The sentence follows the position and north, and there
+ * is no text while moved items would change it.
+ */
 function useNoticeText(report: ArrivalReport | undefined) {
   const formatter = useFormatter();
   const { t } = formatter;
@@ -37,17 +40,20 @@ function useNoticeText(report: ArrivalReport | undefined) {
   const isEdited = camp !== arrangedCamp;
   const editedCamp = report && camp && isEdited ? { ...camp, timeMs: report.timeMs } : null;
   const { result } = useTaskResult(measureEditedCamp, editedCamp);
-  if (!report?.summary || !camp) return null;
+  const summary = isEdited ? result : report?.summary;
+  if (!report?.summary || !summary || !camp) return null;
 
   const coordinates = getCoordinates(camp);
-  const formatSummary = (summary: CampSummary) =>
-    formatCampSummary(summary, coordinates, formatter);
-  const sentence = formatSummary(report.summary);
-  if (isEdited && (!result || formatSummary(result) !== sentence)) return null;
+  const sentence = formatCampSummary(summary, coordinates, formatter);
+  const arrangedSentence = formatCampSummary(report.summary, coordinates, formatter);
+  if (camp.items !== arrangedCamp?.items && sentence !== arrangedSentence) return null;
 
+  // A position that came after the arrangement brings no north, and its forecast was not used.
   const notes = report.missingInputs
+    .flatMap((input): MissingInput[] =>
+      input === 'position' && coordinates ? ['north', 'forecast'] : [input],
+    )
     .filter((input) => input !== 'north' || camp.northBearing === 0)
-    .filter((input) => input !== 'position' || !coordinates)
     .map((input) => t(`hereNow.missing.${input}`));
   if (report.omittedNames.length > 0) {
     notes.unshift(t('hereNow.omitted', { names: formatNameList(report.omittedNames, t) }));

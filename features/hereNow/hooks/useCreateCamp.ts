@@ -11,6 +11,7 @@ import { runInBatches } from '~/lib/runInBatches';
 import { runWithTimeout } from '~/lib/runWithTimeout';
 import { deleteRecord, putRecord } from '~/lib/storage/recordChange';
 
+import { storeLateReadings } from '../api/storeLateReadings';
 import type { SiteSurvey } from '../api/surveySite';
 import type { ArrivalReport } from '../model/arrival';
 import { createArrivalPlan, type ArrivalInput } from '../util/arrivalPlan';
@@ -68,13 +69,6 @@ export function useCreateCamp({ getSurvey, onCreated, ...choices }: CreateCampOp
     return result.headingDeg;
   }
 
-  async function storeLateForecast(survey: SiteSurvey) {
-    const forecast = await survey.forecast;
-    const isPlanStored = database.getCollection(planRecordType).get(planId) !== undefined;
-    const caches = database.getCollection(weatherCacheRecordType);
-    if (forecast && isPlanStored && !caches.get(planId)) await caches.save(forecast);
-  }
-
   /** Resolves to null after a failed write, and rejects once `signal` is aborted. */
   async function storeCamp(headingDeg: number | null, signal: AbortSignal) {
     setState({ phase: 'arranging', progress: 0 });
@@ -100,7 +94,7 @@ export function useCreateCamp({ getSurvey, onCreated, ...choices }: CreateCampOp
       putRecord(planRecordType, record),
       ...(forecast ? [putRecord(weatherCacheRecordType, forecast)] : []),
     ]);
-    if (isStored && coordinates && !forecast) void storeLateForecast(survey);
+    if (isStored) void storeLateReadings(survey, record.plan, { database, getNow });
     return isStored ? report : null;
   }
 

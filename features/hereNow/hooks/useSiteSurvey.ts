@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { planRecordType } from '~/features/plan';
 import { useDatabase } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -9,7 +10,7 @@ import { surveySite, type SiteSurvey } from '../api/surveySite';
 export type PositionStatus =
   { type: 'pending' } | { type: 'failed' } | { type: 'found'; placeName: string | null };
 
-/** Surveys the site from mount until unmount, while the camper answers the questions. */
+/** Surveys the site while the camper answers the questions. Unmounting without a stored plan cancels. */
 export function useSiteSurvey(planId: string) {
   const services = useServices();
   const database = useDatabase();
@@ -17,20 +18,19 @@ export function useSiteSurvey(planId: string) {
   const [status, setStatus] = useState<PositionStatus>({ type: 'pending' });
   const surveyRef = useRef<SiteSurvey>(null);
 
-  const startSurvey = useEffectEvent((signal: AbortSignal) =>
-    surveySite({ planId, language, database, services, signal }),
-  );
-
-  useEffect(() => {
-    const controller = new AbortController();
-    const survey = startSurvey(controller.signal);
+  const startSurvey = useEffectEvent(() => {
+    const survey = surveySite({ planId, language, database, services });
+    let isMounted = true;
     surveyRef.current = survey;
     void Promise.all([survey.coordinates, survey.placeName]).then(([coordinates, placeName]) => {
-      if (controller.signal.aborted) return;
-      setStatus(coordinates ? { type: 'found', placeName } : { type: 'failed' });
+      if (isMounted) setStatus(coordinates ? { type: 'found', placeName } : { type: 'failed' });
     });
-    return () => controller.abort();
-  }, []);
+    return () => {
+      isMounted = false;
+      if (!database.getCollection(planRecordType).get(planId)) survey.cancel();
+    };
+  });
+  useEffect(() => startSurvey(), []);
 
   function getSurvey(): SiteSurvey {
     if (!surveyRef.current) throw new Error('getSurvey was called before the component mounted');

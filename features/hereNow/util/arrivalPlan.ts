@@ -1,4 +1,5 @@
 import { closestTo } from 'date-fns/closestTo';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { isWithinInterval } from 'date-fns/isWithinInterval';
 
 import { maxNameLength, type Plan, type PlanRecord } from '~/features/plan/model/plan';
@@ -25,6 +26,9 @@ import type { PitchSize } from '../model/pitchSizes';
 import { measureCamp } from './campSummary';
 import { pitchCamp, shadeTable } from './pitchCamp';
 
+/** After this time, such as in a suspended app, the phone may no longer be at the pitch. */
+const maxPositionDelayMs = 10 * millisecondsInMinute;
+
 export type CampGear = Omit<Layout, 'outline'>;
 
 /** Each reading is null when it failed or did not arrive in time. */
@@ -40,19 +44,25 @@ export interface ArrivalInput {
   forecast: WeatherCache | null;
 }
 
+/** The site's date at `now`, with the sun at that time. */
+function getSiteDay(now: Date, coordinates: Coordinates) {
+  const tripDate = getSiteDate(now, coordinates);
+  const daylight = getDaylight(tripDate, coordinates);
+  const sunTime = closestTo(now, getSliderSteps(daylight));
+  return { tripDate, ...(sunTime && { sunOffsetMinutes: toSunOffsetMinutes(sunTime, daylight) }) };
+}
+
 function createPlan(input: ArrivalInput, { t, language }: Formatter): Plan {
   const { now, size, gear, coordinates, placeName, headingDeg } = input;
-  const tripDate = coordinates ? getSiteDate(now, coordinates) : toCalendarDate(now);
-  const daylight = coordinates && getDaylight(tripDate, coordinates);
-  const sunTime = daylight && closestTo(now, getSliderSteps(daylight));
-  const date = formatDate(tripDate, language, 'short');
+  const day = coordinates ? getSiteDay(now, coordinates) : { tripDate: toCalendarDate(now) };
+  const date = formatDate(day.tripDate, language, 'short');
   return {
     id: input.planId,
     name: truncateText(placeName ?? t('hereNow.defaultName', { date }), maxNameLength),
     siteName: '',
     lat: coordinates?.lat ?? null,
     lon: coordinates?.lon ?? null,
-    tripDate,
+    ...day,
     nightCount: 1,
     northBearing: roundDegrees(-(headingDeg ?? 0)),
     outline: getRectangleVertices(size.width, size.length),
@@ -60,8 +70,28 @@ function createPlan(input: ArrivalInput, { t, language }: Formatter): Plan {
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
     ...getStarterGroup({}, gear.households),
-    ...(sunTime && { sunOffsetMinutes: toSunOffsetMinutes(sunTime, daylight) }),
   };
+}
+
+/**
+ * `plan` with the position and the place name that arrived after `createdPlan` was stored. A field
+ * that the user has changed since stays. It returns `plan` itself when there is nothing to add.
+ */
+export function completePlan(
+  plan: Plan,
+  createdPlan: Plan,
+  reading: { coordinates: Coordinates; placeName: string | null; now: Date },
+): Plan {
+  const { coordinates, placeName, now } = reading;
+  const isUnedited = (field: keyof Plan) => plan[field] === createdPlan[field];
+  const isTooLate = now.getTime() - Date.parse(createdPlan.createdAt) > maxPositionDelayMs;
+  if (isTooLate || !isUnedited('lat') || !isUnedited('lon')) return plan;
+
+  const name = placeName && isUnedited('name') ? truncateText(placeName, maxNameLength) : plan.name;
+  const updatedAt = now.toISOString();
+  if (plan.lat !== null) return name === plan.name ? plan : { ...plan, name, updatedAt };
+  const day = isUnedited('tripDate') && getSiteDay(now, coordinates);
+  return { ...plan, ...coordinates, ...day, name, updatedAt };
 }
 
 function getMissingInputs(input: ArrivalInput, plan: Plan): MissingInput[] {
