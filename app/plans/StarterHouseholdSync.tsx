@@ -3,9 +3,15 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useEditor, useEditorActions, useItems } from '~/features/editor';
 import type { Household, PlacedItem } from '~/features/plan';
 import { hasUserInput } from '~/features/starter';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
-function ownsAny(household: Household, items: readonly PlacedItem[]): boolean {
-  return items.some(({ householdId }) => householdId === household.id);
+function ownAny(households: readonly Household[], items: readonly PlacedItem[]): boolean {
+  return items.some(({ householdId }) => households.some(({ id }) => id === householdId));
+}
+
+/** Arrange adds a starter to a plan that has scenery. */
+function countGear(items: readonly PlacedItem[]): number {
+  return items.filter((item) => !getItemTraits(item).isScenery).length;
 }
 
 /**
@@ -24,19 +30,16 @@ export function StarterHouseholdSync({ children }: { children: ReactNode }) {
 
   const syncHouseholds = useEffectEvent((previousItems: readonly PlacedItem[]) => {
     const { households = [] } = group;
-    // A deletion removes one item, so only the undo of a starter empties the canvas of several.
-    if (previousItems.length > 1 && items.length === 0) {
-      const removed = households.filter(
-        (household) => ownsAny(household, previousItems) && !hasUserInput(group, household),
-      );
+    const previousGearCount = countGear(previousItems);
+    // A deletion removes one item, so only the undo of a starter removes all of several.
+    if (previousGearCount > 1 && countGear(items) === 0 && ownAny(households, previousItems)) {
+      const removed = households.filter((household) => !hasUserInput(group, household));
       removedHouseholdsRef.current = removed;
       const remaining = households.filter((household) => !removed.includes(household));
       if (removed.length > 0) updateRecord({ plan: { households: remaining } });
-    } else if (previousItems.length === 0) {
+    } else if (previousGearCount === 0 && ownAny(removedHouseholdsRef.current, items)) {
       const restored = removedHouseholdsRef.current.filter(
-        (household) =>
-          ownsAny(household, items) &&
-          !households.some(({ number }) => number === household.number),
+        (household) => !households.some(({ number }) => number === household.number),
       );
       if (restored.length > 0) updateRecord({ plan: { households: [...households, ...restored] } });
     }

@@ -119,6 +119,17 @@ it('stores the households of the group starter, the first as the user’s', asyn
   expect(households.map(({ id }) => id === myHouseholdId)).toEqual([true, false, false]);
 });
 
+it('undoes the households of the group starter on a plan that has a tree', async () => {
+  const tree = buildItem({ kind: 'shade' });
+  const services = await openArrange([tree], { outline: buildRectangle(24, 20) });
+  await press('Group', 'radio');
+  await applyLayout();
+
+  await press('Undo');
+
+  expect((await leaveEditor(services)).plan.households).toEqual([]);
+});
+
 it('names what is in the way, and applies the layout without it on request', async () => {
   const items = [buildItem(), buildItem({ kind: 'car' })];
   const services = await openArrange(items, { outline: buildRectangle(4.5, 4.5) });
