@@ -9,6 +9,7 @@ import { useFormatter } from '~/hooks/useFormatter';
 import { useInitialFocus } from '~/hooks/useScreenReader';
 import { getSiteOffsetMinutes } from '~/lib/siteClock';
 
+import { usePlayback } from '../hooks/usePlayback';
 import { useShownStep } from '../hooks/useSunDay';
 import { formatDayNote } from '../util/skylineText';
 import { DayPicker } from './DayPicker';
@@ -61,16 +62,10 @@ function ShownTime({ day }: { day: SunDay }) {
   );
 }
 
-interface SunControlsProps {
-  day: SunDay;
-  isPlaying: boolean;
-  onTimeChange: (time: Date) => void;
-  onTogglePlay: () => void;
-}
-
 /** Play, the time, the sun's direction and height, the day, and the slider over its hour axis. */
-export function SunControls({ day, isPlaying, onTimeChange, onTogglePlay }: SunControlsProps) {
+export function SunControls({ day }: { day: SunDay }) {
   const { t } = useFormatter();
+  const { isPlaying, togglePlay } = usePlayback(day.steps);
   const { daylight, coordinates } = day;
   const note = formatDayNote(day, t);
   const hasPhoneClock =
@@ -83,13 +78,13 @@ export function SunControls({ day, isPlaying, onTimeChange, onTogglePlay }: SunC
           label={t(isPlaying ? 'sun.pause' : 'sun.play')}
           icon={isPlaying ? Pause : Play}
           variant="primary"
-          onPress={onTogglePlay}
+          onPress={togglePlay}
         />
         <ShownTime day={day} />
         <DayPicker date={day.site.tripDate} />
       </View>
       {!hasPhoneClock && <ClockNote day={day} />}
-      <SunSlider day={day} onChange={onTimeChange} />
+      <SunSlider day={day} />
       <HourAxis day={day} />
       {note !== '' && (
         <Text

@@ -13,7 +13,6 @@ import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getSiteDate } from '~/lib/siteClock';
 
-import { usePlayback } from '../hooks/usePlayback';
 import { useSunDay } from '../hooks/useSunDay';
 import { ExposureList } from './ExposureList';
 import { SunControls } from './SunControls';
@@ -21,34 +20,28 @@ import { SunControls } from './SunControls';
 /** The window width, in units of the text size, that one button needs to show its icon. */
 const minIconButtonWidthPx = 124;
 
-/** Returns a function that shows the present time. Undefined outside the stay. */
-function useShowNow({ coordinates }: SunDay, onShow: () => void) {
+function SunActions({ day: { coordinates } }: { day: SunDay }) {
   const { t } = useTranslation();
   const { getNow } = useServices();
   const showToast = useToast();
+  const { openSheet } = useEditorActions();
   const { stayDates, setDate, storeSunTime } = useSunDay();
-  if (!stayDates.includes(getSiteDate(getNow(), coordinates))) return undefined;
+  const { width, fontScale } = useWindowDimensions();
+  const isDuringStay = stayDates.includes(getSiteDate(getNow(), coordinates));
 
-  return () => {
+  function showNow() {
     const now = getNow();
     const date = getSiteDate(now, coordinates);
     const daylight = getDaylight(date, coordinates);
-    onShow();
     setDate(date);
     storeSunTime(closestTo(now, getSliderSteps(daylight)) ?? now, daylight);
     if (daylight.kind === 'normal' && !isWithinInterval(now, daylight)) {
       void showToast({ message: t('sun.nowIsDark') });
     }
-  };
-}
+  }
 
-function SunActions({ day, onShowNow }: { day: SunDay; onShowNow: () => void }) {
-  const { t } = useTranslation();
-  const { openSheet } = useEditorActions();
-  const { width, fontScale } = useWindowDimensions();
-  const showNow = useShowNow(day, onShowNow);
   const actions = [
-    ...(showNow ? [{ label: t('sun.now'), icon: Clock, onPress: showNow }] : []),
+    ...(isDuringStay ? [{ label: t('sun.now'), icon: Clock, onPress: showNow }] : []),
     { label: t('sun.shadeMap.title'), icon: Layers, onPress: () => openSheet('shadeMap') },
     { label: t('skyline.title'), icon: Mountain, onPress: () => openSheet('skyline') },
   ];
@@ -70,30 +63,18 @@ function SunActions({ day, onShowNow }: { day: SunDay; onShowNow: () => void }) 
   );
 }
 
-function SunDayView({ day }: { day: SunDay }) {
-  const { storeSunTime } = useSunDay();
-  const { isPlaying, play, pause, stop } = usePlayback(day.steps);
-  return (
-    <>
-      <SunControls
-        day={day}
-        isPlaying={isPlaying}
-        onTimeChange={(step) => {
-          stop();
-          storeSunTime(step, day.daylight);
-        }}
-        onTogglePlay={isPlaying ? pause : play}
-      />
-      <ExposureList day={day} />
-      <SunActions day={day} onShowNow={stop} />
-    </>
-  );
-}
-
 export function SunSheet() {
   const { t } = useTranslation();
   const { day } = useSunDay();
-  if (day) return <SunDayView day={day} />;
+  if (day) {
+    return (
+      <>
+        <SunControls day={day} />
+        <ExposureList day={day} />
+        <SunActions day={day} />
+      </>
+    );
+  }
   return (
     <SheetScrollView>
       <CardTitle title={t('sun.title')} hasInitialFocus />

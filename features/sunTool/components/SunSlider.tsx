@@ -129,14 +129,10 @@ function RidgeLabels({ day }: { day: SunDay }) {
   );
 }
 
-interface SunSliderProps {
-  day: SunDay;
-  onChange: (time: Date) => void;
-}
-
 /** The slider as a screen reader sees it. */
-function AdjustableView({ day, onChange, ...viewProps }: SunSliderProps & ViewProps) {
+function AdjustableView({ day, ...viewProps }: { day: SunDay } & ViewProps) {
   const { t, formatSiteTime } = useFormatter();
+  const { storeSunTime } = useSunDay();
   const timeMs = useShownStep(day, (step) => step.getTime());
   const { time, solarPosition } = getSunSample(
     new Date(timeMs),
@@ -151,18 +147,18 @@ function AdjustableView({ day, onChange, ...viewProps }: SunSliderProps & ViewPr
   ].join(', ');
   const adjustableProps = useAdjustableProps(t('sun.slider'), valueText, (sign) => {
     const step = day.steps[day.steps.findIndex((other) => other.getTime() === timeMs) + sign];
-    if (step) onChange(step);
+    if (step) storeSunTime(step, day.daylight);
   });
   return <View {...adjustableProps} {...viewProps} />;
 }
 
 /** Chooses one of the day's steps. */
-export function SunSlider({ day, onChange }: SunSliderProps) {
+export function SunSlider({ day }: { day: SunDay }) {
   const { size, onLayout } = useLayoutSize();
-  const gesture = useStepGesture(day, size?.width ?? 0, onChange);
+  const gesture = useStepGesture(day, size?.width ?? 0);
   return (
     <View className="mt-1">
-      <AdjustableView day={day} onChange={onChange} onLayout={onLayout}>
+      <AdjustableView day={day} onLayout={onLayout}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={{ height: heightPx }}>
             <View className="pointer-events-none absolute inset-0">

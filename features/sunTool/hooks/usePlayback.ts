@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { getPlaybackFrame } from '~/features/sun';
 import { useAppStateChange } from '~/hooks/useAppStateChange';
 
-import { useSunDay } from './useSunDay';
+import { stoppedPlayback, useSunDay } from './useSunDay';
 
 /**
  * Plays the day from its first step. A pause holds the current step, and Play resumes from it. The
@@ -15,10 +16,9 @@ export function usePlayback(steps: readonly Date[]) {
   const navigation = useNavigation();
   const { playbackStore: store } = useSunDay();
   const isMotionReduced = useReducedMotion();
-  const [playingSteps, setPlayingSteps] = useState<readonly Date[] | null>(null);
-  const isPlaying = playingSteps === steps;
+  const isPlaying = useStore(store, (state) => state.isPlaying);
 
-  useEffect(() => () => store.setState({ frame: null }), [store, steps]);
+  useEffect(() => () => store.setState(stoppedPlayback), [store, steps]);
 
   useEffect(() => {
     if (!isPlaying) return;
@@ -27,27 +27,22 @@ export function usePlayback(steps: readonly Date[]) {
     const startMs = performance.now();
     const showFrame = () => {
       const frame = getPlaybackFrame(remainingSteps, performance.now() - startMs, isMotionReduced);
-      store.setState({ frame });
+      store.setState({ frame, isPlaying: frame !== null });
       if (frame) frameId = requestAnimationFrame(showFrame);
-      else setPlayingSteps(null);
     };
     let frameId = requestAnimationFrame(showFrame);
     return () => cancelAnimationFrame(frameId);
   }, [isPlaying, steps, store, isMotionReduced]);
 
   function pause() {
-    setPlayingSteps(null);
-    store.setState(({ frame }) => ({ frame: frame && { ...frame, timeMs: frame.step.getTime() } }));
-  }
-
-  function stop() {
-    setPlayingSteps(null);
-    store.setState({ frame: null });
+    const { frame } = store.getState();
+    const pausedFrame = frame && { ...frame, timeMs: frame.step.getTime() };
+    store.setState({ isPlaying: false, frame: pausedFrame });
   }
 
   const handleBlur = useEffectEvent(pause);
   useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
   useAppStateChange(pause);
 
-  return { isPlaying, play: () => setPlayingSteps(steps), pause, stop };
+  return { isPlaying, togglePlay: isPlaying ? pause : () => store.setState({ isPlaying: true }) };
 }

@@ -6,13 +6,12 @@ import { getDayPercent, type SunDay } from '~/features/sun';
 import { useServices } from '~/hooks/useServices';
 import type { Point } from '~/lib/geometry/point';
 
-/** Follows a finger on the UI thread, and calls `onChange` only when it reaches another step. */
-export function useStepGesture(
-  { daylight, steps }: SunDay,
-  widthPx: number,
-  onChange: (time: Date) => void,
-) {
+import { useSunDay } from './useSunDay';
+
+/** Follows a finger on the UI thread, and stores the time only when it reaches another step. */
+export function useStepGesture({ daylight, steps }: SunDay, widthPx: number) {
   const { haptics } = useServices();
+  const { storeSunTime } = useSunDay();
   const touchedIndex = useSharedValue(-1);
   const stepXs = steps.map((step) => (widthPx * getDayPercent(step, daylight)) / 100);
 
@@ -20,7 +19,7 @@ export function useStepGesture(
     const step = steps[stepIndex];
     if (!step) return;
     if (step.getMinutes() === 0) haptics.playTick();
-    onChange(step);
+    storeSunTime(step, daylight);
   }
 
   function handleMove({ x }: Point) {

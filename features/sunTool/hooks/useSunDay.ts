@@ -14,6 +14,9 @@ import {
 } from '~/features/sun';
 import { getStayDates } from '~/lib/stay';
 
+/** `frame` is the one that Play shows or is paused at. It is never stored with the plan. */
+export const stoppedPlayback = { isPlaying: false, frame: null as PlaybackFrame | null };
+
 function useSunDayState() {
   const { updateRecord } = useEditorActions();
   const arrivalSite = useEditor(({ details }) => {
@@ -26,15 +29,18 @@ function useSunDayState() {
   );
   const [chosenDate, setDate] = useState<string | null>(null);
   const [dayPeriod, setDayPeriod] = useState<DayPeriod>('afternoon');
-  const [playbackStore] = useState(() =>
-    createStore<{ frame: PlaybackFrame | null }>(() => ({ frame: null })),
-  );
+  const [playbackStore] = useState(() => createStore(() => stoppedPlayback));
   const dayPercent = useSharedValue(0);
 
   const stayDates = getStayDates({ tripDate: arrivalSite.tripDate, nightCount });
   const tripDate = stayDates.find((date) => date === chosenDate) ?? arrivalSite.tripDate;
   const site = useMemo(() => ({ ...arrivalSite, tripDate }), [arrivalSite, tripDate]);
   const day = useMemo(() => (isOpen ? createSunDay(site) : null), [isOpen, site]);
+
+  function storeSunTime(time: Date, daylight: SunDay['daylight']) {
+    playbackStore.setState(stoppedPlayback);
+    updateRecord({ plan: { sunOffsetMinutes: toSunOffsetMinutes(time, daylight) } });
+  }
 
   return {
     arrivalSite,
@@ -47,12 +53,10 @@ function useSunDayState() {
     /** The period that the shade map and the best-spot search describe. */
     dayPeriod,
     setDayPeriod,
-    /** Holds the frame that Play shows or is paused at. It is never stored with the plan. */
     playbackStore,
     /** The position of the drawn time in the day, from 0 to 100, for animated styles. */
     dayPercent,
-    storeSunTime: (time: Date, daylight: SunDay['daylight']) =>
-      updateRecord({ plan: { sunOffsetMinutes: toSunOffsetMinutes(time, daylight) } }),
+    storeSunTime,
   };
 }
 
