@@ -10,6 +10,8 @@ interface FormDialogProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   submitLabel?: string;
   onSubmit: () => void;
+  /** Shows Remove beside the submit button. */
+  onRemove?: () => void;
   onClose: () => void;
   children: ReactNode;
 }
@@ -20,6 +22,7 @@ export function FormDialog<Values extends FieldValues, Output>({
   control,
   submitLabel,
   onSubmit,
+  onRemove,
   onClose,
   children,
 }: FormDialogProps<Values, Output>) {
@@ -31,14 +34,14 @@ export function FormDialog<Values extends FieldValues, Output>({
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
+  const footer = (
+    <>
+      {onRemove && <Button label={t('common.remove')} variant="destructive" onPress={onRemove} />}
+      <Button label={submitLabel ?? t('common.save')} onPress={onSubmit} className="flex-1" />
+    </>
+  );
   return (
-    <Dialog
-      title={title}
-      onClose={() => void requestClose()}
-      footer={
-        <Button label={submitLabel ?? t('common.save')} onPress={onSubmit} className="flex-1" />
-      }
-    >
+    <Dialog title={title} onClose={() => void requestClose()} footer={footer}>
       {children}
     </Dialog>
   );

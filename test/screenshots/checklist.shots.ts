@@ -87,6 +87,6 @@ defineScenario('checklist from another trip', async ({ page, t, language, captur
   await page.getByRole('dialog').getByLabel(earlier.plan.name).tap();
   await tap(page, gear[0].name, 'checkbox');
   await tap(page, t('checklist.editEntry', { name: gear[0].name }));
-  await tap(page, t('checklist.entry.remove'));
+  await tap(page, t('common.remove'));
   await capture('checklist-remove-packed');
 });

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { FormDialog } from '~/components/form';
-import { Button } from '~/components/ui';
 import { BasicFields, createBasicFieldsSchema } from '~/features/gear';
 import { useServices } from '~/hooks/useServices';
 import { useSubmitLock } from '~/hooks/useSubmitLock';
@@ -74,6 +73,7 @@ export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
       control={control}
       submitLabel={t(entry ? 'common.save' : 'checklist.entry.add')}
       onSubmit={handleSubmit(saveEntry)}
+      onRemove={entry && (() => void remove(entry))}
       onClose={onClose}
     >
       <BasicFields
@@ -81,13 +81,6 @@ export function EntryDialog({ planId, entry, onClose }: EntryDialogProps) {
         namePlaceholder={t('checklist.entry.namePlaceholder')}
         autoFocus={!entry}
       />
-      {entry && (
-        <Button
-          label={t('checklist.entry.remove')}
-          variant="destructive"
-          onPress={() => remove(entry)}
-        />
-      )}
     </FormDialog>
   );
 }

@@ -74,7 +74,7 @@ export function useConfirmPackedRemoval(): (count: number) => Promise<boolean> {
     confirm({
       title: t('checklist.removePacked.title', { count }),
       message: t('checklist.removePacked.message', { count }),
-      confirmLabel: t('checklist.entry.remove'),
+      confirmLabel: t('common.remove'),
       isDestructive: true,
     });
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { FormDialog, FormTextField } from '~/components/form';
-import { Button, SwitchRow } from '~/components/ui';
+import { SwitchRow } from '~/components/ui';
 import { ColorPicker } from '~/features/itemControls';
 import { findHousehold, getHouseholdName, type Household, type Plan } from '~/features/plan';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -53,6 +53,7 @@ export function HouseholdDialog({ plan, household, onClose }: HouseholdDialogPro
       control={control}
       submitLabel={t(isNew ? 'group.add' : 'common.save')}
       onSubmit={submit}
+      onRemove={isNew ? undefined : deleteHousehold}
       onClose={onClose}
     >
       <FormTextField
@@ -82,9 +83,6 @@ export function HouseholdDialog({ plan, household, onClose }: HouseholdDialogPro
           />
         )}
       />
-      {!isNew && (
-        <Button label={t('group.remove')} variant="destructive" onPress={deleteHousehold} />
-      )}
     </FormDialog>
   );
 }

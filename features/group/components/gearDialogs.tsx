@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormDialog, FormNumberField, FormTextField } from '~/components/form';
-import { Button, Dialog } from '~/components/ui';
+import { Dialog } from '~/components/ui';
 import { HouseholdPicker } from '~/features/itemControls';
 import { findHousehold, getHouseholds, type GroupGearRow, type Plan } from '~/features/plan';
 import { useServices } from '~/hooks/useServices';
@@ -71,6 +71,7 @@ export function GearRowDialog({
       control={control}
       submitLabel={t(row ? 'common.save' : 'group.add')}
       onSubmit={submit}
+      onRemove={row && (() => deleteRow(row))}
       onClose={onClose}
     >
       <FormTextField
@@ -88,9 +89,6 @@ export function GearRowDialog({
         label={t('group.gear.quantity')}
         keyboardType="number-pad"
       />
-      {row && (
-        <Button label={t('group.remove')} variant="destructive" onPress={() => deleteRow(row)} />
-      )}
     </FormDialog>
   );
 }

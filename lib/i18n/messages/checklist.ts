@@ -32,7 +32,6 @@ export const checklist = defineMessages({
       editTitle: 'Edit for this trip',
       namePlaceholder: 'e.g. Snacks',
       add: 'Add',
-      remove: 'Remove',
       alreadyListed: '“%{name}” is already on the list',
     },
     removePacked: {
@@ -93,7 +92,6 @@ export const checklist = defineMessages({
       editTitle: '編輯這趟的物品',
       namePlaceholder: '例如：棉花糖',
       add: '加入',
-      remove: '移除',
       alreadyListed: '「%{name}」已經在清單上',
     },
     removePacked: {

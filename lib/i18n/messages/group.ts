@@ -9,7 +9,6 @@ export const group = defineMessages({
     listSeparator: ', ',
     name: 'Name',
     add: 'Add',
-    remove: 'Remove',
     removed: 'Removed “%{name}”',
     empty: {
       title: 'Camping with others?',
@@ -66,7 +65,6 @@ export const group = defineMessages({
     listSeparator: '、',
     name: '名稱',
     add: '加入',
-    remove: '移除',
     removed: '已移除「%{name}」',
     empty: {
       title: '這趟是團露嗎？',
