@@ -11,7 +11,7 @@ import {
   Screen,
   Text,
 } from '~/components/ui';
-import type { Tracing } from '~/features/plan';
+import { getLiveVertices, useEditor, useEditorActions, useItems } from '~/features/editor';
 import { getPlanBounds } from '~/features/scene';
 import { useConfirmDiscard } from '~/hooks/useConfirmDiscard';
 import { useExclusiveAction } from '~/hooks/useExclusiveAction';
@@ -19,44 +19,21 @@ import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useInitialFocus } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { roundDegrees } from '~/lib/geometry/angle';
-import { getBoundsAround, type Bounds } from '~/lib/geometry/bounds';
+import { getBoundsAround } from '~/lib/geometry/bounds';
 import { cn } from '~/lib/theme/cn';
 
+import { useTracing, type CalibrationRequest, type CalibrationStep } from '../hooks/useTracing';
+import { useTracingStorage } from '../hooks/useTracingStorage';
 import { fitPlanView, placeTracing, rescaleTracing, type Measurement } from '../util/calibration';
 import type { Pose } from '../util/pose';
 import { useStageFitSize } from './PictureStage';
 import { NorthStep } from './steps/NorthStep';
-import type { GuideLayout } from './steps/PlanGuide';
 import { PositionStep } from './steps/PositionStep';
 import { ScaleStep } from './steps/ScaleStep';
 
 const steps = ['scale', 'position', 'north'] as const;
-type Step = (typeof steps)[number];
 
-export interface CalibrationRequest {
-  tracing: Tracing;
-  /** True for a picture that has no scale or position yet. */
-  isNew: boolean;
-  firstStep: Step;
-}
-
-export interface CalibrationResult {
-  tracing: Tracing;
-  northBearing: number;
-  /** The part of the plan, in metres, that the user positioned the picture in. */
-  viewBounds: Bounds;
-}
-
-interface CalibrationFlowProps {
-  request: CalibrationRequest;
-  layout: GuideLayout;
-  planNorthBearing: number;
-  /** The flow stays open with its input until its parent unmounts it. */
-  onSave: (result: CalibrationResult) => Promise<void>;
-  onCancel: () => void;
-}
-
-function StepHeader({ step, onClose }: { step: Step; onClose: () => void }) {
+function StepHeader({ step, onClose }: { step: CalibrationStep; onClose: () => void }) {
   const { t } = useTranslation();
   const headingRef = useInitialFocus<View>();
   const stepIndex = steps.indexOf(step);
@@ -82,8 +59,12 @@ function StepHeader({ step, onClose }: { step: Step; onClose: () => void }) {
 }
 
 /** Sets a picture's scale, position and north on a full screen. Nothing changes until Done. */
-export function CalibrationFlow(props: CalibrationFlowProps) {
-  const { request, layout, planNorthBearing, onSave, onCancel } = props;
+export function CalibrationFlow({ request }: { request: CalibrationRequest }) {
+  const { showBounds } = useEditorActions();
+  const { setDialog } = useTracing();
+  const { saveTracing, releaseFile } = useTracingStorage();
+  const layout = { vertices: useEditor(getLiveVertices), items: useItems() };
+  const planNorthBearing = useEditor((state) => state.details.northBearing);
   const windowSize = useWindowDimensions();
   const { size: overlaySize, onLayout } = useLayoutSize();
   const confirmDiscard = useConfirmDiscard();
@@ -104,9 +85,13 @@ export function CalibrationFlow(props: CalibrationFlowProps) {
     chosenBearing ??
     (hasLayout ? planNorthBearing : roundDegrees(pictureBearing + tracing.rotationDeg));
 
-  const saving = useExclusiveAction(() => {
+  // After a failed write, the flow stays open with its input.
+  const saving = useExclusiveAction(async () => {
+    const visibility = tracing.visibility === 'hidden' ? 'full' : tracing.visibility;
+    if (!(await saveTracing({ ...tracing, visibility }, northBearing))) return;
     const viewBounds = getBoundsAround(view.center, fitSizePx / 2 / view.pixelsPerMetre);
-    return onSave({ tracing, northBearing, viewBounds });
+    if (layout.vertices.length === 0) showBounds(viewBounds);
+    setDialog(null);
   });
 
   function applyMeasurement(nextMeasurement: Measurement, pose: Pose) {
@@ -124,7 +109,9 @@ export function CalibrationFlow(props: CalibrationFlowProps) {
     // Cancelling deletes a new file, which a pending write is about to refer to.
     if (saving.isPending) return;
     const isEdited = tracing !== request.tracing || chosenBearing !== null;
-    if (!isEdited || (await confirmDiscard())) onCancel();
+    if (isEdited && !(await confirmDiscard())) return;
+    releaseFile(request.tracing.fileName);
+    setDialog(null);
   }
 
   return (

@@ -1,13 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
 import { G, Image, Path, Rect } from 'react-native-svg';
 
-import { isEditingOutline, useEditor, useEditorActions, useZoom } from '~/features/editor';
-import type { Tracing } from '~/features/plan';
+import { isEditingOutline, useEditor, useZoom } from '~/features/editor';
 import { getPixelsPerMetre, getPolygonPath } from '~/features/scene';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 
-import { useIsPictureMissing } from '../hooks/useIsPictureMissing';
+import { useTracing } from '../hooks/useTracing';
 
 /** Behind the picture's transparent parts, since a map is drawn for paper. */
 export const paperColor = 'white';
@@ -15,8 +13,6 @@ export const paperColor = 'white';
 const fadedOpacity = 0.28;
 /** The site's fill shows through. The dark theme's pale lines need a white map dimmed further. */
 const fullOpacities = { light: 0.85, dark: 0.5 };
-/** The editor's usual step would move a traced corner off the picture's. */
-const tracedVertexStepM = 0.05;
 
 /** The picture covers the site's own edge. Outline mode draws the edges with its handles. */
 function SiteEdge() {
@@ -34,18 +30,12 @@ function SiteEdge() {
   );
 }
 
-function useShownTracing(): Tracing | undefined {
-  const tracing = useEditor((state) => state.extras.tracing);
-  const isMissing = useIsPictureMissing();
-  return isMissing || tracing?.visibility === 'hidden' ? undefined : tracing;
-}
-
 /** The picture in plan metres. It is part of the ground, so it receives no touches. */
 export function CanvasTracing() {
   const { photoFiles } = useServices();
   const { colorScheme } = useTheme();
-  const tracing = useShownTracing();
-  if (!tracing) return null;
+  const { tracing, isShown } = useTracing();
+  if (!tracing || !isShown) return null;
 
   const { fileName, widthPx, heightPx, x, y, scale, rotationDeg, visibility } = tracing;
   const frame = { x: -widthPx / 2, y: -heightPx / 2, width: widthPx, height: heightPx };
@@ -68,12 +58,4 @@ export function CanvasTracing() {
       <SiteEdge />
     </>
   );
-}
-
-/** Refines the vertex snapping while the picture is shown. */
-export function TracingProvider({ children }: { children: ReactNode }) {
-  const { setVertexStep } = useEditorActions();
-  const isShown = useShownTracing() !== undefined;
-  useEffect(() => void setVertexStep(isShown ? tracedVertexStepM : null), [isShown, setVertexStep]);
-  return children;
 }

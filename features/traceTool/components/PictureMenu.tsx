@@ -12,20 +12,15 @@ import { tracingVisibilities, type Tracing } from '~/features/plan';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useTranslation } from '~/hooks/useTranslation';
 
+import { useTracing } from '../hooks/useTracing';
 import { useTracingStorage } from '../hooks/useTracingStorage';
-import type { TracingDialog } from './TracingDialogs';
 
 const visibilityIcons = { hidden: EyeOff, faded: Blend, full: Eye };
 
-interface PictureMenuProps {
-  tracing: Tracing;
-  onOpenDialog: (dialog: TracingDialog) => void;
-  onClose: () => void;
-}
-
-export function PictureMenu({ tracing, onOpenDialog, onClose }: PictureMenuProps) {
+export function PictureMenu({ tracing }: { tracing: Tracing }) {
   const { t } = useTranslation();
   const { updateRecord } = useEditorActions();
+  const { setDialog } = useTracing();
   const { saveTracing } = useTracingStorage();
   const confirm = useConfirm();
 
@@ -51,23 +46,23 @@ export function PictureMenu({ tracing, onOpenDialog, onClose }: PictureMenuProps
   return (
     <ActionMenu
       title={t('tracing.picture')}
-      onClose={onClose}
+      onClose={() => setDialog(null)}
       actions={[
         ...visibilityActions,
         {
           label: t('tracing.menu.realign'),
           icon: Move,
-          onPress: () => onOpenDialog({ tracing, isNew: false, firstStep: 'position' }),
+          onPress: () => setDialog({ tracing, isNew: false, firstStep: 'position' }),
         },
         {
           label: t('tracing.menu.rescale'),
           icon: Ruler,
-          onPress: () => onOpenDialog({ tracing, isNew: false, firstStep: 'scale' }),
+          onPress: () => setDialog({ tracing, isNew: false, firstStep: 'scale' }),
         },
         {
           label: t('tracing.menu.replace'),
           icon: ImagePlus,
-          onPress: () => onOpenDialog('source'),
+          onPress: () => setDialog('source'),
         },
         {
           label: t('tracing.menu.remove'),

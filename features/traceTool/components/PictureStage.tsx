@@ -22,6 +22,12 @@ export function useStageFitSize(): number {
   return Math.min(width - 16, height * 0.5);
 }
 
+export function MissingPictureNotice() {
+  const { t } = useTranslation();
+  const message = t('tracing.missing.title');
+  return <Notice icon={ImageOff} message={message} detail={t('tracing.missing.message')} />;
+}
+
 interface PictureStageProps extends StageInput {
   tracing: Tracing;
   /** Replaces the stage's role and label for screen readers. */
@@ -108,13 +114,7 @@ export function PictureStage(props: PictureStageProps) {
         </View>
       </GestureDetector>
       <View className="absolute inset-0 justify-end gap-2 p-2.5" style={styles.passThrough}>
-        {isUnreadable && (
-          <Notice
-            icon={ImageOff}
-            message={t('tracing.missing.title')}
-            detail={t('tracing.missing.message')}
-          />
-        )}
+        {isUnreadable && <MissingPictureNotice />}
         {children}
       </View>
     </View>

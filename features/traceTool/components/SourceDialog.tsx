@@ -4,12 +4,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 
 import { Button, Dialog, Notice, Text } from '~/components/ui';
-import type { Tracing } from '~/features/plan';
 import { useExclusiveAction } from '~/hooks/useExclusiveAction';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { PictureSource } from '~/services';
 
+import { useTracing } from '../hooks/useTracing';
 import { useTracingStorage, type ImportError } from '../hooks/useTracingStorage';
 
 const sourceButtons = [
@@ -40,14 +40,10 @@ function ImportNotice({ error, source }: { error: ImportError; source: PictureSo
   );
 }
 
-interface SourceDialogProps {
-  onImport: (tracing: Tracing) => void;
-  onClose: () => void;
-}
-
 /** Gets a picture from the photo library or the camera, and stays open after a failure. */
-export function SourceDialog({ onImport, onClose }: SourceDialogProps) {
+export function SourceDialog() {
   const { t } = useTranslation();
+  const { setDialog } = useTracing();
   const { importPicture } = useTracingStorage();
   const [chosenSource, setChosenSource] = useState<PictureSource>('library');
   const [error, setError] = useState<ImportError | null>(null);
@@ -57,11 +53,12 @@ export function SourceDialog({ onImport, onClose }: SourceDialogProps) {
     setError(null);
     const result = await importPicture(source);
     if (!result.ok) setError(result.reason);
-    else if (result.tracing) onImport(result.tracing);
+    else if (result.tracing)
+      setDialog({ tracing: result.tracing, isNew: true, firstStep: 'scale' });
   });
 
   return (
-    <Dialog title={t('tracing.title')} onClose={() => !isPending && onClose()}>
+    <Dialog title={t('tracing.title')} onClose={() => !isPending && setDialog(null)}>
       {error ? (
         <ImportNotice error={error} source={chosenSource} />
       ) : (

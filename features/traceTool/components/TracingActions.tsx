@@ -1,27 +1,26 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useState } from 'react';
 
-import { Button, IconButton, Notice } from '~/components/ui';
+import { Button, IconButton } from '~/components/ui';
 import { getLiveVertices, useEditor, type EditorState } from '~/features/editor';
 import { useTranslation } from '~/hooks/useTranslation';
 
-import { useIsPictureMissing } from '../hooks/useIsPictureMissing';
+import { useTracing } from '../hooks/useTracing';
+import { CalibrationFlow } from './CalibrationFlow';
 import { PictureMenu } from './PictureMenu';
-import { TracingDialogs, type TracingDialog } from './TracingDialogs';
+import { MissingPictureNotice } from './PictureStage';
+import { SourceDialog } from './SourceDialog';
 
 /** A labelled button takes a row from the canvas, so it shows only until the outline is begun. */
 function isOfferShown(state: EditorState): boolean {
   return !state.extras.tracing && getLiveVertices(state).length === 0;
 }
 
-/** The Outline panel's last row: the offer to trace, or why the picture is not drawn. */
+/** The Outline panel's last row, with the dialogs: the offer to trace, or why no picture is drawn. */
 export function TracingRow() {
   const { t } = useTranslation();
   const hasOffer = useEditor(isOfferShown);
-  const isMissing = useIsPictureMissing();
-  const [dialog, setDialog] = useState<TracingDialog>(null);
+  const { tracing, isMissing, dialog, setDialog } = useTracing();
   return (
     <>
       {hasOffer && (
@@ -33,14 +32,10 @@ export function TracingRow() {
           onPress={() => setDialog('source')}
         />
       )}
-      {isMissing && (
-        <Notice
-          icon={ImageOff}
-          message={t('tracing.missing.title')}
-          detail={t('tracing.missing.message')}
-        />
-      )}
-      <TracingDialogs dialog={dialog} onChange={setDialog} />
+      {isMissing && <MissingPictureNotice />}
+      {dialog === 'menu' && tracing && <PictureMenu tracing={tracing} />}
+      {dialog === 'source' && <SourceDialog />}
+      {dialog && typeof dialog === 'object' && <CalibrationFlow request={dialog} />}
     </>
   );
 }
@@ -48,28 +43,14 @@ export function TracingRow() {
 /** Beside the Outline panel's heading. Opens the picture's menu, or the choice of a picture. */
 export function TracingButton() {
   const { t } = useTranslation();
-  const tracing = useEditor((state) => state.extras.tracing);
-  const hasOffer = useEditor(isOfferShown);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [dialog, setDialog] = useState<TracingDialog>(null);
+  const { tracing, setDialog } = useTracing();
+  if (useEditor(isOfferShown)) return null;
   return (
-    <>
-      {!hasOffer && (
-        <IconButton
-          label={t(tracing ? 'tracing.picture' : 'tracing.title')}
-          icon={tracing ? ImageIcon : ImagePlus}
-          color="primary"
-          onPress={() => (tracing ? setIsMenuOpen(true) : setDialog('source'))}
-        />
-      )}
-      {tracing && isMenuOpen && (
-        <PictureMenu
-          tracing={tracing}
-          onOpenDialog={setDialog}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
-      <TracingDialogs dialog={dialog} onChange={setDialog} />
-    </>
+    <IconButton
+      label={t(tracing ? 'tracing.picture' : 'tracing.title')}
+      icon={tracing ? ImageIcon : ImagePlus}
+      color="primary"
+      onPress={() => setDialog(tracing ? 'menu' : 'source')}
+    />
   );
 }
