@@ -1,4 +1,4 @@
-export { PolarNotice } from './components/PolarNotice';
+export { PolarNightNotice } from './components/PolarNightNotice';
 export { getDaylight, isSolarMidnight, type Daylight, type TimeInterval } from './util/daylight';
 export { computeExposure, getTotalMinutes, hasExposure } from './util/exposure';
 export { getPlanSun, getSliderSteps, toSunOffsetMinutes, toSunTime } from './util/planSun';

@@ -12,7 +12,7 @@ import { Notice, type Tone } from '~/components/ui';
 import { LocationPrompt, SheetPrompt, useEditorActions, useItems } from '~/features/editor';
 import { fireClearanceM, type PlacedItem } from '~/features/plan';
 import type { Blocker, EmptyReason } from '~/features/suggestion';
-import { groundPlane, PolarNotice } from '~/features/sun';
+import { groundPlane, PolarNightNotice } from '~/features/sun';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getItemName } from '~/lib/items/itemName';
@@ -64,7 +64,7 @@ export function BlockerPrompt({ reason, item }: NoticeProps<Blocker>) {
   const { t } = useTranslation();
   const { setMode, updateItem } = useEditorActions();
   if (reason === 'noCoordinates') return <LocationPrompt />;
-  if (reason === 'polarNight') return <PolarNotice kind="polarNight" />;
+  if (reason === 'polarNight') return <PolarNightNotice />;
 
   const actionsByReason = {
     noOutline: {

@@ -14,7 +14,12 @@ import {
   useEditor,
   useEditorActions,
 } from '~/features/editor';
-import { formatShadeSummary, formatSunMinutes, getDaylight, PolarNotice } from '~/features/sun';
+import {
+  formatShadeSummary,
+  formatSunMinutes,
+  getDaylight,
+  PolarNightNotice,
+} from '~/features/sun';
 import { useAnnouncement } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 import { getCoordinates } from '~/lib/coordinates';
@@ -82,7 +87,7 @@ function ShadeMapContent() {
   const coordinates = getCoordinates(site);
   if (!coordinates) return <LocationPrompt />;
   if (getDaylight(site.tripDate, coordinates).kind === 'polarNight') {
-    return <PolarNotice kind="polarNight" />;
+    return <PolarNightNotice />;
   }
   if (!hasOutline) {
     return (

@@ -40,7 +40,6 @@ export const sun = defineMessages({
     siteTime: 'Camp %{time}',
     phoneTime: 'Phone time (%{offset})',
     midnightSun: 'Midnight sun',
-    polarDay: 'Midnight sun: the sun doesn’t set on this date.',
     polarNight: 'Polar night: the sun doesn’t rise on this date.',
     noCoordinates: {
       title: 'Where is the site?',
@@ -135,7 +134,6 @@ export const sun = defineMessages({
     siteTime: '營地 %{time}',
     phoneTime: '手機時間（%{offset}）',
     midnightSun: '永晝',
-    polarDay: '永晝：這一天太陽不會下山。',
     polarNight: '永夜：這一天太陽不會升起。',
     noCoordinates: {
       title: '營地在哪裡？',
