@@ -36,13 +36,10 @@ function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
         initialRecord={initialRecord}
         initialSheetId={route.params.sheetId}
         tools={tools}
-        navigation={{
-          openPlanForm: () => navigation.navigate('PlanForm', { planId }),
-          openGearForm: () => navigation.navigate('GearForm'),
-          openChecklist: () => navigation.navigate('Checklist', { planId }),
-          openShare: () => navigation.navigate('Share', { planId }),
-          openDiaryForm: () => navigation.navigate('DiaryForm', { planId }),
-          openPlanMenu: () => setIsMenuOpen(true),
+        onNavigate={(destination) => {
+          if (destination === 'PlanMenu') setIsMenuOpen(true);
+          else if (destination === 'GearForm') navigation.navigate(destination);
+          else navigation.navigate(destination, { planId });
         }}
       />
       {isMenuOpen && (

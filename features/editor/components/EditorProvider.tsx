@@ -8,7 +8,7 @@ import { useDatabase } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
 
 import { EditorStoreContext } from '../hooks/useEditor';
-import { EditorNavigationContext, type EditorNavigation } from '../hooks/useEditorNavigation';
+import { EditorNavigationContext, type EditorDestination } from '../hooks/useEditorNavigation';
 import { createAutosave } from '../store/autosave';
 import { createEditorStore } from '../store/editorStore';
 import { playHaptics } from '../store/playHaptics';
@@ -24,7 +24,7 @@ export interface EditorProviderProps {
   /** The id of a tool's sheet to open at first. */
   initialSheetId?: string;
   tools: readonly EditorTool[];
-  navigation: EditorNavigation;
+  onNavigate: (destination: EditorDestination) => void;
   children: ReactNode;
 }
 
@@ -32,7 +32,7 @@ export function EditorProvider({
   initialRecord,
   initialSheetId,
   tools,
-  navigation,
+  onNavigate,
   children,
 }: EditorProviderProps) {
   const { generateId, getNow, haptics } = useServices();
@@ -61,33 +61,15 @@ export function EditorProvider({
     autosave.flush();
   });
 
-  function flushBefore(navigate: () => void) {
-    return () => {
-      autosave.flush();
-      navigate();
-    };
+  function navigate(destination: EditorDestination) {
+    if (destination === 'Share' || destination === 'DiaryForm') store.actions.closeOutlineIfValid();
+    autosave.flush();
+    onNavigate(destination);
   }
-
-  function closeOutlineBefore(navigate: () => void) {
-    return () => {
-      store.actions.closeOutlineIfValid();
-      autosave.flush();
-      navigate();
-    };
-  }
-
-  const savingNavigation: EditorNavigation = {
-    openPlanForm: flushBefore(navigation.openPlanForm),
-    openGearForm: flushBefore(navigation.openGearForm),
-    openChecklist: flushBefore(navigation.openChecklist),
-    openShare: closeOutlineBefore(navigation.openShare),
-    openDiaryForm: closeOutlineBefore(navigation.openDiaryForm),
-    openPlanMenu: flushBefore(navigation.openPlanMenu),
-  };
 
   return (
     <EditorStoreContext value={store}>
-      <EditorNavigationContext value={savingNavigation}>
+      <EditorNavigationContext value={navigate}>
         <EditorToolsContext value={tools}>{children}</EditorToolsContext>
       </EditorNavigationContext>
     </EditorStoreContext>

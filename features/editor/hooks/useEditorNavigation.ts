@@ -2,18 +2,14 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from '~/hooks/useRequiredContext';
 
-/** The screens that the editor leads to. Each opens after pending edits are saved. */
-export interface EditorNavigation {
-  openPlanForm(): void;
-  openGearForm(): void;
-  openChecklist(): void;
-  openShare(): void;
-  openDiaryForm(): void;
-  openPlanMenu(): void;
-}
+export type EditorDestination =
+  'PlanForm' | 'GearForm' | 'Checklist' | 'Share' | 'DiaryForm' | 'PlanMenu';
 
-export const EditorNavigationContext = createContext<EditorNavigation | null>(null);
+type Navigate = (destination: EditorDestination) => void;
 
-export function useEditorNavigation(): EditorNavigation {
+export const EditorNavigationContext = createContext<Navigate | null>(null);
+
+/** Returns a function that saves pending edits and then opens a destination. */
+export function useEditorNavigation(): Navigate {
   return useRequiredContext(EditorNavigationContext, 'EditorNavigationContext');
 }

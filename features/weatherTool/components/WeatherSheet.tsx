@@ -19,7 +19,7 @@ export function WeatherSheet() {
   const storedWind = useEditor((state) => state.details.wind);
   const { weather, previewWind, setPreviewWind } = useEditorWeather();
   const { openSheet, updateRecord } = useEditorActions();
-  const { openPlanForm } = useEditorNavigation();
+  const navigate = useEditorNavigation();
   const showToast = useToast();
   const isWindManual = storedWind?.source === 'manual';
 
@@ -51,7 +51,7 @@ export function WeatherSheet() {
       onApplyPreview={() => void replaceWind(plan.wind)}
       onClearWind={() => (previewWind ? setPreviewWind(null) : void replaceWind(undefined))}
       onTurnShelters={() => openSheet('turn')}
-      onEditPlan={openPlanForm}
+      onEditPlan={() => navigate('PlanForm')}
     />
   );
 }

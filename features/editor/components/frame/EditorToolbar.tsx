@@ -11,7 +11,7 @@ import { useTools } from '../tools';
 export function EditorToolbar() {
   const { t } = useTranslation();
   const { openSheet, closeSheet } = useEditorActions();
-  const { openShare, openDiaryForm } = useEditorNavigation();
+  const navigate = useEditorNavigation();
   const overlaySheet = useEditor((state) => state.overlaySheet);
 
   const toolButtons = useTools().flatMap(({ toolbarEntry, sheets }) => {
@@ -27,8 +27,12 @@ export function EditorToolbar() {
       variant="toolbar"
       buttons={[
         ...toolButtons,
-        { label: t('common.share'), icon: Share2, onPress: openShare },
-        { label: t('editor.toolbar.saveToDiary'), icon: BookPlus, onPress: openDiaryForm },
+        { label: t('common.share'), icon: Share2, onPress: () => navigate('Share') },
+        {
+          label: t('editor.toolbar.saveToDiary'),
+          icon: BookPlus,
+          onPress: () => navigate('DiaryForm'),
+        },
       ]}
     />
   );

@@ -16,7 +16,9 @@ const minChecklistButtonWidthPx = 360;
 export function HeaderActions() {
   const { t } = useTranslation();
   const { undo, redo } = useEditorActions();
-  const { openChecklist, openPlanMenu } = useEditorNavigation();
+  const navigate = useEditorNavigation();
+  const openChecklist = () => navigate('Checklist');
+  const openPlanMenu = () => navigate('PlanMenu');
   const { width } = useWindowDimensions();
   const canUndo = useEditor((state) => state.past.length > 0);
   const canRedo = useEditor((state) => state.future.length > 0);

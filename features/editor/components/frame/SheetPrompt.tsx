@@ -35,14 +35,14 @@ export function SheetPrompt({ icon, title, message, actionLabel, onPress }: Shee
 
 export function LocationPrompt() {
   const { t } = useTranslation();
-  const { openPlanForm } = useEditorNavigation();
+  const navigate = useEditorNavigation();
   return (
     <SheetPrompt
       icon={MapPin}
       title={t('sun.noCoordinates.title')}
       message={t('sun.noCoordinates.message')}
       actionLabel={t('sun.noCoordinates.action')}
-      onPress={openPlanForm}
+      onPress={() => navigate('PlanForm')}
     />
   );
 }

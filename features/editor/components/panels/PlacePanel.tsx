@@ -34,7 +34,7 @@ function PlacedItemRow({ item }: { item: PlacedItem }) {
 export function PlacePanel() {
   const { t } = useTranslation();
   const { addItem, addItems, updateItem } = useEditorActions();
-  const { openGearForm } = useEditorNavigation();
+  const navigate = useEditorNavigation();
   const plan = useEditorPlan();
   const canUseStarter = useCanUseStarter();
   const selectedItem = useEditor(getSelectedItem);
@@ -70,7 +70,7 @@ export function PlacePanel() {
         plan={plan}
         onPlace={placeTemplate}
         onPlaceItems={addItems}
-        onAddGear={openGearForm}
+        onAddGear={() => navigate('GearForm')}
       />
       {isWritingNote && selectedItem && (
         <LabelDialog
