@@ -31,7 +31,7 @@ export function FootprintPreview({ template }: { template: ItemTemplate }) {
           items={items}
           northBearing={0}
           size={size}
-          viewport={fitViewport(getPlanBounds([], items), { x: 0, y: 0, ...size }, fitOptions)}
+          viewport={fitViewport(getPlanBounds([], items), size, fitOptions)}
           showGrid
         />
       )}

@@ -21,5 +21,5 @@ export const suggestionTool: EditorTool = {
   SelectActions: ArrangeButton,
   UnderItems: PreviewShadows,
   OverItems: PreviewOverItems,
-  ScreenLayer: SpotRanks,
+  OverLabels: SpotRanks,
 };

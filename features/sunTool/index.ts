@@ -26,6 +26,6 @@ export const sunTool: EditorTool = {
   OnGround: CanvasShadeMap,
   UnderItems: GroundLight,
   OverItems: ItemShade,
-  ScreenLayer: CanvasSunReading,
+  OverLabels: CanvasSunReading,
   FixedLayer: CanvasSunPath,
 };

@@ -26,8 +26,7 @@ interface ToolSlots {
   /** This and `OverItems` are rendered only while some tool's sheet is open. */
   UnderItems?: ComponentType;
   OverItems?: ComponentType;
-  /** SVG elements in screen pixels. They follow a pan or pinch. */
-  ScreenLayer?: ComponentType;
+  OverLabels?: ComponentType;
   /** Views over the canvas that neither pan nor zoom, and receive no touches. */
   FixedLayer?: ComponentType;
   // Controls inside the editor's own panels.

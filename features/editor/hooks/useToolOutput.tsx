@@ -13,7 +13,7 @@ export interface ToolOutput {
   wind?: PlanWind;
   /** The worst forecast values of the stay. */
   peakWeather?: { windSpeedMs: number; rainMm: number };
-  /** The screen bounds of what tools draw, which labels avoid. Those of all tools are combined. */
+  /** The plan bounds of what tools draw, which labels avoid. Those of all tools are combined. */
   coveredBounds?: readonly Bounds[];
   /** Added to the open sheet's `minLimitPx`, for text that another tool shows in it. */
   sheetLimitGainPx?: number;

@@ -1,7 +1,7 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan, PlanRecord } from '~/features/plan/model/plan';
 import type { OutlineEditError } from '~/features/plan/util/outlineEdits';
-import type { ScreenRect, Viewport } from '~/features/scene/util/viewport';
+import type { Size, Viewport } from '~/features/scene/util/viewport';
 import type { Footprint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
 
@@ -72,7 +72,7 @@ export interface EditorState {
   /** What the canvas has drawn. A pan or pinch changes it only when it needs a redraw. */
   viewport: Viewport;
   /** The part of the canvas above the sheet. */
-  visibleArea: ScreenRect;
+  visibleArea: Size;
   /** True when the open sheet needs a margin around the plan for a marker. */
   hasMarkerBand: boolean;
   /** While true, the plan refits when `visibleArea` changes. A pan, pinch or vertex edit ends it. */

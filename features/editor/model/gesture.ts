@@ -1,12 +1,6 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Point } from '~/lib/geometry/point';
 
-/** A position on the canvas view. Its fields differ from `Point`'s, so neither passes as the other. */
-export interface ScreenPoint {
-  xPx: number;
-  yPx: number;
-}
-
 /** A displacement along one axis that aligns the dragged item with `anchor`, in plan metres. */
 export interface AlignmentGuide {
   displacementM: number;

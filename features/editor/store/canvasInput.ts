@@ -2,10 +2,10 @@ import { Gesture, type GestureTouchEvent, type TouchData } from 'react-native-ge
 import { cancelAnimation, Easing, makeMutable, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getPixelsPerMetre, type Size, type Viewport } from '~/features/scene';
+import { getPixelsPerMetre, type ScreenPoint, type Size, type Viewport } from '~/features/scene';
 import type { Point } from '~/lib/geometry/point';
 
-import type { AlignmentGuides, Gesture as EditorGesture, ScreenPoint } from '../model/gesture';
+import type { AlignmentGuides, Gesture as EditorGesture } from '../model/gesture';
 import { snapDisplacement } from '../util/alignment';
 import { applyPanZoom, showsUndrawnEdge } from '../util/panZoom';
 import { alignmentTolerancePx, dragThresholdPx } from '../util/touchTolerances';

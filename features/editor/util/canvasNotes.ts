@@ -1,7 +1,6 @@
 import type { LayoutWarning } from '~/features/layoutCheck/model/layoutWarning';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Note } from '~/features/scene/model/overlay';
-import { getPixelsPerMetre, type Viewport } from '~/features/scene/util/viewport';
 import type { Formatter } from '~/lib/formatter';
 import { getMidpoint } from '~/lib/geometry/point';
 
@@ -36,12 +35,12 @@ export function getGapNotes(
 
 /**
  * "Outside site" and "Too windy for a fire", and "Overlapping" for `activeItem` alone. A note is not
- * repeated for items that are narrow in `viewport`, since the copies would cover the plan.
+ * repeated for items that are narrow at `scale`, since the copies would cover the plan.
  */
 export function getWarningNotes(
   warnings: readonly LayoutWarning[],
   activeItem: PlacedItem | undefined,
-  viewport: Viewport,
+  scale: number,
   { t }: Formatter,
 ): Note[] {
   const getAnchor = (item: PlacedItem) => ({
@@ -53,8 +52,7 @@ export function getWarningNotes(
     .filter(
       ({ type, item }, index, all) =>
         item.id === activeItem?.id ||
-        Math.min(item.width, item.length) * getPixelsPerMetre(viewport.zoom) >=
-          minNotedItemSizePx ||
+        Math.min(item.width, item.length) * scale >= minNotedItemSizePx ||
         index === all.findIndex((warning) => warning.type === type),
     )
     .slice(0, maxDangerNoteCount)

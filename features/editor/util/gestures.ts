@@ -1,17 +1,16 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { moveCarriedItems } from '~/features/plan/util/carriedItems';
-import { getVisibleBounds } from '~/features/scene/util/viewport';
+import { getVisibleBounds, toPlanPoint, type ScreenPoint } from '~/features/scene/util/viewport';
 import { doBoundsOverlap } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 import { addPoints, getDistance, type Point } from '~/lib/geometry/point';
 
 import type { EditorState } from '../model/editorState';
-import { idleGesture, type Gesture, type HitTarget, type ScreenPoint } from '../model/gesture';
+import { idleGesture, type Gesture, type HitTarget } from '../model/gesture';
 import { getAlignmentGuides, snapDisplacement } from './alignment';
 import { getDisplacement, getMovedItem, getResizedItem, getRotatedItem } from './dragDrafts';
 import { findTargetAt } from './hitTest';
 import { updateItems } from './itemEdits';
-import { toPlanPoint } from './panZoom';
 import { findCarriedItems, getScale } from './selectors';
 import { applyTap } from './taps';
 import { alignmentTolerancePx, dragThresholdPx } from './touchTolerances';

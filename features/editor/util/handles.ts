@@ -1,12 +1,12 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import {
   getPixelsPerMetre,
-  toPixels,
+  getVisibleBounds,
   type Size,
   type Viewport,
 } from '~/features/scene/util/viewport';
 import { getDirection } from '~/lib/geometry/angle';
-import { getBoundsAround, type Bounds } from '~/lib/geometry/bounds';
+import { containsBounds, getBoundsAround, type Bounds } from '~/lib/geometry/bounds';
 import {
   cornerSigns,
   getCornerPoint,
@@ -78,17 +78,14 @@ export function getHandles(
     others.every((other) => getDistance(point, other) * scale > targetRadiusPx);
   const isClearOfItems = ({ end }: Segment) =>
     others.every((other) => getDistanceToFootprint(end, other) > 0);
-
-  function isVisible({ end }: Segment) {
-    const { x, y } = toPixels(end, viewport);
-    const { width, height } = visibleArea;
-    return Math.min(x, y, width - x, height - y) >= rotateHandleRadiusPx;
-  }
+  const visibleBounds = getVisibleBounds(viewport, visibleArea);
 
   const stems = stemAnglesDeg
     .map((angleDeg) => getStem(frame, angleDeg, scale))
     .filter(({ end }) => isClearOfCenters(end));
-  const visibleStems = stems.filter(isVisible);
+  const visibleStems = stems.filter(({ end }) =>
+    containsBounds(visibleBounds, getBoundsAround(end, rotateHandleRadiusPx / scale)),
+  );
   // On a smaller item, the corners' targets would surround the area that moves it.
   const canResize = isTargetSized(item, viewport);
   return {
@@ -99,16 +96,11 @@ export function getHandles(
   };
 }
 
-/** What the drawn handles cover, in screen pixels. */
-export function getHandleBounds(
-  { resizeHandles, rotateStem }: Handles,
-  viewport: Viewport,
-): Bounds[] {
-  const getDiscBounds = (point: Point, radiusPx: number) =>
-    getBoundsAround(toPixels(point, viewport), radiusPx);
+/** What the drawn handles cover. */
+export function getHandleBounds({ resizeHandles, rotateStem }: Handles, scale: number): Bounds[] {
   return [
-    ...resizeHandles.map(({ point }) => getDiscBounds(point, resizeHandleRadiusPx)),
-    ...(rotateStem ? [getDiscBounds(rotateStem.end, rotateHandleRadiusPx)] : []),
+    ...resizeHandles.map(({ point }) => getBoundsAround(point, resizeHandleRadiusPx / scale)),
+    ...(rotateStem ? [getBoundsAround(rotateStem.end, rotateHandleRadiusPx / scale)] : []),
   ];
 }
 

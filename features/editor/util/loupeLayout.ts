@@ -1,7 +1,5 @@
-import type { Size } from '~/features/scene/util/viewport';
+import type { ScreenPoint, Size } from '~/features/scene/util/viewport';
 import { clamp } from '~/lib/math';
-
-import type { ScreenPoint } from '../model/gesture';
 
 export const loupeRadiusPx = 44;
 /** Between the centres of the vertex and the loupe: more than a fingertip and the grab offset. */

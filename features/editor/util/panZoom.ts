@@ -1,36 +1,24 @@
 import {
   getPixelsPerMetre,
+  getScreenDistance,
   maxZoom,
   minZoom,
-  toMetres,
-  toPixels,
+  toPlanPoint,
+  type ScreenPoint,
   type Size,
   type Viewport,
 } from '~/features/scene/util/viewport';
-import type { Point } from '~/lib/geometry/point';
 import { clamp } from '~/lib/math';
-
-import type { ScreenPoint } from '../model/gesture';
 
 /** How far each canvas layer is drawn beyond every edge of the canvas view. */
 export const overdrawPx = 100;
-
-export function toPlanPoint({ xPx, yPx }: ScreenPoint, viewport: Viewport): Point {
-  'worklet';
-  return toMetres({ x: xPx, y: yPx }, viewport);
-}
-
-export function toScreenPoint(point: Point, viewport: Viewport): ScreenPoint {
-  const { x, y } = toPixels(point, viewport);
-  return { xPx: x, yPx: y };
-}
 
 /** The midpoint of the first two touches and their distance, which is 0 for a single touch. */
 function measureTouches([first = { xPx: 0, yPx: 0 }, second = first]: readonly ScreenPoint[]) {
   'worklet';
   return {
     center: { xPx: (first.xPx + second.xPx) / 2, yPx: (first.yPx + second.yPx) / 2 },
-    spanPx: Math.hypot(first.xPx - second.xPx, first.yPx - second.yPx),
+    spanPx: getScreenDistance(first, second),
   };
 }
 

@@ -53,7 +53,7 @@ export function createEditorState(record: PlanRecord, visibleSize: Size): Editor
     preview: null,
     hasMarkerBand: false,
     viewport: { zoom: 1, offsetX: 0, offsetY: 0 },
-    visibleArea: { x: 0, y: 0, width: visibleSize.width, height: visibleSize.height },
+    visibleArea: visibleSize,
     isFitted: true,
     isViewportHeld: false,
   });

@@ -1,4 +1,4 @@
-import { markerBandPx } from '~/features/scene/util/markerTrack';
+import { markerBandPx } from '~/features/scene/util/controlBounds';
 import { clearSiteOfControls } from '~/features/scene/util/siteFit';
 import {
   fitViewport,
@@ -73,7 +73,7 @@ export function revealSelection(state: EditorState): EditorState {
 
 /** Refits even at an unchanged size, because the padding depends on the sheet. */
 export function setVisibleSize(state: EditorState, { width, height }: Size): EditorState {
-  const resizedState = { ...state, visibleArea: { x: 0, y: 0, width, height } };
+  const resizedState = { ...state, visibleArea: { width, height } };
   // `viewport` must not change during a touch.
   if (state.gesture.kind !== 'idle') return resizedState;
   const isWindowResized = width !== state.visibleArea.width;

@@ -32,7 +32,7 @@ function PitchPicture({ width, length }: PitchSize) {
             items={[car]}
             northBearing={0}
             size={size}
-            viewport={fitViewport(bounds, { x: 0, y: 0, ...size })}
+            viewport={fitViewport(bounds, size)}
             isThumbnail
           />
         )}

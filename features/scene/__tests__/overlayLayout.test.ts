@@ -1,32 +1,31 @@
 import fc from 'fast-check';
 
 import { checkLayout, getSeverityByItem } from '~/features/layoutCheck/util/checkLayout';
-import {
-  containsBounds,
-  doBoundsOverlap,
-  getBoundsCenter,
-  getCenteredBounds,
-} from '~/lib/geometry/bounds';
+import { containsBounds, doBoundsOverlap, getCenteredBounds } from '~/lib/geometry/bounds';
 import { getDistanceToFootprint } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap } from '~/lib/geometry/overlap';
 import { translators } from '~/lib/i18n/translator';
 import { buildHouseholds, buildItem, buildRectangle } from '~/test/builders';
 
 import { getCaptions } from '../util/captions';
-import { getControlBounds } from '../util/markerTrack';
-import { toFootprint } from '../util/markPositions';
+import { getControlBounds } from '../util/controlBounds';
+import { toFootprint } from '../util/markPlacer';
 import { layOutOverlay } from '../util/overlayLayout';
 import {
   fitViewport,
   getPlanBounds,
-  getRectBounds,
-  toPixels,
-  toScreenFootprint,
+  getVisibleBounds,
+  toPlanBounds,
+  toScreenPoint,
 } from '../util/viewport';
 
-const area = { x: 0, y: 0, width: 390, height: 440 };
+const area = { width: 390, height: 440 };
 const outline = buildRectangle(20, 15);
 const viewport = fitViewport(getPlanBounds(outline, []), area, { paddingPx: 20 });
+const visibleBounds = getVisibleBounds(viewport, area);
+const controlBounds = getControlBounds(area, viewport.zoom).map((bounds) =>
+  toPlanBounds(bounds, viewport),
+);
 
 function layOut(items, { households = [], ...input } = {}) {
   return layOutOverlay({
@@ -45,13 +44,12 @@ function getItemIds(marks, ...types) {
 
 /** The marks that are neither on their own item nor point to it, or that cover another item. */
 function findMisplacedMarks(marks, items) {
-  return marks.filter(({ itemId, bounds, pointer }) =>
-    items.some((item) => {
-      const footprint = toScreenFootprint(item, viewport);
-      return item.id === itemId
-        ? getDistanceToFootprint(pointer?.end ?? getBoundsCenter(bounds), footprint) > 0
-        : doFootprintsOverlap(toFootprint(bounds), footprint);
-    }),
+  return marks.filter(({ itemId, center, bounds, pointer }) =>
+    items.some((item) =>
+      item.id === itemId
+        ? getDistanceToFootprint(pointer?.end ?? center, item) > 0
+        : doFootprintsOverlap(toFootprint(bounds), item),
+    ),
   );
 }
 
@@ -126,9 +124,9 @@ describe('names and numbers', () => {
   const center = { x: 10, y: 7.5 };
 
   it('centres a short name on its tent', () => {
-    const [{ bounds }] = layOut([buildItem({ label: 'Lin', ...center })]).marks;
+    const { marks } = layOut([buildItem({ label: 'Lin', ...center })]);
 
-    expect(getBoundsCenter(bounds)).toEqual({ x: area.width / 2, y: area.height / 2 });
+    expect(marks).toMatchObject([{ center }]);
   });
 
   it('shows a number in place of a name that is too long', () => {
@@ -184,7 +182,7 @@ describe('names and numbers', () => {
 
     const [{ bounds }] = layOut([tent]).marks;
 
-    const door = toPixels({ x: 8.8, y: 7.5 }, viewport);
+    const door = { x: 8.8, y: 7.5 };
     expect(getDistanceToFootprint(door, toFootprint(bounds))).toBeGreaterThan(0);
   });
 
@@ -217,7 +215,7 @@ describe('notes', () => {
 
     const [{ bounds }] = layOut([table, car], { notes: [{ ...note, anchor: table }] }).marks;
 
-    expect(doFootprintsOverlap(toFootprint(bounds), toScreenFootprint(car, viewport))).toBe(false);
+    expect(doFootprintsOverlap(toFootprint(bounds), car)).toBe(false);
   });
 
   it('shows a note even when every position covers an item', () => {
@@ -238,7 +236,7 @@ describe('notes', () => {
   it('keeps the note of a point at the edge inside the area', () => {
     const [{ bounds }] = layOut([], { notes: [{ ...note, anchor: { x: -0.5, y: 7 } }] }).marks;
 
-    expect(containsBounds(getRectBounds(area), bounds)).toBe(true);
+    expect(containsBounds(visibleBounds, bounds)).toBe(true);
   });
 
   it('omits the note of a point that is out of view', () => {
@@ -258,7 +256,7 @@ describe('direction markers', () => {
   it('puts an eastern sun at the bottom when north is to the right', () => {
     const { center } = layOut([], { sun: getSun(90), northBearing: 90 }).sunMarker;
 
-    expect(center.y).toBeGreaterThan(0.9 * area.height);
+    expect(toScreenPoint(center, viewport).yPx).toBeGreaterThan(0.9 * area.height);
   });
 
   it('has no marker for a sun below the horizon', () => {
@@ -268,7 +266,7 @@ describe('direction markers', () => {
   it("keeps the wind's text inside the area from every direction", () => {
     const clippedBearings = bearingsDeg.filter((fromDeg) => {
       const { labelBounds } = layOut([], { wind: getWind(fromDeg) }).windMarker;
-      return !containsBounds(getRectBounds(area), labelBounds);
+      return !containsBounds(visibleBounds, labelBounds);
     });
 
     expect(clippedBearings).toEqual([]);
@@ -280,7 +278,7 @@ describe('direction markers', () => {
         sun: getSun(bearingDeg),
         wind: getWind(bearingDeg),
       });
-      return [sunMarker.bounds, ...getControlBounds(area, viewport.zoom)].some(
+      return [sunMarker.bounds, ...controlBounds].some(
         (bounds) =>
           doBoundsOverlap(bounds, windMarker.bounds) ||
           doBoundsOverlap(bounds, windMarker.labelBounds),
@@ -295,7 +293,7 @@ describe('direction markers', () => {
 
     const { bounds } = layOut([tent], { sun: getSun(270) }).sunMarker;
 
-    expect(doFootprintsOverlap(toFootprint(bounds), toScreenFootprint(tent, viewport))).toBe(false);
+    expect(doFootprintsOverlap(toFootprint(bounds), tent)).toBe(false);
   });
 
   it('leaves a marker at its source when every position is covered alike', () => {
@@ -303,6 +301,6 @@ describe('direction markers', () => {
 
     const { center } = layOut([], { sun: getSun(270), reservedBounds }).sunMarker;
 
-    expect(center.y).toBeCloseTo(area.height / 2);
+    expect(toScreenPoint(center, viewport).yPx).toBeCloseTo(area.height / 2);
   });
 });

@@ -10,21 +10,24 @@ import {
   getVisibleBounds,
   maxZoom,
   minZoom,
-  toMetres,
-  toPixels,
+  toPlanPoint,
+  toScreenPoint,
 } from '../util/viewport';
 
-const rect = { x: 0, y: 60, width: 400, height: 400 };
+const rect = { xPx: 0, yPx: 60, width: 400, height: 400 };
 
 it('draws one metre as 40 px times the zoom', () => {
-  expect(toPixels({ x: 3, y: 1 }, { zoom: 2, offsetX: 10, offsetY: 0 })).toEqual({ x: 250, y: 80 });
+  expect(toScreenPoint({ x: 3, y: 1 }, { zoom: 2, offsetX: 10, offsetY: 0 })).toEqual({
+    xPx: 250,
+    yPx: 80,
+  });
 });
 
 it('converts pixels back to the same metres', () => {
   const viewport = { zoom: 0.7, offsetX: -31, offsetY: 88 };
   fc.assert(
     fc.property(pointArbitrary, (point) => {
-      const result = toMetres(toPixels(point, viewport), viewport);
+      const result = toPlanPoint(toScreenPoint(point, viewport), viewport);
       expect(Math.hypot(result.x - point.x, result.y - point.y)).toBeCloseTo(0);
     }),
   );

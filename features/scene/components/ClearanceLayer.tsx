@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
 import { getFireClearance, getGuyLines, getSmokePolygon, type PlacedItem } from '~/features/plan';
@@ -6,30 +5,25 @@ import type { Wind } from '~/features/weather';
 import { useTheme } from '~/hooks/useTheme';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
+import { usePixelSize } from './PlanSpace';
 import { Smoke } from './Smoke';
 import { flameColors } from '../util/palettes';
 import { getCirclePath, getSegmentPath } from '../util/svgPath';
-import { getPixelsPerMetre } from '../util/viewport';
 
 const maxPegRadiusPx = 2.5;
 const maxPegRadiusM = 0.1;
 
-interface ClearanceLayerProps {
-  items: readonly PlacedItem[];
+/** What the direction of a fire's smoke depends on. */
+export interface Clearances {
   wind?: Wind | null;
   northBearing: number;
-  zoom: number;
 }
 
 /** Guy lines with their pegs, and each fire pit's clearance and smoke. */
-export const ClearanceLayer = memo(function ClearanceLayer({
-  items,
-  wind,
-  northBearing,
-  zoom,
-}: ClearanceLayerProps) {
+export function ClearanceLayer(props: Clearances & { items: readonly PlacedItem[] }) {
+  const { items, wind, northBearing } = props;
   const { colors } = useTheme();
-  const pixelM = 1 / getPixelsPerMetre(zoom);
+  const pixelM = usePixelSize();
   const pegRadiusM = Math.min(maxPegRadiusM, maxPegRadiusPx * pixelM);
   const guyLines = items.flatMap(getGuyLines);
   const firePits = items.filter((item) => getItemTraits(item).isFire);
@@ -74,4 +68,4 @@ export const ClearanceLayer = memo(function ClearanceLayer({
       )}
     </>
   );
-});
+}

@@ -6,7 +6,7 @@ import { getDirection } from '~/lib/geometry/angle';
 import { getCenteredBounds } from '~/lib/geometry/bounds';
 import { scalePoint } from '~/lib/geometry/point';
 
-import { northArrowSizePx } from '../util/markerTrack';
+import { northArrowSizePx } from '../util/controlBounds';
 import { SceneSvg } from './SceneSvg';
 import { SceneText } from './SceneText';
 

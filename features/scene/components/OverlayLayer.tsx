@@ -1,16 +1,20 @@
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 
 import type { WarningSeverity } from '~/features/layoutCheck';
+import type { PlacedItem } from '~/features/plan';
 import { useTheme } from '~/hooks/useTheme';
-import { getBoundsCenter, getCenteredBounds, type Bounds } from '~/lib/geometry/bounds';
+import { getCenteredBounds } from '~/lib/geometry/bounds';
+import { getFootprintPolygon } from '~/lib/geometry/footprint';
 import type { Segment } from '~/lib/geometry/segment';
 import { lightColors } from '~/lib/theme/tokens';
 
-import type { Caption, Mark, Overlay } from '../model/overlay';
+import type { Caption, Mark } from '../model/overlay';
 import { householdColors } from '../util/palettes';
 import { getCirclePath, getPolygonPath, getSegmentPath } from '../util/svgPath';
+import type { Size } from '../util/viewport';
+import { PixelSpace, usePixelSize } from './PlanSpace';
 import { SceneSvg } from './SceneSvg';
-import { CenteredLabel, SceneText } from './SceneText';
+import { Label, SceneText } from './SceneText';
 
 /** The severities differ in the icon's shape as well as in colour. Paths are centred on the origin. */
 const warningStyles = {
@@ -20,35 +24,22 @@ const warningStyles = {
 const exclamationPath = 'M0 -3.5V0.8M0 4V4.1';
 
 /**
- * A household's number is round and any other number is square. A badge has the same colours in
- * both colour schemes, as items do.
+ * Centred on the origin. A household's number is round and any other number is square. A badge has
+ * the same colours in both colour schemes, as items do.
  */
-function Badge({
-  bounds,
-  number,
-  name,
-  householdColor,
-  isFilled,
-}: Caption & { bounds: Bounds; isFilled?: boolean }) {
-  const { minX, minY, maxX, maxY } = bounds;
-  const height = maxY - minY;
-  const y = minY + height / 2;
+function Badge(props: Caption & { size: Size; isFilled?: boolean }) {
+  const { size, number, name, householdColor, isFilled } = props;
+  const { width, height } = size;
   const color = householdColor ? householdColors[householdColor].dark : lightColors.foreground;
   const isNumberInverted = isFilled || name !== undefined;
-  const shapeProps = { x: minX, y: minY, height, rx: height * (householdColor ? 0.5 : 0.25) };
+  const rx = height * (householdColor ? 0.5 : 0.25);
+  const shapeProps = { x: -width / 2, y: -height / 2, width, height, rx };
   return (
     <>
-      <Rect
-        {...shapeProps}
-        width={maxX - minX}
-        fill={lightColors.card}
-        stroke={color}
-        strokeWidth={height / 18}
-      />
+      <Rect {...shapeProps} fill={lightColors.card} stroke={color} strokeWidth={height / 18} />
       {isNumberInverted && <Rect {...shapeProps} width={height} fill={color} />}
       <SceneText
-        x={minX + height / 2}
-        y={y}
+        x={(height - width) / 2}
         fontSize={height * (number < 10 ? 0.64 : 0.56)}
         fontWeight="700"
         fill={isNumberInverted ? lightColors.card : lightColors.foreground}
@@ -56,7 +47,7 @@ function Badge({
         {String(number)}
       </SceneText>
       {name !== undefined && (
-        <SceneText x={(minX + height + maxX) / 2 - 2} y={y} fill={lightColors.foreground}>
+        <SceneText x={height / 2 - 2} fill={lightColors.foreground}>
           {name}
         </SceneText>
       )}
@@ -66,89 +57,94 @@ function Badge({
 
 /** The number of a caption, for a list that explains the numbers on a plan. Decorative. */
 export function NumberBadge({ number, householdColor, sizePx }: Caption & { sizePx: number }) {
-  const bounds = getCenteredBounds(0.92 * sizePx, 0.92 * sizePx);
+  const size = { width: 0.92 * sizePx, height: 0.92 * sizePx };
   return (
     <SceneSvg bounds={getCenteredBounds(sizePx, sizePx)}>
-      <Badge {...{ bounds, number, householdColor }} isFilled={householdColor !== undefined} />
+      <Badge {...{ size, number, householdColor }} isFilled={householdColor !== undefined} />
     </SceneSvg>
   );
 }
 
-function getMarkKey({ type, itemId }: Mark, index: number): string {
-  return `${type}-${itemId ?? index}`;
+function WarningIcon({ severity, itemId }: { severity: WarningSeverity; itemId?: string }) {
+  const { colors } = useTheme();
+  const { colorToken, iconPath } = warningStyles[severity];
+  return (
+    <>
+      <Path
+        testID={`warning-icon-${itemId}`}
+        d={iconPath}
+        fill={colors[colorToken]}
+        stroke={colors.card}
+        strokeWidth={1.25}
+        strokeLinejoin="round"
+      />
+      <Path d={exclamationPath} stroke={colors.card} strokeWidth={2} strokeLinecap="round" />
+    </>
+  );
 }
 
 function Pointer({ segment }: { segment: Segment }) {
   const { colors } = useTheme();
-  const { x, y } = segment.end;
+  const pixelM = usePixelSize();
   return (
     <>
-      <Path d={getSegmentPath(segment)} stroke={colors.foreground} strokeWidth={1.25} />
+      <Path d={getSegmentPath(segment)} stroke={colors.foreground} strokeWidth={1.25 * pixelM} />
       <Circle
-        cx={x}
-        cy={y}
-        r={2.25}
+        cx={segment.end.x}
+        cy={segment.end.y}
+        r={2.25 * pixelM}
         fill={colors.foreground}
         stroke={colors.card}
-        strokeWidth={0.75}
+        strokeWidth={0.75 * pixelM}
       />
     </>
   );
 }
 
-function MarkShape({ mark }: { mark: Mark }) {
-  const { colors } = useTheme();
-  const { x, y } = getBoundsCenter(mark.bounds);
-  if (mark.type === 'label') return <CenteredLabel text={mark.text} tone={mark.tone} x={x} y={y} />;
-  if (mark.type === 'badge') return <Badge {...mark} />;
-  const { colorToken, iconPath } = warningStyles[mark.severity];
-  return (
-    <G transform={[1, 0, 0, 1, x, y]} stroke={colors.card} testID={`warning-icon-${mark.itemId}`}>
-      <Path d={iconPath} fill={colors[colorToken]} strokeWidth={1.25} />
-      <Path d={exclamationPath} strokeWidth={2} />
-    </G>
-  );
+interface WarningBordersProps {
+  items: readonly PlacedItem[];
+  /** By item id. */
+  severities: ReadonlyMap<string, WarningSeverity>;
 }
 
-interface OverlayLayerProps {
-  overlay: Overlay;
-  /** Their marks keep their space, so that no other mark moves when a drag starts. */
-  hiddenItemIds?: readonly string[];
+export function WarningBorders({ items, severities }: WarningBordersProps) {
+  const { colors } = useTheme();
+  const pixelM = usePixelSize();
+  return (['caution', 'danger'] as const).map((severity) => {
+    const color = colors[warningStyles[severity].colorToken];
+    const warnedItems = items.filter(({ id }) => severities.get(id) === severity);
+    if (warnedItems.length === 0) return null;
+    return (
+      <Path
+        key={severity}
+        d={warnedItems.map(getFootprintPolygon).map(getPolygonPath).join('')}
+        fill={color}
+        fillOpacity={0.14}
+        stroke={color}
+        strokeWidth={2.5 * pixelM}
+        strokeLinejoin="round"
+      />
+    );
+  });
 }
 
-/** The warning borders and the marks of `overlay`, for an `Svg` in screen pixels. */
-export function OverlayLayer({ overlay, hiddenItemIds = [] }: OverlayLayerProps) {
-  const { colors } = useTheme();
-  const isShown = ({ itemId }: { itemId?: string }) => !itemId || !hiddenItemIds.includes(itemId);
-  const borders = overlay.warningBorders.filter(isShown);
-  const marks = overlay.marks.filter(isShown);
+/** Draws the marks of an overlay in a `PlanSpace`. */
+export function OverlayLayer({ marks }: { marks: readonly Mark[] }) {
+  const getKey = ({ type, itemId }: Mark, index: number) => `${type}-${itemId ?? index}`;
   return (
-    <G strokeLinecap="round" strokeLinejoin="round">
-      {(['caution', 'danger'] as const).map((severity) => {
-        const color = colors[warningStyles[severity].colorToken];
-        const path = borders
-          .filter((border) => border.severity === severity)
-          .map(({ polygon }) => getPolygonPath(polygon))
-          .join('');
-        return path === '' ? null : (
-          <Path
-            key={severity}
-            d={path}
-            fill={color}
-            fillOpacity={0.14}
-            stroke={color}
-            strokeWidth={2.5}
-          />
-        );
-      })}
+    <>
       {/* Pointers are drawn first, since one may pass under another item's mark. */}
       {marks.map(
         (mark, index) =>
-          mark.pointer && <Pointer key={getMarkKey(mark, index)} segment={mark.pointer} />,
+          mark.pointer && <Pointer key={getKey(mark, index)} segment={mark.pointer} />,
       )}
       {marks.map((mark, index) => (
-        <MarkShape key={getMarkKey(mark, index)} mark={mark} />
+        <PixelSpace key={getKey(mark, index)} center={mark.center}>
+          {mark.type === 'label' && <Label text={mark.text} tone={mark.tone} />}
+          {mark.type === 'badge' && <Badge {...mark} />}
+          {mark.type === 'warningIcon' && <WarningIcon {...mark} />}
+        </PixelSpace>
       ))}
-    </G>
+    </>
   );
 }

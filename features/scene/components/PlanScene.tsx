@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { G } from 'react-native-svg';
 
 import type { Household, PlacedItem } from '~/features/plan';
 import type { SolarPosition } from '~/features/sun';
@@ -11,12 +10,11 @@ import type { Point } from '~/lib/geometry/point';
 import { useOverlay } from '../hooks/useOverlay';
 import { useShadowPaths } from '../hooks/useShadowPaths';
 import type { Overlay } from '../model/overlay';
-import { compassInsetPx } from '../util/markerTrack';
+import { compassInsetPx } from '../util/controlBounds';
 import { getSiteBounds } from '../util/siteFit';
 import {
   fitViewport,
   getRectBounds,
-  getViewportTransform,
   getVisibleBounds,
   type Size,
   type Viewport,
@@ -24,6 +22,7 @@ import {
 import { NorthArrow } from './NorthArrow';
 import { OverlayLayer } from './OverlayLayer';
 import { DirectionMarkers } from './DirectionMarkers';
+import { PlanSpace } from './PlanSpace';
 import { ScaleBar } from './ScaleBar';
 import { GroundLayer, ItemsLayer, SceneStack } from './SceneStack';
 import { SceneScaleContext, SceneSvg } from './SceneSvg';
@@ -61,23 +60,20 @@ export interface PlanSceneProps {
 export function PlanScene(props: PlanSceneProps) {
   const { outline, items, households, northBearing, size, solarPosition, wind } = props;
   const { scale = 1, paddingPx = 12, showLabels = false, isThumbnail = false } = props;
-  const area = { x: 0, y: 0, ...size };
   const viewport =
-    props.viewport ?? fitViewport(getSiteBounds(outline, items), area, { paddingPx });
-  const { zoom } = viewport;
+    props.viewport ?? fitViewport(getSiteBounds(outline, items), size, { paddingPx });
   const { groundPath, itemPath } = useShadowPaths({ items, solarPosition, northBearing });
   const showCaptions = showLabels || isThumbnail;
   const defaultOverlay = useOverlay({
     // Without captions the markers avoid no item, so that an animated sun moves evenly.
     items: showCaptions ? items : [],
-    ...{ households, viewport, area, northBearing, wind, isThumbnail },
-    solarPosition: props.showSunMarker ? solarPosition : null,
+    ...{ households, viewport, northBearing, wind, isThumbnail },
+    area: size,
+    sun: props.showSunMarker ? solarPosition : null,
   });
   const { overlay = defaultOverlay } = props;
-  const layerProps = { items, households, zoom };
-  const applyViewport = (layer: ReactNode) => (
-    <G transform={getViewportTransform(viewport)}>{layer}</G>
-  );
+  const gridBounds = props.showGrid ? getVisibleBounds(viewport, size) : undefined;
+  const clearances = props.showClearances ? { wind, northBearing } : undefined;
 
   return (
     <SceneScaleContext value={scale}>
@@ -85,26 +81,21 @@ export function PlanScene(props: PlanSceneProps) {
         className="bg-ground"
         style={{ width: size.width * scale, height: size.height * scale }}
       >
-        <SceneSvg bounds={getRectBounds(area)}>
-          <SceneStack
-            ground={applyViewport(
-              <GroundLayer
-                {...layerProps}
-                outline={outline}
-                gridBounds={props.showGrid ? getVisibleBounds(viewport, area) : undefined}
-              />,
-            )}
-            groundShadows={applyViewport(<ShadowPath path={groundPath} />)}
-            items={applyViewport(
-              <ItemsLayer
-                {...layerProps}
-                clearances={props.showClearances ? { wind, northBearing } : undefined}
-              />,
-            )}
-            itemShadows={applyViewport(<ShadowPath path={itemPath} />)}
-            foreground={applyViewport(props.children)}
-            overlay={<OverlayLayer overlay={overlay} />}
-          />
+        <SceneSvg bounds={getRectBounds(size)}>
+          <PlanSpace viewport={viewport}>
+            <SceneStack
+              ground={<GroundLayer {...{ outline, items, households, gridBounds }} />}
+              groundShadows={<ShadowPath path={groundPath} />}
+              items={<ItemsLayer {...{ items, households, clearances }} />}
+              itemShadows={<ShadowPath path={itemPath} />}
+              overlay={
+                <>
+                  {props.children}
+                  <OverlayLayer marks={overlay.marks} />
+                </>
+              }
+            />
+          </PlanSpace>
         </SceneSvg>
         <DirectionMarkers overlay={overlay} />
         {props.showCompass && (
@@ -113,7 +104,7 @@ export function PlanScene(props: PlanSceneProps) {
             style={{ padding: compassInsetPx * scale, pointerEvents: 'none' }}
           >
             <NorthArrow northBearing={northBearing} />
-            <ScaleBar zoom={zoom} />
+            <ScaleBar zoom={viewport.zoom} />
           </View>
         )}
       </View>

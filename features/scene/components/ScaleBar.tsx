@@ -4,7 +4,7 @@ import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
 
 import { getScaleBarLength } from '../util/grid';
-import { scaleBarHeightPx } from '../util/markerTrack';
+import { scaleBarHeightPx } from '../util/controlBounds';
 import { SceneSvg } from './SceneSvg';
 import { SceneText } from './SceneText';
 

@@ -15,7 +15,7 @@ export function SceneIllustration({ subject }: { subject: IllustrationSubject })
   const diameterPx = Math.min(maxDiameterPx, Math.round(windowHeight * maxWindowHeightFraction));
   const size = { width: diameterPx, height: diameterPx };
   const { diameterM, ...scene } = illustrations[subject];
-  const viewport = fitViewport(getCenteredBounds(diameterM, diameterM), { x: 0, y: 0, ...size });
+  const viewport = fitViewport(getCenteredBounds(diameterM, diameterM), size);
   return (
     <View className="overflow-hidden rounded-full">
       <PlanScene {...scene} northBearing={0} size={size} viewport={viewport} showGrid />

@@ -1,33 +1,34 @@
 import { memo, type ReactNode } from 'react';
+import { G, Path } from 'react-native-svg';
 
 import { getItemColor, type Household, type PlacedItem } from '~/features/plan';
-import type { Wind } from '~/features/weather';
+import { useTheme } from '~/hooks/useTheme';
 import type { Bounds } from '~/lib/geometry/bounds';
 import type { Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
+import { getGridPath, isGridVisible } from '../util/grid';
 import { findCoveringTreeIds, sortByZ } from '../util/stacking';
-import { getPixelsPerMetre } from '../util/viewport';
-import { ClearanceLayer } from './ClearanceLayer';
-import { GridLayer, SiteLayer } from './GroundLayers';
+import { getPolygonPath } from '../util/svgPath';
+import { ClearanceLayer, type Clearances } from './ClearanceLayer';
 import { ItemShape } from './ItemShape';
+import { usePixelSize } from './PlanSpace';
 
 const coveringTreeOpacity = 0.4;
 /** A smaller item is drawn without details, except a fire pit, whose flame identifies it. */
 const minDetailSizePx = 8;
+const majorGridSpacingM = 5;
 
-type SceneLayerName =
-  'ground' | 'groundShadows' | 'items' | 'itemShadows' | 'foreground' | 'overlay';
+type SceneLayerName = 'ground' | 'groundShadows' | 'items' | 'itemShadows' | 'overlay';
 
 /** The layer order of every drawing of a plan, bottom first. */
-export function SceneStack(layers: Partial<Record<SceneLayerName, ReactNode>>) {
+export function SceneStack(layers: Record<SceneLayerName, ReactNode>) {
   return (
     <>
       {layers.ground}
       {layers.groundShadows}
       {layers.items}
       {layers.itemShadows}
-      {layers.foreground}
       {layers.overlay}
     </>
   );
@@ -36,10 +37,10 @@ export function SceneStack(layers: Partial<Record<SceneLayerName, ReactNode>>) {
 interface LayerProps {
   items: readonly PlacedItem[];
   households?: readonly Household[];
-  zoom: number;
 }
 
-function ItemShapes({ items, households, zoom }: LayerProps) {
+function ItemShapes({ items, households }: LayerProps) {
+  const minDetailSizeM = minDetailSizePx * usePixelSize();
   const stackedItems = sortByZ(items);
   const coveringTreeIds = findCoveringTreeIds(stackedItems);
   return stackedItems.map((item) => (
@@ -49,8 +50,7 @@ function ItemShapes({ items, households, zoom }: LayerProps) {
       color={getItemColor(item, households)}
       opacity={coveringTreeIds.has(item.id) ? coveringTreeOpacity : 1}
       isSimplified={
-        !getItemTraits(item).isFire &&
-        Math.max(item.width, item.length) * getPixelsPerMetre(zoom) < minDetailSizePx
+        !getItemTraits(item).isFire && Math.max(item.width, item.length) < minDetailSizeM
       }
     />
   ));
@@ -58,40 +58,56 @@ function ItemShapes({ items, households, zoom }: LayerProps) {
 
 interface GroundLayerProps extends LayerProps {
   outline?: readonly Point[];
-  /** The extent of the grid in plan metres. There is no grid without it. */
+  /** The extent of the grid. There is no grid without it. */
   gridBounds?: Bounds;
   /** Drawn over the site and under the grid. */
   children?: ReactNode;
 }
 
-/** The site, the grid and the flat items, in plan metres. */
+/** The site, the grid and the flat items, for a `PlanSpace`. */
 export const GroundLayer = memo(function GroundLayer(props: GroundLayerProps) {
-  const { outline, gridBounds, children, items, ...itemProps } = props;
+  const { outline = [], gridBounds, children, items, households } = props;
+  const { colors } = useTheme();
+  const pixelM = usePixelSize();
   return (
     <>
-      {outline && <SiteLayer outline={outline} zoom={props.zoom} />}
+      {outline.length > 0 && (
+        <Path
+          d={getPolygonPath(outline)}
+          fill={colors.site}
+          stroke={colors.siteEdge}
+          strokeWidth={(pixelM > 0.1 ? 1.25 : 2) * pixelM}
+          strokeLinejoin="round"
+        />
+      )}
       {children}
-      {gridBounds && <GridLayer bounds={gridBounds} zoom={props.zoom} />}
-      <ItemShapes items={items.filter((item) => getItemTraits(item).isGround)} {...itemProps} />
+      {gridBounds && isGridVisible(1 / pixelM) && (
+        // Every fifth line is drawn twice, which makes it darker.
+        <G fill="none" stroke={colors.foreground} strokeOpacity={0.075} strokeWidth={pixelM}>
+          <Path d={getGridPath(gridBounds, 1)} />
+          <Path d={getGridPath(gridBounds, majorGridSpacingM)} />
+        </G>
+      )}
+      <ItemShapes
+        items={items.filter((item) => getItemTraits(item).isGround)}
+        households={households}
+      />
     </>
   );
 });
 
-interface ItemsLayerProps extends LayerProps {
-  /** With it, guy lines, fire clearances and smoke are drawn under the items. */
-  clearances?: { wind?: Wind | null; northBearing: number };
-}
-
-/** Every item that is not flat, in plan metres. */
-export const ItemsLayer = memo(function ItemsLayer({
-  items,
-  clearances,
-  ...props
-}: ItemsLayerProps) {
+/** Every item that is not flat, for a `PlanSpace`. With `clearances`, a `ClearanceLayer` is under them. */
+export const ItemsLayer = memo(function ItemsLayer(
+  props: LayerProps & { clearances?: Clearances },
+) {
+  const { items, households, clearances } = props;
   return (
     <>
-      {clearances && <ClearanceLayer items={items} zoom={props.zoom} {...clearances} />}
-      <ItemShapes items={items.filter((item) => !getItemTraits(item).isGround)} {...props} />
+      {clearances && <ClearanceLayer items={items} {...clearances} />}
+      <ItemShapes
+        items={items.filter((item) => !getItemTraits(item).isGround)}
+        households={households}
+      />
     </>
   );
 });

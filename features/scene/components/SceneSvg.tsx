@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Bounds } from '~/lib/geometry/bounds';
-import type { Point } from '~/lib/geometry/point';
+
+import type { ScreenPoint } from '../util/viewport';
 
 /** Layout points per scene pixel. Above 1, a scene is magnified as vectors and stays sharp. */
 export const SceneScaleContext = createContext(1);
@@ -12,7 +13,7 @@ interface SceneSvgProps {
   /** The region that is drawn, in scene pixels. */
   bounds: Bounds;
   /** Takes the drawing out of the layout's flow, with its (0, 0) at this point of the parent. */
-  origin?: Point;
+  origin?: ScreenPoint;
   /** Without a label the drawing is decorative. */
   label?: string;
   children: ReactNode;
@@ -33,8 +34,8 @@ export function SceneSvg({ bounds, origin, label, children }: SceneSvgProps) {
         { pointerEvents: 'none' },
         origin && {
           position: 'absolute',
-          left: (origin.x + minX) * scale,
-          top: (origin.y + minY) * scale,
+          left: (origin.xPx + minX) * scale,
+          top: (origin.yPx + minY) * scale,
         },
       ]}
     >

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { Rect, Text, type TextProps } from 'react-native-svg';
 
 import { useTheme } from '~/hooks/useTheme';
-import type { Point } from '~/lib/geometry/point';
 import { fontFamily } from '~/lib/theme/tokens';
 
 import type { LabelTone } from '../model/overlay';
@@ -10,10 +9,10 @@ import { getLabelSize, labelFontSizePx } from '../util/textWidth';
 
 /** Text in pixel units, centred vertically on `y`. It ignores the system font scale. */
 export function SceneText({
-  y,
+  y = 0,
   fontSize = labelFontSizePx,
   ...textProps
-}: TextProps & { y: number; fontSize?: number }) {
+}: TextProps & { y?: number; fontSize?: number }) {
   return (
     <Text
       fontFamily={`${fontFamily}, sans-serif`}
@@ -26,28 +25,20 @@ export function SceneText({
   );
 }
 
-/** Text on a pill that is centred on `x` and `y`, in pixel units. */
-export const CenteredLabel = memo(function CenteredLabel({
-  text,
-  tone,
-  x,
-  y,
-}: Point & { text: string; tone: LabelTone }) {
+/** Text on a pill that is centred on the origin, in pixel units. */
+export const Label = memo(function Label({ text, tone }: { text: string; tone: LabelTone }) {
   const { colors } = useTheme();
-  const { width, height } = getLabelSize(text);
+  const size = getLabelSize(text);
   return (
     <>
       <Rect
-        x={x - width / 2}
-        y={y - height / 2}
-        width={width}
-        height={height}
-        rx={height / 2}
+        {...size}
+        x={-size.width / 2}
+        y={-size.height / 2}
+        rx={size.height / 2}
         fill={colors[tone]}
       />
-      <SceneText x={x} y={y} fill={tone === 'card' ? colors.foreground : colors.card}>
-        {text}
-      </SceneText>
+      <SceneText fill={tone === 'card' ? colors.foreground : colors.card}>{text}</SceneText>
     </>
   );
 });

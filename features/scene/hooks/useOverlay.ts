@@ -1,5 +1,4 @@
 import type { Household } from '~/features/plan';
-import type { SolarPosition } from '~/features/sun';
 import { formatWind, type Wind } from '~/features/weather';
 import { useFormatter } from '~/hooks/useFormatter';
 
@@ -7,23 +6,20 @@ import type { Overlay, OverlayInput } from '../model/overlay';
 import { getCaptions } from '../util/captions';
 import { layOutOverlay } from '../util/overlayLayout';
 
-export interface OverlayOptions extends Omit<OverlayInput, 'captions' | 'sun' | 'wind'> {
+export interface OverlayOptions extends Omit<OverlayInput, 'captions' | 'wind'> {
   households?: readonly Household[];
   /** False leaves out the names and numbers. Markers and notes still avoid the items. */
   showCaptions?: boolean;
-  solarPosition?: SolarPosition | null;
   wind?: (Wind & { isPast?: boolean }) | null;
 }
 
 /** `layOutOverlay` with text in the user's language and units. It runs on every render. */
 export function useOverlay(options: OverlayOptions): Overlay {
-  const { households = [], showCaptions = true, solarPosition, wind, ...input } = options;
+  const { households = [], showCaptions = true, wind, ...input } = options;
   const formatter = useFormatter();
-  const { t } = formatter;
   return layOutOverlay({
     ...input,
-    captions: showCaptions ? getCaptions(input.items, households, t) : undefined,
-    sun: solarPosition ?? undefined,
-    wind: wind ? { fromDeg: wind.fromDeg, text: formatWind(wind, formatter) } : undefined,
+    captions: showCaptions ? getCaptions(input.items, households, formatter.t) : undefined,
+    wind: wind && { fromDeg: wind.fromDeg, text: formatWind(wind, formatter) },
   });
 }

@@ -7,7 +7,9 @@ import type { Point } from '~/lib/geometry/point';
 import type { Segment } from '~/lib/geometry/segment';
 import type { ItemColor } from '~/lib/items/itemKinds';
 
-import type { ScreenRect, Viewport } from '../util/viewport';
+import type { Size, Viewport } from '../util/viewport';
+
+// Points and bounds are in plan metres. A `Size` is in screen pixels.
 
 /** The colour token of a label's background. */
 export type LabelTone =
@@ -25,7 +27,7 @@ export interface Caption {
 export interface Note {
   text: string;
   tone: LabelTone;
-  /** In plan metres. A note is centred on a segment, and points to a footprint or a point. */
+  /** A note is centred on a segment, and points to a footprint or a point. */
   anchor: Footprint | Point | Segment;
   /** The clearance around the anchor, such as for its handles. A note that sets it has no pointer. */
   marginPx?: number;
@@ -37,7 +39,7 @@ export interface OverlayInput {
   items: readonly PlacedItem[];
   viewport: Viewport;
   /** The visible part of the scene. Nothing is laid out beyond it. */
-  area: ScreenRect;
+  area: Size;
   /** By item id. */
   captions?: ReadonlyMap<string, Caption>;
   /** By item id. */
@@ -46,42 +48,42 @@ export interface OverlayInput {
   /** Needed only with `sun` or `wind`. */
   northBearing?: number;
   /** A sun at or below the horizon has no marker. */
-  sun?: SolarPosition;
-  wind?: { fromDeg: number; text: string };
-  /** Areas to keep clear besides the corner controls, in screen pixels. */
+  sun?: SolarPosition | null;
+  wind?: { fromDeg: number; text: string } | null;
+  /** Areas to keep clear besides the corner controls. */
   reservedBounds?: readonly Bounds[];
   /** A thumbnail has no controls, and shows only the household numbers that fit on their items. */
   isThumbnail?: boolean;
 }
 
-// The result is in screen pixels.
-
 export interface MarkPosition {
+  center: Point;
   bounds: Bounds;
-  /** From `bounds` to the item, for a mark that is not on its item. */
+  /** From `bounds` to the anchor, for a mark that is not on its anchor. */
   pointer?: Segment;
 }
 
-export type MarkContent =
+export type MarkContent = { size: Size } & (
   | { type: 'label'; text: string; tone: LabelTone }
   | ({ type: 'badge' } & Caption)
-  | { type: 'warningIcon'; severity: WarningSeverity };
+  | { type: 'warningIcon'; severity: WarningSeverity }
+);
 
 export type Mark = MarkContent & MarkPosition & { itemId?: string };
 
-export interface DirectionMarker {
-  center: Point;
+export interface MarkerDirection {
   /** The compass bearing that the sunlight or the wind comes from. */
   sourceBearingDeg: number;
   /** The screen angle of the arrow. */
   arrowAngleDeg: number;
-  /** Contains the disc and the arrow. */
-  bounds: Bounds;
 }
 
+/** `center` is that of the disc, and `bounds` also contains the arrow. */
+export type Marker = MarkPosition & MarkerDirection;
+
 export interface Overlay {
-  warningBorders: { itemId: string; severity: WarningSeverity; polygon: Point[] }[];
+  viewport: Viewport;
   marks: Mark[];
-  sunMarker?: DirectionMarker;
-  windMarker?: DirectionMarker & { text: string; labelBounds: Bounds };
+  sunMarker?: Marker;
+  windMarker?: Marker & { text: string; labelBounds: Bounds };
 }

@@ -5,8 +5,6 @@ import { convertToMetric, type LengthUnit } from '~/lib/units';
 import { getPixelsPerMetre } from './viewport';
 
 const minScaleBarLengthPx = 48;
-/** A round length is at most 2.5 times the one before it. */
-export const maxScaleBarLengthPx = 2.5 * minScaleBarLengthPx;
 const roundLengths = [0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000];
 const maxRoundLength = 5000;
 
@@ -23,8 +21,8 @@ export function getGridPath({ minX, minY, maxX, maxY }: Bounds, spacingM: number
 }
 
 /** False when 1 m cells would be narrower than 4 px. */
-export function isGridVisible(zoom: number): boolean {
-  return getPixelsPerMetre(zoom) >= 4;
+export function isGridVisible(pixelsPerMetre: number): boolean {
+  return pixelsPerMetre >= 4;
 }
 
 /** The shortest length that is round in `unit` and spans at least `minScaleBarLengthPx`. */

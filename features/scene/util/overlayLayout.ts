@@ -1,65 +1,34 @@
 import { maxHouseholdCount } from '~/features/plan/model/household';
-import { doBoundsOverlap, expandBounds, getBounds, type Bounds } from '~/lib/geometry/bounds';
-import { getFootprintBounds, getFootprintPolygon } from '~/lib/geometry/footprint';
+import type { PlacedItem } from '~/features/plan/model/placedItem';
+import { doBoundsOverlap, expandBounds } from '~/lib/geometry/bounds';
+import { getDistanceToFootprint, getFootprintBounds } from '~/lib/geometry/footprint';
+import { getItemTraits } from '~/lib/items/itemTraits';
 
-import type { Mark, MarkPosition, Note, Overlay, OverlayInput } from '../model/overlay';
+import type { Caption, Mark, Note, Overlay, OverlayInput } from '../model/overlay';
+import { getControlBounds } from './controlBounds';
 import {
-  createMarkFinder,
-  getCoveredBounds,
-  isPositionFree,
-  isObstacle,
-  toScreenItem,
-} from './itemMarks';
-import { getControlBounds, getMarkerPositions } from './markerTrack';
-import {
-  findLeastCoveringPosition,
-  iterateOuterPositions,
-  getSegmentPositions,
-  toFootprint,
-} from './markPositions';
-import { getLabelSize } from './textWidth';
-import { getRectBounds, toPixels, toScreenFootprint, type Viewport } from './viewport';
+  getCenterMarks,
+  getMarkers,
+  getShortSidePx,
+  getThumbnailMarks,
+  iterateCaptionMarks,
+  iterateDistantMarks,
+  iterateIconMarks,
+  iterateNoteMarks,
+} from './markCandidates';
+import { createMarkPlacer, toFootprint } from './markPlacer';
+import { getPixelSize, getVisibleBounds, toPlanBounds } from './viewport';
 
 const areaInsetPx = 3;
-const markGapPx = 1;
 /** Limits the search time. No more icons or names than this fit on a screen. */
 const maxMarksPerType = 40;
-const noteGapsPx = [6, 30];
-const pointAnchor = { shape: 'circle', width: 0, length: 0, rotation: 0 } as const;
+/** Smaller furniture has no caption. */
+const minCaptionedSizePx = 14;
+const required = { isRequired: true };
 
-/** Empty when the note's anchor is outside `container`. */
-function getNotePositions(note: Note, viewport: Viewport, container: Bounds): MarkPosition[] {
-  const { anchor, marginPx } = note;
-  const size = getLabelSize(note.text);
-  if ('start' in anchor) {
-    const [start, end] = [toPixels(anchor.start, viewport), toPixels(anchor.end, viewport)];
-    if (!doBoundsOverlap(getBounds([start, end]), container)) return [];
-    return getSegmentPositions({ start, end }, size, container);
-  }
-  const footprint = toScreenFootprint({ ...pointAnchor, ...anchor }, viewport);
-  const anchorBounds = getFootprintBounds(footprint);
-  if (!doBoundsOverlap(anchorBounds, container)) return [];
-  return marginPx === undefined
-    ? [...iterateOuterPositions(footprint, size, container, noteGapsPx)]
-    : getAdjacentPositions(expandBounds(anchorBounds, marginPx), note.text, container);
-}
-
-function getNoteMarks(note: Note, viewport: Viewport, container: Bounds): Mark[] {
-  const { text, tone } = note;
-  return getNotePositions(note, viewport, container).map((position) => ({
-    type: 'label',
-    text,
-    tone,
-    ...position,
-  }));
-}
-
-/** Positions without a pointer for `text` around `anchorBounds`. */
-function getAdjacentPositions(anchorBounds: Bounds, text: string, container: Bounds) {
-  const anchor = toFootprint(anchorBounds);
-  return [...iterateOuterPositions(anchor, getLabelSize(text), container, [2])].map(
-    ({ bounds }) => ({ bounds }),
-  );
+function isUnderRoof(item: PlacedItem, other: PlacedItem): boolean {
+  if (!getItemTraits(other).isRoof || getItemTraits(item).isRoof) return false;
+  return getDistanceToFootprint(item, other) === 0;
 }
 
 /**
@@ -69,102 +38,88 @@ function getAdjacentPositions(anchorBounds: Bounds, text: string, container: Bou
  * points to it, covers no neighbour and no other mark, and is omitted if it has no such position.
  */
 export function layOutOverlay(input: OverlayInput): Overlay {
-  const {
-    viewport,
-    area,
-    captions,
-    severities,
-    sun,
-    wind,
-    northBearing = 0,
-    notes = [],
-    isThumbnail,
-  } = input;
-  const container = expandBounds(getRectBounds(area), -areaInsetPx);
-  const items = input.items.map((item) => toScreenItem(item, viewport));
-  const visibleItems = items.filter(({ bounds }) => doBoundsOverlap(bounds, container));
-  const obstacles = visibleItems.filter(isObstacle);
-  const obstacleBounds = obstacles.map(({ bounds }) => bounds);
-  const occupiedBounds = [
-    ...(isThumbnail ? [] : getControlBounds(area, viewport.zoom)),
-    ...(input.reservedBounds ?? []),
-  ];
-  const overlay: Overlay = { warningBorders: [], marks: [] };
+  const { viewport, area, sun, wind, northBearing = 0, notes = [], isThumbnail } = input;
+  const pixelM = getPixelSize(viewport.zoom);
+  const container = expandBounds(getVisibleBounds(viewport, area), -areaInsetPx * pixelM);
+  const space = { container, pixelM };
+  const controlBounds = isThumbnail ? [] : getControlBounds(area, viewport.zoom);
+  const placeMark = createMarkPlacer(
+    [
+      ...controlBounds.map((bounds) => toPlanBounds(bounds, viewport)),
+      ...(input.reservedBounds ?? []),
+    ],
+    pixelM,
+  );
+  const visibleItems = input.items
+    .map((item) => ({ item, bounds: getFootprintBounds(item), traits: getItemTraits(item) }))
+    .filter(({ bounds }) => doBoundsOverlap(bounds, container));
+  // Ground areas and tree crowns stay recognisable under a mark, so a mark may cover them.
+  const obstacles = visibleItems.filter(({ traits }) => !traits.isGround && !traits.hasTrunk);
+  const overlay: Overlay = { viewport, marks: [] };
 
-  function reservePosition(position: MarkPosition) {
-    occupiedBounds.push(
-      ...getCoveredBounds(position).map((bounds) => expandBounds(bounds, markGapPx)),
+  function addItemMark(item: PlacedItem, candidates: Iterable<Mark>, avoided = obstacles) {
+    const neighbors = avoided.filter(
+      ({ item: other }) => other !== item && !isUnderRoof(item, other),
+    );
+    const mark = placeMark(candidates, neighbors);
+    if (mark) overlay.marks.push({ ...mark, itemId: item.id });
+    return mark !== undefined;
+  }
+
+  function addNote(note: Note) {
+    const mark = placeMark(iterateNoteMarks(note, space), obstacles, {
+      isRequired: !note.isOptional,
+    });
+    if (mark) overlay.marks.push(mark);
+  }
+
+  function addHouseholdMark(item: PlacedItem, caption: Caption) {
+    if (isThumbnail) return addItemMark(item, getThumbnailMarks(item, caption, space));
+    return (
+      addItemMark(item, iterateCaptionMarks(item, caption, space)) ||
+      addItemMark(item, getCenterMarks(item, caption, space), [])
     );
   }
 
-  function reserveLeastCovering<Position extends MarkPosition>(positions: Position[]): Position {
-    const position = findLeastCoveringPosition(positions, occupiedBounds, obstacleBounds);
-    reservePosition(position);
-    return position;
-  }
-
-  function addMark(mark: Mark | undefined) {
-    if (!mark) return;
-    reservePosition(mark);
-    overlay.marks.push(mark);
-  }
-
-  if (sun && sun.elevationDeg > 0) {
-    overlay.sunMarker = reserveLeastCovering(
-      getMarkerPositions(sun.azimuthDeg, northBearing, area),
+  if (sun && sun.elevationDeg > 0)
+    overlay.sunMarker = placeMark(
+      getMarkers(sun.azimuthDeg, northBearing, space),
+      obstacles,
+      required,
     );
-  }
-  if (wind) {
-    const marker = reserveLeastCovering(getMarkerPositions(wind.fromDeg, northBearing, area));
-    const label = reserveLeastCovering(getAdjacentPositions(marker.bounds, wind.text, container));
-    overlay.windMarker = { ...marker, text: wind.text, labelBounds: label.bounds };
+  const windMarker =
+    wind && placeMark(getMarkers(wind.fromDeg, northBearing, space), obstacles, required);
+  if (wind && windMarker) {
+    const { text } = wind;
+    const anchor = toFootprint(windMarker.bounds);
+    const candidates = iterateNoteMarks({ text, tone: 'wind', anchor, marginPx: 0 }, space);
+    const label = placeMark(candidates, obstacles, required);
+    overlay.windMarker = label && { ...windMarker, text, labelBounds: label.bounds };
   }
 
-  const entries = visibleItems
-    .filter(({ id }) => captions?.has(id) || severities?.has(id))
-    .map((item) => ({
-      caption: captions?.get(item.id),
-      severity: severities?.get(item.id),
-      isTent: item.traits.hasDoor,
-      finder: createMarkFinder(item, { obstacles, container, occupiedBounds }),
-    }));
+  const captionedItems = visibleItems.flatMap(({ item, traits }) => {
+    const caption = input.captions?.get(item.id);
+    const isTooSmall = traits.isFurniture && getShortSidePx(item, space) < minCaptionedSizePx;
+    return caption && !isTooSmall ? [{ item, traits, caption }] : [];
+  });
   const unnumberedTents = [];
-  for (const { caption, finder, isTent } of entries) {
-    if (!caption?.householdColor) continue;
-    const name = isThumbnail ? undefined : finder.findName(caption);
-    const mark = name ?? finder.findNumber(caption, isThumbnail);
-    addMark(mark);
-    if (!mark && isTent) unnumberedTents.push({ caption, finder });
+  for (const { item, traits, caption } of captionedItems) {
+    if (caption.householdColor && !addHouseholdMark(item, caption) && traits.hasDoor)
+      unnumberedTents.push({ item, caption });
   }
   if (isThumbnail) return overlay;
-  for (const { caption, finder } of unnumberedTents.slice(0, maxHouseholdCount)) {
-    addMark(finder.findDistantNumber(caption));
-  }
-  for (const note of notes.filter(({ isOptional }) => !isOptional)) {
-    const candidates = getNoteMarks(note, viewport, container);
-    if (candidates.length > 0) overlay.marks.push(reserveLeastCovering(candidates));
-  }
-  for (const { severity, finder } of entries
-    .filter((entry) => entry.severity)
-    .slice(0, maxMarksPerType)) {
-    if (severity) addMark(finder.findWarningIcon(severity));
-  }
-  const namedEntries = entries.filter(
-    ({ caption, finder }) => caption && !caption.householdColor && finder.isCaptioned,
-  );
-  for (const { caption, finder } of namedEntries.slice(0, maxMarksPerType)) {
-    if (caption) addMark(finder.findName(caption) ?? finder.findNumber(caption));
-  }
-  for (const note of notes.filter(({ isOptional }) => isOptional)) {
-    const candidates = getNoteMarks(note, viewport, container);
-    addMark(
-      candidates.find((mark) => isPositionFree(mark, [...obstacleBounds, ...occupiedBounds])),
-    );
-  }
+  for (const { item, caption } of unnumberedTents.slice(0, maxHouseholdCount))
+    addItemMark(item, iterateDistantMarks(item, caption, space));
 
-  overlay.warningBorders = items.flatMap(({ id, footprint }) => {
-    const severity = severities?.get(id);
-    return severity ? [{ itemId: id, severity, polygon: getFootprintPolygon(footprint) }] : [];
-  });
+  notes.filter(({ isOptional }) => !isOptional).forEach(addNote);
+  const warnedItems = visibleItems.filter(({ item }) => input.severities?.has(item.id));
+  for (const { item } of warnedItems.slice(0, maxMarksPerType)) {
+    const severity = input.severities?.get(item.id);
+    if (severity) addItemMark(item, iterateIconMarks(item, severity, space));
+  }
+  const namedItems = captionedItems.filter(({ caption }) => !caption.householdColor);
+  for (const { item, caption } of namedItems.slice(0, maxMarksPerType))
+    addItemMark(item, iterateCaptionMarks(item, caption, space));
+  notes.filter(({ isOptional }) => isOptional).forEach(addNote);
   return overlay;
 }

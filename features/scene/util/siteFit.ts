@@ -10,13 +10,14 @@ import type { Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
 
-import { cornerControlExtentPx, markerBandPx } from './markerTrack';
+import { cornerControlExtentPx, markerBandPx } from './controlBounds';
 import {
   fitViewport,
   getPlanBounds,
   getVisibleBounds,
   panIntoView,
   type ScreenRect,
+  type Size,
   type Viewport,
 } from './viewport';
 
@@ -50,10 +51,10 @@ interface SiteClearance {
   minZoom: number;
 }
 
-function insetRect(area: ScreenRect, topPx: number, sidePx: number, bottomPx: number): ScreenRect {
+function insetRect(area: Size, topPx: number, sidePx: number, bottomPx: number): ScreenRect {
   return {
-    x: area.x + sidePx,
-    y: area.y + topPx,
+    xPx: sidePx,
+    yPx: topPx,
     width: area.width - 2 * sidePx,
     height: area.height - topPx - bottomPx,
   };
@@ -67,7 +68,7 @@ function insetRect(area: ScreenRect, topPx: number, sidePx: number, bottomPx: nu
 export function clearSiteOfControls(
   viewport: Viewport,
   { outline, items }: { outline: readonly Point[]; items: readonly PlacedItem[] },
-  area: ScreenRect,
+  area: Size,
   { paddingPx, hasCornerControls, minZoom }: SiteClearance,
 ): Viewport {
   const gear = items.filter((item) => !getItemTraits(item).isScenery);

@@ -16,8 +16,14 @@ export interface Size {
   height: number;
 }
 
-/** In screen pixels; (`x`, `y`) is the top-left corner. */
-export interface ScreenRect extends Point, Size {}
+/** A position on a view. Its fields differ from `Point`'s, so neither passes as the other. */
+export interface ScreenPoint {
+  xPx: number;
+  yPx: number;
+}
+
+/** In screen pixels. Its top-left corner is the view's own unless given. */
+export interface ScreenRect extends Size, Partial<ScreenPoint> {}
 
 export const minZoom = 0.25;
 export const maxZoom = 4;
@@ -30,59 +36,56 @@ export function getPixelsPerMetre(zoom: number): number {
   return basePixelsPerMetre * zoom;
 }
 
-export function toPixels(planPoint: Point, { zoom, offsetX, offsetY }: Viewport): Point {
-  'worklet';
-  const scale = getPixelsPerMetre(zoom);
-  return { x: planPoint.x * scale + offsetX, y: planPoint.y * scale + offsetY };
+/** The length of one screen pixel in plan metres. */
+export function getPixelSize(zoom: number): number {
+  return 1 / getPixelsPerMetre(zoom);
 }
 
-export function toMetres(screenPoint: Point, { zoom, offsetX, offsetY }: Viewport): Point {
-  'worklet';
+export function toScreenPoint({ x, y }: Point, { zoom, offsetX, offsetY }: Viewport): ScreenPoint {
   const scale = getPixelsPerMetre(zoom);
-  return { x: (screenPoint.x - offsetX) / scale, y: (screenPoint.y - offsetY) / scale };
+  return { xPx: x * scale + offsetX, yPx: y * scale + offsetY };
 }
 
-export function getRectBounds({ x, y, width, height }: ScreenRect): Bounds {
-  return { minX: x, minY: y, maxX: x + width, maxY: y + height };
+export function toPlanPoint(
+  { xPx, yPx }: ScreenPoint,
+  { zoom, offsetX, offsetY }: Viewport,
+): Point {
+  'worklet';
+  const scale = getPixelsPerMetre(zoom);
+  return { x: (xPx - offsetX) / scale, y: (yPx - offsetY) / scale };
+}
+
+export function getScreenDistance(first: ScreenPoint, second: ScreenPoint): number {
+  'worklet';
+  return Math.hypot(first.xPx - second.xPx, first.yPx - second.yPx);
+}
+
+export function getRectBounds({ xPx = 0, yPx = 0, width, height }: ScreenRect): Bounds {
+  return { minX: xPx, minY: yPx, maxX: xPx + width, maxY: yPx + height };
+}
+
+export function getScreenBoundsAround({ xPx, yPx }: ScreenPoint, radiusPx: number): Bounds {
+  return { minX: xPx - radiusPx, minY: yPx - radiusPx, maxX: xPx + radiusPx, maxY: yPx + radiusPx };
 }
 
 /** Converts bounds in screen pixels to plan metres. */
 export function toPlanBounds({ minX, minY, maxX, maxY }: Bounds, viewport: Viewport): Bounds {
   return getBounds([
-    toMetres({ x: minX, y: minY }, viewport),
-    toMetres({ x: maxX, y: maxY }, viewport),
+    toPlanPoint({ xPx: minX, yPx: minY }, viewport),
+    toPlanPoint({ xPx: maxX, yPx: maxY }, viewport),
   ]);
 }
 
 /** Converts bounds in plan metres to screen pixels. */
 export function toScreenBounds({ minX, minY, maxX, maxY }: Bounds, viewport: Viewport): Bounds {
-  return getBounds([
-    toPixels({ x: minX, y: minY }, viewport),
-    toPixels({ x: maxX, y: maxY }, viewport),
-  ]);
-}
-
-/** Converts a footprint in plan metres to screen pixels. A circle's `length` becomes its diameter. */
-export function toScreenFootprint(footprint: Footprint, viewport: Viewport): Footprint {
-  const { shape, width, length, rotation } = footprint;
-  const scale = getPixelsPerMetre(viewport.zoom);
-  return {
-    ...toPixels(footprint, viewport),
-    shape,
-    width: width * scale,
-    length: (shape === 'circle' ? width : length) * scale,
-    rotation,
-  };
+  const min = toScreenPoint({ x: minX, y: minY }, viewport);
+  const max = toScreenPoint({ x: maxX, y: maxY }, viewport);
+  return { minX: min.xPx, minY: min.yPx, maxX: max.xPx, maxY: max.yPx };
 }
 
 /** The part of the plan, in metres, that `rect` shows. */
 export function getVisibleBounds(viewport: Viewport, rect: ScreenRect): Bounds {
   return toPlanBounds(getRectBounds(rect), viewport);
-}
-
-/** The SVG transform from plan metres to screen pixels. */
-export function getViewportTransform({ zoom, offsetX, offsetY }: Viewport): string {
-  return `translate(${offsetX} ${offsetY}) scale(${getPixelsPerMetre(zoom)})`;
 }
 
 /** The bounds of the outline and the items, or of a typical pitch when there are none. */
@@ -106,8 +109,8 @@ export function fitViewport(
   const center = getBoundsCenter(bounds);
   return {
     zoom,
-    offsetX: rect.x + rect.width / 2 - center.x * getPixelsPerMetre(zoom),
-    offsetY: rect.y + rect.height / 2 - center.y * getPixelsPerMetre(zoom),
+    offsetX: (rect.xPx ?? 0) + rect.width / 2 - center.x * getPixelsPerMetre(zoom),
+    offsetY: (rect.yPx ?? 0) + rect.height / 2 - center.y * getPixelsPerMetre(zoom),
   };
 }
 

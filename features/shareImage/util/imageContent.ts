@@ -1,5 +1,6 @@
 import type { Plan, PlanWind, PlanWithItems } from '~/features/plan/model/plan';
 import { isGridVisible } from '~/features/scene/util/grid';
+import { getPixelsPerMetre } from '~/features/scene/util/viewport';
 import type { Settings } from '~/features/settings/model/settings';
 import { getPlanSun } from '~/features/sun/util/planSun';
 import type { SolarPosition } from '~/features/sun/util/solarPosition';
@@ -80,7 +81,7 @@ export function getImageContent(
   const fetchedAt = isCacheShown && weather.cache?.fetchedAt;
 
   const drawingNote = joinParts([
-    isGridVisible(scene.viewport.zoom) &&
+    isGridVisible(getPixelsPerMetre(scene.viewport.zoom)) &&
       t('share.image.gridScale', { length: formatter.formatLength(1) }),
     sun &&
       t('share.image.shadows', { time: formatter.formatSiteTime(sun.time, getCoordinates(plan)) }),

@@ -3,7 +3,7 @@ import type { PlanWind, PlanWithItems } from '~/features/plan/model/plan';
 import { getSmokePolygon } from '~/features/plan/util/clearances';
 import type { Caption, Note, Overlay } from '~/features/scene/model/overlay';
 import { getCaptions } from '~/features/scene/util/captions';
-import { cornerControlExtentPx, markerBandPx } from '~/features/scene/util/markerTrack';
+import { cornerControlExtentPx, markerBandPx } from '~/features/scene/util/controlBounds';
 import { layOutOverlay } from '~/features/scene/util/overlayLayout';
 import { getSiteBounds } from '~/features/scene/util/siteFit';
 import { fitViewport, maxZoom, type Size, type Viewport } from '~/features/scene/util/viewport';
@@ -43,8 +43,8 @@ function fitScene({ plan, items }: PlanWithItems) {
   const verticalPaddingPx = cornerControlExtentPx + markerBandPx;
   const height = Math.round(clamp(width * aspectRatio + verticalPaddingPx, ...sceneHeightRangePx));
   const siteRect = {
-    x: sidePaddingPx,
-    y: cornerControlExtentPx,
+    xPx: sidePaddingPx,
+    yPx: cornerControlExtentPx,
     width,
     height: height - verticalPaddingPx,
   };
@@ -112,7 +112,7 @@ export function layOutImageScene(
   function layOut(shownCaptions: Map<string, Caption>): Overlay {
     const overlay = layOutOverlay({
       ...{ items, viewport, northBearing, sun },
-      area: { x: 0, y: 0, ...size },
+      area: size,
       captions: shownCaptions,
       notes: getNotes(subject, wind, formatter),
       wind: wind ? { fromDeg: wind.fromDeg, text: formatWind(wind, formatter) } : undefined,

@@ -1,11 +1,12 @@
 import { Circle, G, Path } from 'react-native-svg';
 
-import { useEditor, useZoom } from '~/features/editor';
+import { useEditor } from '~/features/editor';
 import {
-  getPixelsPerMetre,
   getPolygonPath,
   ItemShape,
+  PixelSpace,
   SceneText,
+  usePixelSize,
   ShadowPath,
   useShadowPaths,
 } from '~/features/scene';
@@ -18,7 +19,7 @@ const previewOpacity = 0.5;
 
 function DashedOutlines({ footprints }: { footprints: readonly Footprint[] }) {
   const { colors } = useTheme();
-  const pixelM = 1 / getPixelsPerMetre(useZoom());
+  const pixelM = usePixelSize();
   return (
     <Path
       d={footprints.map((footprint) => getPolygonPath(getFootprintPolygon(footprint))).join('')}
@@ -61,22 +62,15 @@ export function PreviewOverItems() {
   );
 }
 
-/** The number that ties each offered spot to its card, in screen pixels. */
+/** The number that ties each offered spot to its card. */
 export function SpotRanks() {
   const { colors } = useTheme();
-  return useBestSpot().badges.centers.map(({ x, y }, index) => (
-    <G key={index}>
-      <Circle
-        cx={x}
-        cy={y}
-        r={rankBadgeRadiusPx}
-        fill={colors.primary}
-        stroke={colors.card}
-        strokeWidth={2}
-      />
-      <SceneText x={x} y={y} fill={colors.onPrimary} fontSize={14} fontWeight="700">
+  return useBestSpot().offered.map((center, index) => (
+    <PixelSpace key={index} center={center}>
+      <Circle r={rankBadgeRadiusPx} fill={colors.primary} stroke={colors.card} strokeWidth={2} />
+      <SceneText fill={colors.onPrimary} fontSize={14} fontWeight="700">
         {String(index + 1)}
       </SceneText>
-    </G>
+    </PixelSpace>
   ));
 }

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { createToolState, getSelectedItem, useEditor, useItems } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
-import { toPixels } from '~/features/scene';
+import { getPixelSize } from '~/features/scene';
 import {
   findBlocker,
   findDefaultItem,
@@ -36,7 +36,7 @@ function useBestSpotState() {
   const plan = useSearchPlan();
   const items = useItems();
   const isOpen = useEditor((state) => state.overlaySheet === 'suggestion');
-  const viewport = useEditor((state) => (isOpen ? state.viewport : null));
+  const pixelM = useEditor((state) => (isOpen ? getPixelSize(state.viewport.zoom) : 0));
   const { dayPeriod } = useSunDay();
   const [goal, setGoal] = useState<SpotGoal>('shade');
   const item = useTargetItem(isOpen, items);
@@ -47,13 +47,20 @@ function useBestSpotState() {
     () => getOfferedSuggestions(suggestions ?? [], goal),
     [suggestions, goal],
   );
-  const badges = useMemo(() => {
-    const centers = viewport ? offered.map((suggestion) => toPixels(suggestion, viewport)) : [];
-    return { centers, bounds: centers.map((center) => getBoundsAround(center, rankBadgeRadiusPx)) };
-  }, [offered, viewport]);
-
-  const output = { coveredBounds: badges.bounds };
-  return { item, blocker, goal, setGoal, progress, suggestions, offered, badges, output };
+  const coveredBounds = useMemo(
+    () => offered.map((center) => getBoundsAround(center, rankBadgeRadiusPx * pixelM)),
+    [offered, pixelM],
+  );
+  return {
+    item,
+    blocker,
+    goal,
+    setGoal,
+    progress,
+    suggestions,
+    offered,
+    output: { coveredBounds },
+  };
 }
 
 export const [BestSpotProvider, useBestSpot] = createToolState(useBestSpotState);

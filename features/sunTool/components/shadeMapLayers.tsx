@@ -1,8 +1,8 @@
 import { useId } from 'react';
 import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
-import { useEditor, useZoom } from '~/features/editor';
-import { getPixelsPerMetre, getPolygonPath, OverlayLayer } from '~/features/scene';
+import { useEditor } from '~/features/editor';
+import { getPolygonPath, OverlayLayer, usePixelSize } from '~/features/scene';
 import type { ShadeBand } from '~/features/sun';
 import { useTheme } from '~/hooks/useTheme';
 import { shadeMapColors } from '~/lib/theme/tokens';
@@ -26,7 +26,7 @@ export function CanvasShadeMap() {
   const { colors } = useTheme();
   const { shadeMap } = useShadeMap();
   const outline = useEditor((state) => state.document.outline);
-  const zoom = useZoom();
+  const pixelM = usePixelSize();
   const clipId = useId();
   if (!shadeMap) return null;
 
@@ -45,17 +45,18 @@ export function CanvasShadeMap() {
         d={outlinePath}
         fill="none"
         stroke={colors.siteEdge}
-        strokeWidth={siteEdgeWidthPx / getPixelsPerMetre(zoom)}
+        strokeWidth={siteEdgeWidthPx * pixelM}
         strokeLinejoin="round"
       />
     </>
   );
 }
 
-/** A pin with the hours of sun at the tapped point, in screen pixels. */
+/** A pin with the hours of sun at the tapped point. */
 export function CanvasSunReading() {
   const { colors } = useTheme();
   const { pin } = useShadeMap();
+  const pixelM = usePixelSize();
   if (!pin) return null;
 
   return (
@@ -63,12 +64,12 @@ export function CanvasSunReading() {
       <Circle
         cx={pin.center.x}
         cy={pin.center.y}
-        r={pinRadiusPx}
+        r={pinRadiusPx * pixelM}
         fill={colors.foreground}
         stroke={colors.card}
-        strokeWidth={2.5}
+        strokeWidth={2.5 * pixelM}
       />
-      <OverlayLayer overlay={pin.overlay} />
+      <OverlayLayer marks={pin.marks} />
     </>
   );
 }

@@ -2,12 +2,17 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { useEditor } from '~/features/editor';
 import { maxCoordinateM } from '~/features/plan';
-import { DirectionMarkers, getRectBounds, SceneSvg, ShadowPath } from '~/features/scene';
+import {
+  DirectionMarker,
+  getRectBounds,
+  getScreenBoundsAround,
+  SceneSvg,
+  ShadowPath,
+} from '~/features/scene';
 import { isSunVisible } from '~/features/sun';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
 import { toScreenAngle } from '~/lib/geometry/angle';
-import { getBoundsAround } from '~/lib/geometry/bounds';
 import { clamp, roundTo } from '~/lib/math';
 
 import { useDrawnSun } from '../hooks/useDrawnSun';
@@ -15,7 +20,7 @@ import { useSunMarks } from '../hooks/useSunMarks';
 import { getSunPathPoint, type SunPathLayout } from '../util/sunPath';
 import { HourMark } from './HourMark';
 
-const origin = { x: 0, y: 0 };
+const origin = { xPx: 0, yPx: 0 };
 /** The light is neutral from this elevation up. */
 const neutralLightDeg = 45;
 const maxWarmOpacity = 0.26;
@@ -64,7 +69,7 @@ function SunPath({ dots, hourMarks }: SunPathLayout) {
   const getDotsPath = (isVisible: boolean) =>
     dots
       .filter((dot) => dot.isVisible === isVisible)
-      .map(({ center }) => `M${roundTo(center.x, 1)} ${roundTo(center.y, 1)}h0.01`)
+      .map(({ center }) => `M${roundTo(center.xPx, 1)} ${roundTo(center.yPx, 1)}h0.01`)
       .join('');
 
   return (
@@ -77,7 +82,7 @@ function SunPath({ dots, hourMarks }: SunPathLayout) {
         strokeLinecap="round"
       />
       {hourMarks.map(({ center, time }) => (
-        <HourMark key={time.getTime()} {...center} text={formatHour(time)} />
+        <HourMark key={time.getTime()} x={center.xPx} y={center.yPx} text={formatHour(time)} />
       ))}
     </SceneSvg>
   );
@@ -93,10 +98,9 @@ function SunMarker() {
 
   const { azimuthDeg } = solarPosition;
   const center = getSunPathPoint(azimuthDeg, northBearing, area);
-  const bounds = getBoundsAround(origin, hiddenSunRadiusPx + 2);
   if (!isSunVisible(solarPosition)) {
     return (
-      <SceneSvg bounds={bounds} origin={center}>
+      <SceneSvg bounds={getScreenBoundsAround(origin, hiddenSunRadiusPx + 2)} origin={center}>
         <Circle
           r={hiddenSunRadiusPx}
           fill={colors.controlBorder}
@@ -107,8 +111,9 @@ function SunMarker() {
     );
   }
   const arrowAngleDeg = toScreenAngle(azimuthDeg + 180, northBearing);
-  const sunMarker = { center, sourceBearingDeg: azimuthDeg, arrowAngleDeg, bounds };
-  return <DirectionMarkers overlay={{ marks: [], warningBorders: [], sunMarker }} />;
+  return (
+    <DirectionMarker source="sun" sourceBearingDeg={azimuthDeg} {...{ center, arrowAngleDeg }} />
+  );
 }
 
 export function CanvasSunPath() {

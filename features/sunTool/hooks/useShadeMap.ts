@@ -1,6 +1,6 @@
 import { createToolState, useEditor, useItems } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
-import { toPixels, useOverlay, type Note } from '~/features/scene';
+import { getPixelSize, useOverlay, type Note } from '~/features/scene';
 import {
   computeBandedShadeMap,
   computeExposure,
@@ -63,7 +63,7 @@ function useSunReading(input: MapInput, shadeMap: BandedShadeMap | null): SunRea
   return { point, sunMinutes: isInSite ? getSunMinutesAt(shadeMap, point) : null };
 }
 
-/** `reading` in screen pixels, or null while it has no value. */
+/** The pin and the label of `reading`, or null while it has no value. */
 function useReadingPin(reading: SunReading | null, items: readonly PlacedItem[]) {
   const { t } = useTranslation();
   const view = useEditor(({ viewport, visibleArea }) => ({ viewport, area: visibleArea }));
@@ -77,12 +77,15 @@ function useReadingPin(reading: SunReading | null, items: readonly PlacedItem[])
         }
       : null;
   const content = note ? { items, notes: [note] } : { items: [] };
-  const overlay = useOverlay({ ...view, ...content, showCaptions: false });
+  const { marks } = useOverlay({ ...view, ...content, showCaptions: false });
   if (!reading || !note) return null;
 
-  const center = toPixels(reading.point, view.viewport);
-  const labelBounds = overlay.marks.map(({ bounds }) => bounds);
-  return { center, overlay, coveredBounds: [getBoundsAround(center, pinRadiusPx), ...labelBounds] };
+  const pinBounds = getBoundsAround(reading.point, pinRadiusPx * getPixelSize(view.viewport.zoom));
+  return {
+    center: reading.point,
+    marks,
+    coveredBounds: [pinBounds, ...marks.map(({ bounds }) => bounds)],
+  };
 }
 
 /** Computes the map while its sheet is open. */

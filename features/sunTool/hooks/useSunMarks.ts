@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 
 import { createToolState, useEditor, useItems } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
+import { getScreenBoundsAround, toPlanBounds } from '~/features/scene';
 import { findWesternSun, type SunSite, type WesternSun } from '~/features/sun';
 import { useTaskResult } from '~/hooks/useTaskResult';
 import { getCoordinates } from '~/lib/coordinates';
-import { getBoundsAround } from '~/lib/geometry/bounds';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { layOutSunPath } from '../util/sunPath';
@@ -36,13 +36,19 @@ function useSunMarksState() {
   const { day, arrivalSite } = useSunDay();
   const westernSun = useWesternSun(arrivalSite);
   const area = useEditor((state) => (day ? state.visibleArea : null));
+  const viewport = useEditor((state) => (day ? state.viewport : null));
   const sunPath = useMemo(
     () => day && area && layOutSunPath(day.samples, day.site.northBearing, area),
     [day, area],
   );
   const coveredBounds = useMemo(
-    () => sunPath?.hourMarks.map(({ center }) => getBoundsAround(center, maxHourMarkRadiusPx)),
-    [sunPath],
+    () =>
+      viewport && sunPath
+        ? sunPath.hourMarks.map(({ center }) =>
+            toPlanBounds(getScreenBoundsAround(center, maxHourMarkRadiusPx), viewport),
+          )
+        : undefined,
+    [sunPath, viewport],
   );
   return { sunPath, output: { westernSun, coveredBounds } };
 }

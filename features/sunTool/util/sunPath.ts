@@ -1,17 +1,21 @@
-import { getControlBounds } from '~/features/scene/util/markerTrack';
-import type { ScreenRect } from '~/features/scene/util/viewport';
+import { getControlBounds } from '~/features/scene/util/controlBounds';
+import {
+  getScreenBoundsAround,
+  getScreenDistance,
+  type ScreenPoint,
+  type Size,
+} from '~/features/scene/util/viewport';
 import { isSunVisible } from '~/features/sun/util/solarPosition';
 import type { SunSample } from '~/features/sun/util/sunSamples';
 import { getDirection, normalizeDegrees, toScreenAngle } from '~/lib/geometry/angle';
-import { getBoundsAround, overlapsAny } from '~/lib/geometry/bounds';
-import { getDistance, type Point } from '~/lib/geometry/point';
+import { overlapsAny } from '~/lib/geometry/bounds';
 
 // The sun's path on the canvas is a ring just inside the edges of the visible area, in screen
 // pixels. Each point of it lies in the sun's direction from the centre.
 
 export interface SunPathLayout {
-  dots: { center: Point; isVisible: boolean }[];
-  hourMarks: { center: Point; time: Date }[];
+  dots: { center: ScreenPoint; isVisible: boolean }[];
+  hourMarks: { center: ScreenPoint; time: Date }[];
 }
 
 const insetPx = 19;
@@ -23,23 +27,24 @@ const hourMarkInterval = 3;
 const minHourMarkSpacingPx = 32;
 const hourMarkClearancePx = 4;
 
-export function getSunPathPoint(azimuthDeg: number, northBearing: number, area: ScreenRect): Point {
+export function getSunPathPoint(azimuthDeg: number, northBearing: number, area: Size): ScreenPoint {
   const { x, y } = getDirection(toScreenAngle(azimuthDeg, northBearing));
   const getTerm = (component: number, sidePx: number) =>
     (Math.abs(component) / Math.max(1, sidePx / 2 - insetPx)) ** ringExponent;
   const radiusPx = (getTerm(x, area.width) + getTerm(y, area.height)) ** (-1 / ringExponent);
-  return { x: area.x + area.width / 2 + x * radiusPx, y: area.y + area.height / 2 + y * radiusPx };
+  return { xPx: area.width / 2 + x * radiusPx, yPx: area.height / 2 + y * radiusPx };
 }
 
 /** Drops each mark that is nearer than `spacingPx` to the last one kept. */
-function dropCrowdedMarks<Mark extends { center: Point }>(
+function dropCrowdedMarks<Mark extends { center: ScreenPoint }>(
   marks: readonly Mark[],
   spacingPx: number,
 ): Mark[] {
   const keptMarks: Mark[] = [];
   for (const mark of marks) {
     const lastMark = keptMarks.at(-1);
-    if (!lastMark || getDistance(lastMark.center, mark.center) >= spacingPx) keptMarks.push(mark);
+    if (!lastMark || getScreenDistance(lastMark.center, mark.center) >= spacingPx)
+      keptMarks.push(mark);
   }
   return keptMarks;
 }
@@ -47,7 +52,7 @@ function dropCrowdedMarks<Mark extends { center: Point }>(
 export function layOutSunPath(
   samples: readonly SunSample[],
   northBearing: number,
-  area: ScreenRect,
+  area: Size,
 ): SunPathLayout {
   const risenSamples = samples.filter(({ solarPosition }) => solarPosition.elevationDeg > 0);
   // Near the zenith, the azimuth turns by up to 180° between two samples.
@@ -67,7 +72,7 @@ export function layOutSunPath(
   }));
   const controlBounds = getControlBounds(area, 1);
   const uncoveredHourMarks = hourMarks.filter(
-    ({ center }) => !overlapsAny(getBoundsAround(center, hourMarkClearancePx), controlBounds),
+    ({ center }) => !overlapsAny(getScreenBoundsAround(center, hourMarkClearancePx), controlBounds),
   );
   return {
     dots: dropCrowdedMarks(dots, dotSpacingPx),

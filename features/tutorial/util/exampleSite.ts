@@ -38,7 +38,7 @@ const morningTimeMs = Date.parse('2027-03-21T07:30:00+08:00');
 const afternoonTimeMs = Date.parse('2027-03-21T15:30:00+08:00');
 
 export function getExampleViewport(size: Size): Viewport {
-  return fitViewport(visibleBounds, { x: 0, y: 0, ...size }, { paddingPx: 6 });
+  return fitViewport(visibleBounds, size, { paddingPx: 6 });
 }
 
 /** `dayFraction` runs from 0 in the morning to 1 in the afternoon. */

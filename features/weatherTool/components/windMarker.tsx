@@ -6,7 +6,7 @@ import {
   useItems,
   type EditorState,
 } from '~/features/editor';
-import { DirectionMarkers, toPlanBounds, useOverlay, WindStreaks } from '~/features/scene';
+import { DirectionMarkers, useOverlay, WindStreaks } from '~/features/scene';
 import { doBoundsOverlap, type Bounds } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
 
@@ -22,10 +22,10 @@ function hasWindMarker(state: EditorState): boolean {
   return isEditingItems && state.visibleArea.height >= minAreaHeightPx;
 }
 
-function coversEditedItem(state: EditorState, pixelBounds: Bounds): boolean {
+function coversEditedItem(state: EditorState, bounds: Bounds): boolean {
   const item = getSelectedItem(state);
   if (!item || state.overlaySheet === 'weather') return false;
-  return doBoundsOverlap(toPlanBounds(pixelBounds, state.viewport), getFootprintBounds(item));
+  return doBoundsOverlap(bounds, getFootprintBounds(item));
 }
 
 /** Finds the marker's position once, for both the marker and the labels that avoid it. */

@@ -23,10 +23,7 @@ export function Canvas({ size }: { size: Size }) {
   const [{ gesture, liveViewport, dragOffset, subscribeToStore }] = useState(() =>
     createCanvasInput(store),
   );
-  const drawnBounds = useMemo(
-    () => expandBounds(getRectBounds({ x: 0, y: 0, ...size }), overdrawPx),
-    [size],
-  );
+  const drawnBounds = useMemo(() => expandBounds(getRectBounds(size), overdrawPx), [size]);
 
   useEffect(() => subscribeToStore(), [subscribeToStore]);
 

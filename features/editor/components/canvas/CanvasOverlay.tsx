@@ -6,7 +6,7 @@ import {
   layoutRules,
   type LayoutWarning,
 } from '~/features/layoutCheck';
-import { getPixelsPerMetre, OverlayLayer, useOverlay } from '~/features/scene';
+import { getPixelsPerMetre, OverlayLayer, useOverlay, WarningBorders } from '~/features/scene';
 import { useFormatter } from '~/hooks/useFormatter';
 
 import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
@@ -62,24 +62,29 @@ function ItemOverlay() {
   // Above a tool's sheet the plan is small, so only the border and the icon mark an outside item.
   const notedWarnings = warnings.filter(({ type }) => !hasToolSheet || type !== 'outsideSite');
   const handles = selectedItem && getHandles(selectedItem, { items, viewport, visibleArea });
+  const scale = getPixelsPerMetre(viewport.zoom);
+  const severities = getSeverityByItem(warnings);
   const overlay = useOverlay({
     items,
     viewport,
     area: visibleArea,
     households,
-    severities: getSeverityByItem(warnings),
+    severities,
     notes: [
-      ...getGapNotes(gaps, getPixelsPerMetre(viewport.zoom), formatter),
-      ...getWarningNotes(notedWarnings, selectedItem, viewport, formatter),
+      ...getGapNotes(gaps, scale, formatter),
+      ...getWarningNotes(notedWarnings, selectedItem, scale, formatter),
     ],
-    reservedBounds: [...coveredBounds, ...(handles ? getHandleBounds(handles, viewport) : [])],
+    reservedBounds: [...coveredBounds, ...(handles ? getHandleBounds(handles, scale) : [])],
   });
+  // The marks of dragged items keep their space, so that no other mark moves when a drag starts.
+  const marks = overlay.marks.filter(({ itemId }) => !draggedItems.some(({ id }) => id === itemId));
 
   return (
     <>
       <GapLines gaps={gaps} />
       {selectedItem && handles && <ItemHandles item={selectedItem} handles={handles} />}
-      <OverlayLayer overlay={overlay} hiddenItemIds={draggedItems.map(({ id }) => id)} />
+      <WarningBorders items={nonDraggedItems} severities={severities} />
+      <OverlayLayer marks={marks} />
     </>
   );
 }
@@ -95,7 +100,7 @@ export function CanvasOverlay() {
           <ItemOverlay />
         </>
       )}
-      <ToolSlot name="ScreenLayer" />
+      <ToolSlot name="OverLabels" />
     </CanvasSvg>
   );
 }

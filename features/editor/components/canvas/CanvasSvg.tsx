@@ -1,12 +1,15 @@
 import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { G } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
-import { getPixelsPerMetre } from '~/features/scene';
+import { PlanSpace, toScreenBounds } from '~/features/scene';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
-import type { Bounds } from '~/lib/geometry/bounds';
+import { expandBounds, type Bounds } from '~/lib/geometry/bounds';
 
 import { useEditor } from '../../hooks/useEditor';
+
+/** Contains the strokes and the selection frame of a layer's content. */
+const contentMarginPx = 24;
 
 /** The canvas view and its overdraw, in screen pixels. */
 export const DrawnBoundsContext = createContext<Bounds | null>(null);
@@ -15,15 +18,21 @@ export function useDrawnBounds(): Bounds {
   return useRequiredContext(DrawnBoundsContext, 'DrawnBoundsContext');
 }
 
-interface LayerProps {
+interface CanvasSvgProps {
+  /** In plan metres. It makes the layer smaller than the drawn bounds, never larger. */
+  contentBounds?: Bounds;
   testID?: string;
+  planSpaceTestID?: string;
   children: ReactNode;
 }
 
-/** One layer in screen pixels. `bounds` makes it smaller than the drawn bounds, never larger. */
-export function CanvasSvg({ bounds, testID, children }: LayerProps & { bounds?: Bounds }) {
+/** One layer of the canvas. `children` are in plan metres. */
+export function CanvasSvg({ contentBounds, testID, planSpaceTestID, children }: CanvasSvgProps) {
+  const viewport = useEditor((state) => state.viewport);
   const limits = useDrawnBounds();
-  const { minX, minY, maxX, maxY } = bounds ?? limits;
+  const { minX, minY, maxX, maxY } = contentBounds
+    ? expandBounds(toScreenBounds(contentBounds, viewport), contentMarginPx)
+    : limits;
   const left = Math.floor(Math.max(minX, limits.minX));
   const top = Math.floor(Math.max(minY, limits.minY));
   const width = Math.ceil(Math.min(maxX, limits.maxX)) - left;
@@ -32,19 +41,10 @@ export function CanvasSvg({ bounds, testID, children }: LayerProps & { bounds?: 
   return (
     <View testID={testID} style={{ position: 'absolute', left, top, width, height }}>
       <Svg width={width} height={height} viewBox={`${left} ${top} ${width} ${height}`}>
-        {children}
+        <PlanSpace viewport={viewport} testID={planSpaceTestID}>
+          {children}
+        </PlanSpace>
       </Svg>
     </View>
-  );
-}
-
-/** Draws `children`, which are in plan metres, inside a `CanvasSvg`. */
-export function PlanSpace({ testID, children }: LayerProps) {
-  const { zoom, offsetX, offsetY } = useEditor((state) => state.viewport);
-  const scale = getPixelsPerMetre(zoom);
-  return (
-    <G testID={testID} transform={[scale, 0, 0, scale, offsetX, offsetY]}>
-      {children}
-    </G>
   );
 }

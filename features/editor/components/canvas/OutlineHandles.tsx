@@ -1,13 +1,7 @@
 import { Circle, Path } from 'react-native-svg';
 
 import { getDraftOutlineError, getOutlineError } from '~/features/plan';
-import {
-  CenteredLabel,
-  getPixelsPerMetre,
-  getPolygonPath,
-  getSegmentPath,
-  toPixels,
-} from '~/features/scene';
+import { getPolygonPath, getSegmentPath, Label, PixelSpace, usePixelSize } from '~/features/scene';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
 
@@ -26,28 +20,24 @@ export function UnfinishedOutline() {
   return <DashedLines lines={getOutlineEdges(vertices, false)} color={colors.siteEdge} />;
 }
 
-/** The outline's edges, lengths and vertices in Outline mode, in screen pixels. */
+/** The outline's edges, lengths and vertices in Outline mode. */
 export function OutlineHandles() {
   const { colors } = useTheme();
   const { formatLength } = useFormatter();
   const vertices = useEditor(getLiveVertices);
   const isClosed = useEditor((state) => isOutlineClosed(state.document));
-  const viewport = useEditor((state) => state.viewport);
+  const pixelM = usePixelSize();
   const activeIndex = useEditor(({ gesture, selectedVertexIndex }) =>
     gesture.kind === 'movingVertex' ? gesture.index : selectedVertexIndex,
   );
 
-  const points = vertices.map((vertex) => toPixels(vertex, viewport));
-  const [firstPoint] = points;
-  if (!firstPoint) return null;
+  const [firstVertex] = vertices;
+  if (!firstVertex) return null;
 
   const outlineError = getOutlineError(vertices);
   const isValid = (isClosed ? outlineError : getDraftOutlineError(vertices)) === null;
   const color = isValid ? colors.primary : colors.destructive;
-  const labels = getEdgeLengthLabels(
-    getOutlineEdges(vertices, isClosed),
-    getPixelsPerMetre(viewport.zoom),
-  );
+  const edges = getOutlineEdges(vertices, isClosed);
 
   return (
     <>
@@ -55,49 +45,46 @@ export function OutlineHandles() {
         // Shows what a tap on the first vertex would enclose.
         <>
           <Path
-            d={getPolygonPath(points)}
+            d={getPolygonPath(vertices)}
             fill={colors.site}
             fillOpacity={0.55}
             stroke={color}
-            strokeWidth={1.5}
-            strokeDasharray={[5, 5]}
+            strokeWidth={1.5 * pixelM}
+            strokeDasharray={[5 * pixelM, 5 * pixelM]}
           />
           <Circle
-            cx={firstPoint.x}
-            cy={firstPoint.y}
-            r={targetRadiusPx - 4}
+            cx={firstVertex.x}
+            cy={firstVertex.y}
+            r={(targetRadiusPx - 4) * pixelM}
             fill={color}
             fillOpacity={0.22}
           />
         </>
       )}
-      {points.length > 1 && (
+      {edges.length > 0 && (
         <Path
-          d={getOutlineEdges(points, isClosed).map(getSegmentPath).join('')}
+          d={edges.map(getSegmentPath).join('')}
           stroke={color}
-          strokeWidth={2.5}
+          strokeWidth={2.5 * pixelM}
           strokeLinecap="round"
         />
       )}
-      {labels.map(({ index, point, lengthM }) => (
-        <CenteredLabel
-          key={index}
-          text={formatLength(lengthM, 1)}
-          tone="card"
-          {...toPixels(point, viewport)}
-        />
+      {getEdgeLengthLabels(edges, 1 / pixelM).map(({ index, point, lengthM }) => (
+        <PixelSpace key={index} center={point}>
+          <Label text={formatLength(lengthM, 1)} tone="card" />
+        </PixelSpace>
       ))}
-      {points.map(({ x, y }, index) => {
+      {vertices.map(({ x, y }, index) => {
         const isActive = index === activeIndex;
         return (
           <Circle
             key={index}
             cx={x}
             cy={y}
-            r={isActive ? vertexRadiusPx + 2 : vertexRadiusPx}
+            r={(isActive ? vertexRadiusPx + 2 : vertexRadiusPx) * pixelM}
             fill={isActive ? color : colors.card}
             stroke={isActive ? colors.card : color}
-            strokeWidth={3}
+            strokeWidth={3 * pixelM}
           />
         );
       })}

@@ -9,14 +9,13 @@ import {
   getPlanBounds,
   GroundLayer,
   OverlayLayer,
-  toScreenBounds,
   useOverlay,
+  WarningBorders,
   type Note,
-  type Viewport,
 } from '~/features/scene';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
-import { expandBounds, uniteBounds, type Bounds } from '~/lib/geometry/bounds';
+import { expandBounds, uniteBounds } from '~/lib/geometry/bounds';
 import type { Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
@@ -27,18 +26,12 @@ import { getGapNotes, getWarningNotes, selectionNoteMarginPx } from '../../util/
 import { findGaps } from '../../util/distances';
 import { getDraftItems } from '../../util/gestures';
 import { getDraftItem, getDraggedItems, getScale } from '../../util/selectors';
-import { CanvasSvg, PlanSpace } from './CanvasSvg';
+import { CanvasSvg } from './CanvasSvg';
 import { StandingItems } from './planLayers';
 import { DashedLines, GapLines, SelectionFrame } from './selectionShapes';
 
 /** Contains a fire's clearance ring and smoke. */
 const fireMarginM = 10;
-/** Contains the selection frame and the strokes. */
-const layerMarginPx = 24;
-
-function getLayerBounds(planBounds: Bounds, viewport: Viewport): Bounds {
-  return expandBounds(toScreenBounds(planBounds, viewport), layerMarginPx);
-}
 
 /** The first of `items` is the one that was grabbed. */
 function DraggedItemsSvg({ items }: { items: PlacedItem[] }) {
@@ -49,17 +42,15 @@ function DraggedItemsSvg({ items }: { items: PlacedItem[] }) {
       getItemTraits(item).isFire ? fireMarginM : 2 * (item.guyLineMarginM ?? 0),
     ),
   );
-  const bounds = getLayerBounds(expandBounds(getPlanBounds([], items), marginM), viewport);
+  const bounds = expandBounds(getPlanBounds([], items), marginM);
   const area = useEditor((state) => state.visibleArea);
   // As on a thumbnail, only the household numbers that lie on the items are laid out.
   const overlay = useOverlay({ items, households, viewport, area, isThumbnail: true });
   return (
-    <CanvasSvg bounds={bounds}>
-      <PlanSpace>
-        <GroundLayer items={items} households={households} zoom={viewport.zoom} />
-        <StandingItems items={items} />
-      </PlanSpace>
-      <OverlayLayer overlay={overlay} />
+    <CanvasSvg contentBounds={bounds}>
+      <GroundLayer items={items} households={households} />
+      <StandingItems items={items} />
+      <OverlayLayer marks={overlay.marks} />
       {items[0] && <SelectionFrame item={items[0]} />}
     </CanvasSvg>
   );
@@ -111,21 +102,23 @@ function DraftAnnotations({ gesture, draftItem }: { gesture: Gesture; draftItem:
     anchor: draftItem,
     marginPx: selectionNoteMarginPx,
   };
+  const scale = getPixelsPerMetre(viewport.zoom);
   const notes = [
-    ...(isMoving ? getGapNotes(gaps, getPixelsPerMetre(viewport.zoom), formatter) : [valueNote]),
-    ...getWarningNotes(warnings, draftItem, viewport, formatter),
+    ...(isMoving ? getGapNotes(gaps, scale, formatter) : [valueNote]),
+    ...getWarningNotes(warnings, draftItem, scale, formatter),
   ];
   const overlay = useOverlay({ items, viewport, area, severities, notes, showCaptions: false });
 
   const lineEnds = [...gaps, ...alignmentLines].flatMap(({ start, end }) => [start, end]);
   const bounds = overlay.marks
     .map((mark) => mark.bounds)
-    .reduce(uniteBounds, getLayerBounds(getPlanBounds(lineEnds, items), viewport));
+    .reduce(uniteBounds, getPlanBounds(lineEnds, items));
   return (
-    <CanvasSvg testID="canvas-drag-annotations" bounds={bounds}>
+    <CanvasSvg testID="canvas-drag-annotations" contentBounds={bounds}>
       <DashedLines testID="alignment-lines" lines={alignmentLines} color={colors.wind} />
       <GapLines gaps={gaps} />
-      <OverlayLayer overlay={overlay} />
+      <WarningBorders items={items} severities={severities} />
+      <OverlayLayer marks={overlay.marks} />
     </CanvasSvg>
   );
 }

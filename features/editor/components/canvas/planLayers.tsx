@@ -1,11 +1,11 @@
 import type { PlacedItem } from '~/features/plan';
 import { GroundLayer, ItemsLayer, toPlanBounds } from '~/features/scene';
 
-import { useEditor, useNonDraggedItems, useZoom } from '../../hooks/useEditor';
+import { useEditor, useNonDraggedItems } from '../../hooks/useEditor';
 import { useToolOutput } from '../../hooks/useToolOutput';
 import { getDrawnHouseholds, getDrawnOutline, isToolSheetOpen } from '../../util/selectors';
 import { ToolSlot } from '../tools';
-import { CanvasSvg, PlanSpace, useDrawnBounds } from './CanvasSvg';
+import { CanvasSvg, useDrawnBounds } from './CanvasSvg';
 
 export function CanvasGround() {
   const outline = useEditor(getDrawnOutline);
@@ -14,12 +14,10 @@ export function CanvasGround() {
   const items = useNonDraggedItems();
   const gridBounds = toPlanBounds(useDrawnBounds(), viewport);
   return (
-    <CanvasSvg testID="canvas-ground">
-      <PlanSpace testID="canvas-metres">
-        <GroundLayer {...{ outline, items, households, gridBounds }} zoom={viewport.zoom}>
-          <ToolSlot name="OnGround" />
-        </GroundLayer>
-      </PlanSpace>
+    <CanvasSvg testID="canvas-ground" planSpaceTestID="canvas-metres">
+      <GroundLayer {...{ outline, items, households, gridBounds }}>
+        <ToolSlot name="OnGround" />
+      </GroundLayer>
     </CanvasSvg>
   );
 }
@@ -32,16 +30,14 @@ export function StandingItems({ items }: { items: readonly PlacedItem[] }) {
     wind: wind ?? details.wind,
     northBearing: details.northBearing,
   }));
-  return <ItemsLayer {...{ items, households, clearances }} zoom={useZoom()} />;
+  return <ItemsLayer {...{ items, households, clearances }} />;
 }
 
 export function CanvasItems() {
   const items = useNonDraggedItems();
   return (
     <CanvasSvg testID="canvas-items">
-      <PlanSpace>
-        <StandingItems items={items} />
-      </PlanSpace>
+      <StandingItems items={items} />
     </CanvasSvg>
   );
 }
@@ -51,9 +47,7 @@ export function ToolLayer({ name }: { name: 'UnderItems' | 'OverItems' }) {
   if (!useEditor(isToolSheetOpen)) return null;
   return (
     <CanvasSvg testID={`canvas-${name}`}>
-      <PlanSpace>
-        <ToolSlot name={name} />
-      </PlanSpace>
+      <ToolSlot name={name} />
     </CanvasSvg>
   );
 }

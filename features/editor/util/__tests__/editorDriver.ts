@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { toScreenPoint } from '~/features/scene/util/viewport';
 import { buildPlanRecord } from '~/test/builders';
 
 import { getHandles } from '../handles';
-import { toScreenPoint } from '../panZoom';
 import { createEditorState } from '../recordSync';
 import { getSelectedItem } from '../selectors';
 import { createTransitions } from '../transitions';

@@ -1,5 +1,5 @@
 import { getPlacementWarnings } from '~/features/plan/util/placementWarnings';
-import { toPixels } from '~/features/scene/util/viewport';
+import { toScreenPoint } from '~/features/scene/util/viewport';
 import { defaultDimensions } from '~/lib/items/itemKinds';
 import { buildItem, buildRectangle } from '~/test/builders';
 
@@ -39,7 +39,7 @@ describe('adding an item', () => {
 
     editor.addItem(tentTemplate);
 
-    const { x, y } = toPixels(editor.items[0], viewport);
+    const { xPx: x, yPx: y } = toScreenPoint(editor.items[0], viewport);
     expect(Math.max(Math.abs(x - 400), Math.abs(y - 400))).toBeLessThan(400);
   });
 

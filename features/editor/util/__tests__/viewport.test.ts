@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { getControlBounds } from '~/features/scene/util/markerTrack';
-import { toMetres, toPixels } from '~/features/scene/util/viewport';
+import { getControlBounds } from '~/features/scene/util/controlBounds';
+import { toPlanPoint, toScreenBounds, toScreenPoint } from '~/features/scene/util/viewport';
 import { doBoundsOverlap, getBounds } from '~/lib/geometry/bounds';
 import { buildItem, buildRectangle } from '~/test/builders';
 
@@ -13,8 +13,8 @@ import { createEditor } from './editorDriver';
 const phoneSize = { width: 390, height: 500 };
 
 function isInArea(point, { viewport, visibleArea }) {
-  const { x, y } = toPixels(point, viewport);
-  return x >= 0 && x <= visibleArea.width && y >= 0 && y <= visibleArea.height;
+  const { xPx, yPx } = toScreenPoint(point, viewport);
+  return xPx >= 0 && xPx <= visibleArea.width && yPx >= 0 && yPx <= visibleArea.height;
 }
 
 describe('applyPanZoom', () => {
@@ -25,10 +25,12 @@ describe('applyPanZoom', () => {
   }
 
   it('keeps the ground between the fingers in place while it zooms', () => {
+    const midpoint = { xPx: 200, yPx: 300 };
+
     const zoomed = applyPanZoom(viewport, createTouches(100), createTouches(200));
 
     expect(zoomed.zoom).toBe(2);
-    expect(toMetres({ x: 200, y: 300 }, zoomed)).toEqual(toMetres({ x: 200, y: 300 }, viewport));
+    expect(toPlanPoint(midpoint, zoomed)).toEqual(toPlanPoint(midpoint, viewport));
   });
 
   it.each([
@@ -133,7 +135,7 @@ it.each([
   editor.dispatch('setVisibleSize', { width, height });
 
   const { viewport, visibleArea } = editor.state;
-  const siteBounds = getBounds(editor.document.outline.map((vertex) => toPixels(vertex, viewport)));
+  const siteBounds = toScreenBounds(getBounds(editor.document.outline), viewport);
   const [arrowBounds] = getControlBounds(visibleArea, viewport.zoom);
   expect(doBoundsOverlap(siteBounds, arrowBounds)).toBe(false);
 });
@@ -230,7 +232,7 @@ it('shows the loupe on screen and clear of the finger wherever a vertex is dragg
 
   fc.assert(
     fc.property(vertices, (vertex) => {
-      const center = getLoupeCenter(vertex, { x: 0, y: 0, ...phoneSize });
+      const center = getLoupeCenter(vertex, phoneSize);
 
       expect(Math.hypot(center.xPx - vertex.xPx, center.yPx - vertex.yPx)).toBeGreaterThan(
         loupeRadiusPx + fingerRadiusPx,
