@@ -1,10 +1,10 @@
 import { getDistance, getMidpoint, interpolatePoint, type Point } from '~/lib/geometry/point';
 import type { ItemColor, ItemTemplate } from '~/lib/items/itemKinds';
 
-import { artworkSize, type Paint } from './artwork/artwork';
+import { artworkSize, defaultBodies, type Paint } from './artwork/artwork';
 import { getArtwork } from './artwork/getArtwork';
 import { householdColors, type Palette } from './palettes';
-import { formatPoint, getPolygonPath, scalePath } from './svgPath';
+import { formatPoint, scalePath } from './svgPath';
 import type { Size } from './viewport';
 
 export type DrawableItem = Pick<ItemTemplate, 'kind' | 'variant' | 'shape' | 'width' | 'length'> & {
@@ -21,12 +21,6 @@ export interface DrawingPath {
   strokeDasharray?: number[];
 }
 
-interface RoundedCorner {
-  entry: Point;
-  vertex: Point;
-  exit: Point;
-}
-
 const maxLineWidthM = 0.07;
 const lineWidthPerMetre = 0.026;
 
@@ -39,20 +33,17 @@ function moveToward(start: Point, target: Point, distanceM: number): Point {
   return interpolatePoint(start, target, fraction);
 }
 
-function getBody(item: DrawableItem): { vertices: Point[]; cornerRadiusM: number } {
-  const { body, cornerRadius = 0 } = getArtwork(item);
+/** The body's corners in metres. A rounded corner curves from `entry` to `exit`. */
+function getCorners(item: DrawableItem) {
+  const { body = defaultBodies[item.shape], cornerRadius = 0 } = getArtwork(item);
   const { width, height } = getDrawingSize(item);
-  return {
-    vertices: body.map(({ x, y }) => ({
-      x: (x * width) / artworkSize,
-      y: (y * height) / artworkSize,
-    })),
-    cornerRadiusM: cornerRadius * Math.min(width, height),
-  };
-}
-
-function roundCorners(vertices: readonly Point[], radiusM: number): RoundedCorner[] {
+  const radiusM = cornerRadius * Math.min(width, height);
+  const vertices = body.map(({ x, y }) => ({
+    x: (x * width) / artworkSize,
+    y: (y * height) / artworkSize,
+  }));
   return vertices.map((vertex, index) => ({
+    isSharp: radiusM === 0,
     entry: moveToward(vertex, vertices.at(index - 1) ?? vertex, radiusM),
     vertex,
     exit: moveToward(vertex, vertices[(index + 1) % vertices.length] ?? vertex, radiusM),
@@ -60,24 +51,19 @@ function roundCorners(vertices: readonly Point[], radiusM: number): RoundedCorne
 }
 
 function getBodyPath(item: DrawableItem): string {
-  const { vertices, cornerRadiusM } = getBody(item);
-  if (cornerRadiusM === 0) return getPolygonPath(vertices);
-  const curves = roundCorners(vertices, cornerRadiusM).map(
-    ({ entry, vertex, exit }) =>
-      `${formatPoint(entry)}Q${formatPoint(vertex)} ${formatPoint(exit)}`,
+  const curves = getCorners(item).map(({ isSharp, entry, vertex, exit }) =>
+    isSharp
+      ? formatPoint(vertex)
+      : `${formatPoint(entry)}Q${formatPoint(vertex)} ${formatPoint(exit)}`,
   );
   return `M${curves.join('L')}Z`;
 }
 
 /** The convex outline of the drawing, clockwise, in metres in the item's frame. */
 export function getSilhouette(item: DrawableItem): Point[] {
-  const { vertices, cornerRadiusM } = getBody(item);
-  if (cornerRadiusM === 0) return vertices;
-  return roundCorners(vertices, cornerRadiusM).flatMap(({ entry, vertex, exit }) => [
-    entry,
-    getMidpoint(getMidpoint(entry, exit), vertex),
-    exit,
-  ]);
+  return getCorners(item).flatMap(({ isSharp, entry, vertex, exit }) =>
+    isSharp ? [vertex] : [entry, getMidpoint(getMidpoint(entry, exit), vertex), exit],
+  );
 }
 
 function resolvePaint(paint: Paint | undefined, palette: Palette): string {

@@ -24,8 +24,8 @@ export interface ArtworkPart {
 export interface Artwork {
   /** Replaced by the item's household colour, if it has one. */
   palette: Palette;
-  /** A convex polygon in clockwise order. Shade from taller items is clipped to it. */
-  body: readonly Point[];
+  /** A convex polygon in clockwise order. Shade is clipped to it. The default fills the footprint. */
+  body?: readonly Point[];
   /** A fraction of the footprint's shorter side. */
   cornerRadius?: number;
   parts: readonly ArtworkPart[];
@@ -45,8 +45,10 @@ export function createRegularPolygon(sideCount: number, radius = artworkSize / 2
   );
 }
 
-export const squareBody = createPolygon([-50, -50], [50, -50], [50, 50], [-50, 50]);
-export const roundBody = createRegularPolygon(48);
+export const defaultBodies = {
+  rect: createPolygon([-50, -50], [50, -50], [50, 50], [-50, 50]),
+  circle: createRegularPolygon(48),
+};
 
 export function getBoxPath(left: number, top: number, right: number, bottom: number): string {
   return getPolygonPath(createPolygon([left, top], [right, top], [right, bottom], [left, bottom]));

@@ -1,18 +1,9 @@
 import { flameColors, materials } from '../palettes';
 import { getCirclePath } from '../svgPath';
-import {
-  createRegularPolygon,
-  getBoxPath,
-  getDotsPath,
-  origin,
-  roundBody,
-  squareBody,
-  type Artwork,
-} from './artwork';
+import { createRegularPolygon, getBoxPath, getDotsPath, origin, type Artwork } from './artwork';
 
 export const table: Artwork = {
   palette: materials.wood,
-  body: squareBody,
   cornerRadius: 0.08,
   parts: [
     { fill: 'main', stroke: 'dark' },
@@ -27,7 +18,6 @@ export const table: Artwork = {
 
 export const roundTable: Artwork = {
   palette: materials.wood,
-  body: roundBody,
   parts: [
     { fill: 'main', stroke: 'dark' },
     {
@@ -40,7 +30,6 @@ export const roundTable: Artwork = {
 
 export const kitchenStand: Artwork = {
   palette: materials.steel,
-  body: squareBody,
   cornerRadius: 0.1,
   parts: [
     { fill: 'main', stroke: 'dark' },
@@ -55,7 +44,6 @@ export const kitchenStand: Artwork = {
 
 export const chair: Artwork = {
   palette: materials.canvas,
-  body: squareBody,
   cornerRadius: 0.24,
   parts: [
     { fill: 'main', stroke: 'light' },
@@ -70,7 +58,6 @@ export const chair: Artwork = {
 
 export const roundChair: Artwork = {
   palette: materials.canvas,
-  body: roundBody,
   parts: [
     { fill: 'main', stroke: 'light' },
     { path: getCirclePath({ x: 0, y: 8 }, 29), fill: 'light' },
@@ -80,7 +67,6 @@ export const roundChair: Artwork = {
 
 export const cot: Artwork = {
   palette: materials.oliveNylon,
-  body: squareBody,
   cornerRadius: 0.1,
   parts: [
     { fill: 'main', stroke: 'dark', lineWeight: 1.4 },
@@ -95,7 +81,6 @@ export const cot: Artwork = {
 
 export const cooler: Artwork = {
   palette: materials.bluePlastic,
-  body: squareBody,
   cornerRadius: 0.18,
   parts: [
     { fill: 'main', stroke: 'dark' },
@@ -113,7 +98,6 @@ export const cooler: Artwork = {
 
 export const firePit: Artwork = {
   palette: materials.steel,
-  body: roundBody,
   parts: [
     { fill: 'dark' },
     { path: getDotsPath(createRegularPolygon(10, 40), 10), fill: 'main' },
@@ -128,7 +112,6 @@ export const firePit: Artwork = {
 
 export const box: Artwork = {
   palette: materials.slate,
-  body: squareBody,
   cornerRadius: 0.12,
   parts: [
     { fill: 'main', stroke: 'dark' },
@@ -138,7 +121,6 @@ export const box: Artwork = {
 
 export const drum: Artwork = {
   palette: materials.slate,
-  body: roundBody,
   parts: [
     { fill: 'main', stroke: 'dark' },
     { path: getCirclePath(origin, 36), fill: 'light' },

@@ -1,6 +1,6 @@
 import { materials, type Palette } from '../palettes';
 import { getCirclePath } from '../svgPath';
-import { getBoxPath, origin, roundBody, squareBody, type Artwork } from './artwork';
+import { getBoxPath, origin, type Artwork } from './artwork';
 
 const roofTiles: Palette = { light: '#B9A398', main: '#96796C', dark: '#5E463C' };
 const stone: Palette = { light: '#CFCBC0', main: '#ABA79A', dark: '#6E6B61' };
@@ -16,7 +16,6 @@ function getCrossLinesPath(positions: readonly number[]): string {
 /** A hipped roof. */
 export const building: Artwork = {
   palette: roofTiles,
-  body: squareBody,
   parts: [
     { fill: 'main', stroke: 'dark' },
     { path: 'M-50 -50L50 -50L22 0L-22 0Z', fill: 'light' },
@@ -39,7 +38,6 @@ const stoneOffsets = [-50, -30, -10, 10, 30];
 /** Two courses of staggered stones. */
 export const wall: Artwork = {
   palette: stone,
-  body: squareBody,
   parts: [
     { fill: 'main', stroke: 'dark', lineWeight: 3 },
     {
@@ -61,7 +59,6 @@ export const wall: Artwork = {
 /** Open at both ends, so that two roads join without a seam. */
 export const road: Artwork = {
   palette: gravel,
-  body: squareBody,
   parts: [
     { fill: 'main', fillOpacity: 0.75 },
     { path: getCrossLinesPath([-50, 50]), stroke: 'dark', lineWeight: 0.8 },
@@ -75,7 +72,6 @@ export const road: Artwork = {
 
 export const deck: Artwork = {
   palette: materials.wood,
-  body: squareBody,
   cornerRadius: 0.015,
   parts: [
     { fill: 'light', stroke: 'dark', lineWeight: 0.8 },
@@ -96,7 +92,6 @@ export const deck: Artwork = {
 
 export const waterTap: Artwork = {
   palette: water,
-  body: roundBody,
   parts: [
     { path: getCirclePath(origin, 48), fill: 'dark', stroke: 'light', lineWeight: 2 },
     { path: 'M0 -32C10 -16 21 -4 21 9C21 37 -21 37 -21 9C-21 -4 -10 -16 0 -32Z', fill: '#FFFFFF' },
@@ -105,7 +100,6 @@ export const waterTap: Artwork = {
 
 export const powerPoint: Artwork = {
   palette: signalYellow,
-  body: squareBody,
   cornerRadius: 0.25,
   parts: [
     { fill: 'main', stroke: 'dark', lineWeight: 2 },
@@ -115,7 +109,6 @@ export const powerPoint: Artwork = {
 
 export const wetGround: Artwork = {
   palette: water,
-  body: roundBody,
   parts: [
     {
       path: 'M0 -47C18 -52 30 -40 36 -29C44 -18 52 -10 48 6C45 20 38 24 32 35C22 50 6 50 -8 46C-22 43 -36 40 -42 26C-48 14 -52 4 -47 -10C-43 -22 -36 -24 -29 -34C-22 -44 -12 -44 0 -47Z',
@@ -135,7 +128,6 @@ export const wetGround: Artwork = {
 /** A paper square with a folded corner. The label layer draws the text. */
 export const note: Artwork = {
   palette: signalYellow,
-  body: squareBody,
   parts: [
     { path: 'M-50 -50L50 -50L50 20L20 50L-50 50Z', fill: 'light', stroke: 'dark' },
     { path: 'M50 20L20 20L20 50Z', fill: 'main', stroke: 'dark' },

@@ -5,7 +5,6 @@ import {
   getAlternatePanelsPath,
   getSpokesPath,
   origin,
-  squareBody,
   type Artwork,
 } from './artwork';
 
@@ -22,7 +21,6 @@ interface TarpPaths {
 function createTarp(paths: TarpPaths, palette: Palette = materials.tarp): Artwork {
   return {
     palette,
-    body: squareBody,
     parts: [
       { path: paths.sheet, fill: 'light', fillOpacity: 0.5 },
       { path: paths.darkPanels, fill: 'main', fillOpacity: 0.35 },

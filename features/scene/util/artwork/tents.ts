@@ -7,7 +7,6 @@ import {
   getBoxPath,
   getSpokesPath,
   origin,
-  squareBody,
   type Artwork,
   type ArtworkPart,
 } from './artwork';
@@ -16,7 +15,6 @@ import {
 
 export const squareTent: Artwork = {
   palette: materials.khakiNylon,
-  body: squareBody,
   cornerRadius: 0.06,
   parts: [
     { fill: 'main', stroke: 'dark' },
@@ -28,7 +26,6 @@ export const squareTent: Artwork = {
 
 export const domeTent4: Artwork = {
   palette: materials.greyNylon,
-  body: squareBody,
   cornerRadius: 0.26,
   parts: [
     { fill: 'main', stroke: 'dark' },
@@ -44,7 +41,6 @@ export const domeTent4: Artwork = {
 
 export const domeTent2: Artwork = {
   palette: materials.brownNylon,
-  body: squareBody,
   cornerRadius: 0.22,
   parts: [
     { fill: 'main', stroke: 'dark' },
@@ -95,7 +91,6 @@ export const vestibuleTent: Artwork = {
 
 export const tunnelTent: Artwork = {
   palette: materials.greyNylon,
-  body: squareBody,
   cornerRadius: 0.22,
   parts: [
     { fill: 'main', stroke: 'dark' },

@@ -3,13 +3,7 @@ import { getEdges } from '~/lib/geometry/polygon';
 
 import { materials } from '../palettes';
 import { formatPoint, getPolygonPath } from '../svgPath';
-import {
-  createPolygon,
-  createRegularPolygon,
-  roundBody,
-  squareBody,
-  type Artwork,
-} from './artwork';
+import { createPolygon, createRegularPolygon, type Artwork } from './artwork';
 
 /** Replaces each edge of the clockwise `vertices`, scaled by `scale`, with an outward lobe. */
 function getLobedPath(vertices: readonly Point[], scale: number): string {
@@ -27,7 +21,6 @@ function getLobedPath(vertices: readonly Point[], scale: number): string {
 
 export const tree: Artwork = {
   palette: materials.foliage,
-  body: roundBody,
   parts: [
     { path: getLobedPath(createRegularPolygon(12), 0.89), fill: 'dark' },
     { path: getLobedPath(createRegularPolygon(9), 0.57), fill: 'main' },
@@ -43,7 +36,6 @@ const squareCrownVertices = createPolygon(
 
 export const squareTree: Artwork = {
   palette: materials.foliage,
-  body: squareBody,
   parts: [
     { path: getLobedPath(squareCrownVertices, 0.87), fill: 'dark' },
     { path: getLobedPath(squareCrownVertices, 0.58), fill: 'main' },
@@ -59,7 +51,6 @@ function getTierPath(tipCount: number, radius: number): string {
 
 export const conifer: Artwork = {
   palette: materials.needles,
-  body: roundBody,
   parts: [
     { path: getTierPath(14, 50), fill: 'dark' },
     { path: getTierPath(11, 35), fill: 'main' },
@@ -80,7 +71,6 @@ function getShrubsPath(radius: number): string {
 
 export const hedge: Artwork = {
   palette: materials.foliage,
-  body: squareBody,
   cornerRadius: 0.45,
   parts: [
     { fill: 'dark' },
@@ -91,9 +81,8 @@ export const hedge: Artwork = {
 
 export const livingArea: Artwork = {
   palette: materials.livingArea,
-  body: squareBody,
   cornerRadius: 0.12,
   parts: [{ fill: 'main', fillOpacity: 0.35, stroke: 'dark', isDashed: true }],
 };
 
-export const roundLivingArea: Artwork = { ...livingArea, body: roundBody, cornerRadius: 0 };
+export const roundLivingArea: Artwork = { ...livingArea, cornerRadius: 0 };

@@ -1,5 +1,5 @@
 import { glassColor, materials, type Palette } from '../palettes';
-import { getBoxPath, roundBody, squareBody, type Artwork } from './artwork';
+import { getBoxPath, type Artwork } from './artwork';
 
 interface VehiclePaths {
   roof: string;
@@ -13,7 +13,6 @@ const headlightsPath = 'M-38 45L-20 48L-20 46L-37 42ZM38 45L20 48L20 46L37 42Z';
 function createVehicle(palette: Palette, cornerRadius: number, paths: VehiclePaths): Artwork {
   return {
     palette,
-    body: squareBody,
     cornerRadius,
     parts: [
       { fill: 'main', stroke: 'dark', lineWeight: 0.7 },
@@ -54,7 +53,6 @@ export const van = createVehicle(materials.whitePaint, 0.22, {
 
 export const rooftopTentCar: Artwork = {
   palette: materials.greyPaint,
-  body: squareBody,
   cornerRadius: 0.28,
   parts: [
     { fill: 'main', stroke: 'dark', lineWeight: 0.7 },
@@ -72,7 +70,6 @@ export const rooftopTentCar: Artwork = {
 
 export const roundCar: Artwork = {
   palette: materials.whitePaint,
-  body: roundBody,
   parts: [
     { fill: 'main', stroke: 'dark', lineWeight: 0.7 },
     { path: getBoxPath(-24, -18, 24, 10), fill: 'light' },
