@@ -27,21 +27,23 @@ interface Press {
   startPoint: Point;
 }
 
-interface ItemDrag extends Press {
+export type ItemDrag = Press & {
   item: PlacedItem;
   draftItem: PlacedItem;
   /** The furniture that moves and turns with `item`, at its position before the drag. */
   carriedItems: PlacedItem[];
-}
+} & (
+    | { kind: 'movingItem'; guides: AlignmentGuides }
+    | { kind: 'rotating' }
+    | { kind: 'resizing'; corner: Corner }
+  );
 
 /** A drag edits only its draft. The document changes on release, as one undo step. */
 export type Gesture =
   | { kind: 'idle' }
   // `drag` begins when the touch passes the drag threshold. If it is idle, the touch pans.
   | ({ kind: 'pressing'; target: HitTarget; drag: Gesture } & Press)
-  | ({ kind: 'movingItem'; guides: AlignmentGuides } & ItemDrag)
-  | ({ kind: 'rotating' } & ItemDrag)
-  | ({ kind: 'resizing'; corner: Corner } & ItemDrag)
+  | ItemDrag
   | ({ kind: 'movingVertex'; index: number; vertex: Point; draftVertex: Point } & Press);
 
 export const idleGesture: Gesture = { kind: 'idle' };

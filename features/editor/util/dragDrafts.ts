@@ -5,41 +5,22 @@ import { addPoints, subtractPoints, type Point } from '~/lib/geometry/point';
 import { maxSizeM, minSizeM } from '~/lib/items/itemKinds';
 import { clamp, roundTo } from '~/lib/math';
 
-import type { Corner } from '../model/gesture';
-import { normalizeItem } from './itemEdits';
-import { rotationStepDeg, sizeStepM } from './touchTolerances';
+import type { EditorState } from '../model/editorState';
+import type { Corner, ItemDrag } from '../model/gesture';
+import { snapDisplacement } from './alignment';
+import { getScale } from './selectors';
+import { alignmentTolerancePx, rotationStepDeg, sizeStepM } from './touchTolerances';
 import { snapToStep } from './vertexEdits';
 
-/** In plan metres. A draft applies the touch's displacement, so a handle keeps its grab offset. */
-export interface Drag {
-  startPoint: Point;
-  point: Point;
-}
-
-export function getDisplacement({ startPoint, point }: Drag): Point {
-  return subtractPoints(point, startPoint);
-}
-
-export function getMovedItem(item: PlacedItem, displacement: Point): PlacedItem {
-  const { x, y } = addPoints(item, displacement);
-  return normalizeItem({ ...item, x: roundTo(x, 6), y: roundTo(y, 6) });
-}
-
-export function getRotatedItem(item: PlacedItem, drag: Drag, isSnapped: boolean): PlacedItem {
-  const rotationChangeDeg =
-    getScreenAngle(subtractPoints(drag.point, item)) -
-    getScreenAngle(subtractPoints(drag.startPoint, item));
-  const rotation = snapToStep(item.rotation + rotationChangeDeg, isSnapped ? rotationStepDeg : 1);
-  return normalizeItem({ ...item, rotation });
-}
+// Points are in plan metres. A draft applies the touch's displacement, so a handle keeps its grab offset.
 
 function snapSize(sizeM: number): number {
   return clamp(snapToStep(sizeM, sizeStepM), minSizeM, maxSizeM);
 }
 
 /** Moves `corner` and keeps the opposite corner fixed. */
-export function getResizedItem(item: PlacedItem, corner: Corner, drag: Drag): PlacedItem {
-  const localDisplacement = rotatePoint(getDisplacement(drag), -item.rotation);
+function getResizedItem(item: PlacedItem, corner: Corner, displacement: Point): PlacedItem {
+  const localDisplacement = rotatePoint(displacement, -item.rotation);
   const widthChangeM = localDisplacement.x * corner.x;
   const lengthChangeM = localDisplacement.y * corner.y;
   const isCircle = item.shape === 'circle';
@@ -51,11 +32,21 @@ export function getResizedItem(item: PlacedItem, corner: Corner, drag: Drag): Pl
     { x: (corner.x * (width - item.width)) / 2, y: (corner.y * (length - item.length)) / 2 },
     item,
   );
-  return normalizeItem({
-    ...item,
-    x: roundTo(center.x, 3),
-    y: roundTo(center.y, 3),
-    width,
-    length,
-  });
+  return { ...item, x: roundTo(center.x, 3), y: roundTo(center.y, 3), width, length };
+}
+
+/** The dragged item as it would be if the touch were released at `point`. It is not normalized. */
+export function getDraftAt(drag: ItemDrag, point: Point, state: EditorState): PlacedItem {
+  const { item, startPoint } = drag;
+  const displacement = subtractPoints(point, startPoint);
+  if (drag.kind === 'resizing') return getResizedItem(item, drag.corner, displacement);
+  if (drag.kind === 'movingItem') {
+    const toleranceM = alignmentTolerancePx / getScale(state);
+    const { x, y } = addPoints(item, snapDisplacement(displacement, drag.guides, toleranceM));
+    return { ...item, x: roundTo(x, 6), y: roundTo(y, 6) };
+  }
+  const changeDeg =
+    getScreenAngle(subtractPoints(point, item)) - getScreenAngle(subtractPoints(startPoint, item));
+  const stepDeg = state.isRotationSnapped ? rotationStepDeg : 1;
+  return { ...item, rotation: snapToStep(item.rotation + changeDeg, stepDeg) };
 }

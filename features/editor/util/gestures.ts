@@ -1,19 +1,21 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import { moveCarriedItems } from '~/features/plan/util/carriedItems';
 import { getVisibleBounds, toPlanPoint, type ScreenPoint } from '~/features/scene/util/viewport';
 import { doBoundsOverlap } from '~/lib/geometry/bounds';
 import { getFootprintBounds } from '~/lib/geometry/footprint';
-import { addPoints, getDistance, type Point } from '~/lib/geometry/point';
+import { addPoints, getDistance, subtractPoints, type Point } from '~/lib/geometry/point';
 
 import type { EditorState } from '../model/editorState';
-import { idleGesture, type Gesture, type HitTarget } from '../model/gesture';
-import { getAlignmentGuides, snapDisplacement } from './alignment';
-import { getDisplacement, getMovedItem, getResizedItem, getRotatedItem } from './dragDrafts';
+import { idleGesture, type Gesture, type HitTarget, type ItemDrag } from '../model/gesture';
+import { getAlignmentGuides } from './alignment';
+import { getDraftAt } from './dragDrafts';
 import { findTargetAt } from './hitTest';
-import { updateItems } from './itemEdits';
+import { normalizeItem, updateItems } from './itemEdits';
 import { findCarriedItems, getScale } from './selectors';
 import { applyTap } from './taps';
-import { alignmentTolerancePx, dragThresholdPx } from './touchTolerances';
+import { dragThresholdPx } from './touchTolerances';
 import { commitVertexMove, snapVertex } from './vertexEdits';
 import { revealSelection } from './viewportEdits';
 
@@ -50,42 +52,29 @@ function createDrag(state: EditorState, target: HitTarget, startPoint: Point): G
 }
 
 /** The dragged item and its carried furniture as they would be on release. */
-export function getDraftItems(gesture: Gesture): PlacedItem[] {
-  if (!('draftItem' in gesture)) return [];
-  const { item, draftItem, carriedItems } = gesture;
+export function getDraftItems({ item, draftItem, carriedItems }: ItemDrag): PlacedItem[] {
   return [draftItem, ...moveCarriedItems(carriedItems, item, draftItem)];
 }
 
+/** Most moves of a snapped drag change nothing, and then keep the gesture's identity. */
 function continueGesture(state: EditorState, gesture: Gesture, point: Point): Gesture {
-  if (gesture.kind === 'idle') return gesture;
-  const drag = { startPoint: gesture.startPoint, point };
   switch (gesture.kind) {
+    case 'idle':
+      return gesture;
     case 'pressing':
       return getDistance(gesture.startPoint, point) * getScale(state) < dragThresholdPx
         ? gesture
         : continueGesture(state, gesture.drag, point);
-    case 'movingItem': {
-      const toleranceM = alignmentTolerancePx / getScale(state);
-      const displacement = snapDisplacement(getDisplacement(drag), gesture.guides, toleranceM);
-      return { ...gesture, draftItem: getMovedItem(gesture.item, displacement) };
-    }
-    // Most moves of a snapped drag change nothing, and then keep the gesture's identity.
-    case 'rotating': {
-      const draftItem = getRotatedItem(gesture.item, drag, state.isRotationSnapped);
-      return draftItem.rotation === gesture.draftItem.rotation
-        ? gesture
-        : { ...gesture, draftItem };
-    }
-    case 'resizing': {
-      const draftItem = getResizedItem(gesture.item, gesture.corner, drag);
-      const { width, length } = gesture.draftItem;
-      const isSameSize = draftItem.width === width && draftItem.length === length;
-      return isSameSize ? gesture : { ...gesture, draftItem };
-    }
     case 'movingVertex': {
-      const draftVertex = snapVertex(addPoints(gesture.vertex, getDisplacement(drag)), state);
-      const isUnmoved = getDistance(draftVertex, gesture.draftVertex) === 0;
-      return isUnmoved ? gesture : { ...gesture, draftVertex };
+      const displacement = subtractPoints(point, gesture.startPoint);
+      const draftVertex = snapVertex(addPoints(gesture.vertex, displacement), state);
+      return getDistance(draftVertex, gesture.draftVertex) === 0
+        ? gesture
+        : { ...gesture, draftVertex };
+    }
+    default: {
+      const draftItem = normalizeItem(getDraftAt(gesture, point, state));
+      return shallow(draftItem, gesture.draftItem) ? gesture : { ...gesture, draftItem };
     }
   }
 }

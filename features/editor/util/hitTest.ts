@@ -7,7 +7,7 @@ import type { EditorState } from '../model/editorState';
 import type { HitTarget } from '../model/gesture';
 import { getEdgeLengthLabels, getHandles } from './handles';
 import {
-  getOutlineEdges,
+  getCommittedEdges,
   getScale,
   getSelectedItem,
   getVertices,
@@ -36,20 +36,16 @@ function findNearest(candidates: Candidate[], point: Point, radiusM: number) {
     .sort((first, second) => first.distanceM - second.distanceM)[0]?.target;
 }
 
-/** The smallest item under `point`, where each item's target is at least 44 pt wide. */
-function findItemAt(
-  items: readonly PlacedItem[],
-  point: Point,
-  scale: number,
-): PlacedItem | undefined {
-  const minSizeM = minTargetSizePx / scale;
-  const [nearestHit, ...otherHits] = items
+/**
+ * The item that a tap on `point` selects, then every other item that contains it, smallest first.
+ * Each item's target is at least `minTargetSizePx` wide.
+ */
+export function findItemStackAt(state: EditorState, point: Point): PlacedItem[] {
+  const minSizeM = minTargetSizePx / getScale(state);
+  const hits = state.document.items
     .filter((item) => {
-      const size = {
-        width: Math.max(item.width, minSizeM),
-        length: Math.max(item.length, minSizeM),
-      };
-      return getDistanceToFootprint(point, { ...item, ...size }) === 0;
+      const [width, length] = [Math.max(item.width, minSizeM), Math.max(item.length, minSizeM)];
+      return getDistanceToFootprint(point, { ...item, width, length }) === 0;
     })
     .map((item) => ({
       item,
@@ -62,21 +58,12 @@ function findItemAt(
         first.areaM2 - second.areaM2 ||
         second.item.z - first.item.z,
     );
-  if (!nearestHit) return undefined;
-  const smallerHit = otherHits.find((hit) => hit.areaM2 * nearMissAreaRatio < nearestHit.areaM2);
-  return (smallerHit ?? nearestHit).item;
-}
-
-/** The item that a tap on `point` selects, then every other item that contains it, smallest first. */
-export function findItemStackAt(state: EditorState, point: Point): PlacedItem[] {
-  const { items } = state.document;
-  const firstItem = findItemAt(items, point, getScale(state));
-  const otherItems = items
-    .filter((item) => item !== firstItem && getDistanceToFootprint(point, item) === 0)
-    .sort(
-      (first, second) => getFootprintArea(first) - getFootprintArea(second) || second.z - first.z,
-    );
-  return firstItem ? [firstItem, ...otherItems] : [];
+  const [nearestHit] = hits;
+  if (!nearestHit) return [];
+  const firstHit =
+    hits.find((hit) => hit.areaM2 * nearMissAreaRatio < nearestHit.areaM2) ?? nearestHit;
+  const otherHits = hits.filter((hit) => hit !== firstHit && hit.distanceM === 0);
+  return [firstHit, ...otherHits].map(({ item }) => item);
 }
 
 function findHandleAt(state: EditorState, item: PlacedItem, point: Point): HitTarget | undefined {
@@ -92,11 +79,10 @@ function findHandleAt(state: EditorState, item: PlacedItem, point: Point): HitTa
 
 function findOutlineTargetAt(state: EditorState, point: Point): HitTarget | undefined {
   const scale = getScale(state);
-  const vertices = getVertices(state.document);
   const isClosed = isOutlineClosed(state.document);
-  const edges = getOutlineEdges(vertices, isClosed);
+  const edges = getCommittedEdges(state.document);
 
-  const handles: Candidate[] = vertices.map((vertex, index) => ({
+  const handles: Candidate[] = getVertices(state.document).map((vertex, index) => ({
     target: { kind: 'vertex', index, vertex },
     point: vertex,
   }));
@@ -125,7 +111,7 @@ function findItemTargetAt(state: EditorState, point: Point): HitTarget | undefin
   }
   const handle = selectedItem && findHandleAt(state, selectedItem, point);
   if (handle) return handle;
-  const item = findItemAt(state.document.items, point, getScale(state));
+  const [item] = findItemStackAt(state, point);
   return item && { kind: 'item', item };
 }
 

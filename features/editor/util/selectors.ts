@@ -35,6 +35,10 @@ export function getOutlineEdges(vertices: readonly Point[], isClosed: boolean): 
   return isClosed ? getEdges(vertices) : getOpenEdges(vertices);
 }
 
+export function getCommittedEdges(document: EditorDocument): Segment[] {
+  return getOutlineEdges(getVertices(document), isOutlineClosed(document));
+}
+
 /** `getVertices` with the dragged vertex at its draft position. The result may self-intersect. */
 export function getLiveVertices({ document, gesture }: EditorState): Point[] {
   if (gesture.kind !== 'movingVertex') return getVertices(document);

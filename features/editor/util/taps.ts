@@ -6,27 +6,29 @@ import type { HitTarget } from '../model/gesture';
 import { findItemStackAt } from './hitTest';
 import { getScale, isEditingOutline, isOutlineClosed } from './selectors';
 import { targetRadiusPx } from './touchTolerances';
-import { commitVertices, snapVertex } from './vertexEdits';
+import { editVertices, snapVertex } from './vertexEdits';
 
 function tapOutline(state: EditorState, target: HitTarget, point: Point): EditorState {
   const { outline, draftVertices } = state.document;
   switch (target.kind) {
     case 'vertex':
       return target.index === 0 && draftVertices.length > 1
-        ? commitVertices(state, closeOutline(draftVertices), true)
+        ? editVertices(state, closeOutline, true)
         : { ...state, selectedVertexIndex: target.index };
     case 'edgeLength':
       return { ...state, editedEdgeIndex: target.index };
     case 'edge': {
       const result = insertVertex(outline, target.index, target.closestPoint);
       const selectedVertexIndex = result.ok ? target.index + 1 : null;
-      return { ...commitVertices(state, result), selectedVertexIndex };
+      return { ...editVertices(state, () => result), selectedVertexIndex };
     }
     default: {
       if (isOutlineClosed(state.document)) return { ...state, selectedVertexIndex: null };
       // A refit between two taps would move the next vertex's position on screen.
       const drawingState = { ...state, isFitted: false };
-      return commitVertices(drawingState, appendVertex(draftVertices, snapVertex(point, state)));
+      return editVertices(drawingState, (vertices) =>
+        appendVertex(vertices, snapVertex(point, state)),
+      );
     }
   }
 }

@@ -35,14 +35,14 @@ import {
 import { syncRecord, unlinkDeletedGear } from './recordSync';
 import {
   findItem,
+  getCommittedEdges,
   getDrawnOutline,
-  getOutlineEdges,
   getVertices,
   isOutlineClosed,
   isToolSheetOpen,
 } from './selectors';
 import { defaultVertexStepM } from './touchTolerances';
-import { commitVertexMove, commitVertices } from './vertexEdits';
+import { commitVertexMove, editVertices } from './vertexEdits';
 import { fitPlan, revealSelection, setVisibleSize, showBounds } from './viewportEdits';
 
 type Layout = Pick<EditorDocument, 'outline' | 'items'>;
@@ -66,12 +66,15 @@ function keepOutlineFitted(state: EditorState, nextState: EditorState): EditorSt
 }
 
 function setOutline(state: EditorState, vertices: Point[]): EditorState {
-  return fitIfEdited(state, commitVertices(state, closeOutline(vertices), true));
+  return fitIfEdited(
+    state,
+    editVertices(state, () => closeOutline(vertices), true),
+  );
 }
 
 function closeOutlineIfValid(state: EditorState): EditorState {
   const result = closeOutline(state.document.draftVertices);
-  return result.ok ? { ...commitVertices(state, result, true), isFitted: true } : state;
+  return result.ok ? { ...editVertices(state, () => result, true), isFitted: true } : state;
 }
 
 function setOverlaySheet(state: EditorState, overlaySheet: string | null): EditorState {
@@ -111,12 +114,12 @@ function selectItem(state: EditorState, itemId: string | null): EditorState {
 }
 
 function splitEdge(state: EditorState, edgeIndex: number): EditorState {
-  const vertices = getVertices(state.document);
-  const isClosed = isOutlineClosed(state.document);
-  const edge = getOutlineEdges(vertices, isClosed)[edgeIndex];
+  const edge = getCommittedEdges(state.document)[edgeIndex];
   if (!edge) return state;
-  const midpoint = getMidpoint(edge.start, edge.end);
-  return commitVertices(state, insertVertex(vertices, edgeIndex, midpoint, isClosed));
+  const point = getMidpoint(edge.start, edge.end);
+  return editVertices(state, (vertices, isClosed) =>
+    insertVertex(vertices, edgeIndex, point, isClosed),
+  );
 }
 
 export type Transition = (state: EditorState, ...parameters: never[]) => EditorState;
@@ -141,26 +144,18 @@ export function createTransitions(generateId: () => string) {
     clearOutline: (state) => commitChanges(state, { outline: [], draftVertices: [] }),
     closeOutline: (state) => setOutline(state, getVertices(state.document)),
     closeOutlineIfValid: (state) => fitIfEdited(state, closeOutlineIfValid(state)),
-    setEdgeLength(state, edgeIndex: number, lengthM: number) {
-      const { document } = state;
-      const result = setEdgeLength(
-        getVertices(document),
-        edgeIndex,
-        lengthM,
-        isOutlineClosed(document),
-      );
-      return fitIfEdited(state, commitVertices(state, result));
-    },
+    setEdgeLength: (state, edgeIndex: number, lengthM: number) =>
+      fitIfEdited(
+        state,
+        editVertices(state, (vertices, isClosed) =>
+          setEdgeLength(vertices, edgeIndex, lengthM, isClosed),
+        ),
+      ),
     moveVertex: (state, vertexIndex: number, point: Point) =>
       keepOutlineFitted(state, commitVertexMove(state, vertexIndex, point)),
     splitEdge,
-    deleteVertex(state, vertexIndex: number) {
-      const { document } = state;
-      return commitVertices(
-        state,
-        deleteVertex(getVertices(document), vertexIndex, isOutlineClosed(document)),
-      );
-    },
+    deleteVertex: (state, vertexIndex: number) =>
+      editVertices(state, (vertices, isClosed) => deleteVertex(vertices, vertexIndex, isClosed)),
     undo: (state) => keepOutlineFitted(state, undoStep(state)),
     redo: (state) => keepOutlineFitted(state, redoStep(state)),
 

@@ -14,12 +14,13 @@ export function snapVertex({ x, y }: Point, { vertexStepM }: EditorState): Point
   return { x: snapToStep(x, vertexStepM), y: snapToStep(y, vertexStepM) };
 }
 
-/** Commits the edited vertices as the closed or the unfinished outline, or records the rejection. */
-export function commitVertices(
+/** Commits the result of `edit` as the closed or the unfinished outline, or records its rejection. */
+export function editVertices(
   state: EditorState,
-  result: OutlineEditResult,
+  edit: (vertices: Point[], isClosed: boolean) => OutlineEditResult,
   isClosed = isOutlineClosed(state.document),
 ): EditorState {
+  const result = edit(getVertices(state.document), isClosed);
   if (!result.ok) return { ...state, rejection: { reason: result.reason } };
   return commitChanges(
     state,
@@ -28,9 +29,5 @@ export function commitVertices(
 }
 
 export function commitVertexMove(state: EditorState, index: number, point: Point): EditorState {
-  const { document } = state;
-  return commitVertices(
-    state,
-    moveVertex(getVertices(document), index, point, isOutlineClosed(document)),
-  );
+  return editVertices(state, (vertices, isClosed) => moveVertex(vertices, index, point, isClosed));
 }

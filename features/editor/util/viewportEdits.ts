@@ -47,7 +47,6 @@ export function fitPlan(state: EditorState): EditorState {
   const hasWindMarker = state.details.wind !== undefined && getActiveSheet(state) === 'select';
   const viewport = clearSiteOfControls(wholePlanViewport, document, visibleArea, {
     paddingPx: state.hasMarkerBand || hasWindMarker ? markerBandPx : paddingPx,
-    hasCornerControls: true,
     minZoom: minFitZoom,
   });
   return { ...state, viewport, isFitted: true, isViewportHeld: false };

@@ -43,42 +43,29 @@ export function getSiteBounds(outline: readonly Point[], items: readonly PlacedI
     .reduce(uniteBounds, bounds);
 }
 
-interface SiteClearance {
-  /** From each edge of the area. */
-  paddingPx: number;
-  /** Whether controls occupy the area's top corners. */
-  hasCornerControls: boolean;
-  minZoom: number;
-}
-
 function insetRect(area: Size, topPx: number, sidePx: number, bottomPx: number): ScreenRect {
-  return {
-    xPx: sidePx,
-    yPx: topPx,
-    width: area.width - 2 * sidePx,
-    height: area.height - topPx - bottomPx,
-  };
+  const [width, height] = [area.width - 2 * sidePx, area.height - topPx - bottomPx];
+  return { xPx: sidePx, yPx: topPx, width, height };
 }
 
 /**
- * Zooms out from `viewport` and pans, by the minimum that keeps the outline and the gear clear of
- * the edges of `area`. They are placed below the corner controls or between them, whichever shows them
- * larger. Scenery may lie under a marker or a control.
+ * Zooms out from `viewport` and pans, by the minimum that keeps the outline and the gear `paddingPx`
+ * from the edges of `area`. They are placed below the corner controls or between them, whichever
+ * shows them larger. Scenery may lie under a marker or a control.
  */
 export function clearSiteOfControls(
   viewport: Viewport,
   { outline, items }: { outline: readonly Point[]; items: readonly PlacedItem[] },
   area: Size,
-  { paddingPx, hasCornerControls, minZoom }: SiteClearance,
+  { paddingPx, minZoom }: { paddingPx: number; minZoom: number },
 ): Viewport {
   const gear = items.filter((item) => !getItemTraits(item).isScenery);
   if (outline.length === 0 && gear.length === 0) return viewport;
 
   const siteBounds = getPlanBounds(outline, gear);
-  const cornerPx = hasCornerControls ? cornerControlExtentPx : paddingPx;
   const bottomPx = area.height >= minScaleBarAreaHeightPx ? markerBandPx : paddingPx;
-  const rectBelow = insetRect(area, cornerPx, paddingPx, bottomPx);
-  const rectBetween = insetRect(area, paddingPx, cornerPx, bottomPx);
+  const rectBelow = insetRect(area, cornerControlExtentPx, paddingPx, bottomPx);
+  const rectBetween = insetRect(area, paddingPx, cornerControlExtentPx, bottomPx);
   const getMaxZoom = (rect: ScreenRect) => fitViewport(siteBounds, rect).zoom;
   const clearRect = getMaxZoom(rectBelow) > getMaxZoom(rectBetween) ? rectBelow : rectBetween;
 

@@ -7,7 +7,7 @@ import { roundTo } from '~/lib/math';
 
 import { useEditor, useEditorStore } from '../../hooks/useEditor';
 import { describeRejection } from '../../util/describeRejection';
-import { getOutlineEdges, getVertices, isOutlineClosed } from '../../util/selectors';
+import { getCommittedEdges } from '../../util/selectors';
 
 const schema = z.number().min(0.1).max(500);
 
@@ -18,7 +18,7 @@ export function EdgeLengthDialog() {
   const { setEdgeLength, dismissRejection, closeEdgeLengthDialog } = store.actions;
   const editedEdge = useEditor(({ document, editedEdgeIndex: edgeIndex }) => {
     if (edgeIndex === null) return null;
-    const edge = getOutlineEdges(getVertices(document), isOutlineClosed(document))[edgeIndex];
+    const edge = getCommittedEdges(document)[edgeIndex];
     return edge && { edgeIndex, initialM: roundTo(getDistance(edge.start, edge.end), 2) };
   });
   if (!editedEdge) return null;

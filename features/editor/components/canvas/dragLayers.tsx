@@ -20,12 +20,12 @@ import type { Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
-import type { Gesture } from '../../model/gesture';
+import type { ItemDrag } from '../../model/gesture';
 import { getAlignmentLines } from '../../util/alignment';
 import { getGapNotes, getWarningNotes, selectionNoteMarginPx } from '../../util/canvasNotes';
 import { findGaps } from '../../util/distances';
 import { getDraftItems } from '../../util/gestures';
-import { getDraftItem, getDraggedItems, getScale } from '../../util/selectors';
+import { getDraggedItems, getScale } from '../../util/selectors';
 import { CanvasSvg } from './CanvasSvg';
 import { StandingItems } from './planLayers';
 import { DashedLines, GapLines, SelectionFrame } from './selectionShapes';
@@ -80,7 +80,8 @@ export function DraggedItems({ offset }: { offset: SharedValue<Point> }) {
   return steppedGesture && <DraggedItemsSvg items={getDraftItems(steppedGesture)} />;
 }
 
-function DraftAnnotations({ gesture, draftItem }: { gesture: Gesture; draftItem: PlacedItem }) {
+function DraftAnnotations({ gesture }: { gesture: ItemDrag }) {
+  const { draftItem } = gesture;
   const formatter = useFormatter();
   const { colors } = useTheme();
   const plan = useEditorPlan();
@@ -125,9 +126,6 @@ function DraftAnnotations({ gesture, draftItem }: { gesture: Gesture; draftItem:
 
 /** The distances, alignment lines and warnings of the dragged items' draft positions. */
 export function DragAnnotations() {
-  const gesture = useEditor((state) => (getDraftItem(state) ? state.gesture : null));
-  return (
-    gesture &&
-    'draftItem' in gesture && <DraftAnnotations gesture={gesture} draftItem={gesture.draftItem} />
-  );
+  const drag = useEditor(({ gesture }) => ('draftItem' in gesture ? gesture : null));
+  return drag && <DraftAnnotations gesture={drag} />;
 }
