@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { buildItem, buildRectangle } from '~/test/builders';
 import {
@@ -123,6 +124,34 @@ it('leaves no edit when the system cancels a drag', async () => {
   await fingers.cancel();
 
   expect((await leaveEditor(services)).items).toEqual([tent]);
+});
+
+describe('a drag of the rotate handle', () => {
+  /** The handle is behind the tent. The touch ends at the tent's right. */
+  async function beginQuarterTurn() {
+    await openEditor({ items: [tent] });
+    await tapCanvas(tent);
+    await fingers.down(offsetBy(toCanvasPixels({ x: 3, y: 2.5 }), 0, -38));
+    await fingers.move(toCanvasPixels({ x: 4, y: 2 }));
+    const { props } = screen.getByTestId('selection-frame');
+    await fingers.move(toCanvasPixels({ x: 6, y: 4 }));
+    await act(async () => jest.advanceTimersByTime(20));
+    return props;
+  }
+
+  it("rotates the item's view", async () => {
+    await beginQuarterTurn();
+
+    expect(getAnimatedStyle(screen.getByTestId('canvas-turned')).transform).toEqual([
+      { rotate: '90deg' },
+    ]);
+  });
+
+  it('does not redraw the item', async () => {
+    const frameProps = await beginQuarterTurn();
+
+    expect(screen.getByTestId('selection-frame').props).toBe(frameProps);
+  });
 });
 
 it('shows the distance from a tapped item to the nearest edge', async () => {

@@ -34,9 +34,14 @@ export type ItemDrag = Press & {
   carriedItems: PlacedItem[];
 } & (
     | { kind: 'movingItem'; guides: AlignmentGuides }
-    | { kind: 'rotating' }
+    | { kind: 'rotating'; stepDeg: number }
     | { kind: 'resizing'; corner: Corner }
   );
+
+/** A move in plan metres, and a rotation about the dragged item's centre. */
+export interface DragTransform extends Point {
+  rotationDeg: number;
+}
 
 /** A drag edits only its draft. The document changes on release, as one undo step. */
 export type Gesture =

@@ -2,28 +2,25 @@ import { Gesture, type GestureTouchEvent, type TouchData } from 'react-native-ge
 import { cancelAnimation, Easing, makeMutable, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getPixelsPerMetre, type ScreenPoint, type Size, type Viewport } from '~/features/scene';
-import type { Point } from '~/lib/geometry/point';
+import {
+  getPixelsPerMetre,
+  getScreenDistance,
+  toPlanPoint,
+  type ScreenPoint,
+  type Size,
+  type Viewport,
+} from '~/features/scene';
 
-import type { AlignmentGuides, Gesture as EditorGesture } from '../model/gesture';
-import { snapDisplacement } from '../util/alignment';
+import type { DragTransform, Gesture as EditorGesture } from '../model/gesture';
+import { getDragTransform } from '../util/dragDrafts';
 import { applyPanZoom, showsUndrawnEdge } from '../util/panZoom';
-import { alignmentTolerancePx, dragThresholdPx } from '../util/touchTolerances';
+import { dragThresholdPx } from '../util/touchTolerances';
 import type { EditorStore } from './editorStore';
 
 const refitTiming = { duration: 260, easing: Easing.out(Easing.cubic) };
 
 interface ActiveTouch extends ScreenPoint {
   id: number;
-}
-
-/** What a single touch does past the drag threshold. The store's hit test decides it. */
-type DragEffect = { kind: 'edit' } | { kind: 'pan' } | { kind: 'move'; guides: AlignmentGuides };
-
-function getDragEffect(gesture: EditorGesture): DragEffect {
-  const drag = gesture.kind === 'pressing' ? gesture.drag : gesture;
-  if (drag.kind === 'movingItem') return { kind: 'move', guides: drag.guides };
-  return { kind: drag.kind === 'idle' ? 'pan' : 'edit' };
 }
 
 function toActiveTouch({ id, x, y }: TouchData): ActiveTouch {
@@ -33,7 +30,7 @@ function toActiveTouch({ id, x, y }: TouchData): ActiveTouch {
 
 /**
  * Routes the canvas's touches. The UI thread updates `liveViewport` during a pan or pinch, and
- * `dragOffset` while an item moves. Every touch that may edit also goes to the store.
+ * `dragTransform` while an item moves or turns. Every touch that may edit also goes to the store.
  */
 export function createCanvasInput(store: EditorStore) {
   const { movePointer, releasePointer, cancelGesture } = store.actions;
@@ -41,18 +38,19 @@ export function createCanvasInput(store: EditorStore) {
   /** The UI thread's copies of the store's `viewport` and `visibleArea`. */
   const drawnViewport = makeMutable<Viewport>({ ...store.getState().viewport });
   const visibleSize = makeMutable<Size>({ ...store.getState().visibleArea });
-  /** The moved item's displacement in plan metres. */
-  const dragOffset = makeMutable<Point>({ x: 0, y: 0 });
+  const dragTransform = makeMutable<DragTransform>({ x: 0, y: 0, rotationDeg: 0 });
   /** Each touch's position at its start, or at the latest update of `liveViewport`. */
   const activeTouches = makeMutable<ActiveTouch[]>([]);
-  const dragEffect = makeMutable<DragEffect>({ kind: 'edit' });
+  /** The `drag` of the store's press: null until its hit test ends, and idle for a pan. */
+  const pressedDrag = makeMutable<EditorGesture | null>(null);
   const isPanning = makeMutable(false);
   let pannedViewport: Viewport | null = null;
 
   function pressPointer(screenPoint: ScreenPoint) {
     store.actions.pressPointer(screenPoint);
-    dragOffset.set({ x: 0, y: 0 });
-    dragEffect.set(getDragEffect(store.getState().gesture));
+    const { gesture } = store.getState();
+    dragTransform.set({ x: 0, y: 0, rotationDeg: 0 });
+    if (gesture.kind === 'pressing') pressedDrag.set(gesture.drag);
   }
 
   function setViewport(viewport: Viewport) {
@@ -88,15 +86,16 @@ export function createCanvasInput(store: EditorStore) {
     // The hit test uses `drawnViewport`, so an animation towards it ends now.
     liveViewport.set({ ...drawnViewport.get() });
     isPanning.set(false);
-    dragEffect.set({ kind: 'edit' });
+    pressedDrag.set(null);
     scheduleOnRN(pressPointer, touches[0]);
   }
 
-  function updateDragOffset(start: ScreenPoint, touch: ScreenPoint, guides: AlignmentGuides) {
+  function continueEdit(drag: EditorGesture | null, touch: ScreenPoint) {
     'worklet';
-    const scale = getPixelsPerMetre(drawnViewport.get().zoom);
-    const displacement = { x: (touch.xPx - start.xPx) / scale, y: (touch.yPx - start.yPx) / scale };
-    dragOffset.set(snapDisplacement(displacement, guides, alignmentTolerancePx / scale));
+    const viewport = drawnViewport.get();
+    const scale = getPixelsPerMetre(viewport.zoom);
+    if (drag) dragTransform.set(getDragTransform(drag, toPlanPoint(touch, viewport), scale));
+    scheduleOnRN(movePointer, touch);
   }
 
   function handleTouchesMove({ allTouches }: GestureTouchEvent) {
@@ -108,10 +107,9 @@ export function createCanvasInput(store: EditorStore) {
     if (!start || !touch) return;
 
     if (!isPanning.get()) {
-      const effect = dragEffect.get();
-      const isDrag = Math.hypot(touch.xPx - start.xPx, touch.yPx - start.yPx) >= dragThresholdPx;
-      if (effect.kind === 'move') updateDragOffset(start, touch, effect.guides);
-      if (effect.kind !== 'pan' || !isDrag) return scheduleOnRN(movePointer, touch);
+      const drag = pressedDrag.get();
+      if (drag?.kind !== 'idle' || getScreenDistance(start, touch) < dragThresholdPx)
+        return continueEdit(drag, touch);
       beginPan();
     }
     liveViewport.set(applyPanZoom(liveViewport.get(), from, to));
@@ -161,5 +159,5 @@ export function createCanvasInput(store: EditorStore) {
     };
   }
 
-  return { gesture, liveViewport, dragOffset, subscribeToStore };
+  return { gesture, liveViewport, dragTransform, subscribeToStore };
 }

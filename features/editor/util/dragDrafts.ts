@@ -1,15 +1,13 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
-import { getScreenAngle, rotatePoint } from '~/lib/geometry/angle';
+import { rotatePoint } from '~/lib/geometry/angle';
 import { toPlanPoint } from '~/lib/geometry/footprint';
-import { addPoints, subtractPoints, type Point } from '~/lib/geometry/point';
+import { subtractPoints, type Point } from '~/lib/geometry/point';
 import { maxSizeM, minSizeM } from '~/lib/items/itemKinds';
 import { clamp, roundTo } from '~/lib/math';
 
-import type { EditorState } from '../model/editorState';
-import type { Corner, ItemDrag } from '../model/gesture';
+import type { Corner, DragTransform, Gesture, ItemDrag } from '../model/gesture';
 import { snapDisplacement } from './alignment';
-import { getScale } from './selectors';
-import { alignmentTolerancePx, rotationStepDeg, sizeStepM } from './touchTolerances';
+import { alignmentTolerancePx, sizeStepM } from './touchTolerances';
 import { snapToStep } from './vertexEdits';
 
 // Points are in plan metres. A draft applies the touch's displacement, so a handle keeps its grab offset.
@@ -35,18 +33,33 @@ function getResizedItem(item: PlacedItem, corner: Corner, displacement: Point): 
   return { ...item, x: roundTo(center.x, 3), y: roundTo(center.y, 3), width, length };
 }
 
-/** The dragged item as it would be if the touch were released at `point`. It is not normalized. */
-export function getDraftAt(drag: ItemDrag, point: Point, state: EditorState): PlacedItem {
-  const { item, startPoint } = drag;
-  const displacement = subtractPoints(point, startPoint);
-  if (drag.kind === 'resizing') return getResizedItem(item, drag.corner, displacement);
+/** What a move or a rotation to `point` does. The UI thread and the store both call it. */
+export function getDragTransform(drag: Gesture, point: Point, scale: number): DragTransform {
+  'worklet';
   if (drag.kind === 'movingItem') {
-    const toleranceM = alignmentTolerancePx / getScale(state);
-    const { x, y } = addPoints(item, snapDisplacement(displacement, drag.guides, toleranceM));
-    return { ...item, x: roundTo(x, 6), y: roundTo(y, 6) };
+    const displacement = { x: point.x - drag.startPoint.x, y: point.y - drag.startPoint.y };
+    return {
+      ...snapDisplacement(displacement, drag.guides, alignmentTolerancePx / scale),
+      rotationDeg: 0,
+    };
   }
-  const changeDeg =
-    getScreenAngle(subtractPoints(point, item)) - getScreenAngle(subtractPoints(startPoint, item));
-  const stepDeg = state.isRotationSnapped ? rotationStepDeg : 1;
-  return { ...item, rotation: snapToStep(item.rotation + changeDeg, stepDeg) };
+  if (drag.kind !== 'rotating') return { x: 0, y: 0, rotationDeg: 0 };
+  const { item, startPoint, stepDeg } = drag;
+  const getAngleDeg = ({ x, y }: Point) => (Math.atan2(y - item.y, x - item.x) * 180) / Math.PI;
+  const rotation = item.rotation + getAngleDeg(point) - getAngleDeg(startPoint);
+  return { x: 0, y: 0, rotationDeg: Math.round(rotation / stepDeg) * stepDeg - item.rotation };
+}
+
+/** The dragged item as it would be if the touch were released at `point`. It is not normalized. */
+export function getDraftAt(drag: ItemDrag, point: Point, scale: number): PlacedItem {
+  const { item, startPoint } = drag;
+  if (drag.kind === 'resizing')
+    return getResizedItem(item, drag.corner, subtractPoints(point, startPoint));
+  const { x, y, rotationDeg } = getDragTransform(drag, point, scale);
+  return {
+    ...item,
+    x: roundTo(item.x + x, 6),
+    y: roundTo(item.y + y, 6),
+    rotation: item.rotation + rotationDeg,
+  };
 }

@@ -15,7 +15,7 @@ import { findTargetAt } from './hitTest';
 import { normalizeItem, updateItems } from './itemEdits';
 import { findCarriedItems, getScale } from './selectors';
 import { applyTap } from './taps';
-import { dragThresholdPx } from './touchTolerances';
+import { dragThresholdPx, rotationStepDeg } from './touchTolerances';
 import { commitVertexMove, snapVertex } from './vertexEdits';
 import { revealSelection } from './viewportEdits';
 
@@ -40,7 +40,15 @@ function createDrag(state: EditorState, target: HitTarget, startPoint: Point): G
       return target.item.locked ? idleGesture : createMove(state, target.item, startPoint);
     case 'rotateHandle': {
       const carriedItems = findCarriedItems(state, target.item);
-      return { ...target, kind: 'rotating', startPoint, draftItem: target.item, carriedItems };
+      const stepDeg = state.isRotationSnapped ? rotationStepDeg : 1;
+      return {
+        ...target,
+        kind: 'rotating',
+        startPoint,
+        draftItem: target.item,
+        carriedItems,
+        stepDeg,
+      };
     }
     case 'resizeHandle':
       return { ...target, kind: 'resizing', startPoint, draftItem: target.item, carriedItems: [] };
@@ -73,7 +81,7 @@ function continueGesture(state: EditorState, gesture: Gesture, point: Point): Ge
         : { ...gesture, draftVertex };
     }
     default: {
-      const draftItem = normalizeItem(getDraftAt(gesture, point, state));
+      const draftItem = normalizeItem(getDraftAt(gesture, point, getScale(state)));
       return shallow(draftItem, gesture.draftItem) ? gesture : { ...gesture, draftItem };
     }
   }

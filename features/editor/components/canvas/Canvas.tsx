@@ -20,7 +20,7 @@ export function Canvas({ size }: { size: Size }) {
   const { t } = useTranslation();
   const store = useEditorStore();
   const { zoom, offsetX, offsetY } = useEditor((state) => state.viewport);
-  const [{ gesture, liveViewport, dragOffset, subscribeToStore }] = useState(() =>
+  const [{ gesture, liveViewport, dragTransform, subscribeToStore }] = useState(() =>
     createCanvasInput(store),
   );
   const drawnBounds = useMemo(() => expandBounds(getRectBounds(size), overdrawPx), [size]);
@@ -57,7 +57,7 @@ export function Canvas({ size }: { size: Size }) {
                 items={
                   <>
                     <CanvasItems />
-                    <DraggedItems offset={dragOffset} />
+                    <DraggedItems transform={dragTransform} />
                   </>
                 }
                 itemShadows={<ToolLayer name="OverItems" />}

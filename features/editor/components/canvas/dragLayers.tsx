@@ -9,6 +9,7 @@ import {
   getPlanBounds,
   GroundLayer,
   OverlayLayer,
+  toScreenPoint,
   useOverlay,
   WarningBorders,
   type Note,
@@ -16,16 +17,15 @@ import {
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
 import { expandBounds, uniteBounds } from '~/lib/geometry/bounds';
-import type { Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
-import type { ItemDrag } from '../../model/gesture';
+import type { DragTransform, ItemDrag } from '../../model/gesture';
 import { getAlignmentLines } from '../../util/alignment';
 import { getGapNotes, getWarningNotes, selectionNoteMarginPx } from '../../util/canvasNotes';
 import { findGaps } from '../../util/distances';
 import { getDraftItems } from '../../util/gestures';
-import { getDraggedItems, getScale } from '../../util/selectors';
+import { getDraggedItems } from '../../util/selectors';
 import { CanvasSvg } from './CanvasSvg';
 import { StandingItems } from './planLayers';
 import { DashedLines, GapLines, SelectionFrame } from './selectionShapes';
@@ -33,51 +33,75 @@ import { DashedLines, GapLines, SelectionFrame } from './selectionShapes';
 /** Contains a fire's clearance ring and smoke. */
 const fireMarginM = 10;
 
-/** The first of `items` is the one that was grabbed. */
-function DraggedItemsSvg({ items }: { items: PlacedItem[] }) {
-  const viewport = useEditor((state) => state.viewport);
-  const households = useEditor((state) => state.details.households);
-  const marginM = Math.max(
-    ...items.map((item) =>
-      getItemTraits(item).isFire ? fireMarginM : 2 * (item.guyLineMarginM ?? 0),
-    ),
-  );
-  const bounds = expandBounds(getPlanBounds([], items), marginM);
-  const area = useEditor((state) => state.visibleArea);
-  // As on a thumbnail, only the household numbers that lie on the items are laid out.
-  const overlay = useOverlay({ items, households, viewport, area, isThumbnail: true });
-  return (
-    <CanvasSvg contentBounds={bounds}>
-      <GroundLayer items={items} households={households} />
-      <StandingItems items={items} />
-      <OverlayLayer marks={overlay.marks} />
-      {items[0] && <SelectionFrame item={items[0]} />}
-    </CanvasSvg>
-  );
+function getClearanceMargin(item: PlacedItem): number {
+  return getItemTraits(item).isFire ? fireMarginM : 2 * (item.guyLineMarginM ?? 0);
 }
 
-/** Drawn once at the drag's start. The UI thread translates it by `offset`, in plan metres. */
-function MovedItems({ offset }: { offset: SharedValue<Point> }) {
-  const items = useEditor(getDraggedItems);
-  const scale = useEditor(getScale);
-  const style = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get().x * scale }, { translateY: offset.get().y * scale }],
+interface DraggedItemsProps {
+  transform: SharedValue<DragTransform>;
+}
+
+/** The UI thread moves and turns the drawing of `items`, the first of which is the grabbed `item`. */
+function TransformedItems({
+  item,
+  items,
+  transform,
+}: DraggedItemsProps & { item: PlacedItem; items: PlacedItem[] }) {
+  const viewport = useEditor((state) => state.viewport);
+  const area = useEditor((state) => state.visibleArea);
+  const households = useEditor((state) => state.details.households);
+  const isRotating = useEditor(({ gesture }) => gesture.kind === 'rotating');
+  // As on a thumbnail, only the household numbers that lie on the items are laid out. They stay
+  // upright, so during a rotation only the one at the centre remains on its item.
+  const { marks } = useOverlay({
+    items: isRotating ? [item] : items,
+    households,
+    viewport,
+    area,
+    isThumbnail: true,
+  });
+  const scale = getPixelsPerMetre(viewport.zoom);
+  const moveStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: transform.get().x * scale },
+      { translateY: transform.get().y * scale },
+    ],
   }));
+  const turnStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${transform.get().rotationDeg}deg` }],
+  }));
+
+  const { xPx, yPx } = toScreenPoint(item, viewport);
+  const bounds = getPlanBounds([], items);
+  const marginM = Math.max(...items.map(getClearanceMargin));
   return (
-    <Animated.View testID="canvas-dragged" style={[StyleSheet.absoluteFill, style]}>
-      <DraggedItemsSvg items={items} />
+    <Animated.View testID="canvas-dragged" style={[StyleSheet.absoluteFill, moveStyle]}>
+      <Animated.View
+        testID="canvas-turned"
+        style={[StyleSheet.absoluteFill, { transformOrigin: [xPx, yPx, 0] }, turnStyle]}
+      >
+        <CanvasSvg contentBounds={expandBounds(bounds, marginM)}>
+          <GroundLayer items={items} households={households} />
+          {/* Smoke follows the wind, so it must not turn with its fire. */}
+          <StandingItems items={items} hasSmoke={!isRotating} />
+          <SelectionFrame item={item} />
+        </CanvasSvg>
+      </Animated.View>
+      {marks.length > 0 && (
+        <CanvasSvg contentBounds={bounds}>
+          <OverlayLayer marks={marks} />
+        </CanvasSvg>
+      )}
     </Animated.View>
   );
 }
 
-export function DraggedItems({ offset }: { offset: SharedValue<Point> }) {
-  const isMoving = useEditor(({ gesture }) => gesture.kind === 'movingItem');
-  // A rotation or a resize changes in steps, each of which redraws the small `Svg`.
-  const steppedGesture = useEditor(({ gesture }) =>
-    gesture.kind === 'rotating' || gesture.kind === 'resizing' ? gesture : null,
+/** A move or a rotation is drawn once, at its start. A resize is redrawn at each of its steps. */
+export function DraggedItems({ transform }: DraggedItemsProps) {
+  const items = useEditor((state) =>
+    state.gesture.kind === 'resizing' ? [state.gesture.draftItem] : getDraggedItems(state),
   );
-  if (isMoving) return <MovedItems offset={offset} />;
-  return steppedGesture && <DraggedItemsSvg items={getDraftItems(steppedGesture)} />;
+  return items[0] && <TransformedItems item={items[0]} {...{ items, transform }} />;
 }
 
 function DraftAnnotations({ gesture }: { gesture: ItemDrag }) {

@@ -23,11 +23,17 @@ export function CanvasGround() {
 }
 
 /** `items` other than flat ones, with their guy lines and fire clearances, in plan metres. */
-export function StandingItems({ items }: { items: readonly PlacedItem[] }) {
+export function StandingItems({
+  items,
+  hasSmoke = true,
+}: {
+  items: readonly PlacedItem[];
+  hasSmoke?: boolean;
+}) {
   const { wind } = useToolOutput();
   const households = useEditor(getDrawnHouseholds);
   const clearances = useEditor(({ details }) => ({
-    wind: wind ?? details.wind,
+    wind: hasSmoke ? (wind ?? details.wind) : null,
     northBearing: details.northBearing,
   }));
   return <ItemsLayer {...{ items, households, clearances }} />;
