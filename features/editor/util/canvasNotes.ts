@@ -14,10 +14,6 @@ const minNotedItemSizePx = 44;
 /** Clears the selection frame and its resize handles. */
 export const selectionNoteMarginPx = 2 * selectionPaddingPx;
 
-export function involvesItem({ item, otherItem }: LayoutWarning, itemId?: string): boolean {
-  return itemId !== undefined && (item.id === itemId || otherItem?.id === itemId);
-}
-
 /** `scale` is in pixels per metre. */
 export function getGapNotes(
   gaps: readonly Gap[],
@@ -34,8 +30,8 @@ export function getGapNotes(
 }
 
 /**
- * "Outside site" and "Too windy for a fire", and "Overlapping" for `activeItem` alone. A note is not
- * repeated for items that are narrow at `scale`, since the copies would cover the plan.
+ * "Outside site" and "Too windy for a fire". Except for `activeItem`, a note is not repeated for
+ * items that are narrow at `scale`, since the copies would cover the plan.
  */
 export function getWarningNotes(
   warnings: readonly LayoutWarning[],
@@ -43,11 +39,7 @@ export function getWarningNotes(
   scale: number,
   { t }: Formatter,
 ): Note[] {
-  const getAnchor = (item: PlacedItem) => ({
-    anchor: item,
-    marginPx: item.id === activeItem?.id ? selectionNoteMarginPx : undefined,
-  });
-  const notes = warnings
+  return warnings
     .filter(({ type }) => type === 'outsideSite' || type === 'windyFire')
     .filter(
       ({ type, item }, index, all) =>
@@ -59,11 +51,25 @@ export function getWarningNotes(
     .map(({ type, item }): Note => ({
       text: t(`layoutCheck.${type}`),
       tone: 'destructive',
-      ...getAnchor(item),
+      anchor: item,
+      marginPx: item.id === activeItem?.id ? selectionNoteMarginPx : undefined,
     }));
+}
+
+/** "Overlapping", if `draftItem` overlaps an item. At rest the inspector says so instead. */
+export function getOverlapNotes(
+  warnings: readonly LayoutWarning[],
+  draftItem: PlacedItem,
+  { t }: Formatter,
+): Note[] {
   const isOverlapping = warnings.some(
-    (warning) => warning.type === 'overlap' && involvesItem(warning, activeItem?.id),
+    ({ type, item, otherItem }) =>
+      type === 'overlap' && [item.id, otherItem?.id].includes(draftItem.id),
   );
-  if (!activeItem || !isOverlapping) return notes;
-  return [...notes, { text: t('editor.overlapNote'), tone: 'warning', ...getAnchor(activeItem) }];
+  const note = {
+    text: t('editor.overlapNote'),
+    anchor: draftItem,
+    marginPx: selectionNoteMarginPx,
+  };
+  return isOverlapping ? [{ ...note, tone: 'warning' }] : [];
 }

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
 import { checkLayout, getSeverityByItem } from '~/features/layoutCheck/util/checkLayout';
-import { containsBounds, doBoundsOverlap, getCenteredBounds } from '~/lib/geometry/bounds';
+import {
+  containsBounds,
+  doBoundsOverlap,
+  getCenteredBounds,
+  overlapsAny,
+} from '~/lib/geometry/bounds';
 import { getDistanceToFootprint } from '~/lib/geometry/footprint';
 import { doFootprintsOverlap } from '~/lib/geometry/overlap';
 import { translators } from '~/lib/i18n/translator';
@@ -16,6 +21,7 @@ import {
   getPlanBounds,
   getVisibleBounds,
   toPlanBounds,
+  toPlanPoint,
   toScreenPoint,
 } from '../util/viewport';
 
@@ -167,6 +173,20 @@ describe('names and numbers', () => {
     expect(getItemIds(layOut([car, tent], { households }).marks, 'badge')).toEqual([tent.id]);
   });
 
+  it('numbers a small named tent that cars surround', () => {
+    const tent = buildItem({ label: 'Lin', width: 1, length: 1, ...center });
+    const cars = [
+      [-1.8, 0],
+      [1.8, 0],
+      [0, -1.8],
+      [0, 1.8],
+    ].map(([x, y]) =>
+      buildItem({ kind: 'car', x: 10 + x, y: 7.5 + y, width: x ? 2.5 : 1, length: x ? 6 : 2.5 }),
+    );
+
+    expect(getItemIds(layOut([tent, ...cars]).marks, 'badge')).toEqual([tent.id]);
+  });
+
   it('shows no number for a household that was deleted', () => {
     expect(layOut([buildItem({ householdId: 'deleted', ...center })]).marks).toEqual([]);
   });
@@ -237,6 +257,14 @@ describe('notes', () => {
     const [{ bounds }] = layOut([], { notes: [{ ...note, anchor: { x: -0.5, y: 7 } }] }).marks;
 
     expect(containsBounds(visibleBounds, bounds)).toBe(true);
+  });
+
+  it('moves the note of a segment out from under a corner button', () => {
+    const [start, end] = [350, 385].map((xPx) => toPlanPoint({ xPx, yPx: 408 }, viewport));
+
+    const [{ bounds }] = layOut([], { notes: [{ ...note, anchor: { start, end } }] }).marks;
+
+    expect(overlapsAny(bounds, controlBounds)).toBe(false);
   });
 
   it('omits the note of a point that is out of view', () => {

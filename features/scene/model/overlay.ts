@@ -29,7 +29,7 @@ export interface Note {
   tone: LabelTone;
   /** A note is centred on a segment, and points to a footprint or a point. */
   anchor: Footprint | Point | Segment;
-  /** The clearance around the anchor, such as for its handles. A note that sets it has no pointer. */
+  /** A clearance, such as for handles. The note prefers to adjoin it, without a pointer. */
   marginPx?: number;
   /** Omits the note when it would cover an item or a mark. */
   isOptional?: boolean;
@@ -64,7 +64,7 @@ export interface MarkPosition {
 }
 
 export type MarkContent = { size: Size } & (
-  | { type: 'label'; text: string; tone: LabelTone }
+  | { type: 'label'; text: string; tone: LabelTone; note?: Note }
   | ({ type: 'badge' } & Caption)
   | { type: 'warningIcon'; severity: WarningSeverity }
 );

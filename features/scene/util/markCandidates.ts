@@ -16,7 +16,13 @@ import {
   toPlanPoint,
   type Footprint,
 } from '~/lib/geometry/footprint';
-import { addPoints, interpolatePoint, scalePoint, type Point } from '~/lib/geometry/point';
+import {
+  addPoints,
+  getMidpoint,
+  interpolatePoint,
+  scalePoint,
+  type Point,
+} from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
 
@@ -43,6 +49,8 @@ const segmentFractions = [0.5, 0.35, 0.65, 0.2, 0.8];
 const markerShiftsDeg = [0, 9, -9, 18, -18, 27, -27, 36, -36, 45, -45];
 const nearGapsPx = [6, 26];
 const distantGapsPx = [46, 66, 86, 106];
+/** The last gap clears a corner control that covers the anchor. */
+const noteGapsPx = [6, 26, 50];
 const pointerInsetPx = 4;
 
 /** The text of a note item is its content, so it may be wider than a name. */
@@ -116,24 +124,26 @@ function* iterateOuterMarks(
   }
 }
 
-/** Yields nothing when the note's anchor is outside the container. */
+/** On or beside the anchor, then with a pointer. None when the anchor is outside the container. */
 export function* iterateNoteMarks(note: Note, space: MarkSpace): Generator<Mark> {
   const { text, tone, anchor, marginPx } = note;
-  const content: MarkContent = { type: 'label', text, tone, size: getLabelSize(text) };
-  if ('start' in anchor) {
-    if (!doBoundsOverlap(getBounds([anchor.start, anchor.end]), space.container)) return;
+  const content: MarkContent = { type: 'label', text, tone, note, size: getLabelSize(text) };
+  const isSegment = 'start' in anchor;
+  const footprint = {
+    ...pointFootprint,
+    ...(isSegment ? getMidpoint(anchor.start, anchor.end) : anchor),
+  };
+  const bounds = isSegment ? getBounds([anchor.start, anchor.end]) : getFootprintBounds(footprint);
+  if (!doBoundsOverlap(bounds, space.container)) return;
+  if (isSegment) {
     for (const fraction of segmentFractions)
       yield createMark(content, interpolatePoint(anchor.start, anchor.end, fraction), space);
-    return;
+  } else if (marginPx !== undefined) {
+    const paddedAnchor = toFootprint(expandBounds(bounds, marginPx * space.pixelM));
+    for (const mark of iterateOuterMarks(content, paddedAnchor, [2], space))
+      yield { ...mark, pointer: undefined };
   }
-  const footprint = { ...pointFootprint, ...anchor };
-  const bounds = getFootprintBounds(footprint);
-  if (!doBoundsOverlap(bounds, space.container)) return;
-  if (marginPx === undefined)
-    return yield* iterateOuterMarks(content, footprint, nearGapsPx, space);
-  const paddedAnchor = toFootprint(expandBounds(bounds, marginPx * space.pixelM));
-  for (const mark of iterateOuterMarks(content, paddedAnchor, [2], space))
-    yield { ...mark, pointer: undefined };
+  yield* iterateOuterMarks(content, footprint, noteGapsPx, space);
 }
 
 export function* iterateIconMarks(item: PlacedItem, severity: WarningSeverity, space: MarkSpace) {

@@ -73,12 +73,19 @@ export function layOutOverlay(input: OverlayInput): Overlay {
     if (mark) overlay.marks.push(mark);
   }
 
-  function addHouseholdMark(item: PlacedItem, caption: Caption) {
-    if (isThumbnail) return addItemMark(item, getThumbnailMarks(item, caption, space));
-    return (
-      addItemMark(item, iterateCaptionMarks(item, caption, space)) ||
-      addItemMark(item, getCenterMarks(item, caption, space), [])
-    );
+  /** The items that have no position nearby get a number with a long pointer, after all others. */
+  function addCaptions(entries: readonly { item: PlacedItem; caption: Caption }[]) {
+    const unmarkedEntries = [];
+    for (const { item, caption } of entries) {
+      const isMarked =
+        addItemMark(item, iterateCaptionMarks(item, caption, space)) ||
+        (caption.householdColor && addItemMark(item, getCenterMarks(item, caption, space), []));
+      if (!isMarked && !getItemTraits(item).isFurniture) unmarkedEntries.push({ item, caption });
+    }
+    const getRank = (item: PlacedItem) => (getItemTraits(item).hasDoor ? 0 : 1);
+    unmarkedEntries.sort((first, second) => getRank(first.item) - getRank(second.item));
+    for (const { item, caption } of unmarkedEntries.slice(0, maxHouseholdCount))
+      addItemMark(item, iterateDistantMarks(item, caption, space));
   }
 
   if (sun && sun.elevationDeg > 0)
@@ -93,24 +100,26 @@ export function layOutOverlay(input: OverlayInput): Overlay {
     const { text } = wind;
     const anchor = toFootprint(windMarker.bounds);
     const candidates = iterateNoteMarks({ text, tone: 'wind', anchor, marginPx: 0 }, space);
-    const label = placeMark(candidates, obstacles, required);
+    const label = placeMark(
+      [...candidates].filter(({ pointer }) => !pointer),
+      obstacles,
+      required,
+    );
     overlay.windMarker = label && { ...windMarker, text, labelBounds: label.bounds };
   }
 
   const captionedItems = visibleItems.flatMap(({ item, traits }) => {
     const caption = input.captions?.get(item.id);
     const isTooSmall = traits.isFurniture && getShortSidePx(item, space) < minCaptionedSizePx;
-    return caption && !isTooSmall ? [{ item, traits, caption }] : [];
+    return caption && !isTooSmall ? [{ item, caption }] : [];
   });
-  const unnumberedTents = [];
-  for (const { item, traits, caption } of captionedItems) {
-    if (caption.householdColor && !addHouseholdMark(item, caption) && traits.hasDoor)
-      unnumberedTents.push({ item, caption });
+  const householdItems = captionedItems.filter(({ caption }) => caption.householdColor);
+  if (isThumbnail) {
+    for (const { item, caption } of householdItems)
+      addItemMark(item, getThumbnailMarks(item, caption, space));
+    return overlay;
   }
-  if (isThumbnail) return overlay;
-  for (const { item, caption } of unnumberedTents.slice(0, maxHouseholdCount))
-    addItemMark(item, iterateDistantMarks(item, caption, space));
-
+  addCaptions(householdItems);
   notes.filter(({ isOptional }) => !isOptional).forEach(addNote);
   const warnedItems = visibleItems.filter(({ item }) => input.severities?.has(item.id));
   for (const { item } of warnedItems.slice(0, maxMarksPerType)) {
@@ -118,8 +127,7 @@ export function layOutOverlay(input: OverlayInput): Overlay {
     if (severity) addItemMark(item, iterateIconMarks(item, severity, space));
   }
   const namedItems = captionedItems.filter(({ caption }) => !caption.householdColor);
-  for (const { item, caption } of namedItems.slice(0, maxMarksPerType))
-    addItemMark(item, iterateCaptionMarks(item, caption, space));
+  addCaptions(namedItems.slice(0, maxMarksPerType));
   notes.filter(({ isOptional }) => isOptional).forEach(addNote);
   return overlay;
 }

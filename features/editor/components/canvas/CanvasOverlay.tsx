@@ -63,6 +63,11 @@ function ItemOverlay() {
   const notedWarnings = warnings.filter(({ type }) => !hasToolSheet || type !== 'outsideSite');
   const handles = selectedItem && getHandles(selectedItem, { items, viewport, visibleArea });
   const scale = getPixelsPerMetre(viewport.zoom);
+  // At rest, a distance that has no free position is omitted with its line.
+  const gapNotes = getGapNotes(gaps, scale, formatter).map((note) => ({
+    ...note,
+    isOptional: true,
+  }));
   const severities = getSeverityByItem(warnings);
   const overlay = useOverlay({
     items,
@@ -70,18 +75,18 @@ function ItemOverlay() {
     area: visibleArea,
     households,
     severities,
-    notes: [
-      ...getGapNotes(gaps, scale, formatter),
-      ...getWarningNotes(notedWarnings, selectedItem, scale, formatter),
-    ],
+    notes: [...gapNotes, ...getWarningNotes(notedWarnings, selectedItem, scale, formatter)],
     reservedBounds: [...coveredBounds, ...(handles ? getHandleBounds(handles, scale) : [])],
   });
   // The marks of dragged items keep their space, so that no other mark moves when a drag starts.
   const marks = overlay.marks.filter(({ itemId }) => !draggedItems.some(({ id }) => id === itemId));
+  const labelledGaps = gaps.filter((_, index) =>
+    marks.some((mark) => mark.type === 'label' && mark.note === gapNotes[index]),
+  );
 
   return (
     <>
-      <GapLines gaps={gaps} />
+      <GapLines gaps={labelledGaps} />
       {selectedItem && handles && <ItemHandles item={selectedItem} handles={handles} />}
       <WarningBorders items={nonDraggedItems} severities={severities} />
       <OverlayLayer marks={marks} />

@@ -22,7 +22,12 @@ import { getItemTraits } from '~/lib/items/itemTraits';
 import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
 import type { DragTransform, ItemDrag } from '../../model/gesture';
 import { getAlignmentLines } from '../../util/alignment';
-import { getGapNotes, getWarningNotes, selectionNoteMarginPx } from '../../util/canvasNotes';
+import {
+  getGapNotes,
+  getOverlapNotes,
+  getWarningNotes,
+  selectionNoteMarginPx,
+} from '../../util/canvasNotes';
 import { findGaps } from '../../util/distances';
 import { getDraftItems } from '../../util/gestures';
 import { getDraggedItems } from '../../util/selectors';
@@ -131,6 +136,7 @@ function DraftAnnotations({ gesture }: { gesture: ItemDrag }) {
   const notes = [
     ...(isMoving ? getGapNotes(gaps, scale, formatter) : [valueNote]),
     ...getWarningNotes(warnings, draftItem, scale, formatter),
+    ...getOverlapNotes(warnings, draftItem, formatter),
   ];
   const overlay = useOverlay({ items, viewport, area, severities, notes, showCaptions: false });
 

@@ -21,11 +21,11 @@ function GlyphDisc({ center, path, testID }: { center: Point; path: string; test
       <Circle
         testID={testID}
         r={rotateHandleRadiusPx}
-        fill={colors.primary}
-        stroke={colors.card}
-        strokeWidth={1.5}
+        fill={colors.card}
+        stroke={colors.primary}
+        strokeWidth={2}
       />
-      <Path d={path} fill="none" stroke={colors.onPrimary} strokeWidth={1.6} />
+      <Path d={path} fill="none" stroke={colors.primary} strokeWidth={1.8} />
     </PixelSpace>
   );
 }
