@@ -34,7 +34,7 @@ const ItemPaths = memo(function ItemPaths({
 /** One item at true size, in plan metres. */
 export const ItemShape = memo(function ItemShape({
   item,
-  color = item.color,
+  color,
   ...appearance
 }: Appearance & { item: DrawableItem & Footprint; color?: ItemColor }) {
   const { kind, variant, shape, width, length } = item;
@@ -44,7 +44,11 @@ export const ItemShape = memo(function ItemShape({
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      <ItemPaths {...{ kind, variant, shape, width, length, color }} {...appearance} />
+      <ItemPaths
+        {...{ kind, variant, shape, width, length }}
+        color={color ?? item.color}
+        {...appearance}
+      />
     </G>
   );
 });

@@ -1,4 +1,4 @@
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 
 import type { WarningSeverity } from '~/features/layoutCheck';
 import type { PlacedItem } from '~/features/plan';
@@ -83,16 +83,19 @@ function WarningIcon({ severity, itemId }: { severity: WarningSeverity; itemId?:
   );
 }
 
-function Pointer({ segment }: { segment: Segment }) {
+function Pointers({ segments }: { segments: readonly Segment[] }) {
   const { colors } = useTheme();
   const pixelM = usePixelSize();
+  const dotsPath = segments.map(({ end }) => getCirclePath(end, 2.25 * pixelM)).join('');
   return (
     <>
-      <Path d={getSegmentPath(segment)} stroke={colors.foreground} strokeWidth={1.25 * pixelM} />
-      <Circle
-        cx={segment.end.x}
-        cy={segment.end.y}
-        r={2.25 * pixelM}
+      <Path
+        d={segments.map(getSegmentPath).join('')}
+        stroke={colors.foreground}
+        strokeWidth={1.25 * pixelM}
+      />
+      <Path
+        d={dotsPath}
         fill={colors.foreground}
         stroke={colors.card}
         strokeWidth={0.75 * pixelM}
@@ -130,16 +133,13 @@ export function WarningBorders({ items, severities }: WarningBordersProps) {
 
 /** Draws the marks of an overlay in a `PlanSpace`. */
 export function OverlayLayer({ marks }: { marks: readonly Mark[] }) {
-  const getKey = ({ type, itemId }: Mark, index: number) => `${type}-${itemId ?? index}`;
+  const pointers = marks.flatMap(({ pointer }) => pointer ?? []);
   return (
     <>
       {/* Pointers are drawn first, since one may pass under another item's mark. */}
-      {marks.map(
-        (mark, index) =>
-          mark.pointer && <Pointer key={getKey(mark, index)} segment={mark.pointer} />,
-      )}
+      {pointers.length > 0 && <Pointers segments={pointers} />}
       {marks.map((mark, index) => (
-        <PixelSpace key={getKey(mark, index)} center={mark.center}>
+        <PixelSpace key={`${mark.type}-${mark.itemId ?? index}`} center={mark.center}>
           {mark.type === 'label' && <Label text={mark.text} tone={mark.tone} />}
           {mark.type === 'badge' && <Badge {...mark} />}
           {mark.type === 'warningIcon' && <WarningIcon {...mark} />}
