@@ -27,6 +27,9 @@ import { CanvasSvg } from './CanvasSvg';
 import { OutlineHandles, UnfinishedOutline } from './OutlineHandles';
 import { GapLines, ItemHandles } from './selectionShapes';
 
+/** Above a tool's sheet, names would cover a plan that is fitted into a shorter area. */
+const minNamedAreaHeightPx = 170;
+
 /** A caution that no move can resolve, such as strong wind, is left to Check layout. */
 function isDrawnOnCanvas({ type }: LayoutWarning): boolean {
   return layoutRules[type].isPlacement || layoutRules[type].severity === 'danger';
@@ -74,6 +77,7 @@ function ItemOverlay() {
     viewport,
     area: visibleArea,
     households,
+    showNames: !hasToolSheet || visibleArea.height >= minNamedAreaHeightPx,
     severities,
     notes: [...gapNotes, ...getWarningNotes(notedWarnings, selectedItem, scale, formatter)],
     reservedBounds: [...coveredBounds, ...(handles ? getHandleBounds(handles, scale) : [])],
