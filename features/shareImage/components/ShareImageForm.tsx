@@ -40,9 +40,11 @@ export function ShareImageForm({ subject, otherActions }: ShareImageFormProps) {
   const shareOptions = useSetting('shareOptions');
   const { size: imageSize, onLayout: onImageLayout } = useLayoutSize();
   const plan = { ...subject.plan, tripDate: subject.date };
-  const imageSubject = { plan, items: subject.items, weather: usePlanWeather(plan) };
+  const weather = usePlanWeather(plan);
 
+  const imageSubject = { plan, items: subject.items, weather };
   const content = getImageContent(imageSubject, shareOptions, formatter);
+  const unavailableReasons = getUnavailableReasons(imageSubject);
   // The preview's area has a fixed size, so toggling a switch does not move the switches.
   const previewSize = {
     width: window.width - insets.left - insets.right - 2 * gutterPx,
@@ -78,7 +80,7 @@ export function ShareImageForm({ subject, otherActions }: ShareImageFormProps) {
       <View className="items-center justify-center" style={{ height: previewSize.height }}>
         <ImagePreview {...{ content, scales, imageRef, onImageLayout }} />
       </View>
-      <ShareOptionsCard unavailableReasons={getUnavailableReasons(imageSubject)} />
+      <ShareOptionsCard unavailableReasons={unavailableReasons} />
       {otherActions}
     </ScrollBody>
   );
