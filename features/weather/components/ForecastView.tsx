@@ -2,20 +2,20 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '~/components/ui';
+import type { Plan, PlanWind } from '~/features/plan';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useOpenLink } from '~/hooks/useOpenLink';
 import { useTranslation } from '~/hooks/useTranslation';
 import type { Hour } from '~/services';
 
+import type { CachedWeather } from '../hooks/usePlanWeather';
 import { licenceUrl } from '../model/forecast';
+import { getHourWind, getStartMs } from '../util/forecastHours';
+import { getHourDate } from '../util/formatWeather';
+import { DayCards } from './DayCards';
 import { ForecastChart } from './ForecastChart';
-import {
-  getHourListEntries,
-  HourExcerpt,
-  HourListItem,
-  type HourListEntry,
-  type HourListProps,
-} from './HourList';
+import { ApproximateLocationNotice, CoverageNotice } from './ForecastNotices';
+import { getHourListEntries, HourExcerpt, HourListItem, type HourListEntry } from './HourList';
 
 /** Window heights, in units of the font scale, below which the sheet has too little room. */
 const minCardsFirstHeightPx = 740;
@@ -33,22 +33,18 @@ interface Section {
   heightPx: number;
 }
 
-interface ForecastViewProps extends HourListProps {
+interface ForecastViewProps {
+  plan: Plan;
+  weather: CachedWeather;
   /** Stays above the column, or follows the advice where that would not fit below it. */
   banner: ReactNode;
-  /** The day cards, or what takes their place. */
-  overview: ReactNode;
-  /** Keeps `overview` above `advice` in any window. */
-  isOverviewFirst: boolean;
   advice: ReactNode;
-  /** Shown above the rows around `peakHour`. */
   hazardNotes: ReactNode;
-  /** The element of `hours` with the stay's strongest wind. */
-  peakHour: Hour | undefined;
-  /** Shown above the chart. */
-  notes: ReactNode;
-  /** Scrolls to the row of `selectedHour` when the view opens. */
-  opensAtSelectedHour: boolean;
+  comfortNotes: ReactNode;
+  /** Shown in place of the day cards, for a stay that is beyond the forecast. */
+  manualControls: ReactNode;
+  onChooseWind: (wind: PlanWind) => void;
+  onEditPlan: () => void;
 }
 
 function SourceCredit() {
@@ -69,8 +65,8 @@ function SourceCredit() {
 
 /** One virtualized column. The advice stays in view while the hours scroll under it. */
 export function ForecastView(props: ForecastViewProps) {
-  const { banner, overview, isOverviewFirst, advice, notes, opensAtSelectedHour } = props;
-  const { hazardNotes, peakHour, hours, plan, now, selectedHour, onSelectHour } = props;
+  const { plan, weather, banner, advice, manualControls, onChooseWind, onEditPlan } = props;
+  const { stay, currentWind, cache, now } = weather;
   const { height, fontScale } = useWindowDimensions();
   const listRef = useRef<FlatList<Section | HourListEntry>>(null);
   const hasOpenedRef = useRef(false);
@@ -78,17 +74,46 @@ export function ForecastView(props: ForecastViewProps) {
   const [heightPxByKey, setHeightPxByKey] = useState<Record<string, number>>({});
   const adviceHeightPx = heightPxByKey.advice ?? 0;
   const isWindowShort = height / fontScale < minRegularWindowHeightPx;
-  const isAdviceFirst = !isOverviewFirst && height / fontScale < minCardsFirstHeightPx;
+  const isAdviceFirst = stay.summary !== null && height / fontScale < minCardsFirstHeightPx;
   const isBannerPinned = !isWindowShort || !isAdviceFirst;
   const rowsHeightPx = (viewportSize?.height ?? Infinity) - adviceHeightPx;
   const isSticky = !isWindowShort && rowsHeightPx >= minRowsHeightPx;
 
+  const { lat, lon, tripDate, nightCount, northBearing } = plan;
+  const site = { lat, lon, tripDate, nightCount, northBearing };
+  const hours = cache?.hours ?? [];
+  const findHour = (time: string | null | undefined) =>
+    hours.find((hour) => time && getStartMs(hour) === Date.parse(time));
+  const selectedHour = findHour(currentWind?.time);
+  const peakHour = findHour(stay.summary?.windiestHour.time);
+
+  function chooseHour(hour: Hour) {
+    onChooseWind({ source: 'hour', time: hour.time, ...getHourWind(hour) });
+  }
+
   function selectHour(hour: Hour) {
-    onSelectHour(hour);
+    chooseHour(hour);
     if (!isSticky) listRef.current?.scrollToOffset({ offset: 0 });
   }
 
-  const listProps = { hours, plan, now, selectedHour, onSelectHour: selectHour };
+  const coverageNotice = stay.hours.every((hour) => hour.isOutlook) && (
+    <CoverageNotice plan={plan} stay={stay} now={now} onChangeDate={onEditPlan} />
+  );
+  const overview = stay.summary ? (
+    <View className="pb-2">
+      <DayCards
+        days={stay.days}
+        selectedDate={currentWind?.time ? getHourDate(currentWind.time, plan) : null}
+        onSelectHour={chooseHour}
+      />
+    </View>
+  ) : (
+    <View className="gap-2 px-card pb-2">
+      {coverageNotice}
+      {manualControls}
+    </View>
+  );
+  const listProps = { hours, plan: site, now, selectedHour, onSelectHour: selectHour };
   const sections = Object.entries({
     overview: !isAdviceFirst && overview,
     advice: <View className="bg-card px-card pb-2">{advice}</View>,
@@ -96,10 +121,12 @@ export function ForecastView(props: ForecastViewProps) {
       <>
         {!isBannerPinned && banner}
         {isAdviceFirst && overview}
-        <View className="px-card">{hazardNotes}</View>
+        <View className="px-card">{props.hazardNotes}</View>
         {peakHour && <HourExcerpt {...listProps} centerHour={peakHour} />}
         <View className="gap-2.5 px-card pb-1 pt-2">
-          {notes}
+          {props.comfortNotes}
+          {stay.summary && coverageNotice}
+          <ApproximateLocationNotice plan={plan} onEditPlan={onEditPlan} />
           <ForecastChart {...listProps} />
         </View>
       </>
@@ -109,7 +136,7 @@ export function ForecastView(props: ForecastViewProps) {
     content,
     heightPx: heightPxByKey[key] ?? estimatedSectionHeightPx,
   }));
-  const entries = useMemo(() => getHourListEntries(hours, plan), [hours, plan]);
+  const entries = useMemo(() => getHourListEntries(hours, site), [hours, site]);
   const cells = [...sections, ...entries];
 
   useEffect(() => {
@@ -117,7 +144,7 @@ export function ForecastView(props: ForecastViewProps) {
     if (hasOpenedRef.current || !isMeasured) return;
     hasOpenedRef.current = true;
     const item = entries.find(({ key }) => key === selectedHour?.time);
-    if (!item || !isSticky || !opensAtSelectedHour) return;
+    if (!item || !isSticky || manualControls || currentWind?.wind.source !== 'hour') return;
     listRef.current?.scrollToItem({ item, viewOffset: adviceHeightPx, animated: false });
   });
 
