@@ -120,9 +120,9 @@ export function ForecastView(props: ForecastViewProps) {
     details: (
       <>
         {!isBannerPinned && banner}
-        {isAdviceFirst && overview}
         <View className="px-card">{props.hazardNotes}</View>
         {peakHour && <HourExcerpt {...listProps} centerHour={peakHour} />}
+        {isAdviceFirst && overview}
         <View className="gap-2.5 px-card pb-1 pt-2">
           {props.comfortNotes}
           {stay.summary && coverageNotice}
