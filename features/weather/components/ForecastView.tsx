@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '~/components/ui';
@@ -136,8 +136,8 @@ export function ForecastView(props: ForecastViewProps) {
     content,
     heightPx: heightPxByKey[key] ?? estimatedSectionHeightPx,
   }));
-  const entries = useMemo(() => getHourListEntries(hours, site), [hours, site]);
-  const cells = [...sections, ...entries];
+  const entries = getHourListEntries(hours, site);
+  const cells = [sections, entries].flat();
 
   useEffect(() => {
     const isMeasured = viewportSize && sections.every(({ key }) => key in heightPxByKey);
