@@ -61,6 +61,7 @@ export function GroupGearList(source: PlanWithItems) {
         keyExtractor={(row) => row.id}
         stickySectionHeadersEnabled={false}
         initialNumToRender={20}
+        maxToRenderPerBatch={4}
         windowSize={3}
         contentContainerStyle={styles.content}
         renderSectionHeader={({ section }) => (

@@ -154,6 +154,8 @@ export function Palette({ plan, onPlace, onPlaceItems, onAddGear }: PaletteProps
         data={tiles}
         renderItem={({ item }) => item}
         initialNumToRender={12}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         showsHorizontalScrollIndicator={false}
         className="shrink-0 grow-0"
         contentContainerClassName="gap-1.5 px-card"

@@ -45,6 +45,7 @@ export function ExposureList({ day }: { day: SunDay }) {
       data={getReadoutRows(rowItems, households, t)}
       keyExtractor={({ item }) => item.id}
       initialNumToRender={6}
+      maxToRenderPerBatch={3}
       // Every mounted row checks its readout on each frame of Play.
       windowSize={3}
       alwaysBounceVertical={false}

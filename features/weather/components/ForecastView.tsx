@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '~/components/ui';
@@ -80,8 +80,12 @@ export function ForecastView(props: ForecastViewProps) {
   const isSticky = !isWindowShort && rowsHeightPx >= minRowsHeightPx;
 
   const { lat, lon, tripDate, nightCount, northBearing } = plan;
-  const site = { lat, lon, tripDate, nightCount, northBearing };
-  const hours = cache?.hours ?? [];
+  // Each entry needs a time zone conversion, and choosing a wind changes `plan` but not `site`.
+  const { site, hours, entries } = useMemo(() => {
+    const site = { lat, lon, tripDate, nightCount, northBearing };
+    const hours = cache?.hours ?? [];
+    return { site, hours, entries: getHourListEntries(hours, site) };
+  }, [cache, lat, lon, tripDate, nightCount, northBearing]);
   const findHour = (time: string | null | undefined) =>
     hours.find((hour) => time && getStartMs(hour) === Date.parse(time));
   const selectedHour = findHour(currentWind?.time);
@@ -136,8 +140,7 @@ export function ForecastView(props: ForecastViewProps) {
     content,
     heightPx: heightPxByKey[key] ?? estimatedSectionHeightPx,
   }));
-  const entries = getHourListEntries(hours, site);
-  const cells = [sections, entries].flat();
+  const cells = [...sections, ...entries];
 
   useEffect(() => {
     const isMeasured = viewportSize && sections.every(({ key }) => key in heightPxByKey);
