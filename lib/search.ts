@@ -23,7 +23,7 @@ export interface Refinement<Candidate> {
   minGain: number;
 }
 
-const candidatesPerStep = 64;
+const candidatesPerStep = 16;
 
 /** The points within `bounds` at multiples of `stepM` from `origin`, column by column. */
 export function getLatticePoints(

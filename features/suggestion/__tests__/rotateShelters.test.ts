@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { findAddedWarnings } from '~/features/layoutCheck/util/checkLayout';
 import { getWindAlignment } from '~/features/layoutCheck/util/wind';
+import { starterLayouts, starterNames } from '~/features/starter/model/starterLayouts';
+import { createStarterLayout } from '~/features/starter/util/starterPlacement';
 import { getVariantTemplate } from '~/lib/items/itemTemplates';
 import { runToCompletion } from '~/lib/runInBatches';
 import { buildItem, buildPlan, buildRectangle } from '~/test/builders';
@@ -51,6 +55,18 @@ it('reports a tent that stays in the smoke', () => {
   const firePit = buildItem({ ...getVariantTemplate('firePit'), x: 9, y: 4 });
 
   expect(rotate([tent, firePit]).inSmoke).toMatchObject([{ id: tent.id }]);
+});
+
+it.each(starterNames)('adds no warning to the %s starter in any of eight winds', (name) => {
+  const context = { planId: 'plan', generateId: randomUUID };
+  const { outline, items } = createStarterLayout(starterLayouts[name], context);
+
+  const added = [10, 55, 100, 145, 190, 235, 280, 325].flatMap((fromDeg) => {
+    const site = buildPlan({ outline, wind: buildWind(fromDeg) });
+    return findAddedWarnings(site, items, rotate(items, site).items);
+  });
+
+  expect(added).toEqual([]);
 });
 
 describe('in tight camps under other winds', () => {

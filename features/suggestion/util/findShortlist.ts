@@ -10,7 +10,7 @@ import { rotationStepDeg } from './candidateRotations';
 import type { PlacementFilter } from './placementFilter';
 
 /** The preferred rotation wins unless another gains more shade fraction than this. */
-export const rotationTolerance = 0.01;
+const rotationTolerance = 0.01;
 
 const standardStepM = 0.5;
 const fineStepM = 0.1;
@@ -110,19 +110,22 @@ function* findBlocks(search: ShortlistSearch, stepM: number): Task<Block[]> {
 
 /**
  * Returns a function for a candidate's position and one step in eight directions, each at its
- * rotation and those next to it. A refinement's cost only falls, so none is returned twice.
+ * rotation, those next to it and the preferred one. None is returned twice, as the cost only falls.
  */
 function createNeighborFinder({ estimators }: ShortlistSearch) {
   const visitedKeys = new Set<string>();
+  const getKey = ({ x, y, estimator }: Candidate) => `${x} ${y} ${estimator.rotation}`;
   return function getNeighbors(center: Candidate, stepM: number): Candidate[] {
     const positions = getLatticePoints(getBoundsAround(center, 1.5 * stepM), stepM, center);
     const nearEstimators = estimators.filter(
-      ({ rotation }) => getAngleDifference(rotation, center.estimator.rotation) <= rotationStepDeg,
+      ({ rotation }, index) =>
+        index === 0 || getAngleDifference(rotation, center.estimator.rotation) <= rotationStepDeg,
     );
-    return createCandidates(positions, nearEstimators).filter(({ x, y, estimator }) => {
-      const key = `${x} ${y} ${estimator.rotation}`;
-      return !visitedKeys.has(key) && visitedKeys.add(key);
-    });
+    const neighbors = createCandidates(positions, nearEstimators).filter(
+      (neighbor) => !visitedKeys.has(getKey(neighbor)),
+    );
+    for (const neighbor of neighbors) visitedKeys.add(getKey(neighbor));
+    return neighbors;
   };
 }
 
@@ -153,6 +156,7 @@ function* findNextPlacement(
   for (const block of blocks) {
     const maxCost: number = best?.cost ?? Infinity;
     if (block.minCost >= maxCost) continue;
+    yield 0;
     block.candidates ??= createCandidates(
       block.positions.filter((position) => filter.canFitNear(position, 0)),
       estimators,

@@ -15,10 +15,10 @@ import {
   type SpotGoal,
 } from '../model/suggestion';
 import { getCandidateRotations } from './candidateRotations';
-import { findShortlist, rotationTolerance } from './findShortlist';
+import { findShortlist } from './findShortlist';
 import { createUnitValidator, getItemUnit, placeUnit, type ItemUnit } from './itemUnit';
 import { getPeriodShade, type PeriodShade } from './periodShade';
-import { createPlacementFilter, type PlacementFilter } from './placementFilter';
+import { createPlacementFilter } from './placementFilter';
 import { createSpotEstimators, getAttachedCasters, type SpotScene } from './spotEstimators';
 
 const minSeparationM = 2;
@@ -45,12 +45,6 @@ export interface Suggestion extends Placement {
   isDoorDownwind: boolean;
 }
 
-interface SearchContext extends SpotScene {
-  filter: PlacementFilter;
-  /** Door downwind for a tent in a wind; otherwise the item's present rotation. */
-  preferredRotation: number;
-}
-
 /** False when the rotation turns a carried tarp that is set for the wind away from it. */
 function keepsWindAlignment(plan: Plan, unit: ItemUnit, rotation: number): boolean {
   const isAligned = (item: PlacedItem | undefined) =>
@@ -61,15 +55,19 @@ function keepsWindAlignment(plan: Plan, unit: ItemUnit, rotation: number): boole
   );
 }
 
-function* findSpots(context: SearchContext): Task<Placement[]> {
-  const { plan, unit, filter, preferredRotation } = context;
+function* findSpots(
+  scene: SpotScene,
+  items: readonly PlacedItem[],
+  preferredRotation: number,
+): Task<Placement[]> {
+  const { plan, unit } = scene;
   const rotations = getCandidateRotations(unit, plan.outline, preferredRotation).filter(
     (rotation) => keepsWindAlignment(plan, unit, rotation),
   );
   const search = {
     outline: plan.outline,
-    filter,
-    estimators: yield* scaleProgress(createSpotEstimators(context, rotations), 0, 0.3),
+    filter: createPlacementFilter(plan, items, unit),
+    estimators: yield* scaleProgress(createSpotEstimators(scene, rotations), 0, 0.3),
     minSeparationM: Math.max(minSeparationM, (unit.lead.width + unit.lead.length) / 2),
     maxCount: shortlistCount,
   };
@@ -77,11 +75,7 @@ function* findSpots(context: SearchContext): Task<Placement[]> {
 }
 
 /** The exact shade at `placement`. `samples` holds the shadows of the items that do not move. */
-function* measurePlacement(
-  { unit }: SearchContext,
-  samples: ShadowSample[],
-  { x, y, rotation }: Placement,
-) {
+function measurePlacement(unit: ItemUnit, samples: ShadowSample[], { x, y, rotation }: Placement) {
   const movedItems = placeUnit(unit, { x, y, rotation });
   const solids = createSolids(getAttachedCasters(movedItems));
   const allSamples = samples.map((sample) => {
@@ -89,21 +83,7 @@ function* measurePlacement(
     return { ...sample, field: { sunlight, shadows: shadows.concat(sample.field.shadows) } };
   });
   const shade = getPeriodShade(allSamples, { ...unit.lead, x, y, rotation });
-  yield 1;
   return { x, y, rotation, movedItems, shade };
-}
-
-/** Measures `placement` at the preferred rotation when that is valid and as good. */
-function* measureCandidate(context: SearchContext, samples: ShadowSample[], placement: Placement) {
-  const { filter, goal, preferredRotation } = context;
-  const found = yield* measurePlacement(context, samples, placement);
-  if (found.rotation === preferredRotation) return found;
-  const turned = filter.findValid({ ...placement, rotation: preferredRotation });
-  if (turned?.rotation !== preferredRotation) return found;
-  const preferred = yield* measurePlacement(context, samples, turned);
-  const loss =
-    getGoalScore(goal, found.shade.meanFraction) - getGoalScore(goal, preferred.shade.meanFraction);
-  return loss <= rotationTolerance ? preferred : found;
 }
 
 /**
@@ -120,28 +100,23 @@ export function* searchPlacements(input: SuggestionInput): Task<Suggestion[]> {
   const downwindRotation = getItemTraits(item).hasDoor
     ? getDownwindRotation(plan.wind, plan.northBearing)
     : null;
-  const context: SearchContext = {
-    plan,
-    unit,
-    dayPeriod,
-    goal,
-    casters: items.filter((other) => other !== item && !unit.followers.includes(other)),
-    filter: createPlacementFilter(plan, items, unit),
-    preferredRotation: downwindRotation ?? item.rotation,
-  };
+  const casters = items.filter((other) => other !== item && !unit.followers.includes(other));
+  const scene = { plan, unit, casters, dayPeriod, goal };
 
-  const shortlist = yield* scaleProgress(findSpots(context), 0, 0.8);
+  const finding = findSpots(scene, items, downwindRotation ?? item.rotation);
+  const shortlist = yield* scaleProgress(finding, 0, 0.8);
   if (shortlist.length === 0) return [];
   const sunSamples = getSunSamples(plan, dayPeriod);
-  const sampling = computeShadowSamples(sunSamples, context.casters, plan.northBearing);
+  const sampling = computeShadowSamples(sunSamples, casters, plan.northBearing);
   const samples = yield* scaleProgress(sampling, 0.8, 0.9);
-  const current = yield* scaleProgress(measurePlacement(context, samples, item), 0.9, 0.9);
+  const current = measurePlacement(unit, samples, item);
   const isCurrentValid = createUnitValidator(plan, items, unit)(item);
   const getScore = ({ shade }: { shade: PeriodShade }) => getGoalScore(goal, shade.meanFraction);
 
   const suggestions: Suggestion[] = [];
   for (const placement of shortlist) {
-    const measured = yield* scaleProgress(measureCandidate(context, samples, placement), 1, 1);
+    yield 1;
+    const measured = measurePlacement(unit, samples, placement);
     suggestions.push({
       ...measured,
       currentShade: current.shade,
