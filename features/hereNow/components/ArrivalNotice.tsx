@@ -48,10 +48,10 @@ function useNoticeText(report: ArrivalReport | undefined) {
   const arrangedSentence = formatCampSummary(report.summary, coordinates, formatter);
   if (camp.items !== arrangedCamp?.items && sentence !== arrangedSentence) return null;
 
-  // A position that came after the arrangement brings no north, and its forecast was not used.
+  // A position that came after the arrangement brings no north, and moves no item.
   const notes = report.missingInputs
     .flatMap((input): MissingInput[] =>
-      input === 'position' && coordinates ? ['north', 'forecast'] : [input],
+      input === 'position' && coordinates ? ['north', 'sun'] : [input],
     )
     .filter((input) => input !== 'north' || camp.northBearing === 0)
     .map((input) => t(`hereNow.missing.${input}`));

@@ -1,7 +1,7 @@
 import type { CompassPoint } from '~/lib/geometry/angle';
 
 /** What the camp was arranged without. */
-export type MissingInput = 'position' | 'north' | 'forecast' | 'daylight';
+export type MissingInput = 'position' | 'north' | 'forecast' | 'sun' | 'daylight';
 
 /** The facts of the camp's one-sentence summary. */
 export interface CampSummary {
