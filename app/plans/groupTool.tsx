@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import Users from 'lucide-react-native/icons/users';
 
-import { Button } from '~/components/ui';
-import { useEditorPlan, useItems, type EditorTool } from '~/features/editor';
+import { SheetButton, useEditorPlan, useItems, type EditorTool } from '~/features/editor';
 import { formatGroupSummary } from '~/features/group';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -19,11 +18,9 @@ function GroupButton() {
   if (!summary) return null;
 
   return (
-    <Button
+    <SheetButton
       label={summary}
       icon={Users}
-      variant="secondary"
-      size="small"
       onPress={() => navigation.navigate('Group', { planId: plan.id })}
     />
   );

@@ -63,7 +63,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={cn(
-                'grow flex-row items-center justify-center gap-1.5 rounded-full px-1',
+                'grow flex-row items-center justify-center gap-1.5 rounded-full px-0.5',
                 isSelected && appearance.thumb,
               )}
             >

@@ -1,6 +1,8 @@
 export { Editor } from './components/Editor';
+export { SheetButton, SheetButtonRow } from './components/frame/SheetButton';
 export { LocationPrompt, SheetPrompt } from './components/frame/SheetPrompt';
 export { SheetScrollView } from './components/frame/SheetScrollView';
+export { TapPointActions } from './components/frame/TapPointActions';
 export { useCanUseStarter } from './components/panels/StarterButton';
 export { ToolSlot, type EditorTool } from './components/tools';
 export {

@@ -11,10 +11,10 @@ import { BestSpotProvider } from './hooks/useBestSpot';
 /** Register it after `sunTool` and `weatherTool`, whose day period and wind it reads. */
 export const suggestionTool: EditorTool = {
   sheets: {
-    suggestion: { Content: BestSpotSheet, minLimitPx: 240 },
-    aim: { Content: AimSheet, minLimitPx: 270 },
+    suggestion: { Content: BestSpotSheet, minLimitPx: 276 },
+    aim: { Content: AimSheet, minLimitPx: 296 },
     arrange: { Content: ArrangeSheet, heightFraction: 0.6, minLimitPx: 290 },
-    turn: { Content: TurnSheet, minLimitPx: 240, hasMarkerBand: true },
+    turn: { Content: TurnSheet, minLimitPx: 276, hasMarkerBand: true },
   },
   providers: [BestSpotProvider],
   InspectorActions: InspectorButton,

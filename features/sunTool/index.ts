@@ -20,7 +20,7 @@ export const sunTool: EditorTool = {
   sheets: {
     sun: { Content: SunSheet, heightFraction: 0.51, minLimitPx: 290, hasMarkerBand: true },
     skyline: { Content: SkylineSheet, heightFraction: 0.62, minLimitPx: 356, hasMarkerBand: true },
-    shadeMap: { Content: ShadeMapSheet, heightFraction: 0.56 },
+    shadeMap: { Content: ShadeMapSheet, minLimitPx: 296 },
   },
   providers: [SunDayProvider, ShadeMapProvider, SunMarksProvider, DrawnSunProvider],
   OnGround: CanvasShadeMap,

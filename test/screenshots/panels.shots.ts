@@ -143,3 +143,15 @@ defineScenario('Site features', async ({ page, t, language, capture }) => {
   await tap(page, t('items.variants.waterTap'));
   await capture('panels-place-selected');
 });
+
+defineScenario('Inspector of a living area abroad', async ({ page, t, capture }) => {
+  const livingArea = buildItem({ kind: 'zone', x: 5 });
+  const stay = { tripDate: '2027-10-30', nightCount: 2 };
+  const record = buildPlanRecord({ ...stay, lat: 35.7, lon: 139.7, items: [livingArea] });
+  await openApp(page, { data: { plans: [record] } });
+  await openPlan(page);
+  await (await createCanvasDriver(page)).tap(livingArea);
+  await capture('panels-inspector-western-sun');
+  await tap(page, t('panels.inspector.size'));
+  await capture('panels-living-area-size');
+});

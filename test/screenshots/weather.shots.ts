@@ -70,6 +70,7 @@ const states = {
   },
   '07-changed': { changes: { wind: { ...stormyWind, fromDeg: 225, speedMs: 5 } } },
   '08-outlook': { changes: { tripDate: '2027-06-24', nightCount: 4 } },
+  '08-one-day': { changes: { nightCount: 0 } },
   '09-beyond': { changes: { tripDate: '2027-07-10' } },
   '10-past': { changes: { tripDate: '2027-05-01' } },
   '11-abroad': { changes: { lat: 37.7, lon: -119.6, tripDate: '2027-06-19', wind: stormyWind } },

@@ -186,6 +186,7 @@ export function createTransitions(generateId: () => string) {
     setPreview,
     selectItem,
     selectVertex: (state, selectedVertexIndex: number) => ({ ...state, selectedVertexIndex }),
+    setTappedPoint: (state, tappedPoint: Point) => ({ ...state, tappedPoint }),
     setRotationSnapped: (state, isRotationSnapped: boolean) => ({ ...state, isRotationSnapped }),
     setCarryingContents: (state, isCarryingContents: boolean) => ({ ...state, isCarryingContents }),
     /** Null restores the default step. */

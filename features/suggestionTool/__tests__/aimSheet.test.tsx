@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem } from '~/test/builders';
 import { leaveEditor, openEditor, tapCanvas } from '~/test/canvas';
@@ -53,6 +53,17 @@ it('shades a tapped point', async () => {
   await applyAim();
 
   expect((await leaveEditor(services)).items[0].x).toBeGreaterThan(5);
+});
+
+it('shades a point that a screen reader chooses', async () => {
+  await openAim([tarp]);
+
+  await fireEvent(screen.getByHintText(/choose a spot/), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Move right' },
+  });
+
+  expect(await screen.findByText(/% in shade/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Tapped spot' })).toBeChecked();
 });
 
 it('aims for one time, which the user steps', async () => {

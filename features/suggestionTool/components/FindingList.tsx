@@ -19,10 +19,8 @@ export function FindingList({ findings, className }: { findings: Finding[]; clas
   return (
     <View className={cn('gap-1.5', className)}>
       {findings.map(({ kind, text }, index) => (
-        <View key={index} className="flex-row gap-2">
-          <View className="pt-px">
-            <Icon icon={appearances[kind].icon} color={appearances[kind].iconColor} size={16} />
-          </View>
+        <View key={index} className="flex-row items-center gap-2">
+          <Icon icon={appearances[kind].icon} color={appearances[kind].iconColor} size={16} />
           <Text variant="secondary" color={appearances[kind].textColor} className="flex-1">
             {text}
           </Text>

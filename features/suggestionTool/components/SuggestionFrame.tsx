@@ -30,7 +30,7 @@ export function SuggestionFrame({ title, chooser, footer, children }: Suggestion
       </View>
       <SheetScrollView>{children}</SheetScrollView>
       {footer ? (
-        <View className="px-card pb-3" style={{ marginBottom }}>
+        <View className="-mt-1.5 bg-card px-card pb-3 pt-1.5" style={{ marginBottom }}>
           {footer}
         </View>
       ) : null}

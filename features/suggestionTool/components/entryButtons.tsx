@@ -1,8 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
-import { Button } from '~/components/ui';
-import { useEditorActions } from '~/features/editor';
+import { SheetButton, useEditorActions } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
 import { hasBestSpot } from '~/features/suggestion';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -15,13 +14,10 @@ export function InspectorButton({ item }: { item: PlacedItem }) {
   const { isRoof } = getItemTraits(item);
   if (!isRoof && !hasBestSpot(item)) return null;
   return (
-    <Button
+    <SheetButton
       label={t(isRoof ? 'suggestion.aimTarpAction' : 'suggestion.findShade')}
       icon={LocateFixed}
-      variant="secondary"
-      size="small"
       onPress={() => openSheet(isRoof ? 'aim' : 'suggestion')}
-      className="grow gap-1 px-1.5"
     />
   );
 }
@@ -30,11 +26,9 @@ export function ArrangeButton() {
   const { t } = useTranslation();
   const { openSheet } = useEditorActions();
   return (
-    <Button
+    <SheetButton
       label={t('suggestion.arrange.title')}
       icon={WandSparkles}
-      variant="secondary"
-      size="small"
       onPress={() => openSheet('arrange')}
     />
   );

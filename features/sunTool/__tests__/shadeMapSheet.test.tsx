@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem } from '~/test/builders';
 import { dragCanvas, getCanvasTexts, tapCanvas } from '~/test/canvas';
@@ -33,7 +33,17 @@ it('reads the hours of sun at a tapped spot, in the sheet and on the canvas', as
 it('gives a screen reader a summary in place of the hint to tap', async () => {
   await openShadeMap();
 
-  expect(screen.getByText(/^Tap a spot/)).toHaveAccessibleName(/shadiest first\. Right: /);
+  expect(screen.getByHintText(/choose a spot/)).toHaveAccessibleName(/shadiest first\. Right: /);
+});
+
+it('reads the hours of a spot that a screen reader chooses', async () => {
+  await openShadeMap({ items: [] });
+
+  await fireEvent(screen.getByHintText(/choose a spot/), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Move left' },
+  });
+
+  expect(screen.getByText('This spot: 6 h 50 min of sun')).toBeOnTheScreen();
 });
 
 it('reads less sun west of a tree in the morning', async () => {

@@ -150,12 +150,12 @@ describe('sighting', () => {
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 
-  it('reads no sensor after Cancel', async () => {
+  it('reads no sensor after the dialog is closed', async () => {
     const services = await openSkylineSheet();
     await press('Sight on site');
     await press('Start');
 
-    await press('Cancel');
+    await press('Close');
     await act(() => jest.advanceTimersByTimeAsync(3000));
 
     expect(services.location.requestCount).toBe(0);

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ActionMenu, Button, IconButton, SegmentedControl } from '~/components/ui';
+import { useFontScale } from '~/hooks/useFontScale';
 import { useTranslation } from '~/hooks/useTranslation';
 import { formatDate } from '~/lib/format';
 
@@ -20,7 +21,8 @@ const minLabelledButtonWidthPx = 280;
 export function DayPicker({ date }: { date: string }) {
   const { t, language } = useTranslation();
   const { stayDates, setDate } = useSunDay();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (stayDates.length === 1) return null;
 
@@ -48,14 +50,13 @@ export function DayPicker({ date }: { date: string }) {
 
   const menuLabel = `${t('sun.day')}, ${formatDate(date, language)}`;
   const buttonProps = {
-    icon: Calendar,
     variant: 'outline',
     onPress: () => setIsMenuOpen(true),
   } as const;
   return (
     <>
       {width / fontScale < minLabelledButtonWidthPx ? (
-        <IconButton {...buttonProps} label={menuLabel} />
+        <IconButton {...buttonProps} label={menuLabel} icon={Calendar} />
       ) : (
         <Button
           {...buttonProps}

@@ -13,7 +13,6 @@ import {
   type TimeInterval,
 } from '~/features/sun';
 import { useFormatter } from '~/hooks/useFormatter';
-import { useIsLayoutStacked } from '~/hooks/useIsLayoutStacked';
 import { cn } from '~/lib/theme/cn';
 import { shadeMapColors } from '~/lib/theme/tokens';
 
@@ -65,7 +64,6 @@ type ExposureRowProps = ReadoutRow & TimelineProps;
 /** One item's state at the shown time, over its sun and shade for the day. A press selects it. */
 export function ExposureRow({ item, household, name, day, sunIntervals }: ExposureRowProps) {
   const formatter = useFormatter();
-  const isStacked = useIsLayoutStacked();
   const { selectItem } = useEditorActions();
   const isSelected = useEditor((state) => state.selectedItemId === item.id);
   const readout = useShownStep(day, (step) => getReadout(sunIntervals, step, day.daylight));
@@ -83,7 +81,7 @@ export function ExposureRow({ item, household, name, day, sunIntervals }: Exposu
         isSelected && 'bg-accent',
       )}
     >
-      <View className={cn('flex-row items-center gap-x-2', isStacked && 'flex-wrap')}>
+      <View className="flex-row items-center gap-x-2">
         {household ? (
           <NumberBadge
             number={household.number}
@@ -93,11 +91,7 @@ export function ExposureRow({ item, household, name, day, sunIntervals }: Exposu
         ) : (
           <ItemPreview template={item} sizePx={badgeSizePx} />
         )}
-        <Text
-          variant="secondary"
-          numberOfLines={1}
-          className={cn('flex-1 font-bold', isStacked ? 'min-w-[80%]' : 'min-w-14')}
-        >
+        <Text variant="secondary" numberOfLines={1} className="min-w-[30%] flex-1 font-bold">
           {name}
         </Text>
         <Text

@@ -16,10 +16,10 @@ export function ShadeLegend({ periodMinutes }: { periodMinutes: number | undefin
         ))}
       </View>
       <View className="flex-row justify-between gap-3">
-        <Text variant="secondary" color="mutedForeground" className="shrink">
+        <Text variant="caption" color="mutedForeground" className="shrink">
           {t('sun.shadeMap.fullShade')}
         </Text>
-        <Text variant="secondary" color="mutedForeground" isTabular className="shrink text-right">
+        <Text variant="caption" color="mutedForeground" isTabular className="shrink text-right">
           {periodMinutes === undefined
             ? t('sun.shadeMap.fullSun')
             : t('sun.shadeMap.fullSunWithDuration', { duration: formatDuration(periodMinutes, t) })}

@@ -10,6 +10,7 @@ import {
   LocationPrompt,
   SheetPrompt,
   SheetScrollView,
+  TapPointActions,
   isOutlineClosed,
   useEditor,
   useEditorActions,
@@ -63,17 +64,12 @@ function ShadeMapStatus() {
 
   const color = sunMinutes === null ? 'mutedForeground' : 'foreground';
   return (
-    <View className="flex-row items-center gap-2">
+    <TapPointActions aria-label={spokenText} className="flex-row items-center gap-2">
       <Icon icon={Pointer} size={15} color={color} />
-      <Text
-        variant="secondary"
-        color={color}
-        aria-label={spokenText}
-        className="flex-1 font-semibold"
-      >
+      <Text variant="secondary" color={color} className="flex-1 font-semibold">
         {text}
       </Text>
-    </View>
+    </TapPointActions>
   );
 }
 
@@ -127,18 +123,20 @@ function ShadeMapContent() {
 export function ShadeMapSheet() {
   const { t } = useTranslation();
   const { openSheet } = useEditorActions();
+  const header = (
+    <View className="-mb-3 -mr-3.5 -mt-2 flex-row items-center justify-between gap-3">
+      <CardTitle title={t('sun.shadeMap.title')} hasInitialFocus className="shrink" />
+      <Button
+        label={t('sun.shadeMap.showShadows')}
+        icon={Sun}
+        variant="ghost"
+        size="small"
+        onPress={() => openSheet('sun')}
+      />
+    </View>
+  );
   return (
-    <SheetScrollView>
-      <View className="-mb-1 flex-row items-center justify-between gap-3">
-        <CardTitle title={t('sun.shadeMap.title')} hasInitialFocus className="shrink" />
-        <Button
-          label={t('sun.shadeMap.showShadows')}
-          icon={Sun}
-          variant="outline"
-          size="small"
-          onPress={() => openSheet('sun')}
-        />
-      </View>
+    <SheetScrollView header={header}>
       <ShadeMapContent />
     </SheetScrollView>
   );

@@ -5,7 +5,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { Button, Dialog, Notice, NoticeButton, Text, useDoubleTapGuard } from '~/components/ui';
+import { Button, Dialog, Notice, NoticeButton, Text } from '~/components/ui';
 import { useSensorRequest } from '~/features/plan';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
@@ -53,11 +53,10 @@ export function SightingDialog({ skyline, onChange, onClose }: SightingDialogPro
   const { t } = useTranslation();
   const services = useServices();
   const [sightings, setSightings] = useState<SkylinePoint[]>([]);
-  const { isPending, error, cancel, requestReading } = useSensorRequest((signal) =>
+  const { isPending, error, requestReading } = useSensorRequest((signal) =>
     sightRidge(services, signal),
   );
   const latestSighting = sightings.at(-1);
-  useDoubleTapGuard(String(isPending));
 
   async function addSighting() {
     const sighting = await requestReading();
@@ -68,12 +67,11 @@ export function SightingDialog({ skyline, onChange, onClose }: SightingDialogPro
     onChange(applySightings(skyline, nextSightings));
   }
 
-  const footer = isPending ? (
-    <Button label={t('common.cancel')} variant="outline" className="flex-1" onPress={cancel} />
-  ) : (
+  const footer = (
     <Button
       label={t(latestSighting ? 'skyline.sighting.startAgain' : 'skyline.sighting.start')}
       icon={Crosshair}
+      isBusy={isPending}
       className="flex-1"
       onPress={() => void addSighting()}
     />
@@ -82,7 +80,6 @@ export function SightingDialog({ skyline, onChange, onClose }: SightingDialogPro
   return (
     <Dialog title={t('skyline.sighting.title')} onClose={onClose} footer={footer}>
       <SightingIllustration />
-      <Text variant="secondary">{t('skyline.sighting.instructions')}</Text>
       {isPending && (
         <Notice
           icon={Hourglass}
@@ -113,6 +110,7 @@ export function SightingDialog({ skyline, onChange, onClose }: SightingDialogPro
           detail={t('skyline.sighting.added')}
         />
       )}
+      <Text variant="secondary">{t('skyline.sighting.instructions')}</Text>
     </Dialog>
   );
 }

@@ -4,8 +4,14 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Button, CardTitle, ChipRow, compactFontScale, IconButton, Text } from '~/components/ui';
-import { LocationPrompt, SheetScrollView, useEditorActions } from '~/features/editor';
+import { Button, CardTitle, ChipRow, IconButton, Text } from '~/components/ui';
+import {
+  LocationPrompt,
+  SheetButton,
+  SheetButtonRow,
+  SheetScrollView,
+  useEditorActions,
+} from '~/features/editor';
 import { getSkylineElevationDeg, type SunDay } from '~/features/sun';
 import { useAdjustableProps } from '~/hooks/useAdjustableProps';
 import { useFormatter } from '~/hooks/useFormatter';
@@ -47,12 +53,7 @@ function SkylineHeader({ skyline, sideText, onChange }: SkylineHeaderProps) {
     <View className="flex-row items-center gap-1">
       <View className="flex-1">
         <CardTitle title={t('skyline.title')} hasInitialFocus />
-        <Text
-          variant="secondary"
-          isTabular
-          maxFontSizeMultiplier={compactFontScale}
-          className="font-semibold"
-        >
+        <Text variant="secondary" isTabular className="font-semibold">
           {sideText}
         </Text>
       </View>
@@ -102,7 +103,7 @@ function SkylineEditor({ day }: { day: SunDay }) {
         <SkylinePanorama
           day={day}
           sideDeg={sideDeg}
-          heightPx={windowHeightPx < minTallWindowHeightPx ? 108 : 140}
+          heightPx={windowHeightPx < minTallWindowHeightPx ? 96 : 140}
           onChange={storeSkyline}
           onTap={(bearingDeg) =>
             setSideDeg(normalizeDegrees(Math.round(bearingDeg / sideStepDeg) * sideStepDeg))
@@ -119,7 +120,6 @@ function SkylineEditor({ day }: { day: SunDay }) {
           variant="secondary"
           color={skyline ? 'foreground' : 'mutedForeground'}
           isTabular
-          maxFontSizeMultiplier={compactFontScale}
           className="pb-1 font-semibold"
         >
           {skyline ? effectText : t('skyline.hint')}
@@ -142,24 +142,18 @@ function SkylineEditor({ day }: { day: SunDay }) {
             onPress: () => setSideElevation(elevationDeg),
           }))}
         />
-        <View className="flex-row flex-wrap gap-2 pt-1">
-          <Button
+        <SheetButtonRow className="pt-1">
+          <SheetButton
             label={t('skyline.size.action')}
             icon={Ruler}
-            variant="secondary"
-            size="small"
-            className="grow"
             onPress={() => setDialog('size')}
           />
-          <Button
+          <SheetButton
             label={t('skyline.sighting.action')}
             icon={Crosshair}
-            variant="secondary"
-            size="small"
-            className="grow"
             onPress={() => setDialog('sighting')}
           />
-        </View>
+        </SheetButtonRow>
       </View>
       {dialog === 'size' && (
         <RidgeSizeDialog

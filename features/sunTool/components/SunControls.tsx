@@ -34,11 +34,12 @@ function ShownTime({ day }: { day: SunDay }) {
   const { t, formatTime } = useFormatter();
   const headingRef = useInitialFocus<NativeText>();
   const time = new Date(useShownStep(day, (step) => step.getTime()));
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: compactFontScale };
   return (
     <View className="flex-1">
       <Text
-        {...textProps}
+        numberOfLines={1}
+        // At its regular size it is as large as body text at a font scale of 1.7.
+        maxFontSizeMultiplier={1}
         ref={headingRef}
         accessible
         role="heading"
@@ -50,11 +51,12 @@ function ShownTime({ day }: { day: SunDay }) {
         {formatTime(time)}
       </Text>
       <Text
-        {...textProps}
+        numberOfLines={1}
+        maxFontSizeMultiplier={compactFontScale}
         variant="secondary"
         color="mutedForeground"
         adjustsFontSizeToFit
-        className="h-5"
+        className="h-[22px]"
       >
         {formatSolarPosition(getSolarPosition(time, day.coordinates), t)}
       </Text>

@@ -3,10 +3,16 @@ import { isWithinInterval } from 'date-fns/isWithinInterval';
 import Clock from 'lucide-react-native/icons/clock';
 import Layers from 'lucide-react-native/icons/layers';
 import Mountain from 'lucide-react-native/icons/mountain';
-import { useWindowDimensions, View } from 'react-native';
 
-import { Button, CardTitle } from '~/components/ui';
-import { LocationPrompt, SheetScrollView, ToolSlot, useEditorActions } from '~/features/editor';
+import { CardTitle } from '~/components/ui';
+import {
+  LocationPrompt,
+  SheetButton,
+  SheetButtonRow,
+  SheetScrollView,
+  ToolSlot,
+  useEditorActions,
+} from '~/features/editor';
 import { getDaylight, getSliderSteps, type SunDay } from '~/features/sun';
 import { useServices } from '~/hooks/useServices';
 import { useToast } from '~/hooks/useToast';
@@ -17,16 +23,12 @@ import { useSunDay } from '../hooks/useSunDay';
 import { ExposureList } from './ExposureList';
 import { SunControls } from './SunControls';
 
-/** The window width, in units of the text size, that one button needs to show its icon. */
-const minIconButtonWidthPx = 124;
-
 function SunActions({ day: { coordinates } }: { day: SunDay }) {
   const { t } = useTranslation();
   const { getNow } = useServices();
   const showToast = useToast();
   const { openSheet } = useEditorActions();
   const { stayDates, setDate, storeSunTime } = useSunDay();
-  const { width, fontScale } = useWindowDimensions();
   const isDuringStay = stayDates.includes(getSiteDate(getNow(), coordinates));
 
   function showNow() {
@@ -40,26 +42,20 @@ function SunActions({ day: { coordinates } }: { day: SunDay }) {
     }
   }
 
-  const actions = [
-    ...(isDuringStay ? [{ label: t('sun.now'), icon: Clock, onPress: showNow }] : []),
-    { label: t('sun.shadeMap.title'), icon: Layers, onPress: () => openSheet('shadeMap') },
-    { label: t('skyline.title'), icon: Mountain, onPress: () => openSheet('skyline') },
-  ];
-  const hasIcons = width / fontScale >= actions.length * minIconButtonWidthPx;
   return (
-    <View className="flex-row gap-2 px-card pb-2 pt-1">
-      {actions.map(({ label, icon, onPress }) => (
-        <Button
-          key={label}
-          label={label}
-          icon={hasIcons ? icon : undefined}
-          variant="secondary"
-          size="small"
-          className="shrink grow"
-          onPress={onPress}
-        />
-      ))}
-    </View>
+    <SheetButtonRow className="px-card pb-2 pt-1">
+      {isDuringStay && <SheetButton label={t('sun.now')} icon={Clock} onPress={showNow} />}
+      <SheetButton
+        label={t('sun.shadeMap.title')}
+        icon={Layers}
+        onPress={() => openSheet('shadeMap')}
+      />
+      <SheetButton
+        label={t('skyline.title')}
+        icon={Mountain}
+        onPress={() => openSheet('skyline')}
+      />
+    </SheetButtonRow>
   );
 }
 

@@ -28,6 +28,8 @@ const thumbSizePx = 24;
 const trackHeightPx = 4;
 const trackCenterPx = heightPx - thumbSizePx / 2;
 const curveTopPx = 3;
+/** Keeps the curve clear of `RidgeLabels`. */
+const labelledCurveTopPx = 14;
 /** The curve of a sun that stays below this elevation is drawn flatter. */
 const minCurveRangeDeg = 30;
 
@@ -47,13 +49,14 @@ function ElevationChart({ day, widthPx }: { day: SunDay; widthPx: number }) {
     minCurveRangeDeg,
     ...samples.map(({ solarPosition }) => solarPosition.elevationDeg),
   );
+  const topPx = day.skylineEffect.kind === 'shortenedDay' ? labelledCurveTopPx : curveTopPx;
 
   function getPoints(getAngleDeg: (solarPosition: SolarPosition) => number): string {
     return samples
       .map(({ time, solarPosition }) => {
         const fraction =
           Math.sin(toRadians(getAngleDeg(solarPosition))) / Math.sin(toRadians(rangeDeg));
-        const risePx = clamp(fraction, 0, 1) * (trackCenterPx - curveTopPx);
+        const risePx = clamp(fraction, 0, 1) * (trackCenterPx - topPx);
         return `${(widthPx * getDayPercent(time, daylight)) / 100},${trackCenterPx - risePx}`;
       })
       .join(' ');

@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const editor = defineMessages({
   en: {
     canvas: 'Plan canvas',
+    tapPointHint: 'Use the actions to choose a spot, starting from the middle of the site.',
     canvasHint:
       'To pick and move items without dragging, choose Select, then Check layout. To shape the site, choose Outline, draw a rectangle, then list the corners.',
     redo: 'Redo',
@@ -26,6 +27,7 @@ export const editor = defineMessages({
   },
   'zh-TW': {
     canvas: '配置圖畫布',
+    tapPointHint: '可用動作選擇位置，從營位中央開始。',
     canvasHint:
       '不用拖曳也能選取和移動物件：先選「選取」，再開啟「檢查配置」。要調整營位形狀：先選「範圍」，畫出長方形，再選「列出頂點」。',
     redo: '重做',

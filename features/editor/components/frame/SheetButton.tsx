@@ -1,7 +1,8 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ComponentProps } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import { Button } from '~/components/ui';
+import { cn } from '~/lib/theme/cn';
 
 /** Fills its share of a `SheetButtonRow`. */
 export function SheetButton(props: Omit<ComponentProps<typeof Button>, 'size' | 'className'>) {
@@ -12,6 +13,8 @@ export function SheetButton(props: Omit<ComponentProps<typeof Button>, 'size' | 
 export const sheetButtonClasses = 'shrink grow gap-1 px-1.5';
 
 /** Wraps where large text makes its buttons wider than the sheet. */
-export function SheetButtonRow({ children }: { children: ReactNode }) {
-  return <View className="flex-row flex-wrap items-center gap-1.5">{children}</View>;
+export function SheetButtonRow({ className, ...viewProps }: ViewProps) {
+  return (
+    <View {...viewProps} className={cn('flex-row flex-wrap items-center gap-1.5', className)} />
+  );
 }

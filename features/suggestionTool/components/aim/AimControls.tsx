@@ -1,7 +1,7 @@
 import { isEqual } from 'date-fns/isEqual';
 import { View } from 'react-native';
 
-import { compactFontScale, SegmentedControl, Stepper, Text } from '~/components/ui';
+import { SegmentedControl, Stepper, Text } from '~/components/ui';
 import { useEditor, useItems } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
 import { getAimTargets, pointTargetId } from '~/features/suggestion';
@@ -49,12 +49,7 @@ function SunTimeStepper() {
   const campTime = formatCampTime(time, coordinates);
   return (
     <View className="flex-row items-center gap-3">
-      <Text
-        variant="secondary"
-        color="mutedForeground"
-        maxFontSizeMultiplier={compactFontScale}
-        className="flex-1"
-      >
+      <Text variant="secondary" color="mutedForeground" className="flex-1">
         {campTime
           ? t('suggestion.aim.shadeAtPhoneTime', { campTime })
           : t('suggestion.aim.shadeAt')}

@@ -1,7 +1,13 @@
 import { useMemo } from 'react';
 
 import { Button } from '~/components/ui';
-import { useCanvasTap, useEditorActions, useEditorPlan, useItems } from '~/features/editor';
+import {
+  TapPointActions,
+  useCanvasTap,
+  useEditorActions,
+  useEditorPlan,
+  useItems,
+} from '~/features/editor';
 import { getAimFindings, replaceItems } from '~/features/suggestion';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -83,7 +89,9 @@ export function AimSheet() {
       }
     >
       <PeriodControls {...aim} />
-      <AimResult {...aim} />
+      <TapPointActions>
+        <AimResult {...aim} />
+      </TapPointActions>
     </SuggestionFrame>
   );
 }

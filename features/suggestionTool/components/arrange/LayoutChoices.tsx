@@ -1,6 +1,6 @@
 import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 
-import { compactFontScale, Text } from '~/components/ui';
+import { Text } from '~/components/ui';
 import type { Plan } from '~/features/plan';
 import { PlanThumbnail } from '~/features/scene';
 import { layoutGoals, type CampLayout } from '~/features/suggestion';
@@ -63,11 +63,7 @@ export function LayoutChoices(props: LayoutChoicesProps) {
         <View style={{ height: heightPx }}>
           <PlanThumbnail plan={plan} items={layout.items} paddingPx={3} />
         </View>
-        <Text
-          variant="caption"
-          maxFontSizeMultiplier={compactFontScale}
-          className="py-1.5 text-center font-bold"
-        >
+        <Text variant="caption" className="py-1.5 text-center font-bold">
           {name}
         </Text>
       </Pressable>

@@ -1,12 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  FlatList,
-  Pressable,
-  View,
-  type AccessibilityActionEvent,
-  type ViewToken,
-} from 'react-native';
+import { FlatList, Pressable, View, type ViewToken } from 'react-native';
 
 import { CardTitle, IconButton, Text } from '~/components/ui';
 import { useChangeAnnouncement } from '~/hooks/useScreenReader';
@@ -14,7 +8,7 @@ import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
 
 import { useEditorActions } from '../../../hooks/useEditor';
-import type { Nudge } from './nudges';
+import { getNudgeActionProps, type Nudge } from './nudges';
 
 /** How long the list needs to render the rows at an estimated offset. */
 const scrollRetryDelayMs = 100;
@@ -34,12 +28,6 @@ interface NudgeRowProps {
 /** A row that selects an item or a vertex. A screen reader offers `nudges` as its actions. */
 export function NudgeRow(props: NudgeRowProps) {
   const { label, hint, isSelected, nudges, onSelect, action, children } = props;
-
-  function applyNudge({ nativeEvent }: AccessibilityActionEvent) {
-    onSelect();
-    nudges.find((nudge) => nudge.label === nativeEvent.actionName)?.apply();
-  }
-
   return (
     <View
       className={cn(
@@ -52,8 +40,7 @@ export function NudgeRow(props: NudgeRowProps) {
         aria-label={label}
         aria-selected={isSelected}
         accessibilityHint={hint}
-        accessibilityActions={nudges.map((nudge) => ({ name: nudge.label, label: nudge.label }))}
-        onAccessibilityAction={applyNudge}
+        {...getNudgeActionProps(nudges, onSelect)}
         onPress={onSelect}
         className="min-h-11 flex-1 flex-row py-1.5 active:opacity-60"
       >

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
+import type { AccessibilityProps } from 'react-native';
 
 import type { PlacedItem } from '~/features/plan';
 import type { Point } from '~/lib/geometry/point';
@@ -31,7 +32,25 @@ const moveDirections = [
   { name: 'right', icon: ArrowRight, x: 1, y: 0 },
 ] as const;
 
-function getMoveNudges(start: Point, onMove: (position: Point) => void, t: Translate): Nudge[] {
+/** The props that offer `nudges` to a screen reader. `onBeforeApply` runs before the chosen one. */
+export function getNudgeActionProps(
+  nudges: Nudge[],
+  onBeforeApply?: () => void,
+): AccessibilityProps {
+  return {
+    accessibilityActions: nudges.map(({ label }) => ({ name: label, label })),
+    onAccessibilityAction: ({ nativeEvent }) => {
+      onBeforeApply?.();
+      nudges.find(({ label }) => label === nativeEvent.actionName)?.apply();
+    },
+  };
+}
+
+export function getMoveNudges(
+  start: Point,
+  onMove: (position: Point) => void,
+  t: Translate,
+): Nudge[] {
   return moveDirections.map(({ name, icon, x, y }) => ({
     label: t(`panels.check.move.${name}`),
     icon,
