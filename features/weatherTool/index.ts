@@ -9,7 +9,9 @@ import { WeatherProvider } from './hooks/useEditorWeather';
 export const weatherTool: EditorTool = {
   toolbarEntry: { label: 'editor.toolbar.weather', icon: CloudSunRain, sheetId: 'weather' },
   // The band is reserved before a wind is chosen, so that choosing one does not move the plan.
-  sheets: { weather: { Content: WeatherSheet, heightFraction: 0.68, hasMarkerBand: true } },
+  sheets: {
+    weather: { Content: WeatherSheet, heightFraction: 0.68, minLimitPx: 324, hasMarkerBand: true },
+  },
   providers: [WeatherProvider, WindMarkerProvider],
   FixedLayer: CanvasWind,
 };

@@ -35,7 +35,8 @@ function useWesternSun(site: SunSite): readonly WesternSun[] | null {
 function useSunMarksState() {
   const { day, arrivalSite } = useSunDay();
   const westernSun = useWesternSun(arrivalSite);
-  const area = useEditor((state) => (day ? state.visibleArea : null));
+  // The Skyline sheet has the path in its panorama.
+  const area = useEditor((state) => (state.overlaySheet === 'sun' ? state.visibleArea : null));
   const viewport = useEditor((state) => (day ? state.viewport : null));
   const sunPath = useMemo(
     () => day && area && layOutSunPath(day.samples, day.site.northBearing, area),

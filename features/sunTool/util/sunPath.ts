@@ -19,6 +19,9 @@ export interface SunPathLayout {
 }
 
 const insetPx = 19;
+/** In a shorter area the corner controls reach the ring's sides, so the ring passes between them. */
+const minFullRingHeightPx = 240;
+const narrowRingInsetPx = 68;
 /** The ring is a superellipse, which is as square as it can be and still clear the corner controls. */
 const ringExponent = 2.5;
 const dotSpacingPx = 7;
@@ -29,9 +32,11 @@ const hourMarkClearancePx = 4;
 
 export function getSunPathPoint(azimuthDeg: number, northBearing: number, area: Size): ScreenPoint {
   const { x, y } = getDirection(toScreenAngle(azimuthDeg, northBearing));
-  const getTerm = (component: number, sidePx: number) =>
-    (Math.abs(component) / Math.max(1, sidePx / 2 - insetPx)) ** ringExponent;
-  const radiusPx = (getTerm(x, area.width) + getTerm(y, area.height)) ** (-1 / ringExponent);
+  const sideInsetPx = area.height < minFullRingHeightPx ? narrowRingInsetPx : insetPx;
+  const getTerm = (component: number, semiAxisPx: number) =>
+    (Math.abs(component) / Math.max(1, semiAxisPx)) ** ringExponent;
+  const termSum = getTerm(x, area.width / 2 - sideInsetPx) + getTerm(y, area.height / 2 - insetPx);
+  const radiusPx = termSum ** (-1 / ringExponent);
   return { xPx: area.width / 2 + x * radiusPx, yPx: area.height / 2 + y * radiusPx };
 }
 

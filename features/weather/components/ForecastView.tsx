@@ -3,6 +3,7 @@ import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '~/components/ui';
 import type { Plan, PlanWind } from '~/features/plan';
+import { useFontScale } from '~/hooks/useFontScale';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useOpenLink } from '~/hooks/useOpenLink';
 import { useTranslation } from '~/hooks/useTranslation';
@@ -67,7 +68,8 @@ function SourceCredit() {
 export function ForecastView(props: ForecastViewProps) {
   const { plan, weather, banner, advice, manualControls, onChooseWind, onEditPlan } = props;
   const { stay, currentWind, cache, now } = weather;
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const listRef = useRef<FlatList<Section | HourListEntry>>(null);
   const hasOpenedRef = useRef(false);
   const { size: viewportSize, onLayout: onViewportLayout } = useLayoutSize();

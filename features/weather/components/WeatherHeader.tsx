@@ -48,7 +48,7 @@ function RefreshButton({ cache, state: { status }, onRefresh }: WeatherHeaderPro
       }}
       className="min-h-11 shrink flex-row items-center gap-1.5 px-1 active:opacity-60"
     >
-      <Text variant="secondary" color="mutedForeground" isTabular className="shrink text-right">
+      <Text variant="caption" color="mutedForeground" isTabular className="shrink text-right">
         {updatedText}
       </Text>
       {isLoading ? (
@@ -65,7 +65,7 @@ export function WeatherHeader(props: WeatherHeaderProps) {
   const { t } = useFormatter();
   return (
     <View className="-mr-2.5 -mt-2 min-h-11 flex-row items-center">
-      <CardTitle title={t('weather.title')} hasInitialFocus className="mr-auto" />
+      <CardTitle title={t('weather.title')} hasInitialFocus className="mr-auto shrink-0" />
       {isManual ? (
         <Button
           label={t('weather.manual.showForecast')}

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useDoubleTapGuard } from '~/components/ui';
 import type { PlacedItem, Plan, PlanWind } from '~/features/plan';
+import { useFontScale } from '~/hooks/useFontScale';
 
 import { useForecastLoader } from '../hooks/useForecastLoader';
 import type { CachedWeather } from '../hooks/usePlanWeather';
@@ -29,7 +30,7 @@ interface WeatherPanelProps extends AdviceActions {
 export function WeatherPanel(props: WeatherPanelProps) {
   const { plan, items, weather, onChooseWind, onEditPlan, ...adviceActions } = props;
   const { stay, currentWind, cache } = weather;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { state, refresh } = useForecastLoader(plan);
   const [isManual, setIsManual] = useState(false);
   useDoubleTapGuard(isManual);

@@ -28,7 +28,6 @@ export const panels = defineMessages({
       itemCount: { one: '1 item', other: '%{count} items' },
       hint: 'Tap an item to move, rotate or resize it.',
       emptyHint: 'Nothing here yet. Place a tent to begin.',
-      placeItems: 'Place items',
     },
     inspector: {
       doorFaces: 'door faces %{direction}',
@@ -114,7 +113,6 @@ export const panels = defineMessages({
       itemCount: { one: '1 個物件', other: '%{count} 個物件' },
       hint: '點一下物件，就能移動、旋轉或調整大小。',
       emptyHint: '還沒有任何物件，先放一頂帳篷吧。',
-      placeItems: '擺放物件',
     },
     inspector: {
       doorFaces: '帳門朝%{direction}',

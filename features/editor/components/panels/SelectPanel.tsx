@@ -16,18 +16,12 @@ import { useLayoutCheck } from './useLayoutCheck';
 
 function EmptyLayout() {
   const { t } = useTranslation();
-  const { setMode } = useEditorActions();
   const canUseStarter = useCanUseStarter();
   return (
     <SheetScrollView>
       <PanelHeading title={t('panels.select.title')} hint={t('panels.select.emptyHint')} />
       <SheetButtonRow>
         {canUseStarter && <StarterButton className={sheetButtonClasses} />}
-        <SheetButton
-          label={t('panels.select.placeItems')}
-          variant="primary"
-          onPress={() => setMode('place')}
-        />
         <ToolSlot name="SelectActions" />
       </SheetButtonRow>
     </SheetScrollView>

@@ -103,7 +103,8 @@ export function NudgeList({ title, summary, rows, selectedIndex, nudges }: Nudge
         data={rows}
         renderItem={({ item }) => item}
         initialNumToRender={6}
-        windowSize={5}
+        maxToRenderPerBatch={3}
+        windowSize={3}
         viewabilityConfig={viewabilityConfig}
         onViewableItemsChanged={recordVisibleRows}
         onScrollToIndexFailed={({ index, averageItemLength }) => {
