@@ -1,5 +1,4 @@
 export type {
-  LayoutConditions,
   LayoutSite,
   LayoutWarning,
   WarningSeverity,

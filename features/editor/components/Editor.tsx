@@ -16,7 +16,7 @@ import { DockedSheet } from './frame/DockedSheet';
 import { EditorToolbar } from './frame/EditorToolbar';
 import { HeaderActions } from './frame/HeaderActions';
 import { RejectionNotice } from './frame/RejectionNotice';
-import { ToolProviders, ToolSlot, useOpenToolSheet } from './tools';
+import { ToolProviders, ToolSlot } from './tools';
 
 /** In a narrower window, in units of the text size, the subtitle omits the site and the year. */
 const minFullSubtitleWidthPx = 370;
@@ -24,7 +24,6 @@ const minFullSubtitleWidthPx = 370;
 function CanvasArea() {
   const { size: canvasSize, onLayout } = useLayoutSize();
   const windowSize = useWindowDimensions();
-  const TouchLayer = useOpenToolSheet()?.TouchLayer;
   return (
     <View testID="canvas-area" onLayout={onLayout} className="flex-1 overflow-hidden bg-ground">
       {/* Clips the canvas's overdraw, so that focusing a control cannot scroll the area. */}
@@ -35,7 +34,6 @@ function CanvasArea() {
         <ToolSlot name="FixedLayer" />
         <VertexLoupe />
       </View>
-      {TouchLayer && <TouchLayer />}
       <CanvasControls />
       <DockedSheet canvasSize={canvasSize} />
       <RejectionNotice />

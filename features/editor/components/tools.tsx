@@ -14,8 +14,6 @@ export interface ToolSheet {
   minLimitPx?: number;
   /** Fits the plan with a margin for a sun or wind marker. */
   hasMarkerBand?: boolean;
-  /** A view that covers the canvas while the sheet is open, and receives its touches. */
-  TouchLayer?: ComponentType;
 }
 
 /** A slot is rendered whether or not a sheet of its own tool is open. */

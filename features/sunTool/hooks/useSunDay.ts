@@ -8,6 +8,7 @@ import {
   createSunDay,
   toSunOffsetMinutes,
   toSunTime,
+  type Daylight,
   type DayPeriod,
   type PlaybackFrame,
   type SunDay,
@@ -37,7 +38,7 @@ function useSunDayState() {
   const site = useMemo(() => ({ ...arrivalSite, tripDate }), [arrivalSite, tripDate]);
   const day = useMemo(() => (isOpen ? createSunDay(site) : null), [isOpen, site]);
 
-  function storeSunTime(time: Date, daylight: SunDay['daylight']) {
+  function storeSunTime(time: Date, daylight: Daylight) {
     playbackStore.setState(stoppedPlayback);
     updateRecord({ plan: { sunOffsetMinutes: toSunOffsetMinutes(time, daylight) } });
   }
