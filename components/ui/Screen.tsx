@@ -63,7 +63,8 @@ const subtitleProps = {
   variant: 'secondary',
   color: 'mutedForeground',
   numberOfLines: 1,
-  maxFontSizeMultiplier: compactFontScale,
+  // Keeps a date range across two months whole beside three buttons in a 320 px window.
+  maxFontSizeMultiplier: 1.15,
 } as const;
 
 /** A screen above the tabs, with a back button. */
