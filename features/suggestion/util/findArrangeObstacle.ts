@@ -4,14 +4,14 @@ import { getItemTraits } from '~/lib/items/itemTraits';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
 
 import type { ArrangeObstacle } from '../model/campLayout';
-import { findLayout } from './arrange/findLayouts';
-import { createLayoutSearch } from './arrange/layoutSearch';
+import { findLayout } from './arrange/findLayout';
+import { createLayoutProblem } from './arrange/layoutCost';
 import { getSafetyClaims } from './arrange/measureLayout';
-import { neutralObjective } from './arrange/objectives';
+import { applyLayout } from './arrange/placedUnit';
 import type { ArrangeInput } from './arrangeCamp';
-import { isMovable, replaceItems } from './itemUnit';
+import { isMovable } from './itemUnit';
 
-const budget = { construction: 0, firstLayout: 60_000, improvement: 0 };
+const budget = { candidatesPerRound: 2000, maxRoundCount: 4 };
 
 /** The sets of items to leave out, those that a camper would miss least first. */
 function getOmissions(items: readonly PlacedItem[]): PlacedItem[][] {
@@ -46,14 +46,14 @@ export function* findArrangeObstacle({ plan, items }: ArrangeInput): Task<Arrang
   const omissions = getOmissions(items);
   for (const [index, omission] of omissions.entries()) {
     const keptItems = items.filter((item) => !omission.includes(item));
-    const task = findLayout(createLayoutSearch(plan, keptItems), neutralObjective, budget);
-    const progress = index / omissions.length;
-    const units = yield* scaleProgress(task, progress, progress);
-    if (!units) continue;
-    const layoutItems = replaceItems(
-      keptItems,
-      units.flatMap((unit) => unit.items),
+    const task = findLayout(createLayoutProblem(plan, keptItems), budget);
+    const layout = yield* scaleProgress(
+      task,
+      index / omissions.length,
+      (index + 1) / omissions.length,
     );
+    if (!layout) continue;
+    const layoutItems = applyLayout(keptItems, layout);
     const claims = yield* getSafetyClaims(plan, layoutItems);
     return {
       type: 'fitsWithout',

@@ -1,5 +1,5 @@
 import { toRadians } from '~/lib/geometry/angle';
-import type { Footprint } from '~/lib/geometry/footprint';
+import { cornerSigns, type Footprint } from '~/lib/geometry/footprint';
 
 import type { Placement } from '../../model/suggestion';
 
@@ -17,6 +17,8 @@ export interface Box extends Placement, BoxSize {
   /** The radius of the circle around the box. */
   outerRadiusM: number;
 }
+
+const cornerSize = { halfWidthM: 0, halfLengthM: 0, radiusM: 0.001 };
 
 export function getBoxSize({ shape, width, length }: Footprint): BoxSize {
   return shape === 'circle'
@@ -77,6 +79,10 @@ export function isFarFrom(first: Box, second: Box, gapM: number): boolean {
 export function getNearestGap(box: Box, others: readonly Box[], maxGapM: number): number {
   let nearestGapM = maxGapM;
   for (let index = 0, other = others[0]; other; other = others[++index]) {
+    // The distance across `other` bounds the gap from below, and rules out most edges of an outline.
+    const acrossM = (box.y - other.y) * other.cosine - (box.x - other.x) * other.sine;
+    const rangeM = nearestGapM + box.outerRadiusM + other.halfLengthM + other.radiusM;
+    if (acrossM > rangeM || -acrossM > rangeM) continue;
     if (isFarFrom(box, other, nearestGapM > 0 ? nearestGapM : 0)) continue;
     const gapM = getGap(box, other);
     if (gapM < nearestGapM) nearestGapM = gapM;
@@ -84,20 +90,28 @@ export function getNearestGap(box: Box, others: readonly Box[], maxGapM: number)
   return nearestGapM;
 }
 
-/** A circle of `radiusM` whose centre is `distanceM` before the middle of the box's front edge. */
-export function getCircleBefore(box: Box, distanceM: number, radiusM: number): Box {
-  const offsetM = box.halfLengthM + box.radiusM + distanceM;
-  const x = box.x - box.sine * offsetM;
-  const y = box.y + box.cosine * offsetM;
-  return {
-    x,
-    y,
-    rotation: 0,
-    halfWidthM: 0,
-    halfLengthM: 0,
-    radiusM,
-    cosine: 1,
-    sine: 0,
-    outerRadiusM: radiusM,
-  };
+/** True when `box` is parallel or square to `angleDeg`, within the rounding of a rotation. */
+export function isSquaredTo(box: Box, angleDeg: number): boolean {
+  return (box.rotation - angleDeg + 721) % 90 <= 2;
+}
+
+/** A box of `size` with the rotation of `box`, centred `offsetM` toward the front of `box`. */
+export function createParallelBox(box: Box, size: BoxSize, offsetM = 0): Box {
+  const { rotation, cosine, sine } = box;
+  const { halfWidthM, halfLengthM, radiusM } = size;
+  const x = box.x - sine * offsetM;
+  const y = box.y + cosine * offsetM;
+  const outerRadiusM = Math.sqrt(halfWidthM * halfWidthM + halfLengthM * halfLengthM) + radiusM;
+  return { x, y, rotation, halfWidthM, halfLengthM, radiusM, cosine, sine, outerRadiusM };
+}
+
+/** The corners of the box's rectangle, as small circles. */
+export function getCorners({ x, y, halfWidthM, halfLengthM, cosine, sine }: Box): Box[] {
+  return cornerSigns.map((sign) =>
+    createBox(cornerSize, {
+      x: x + sign.x * halfWidthM * cosine - sign.y * halfLengthM * sine,
+      y: y + sign.x * halfWidthM * sine + sign.y * halfLengthM * cosine,
+      rotation: 0,
+    }),
+  );
 }

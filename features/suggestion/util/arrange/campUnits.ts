@@ -18,6 +18,8 @@ export type UnitRole = 'living' | 'tent' | 'fire' | 'cars' | 'gear';
 export interface CampUnit extends ItemUnit {
   role: UnitRole;
   size: BoxSize;
+  /** `size` together with the pegs. */
+  peggedSize: BoxSize;
   guyLineMarginM: number;
   /** The household that all of its items belong to. */
   householdKey: string | undefined;
@@ -69,24 +71,32 @@ function moveToOrigin(item: PlacedItem, rotation = 0): PlacedItem {
 }
 
 /** Centres the bounds of `items` on the origin. */
-function centerItems(items: readonly PlacedItem[]): { items: PlacedItem[]; size: BoxSize } {
-  const bounds = items.map(getFootprintBounds).reduce(uniteBounds);
-  const { x, y } = getBoundsCenter(bounds);
-  return {
-    items: items.map((item) => ({ ...item, x: item.x - x, y: item.y - y })),
-    size: { halfWidthM: bounds.maxX - x, halfLengthM: bounds.maxY - y, radiusM: 0 },
-  };
+function centerItems(items: readonly PlacedItem[]): PlacedItem[] {
+  const { x, y } = getBoundsCenter(items.map(getFootprintBounds).reduce(uniteBounds));
+  return items.map((item) => ({ ...item, x: item.x - x, y: item.y - y }));
 }
 
-function createShape(items: readonly PlacedItem[]): ItemUnit & { size: BoxSize } {
-  const centered = centerItems(items);
-  const [lead, ...followers] = centered.items as [PlacedItem, ...PlacedItem[]];
-  return { lead, followers, size: followers.length === 0 ? getBoxSize(lead) : centered.size };
+function growToPegs(item: PlacedItem): PlacedItem {
+  const growthM = 2 * (item.guyLineMarginM ?? 0);
+  return { ...item, width: item.width + growthM, length: item.length + growthM };
 }
 
-/** The two halves of a row of cars, for a site where the whole row does not fit. */
+/** The smallest box around the origin that holds `items`. */
+function getSize(items: readonly PlacedItem[]): BoxSize {
+  if (items.length === 1 && items[0]?.shape === 'circle') return getBoxSize(items[0]);
+  const { minX, minY, maxX, maxY } = items.map(getFootprintBounds).reduce(uniteBounds);
+  return { halfWidthM: Math.max(maxX, -minX), halfLengthM: Math.max(maxY, -minY), radiusM: 0 };
+}
+
+function createShape(uncenteredItems: readonly PlacedItem[]) {
+  const items = centerItems(uncenteredItems);
+  const [lead, ...followers] = items as [PlacedItem, ...PlacedItem[]];
+  return { lead, followers, size: getSize(items), peggedSize: getSize(items.map(growToPegs)) };
+}
+
+/** The two halves of a row of cars, for a site where the whole row does not fit. Or else `unit`. */
 export function splitUnit(unit: CampUnit): CampUnit[] {
-  if (unit.role !== 'cars' || unit.followers.length === 0) return [];
+  if (unit.role !== 'cars' || unit.followers.length === 0) return [unit];
   const cars = getUnitItems(unit);
   const halfCount = Math.ceil(cars.length / 2);
   return [cars.slice(0, halfCount), cars.slice(halfCount)].map((half) => ({
@@ -106,7 +116,7 @@ function setLivingItems({ base, roof, furniture }: LivingSet): PlacedItem[] {
   ];
 
   const furnitureItems = setFurniture(furniture, Math.max(cover.width, cover.length));
-  const centeredItems = furniture.length > 0 ? centerItems(furnitureItems).items : [];
+  const centeredItems = furniture.length > 0 ? centerItems(furnitureItems) : [];
   const frame = moveToOrigin(base);
   const turnedFrame = moveToOrigin(base, isLengthwise ? 90 : 0);
   return [...carriers.filter(isMovable), ...moveCarriedItems(centeredItems, frame, turnedFrame)];

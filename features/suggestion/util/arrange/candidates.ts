@@ -1,158 +1,163 @@
-import { getWindAlignment } from '~/features/layoutCheck/util/wind';
-import { rotatePoint, roundDegrees } from '~/lib/geometry/angle';
-import { getFootprintBounds } from '~/lib/geometry/footprint';
-import { isPointInPolygon } from '~/lib/geometry/polygon';
-import { roundTo } from '~/lib/math';
-import { createRandom } from '~/lib/random';
-import type { Task } from '~/lib/runInBatches';
+import { getDirection, rotatePoint, roundDegrees } from '~/lib/geometry/angle';
+import type { Point } from '~/lib/geometry/point';
+import { clamp } from '~/lib/math';
+import type { GetRandom } from '~/lib/random';
 
-import type { Placement } from '../../model/suggestion';
-import { getUnitItems } from '../itemUnit';
-import { createBox, type Box } from './box';
-import type { CampUnit } from './campUnits';
-import { getRotationCost, getSiteCost } from './layoutCost';
+import { isFarFrom, isSquaredTo, type Box } from './box';
+import type { CampUnit, UnitRole } from './campUnits';
+import { alignmentRangeM } from './pairCost';
+import { createPlacedUnit, type PlacedUnit } from './placedUnit';
+import { getWindCost } from './siteCost';
 import type { SiteModel } from './siteModel';
 
-/** A placement of a unit's box, with what does not depend on the other movable units. */
-export interface Candidate {
-  box: Box;
-  siteCost: number;
-  /** Whether the outline and the fixed items allow it. Undefined until tested. */
-  isAllowed: boolean | undefined;
-}
-
-/** `coarse` is squared to the site. `fine` has more positions, and `skewed` has other rotations. */
-export const latticeLevels = ['coarse', 'fine', 'skewed'] as const;
-export type LatticeLevel = (typeof latticeLevels)[number];
-
-const positionCounts: Record<LatticeLevel, number> = { coarse: 180, fine: 900, skewed: 500 };
-const quarterTurns = [0, 90, 180, 270];
-const skewAnglesDeg = [15, 30, 45, 60, 75];
-/** Keeps a candidate at an edge inside it after rounding. */
-const edgeMarginM = 0.02;
-const maxCornerCount = 12;
+const quarterTurnsDeg = [0, 90, 180, 270];
+export const squareDirections = quarterTurnsDeg.map(getDirection);
+const skewStepDeg = 15;
+/** The share of the samples that are not squared to the site. */
+const skewShares: Record<UnitRole, number> = {
+  living: 0.5,
+  tent: 0.2,
+  gear: 0.2,
+  cars: 0,
+  fire: 0,
+};
+/** The share of the samples that are beside the living area or, before it is placed, a tree. */
+const anchoredShare = 0.5;
+const maxAnchorGapM = 3.5;
+/** Samples this far past an edge are moved onto it, where a tight site has its few placements. */
+const overshootM = 0.8;
+const edgeMarginM = 0.07;
 const minParkingEdgeM = 5;
+/** Hill climbing tries quarter turns with larger steps, and lining up with smaller ones. */
+const turnStepM = 0.4;
 
-/** The placement of the unit's lead when its box is at `box`. */
-export function getLeadPlacement({ lead }: CampUnit, box: Placement): Placement {
-  const offset = rotatePoint(lead, box.rotation);
-  return {
-    x: roundTo(box.x + offset.x, 2),
-    y: roundTo(box.y + offset.y, 2),
-    rotation: roundDegrees(box.rotation + lead.rotation),
-  };
+export function pickRandom<Option>(options: readonly Option[], getRandom: GetRandom) {
+  return options[Math.floor(getRandom(0, options.length))];
 }
 
-/** The rotations at which no shelter of `unit` faces into the wind. */
-function getRotations(site: SiteModel, unit: CampUnit, level: LatticeLevel): number[] {
-  const { plan, edges } = site;
-  const axisDeg = unit.lockedBase?.rotation ?? site.axisDeg;
-  const isRound = unit.size.radiusM > 0;
-  if (level === 'skewed' && isRound) return [];
-  const parkingEdges = edges.filter((edge) => 2 * edge.halfWidthM >= minParkingEdgeM);
-  const edgeAngles = unit.role === 'cars' ? parkingEdges.map((edge) => edge.rotation) : [];
-  const axisAngles =
-    level === 'skewed' ? skewAnglesDeg.map((angleDeg) => axisDeg + angleDeg) : [axisDeg];
-  const angles = [...axisAngles, ...edgeAngles.slice(0, maxCornerCount)];
-
-  // A unit without a front covers the same ground after a half turn, and a round one after any.
-  // A row of cars of several households counts as having one, because a half turn reverses it.
-  const hasFront =
-    unit.role === 'tent' ||
-    unit.role === 'living' ||
-    new Set(unit.householdKeyById.values()).size > 1;
-  const turns = quarterTurns.slice(0, hasFront ? 4 : isRound ? 1 : 2);
-  const rotations = angles.flatMap((angleDeg) =>
-    turns.map((turnDeg) => (roundDegrees(angleDeg) % 90) + turnDeg),
+/** `unit` at the nearest position to (`x`, `y`) at which its pegs are within the outline's bounds. */
+function placeInBounds(site: SiteModel, unit: CampUnit, x: number, y: number, rotation: number) {
+  const { axis, axisBounds } = site;
+  const { halfWidthM, halfLengthM, radiusM } = unit.peggedSize;
+  const turn = getDirection(rotation - site.axisDeg);
+  const turnCosine = Math.abs(turn.y);
+  const turnSine = Math.abs(turn.x);
+  const extentX = halfWidthM * turnCosine + halfLengthM * turnSine + radiusM + edgeMarginM;
+  const extentY = halfWidthM * turnSine + halfLengthM * turnCosine + radiusM + edgeMarginM;
+  const axisX = clamp(
+    x * axis.x + y * axis.y,
+    axisBounds.minX + extentX,
+    axisBounds.maxX - extentX,
   );
-  return [...new Set(rotations)].filter((rotation) =>
-    getUnitItems(unit).every(
-      (item) =>
-        getWindAlignment({ ...item, rotation }, plan.wind, plan.northBearing) !== 'intoWind',
-    ),
+  const axisY = clamp(
+    y * axis.x - x * axis.y,
+    axisBounds.minY + extentY,
+    axisBounds.maxY - extentY,
   );
+  return createPlacedUnit(unit, {
+    x: axisX * axis.x - axisY * axis.y,
+    y: axisX * axis.y + axisY * axis.x,
+    rotation,
+  });
 }
 
-/** Half the size of `unit` with its pegs, on the site's axes. */
-function getExtent(site: SiteModel, unit: CampUnit, rotation: number) {
-  let extentX = 0;
-  let extentY = 0;
-  for (const item of getUnitItems(unit)) {
-    const marginM = 2 * ((item.guyLineMarginM ?? 0) + edgeMarginM);
-    const bounds = getFootprintBounds({
-      ...rotatePoint(item, rotation - site.axisDeg),
-      shape: item.shape,
-      width: item.width + marginM,
-      length: item.length + marginM,
-      rotation: item.rotation + rotation - site.axisDeg,
-    });
-    extentX = Math.max(extentX, bounds.maxX, -bounds.minX);
-    extentY = Math.max(extentY, bounds.maxY, -bounds.minY);
-  }
-  return { extentX, extentY };
-}
-
-/** Even steps from edge to edge, and the coordinates at which the unit just clears a corner. */
-function getCoordinates(corners: number[], extentM: number, stepM: number): number[] {
-  const minimum = Math.min(...corners) + extentM;
-  const maximum = Math.max(...corners) - extentM;
-  if (maximum < minimum) return [(minimum + maximum) / 2];
-  const stepCount = Math.max(1, Math.round((maximum - minimum) / stepM));
-  const steps = Array.from(
-    { length: stepCount + 1 },
-    (_, index) => minimum + ((maximum - minimum) * index) / stepCount,
+/** The rotations that square `unit` to the site, or a row of cars to any long edge. */
+function getSquaredRotations(site: SiteModel, unit: CampUnit): number[] {
+  const parkingEdges = site.edges.filter(
+    (edge) => unit.role === 'cars' && 2 * edge.halfWidthM >= minParkingEdgeM,
   );
-  const cornerSteps = (corners.length <= maxCornerCount ? corners : [])
-    .flatMap((corner) => [corner - extentM, corner + extentM])
-    .filter((value) => value > minimum && value < maximum);
-  return [...new Set([...steps, ...cornerSteps].map((value) => roundTo(value, 2)))];
+  const anglesDeg = [
+    unit.lockedBase?.rotation ?? site.axisDeg,
+    ...parkingEdges.map(({ rotation }) => rotation),
+  ];
+  return anglesDeg
+    .flatMap((angleDeg) => quarterTurnsDeg.map((turnDeg) => roundDegrees(angleDeg + turnDeg)))
+    .filter((rotation) => getWindCost(site, unit, rotation) < Infinity);
 }
 
-/** Null when `box` is not inside the outline. */
-export function createCandidate(site: SiteModel, unit: CampUnit, box: Box, rotationCost: number) {
-  if (!isPointInPolygon(box, site.plan.outline)) return null;
-  const siteCost = rotationCost + getSiteCost(site, { unit, box });
-  return siteCost === Infinity ? null : { box, siteCost, isAllowed: undefined };
-}
-
-/** The placements of `unit` inside the outline, on a lattice that is squared to the site. */
-export function* createCandidates(
+/** Random placements of `unit`: anywhere on the site, or beside one of `others` or a tree. */
+export function sampleCandidates(
   site: SiteModel,
   unit: CampUnit,
-  level: LatticeLevel,
-): Task<Candidate[]> {
-  const { axisDeg, axisOutline } = site;
-  const stepM = getLatticeStep(site, level);
-  const cornerXs = axisOutline.map(({ x }) => x);
-  const cornerYs = axisOutline.map(({ y }) => y);
-  const candidates: Candidate[] = [];
-  for (const rotation of getRotations(site, unit, level)) {
-    const { extentX, extentY } = getExtent(site, unit, rotation);
-    const rotationCost = getRotationCost(
-      site,
-      unit,
-      createBox(unit.size, { x: 0, y: 0, rotation }),
-    );
-    const columns = getCoordinates(cornerXs, extentX, stepM);
-    for (const axisY of getCoordinates(cornerYs, extentY, stepM)) {
-      for (const axisX of columns) {
-        const { x, y } = rotatePoint({ x: axisX, y: axisY }, axisDeg);
-        const box = createBox(unit.size, { x, y, rotation });
-        const candidate = createCandidate(site, unit, box, rotationCost);
-        if (candidate) candidates.push(candidate);
-      }
-      yield 0;
+  others: readonly PlacedUnit[],
+  { count, getRandom }: { count: number; getRandom: GetRandom },
+): PlacedUnit[] {
+  const { minX, minY, maxX, maxY } = site.axisBounds;
+  const { halfWidthM, halfLengthM, radiusM } = unit.size;
+  const innerRadiusM = Math.min(halfWidthM, halfLengthM) + radiusM;
+  const insetM = innerRadiusM + unit.guyLineMarginM - overshootM;
+  const rotations = getSquaredRotations(site, unit);
+  const gatheredUnits = others.filter((other) => other.unit.role === 'living');
+  const anchors = gatheredUnits.length > 0 ? gatheredUnits.map(({ box }) => box) : site.crowns;
+
+  function samplePosition(): Point {
+    const anchor = getRandom(0, 1) < anchoredShare && pickRandom(anchors, getRandom);
+    if (!anchor || unit.role === 'cars') {
+      const x = getRandom(minX + insetM, maxX - insetM);
+      return rotatePoint({ x, y: getRandom(minY + insetM, maxY - insetM) }, site.axisDeg);
     }
+    const distanceM = anchor.halfWidthM + innerRadiusM + getRandom(0, maxAnchorGapM);
+    const direction = getDirection(getRandom(0, 360));
+    return { x: anchor.x + distanceM * direction.x, y: anchor.y + distanceM * direction.y };
   }
-  // In lattice order, a search for the minimum would improve, and so validate, at every step.
-  const getRandom = createRandom(candidates.length);
-  return candidates
-    .map((candidate) => ({ candidate, key: candidate.siteCost + getRandom(0, 1) }))
-    .sort((first, second) => first.key - second.key)
-    .map(({ candidate }) => candidate);
+
+  function sampleRotation(): number {
+    const isSkewed = getRandom(0, 1) < skewShares[unit.role];
+    const skewDeg = isSkewed ? skewStepDeg * Math.floor(getRandom(-3, 4)) : 0;
+    return roundDegrees((pickRandom(rotations, getRandom) ?? 0) + skewDeg);
+  }
+
+  const { lockedBase } = unit;
+  const centeredCandidates = lockedBase
+    ? rotations.map((rotation) => createPlacedUnit(unit, { ...lockedBase, rotation }))
+    : [];
+  const randomCandidates = Array.from({ length: count }, () => {
+    const { x, y } = samplePosition();
+    return placeInBounds(site, unit, x, y, sampleRotation());
+  });
+  return [...centeredCandidates, ...randomCandidates];
 }
 
-export function getLatticeStep({ axisBounds }: SiteModel, level: LatticeLevel): number {
-  const { minX, minY, maxX, maxY } = axisBounds;
-  return Math.sqrt(((maxX - minX) * (maxY - minY)) / positionCounts[level]);
+function getTurns(site: SiteModel, { unit, box }: PlacedUnit, stepM: number): number[] {
+  if (unit.role === 'fire') return [];
+  if (stepM >= turnStepM) return [90, 180, 270];
+  const turnsFreely = unit.role === 'living' || box.radiusM > 0 || !isSquaredTo(box, site.axisDeg);
+  return turnsFreely && unit.role !== 'cars' ? [-skewStepDeg, skewStepDeg] : [];
+}
+
+/** The offsets on the site's axes that give `box` a centre line of one of `others` nearby. */
+function getAlignmentOffsets(site: SiteModel, box: Box, others: readonly PlacedUnit[]): Point[] {
+  const offsets: Point[] = [];
+  for (const other of others) {
+    if (isFarFrom(box, other.box, 1.5)) continue;
+    const { x, y } = rotatePoint({ x: other.box.x - box.x, y: other.box.y - box.y }, -site.axisDeg);
+    if (Math.abs(x) < alignmentRangeM && Math.abs(x) > 0.001) offsets.push({ x, y: 0 });
+    if (Math.abs(y) < alignmentRangeM && Math.abs(y) > 0.001) offsets.push({ x: 0, y });
+  }
+  return offsets;
+}
+
+/** `offset` is on the site's axes. */
+export function moveUnit(site: SiteModel, { unit, box }: PlacedUnit, offset: Point): PlacedUnit {
+  const { axis } = site;
+  const x = box.x + offset.x * axis.x - offset.y * axis.y;
+  const y = box.y + offset.x * axis.y + offset.y * axis.x;
+  return placeInBounds(site, unit, x, y, box.rotation);
+}
+
+/** The moves of hill climbing: `stepM` along each of `directions`, a turn, or lining up. */
+export function getNeighbors(
+  site: SiteModel,
+  placed: PlacedUnit,
+  others: readonly PlacedUnit[],
+  { stepM, directions }: { stepM: number; directions: readonly Point[] },
+): PlacedUnit[] {
+  const { unit, box } = placed;
+  const offsets = directions.map(({ x, y }) => ({ x: x * stepM, y: y * stepM }));
+  if (stepM < turnStepM) offsets.push(...getAlignmentOffsets(site, box, others));
+  const moves = offsets.map((offset) => moveUnit(site, placed, offset));
+  const turns = getTurns(site, placed, stepM).map((turnDeg) =>
+    placeInBounds(site, unit, box.x, box.y, roundDegrees(box.rotation + turnDeg)),
+  );
+  return moves.concat(turns);
 }

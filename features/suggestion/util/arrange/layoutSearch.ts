@@ -1,144 +1,151 @@
-import type { PlacedItem } from '~/features/plan/model/placedItem';
-import type { Plan } from '~/features/plan/model/plan';
+import { getDirection } from '~/lib/geometry/angle';
+import { getBounds, getBoundsCenter } from '~/lib/geometry/bounds';
+import { addPoints, scalePoint, subtractPoints } from '~/lib/geometry/point';
+import { createRandom, type GetRandom } from '~/lib/random';
 import type { Task } from '~/lib/runInBatches';
+import { findCheapest, refineCandidate, type SearchProblem } from '~/lib/search';
 
-import { createBox, type Box } from './box';
-import { createCamp, splitUnit, type Camp, type CampUnit, type UnitRole } from './campUnits';
-import type { LatticeLevel } from './candidates';
-import { getPairCost, type Gathering, type PlacedUnit } from './layoutCost';
-import { createSiteModel, type SiteModel } from './siteModel';
+import { createUnitValidator } from '../itemUnit';
+import type { CampUnit, UnitRole } from './campUnits';
+import { getNeighbors, sampleCandidates, squareDirections } from './candidates';
+import { stiffnesses } from './costTerms';
+import { createUnitCost, type LayoutProblem } from './layoutCost';
 import {
-  createUnitPlacer,
-  type PitchedUnit,
-  type PlacementProblem,
-  type Precision,
-  type UnitPlacer,
-} from './unitPlacer';
+  createPlacedUnit,
+  getLeadPlacement,
+  getPlacedItems,
+  type Layout,
+  type PlacedUnit,
+} from './placedUnit';
 
-export interface LayoutSearch extends Camp {
-  site: SiteModel;
-  placer: UnitPlacer;
-  lockedPlacements: PlacedUnit[];
+export interface LayoutSearch {
+  problem: LayoutProblem;
+  getRandom: GetRandom;
+  /** The candidates examined so far: a measure of work that is the same on every device. */
+  candidateCount: number;
 }
 
-/** The goal's own cost of adding one unit to a partial layout. */
-export interface GoalCost {
-  getCost: (box: Box) => number;
-  /** A lower bound on `getCost`. It is negative when the unit can shade another. */
-  minCost: number;
+/** The number of random candidates from which a unit's placement is chosen. */
+const sampleCounts: Record<UnitRole, number> = {
+  living: 35,
+  tent: 22,
+  cars: 20,
+  fire: 12,
+  gear: 20,
+};
+const repairSampleCount = 300;
+const allDirections = [0, 45, 90, 135, 180, 225, 270, 315].map(getDirection);
+const precisions = {
+  rough: { startStepM: 0.8, minStepM: 0.2, minGain: 0.5, directions: squareDirections },
+  medium: { startStepM: 0.3, minStepM: 0.15, minGain: 0.5, directions: squareDirections },
+  fine: { startStepM: 0.4, minStepM: 0.05, minGain: 0.05, directions: allDirections },
+};
+
+export function createLayoutSearch(problem: LayoutProblem, seed: number): LayoutSearch {
+  return { problem, getRandom: createRandom(seed), candidateCount: 0 };
 }
 
-/** What a layout is built for. */
-export interface Objective {
-  gathering: Gathering;
-  createGoalCost: (unit: CampUnit, others: readonly PlacedUnit[]) => GoalCost;
-  /** The roles whose units choose their positions first. Other roles follow. */
-  roleOrder: readonly UnitRole[];
-  /** A layout for which it returns false has an infinite cost. */
-  isEligible?: (layout: readonly PitchedUnit[]) => boolean;
-}
+/** The two ways to search for a placement of `unit` among `others`. */
+function createUnitSearch(search: LayoutSearch, unit: CampUnit, others: Layout) {
+  const { problem, getRandom } = search;
+  const { site } = problem;
+  const getUnitCost = createUnitCost(problem, unit, others);
+  type IsValid = SearchProblem<PlacedUnit>['isValid'];
 
-export type Insertion = { ok: true; layout: PitchedUnit[] } | { ok: false; failedUnit: CampUnit };
-
-/** What lining up with its neighbours can take off a unit's pair costs. */
-const maxAlignmentGain = 2;
-const splitCost = 80;
-
-export function createLayoutSearch(plan: Plan, items: readonly PlacedItem[]): LayoutSearch {
-  const site = createSiteModel(plan, items);
-  const camp = createCamp(plan, items);
-  const lockedPlacements = camp.lockedUnits.map(({ unit, item }) => ({
-    unit,
-    box: createBox(unit.size, item),
-  }));
-  return { ...camp, site, placer: createUnitPlacer(site), lockedPlacements };
-}
-
-function createProblem(
-  { site, lockedPlacements }: LayoutSearch,
-  { gathering, createGoalCost }: Objective,
-  unit: CampUnit,
-  others: readonly PitchedUnit[],
-): PlacementProblem {
-  // The living area has the largest pair cost, so with it first `limit` is exceeded soonest.
-  const neighbors = [...others, ...lockedPlacements].sort(
-    (first, second) => Number(second.unit.role === 'living') - Number(first.unit.role === 'living'),
-  );
-  const goalCost = createGoalCost(unit, neighbors);
-  function getCost(box: Box, limit = Infinity): number {
-    const pairLimit = limit - goalCost.minCost + maxAlignmentGain;
-    const placed = { unit, box };
-    let cost = 0;
-    for (
-      let index = 0, other = neighbors[0];
-      other && cost < pairLimit;
-      other = neighbors[++index]
-    ) {
-      cost += getPairCost(site, gathering, placed, other);
+  function createProblem(stiffness: number, isValid: IsValid = () => true) {
+    function getCost(placed: PlacedUnit, limit: number): number {
+      search.candidateCount++;
+      return getUnitCost(placed, stiffness, limit);
     }
-    return cost < pairLimit ? cost + goalCost.getCost(box) : Infinity;
+    return { getCost, isValid };
   }
-  return { unit, others, getCost };
+
+  function* findBestSample(count: number, isValid?: IsValid): Task<PlacedUnit | undefined> {
+    const candidates = sampleCandidates(site, unit, others, { count, getRandom });
+    return (yield* findCheapest(candidates, createProblem(stiffnesses.soft, isValid)))?.candidate;
+  }
+
+  function* refinePlacement(
+    start: PlacedUnit,
+    precision: keyof typeof precisions,
+    isValid?: IsValid,
+  ): Task<PlacedUnit> {
+    const { directions, ...steps } = precisions[precision];
+    const { candidate } = yield* refineCandidate(start, createProblem(stiffnesses.hard, isValid), {
+      ...steps,
+      getNeighbors: (placed, stepM) => getNeighbors(site, placed, others, { stepM, directions }),
+    });
+    return candidate;
+  }
+
+  return { findBestSample, refinePlacement };
 }
 
-/** Each pair of units is counted once. */
-export function* computeLayoutCost(
-  search: LayoutSearch,
-  objective: Objective,
-  layout: readonly PitchedUnit[],
-): Task<number> {
-  if (objective.isEligible?.(layout) === false) return Infinity;
-  let cost = splitCost * (layout.length - search.movableUnits.length);
-  for (const [index, { unit, box, siteCost }] of layout.entries()) {
-    cost += siteCost + createProblem(search, objective, unit, layout.slice(0, index)).getCost(box);
-    yield 0;
-  }
-  return cost;
-}
-
-/**
- * Adds `units` to `partialLayout` one after another, each at its cheapest valid placement on the
- * first of `levels` that has one. A row of cars that fits nowhere is split.
- */
+/** Adds `units` to `keptLayout` in order. Null when no sample of one is inside the outline. */
 export function* insertUnits(
   search: LayoutSearch,
-  objective: Objective,
-  partialLayout: readonly PitchedUnit[],
-  { units, levels }: { units: readonly CampUnit[]; levels: readonly LatticeLevel[] },
-): Task<Insertion> {
-  const { placer } = search;
-  const layout = [...partialLayout];
-
-  function* insertUnit(unit: CampUnit): Task<boolean> {
-    const problem = createProblem(search, objective, unit, [...layout]);
-    const parts = splitUnit(unit);
-    for (const level of levels) {
-      if (level === 'skewed' && parts.length > 0) break;
-      const pitched = yield* placer.findPlacement(problem, level);
-      if (!pitched) continue;
-      layout.push(yield* placer.refinePlacement(problem, pitched, 'rough'));
-      return true;
-    }
-    for (const part of parts) if (!(yield* insertUnit(part))) return false;
-    return parts.length > 0;
+  keptLayout: Layout,
+  units: readonly CampUnit[],
+): Task<Layout | null> {
+  let layout = keptLayout;
+  for (const unit of units) {
+    const { findBestSample, refinePlacement } = createUnitSearch(search, unit, layout);
+    const sample = yield* findBestSample(sampleCounts[unit.role]);
+    if (!sample) return null;
+    layout = [...layout, yield* refinePlacement(sample, 'rough')];
   }
+  return layout;
+}
 
-  for (const unit of units) if (!(yield* insertUnit(unit))) return { ok: false, failedUnit: unit };
-  return { ok: true, layout };
+/** Moves all but the cars together, by `fraction` of the way from their middle to the site's. */
+export function centerLayout(
+  { problem: { site } }: LayoutSearch,
+  layout: Layout,
+  fraction: number,
+): Layout {
+  const movedUnits = layout.filter(({ unit }) => unit.role !== 'cars');
+  const middle = getBoundsCenter(getBounds(movedUnits.map(({ box }) => box)));
+  const offset = scalePoint(subtractPoints(site.center, middle), fraction);
+  return layout.map((placed) =>
+    movedUnits.includes(placed)
+      ? createPlacedUnit(placed.unit, { ...placed.box, ...addPoints(placed.box, offset) })
+      : placed,
+  );
 }
 
 /** Slides each unit in turn to a cheaper placement nearby, which evens out the gaps. */
-export function* refineLayout(
-  search: LayoutSearch,
-  objective: Objective,
-  layout: readonly PitchedUnit[],
-  precision: Precision,
-): Task<PitchedUnit[]> {
+export function* refineLayout(search: LayoutSearch, layout: Layout): Task<Layout> {
   const refined = [...layout];
-  for (const [index, current] of layout.entries()) {
-    const others = refined.filter((other) => other !== current);
-    const problem = createProblem(search, objective, current.unit, others);
-    refined[index] = yield* search.placer.refinePlacement(problem, current, precision);
+  for (const [index, placed] of layout.entries()) {
+    const others = refined.filter((other) => other !== placed);
+    const { refinePlacement } = createUnitSearch(search, placed.unit, others);
+    refined[index] = yield* refinePlacement(placed, 'medium');
   }
   return refined;
+}
+
+/**
+ * Refines each unit finely and validates it by the rule table, against the fixed items and the units
+ * before it. An invalid unit is placed again. Null when one has no valid placement.
+ */
+export function* validateLayout(search: LayoutSearch, layout: Layout): Task<Layout | null> {
+  const { plan, fixedItems } = search.problem.site;
+  const validated = [...layout];
+  const validItems = [...fixedItems];
+  for (const [index, placed] of layout.entries()) {
+    const others = validated.filter((other) => other !== placed);
+    const { findBestSample, refinePlacement } = createUnitSearch(search, placed.unit, others);
+    const isPlacementValid = createUnitValidator(plan, validItems, placed.unit);
+    const isValid = (candidate: PlacedUnit) => isPlacementValid(getLeadPlacement(candidate));
+
+    let next = yield* refinePlacement(placed, 'fine');
+    if (!isValid(next)) {
+      const start = isValid(placed) ? placed : yield* findBestSample(repairSampleCount, isValid);
+      if (!start) return null;
+      next = yield* refinePlacement(start, 'fine', isValid);
+    }
+    validated[index] = next;
+    validItems.push(...getPlacedItems(next));
+  }
+  return validated;
 }

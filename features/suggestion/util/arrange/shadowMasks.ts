@@ -17,10 +17,10 @@ import type { Task } from '~/lib/runInBatches';
  */
 export interface ShadowMasks {
   grid: Grid;
-  masks: Uint16Array;
+  masks: Int32Array;
 }
 
-export const maxSampleCount = 16;
+export const maxSampleCount = 26;
 
 /** The shadows of `items` on `plane`, within the bounds of `area`. */
 export function* computeShadowMasks(
@@ -28,8 +28,8 @@ export function* computeShadowMasks(
   area: readonly Point[],
   { sunlights, plane }: { sunlights: readonly Sunlight[]; plane: ShadePlane },
 ): Task<ShadowMasks> {
-  const grid = createGrid(area, { targetCellCount: 40_000, minCellSizeM: 0.2 });
-  const masks = new Uint16Array(grid.columnCount * grid.rowCount);
+  const grid = createGrid(area, { targetCellCount: 40_000, minCellSizeM: 0.25 });
+  const masks = new Int32Array(grid.columnCount * grid.rowCount);
   for (const solid of createSolids(items).filter((caster) => canShade(caster, plane))) {
     for (const [sampleIndex, sunlight] of sunlights.entries()) {
       scanPolygon(grid, getShadowPolygon(solid, sunlight, plane.heightM), (row, start, end) => {

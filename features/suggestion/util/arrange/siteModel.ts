@@ -19,13 +19,13 @@ export interface SiteModel {
   fixedItems: PlacedItem[];
   /** The rotation, below 90°, of the axes that rows are squared to: that of the longest edge. */
   axisDeg: number;
-  /** The unit vector of `axisDeg`. */
+  /** The unit vector of the x axis of those axes. */
   axis: Point;
-  /** The outline and its bounds on those axes. */
-  axisOutline: Point[];
+  /** The outline's bounds on those axes. */
   axisBounds: Bounds;
   center: Point;
   edges: Box[];
+  isConvex: boolean;
   /** The scenery that people walk around. */
   obstacles: Box[];
   crowns: Box[];
@@ -39,6 +39,15 @@ function toBox(footprint: Footprint): Box {
   return createBox(getBoxSize(footprint), footprint);
 }
 
+/** True when the outline turns the same way at every corner. */
+function isConvex(edges: readonly Box[]): boolean {
+  const turns = edges.map((edge, index) => {
+    const previous = edges.at(index - 1) ?? edge;
+    return previous.cosine * edge.sine - previous.sine * edge.cosine;
+  });
+  return turns.every((turn) => turn >= 0) || turns.every((turn) => turn <= 0);
+}
+
 export function createSiteModel(plan: Plan, items: readonly PlacedItem[]): SiteModel {
   const edges = getEdges(plan.outline).map(({ start, end }) => {
     const rotation = getScreenAngle(subtractPoints(end, start)) - 90;
@@ -46,8 +55,7 @@ export function createSiteModel(plan: Plan, items: readonly PlacedItem[]): SiteM
     return createBox(size, { ...getMidpoint(start, end), rotation });
   });
   const axisDeg = roundDegrees(getMinimum(edges, (edge) => -edge.halfWidthM)?.rotation ?? 0) % 90;
-  const axisOutline = plan.outline.map((vertex) => rotatePoint(vertex, -axisDeg));
-  const axisBounds = getBounds(axisOutline);
+  const axisBounds = getBounds(plan.outline.map((vertex) => rotatePoint(vertex, -axisDeg)));
   const scenery = items
     .map((item) => ({ item, ...getItemTraits(item) }))
     .filter(({ isScenery, isNote }) => isScenery && !isNote);
@@ -56,11 +64,11 @@ export function createSiteModel(plan: Plan, items: readonly PlacedItem[]): SiteM
     plan,
     fixedItems: items.filter((item) => !isMovable(item)),
     axisDeg,
-    axis: getDirection(axisDeg),
-    axisOutline,
+    axis: getDirection(axisDeg + 90),
     axisBounds,
     center: rotatePoint(getBoundsCenter(axisBounds), axisDeg),
     edges,
+    isConvex: isConvex(edges),
     obstacles: scenery
       .filter(({ isGround, isRoad, isWetGround }) => !isGround || isRoad || isWetGround)
       .map(({ item }) => toBox(getOccupiedFootprint(item))),
