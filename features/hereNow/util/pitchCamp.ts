@@ -24,14 +24,24 @@ function isClearOfTents(tarp: PlacedItem, items: readonly PlacedItem[]): boolean
   return !tents.some((tent) => doFootprintsOverlap(expandFootprint(tarp, minTentGapM), tent));
 }
 
-/** Stops the search at its first layout, which favours a cool afternoon. */
+/**
+ * Stops the search at its first layout, which favours a cool afternoon. Only roofs give shade in it,
+ * because a car or tent placed as a sunshade would stand where `shadeTable` moves the tarp.
+ */
 function* findFirstLayout(plan: Plan, items: readonly PlacedItem[]): Task<PlacedItem[] | null> {
   const layouts: PlacedItem[][] = [];
-  const search = arrangeCamp({ plan, items, onLayout: (layout) => layouts.push(layout.items) });
+  const search = arrangeCamp({
+    plan,
+    items: items.map((item) =>
+      getItemTraits(item).isRoof ? item : { ...item, castsShadow: false },
+    ),
+    onLayout: (layout) => layouts.push(layout.items),
+  });
   for (let step = search.next(); !step.done && layouts.length === 0; step = search.next()) {
     yield step.value;
   }
-  return layouts[0] ?? null;
+  const casterIds = new Set(items.filter((item) => item.castsShadow).map(({ id }) => id));
+  return layouts[0]?.map((item) => ({ ...item, castsShadow: casterIds.has(item.id) })) ?? null;
 }
 
 /**
