@@ -6,6 +6,7 @@ export {
   getRectBounds,
   getScreenBoundsAround,
   getScreenDistance,
+  getVisibleBounds,
   toPlanBounds,
   toPlanPoint,
   toScreenBounds,
@@ -33,6 +34,6 @@ export { useShadowPaths } from './hooks/useShadowPaths';
 export { householdColors } from './util/palettes';
 export { SceneSvg } from './components/SceneSvg';
 export { Label, SceneText } from './components/SceneText';
-export { getPolygonPath, getSegmentPath } from './util/svgPath';
+export { getDotPath, getPolygonPath, getSegmentPath } from './util/svgPath';
 export { estimateTextWidth } from './util/textWidth';
 export { getGridPath } from './util/grid';

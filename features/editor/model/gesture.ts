@@ -1,5 +1,6 @@
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Point } from '~/lib/geometry/point';
+import type { Segment } from '~/lib/geometry/segment';
 
 /** A displacement along one axis that aligns the dragged item with `anchor`, in plan metres. */
 export interface AlignmentGuide {
@@ -33,7 +34,7 @@ export type ItemDrag = Press & {
   /** The furniture that moves and turns with `item`, at its position before the drag. */
   carriedItems: PlacedItem[];
 } & (
-    | { kind: 'movingItem'; guides: AlignmentGuides }
+    | { kind: 'movingItem'; guides: AlignmentGuides; alignmentLines: Segment[] }
     | { kind: 'rotating'; stepDeg: number }
     | { kind: 'resizing'; corner: Corner }
   );

@@ -2,12 +2,10 @@ import type { Haptics } from '~/services';
 
 import type { EditorState } from '../model/editorState';
 import type { Gesture } from '../model/gesture';
-import { getAlignmentLines } from '../util/alignment';
 import { isOutlineClosed } from '../util/selectors';
 
 function countAlignments(gesture: Gesture): number {
-  if (gesture.kind !== 'movingItem') return 0;
-  return getAlignmentLines(gesture.item, gesture.draftItem, gesture.guides).length;
+  return gesture.kind === 'movingItem' ? gesture.alignmentLines.length : 0;
 }
 
 function hasSnapped({ gesture, isRotationSnapped }: EditorState, previousState: EditorState) {

@@ -21,6 +21,14 @@ function getProbePoints(polygon: readonly Point[]): Point[] {
   return [...getEdges(polygon).map(({ start, end }) => getMidpoint(start, end)), ...polygon];
 }
 
+/** A test against the bounds of `segment`, which is cheaper than its closest point. */
+function isFartherThan({ x, y }: Point, { start, end }: Segment, distanceM: number): boolean {
+  return (
+    Math.max(Math.min(start.x, end.x) - x, x - Math.max(start.x, end.x)) > distanceM ||
+    Math.max(Math.min(start.y, end.y) - y, y - Math.max(start.y, end.y)) > distanceM
+  );
+}
+
 /** The shortest segment between the boundaries of two polygons that do not cross. */
 function findGap(first: readonly Point[], second: readonly Point[]): Gap {
   let gap: Gap = { start: { x: 0, y: 0 }, end: { x: 0, y: 0 }, lengthM: Infinity };
@@ -31,6 +39,7 @@ function findGap(first: readonly Point[], second: readonly Point[]): Gap {
     const edges = getEdges(to);
     for (const start of getProbePoints(from)) {
       for (const edge of edges) {
+        if (isFartherThan(start, edge, gap.lengthM)) continue;
         const end = getClosestPointOnSegment(start, edge);
         const lengthM = getDistance(start, end);
         if (lengthM < gap.lengthM - toleranceM) gap = { start, end, lengthM };

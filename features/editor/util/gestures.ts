@@ -9,7 +9,7 @@ import { addPoints, getDistance, subtractPoints, type Point } from '~/lib/geomet
 
 import type { EditorState } from '../model/editorState';
 import { idleGesture, type Gesture, type HitTarget, type ItemDrag } from '../model/gesture';
-import { getAlignmentGuides } from './alignment';
+import { getAlignmentGuides, getAlignmentLines } from './alignment';
 import { getDraftAt } from './dragDrafts';
 import { findTargetAt } from './hitTest';
 import { normalizeItem, updateItems } from './itemEdits';
@@ -30,7 +30,15 @@ function createMove(state: EditorState, item: PlacedItem, startPoint: Point): Ge
       doBoundsOverlap(getFootprintBounds(other), visibleBounds),
   );
   const guides = getAlignmentGuides(item, others, outline);
-  return { kind: 'movingItem', item, draftItem: item, carriedItems, guides, startPoint };
+  return {
+    kind: 'movingItem',
+    item,
+    draftItem: item,
+    carriedItems,
+    guides,
+    alignmentLines: [],
+    startPoint,
+  };
 }
 
 /** Idle when `target` cannot be dragged. */
@@ -82,7 +90,10 @@ function continueGesture(state: EditorState, gesture: Gesture, point: Point): Ge
     }
     default: {
       const draftItem = normalizeItem(getDraftAt(gesture, point, getScale(state)));
-      return shallow(draftItem, gesture.draftItem) ? gesture : { ...gesture, draftItem };
+      if (shallow(draftItem, gesture.draftItem)) return gesture;
+      if (gesture.kind !== 'movingItem') return { ...gesture, draftItem };
+      const alignmentLines = getAlignmentLines(gesture.item, draftItem, gesture.guides);
+      return { ...gesture, draftItem, alignmentLines };
     }
   }
 }

@@ -10,7 +10,7 @@ import { lightColors } from '~/lib/theme/tokens';
 
 import type { Caption, Mark } from '../model/overlay';
 import { householdColors } from '../util/palettes';
-import { getCirclePath, getPolygonPath, getSegmentPath } from '../util/svgPath';
+import { getCirclePath, getDotPath, getPolygonPath, getSegmentPath } from '../util/svgPath';
 import type { Size } from '../util/viewport';
 import { PixelSpace, usePixelSize } from './PlanSpace';
 import { SceneSvg } from './SceneSvg';
@@ -86,7 +86,7 @@ function WarningIcon({ severity, itemId }: { severity: WarningSeverity; itemId?:
 function Pointers({ segments }: { segments: readonly Segment[] }) {
   const { colors } = useTheme();
   const pixelM = usePixelSize();
-  const dotsPath = segments.map(({ end }) => getCirclePath(end, 2.25 * pixelM)).join('');
+  const dotsPath = segments.map(({ end }) => getDotPath(end, 2.25 * pixelM)).join('');
   return (
     <>
       <Path

@@ -14,6 +14,13 @@ export function getSegmentPath({ start, end }: Segment): string {
   return `M${formatPoint(start)}L${formatPoint(end)}`;
 }
 
+/** A circle of two arcs, which is shorter to format than `getCirclePath`. */
+export function getDotPath({ x, y }: Point, radius: number): string {
+  const arc = `a${formatPoint({ x: radius, y: radius })} 0 1 1 0 `;
+  const diameter = 2 * roundTo(radius, 3);
+  return `M${formatPoint({ x, y: y - radius })}${arc}${diameter}${arc}${-diameter}`;
+}
+
 /** The control point distance, in radii, of the cubic Bézier curve closest to a quarter circle. */
 const quarterCircleControl = 0.5523;
 

@@ -7,6 +7,7 @@ import type { PlacedItem } from '~/features/plan';
 import {
   getPixelsPerMetre,
   getPlanBounds,
+  getVisibleBounds,
   GroundLayer,
   OverlayLayer,
   toScreenPoint,
@@ -16,12 +17,11 @@ import {
 } from '~/features/scene';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useTheme } from '~/hooks/useTheme';
-import { expandBounds, uniteBounds } from '~/lib/geometry/bounds';
+import { expandBounds } from '~/lib/geometry/bounds';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
 import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
 import type { DragTransform, ItemDrag } from '../../model/gesture';
-import { getAlignmentLines } from '../../util/alignment';
 import {
   getGapNotes,
   getOverlapNotes,
@@ -125,7 +125,7 @@ function DraftAnnotations({ gesture }: { gesture: ItemDrag }) {
   const items = [...draftItems, ...others.filter(({ id }) => severities.has(id))];
   const isMoving = gesture.kind === 'movingItem';
   const gaps = isMoving ? findGaps(draftItem, others, plan.outline) : [];
-  const alignmentLines = isMoving ? getAlignmentLines(gesture.item, draftItem, gesture.guides) : [];
+  const alignmentLines = isMoving ? gesture.alignmentLines : [];
   const valueNote: Note = {
     text: gesture.kind === 'rotating' ? `${draftItem.rotation}°` : formatter.formatSize(draftItem),
     tone: 'primary',
@@ -140,22 +140,34 @@ function DraftAnnotations({ gesture }: { gesture: ItemDrag }) {
   ];
   const overlay = useOverlay({ items, viewport, area, severities, notes, showCaptions: false });
 
-  const lineEnds = [...gaps, ...alignmentLines].flatMap(({ start, end }) => [start, end]);
-  const bounds = overlay.marks
-    .map((mark) => mark.bounds)
-    .reduce(uniteBounds, getPlanBounds(lineEnds, items));
   return (
-    <CanvasSvg testID="canvas-drag-annotations" contentBounds={bounds}>
+    <>
       <DashedLines testID="alignment-lines" lines={alignmentLines} color={colors.wind} />
       <GapLines gaps={gaps} />
       <WarningBorders items={items} severities={severities} />
       <OverlayLayer marks={overlay.marks} />
-    </CanvasSvg>
+    </>
   );
 }
 
-/** The distances, alignment lines and warnings of the dragged items' draft positions. */
-export function DragAnnotations() {
+function CurrentAnnotations() {
   const drag = useEditor(({ gesture }) => ('draftItem' in gesture ? gesture : null));
   return drag && <DraftAnnotations gesture={drag} />;
+}
+
+/**
+ * The distances, alignment lines and warnings of the dragged items' draft positions. The `Svg` has
+ * a constant size and does not render during the drag, so Android keeps its bitmap.
+ */
+export function DragAnnotations() {
+  const bounds = useEditor(({ gesture, viewport, visibleArea }) =>
+    'draftItem' in gesture ? getVisibleBounds(viewport, visibleArea) : null,
+  );
+  return (
+    bounds && (
+      <CanvasSvg testID="canvas-drag-annotations" contentBounds={bounds}>
+        <CurrentAnnotations />
+      </CanvasSvg>
+    )
+  );
 }

@@ -1,7 +1,7 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { PlacedItem } from '~/features/plan';
-import { getSegmentPath, PixelSpace, usePixelSize } from '~/features/scene';
+import { getDotPath, getSegmentPath, PixelSpace, usePixelSize } from '~/features/scene';
 import { useTheme } from '~/hooks/useTheme';
 import { getCornerPoint } from '~/lib/geometry/footprint';
 import type { Point } from '~/lib/geometry/point';
@@ -77,16 +77,17 @@ export function GapLines({ gaps }: { gaps: readonly Segment[] }) {
   const { colors } = useTheme();
   const pixelM = usePixelSize();
   if (gaps.length === 0) return null;
-  // A round cap draws a zero-length segment as a dot.
-  const dots = gaps.flatMap(({ start, end }) => [
-    { start, end: start },
-    { start: end, end },
-  ]);
+  const radiusM = 1.75 * pixelM;
+  const paths = gaps.map(
+    (gap) => getSegmentPath(gap) + getDotPath(gap.start, radiusM) + getDotPath(gap.end, radiusM),
+  );
   return (
-    <G stroke={colors.primary} strokeLinecap="round">
-      <Path d={gaps.map(getSegmentPath).join('')} strokeWidth={1.5 * pixelM} />
-      <Path d={dots.map(getSegmentPath).join('')} strokeWidth={5 * pixelM} />
-    </G>
+    <Path
+      d={paths.join('')}
+      fill={colors.primary}
+      stroke={colors.primary}
+      strokeWidth={1.5 * pixelM}
+    />
   );
 }
 
