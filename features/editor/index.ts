@@ -7,12 +7,12 @@ export { useCanUseStarter } from './components/panels/StarterButton';
 export { ToolSlot, type EditorTool } from './components/tools';
 export {
   useCanvasTap,
+  useCanvasView,
   useEditor,
   useEditorActions,
   useEditorPlan,
   useItems,
   useNonDraggedItems,
-  useZoom,
 } from './hooks/useEditor';
 export { useEditorNavigation } from './hooks/useEditorNavigation';
 export { createToolState } from './hooks/useToolOutput';

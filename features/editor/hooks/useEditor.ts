@@ -53,8 +53,9 @@ export function useNonDraggedItems(): PlacedItem[] {
   );
 }
 
-export function useZoom(): number {
-  return useEditor((state) => state.viewport.zoom);
+/** The drawn viewport and the canvas area above the sheet, as `useOverlay` takes them. */
+export function useCanvasView() {
+  return useEditor(({ viewport, visibleArea }) => ({ viewport, area: visibleArea }));
 }
 
 /** Calls `onTap`, with a point in plan metres, for each canvas tap outside Outline mode. */

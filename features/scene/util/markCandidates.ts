@@ -26,7 +26,7 @@ import {
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
 
-import type { Caption, Mark, MarkContent, Marker, Note } from '../model/overlay';
+import type { Caption, LabelTone, Mark, MarkContent, Marker, Note } from '../model/overlay';
 import { markerArrowLengthPx, markerRadiusPx } from './controlBounds';
 import { toFootprint } from './markPlacer';
 import { getLabelSize, labelHeightPx } from './textWidth';
@@ -124,10 +124,24 @@ function* iterateOuterMarks(
   }
 }
 
+/** Around `anchorBounds`, too near to need a pointer. */
+export function* iterateAdjacentMarks(
+  content: MarkContent,
+  anchorBounds: Bounds,
+  space: MarkSpace,
+) {
+  for (const mark of iterateOuterMarks(content, toFootprint(anchorBounds), [2], space))
+    yield { ...mark, pointer: undefined };
+}
+
+export function createLabel(text: string, tone: LabelTone) {
+  return { type: 'label', text, tone, size: getLabelSize(text) } as const;
+}
+
 /** On or beside the anchor, then with a pointer. None when the anchor is outside the container. */
 export function* iterateNoteMarks(note: Note, space: MarkSpace): Generator<Mark> {
   const { text, tone, anchor, marginPx } = note;
-  const content: MarkContent = { type: 'label', text, tone, note, size: getLabelSize(text) };
+  const content = { ...createLabel(text, tone), note };
   const isSegment = 'start' in anchor;
   const footprint = {
     ...pointFootprint,
@@ -139,9 +153,7 @@ export function* iterateNoteMarks(note: Note, space: MarkSpace): Generator<Mark>
     for (const fraction of segmentFractions)
       yield createMark(content, interpolatePoint(anchor.start, anchor.end, fraction), space);
   } else if (marginPx !== undefined) {
-    const paddedAnchor = toFootprint(expandBounds(bounds, marginPx * space.pixelM));
-    for (const mark of iterateOuterMarks(content, paddedAnchor, [2], space))
-      yield { ...mark, pointer: undefined };
+    yield* iterateAdjacentMarks(content, expandBounds(bounds, marginPx * space.pixelM), space);
   }
   yield* iterateOuterMarks(content, footprint, noteGapsPx, space);
 }
@@ -174,7 +186,7 @@ function* iterateNameMarks(item: PlacedItem, caption: Caption, space: MarkSpace)
     const content: MarkContent = { type: 'badge', ...caption, size: badgeSize };
     yield* getInnerMarks(content, item, 'center', space).filter((mark) => isWithinItem(mark, item));
   } else if (size.width <= maxLabelWidthPx[getItemTraits(item).isNote ? 'note' : 'name']) {
-    const content: MarkContent = { type: 'label', text: caption.name, tone: 'card', size };
+    const content = createLabel(caption.name, 'card');
     const { minX, maxX } = getFootprintBounds(item);
     if (size.width * space.pixelM <= maxOverhangRatio * (maxX - minX))
       yield* getInnerMarks(content, item, 'center', space).filter(

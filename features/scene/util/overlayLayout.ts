@@ -7,16 +7,18 @@ import { getItemTraits } from '~/lib/items/itemTraits';
 import type { Caption, Mark, Note, Overlay, OverlayInput } from '../model/overlay';
 import { getControlBounds } from './controlBounds';
 import {
+  createLabel,
   getCenterMarks,
   getMarkers,
   getShortSidePx,
   getThumbnailMarks,
+  iterateAdjacentMarks,
   iterateCaptionMarks,
   iterateDistantMarks,
   iterateIconMarks,
   iterateNoteMarks,
 } from './markCandidates';
-import { createMarkPlacer, toFootprint } from './markPlacer';
+import { createMarkPlacer } from './markPlacer';
 import { getPixelSize, getVisibleBounds, toPlanBounds } from './viewport';
 
 const areaInsetPx = 3;
@@ -43,13 +45,8 @@ export function layOutOverlay(input: OverlayInput): Overlay {
   const container = expandBounds(getVisibleBounds(viewport, area), -areaInsetPx * pixelM);
   const space = { container, pixelM };
   const controlBounds = isThumbnail ? [] : getControlBounds(area, viewport.zoom);
-  const placeMark = createMarkPlacer(
-    [
-      ...controlBounds.map((bounds) => toPlanBounds(bounds, viewport)),
-      ...(input.reservedBounds ?? []),
-    ],
-    pixelM,
-  );
+  const planControlBounds = controlBounds.map((bounds) => toPlanBounds(bounds, viewport));
+  const placeMark = createMarkPlacer(planControlBounds.concat(input.reservedBounds ?? []), pixelM);
   const visibleItems = input.items
     .map((item) => ({ item, bounds: getFootprintBounds(item), traits: getItemTraits(item) }))
     .filter(({ bounds }) => doBoundsOverlap(bounds, container));
@@ -67,9 +64,8 @@ export function layOutOverlay(input: OverlayInput): Overlay {
   }
 
   function addNote(note: Note) {
-    const mark = placeMark(iterateNoteMarks(note, space), obstacles, {
-      isRequired: !note.isOptional,
-    });
+    const options = { isRequired: !note.isOptional };
+    const mark = placeMark(iterateNoteMarks(note, space), obstacles, options);
     if (mark) overlay.marks.push(mark);
   }
 
@@ -88,24 +84,17 @@ export function layOutOverlay(input: OverlayInput): Overlay {
       addItemMark(item, iterateDistantMarks(item, caption, space));
   }
 
-  if (sun && sun.elevationDeg > 0)
-    overlay.sunMarker = placeMark(
-      getMarkers(sun.azimuthDeg, northBearing, space),
-      obstacles,
-      required,
-    );
-  const windMarker =
-    wind && placeMark(getMarkers(wind.fromDeg, northBearing, space), obstacles, required);
+  function addMarker(sourceBearingDeg: number) {
+    return placeMark(getMarkers(sourceBearingDeg, northBearing, space), obstacles, required);
+  }
+
+  if (sun && sun.elevationDeg > 0) overlay.sunMarker = addMarker(sun.azimuthDeg);
+  const windMarker = wind && addMarker(wind.fromDeg);
   if (wind && windMarker) {
-    const { text } = wind;
-    const anchor = toFootprint(windMarker.bounds);
-    const candidates = iterateNoteMarks({ text, tone: 'wind', anchor, marginPx: 0 }, space);
-    const label = placeMark(
-      [...candidates].filter(({ pointer }) => !pointer),
-      obstacles,
-      required,
-    );
-    overlay.windMarker = label && { ...windMarker, text, labelBounds: label.bounds };
+    const content = createLabel(wind.text, 'wind');
+    const candidates = iterateAdjacentMarks(content, windMarker.bounds, space);
+    const label = placeMark(candidates, obstacles, required);
+    overlay.windMarker = label && { ...windMarker, text: wind.text, labelBounds: label.bounds };
   }
 
   const captionedItems = visibleItems.flatMap(({ item, traits }) => {

@@ -1,4 +1,4 @@
-import { createToolState, useEditor, useItems } from '~/features/editor';
+import { createToolState, useCanvasView, useEditor, useItems } from '~/features/editor';
 import type { PlacedItem } from '~/features/plan';
 import { getPixelSize, useOverlay, type Note } from '~/features/scene';
 import {
@@ -66,7 +66,7 @@ function useSunReading(input: MapInput, shadeMap: BandedShadeMap | null): SunRea
 /** The pin and the label of `reading`, or null while it has no value. */
 function useReadingPin(reading: SunReading | null, items: readonly PlacedItem[]) {
   const { t } = useTranslation();
-  const view = useEditor(({ viewport, visibleArea }) => ({ viewport, area: visibleArea }));
+  const view = useCanvasView();
   const note: Note | null =
     reading && reading.sunMinutes !== null
       ? {

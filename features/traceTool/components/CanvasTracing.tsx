@@ -1,7 +1,7 @@
 import { G, Image, Path, Rect } from 'react-native-svg';
 
-import { isEditingOutline, useEditor, useZoom } from '~/features/editor';
-import { getPixelsPerMetre, getPolygonPath } from '~/features/scene';
+import { isEditingOutline, useEditor } from '~/features/editor';
+import { getPolygonPath, usePixelSize } from '~/features/scene';
 import { useServices } from '~/hooks/useServices';
 import { useTheme } from '~/hooks/useTheme';
 
@@ -17,15 +17,15 @@ const fullOpacities = { light: 0.85, dark: 0.5 };
 /** The picture covers the site's own edge. Outline mode draws the edges with its handles. */
 function SiteEdge() {
   const { colors } = useTheme();
-  const scale = getPixelsPerMetre(useZoom());
+  const pixelM = usePixelSize();
   const outline = useEditor((state) => (isEditingOutline(state) ? [] : state.document.outline));
   if (outline.length === 0) return null;
   const path = getPolygonPath(outline);
   return (
     <G fill="none" strokeLinejoin="round">
       {/* A satellite picture's grass has the edge's own colour. */}
-      <Path d={path} stroke={colors.card} strokeWidth={5 / scale} />
-      <Path d={path} stroke={colors.siteEdge} strokeWidth={2 / scale} />
+      <Path d={path} stroke={colors.card} strokeWidth={5 * pixelM} />
+      <Path d={path} stroke={colors.siteEdge} strokeWidth={2 * pixelM} />
     </G>
   );
 }

@@ -2,6 +2,7 @@ import {
   createToolState,
   getActiveSheet,
   getSelectedItem,
+  useCanvasView,
   useEditor,
   useItems,
   type EditorState,
@@ -34,10 +35,9 @@ function useWindMarkerState() {
   const isShown = useEditor(hasWindMarker);
   const wind = isShown && currentWind ? { ...currentWind.wind, isPast: currentWind.isPast } : null;
   const northBearing = useEditor((state) => state.details.northBearing);
-  const viewport = useEditor((state) => state.viewport);
-  const area = useEditor((state) => state.visibleArea);
+  const view = useCanvasView();
   const items = useItems();
-  const overlay = useOverlay({ items, viewport, area, northBearing, wind, showCaptions: false });
+  const overlay = useOverlay({ ...view, items, northBearing, wind, showCaptions: false });
 
   const { windMarker } = overlay;
   const coveredBounds = windMarker ? [windMarker.bounds, windMarker.labelBounds] : [];

@@ -9,7 +9,7 @@ import {
 import { getPixelsPerMetre, OverlayLayer, useOverlay, WarningBorders } from '~/features/scene';
 import { useFormatter } from '~/hooks/useFormatter';
 
-import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
+import { useCanvasView, useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
 import { useToolOutput } from '../../hooks/useToolOutput';
 import { getGapNotes, getWarningNotes } from '../../util/canvasNotes';
 import { findGaps } from '../../util/distances';
@@ -43,10 +43,7 @@ function ItemOverlay() {
   const households = useEditor(getDrawnHouseholds);
   const nonDraggedItems = useNonDraggedItems();
   const draggedItems = useEditor(getDraggedItems);
-  const { viewport, visibleArea } = useEditor(({ viewport, visibleArea }) => ({
-    viewport,
-    visibleArea,
-  }));
+  const { viewport, area } = useCanvasView();
   const selectedItem = useEditor((state) =>
     draggedItems.length > 0 ? undefined : getSelectedItem(state),
   );
@@ -64,7 +61,7 @@ function ItemOverlay() {
       : [];
   // Above a tool's sheet the plan is small, so only the border and the icon mark an outside item.
   const notedWarnings = warnings.filter(({ type }) => !hasToolSheet || type !== 'outsideSite');
-  const handles = selectedItem && getHandles(selectedItem, { items, viewport, visibleArea });
+  const handles = selectedItem && getHandles(selectedItem, { items, viewport, visibleArea: area });
   const scale = getPixelsPerMetre(viewport.zoom);
   // At rest, a distance that has no free position is omitted with its line.
   const gapNotes = getGapNotes(gaps, scale, formatter).map((note) => ({
@@ -75,9 +72,9 @@ function ItemOverlay() {
   const overlay = useOverlay({
     items,
     viewport,
-    area: visibleArea,
+    area,
     households,
-    showNames: !hasToolSheet || visibleArea.height >= minNamedAreaHeightPx,
+    showNames: !hasToolSheet || area.height >= minNamedAreaHeightPx,
     severities,
     notes: [...gapNotes, ...getWarningNotes(notedWarnings, selectedItem, scale, formatter)],
     reservedBounds: [...coveredBounds, ...(handles ? getHandleBounds(handles, scale) : [])],

@@ -20,7 +20,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { expandBounds } from '~/lib/geometry/bounds';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
-import { useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
+import { useCanvasView, useEditor, useEditorPlan, useNonDraggedItems } from '../../hooks/useEditor';
 import type { DragTransform, ItemDrag } from '../../model/gesture';
 import {
   getGapNotes,
@@ -52,19 +52,13 @@ function TransformedItems({
   items,
   transform,
 }: DraggedItemsProps & { item: PlacedItem; items: PlacedItem[] }) {
-  const viewport = useEditor((state) => state.viewport);
-  const area = useEditor((state) => state.visibleArea);
+  const { viewport, area } = useCanvasView();
   const households = useEditor((state) => state.details.households);
   const isRotating = useEditor(({ gesture }) => gesture.kind === 'rotating');
   // As on a thumbnail, only the household numbers that lie on the items are laid out. They stay
   // upright, so during a rotation only the one at the centre remains on its item.
-  const { marks } = useOverlay({
-    items: isRotating ? [item] : items,
-    households,
-    viewport,
-    area,
-    isThumbnail: true,
-  });
+  const input = { items: isRotating ? [item] : items, households, viewport, area };
+  const { marks } = useOverlay({ ...input, isThumbnail: true });
   const scale = getPixelsPerMetre(viewport.zoom);
   const moveStyle = useAnimatedStyle(() => ({
     transform: [
@@ -115,8 +109,7 @@ function DraftAnnotations({ gesture }: { gesture: ItemDrag }) {
   const { colors } = useTheme();
   const plan = useEditorPlan();
   const others = useNonDraggedItems();
-  const viewport = useEditor((state) => state.viewport);
-  const area = useEditor((state) => state.visibleArea);
+  const { viewport, area } = useCanvasView();
   const checker = useMemo(() => createPlacementChecker(plan, others), [plan, others]);
 
   const draftItems = getDraftItems(gesture);
