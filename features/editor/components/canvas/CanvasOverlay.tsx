@@ -88,9 +88,9 @@ function ItemOverlay() {
   return (
     <>
       <GapLines gaps={labelledGaps} />
-      {selectedItem && handles && <ItemHandles item={selectedItem} handles={handles} />}
       <WarningBorders items={nonDraggedItems} severities={severities} />
       <OverlayLayer marks={marks} />
+      {selectedItem && handles && <ItemHandles item={selectedItem} handles={handles} />}
     </>
   );
 }
