@@ -1,4 +1,4 @@
-import { markerBandPx } from '~/features/scene/util/controlBounds';
+import { cornerControlExtentPx, markerBandPx } from '~/features/scene/util/controlBounds';
 import { clearSiteOfControls } from '~/features/scene/util/siteFit';
 import {
   fitViewport,
@@ -24,6 +24,7 @@ import {
 const fitPaddingPx = 16;
 /** Includes the handles and length labels on the outline. */
 const outlineFitPaddingPx = 34;
+const vertexHandleExtentPx = 10;
 /** Fits the largest plan that `planSchema` accepts. */
 const minFitZoom = 0.002;
 const maxFitZoom = 1.5;
@@ -47,6 +48,7 @@ export function fitPlan(state: EditorState): EditorState {
   const hasWindMarker = state.details.wind !== undefined && getActiveSheet(state) === 'select';
   const viewport = clearSiteOfControls(wholePlanViewport, document, visibleArea, {
     paddingPx: state.hasMarkerBand || hasWindMarker ? markerBandPx : paddingPx,
+    cornerPx: cornerControlExtentPx + (isEditingOutline(state) ? vertexHandleExtentPx : 0),
     minZoom: minFitZoom,
   });
   return { ...state, viewport, isFitted: true, isViewportHeld: false };

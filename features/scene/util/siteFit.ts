@@ -10,7 +10,7 @@ import type { Point } from '~/lib/geometry/point';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
 
-import { cornerControlExtentPx, markerBandPx } from './controlBounds';
+import { markerBandPx } from './controlBounds';
 import {
   fitViewport,
   getPlanBounds,
@@ -50,22 +50,22 @@ function insetRect(area: Size, topPx: number, sidePx: number, bottomPx: number):
 
 /**
  * Zooms out from `viewport` and pans, by the minimum that keeps the outline and the gear `paddingPx`
- * from the edges of `area`. They are placed below the corner controls or between them, whichever
+ * from the edges of `area`. They are placed `cornerPx` from its top or from its sides, whichever
  * shows them larger. Scenery may lie under a marker or a control.
  */
 export function clearSiteOfControls(
   viewport: Viewport,
   { outline, items }: { outline: readonly Point[]; items: readonly PlacedItem[] },
   area: Size,
-  { paddingPx, minZoom }: { paddingPx: number; minZoom: number },
+  { paddingPx, cornerPx, minZoom }: { paddingPx: number; cornerPx: number; minZoom: number },
 ): Viewport {
   const gear = items.filter((item) => !getItemTraits(item).isScenery);
   if (outline.length === 0 && gear.length === 0) return viewport;
 
   const siteBounds = getPlanBounds(outline, gear);
   const bottomPx = area.height >= minScaleBarAreaHeightPx ? markerBandPx : paddingPx;
-  const rectBelow = insetRect(area, cornerControlExtentPx, paddingPx, bottomPx);
-  const rectBetween = insetRect(area, paddingPx, cornerControlExtentPx, bottomPx);
+  const rectBelow = insetRect(area, cornerPx, paddingPx, bottomPx);
+  const rectBetween = insetRect(area, paddingPx, cornerPx, bottomPx);
   const getMaxZoom = (rect: ScreenRect) => fitViewport(siteBounds, rect).zoom;
   const clearRect = getMaxZoom(rectBelow) > getMaxZoom(rectBetween) ? rectBelow : rectBetween;
 
