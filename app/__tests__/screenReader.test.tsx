@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { actionToastDurationMs } from '~/components/ui';
-import { buildGearItem, buildItem, buildPlanRecord } from '~/test/builders';
+import { buildGearItem, buildHouseholds, buildItem, buildPlanRecord } from '~/test/builders';
 import { openEditor } from '~/test/canvas';
 import { fillField, openTab, press } from '~/test/interactions';
 import { renderApp } from '~/test/renderApp';
@@ -39,6 +39,19 @@ describe('announcements', () => {
     const announcements = await recordAnnouncements(services, () => press('Save'));
 
     expect(announcements).toEqual(['Name, Fill in this field']);
+  });
+
+  it('say how much group gear is left after a claim', async () => {
+    const items = [buildItem({ kind: 'tarp' }), buildItem({ kind: 'table' })];
+    const plans = [buildPlanRecord({ households: buildHouseholds(['Lin']), items })];
+    const services = await renderApp({ plans }, createServicesWithScreenReader());
+    await press(/^1 household/);
+    await press('Who brings what', 'radio');
+    await press('Tarp');
+
+    const announcements = await recordAnnouncements(services, () => press('Lin', 'radio'));
+
+    expect(announcements).toEqual(['1 unclaimed']);
   });
 
   it('include a notice when it appears', async () => {
@@ -134,6 +147,17 @@ describe('the focus', () => {
     await press(buttonName);
 
     expect((await getFocusedView(services)).props['aria-label']).toBe(heading);
+  });
+
+  it('moves to the heading of a gear list’s preview', async () => {
+    const services = await renderApp({}, createServicesWithScreenReader());
+    await openTab('Gear');
+    await press('Import a list');
+    await fillField('Or paste a list', 'Pegs x8');
+
+    await press('Preview');
+
+    expect((await getFocusedView(services)).props.children).toBe('1 item on this list');
   });
 
   it('returns to the button of a menu after the menu’s confirmation closes', async () => {

@@ -17,6 +17,9 @@ import { getCoordinates } from '~/lib/coordinates';
 import { MissingRecordScreen } from '../diary/MissingRecordScreen';
 import type { StackRouteProps } from '../navigation/routes';
 
+const actionsHeightPx = 70;
+const notesSwitchHeightPx = 62;
+
 function OtherShareActions({ plan, items, notes }: PlanFileContent) {
   const { t } = useTranslation();
   const { sharePlanFile, isSharing } = useSharePlanFile();
@@ -80,6 +83,7 @@ export function ShareScreen({ route: { params } }: StackRouteProps<'Share'>) {
       <OpenOutlineNotice record={planRecord} />
       <ShareImageForm
         subject={{ plan: seedGroupGear(source, t), items, date: plan.tripDate }}
+        otherActionsHeightPx={actionsHeightPx + (entry?.notes ? notesSwitchHeightPx : 0)}
         otherActions={<OtherShareActions plan={plan} items={items} notes={entry?.notes} />}
       />
     </StackScreen>

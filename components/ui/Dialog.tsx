@@ -70,7 +70,12 @@ export function Dialog({ title, onClose, footer, hasCancelButton, children }: Di
               >
                 <View className={cn('flex-row items-center pl-card pr-2', !isCompact && 'py-2')}>
                   {/* On a phone, Title nests its child in a Text, which ignores the child's layout. */}
-                  <View className="flex-1 py-2">
+                  <View
+                    className={cn(
+                      'min-h-11 flex-1 justify-center py-2',
+                      hasCancelButton && 'pr-2.5',
+                    )}
+                  >
                     <DialogPrimitive.Title asChild numberOfLines={isCompact ? 1 : 3}>
                       <Text
                         variant="heading"

@@ -13,6 +13,7 @@ export {
 export { tracingVisibilities, type Tracing } from './model/tracing';
 export { applyPlanChanges, unlinkGear } from './util/planEdits';
 export {
+  maxGroupGearQuantity,
   maxGroupGearRowCount,
   maxHouseholdCount,
   type GroupGearRow,

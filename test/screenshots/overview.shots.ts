@@ -10,13 +10,18 @@ const now = new Date('2027-06-19T09:12:00+08:00');
 
 /** A dry forecast that is calm enough for a fire, with a breeze that peaks at 15:00. */
 function buildFairWeather({ id, lat, lon }) {
-  const hours = createFakeHours(now).map((hour) => ({
-    ...hour,
-    windSpeedMs: 4 - Math.abs(new Date(hour.time).getUTCHours() - 7) / 8,
-    windFromDeg: 45,
-    rainMm: 0,
-    symbol: hour.symbol.startsWith('clearsky') ? hour.symbol : 'cloudy',
-  }));
+  const hours = createFakeHours(now).map(({ time }) => {
+    const siteHour = (new Date(time).getUTCHours() + 8) % 24;
+    const peakFraction = Math.cos(((siteHour - 15) * Math.PI) / 12);
+    return {
+      time,
+      tempC: 24 + 4 * peakFraction,
+      windSpeedMs: 3 + peakFraction,
+      windFromDeg: 45,
+      rainMm: 0,
+      symbol: siteHour >= 6 && siteHour < 19 ? 'clearsky_day' : 'clearsky_night',
+    };
+  });
   return buildWeatherCache(now, { planId: id, lat, lon, hours, outlook: createFakeOutlook(now) });
 }
 

@@ -2,10 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormDialog, FormNumberField, FormTextField } from '~/components/form';
+import { FormCountField, FormDialog, FormTextField } from '~/components/form';
 import { Dialog } from '~/components/ui';
 import { HouseholdPicker } from '~/features/itemControls';
-import { findHousehold, getHouseholds, type GroupGearRow, type Plan } from '~/features/plan';
+import {
+  findHousehold,
+  getHouseholds,
+  maxGroupGearQuantity,
+  type GroupGearRow,
+  type Plan,
+} from '~/features/plan';
 import { useServices } from '~/hooks/useServices';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -83,11 +89,11 @@ export function GearRowDialog({
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      <FormNumberField
+      <FormCountField
         control={control}
         name="quantity"
         label={t('group.gear.quantity')}
-        keyboardType="number-pad"
+        max={maxGroupGearQuantity}
       />
     </FormDialog>
   );

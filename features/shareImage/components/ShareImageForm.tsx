@@ -18,8 +18,8 @@ import { ImagePreview } from './ImagePreview';
 import { ShareOptionsCard } from './ShareOptionsCard';
 
 const gutterPx = 14;
-/** The header, the options, the other actions and the footer at the default font scale. */
-const controlsHeightPx = 396;
+/** The header, the options and the footer at the default font scale. */
+const controlsHeightPx = 328;
 const minPreviewHeightPx = 300;
 /** Height over width, until the image has been measured. */
 const defaultAspectRatio = 1.35;
@@ -29,9 +29,15 @@ interface ShareImageFormProps {
   subject: PlanWithItems & { date: string };
   /** Shown below the options. */
   otherActions: ReactNode;
+  /** At the default font scale. The preview leaves room for it. */
+  otherActionsHeightPx: number;
 }
 
-export function ShareImageForm({ subject, otherActions }: ShareImageFormProps) {
+export function ShareImageForm({
+  subject,
+  otherActions,
+  otherActionsHeightPx,
+}: ShareImageFormProps) {
   const formatter = useFormatter();
   const { t } = formatter;
   const window = useWindowDimensions();
@@ -50,7 +56,7 @@ export function ShareImageForm({ subject, otherActions }: ShareImageFormProps) {
     width: window.width - insets.left - insets.right - 2 * gutterPx,
     height: Math.max(
       minPreviewHeightPx,
-      window.height - insets.top - insets.bottom - controlsHeightPx,
+      window.height - insets.top - insets.bottom - controlsHeightPx - otherActionsHeightPx,
     ),
   };
   const aspectRatio = imageSize ? imageSize.height / imageSize.width : defaultAspectRatio;

@@ -75,7 +75,7 @@ export const checklist = defineMessages({
     filters: { all: '全部', unpacked: '還沒打包' },
     empty: {
       title: '清單還是空的',
-      message: '從裝備建立清單，再加上這趟的臨時物品。',
+      message: '從裝備建立清單，再加上臨時物品。',
     },
     picker: {
       title: '這趟要帶哪些？',

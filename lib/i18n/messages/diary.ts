@@ -43,7 +43,7 @@ export const diary = defineMessages({
       visitDate: 'Trip date',
       snapshotHint: 'Later changes to the plan don’t affect this entry.',
       notes: 'Notes',
-      notesPlaceholder: 'What worked, and what would you change next time?',
+      notesPlaceholder: 'What would you change?',
       saved: 'Saved to your diary',
     },
     photos: {

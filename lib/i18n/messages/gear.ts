@@ -45,7 +45,7 @@ export const gear = defineMessages({
       preview: 'Preview: %{size}',
       gridScale: '1 square = %{length}',
       notes: 'Notes',
-      notesPlaceholder: 'Where it’s stored, what needs repair…',
+      notesPlaceholder: 'e.g. Where it’s stored',
     },
     starter: {
       open: 'Pick from a starter set',
