@@ -103,13 +103,13 @@ it.each(['pegs', '營釘'])('omits the starter item that the library holds as "%
   expect(screen.queryByRole('checkbox', { name: 'Pegs' })).not.toBeOnTheScreen();
 });
 
-it('offers Done instead of a choice once the whole starter set is owned', async () => {
+it('offers no choice once the whole starter set is owned', async () => {
   const items = Object.values(starterItems).flat();
   await openGear(items.map(({ nameKey }) => buildGearItem({ name: translators.en(nameKey) })));
 
   await press('Pick from a starter set');
 
-  expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  expect(await screen.findByText(/^Everything in the starter set/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Pick your gear' })).not.toBeOnTheScreen();
 });
 
