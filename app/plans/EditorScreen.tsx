@@ -2,12 +2,10 @@ import { useState } from 'react';
 
 import { Editor, type EditorTool } from '~/features/editor';
 import { ArrivalReportContext, arrivalTool } from '~/features/hereNow';
-import { planRecordType } from '~/features/plan';
 import { suggestionTool } from '~/features/suggestionTool';
 import { sunTool } from '~/features/sunTool';
 import { traceTool } from '~/features/traceTool';
 import { weatherTool } from '~/features/weatherTool';
-import { useCollection } from '~/hooks/useDatabase';
 
 import type { StackRouteProps } from '../navigation/routes';
 import { groupTool } from './groupTool';
@@ -24,16 +22,12 @@ const tools: EditorTool[] = [
 
 function PlanEditor({ navigation, route }: StackRouteProps<'Editor'>) {
   const { planId } = route.params;
-  const plans = useCollection(planRecordType);
-  // Not a subscription: an autosave must not re-render the screen.
-  const [initialRecord] = useState(() => plans.get(planId));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  if (!initialRecord) throw new Error(`No plan has planId ${planId}`);
   return (
     <ArrivalReportContext value={route.params.arrival}>
       <Editor
-        initialRecord={initialRecord}
+        planId={planId}
         initialSheetId={route.params.sheetId}
         tools={tools}
         onNavigate={(destination) => {

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { PlanRecord } from '~/features/plan';
+import { planRecordType } from '~/features/plan';
 import { useAppStateChange } from '~/hooks/useAppStateChange';
 import { useDatabase } from '~/hooks/useDatabase';
 import { useServices } from '~/hooks/useServices';
@@ -19,8 +19,8 @@ import { EditorToolsContext, type EditorTool } from './tools';
 const estimatedVisibleFraction = 0.55;
 
 export interface EditorProviderProps {
-  /** Read once. Later changes to the record reach the store through the autosave. */
-  initialRecord: PlanRecord;
+  /** Its record is read on mount. Later changes reach the store through the autosave. */
+  planId: string;
   /** The id of a tool's sheet to open at first. */
   initialSheetId?: string;
   tools: readonly EditorTool[];
@@ -29,7 +29,7 @@ export interface EditorProviderProps {
 }
 
 export function EditorProvider({
-  initialRecord,
+  planId,
   initialSheetId,
   tools,
   onNavigate,
@@ -39,8 +39,10 @@ export function EditorProvider({
   const database = useDatabase();
   const { width, height } = useWindowDimensions();
   const [{ store, autosave }] = useState(() => {
+    const record = database.getCollection(planRecordType).get(planId);
+    if (!record) throw new Error(`No plan has planId ${planId}`);
     const visibleSize = { width, height: height * estimatedVisibleFraction };
-    const store = createEditorStore(createEditorState(initialRecord, visibleSize), generateId);
+    const store = createEditorStore(createEditorState(record, visibleSize), generateId);
     if (initialSheetId) store.actions.openSheet(initialSheetId);
     return { store, autosave: createAutosave(store, database, getNow) };
   });
