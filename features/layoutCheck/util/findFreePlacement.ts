@@ -73,6 +73,13 @@ function getInitialRotation(item: PlacedItem, { wind, northBearing }: LayoutSite
   return roundDegrees(90 * Math.round((getDownwindRotation(wind, northBearing) ?? 0) / 90));
 }
 
+/** `item`, then `item` after a quarter turn if that changes its footprint and faces no wind. */
+function getOrientations(item: PlacedItem, { wind, northBearing }: LayoutSite): PlacedItem[] {
+  const turnedItem = { ...item, rotation: roundDegrees(item.rotation + 90) };
+  const facesWind = getWindAlignment(turnedItem, wind, northBearing) === 'intoWind';
+  return item.width === item.length || facesWind ? [item] : [item, turnedItem];
+}
+
 /** The distance from `position` to the nearest shelter or vehicle. */
 function getFireClearanceM(position: Point, items: readonly PlacedItem[]): number {
   const flammableItems = items.filter((item) => {
@@ -85,8 +92,8 @@ function getFireClearanceM(position: Point, items: readonly PlacedItem[]): numbe
 /**
  * `item` at the free position nearest to its own. In order of preference: on empty ground without
  * a warning, off every tent and car without a warning, on empty ground in the site, and on any
- * empty ground. A position within `viewBounds` is preferred to one elsewhere in the site. A fire
- * that has a warning everywhere lands as far from fabric as the site allows.
+ * empty ground. A position within `viewBounds` is preferred to one elsewhere in the site, and both
+ * to a quarter turn. A fire that has a warning everywhere lands as far from fabric as possible.
  */
 export function findFreePlacement(
   newItem: PlacedItem,
@@ -123,10 +130,13 @@ export function findFreePlacement(
     isAllowed: (candidate: PlacedItem) => boolean,
     getCost = (position: Point) => getDistance(position, item),
   ): PlacedItem | undefined {
-    const problem = { getCost, isValid: (position: Point) => isAllowed({ ...item, ...position }) };
-    for (const area of areas) {
-      const best = runToCompletion(findCheapest(getPositions(item, area), problem));
-      if (best) return { ...item, ...best.candidate };
+    for (const orientedItem of getOrientations(item, site)) {
+      const moveTo = (position: Point) => ({ ...orientedItem, ...position });
+      const problem = { getCost, isValid: (position: Point) => isAllowed(moveTo(position)) };
+      for (const area of areas) {
+        const best = runToCompletion(findCheapest(getPositions(orientedItem, area), problem));
+        if (best) return moveTo(best.candidate);
+      }
     }
     return undefined;
   }

@@ -20,8 +20,8 @@ interface StarterContext {
   group?: PlanGroup;
 }
 
-/** Upright first, then sideways, then the angles that an irregular pitch may need. */
-const candidateRotationsDeg = [0, 90, 15, 345, 30, 330, 45, 315, 60, 300, 75, 285];
+/** Upright first, then the angles that an irregular pitch may need. Each is also tried sideways. */
+const candidateRotationsDeg = [0, 15, 345, 30, 330, 45];
 
 /** The starter's items on its own rectangular pitch. */
 export function createStarterLayout(starter: StarterLayout, context: StarterContext): Layout {
@@ -72,7 +72,7 @@ export function fitLayoutToOutline(layout: Layout, outline: Point[]): Layout | n
     if (isOutsideSite(outline, block)) continue;
     const movedItems = items.map((original) => {
       const { x, y } = toPlanPoint(subtractPoints(original, getBoundsCenter(bounds)), block);
-      const itemRotation = roundDegrees(original.rotation + rotation);
+      const itemRotation = roundDegrees(original.rotation + block.rotation);
       return { ...original, x: roundTo(x, 2), y: roundTo(y, 2), rotation: itemRotation };
     });
     return { ...layout, outline, items: movedItems };

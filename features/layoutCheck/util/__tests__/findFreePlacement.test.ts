@@ -59,6 +59,10 @@ it('turns a tent whose door would face into the wind', () => {
   expect(placeItem('tent', { wind: { fromDeg: 170, speedMs: 3 } }).rotation).toBe(180);
 });
 
+it('turns a car that fits in the site only sideways', () => {
+  expect(placeItem('car', { outline: buildRectangle(10, 4) })).toMatchObject({ rotation: 90 });
+});
+
 it('prefers empty ground to ground under a tarp', () => {
   const tarp = buildItem({ kind: 'tarp', x: 5, y: 4 });
 
