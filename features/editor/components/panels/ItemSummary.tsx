@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text } from '~/components/ui';
 import { describeItem, getItemTitle } from '~/features/itemControls';
@@ -15,6 +15,12 @@ import { getCoordinates } from '~/lib/coordinates';
 import { useEditor, useItems } from '../../hooks/useEditor';
 
 const summaryHeightPx = 58;
+const minPictureWindowWidthPx = 360;
+
+/** False where the item's picture would truncate a summary that shares its row with buttons. */
+export function useHasRoomForPicture(): boolean {
+  return useWindowDimensions().width >= minPictureWindowWidthPx;
+}
 
 /** The height of a summary's three lines. A row of this height does not change with its warnings. */
 export function useSummaryHeight(): number {
@@ -64,23 +70,27 @@ export function ItemSummary(props: ItemSummaryProps) {
   const { title, description, warningTexts } = useItemTexts(item, warnings);
   const shownWarnings = isExpanded ? warnings : warnings.slice(0, 1);
   const hiddenCount = warnings.length - shownWarnings.length;
-  const numberOfLines = isExpanded ? undefined : 1;
   // A time on two clocks needs a second line, which it takes from the description.
   const hasLongWarning = isExpanded ? warnings.length > 0 : warnings[0]?.start !== undefined;
   const warningLineCount = hasLongWarning ? 2 : 1;
+  const descriptionLineCount = warnings.length > 0 ? 1 : 2;
 
   return (
     <View className="flex-1 flex-row items-center gap-3">
       {hasPicture && <ItemPicture item={item} />}
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
-          <Text variant="subheading" numberOfLines={numberOfLines} className="shrink">
+          <Text variant="subheading" numberOfLines={isExpanded ? undefined : 1} className="shrink">
             {title}
           </Text>
           {titleIcon && <Icon icon={titleIcon} size={16} color="primary" strokeWidth={2.5} />}
         </View>
         {!hasLongWarning && (
-          <Text variant="secondary" color="mutedForeground" numberOfLines={numberOfLines}>
+          <Text
+            variant="secondary"
+            color="mutedForeground"
+            numberOfLines={isExpanded ? undefined : descriptionLineCount}
+          >
             {description}
           </Text>
         )}

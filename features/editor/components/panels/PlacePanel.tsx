@@ -13,7 +13,7 @@ import { getItemTraits } from '~/lib/items/itemTraits';
 import { useEditor, useEditorActions, useEditorPlan } from '../../hooks/useEditor';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation';
 import { getSelectedItem } from '../../util/selectors';
-import { ItemSummary, useSummaryHeight } from './ItemSummary';
+import { ItemSummary, useHasRoomForPicture, useSummaryHeight } from './ItemSummary';
 import { StarterButton, useCanUseStarter } from './StarterButton';
 import { useItemWarnings } from './useLayoutCheck';
 
@@ -24,7 +24,11 @@ function PlacedItemRow({ item }: { item: PlacedItem }) {
   const { updateItem } = useEditorActions();
   return (
     <>
-      <ItemSummary item={item} warnings={useItemWarnings(item)} />
+      <ItemSummary
+        item={item}
+        warnings={useItemWarnings(item)}
+        hasPicture={useHasRoomForPicture()}
+      />
       <SizeButton item={item} onChange={updateItem} />
     </>
   );

@@ -6,7 +6,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { IconButton, useDoubleTapGuard } from '~/components/ui';
 import { SizeButton } from '~/features/itemControls';
@@ -21,12 +21,9 @@ import { rotationStepDeg } from '../../../util/touchTolerances';
 import { SheetButton, sheetButtonClasses, SheetButtonRow } from '../../frame/SheetButton';
 import { SheetScrollView } from '../../frame/SheetScrollView';
 import { ToolInspectorActions } from '../../tools';
-import { ItemSummary, useItemTexts, useSummaryHeight } from '../ItemSummary';
+import { ItemSummary, useHasRoomForPicture, useItemTexts, useSummaryHeight } from '../ItemSummary';
 import { useItemWarnings } from '../useLayoutCheck';
 import { ItemOptions } from './ItemOptions';
-
-/** On a narrower screen the item's picture would truncate its description. */
-const minPictureWindowWidthPx = 360;
 
 function ItemActions({ item }: { item: PlacedItem }) {
   const { t } = useTranslation();
@@ -67,7 +64,7 @@ export function Inspector({ item }: { item: PlacedItem }) {
   const [isOptionsPage, setIsOptionsPage] = useState(false);
   const warnings = useItemWarnings(item);
   const { title, description, warningTexts } = useItemTexts(item, warnings);
-  const isWide = useWindowDimensions().width >= minPictureWindowWidthPx;
+  const hasRoomForPicture = useHasRoomForPicture();
   const height = useSummaryHeight();
   const summaryRef = useInitialFocus<View>();
   const handleDuplicatePress = usePlacementPress(item, () => duplicateItem(item.id));
@@ -109,7 +106,7 @@ export function Inspector({ item }: { item: PlacedItem }) {
         <ItemSummary
           item={item}
           warnings={warnings}
-          hasPicture={isWide && !isOptionsPage}
+          hasPicture={hasRoomForPicture && !isOptionsPage}
           titleIcon={isOptionsPage ? undefined : ChevronRight}
         />
       </Pressable>
