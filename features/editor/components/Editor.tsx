@@ -26,11 +26,11 @@ function CanvasArea() {
   const windowSize = useWindowDimensions();
   return (
     <View testID="canvas-area" onLayout={onLayout} className="flex-1 overflow-hidden bg-ground">
-      {/* Clips the canvas's overdraw, so that focusing a control cannot scroll the area. */}
+      {/* Both layers clip their overdraw, so that focusing a control cannot scroll the area. */}
       <View className="absolute inset-0 overflow-hidden">
         <Canvas size={canvasSize ?? windowSize} />
       </View>
-      <View className="pointer-events-none absolute inset-0">
+      <View className="pointer-events-none absolute inset-0 overflow-hidden">
         <ToolSlot name="FixedLayer" />
         <VertexLoupe />
       </View>

@@ -38,6 +38,8 @@ export interface Handles {
 
 /** The item's back, front, right and left, in order of preference for the rotate handle. */
 const stemAnglesDeg = [0, 180, 90, 270];
+/** In a shorter area, such as above a tall sheet, handles would cover the plan and its markers. */
+const minAreaHeightPx = 150;
 
 export function getSelectionFrame(item: Footprint, scale: number): Footprint {
   const paddingM = (2 * selectionPaddingPx) / scale;
@@ -70,7 +72,7 @@ export function getHandles(
     visibleArea,
   }: { items: readonly PlacedItem[]; viewport: Viewport; visibleArea: Size },
 ): Handles {
-  if (item.locked) return { resizeHandles: [] };
+  if (item.locked || visibleArea.height < minAreaHeightPx) return { resizeHandles: [] };
   const scale = getPixelsPerMetre(viewport.zoom);
   const frame = getSelectionFrame(item, scale);
   const others = items.filter((other) => other !== item);

@@ -267,6 +267,27 @@ describe('notes', () => {
     expect(overlapsAny(bounds, controlBounds)).toBe(false);
   });
 
+  it('draws no pointer along the segment of a note', () => {
+    // The only free position is on the edge, between the tents.
+    const tents = [
+      buildItem({ x: 15, y: 5.1, width: 10, length: 10.2 }),
+      buildItem({ x: 15, y: 13.4, width: 10, length: 3.2 }),
+    ];
+    const edge = { start: { x: 20, y: 0 }, end: { x: 20, y: 15 } };
+
+    const { marks } = layOut(tents, { notes: [{ text: '15 m', tone: 'siteEdge', anchor: edge }] });
+
+    expect(marks).toMatchObject([{ text: '15 m', pointer: undefined }]);
+  });
+
+  it('points no warning icon to a small item that has a danger note', () => {
+    const chair = buildItem({ kind: 'chair', x: 10, y: -1 });
+
+    const { marks } = layOut([chair], { notes: [{ ...note, anchor: chair }] });
+
+    expect(marks).toMatchObject([note]);
+  });
+
   it('omits the note of a point that is out of view', () => {
     expect(layOut([], { notes: [{ ...note, anchor: { x: -10, y: 7 } }] }).marks).toEqual([]);
   });

@@ -23,6 +23,7 @@ import {
   scalePoint,
   type Point,
 } from '~/lib/geometry/point';
+import { getClosestPointOnSegment } from '~/lib/geometry/segment';
 import { getItemTraits } from '~/lib/items/itemTraits';
 import { clamp } from '~/lib/math';
 
@@ -155,13 +156,27 @@ export function* iterateNoteMarks(note: Note, space: MarkSpace): Generator<Mark>
   } else if (marginPx !== undefined) {
     yield* iterateAdjacentMarks(content, expandBounds(bounds, marginPx * space.pixelM), space);
   }
-  yield* iterateOuterMarks(content, footprint, noteGapsPx, space);
+  for (const mark of iterateOuterMarks(content, footprint, noteGapsPx, space)) {
+    // A pointer along the segment would look like a measurement of a part of it.
+    const isOnSegment =
+      isSegment &&
+      getDistanceToFootprint(
+        getClosestPointOnSegment(mark.center, anchor),
+        toFootprint(mark.bounds),
+      ) === 0;
+    yield isOnSegment ? { ...mark, pointer: undefined } : mark;
+  }
 }
 
-export function* iterateIconMarks(item: PlacedItem, severity: WarningSeverity, space: MarkSpace) {
+export function* iterateIconMarks(
+  item: PlacedItem,
+  severity: WarningSeverity,
+  space: MarkSpace,
+  { allowPointer }: { allowPointer: boolean },
+) {
   const content: MarkContent = { type: 'warningIcon', severity, size: warningIconSize };
   yield* getInnerMarks(content, item, 'edge', space);
-  yield* iterateOuterMarks(content, item, nearGapsPx, space);
+  if (allowPointer) yield* iterateOuterMarks(content, item, nearGapsPx, space);
 }
 
 function coversDoor({ bounds }: Mark, item: PlacedItem): boolean {

@@ -113,7 +113,10 @@ export function layOutOverlay(input: OverlayInput): Overlay {
   const warnedItems = visibleItems.filter(({ item }) => input.severities?.has(item.id));
   for (const { item } of warnedItems.slice(0, maxMarksPerType)) {
     const severity = input.severities?.get(item.id);
-    if (severity) addItemMark(item, iterateIconMarks(item, severity, space));
+    if (!severity) continue;
+    // An item that a danger note points to needs no second pointer.
+    const hasNote = notes.some(({ anchor, tone }) => anchor === item && tone === 'destructive');
+    addItemMark(item, iterateIconMarks(item, severity, space, { allowPointer: !hasNote }));
   }
   const namedItems = captionedItems.filter(({ caption }) => !caption.householdColor);
   addCaptions(namedItems.slice(0, maxMarksPerType));

@@ -131,7 +131,18 @@ function DraftAnnotations({ gesture }: { gesture: ItemDrag }) {
     ...getWarningNotes(warnings, draftItem, scale, formatter),
     ...getOverlapNotes(warnings, draftItem, formatter),
   ];
-  const overlay = useOverlay({ items, viewport, area, severities, notes, showCaptions: false });
+  // The other items may have an icon in the static overlay, so here they only get a border.
+  const draftSeverities = new Map(
+    [...severities].filter(([itemId]) => draftItems.some(({ id }) => id === itemId)),
+  );
+  const overlay = useOverlay({
+    items,
+    viewport,
+    area,
+    severities: draftSeverities,
+    notes,
+    showCaptions: false,
+  });
 
   return (
     <>

@@ -12,6 +12,14 @@ function createEditorWithSelectedTent(overrides = {}) {
   return editor;
 }
 
+it('shows no handles above a sheet that leaves little of the canvas', () => {
+  const editor = createEditorWithSelectedTent();
+
+  editor.dispatch('setVisibleSize', { width: 320, height: 130 }, false);
+
+  expect(editor.handles).toEqual({ resizeHandles: [] });
+});
+
 describe('tapping', () => {
   it('treats a touch that moves under 8 pt as a tap', () => {
     const tent = buildItem({ x: 5, y: 5 });
