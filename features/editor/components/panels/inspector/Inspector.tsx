@@ -2,8 +2,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
@@ -22,37 +20,35 @@ import { SheetButton, sheetButtonClasses, SheetButtonRow } from '../../frame/She
 import { SheetScrollView } from '../../frame/SheetScrollView';
 import { ToolInspectorActions } from '../../tools';
 import { ItemSummary, useHasRoomForPicture, useItemTexts, useSummaryHeight } from '../ItemSummary';
+import { getRotationNudges } from '../nudge/nudges';
 import { useItemWarnings } from '../useLayoutCheck';
 import { ItemOptions } from './ItemOptions';
 
 function ItemActions({ item }: { item: PlacedItem }) {
   const { t } = useTranslation();
-  const { updateItem } = useEditorActions();
-  const angle = rotationStepDeg;
+  const actions = useEditorActions();
   if (item.locked) {
     return (
       <SheetButton
         label={t('panels.inspector.unlock')}
         icon={LockKeyholeOpen}
-        onPress={() => updateItem(item.id, { locked: undefined })}
+        onPress={() => actions.updateItem(item.id, { locked: undefined })}
       />
     );
   }
 
   return (
     <>
-      {[-angle, angle].map((changeDeg) => (
+      {getRotationNudges(item, actions, t).map(({ label, icon, apply }) => (
         <SheetButton
-          key={changeDeg}
-          label={`${angle}°`}
-          aria-label={t(`panels.inspector.${changeDeg < 0 ? 'rotateLeft' : 'rotateRight'}`, {
-            angle,
-          })}
-          icon={changeDeg < 0 ? RotateCcw : RotateCw}
-          onPress={() => updateItem(item.id, { rotation: item.rotation + changeDeg })}
+          key={label}
+          label={`${rotationStepDeg}°`}
+          aria-label={label}
+          icon={icon}
+          onPress={apply}
         />
       ))}
-      <SizeButton item={item} onChange={updateItem} className={sheetButtonClasses} />
+      <SizeButton item={item} onChange={actions.updateItem} className={sheetButtonClasses} />
     </>
   );
 }

@@ -59,11 +59,9 @@ export function getMoveNudges(
   }));
 }
 
-export function getItemNudges(item: PlacedItem, actions: EditorActions, t: Translate): Nudge[] {
-  if (item.locked) return [];
+export function getRotationNudges(item: PlacedItem, actions: EditorActions, t: Translate): Nudge[] {
   const angle = rotationStepDeg;
   return [
-    ...getMoveNudges(item, (position) => actions.updateItem(item.id, position), t),
     {
       label: t('panels.inspector.rotateLeft', { angle }),
       icon: RotateCcw,
@@ -74,6 +72,14 @@ export function getItemNudges(item: PlacedItem, actions: EditorActions, t: Trans
       icon: RotateCw,
       apply: () => actions.updateItem(item.id, { rotation: item.rotation + angle }),
     },
+  ];
+}
+
+export function getItemNudges(item: PlacedItem, actions: EditorActions, t: Translate): Nudge[] {
+  if (item.locked) return [];
+  return [
+    ...getMoveNudges(item, (position) => actions.updateItem(item.id, position), t),
+    ...getRotationNudges(item, actions, t),
   ];
 }
 
