@@ -13,7 +13,7 @@ module.exports = defineConfig({
   globalSetup: './test/e2e/buildBundle.ts',
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  workers: 1,
+  workers: '75%',
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   projects: [
