@@ -203,6 +203,60 @@ it('centres the tarp on a locked living area, squared to it', () => {
   expect(items[1].rotation).toBe(20);
 });
 
+it('keeps the tarp on a locked living area in every layout', () => {
+  const livingArea = buildItem({
+    kind: 'zone',
+    x: 4.2,
+    y: 2.6,
+    width: 3.5,
+    length: 3,
+    rotation: 352,
+    locked: true,
+  });
+  const items = [
+    buildItem({ kind: 'tarp', width: 4.4, length: 3.6, guyLineMarginM: 0.8 }),
+    livingArea,
+    buildItem({ width: 2.7, length: 3.2, guyLineMarginM: 0.6 }),
+    buildItem({ kind: 'car' }),
+    buildItem({ ...getVariantTemplate('firePit'), width: 0.6, length: 0.6, heightM: 0.3 }),
+    buildItem({ kind: 'shade', x: 7.5, y: 4.9 }),
+  ];
+
+  const layouts = arrange(items, {
+    outline: buildRectangle(10, 15),
+    northBearing: 29,
+    wind: buildWind(3.56),
+  });
+
+  const offsetsM = layouts.map((layout) => getDistance(layout.items[0], livingArea));
+  expect(offsetsM.map((offsetM) => offsetM < 1)).toEqual([true, true, true]);
+});
+
+describe('with a locked table', () => {
+  const table = buildItem({ kind: 'table', x: 16, y: 11, rotation: 20, locked: true });
+  const movableItems = buildItems(['tarp', 'chair', 'chair', 'tent']);
+  const { items } = arrangeFirst([table, ...movableItems]);
+
+  it('sets the tarp and the seats at it', () => {
+    const distancesM = items.slice(1, 4).map((item) => getDistance(item, table));
+
+    expect(Math.max(...distancesM)).toBeLessThan(1);
+  });
+
+  it('locks no other item', () => {
+    expect(items.filter((item) => item.locked)).toEqual([table]);
+  });
+
+  it('sets the tarp elsewhere when that leaves no room for the tent', () => {
+    const outline = buildRectangle(8, 5);
+    const centralTable = { ...table, x: 4, y: 2.5, rotation: 0 };
+
+    const layout = arrangeFirst([centralTable, ...buildItems(['tarp', 'tent'])], { outline });
+
+    expect(getMovableWarningTypes({ ...openPlan, outline }, layout.items)).toEqual([]);
+  });
+});
+
 it('offers no layout for shade without coordinates', () => {
   const layouts = arrange(buildItems(['zone', 'tent', 'tent']), { lat: null, lon: null });
 
@@ -274,6 +328,16 @@ describe('when nothing fits', () => {
       type: 'fitsWithout',
       items: [items[2]],
     });
+  });
+
+  it('names the locked item that is in the way', () => {
+    const plan = buildPlan({ outline: buildRectangle(8, 8) });
+    const fire = buildItem({ ...getVariantTemplate('firePit'), x: 4, y: 4, locked: true });
+    const chair = buildItem({ kind: 'chair', x: 4, y: 5, locked: true });
+
+    const obstacle = runToCompletion(findArrangeObstacle({ plan, items: [chair, fire, items[0]] }));
+
+    expect(obstacle).toEqual({ type: 'fitsUnlocked', items: [fire] });
   });
 
   it('says when the site is too small for any of it', () => {

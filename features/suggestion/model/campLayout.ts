@@ -36,4 +36,6 @@ export type ArrangeObstacle =
   | { type: 'nothingToMove' }
   /** Everything else fits without `items`, as `layout` shows. It omits them. */
   | { type: 'fitsWithout'; items: PlacedItem[]; layout: CampLayout }
+  /** Everything fits once the locked `items` may move. */
+  | { type: 'fitsUnlocked'; items: PlacedItem[] }
   | { type: 'siteTooSmall' };

@@ -1,6 +1,7 @@
 import { createPlacementChecker } from '~/features/layoutCheck/util/placementChecker';
 import type { PlacedItem } from '~/features/plan/model/placedItem';
 import type { Plan } from '~/features/plan/model/plan';
+import { getDistance } from '~/lib/geometry/point';
 import { scaleProgress, type Task } from '~/lib/runInBatches';
 
 import { layoutGoals, type CampLayout, type LayoutGoal } from '../model/campLayout';
@@ -9,8 +10,9 @@ import { findLayout } from './arrange/findLayout';
 import { improveShade } from './arrange/improveShade';
 import { addGoal, createLayoutProblem, type LayoutProblem } from './arrange/layoutCost';
 import { getSafetyClaims, measureGoal } from './arrange/measureLayout';
-import { applyLayout, getPlacedItems, type Layout } from './arrange/placedUnit';
-import { isMovable } from './itemUnit';
+import { pitchAtLockedTable } from './arrange/pitchAtLockedTable';
+import { applyLayout, getPlacedItems, type Layout, type PlacedUnit } from './arrange/placedUnit';
+import { isMovable, replaceItems } from './itemUnit';
 
 export interface ArrangeInput {
   plan: Plan;
@@ -24,6 +26,8 @@ const candidateCounts = { base: 4000, perUnit: 450, max: 16_000 };
 const maxRoundCounts = { first: 10, later: 2 };
 /** A goal is searched with a further seed only when its layout cannot be named for it. */
 const seeds = [1, 2];
+/** A roof and its furniture that are further from their locked living area have left it. */
+const maxBaseOffsetM = 2;
 
 /** True when a rule gives any movable item of `items` a placement warning. */
 function* hasWarning(plan: Plan, items: readonly PlacedItem[]): Task<boolean> {
@@ -35,6 +39,10 @@ function* hasWarning(plan: Plan, items: readonly PlacedItem[]): Task<boolean> {
   return false;
 }
 
+function isOnLockedBase({ unit: { lockedBase }, box }: PlacedUnit): boolean {
+  return !lockedBase || getDistance(box, lockedBase) <= maxBaseOffsetM;
+}
+
 /** The cheapest layout for `goal` that differs clearly from each of `earlier`. */
 function* findDifferentLayout(
   goalProblem: LayoutProblem,
@@ -43,7 +51,10 @@ function* findDifferentLayout(
   seed: number,
 ): Task<Layout | null> {
   const isEligible = (layout: Layout) =>
-    earlier.every(({ items }) => areLayoutsDifferent(layout.flatMap(getPlacedItems), items));
+    earlier.every(
+      ({ items }) =>
+        layout.every(isOnLockedBase) && areLayoutsDifferent(layout.flatMap(getPlacedItems), items),
+    );
   const problem = { ...goalProblem, isEligible };
   const maxRoundCount = earlier.length === 0 ? maxRoundCounts.first : maxRoundCounts.later;
   const { base, perUnit, max } = candidateCounts;
@@ -71,12 +82,7 @@ function* nameLayout(
   return { items, goal, claims: [...goalClaims, ...(yield* getSafetyClaims(plan, items))] };
 }
 
-/**
- * Up to three clearly different layouts in which no movable item has a placement warning, one for
- * each goal that the camp can meet. The same input gives the same result.
- * When it is empty, `findArrangeObstacle` says why.
- */
-export function* arrangeCamp({ plan, items, onLayout }: ArrangeInput): Task<CampLayout[]> {
+function* searchLayouts({ plan, items, onLayout }: ArrangeInput): Task<CampLayout[]> {
   if (plan.outline.length === 0 || !items.some(isMovable)) return [];
   const problem = createLayoutProblem(plan, items);
   const layouts: CampLayout[] = [];
@@ -118,4 +124,32 @@ export function* arrangeCamp({ plan, items, onLayout }: ArrangeInput): Task<Camp
     addLayout({ items: lastItems, goal: null, claims: yield* getSafetyClaims(plan, lastItems) });
   }
   return layouts;
+}
+
+/** The layouts of the other items around `pitchedItems`, which are locked during the search only. */
+function* searchLayoutsAround(
+  { plan, items, onLayout }: ArrangeInput,
+  pitchedItems: readonly PlacedItem[],
+): Task<CampLayout[]> {
+  const lockedItems = pitchedItems.map((item) => ({ ...item, locked: true }));
+  const layouts: CampLayout[] = [];
+  function addLayout(lockedLayout: CampLayout): void {
+    const layout = { ...lockedLayout, items: replaceItems(lockedLayout.items, pitchedItems) };
+    layouts.push(layout);
+    onLayout?.(layout);
+  }
+  yield* searchLayouts({ plan, items: replaceItems(items, lockedItems), onLayout: addLayout });
+  return layouts;
+}
+
+/**
+ * Up to three clearly different layouts in which no movable item has a placement warning, one for
+ * each goal that the camp can meet. The same input gives the same result.
+ * When it is empty, `findArrangeObstacle` says why.
+ */
+export function* arrangeCamp(input: ArrangeInput): Task<CampLayout[]> {
+  const pitchedItems = pitchAtLockedTable(input.plan, input.items);
+  if (!pitchedItems) return yield* searchLayouts(input);
+  const layouts = yield* scaleProgress(searchLayoutsAround(input, pitchedItems), 0, 0.5);
+  return layouts.length > 0 ? layouts : yield* scaleProgress(searchLayouts(input), 0.5, 1);
 }

@@ -9,9 +9,11 @@ import { createLayoutProblem } from './arrange/layoutCost';
 import { getSafetyClaims } from './arrange/measureLayout';
 import { applyLayout } from './arrange/placedUnit';
 import type { ArrangeInput } from './arrangeCamp';
-import { isMovable } from './itemUnit';
+import { isMovable, replaceItems } from './itemUnit';
 
 const budget = { candidatesPerRound: 2000, maxRoundCount: 4 };
+/** With more locked items than this, none is tried alone. */
+const maxSingleUnlockCount = 4;
 
 /** The sets of items to leave out, those that a camper would miss least first. */
 function getOmissions(items: readonly PlacedItem[]): PlacedItem[][] {
@@ -39,6 +41,19 @@ function getOmissions(items: readonly PlacedItem[]): PlacedItem[][] {
   return [...new Map(omissions.map((omission) => [getKey(omission), omission])).values()];
 }
 
+/** The locked items that leave room for every item once unlocked: one if that is enough, or all. */
+function* findLockedObstacle({ plan, items }: ArrangeInput): Task<PlacedItem[] | null> {
+  const lockedItems = items.filter((item) => item.locked && !getItemTraits(item).isScenery);
+  const singleItems =
+    lockedItems.length <= maxSingleUnlockCount ? lockedItems.map((item) => [item]) : [];
+  for (const candidates of lockedItems.length > 1 ? [...singleItems, lockedItems] : singleItems) {
+    const unlockedItems = candidates.map((item) => ({ ...item, locked: false }));
+    const problem = createLayoutProblem(plan, replaceItems(items, unlockedItems));
+    if (yield* findLayout(problem, budget)) return candidates;
+  }
+  return null;
+}
+
 /** Why `arrangeCamp` found no layout for the same input. */
 export function* findArrangeObstacle({ plan, items }: ArrangeInput): Task<ArrangeObstacle> {
   if (plan.outline.length === 0) return { type: 'noOutline' };
@@ -61,5 +76,6 @@ export function* findArrangeObstacle({ plan, items }: ArrangeInput): Task<Arrang
       layout: { items: layoutItems, goal: null, claims },
     };
   }
-  return { type: 'siteTooSmall' };
+  const lockedItems = yield* scaleProgress(findLockedObstacle({ plan, items }), 1, 1);
+  return lockedItems ? { type: 'fitsUnlocked', items: lockedItems } : { type: 'siteTooSmall' };
 }

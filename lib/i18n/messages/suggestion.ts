@@ -92,6 +92,10 @@ export const suggestion = defineMessages({
           title: 'It fits without: %{names}',
           message: 'No layout was found for everything. The plan shows the rest.',
         },
+        fitsUnlocked: {
+          title: 'Locked and in the way: %{names}',
+          message: 'Once unlocked, everything fits.',
+        },
         nothingToMove: {
           title: 'Everything is locked',
           message: 'Unlock the items that may move.',
@@ -237,6 +241,10 @@ export const suggestion = defineMessages({
         fitsWithout: {
           title: '少了這些就放得下：%{names}',
           message: '找不到全部都放得下的配置，圖上是其餘物件的排法。',
+        },
+        fitsUnlocked: {
+          title: '被鎖定的物件擋住了：%{names}',
+          message: '解除鎖定就排得下。',
         },
         nothingToMove: { title: '所有物件都已鎖定', message: '請先解除可以移動的物件。' },
         siteTooSmall: {

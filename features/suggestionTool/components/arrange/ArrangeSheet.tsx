@@ -25,7 +25,7 @@ function ObstacleNotice({ obstacle }: { obstacle: ArrangeObstacle }) {
   const getName = useItemNames();
   const { type } = obstacle;
   if (type === 'noOutline') return <BlockerPrompt reason={type} item={undefined} />;
-  const names = type === 'fitsWithout' ? formatNameList(obstacle.items.map(getName), t) : '';
+  const names = 'items' in obstacle ? formatNameList(obstacle.items.map(getName), t) : '';
   return (
     <Notice
       icon={type === 'nothingToMove' ? Lock : Ban}
