@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRequiredContext } from '~/hooks/useRequiredContext';
 import { useServices } from '~/hooks/useServices';
 import { ToastContext, type ToastOptions } from '~/hooks/useToast';
 
@@ -25,12 +26,25 @@ interface Toast extends ToastOptions {
 /** The height of the visible toast in pixels, or 0. */
 export const ToastHeightContext = createContext(0);
 
+const SetClearanceContext = createContext<((clearancePx: number) => void) | null>(null);
+
+/** Raises toasts by `clearancePx`, above controls that lie on top of the screen's bottom bar. */
+export function useToastClearance(clearancePx: number) {
+  const setClearancePx = useRequiredContext(SetClearanceContext, 'SetClearanceContext');
+  useEffect(() => {
+    if (clearancePx === 0) return;
+    setClearancePx(clearancePx);
+    return () => setClearancePx(0);
+  }, [clearancePx, setClearancePx]);
+}
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { screenReader } = useServices();
   const insets = useSafeAreaInsets();
   const keyboardHeightPx = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [toast, setToast] = useState<Toast | null>(null);
   const [heightPx, setHeightPx] = useState(0);
+  const [clearancePx, setClearancePx] = useState(0);
 
   function showToast(options: ToastOptions) {
     if (options.actionLabel) blockSecondTap();
@@ -60,7 +74,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={showToast}>
-      <ToastHeightContext value={toast ? heightPx : 0}>{children}</ToastHeightContext>
+      <ToastHeightContext value={toast ? heightPx : 0}>
+        <SetClearanceContext value={setClearancePx}>{children}</SetClearanceContext>
+      </ToastHeightContext>
       {toast && (
         <Animated.View
           testID="toast"
@@ -70,7 +86,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
             position: 'absolute',
             left: 0,
             right: 0,
-            bottom: Math.max(insets.bottom, keyboardHeightPx) + bottomOffsetPx,
+            bottom: Math.max(insets.bottom + clearancePx, keyboardHeightPx) + bottomOffsetPx,
             pointerEvents: toast.actionLabel ? 'auto' : 'none',
           }}
         >

@@ -32,4 +32,9 @@ export { compactFontScale, prominentFontScale, Text, type TextProps } from './Te
 export { TextField, type TextFieldProps } from './TextField';
 export { ThemeScope } from './ThemeScope';
 export { ThumbnailRow } from './ThumbnailRow';
-export { actionToastDurationMs, ToastHeightContext, ToastProvider } from './ToastProvider';
+export {
+  actionToastDurationMs,
+  ToastHeightContext,
+  ToastProvider,
+  useToastClearance,
+} from './ToastProvider';

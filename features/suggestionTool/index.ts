@@ -12,7 +12,7 @@ import { BestSpotProvider } from './hooks/useBestSpot';
 export const suggestionTool: EditorTool = {
   sheets: {
     suggestion: { Content: BestSpotSheet, minLimitPx: 276 },
-    aim: { Content: AimSheet, minLimitPx: 296 },
+    aim: { Content: AimSheet, minLimitPx: 334 },
     arrange: { Content: ArrangeSheet, heightFraction: 0.6, minLimitPx: 290 },
     turn: { Content: TurnSheet, minLimitPx: 276, hasMarkerBand: true },
   },

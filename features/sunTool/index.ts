@@ -19,7 +19,7 @@ export const sunTool: EditorTool = {
   toolbarEntry: { label: 'editor.toolbar.sun', icon: Sun, sheetId: 'sun' },
   sheets: {
     sun: { Content: SunSheet, heightFraction: 0.51, minLimitPx: 290, hasMarkerBand: true },
-    skyline: { Content: SkylineSheet, heightFraction: 0.62, minLimitPx: 356 },
+    skyline: { Content: SkylineSheet, heightFraction: 0.62, minLimitPx: 364 },
     shadeMap: { Content: ShadeMapSheet, minLimitPx: 296 },
   },
   providers: [SunDayProvider, ShadeMapProvider, SunMarksProvider, DrawnSunProvider],

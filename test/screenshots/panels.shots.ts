@@ -100,6 +100,8 @@ defineScenario('Inspector and Check layout', async ({ page, t, language, capture
   await tap(page, t('panels.inspector.guyLines'), 'switch');
   await page.getByRole('button', { name: t('panels.inspector.forward') }).scrollIntoViewIfNeeded();
   await capture('panels-inspector-options-end');
+  await tap(page, t('gear.saveFromCanvas'));
+  await capture('panels-inspector-toast');
   await tap(page, t('panels.inspector.rename'));
   await page.getByRole('textbox').tap();
   await capture('panels-inspector-label');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { planRecordType } from '~/features/plan';
 import { getVariantTemplate } from '~/lib/items/itemTemplates';
@@ -207,6 +207,39 @@ describe('the sheet', () => {
     await press('Enlarge the panel');
 
     expect(getContentLimit()).toBeGreaterThan(regularLimitPx);
+  });
+
+  async function openWeatherAtMaxHeight() {
+    await openEditor();
+    await layOutView('canvas-area', 455, 320);
+    await press('Weather');
+    await layOutView('sheet-content', getContentLimit(), 320);
+  }
+
+  it('does not offer to grow when it is at its maximum height', async () => {
+    await openWeatherAtMaxHeight();
+
+    expect(screen.queryByRole('button', { name: 'Enlarge the panel' })).not.toBeOnTheScreen();
+  });
+
+  it('keeps a tool open when its handle shrinks it', async () => {
+    await openWeatherAtMaxHeight();
+
+    await press('Shrink the panel');
+
+    expect(screen.getByRole('button', { name: 'Weather' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Enlarge the panel' })).toBeOnTheScreen();
+  });
+
+  it('is not covered by a toast', async () => {
+    await openWithSheet(200);
+    await tapCanvas(tent);
+    await press(/^Options for/);
+
+    await press('Save to my gear');
+
+    const { bottom } = StyleSheet.flatten((await screen.findByTestId('toast')).props.style);
+    expect(bottom).toBeGreaterThan(handleHeightPx + 200);
   });
 
   it('shrinks to its handle to give the canvas more room', async () => {

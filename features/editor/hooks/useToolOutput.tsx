@@ -15,7 +15,7 @@ export interface ToolOutput {
   peakWeather?: { windSpeedMs: number; rainMm: number };
   /** The plan bounds of what tools draw, which labels avoid. Those of all tools are combined. */
   coveredBounds?: readonly Bounds[];
-  /** Added to the open sheet's `minLimitPx`, for text that another tool shows in it. */
+  /** Added to the open sheet's `minLimitPx`, for a notice in it. Those of all tools are summed. */
   sheetLimitGainPx?: number;
 }
 
@@ -29,7 +29,8 @@ function OutputProvider({ value, children }: { value: ToolOutput; children: Reac
   const outer = useToolOutput();
   // Stable separately, because a new array lays out the labels again.
   const bounds = useStableValue([...(outer.coveredBounds ?? []), ...(value.coveredBounds ?? [])]);
-  const output = useStableValue({ ...outer, ...value, coveredBounds: bounds });
+  const sheetLimitGainPx = (outer.sheetLimitGainPx ?? 0) + (value.sheetLimitGainPx ?? 0);
+  const output = useStableValue({ ...outer, ...value, coveredBounds: bounds, sheetLimitGainPx });
   return <ToolOutputContext value={output}>{children}</ToolOutputContext>;
 }
 

@@ -20,6 +20,7 @@ import {
   isOutlineClosed,
   isToolSheetOpen,
 } from './selectors';
+import { resizeHandleRadiusPx, selectionPaddingPx } from './touchTolerances';
 
 const fitPaddingPx = 16;
 /** Includes the handles and length labels on the outline. */
@@ -31,7 +32,9 @@ const maxFitZoom = 1.5;
 /** An outline that is not closed is fitted with this margin, for its next vertices. */
 const draftMarginM = 2;
 const maxDraftZoom = 0.75;
-const revealMarginPx = 12;
+/** How far a resize handle reaches beyond its item's bounds, at any rotation. */
+const handleExtentPx = selectionPaddingPx * Math.SQRT2 + resizeHandleRadiusPx;
+const revealMarginPx = handleExtentPx + 4;
 
 export function fitPlan(state: EditorState): EditorState {
   const { preview, visibleArea } = state;
@@ -60,12 +63,13 @@ export function showBounds(state: EditorState, bounds: Bounds): EditorState {
   return { ...state, viewport, isFitted: false };
 }
 
-/** Pans to the selection if the sheet covers part of it, or if its centre is out of view. */
+/** Pans to the selection if the sheet covers it or a handle, or if its centre is out of view. */
 export function revealSelection(state: EditorState): EditorState {
   const item = getSelectedItem(state);
   if (!item) return state;
   const bounds = getFootprintBounds(item);
-  const requiredBounds = getBounds([item, { x: item.x, y: bounds.maxY }]);
+  const handlesMaxY = bounds.maxY + handleExtentPx / getScale(state);
+  const requiredBounds = getBounds([item, { x: item.x, y: handlesMaxY }]);
   if (containsBounds(getVisibleBounds(state.viewport, state.visibleArea), requiredBounds))
     return state;
   const paddedBounds = expandBounds(bounds, revealMarginPx / getScale(state));

@@ -8,10 +8,14 @@ import { useTaskResult } from '~/hooks/useTaskResult';
 import { getCoordinates } from '~/lib/coordinates';
 import { getItemTraits } from '~/lib/items/itemTraits';
 
+import { hasPermanentRow } from '../util/readoutRows';
 import { layOutSunPath } from '../util/sunPath';
 import { useSunDay } from './useSunDay';
 
 const maxHourMarkRadiusPx = 16;
+const dotRadiusPx = 1.5;
+/** How much taller than one readout the notice of an empty list is, at large text. */
+const emptyNoticeGainPx = 52;
 const noWesternSun: readonly WesternSun[] = [];
 
 function checkWesternSun({ site, items }: { site: SunSite; items: PlacedItem[] }) {
@@ -45,13 +49,18 @@ function useSunMarksState() {
   const coveredBounds = useMemo(
     () =>
       viewport && sunPath
-        ? sunPath.hourMarks.map(({ center }) =>
-            toPlanBounds(getScreenBoundsAround(center, maxHourMarkRadiusPx), viewport),
-          )
+        ? [
+            ...sunPath.hourMarks.map(({ center }) =>
+              getScreenBoundsAround(center, maxHourMarkRadiusPx),
+            ),
+            ...sunPath.dots.map(({ center }) => getScreenBoundsAround(center, dotRadiusPx)),
+          ].map((bounds) => toPlanBounds(bounds, viewport))
         : undefined,
     [sunPath, viewport],
   );
-  return { sunPath, output: { westernSun, coveredBounds } };
+  const hasReadouts = useItems().some(hasPermanentRow);
+  const sheetLimitGainPx = sunPath && !hasReadouts ? emptyNoticeGainPx : 0;
+  return { sunPath, output: { westernSun, coveredBounds, sheetLimitGainPx } };
 }
 
 export const [SunMarksProvider, useSunMarks] = createToolState(useSunMarksState);

@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { FontScaleLimit, useDoubleTapGuard } from '~/components/ui';
+import { FontScaleLimit, useDoubleTapGuard, useToastClearance } from '~/components/ui';
 import type { Size } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -77,7 +78,9 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   const expandedLimitPx = Math.max(regularLimitPx, canvasHeightPx - minCanvasHeightPx);
   const limitPx = detent === 'expanded' ? expandedLimitPx : regularLimitPx;
   const heightPx = minHeightPx + (detent === 'minimized' ? 0 : (content?.heightPx ?? 0));
-  const canExpand = detent === 'minimized' || (detent === 'regular' && heightPx >= limitPx - 1);
+  const isOverflowing = heightPx >= limitPx - 1;
+  const canExpand = detent === 'minimized' || (isOverflowing && limitPx < expandedLimitPx);
+  useToastClearance(useIsFocused() && hasModeSwitch ? heightPx : 0);
 
   useEffect(() => {
     // Until a new sheet is measured, `heightPx` is the previous one's and would cause a second redraw.
@@ -93,15 +96,15 @@ export function DockedSheet({ canvasSize }: DockedSheetProps) {
   }
 
   function shrinkSheet() {
-    if (detent === 'expanded') setDetent('regular');
-    else if (!hasModeSwitch) store.actions.closeSheet();
-    else setDetent('minimized');
+    setDetent(detent === 'expanded' ? 'regular' : 'minimized');
   }
 
   function handleDragEnd(travelPx: number) {
     drawnHeightPx.set(withSpring(heightPx, springConfig));
     if (travelPx < -detentTravelPx) expandSheet();
-    if (travelPx > detentTravelPx) shrinkSheet();
+    if (travelPx <= detentTravelPx) return;
+    if (hasModeSwitch || detent === 'expanded') shrinkSheet();
+    else store.actions.closeSheet();
   }
 
   const animatedStyle = useAnimatedStyle(() => ({ height: drawnHeightPx.get() + overhangPx }));

@@ -14,7 +14,9 @@ import { getCoordinates } from '~/lib/coordinates';
 
 import { useEditor, useItems } from '../../hooks/useEditor';
 
-const summaryHeightPx = 58;
+const titleHeightPx = 22;
+const detailLineHeightPx = 18;
+const defaultDetailLineCount = 2;
 const minPictureWindowWidthPx = 360;
 
 /** False where the item's picture would truncate a summary that shares its row with buttons. */
@@ -22,9 +24,9 @@ export function useHasRoomForPicture(): boolean {
   return useWindowDimensions().width >= minPictureWindowWidthPx;
 }
 
-/** The height of a summary's three lines. A row of this height does not change with its warnings. */
-export function useSummaryHeight(): number {
-  return summaryHeightPx * Math.max(1, useFontScale());
+/** The height of a summary's lines. A row of this height does not change with its warnings. */
+export function useSummaryHeight(detailLineCount = defaultDetailLineCount): number {
+  return (titleHeightPx + detailLineCount * detailLineHeightPx) * Math.max(1, useFontScale());
 }
 
 /** The texts of an item and its warnings, for display and for a screen reader. */
@@ -59,21 +61,23 @@ function ItemPicture({ item }: { item: PlacedItem }) {
 interface ItemSummaryProps {
   item: PlacedItem;
   warnings: readonly LayoutWarning[];
-  /** Lists every warning. Otherwise the summary has at most three lines. */
+  /** Lists every warning. Otherwise at most `detailLineCount` lines follow the title. */
   isExpanded?: boolean;
+  detailLineCount?: number;
   hasPicture?: boolean;
   titleIcon?: LucideIcon;
 }
 
 export function ItemSummary(props: ItemSummaryProps) {
   const { item, warnings, isExpanded, hasPicture = true, titleIcon } = props;
+  const { detailLineCount = defaultDetailLineCount } = props;
   const { title, description, warningTexts } = useItemTexts(item, warnings);
   const shownWarnings = isExpanded ? warnings : warnings.slice(0, 1);
   const hiddenCount = warnings.length - shownWarnings.length;
-  // A time on two clocks needs a second line, which it takes from the description.
+  // A time on two clocks needs more lines, which it takes from the description.
   const hasLongWarning = isExpanded ? warnings.length > 0 : warnings[0]?.start !== undefined;
-  const warningLineCount = hasLongWarning ? 2 : 1;
-  const descriptionLineCount = warnings.length > 0 ? 1 : 2;
+  const warningLineCount = hasLongWarning ? detailLineCount : 1;
+  const descriptionLineCount = warnings.length > 0 ? detailLineCount - 1 : detailLineCount;
 
   return (
     <View className="flex-1 flex-row items-center gap-3">

@@ -8,6 +8,7 @@ import { buildItem, buildRectangle } from '~/test/builders';
 import { getLoupeCenter, loupeRadiusPx } from '../loupeLayout';
 import { applyPanZoom, showsUndrawnEdge } from '../panZoom';
 import { createEditorState } from '../recordSync';
+import { resizeHandleRadiusPx, selectionPaddingPx } from '../touchTolerances';
 import { createEditor } from './editorDriver';
 
 const phoneSize = { width: 390, height: 500 };
@@ -186,6 +187,19 @@ it("keeps the user's zoom and pans the selection clear of a taller sheet", () =>
 
   expect(editor.state.viewport.zoom).toBe(1.2);
   expect(isInArea({ x: 3, y: 8.5 }, editor.state)).toBe(true);
+});
+
+it("pans the selection's lower handles clear of a sheet that ends just below the item", () => {
+  const tent = buildItem({ x: 3, y: 7 });
+  const editor = createEditor({ items: [tent] });
+  editor.dispatch('setViewport', { zoom: 1, offsetX: 0, offsetY: 0 });
+  editor.tap(tent);
+  const getTentBottomPx = () => toScreenPoint({ x: 3, y: 8.5 }, editor.state.viewport).yPx;
+  const height = getTentBottomPx() + 2;
+
+  editor.dispatch('setVisibleSize', { width: 390, height });
+
+  expect(height - getTentBottomPx()).toBeGreaterThan(selectionPaddingPx + resizeHandleRadiusPx);
 });
 
 it('pans to an item that was dropped under the sheet', () => {

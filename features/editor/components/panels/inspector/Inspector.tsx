@@ -11,6 +11,7 @@ import { SizeButton } from '~/features/itemControls';
 import { usePlacementPress } from '~/features/palette';
 import type { PlacedItem } from '~/features/plan';
 import { useConfirm } from '~/hooks/useConfirm';
+import { useFontScale } from '~/hooks/useFontScale';
 import { useAnnouncement, useChangeAnnouncement, useInitialFocus } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -61,7 +62,10 @@ export function Inspector({ item }: { item: PlacedItem }) {
   const warnings = useItemWarnings(item);
   const { title, description, warningTexts } = useItemTexts(item, warnings);
   const hasRoomForPicture = useHasRoomForPicture();
-  const height = useSummaryHeight();
+  // Large text, or the back button in a narrow window, leaves fewer characters per line.
+  const hasShortLines = useFontScale() > 1 || (isOptionsPage && !hasRoomForPicture);
+  const detailLineCount = hasShortLines ? 3 : 2;
+  const height = useSummaryHeight(detailLineCount);
   const summaryRef = useInitialFocus<View>();
   const handleDuplicatePress = usePlacementPress(item, () => duplicateItem(item.id));
   useChangeAnnouncement([title, description, `${Math.round(item.rotation)}°`]);
@@ -102,6 +106,7 @@ export function Inspector({ item }: { item: PlacedItem }) {
         <ItemSummary
           item={item}
           warnings={warnings}
+          detailLineCount={detailLineCount}
           hasPicture={hasRoomForPicture && !isOptionsPage}
           titleIcon={isOptionsPage ? undefined : ChevronRight}
         />
