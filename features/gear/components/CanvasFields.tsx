@@ -1,6 +1,7 @@
 import Backpack from 'lucide-react-native/icons/backpack';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { FormLengthRow } from '~/components/form';
 import { Card, CardTitle, ChipRow, Notice, SegmentedControl } from '~/components/ui';
@@ -19,6 +20,8 @@ import { getGearTemplate, isPlaceable } from '../util/gearTemplate';
 
 /** Trees and living areas are not gear. */
 const gearKinds = ['tent', 'tarp', 'table', 'chair', 'car', 'custom'] as const;
+/** In a narrower window, three fields in one row clip their values. */
+const minSingleRowWidthPx = 375;
 
 interface CanvasFieldsProps {
   form: UseFormReturn<GearFormValues, unknown, GearFields>;
@@ -29,6 +32,7 @@ interface CanvasFieldsProps {
 export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
   const { t, units, formatLengthValue } = useFormatter();
   const { control } = form;
+  const { width: windowWidthPx } = useWindowDimensions();
   const { template, isOnCanvas } = useWatch({
     control,
     compute(values: GearFormValues) {
@@ -58,6 +62,8 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
       placeholder: formatLengthValue(template.heightM),
     },
   ] as const;
+  const visibleFields = sizeFields.filter(({ name }) => shape === 'rect' || name !== 'lengthM');
+  const columnCount = windowWidthPx < minSingleRowWidthPx ? 2 : 3;
 
   function createTypeChip(label: string, isSelected: boolean, type: CanvasType) {
     function onPress() {
@@ -101,10 +107,10 @@ export function CanvasFields({ form, renderPreview }: CanvasFieldsProps) {
         value={shape}
         onChange={(value) => form.setValue('shape', value, { shouldDirty: true })}
       />
-      <FormLengthRow
-        control={control}
-        fields={sizeFields.filter(({ name }) => shape === 'rect' || name !== 'lengthM')}
-      />
+      <FormLengthRow control={control} fields={visibleFields.slice(0, columnCount)} />
+      {visibleFields.length > columnCount && (
+        <FormLengthRow control={control} fields={visibleFields.slice(columnCount)} />
+      )}
     </Card>
   );
 }
