@@ -69,6 +69,7 @@ export function PlanScene(props: PlanSceneProps) {
     items: showCaptions ? items : [],
     ...{ households, viewport, northBearing, wind, isThumbnail },
     area: size,
+    hasControls: props.showCompass ?? false,
     sun: props.showSunMarker ? solarPosition : null,
   });
   const { overlay = defaultOverlay } = props;

@@ -50,6 +50,8 @@ export interface OverlayInput {
   /** A sun at or below the horizon has no marker. */
   sun?: SolarPosition | null;
   wind?: { fromDeg: number; text: string } | null;
+  /** False lets marks use the corners, for a scene without a compass or buttons. */
+  hasControls?: boolean;
   /** Areas to keep clear besides the corner controls. */
   reservedBounds?: readonly Bounds[];
   /** A thumbnail has no controls, and shows only the household numbers that fit on their items. */

@@ -44,7 +44,8 @@ export function layOutOverlay(input: OverlayInput): Overlay {
   const pixelM = getPixelSize(viewport.zoom);
   const container = expandBounds(getVisibleBounds(viewport, area), -areaInsetPx * pixelM);
   const space = { container, pixelM };
-  const controlBounds = isThumbnail ? [] : getControlBounds(area, viewport.zoom);
+  const { hasControls = !isThumbnail } = input;
+  const controlBounds = hasControls ? getControlBounds(area, viewport.zoom) : [];
   const planControlBounds = controlBounds.map((bounds) => toPlanBounds(bounds, viewport));
   const placeMark = createMarkPlacer(planControlBounds.concat(input.reservedBounds ?? []), pixelM);
   const visibleItems = input.items
