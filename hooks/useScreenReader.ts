@@ -54,3 +54,16 @@ export function useInitialFocus<View extends HostInstance>(isEnabled = true) {
 
   return ref;
 }
+
+/** For an action that unmounts the focused view: `restoreFocus` focuses the view of `focusRef`. */
+export function useFocusRestoration<View extends HostInstance>() {
+  const { screenReader } = useServices();
+  const focusRef = useRef<View>(null);
+
+  function restoreFocus() {
+    if (!screenReader.isEnabled()) return;
+    setTimeout(() => focusRef.current && screenReader.focus(focusRef.current), focusDelayMs);
+  }
+
+  return { focusRef, restoreFocus };
+}

@@ -77,7 +77,7 @@ function pickFile(fixtureName) {
 async function pickGroupFile({ documentPicker }) {
   documentPicker.content = JSON.stringify({ format: 'campplan', version: 1, ...groupRecord });
   await press('Import plan file');
-  await press('Lin', 'radio');
+  await press('Lin, Household 1', 'radio');
 }
 
 /** The last parameter holds `data`, `successText` and `retry`, which repeats `submit` by default. */
@@ -113,15 +113,27 @@ export const storingActions = [
   ),
 
   defineAction('Add a household', 1, [openGroup, 'Add household', fillName], ['Add']),
-  defineAction('Edit a household', 1, [openGroup, 'Chen', fillName], ['Save'], groupOptions),
-  defineAction('Remove a household', 1, [openGroup, 'Chen'], ['Remove'], {
+  defineAction(
+    'Edit a household',
+    1,
+    [openGroup, 'Chen, Household 2', fillName],
+    ['Save'],
+    groupOptions,
+  ),
+  defineAction('Remove a household', 1, [openGroup, 'Chen, Household 2'], ['Remove'], {
     ...groupOptions,
     successText: 'Removed “Chen”',
   }),
-  defineAction('Undo a household’s removal', 1, [openGroup, 'Chen', 'Remove'], ['Undo'], {
-    ...groupOptions,
-    retry: pressTryAgain,
-  }),
+  defineAction(
+    'Undo a household’s removal',
+    1,
+    [openGroup, 'Chen, Household 2', 'Remove'],
+    ['Undo'],
+    {
+      ...groupOptions,
+      retry: pressTryAgain,
+    },
+  ),
   defineAction(
     'Add group gear',
     1,
@@ -140,7 +152,7 @@ export const storingActions = [
     'Claim group gear',
     1,
     [openGroupGear, 'Firewood × 2'],
-    [() => press('Chen', 'radio')],
+    [() => press('Chen, Household 2', 'radio')],
     groupOptions,
   ),
   defineAction('Remove group gear', 1, [openGroupGear, 'Edit Firewood'], ['Remove'], {

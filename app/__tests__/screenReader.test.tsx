@@ -23,6 +23,14 @@ async function openGearMenu() {
   return services;
 }
 
+async function openGroupTrip(householdName) {
+  const items = [buildItem({ kind: 'tarp' }), buildItem({ kind: 'table' })];
+  const plans = [buildPlanRecord({ households: buildHouseholds([householdName]), items })];
+  const services = await renderApp({ plans }, createServicesWithScreenReader());
+  await press(/^1 household/);
+  return services;
+}
+
 async function selectTent() {
   const services = await openSpokenEditor({ items: [buildItem({ x: 1.5, y: 4 })] });
   await press('Check layout');
@@ -42,14 +50,13 @@ describe('announcements', () => {
   });
 
   it('say how much group gear is left after a claim', async () => {
-    const items = [buildItem({ kind: 'tarp' }), buildItem({ kind: 'table' })];
-    const plans = [buildPlanRecord({ households: buildHouseholds(['Lin']), items })];
-    const services = await renderApp({ plans }, createServicesWithScreenReader());
-    await press(/^1 household/);
+    const services = await openGroupTrip('Lin');
     await press('Who brings what', 'radio');
     await press('Tarp');
 
-    const announcements = await recordAnnouncements(services, () => press('Lin', 'radio'));
+    const announcements = await recordAnnouncements(services, () =>
+      press('Lin, Household 1', 'radio'),
+    );
 
     expect(announcements).toEqual(['1 unclaimed']);
   });
@@ -175,6 +182,28 @@ describe('the focus', () => {
     expect(await getFocusedView(services)).toMatchObject(currentTarget);
   });
 
+  it('returns to the Where? field after a search result is chosen', async () => {
+    const services = await renderApp({}, createServicesWithScreenReader());
+    await press('New plan');
+    await fillField('Where?', 'estes park co');
+
+    await press(/^Estes Park, Colorado/);
+
+    expect((await getFocusedView(services)).props['aria-label']).toBe('Where?');
+  });
+
+  it('follows a claimed row to its household’s section', async () => {
+    const services = await openGroupTrip('Lin');
+    await press('Who brings what', 'radio');
+    const button = await screen.findByRole('button', { name: 'Tarp' });
+    // The claim unmounts this button, so the dialog cannot return the focus to it.
+    await fireEvent.press(button, { currentTarget: { isConnected: false } });
+
+    await press('Lin, Household 1', 'radio');
+
+    expect((await getFocusedView(services)).props.accessibilityLabel).toBe('Tarp');
+  });
+
   it('moves to the first control of the palette', async () => {
     const services = await openSpokenEditor({ items: [] });
 
@@ -190,6 +219,15 @@ describe('the focus', () => {
 
     expect((await getFocusedView(services)).props.accessibilityLabel).toBe('Options for Tent');
   });
+});
+
+it.each([
+  ['Lin', 'Lin, Household 1'],
+  ['', 'Household 1'],
+])('reads a household named "%s" as "%s"', async (householdName, expectedName) => {
+  await openGroupTrip(householdName);
+
+  expect(await screen.findByRole('button', { name: expectedName })).toBeOnTheScreen();
 });
 
 it('leaves more time to reach Undo', async () => {

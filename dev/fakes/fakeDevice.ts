@@ -94,7 +94,10 @@ export function createFakeScreenReader(isEnabled = false) {
     focusedViews,
     isEnabled: () => isEnabled,
     announce: (text: string) => void announcements.push(text),
-    focus: (view: HostInstance) => void focusedViews.push(view),
+    focus(view: HostInstance) {
+      // Like the device's service, it ignores an unmounted view. Jest's views lack `isConnected`.
+      if (view.isConnected !== false) focusedViews.push(view);
+    },
   };
   return screenReader satisfies ScreenReader;
 }

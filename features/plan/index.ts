@@ -25,6 +25,7 @@ export {
   getGroupGear,
   getHouseholdName,
   getHouseholds,
+  getSpokenHouseholdName,
   getItemColor,
 } from './util/households';
 export { createItem } from './util/createItem';

@@ -65,7 +65,7 @@ defineScenario('organise a group trip', async ({ page, t, language, capture }) =
   await page.getByRole('button', { name: t('group.householdCount', { count: 5 }) }).tap();
   await capture('group-households');
 
-  await tap(page, names[language][1]);
+  await tap(page, `${names[language][1]}, ${t('items.householdName', { number: 2 })}`);
   await capture('group-household-dialog');
 
   await tap(page, t('common.close'));
@@ -95,7 +95,7 @@ defineScenario('import a group trip', async ({ page, t, language, capture }) => 
   const text = JSON.stringify({ format: 'campplan', version: 1, plan, items });
   await openApp(page, { data: {} });
   await pickFile(page, t('planFile.import.action'), text);
-  await tap(page, names[language][0], 'radio');
+  await tap(page, `${names[language][0]}, ${t('items.householdName', { number: 1 })}`, 'radio');
   await capture('group-import');
 });
 

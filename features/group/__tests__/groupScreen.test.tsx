@@ -36,19 +36,19 @@ describe('households', () => {
     await fillField('Name', ' Lin ');
     await press('Add');
 
-    expect(await screen.findByRole('button', { name: 'Lin, Mine' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Lin, Household 1, Mine' })).toBeOnTheScreen();
   });
 
   it('store a new name, colour and "mine"', async () => {
     const services = await openGroup({ households, myHouseholdId: lin.id });
 
-    await press('Chen');
+    await press('Chen, Household 2');
     await fillField('Name', 'Wu');
     await press('Pink', 'radio');
     await press('This is my household', 'switch');
     await press('Save');
 
-    await screen.findByRole('button', { name: 'Wu, Mine' });
+    await screen.findByRole('button', { name: 'Wu, Household 2, Mine' });
     expect(await readPlan(services)).toMatchObject({
       households: [lin, { ...chen, name: 'Wu', color: 'pink' }],
       myHouseholdId: chen.id,
@@ -57,12 +57,14 @@ describe('households', () => {
 
   it('return with their items when a removal is undone', async () => {
     await openGroup({ households, items: [buildItem({ householdId: chen.id })] });
-    await press('Chen');
+    await press('Chen, Household 2');
     await press('Remove');
 
     await press('Undo');
 
-    expect(await screen.findByRole('button', { name: 'Chen' })).toHaveTextContent(/Tent/);
+    expect(await screen.findByRole('button', { name: 'Chen, Household 2' })).toHaveTextContent(
+      /Tent/,
+    );
   });
 
   it('come from the group starter in the chosen number', async () => {
@@ -154,7 +156,7 @@ describe('an item’s options', () => {
   it('replace the colours with the chosen household', async () => {
     const services = await openOptions({ households });
 
-    await press('Chen', 'radio');
+    await press('Chen, Household 2', 'radio');
 
     expect(screen.queryByRole('radio', { name: 'Pink' })).not.toBeOnTheScreen();
     expect((await leaveEditor(services)).items[0].householdId).toBe(chen.id);
@@ -166,9 +168,9 @@ describe('group gear', () => {
     await openGroupGear();
 
     await press('Tarp');
-    await press('Chen', 'radio');
+    await press('Chen, Household 2', 'radio');
 
-    await screen.findByRole('heading', { name: 'Chen' });
+    await screen.findByRole('heading', { name: 'Chen, Household 2' });
     const rows = screen.getAllByRole('button', { name: /^(Tarp|Table)$/ });
     expect(rows.map(({ props }) => props['aria-label'] ?? props.accessibilityLabel)).toEqual([
       'Table',
@@ -179,18 +181,18 @@ describe('group gear', () => {
   it('is not stored by an edit to a household, so it still follows the canvas', async () => {
     const services = await openGroup({ households, items: [buildItem({ kind: 'tarp' })] });
 
-    await press('Chen');
+    await press('Chen, Household 2');
     await fillField('Name', 'Wu');
     await press('Save');
 
-    await screen.findByRole('button', { name: 'Wu' });
+    await screen.findByRole('button', { name: 'Wu, Household 2' });
     expect((await readPlan(services)).groupGear).toBeUndefined();
   });
 
   it('adds the user’s share to the checklist', async () => {
     const services = await openGroupGear({ myHouseholdId: lin.id });
     await press('Tarp');
-    await press('Lin', 'radio');
+    await press('Lin, Household 1', 'radio');
 
     await press('Add to my checklist');
 

@@ -12,7 +12,7 @@ import {
   type GroupGearRow,
   type PlanWithItems,
 } from '~/features/plan';
-import { useChangeAnnouncement } from '~/hooks/useScreenReader';
+import { useChangeAnnouncement, useFocusRestoration } from '~/hooks/useScreenReader';
 import { useToast } from '~/hooks/useToast';
 import { useTranslation } from '~/hooks/useTranslation';
 
@@ -33,6 +33,8 @@ export function GroupGearList(source: PlanWithItems) {
   const editGroup = useEditGroup(plan.id);
   const { shareTrip, isSharing } = useShareTripText(source);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const [focusRowId, setFocusRowId] = useState<string | null>(null);
+  const { focusRef, restoreFocus } = useFocusRestoration<View>();
   const unlistedRows = getUnlistedGear(source, t);
   const sections = [undefined, ...getHouseholds(plan)]
     .map((household) => ({
@@ -54,6 +56,13 @@ export function GroupGearList(source: PlanWithItems) {
     else void showToast({ message: t('group.gear.limit', { max: maxGroupGearRowCount }) });
   }
 
+  /** A claim remounts the row in another section, so the dialog's opener no longer exists. */
+  function closeClaimDialog(row: GroupGearRow) {
+    setDialog(null);
+    setFocusRowId(row.id);
+    restoreFocus();
+  }
+
   return (
     <>
       <SectionList
@@ -71,6 +80,7 @@ export function GroupGearList(source: PlanWithItems) {
           <GearRow
             row={row}
             isClaimed={section.household !== undefined}
+            claimButtonRef={row.id === focusRowId ? focusRef : undefined}
             onClaim={() => setDialog({ type: 'claim', row })}
             onEdit={() => setDialog({ type: 'edit', row })}
           />
@@ -125,7 +135,7 @@ export function GroupGearList(source: PlanWithItems) {
         </View>
       </ScreenFooter>
       {dialog?.type === 'claim' && (
-        <ClaimDialog plan={plan} row={dialog.row} onClose={() => setDialog(null)} />
+        <ClaimDialog plan={plan} row={dialog.row} onClose={() => closeClaimDialog(dialog.row)} />
       )}
       {dialog?.type === 'edit' && (
         <GearRowDialog plan={plan} row={dialog.row} onClose={() => setDialog(null)} />

@@ -16,6 +16,7 @@ import {
 import {
   getHouseholdName,
   getHouseholds,
+  getSpokenHouseholdName,
   maxHouseholdCount,
   type Household,
   type PlanWithItems,
@@ -37,7 +38,6 @@ export function HouseholdList({ plan, items, onEdit, onAdd }: HouseholdListProps
   useDoubleTapGuard(households.length);
 
   function renderRow(household: Household) {
-    const name = getHouseholdName(household, t);
     const ownItems = items.filter(({ householdId }) => householdId === household.id);
     const description =
       formatRows(countItemsByName(ownItems, t), t) || t('group.household.noItems');
@@ -46,7 +46,7 @@ export function HouseholdList({ plan, items, onEdit, onAdd }: HouseholdListProps
       <Pressable
         key={household.id}
         role="button"
-        aria-label={[name, mineLabel].filter(Boolean).join(', ')}
+        aria-label={[getSpokenHouseholdName(household, t), mineLabel].filter(Boolean).join(', ')}
         accessibilityHint={description}
         onPress={(event) => {
           recordOpener(event);
@@ -56,7 +56,7 @@ export function HouseholdList({ plan, items, onEdit, onAdd }: HouseholdListProps
       >
         <NumberBadge number={household.number} householdColor={household.color} sizePx={40} />
         <AdaptiveRow trailing={mineLabel && <Badge label={mineLabel} />}>
-          <Text variant="subheading">{name}</Text>
+          <Text variant="subheading">{getHouseholdName(household, t)}</Text>
           <Text variant="secondary" color="mutedForeground" numberOfLines={2}>
             {description}
           </Text>

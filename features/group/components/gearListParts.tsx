@@ -1,5 +1,6 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import type { Ref } from 'react';
 import { Pressable, View } from 'react-native';
 
 import {
@@ -12,7 +13,13 @@ import {
   Text,
 } from '~/components/ui';
 import { useChecklist, useEditChecklist } from '~/features/checklist';
-import { getHouseholdName, type GroupGearRow, type Household, type Plan } from '~/features/plan';
+import {
+  getHouseholdName,
+  getSpokenHouseholdName,
+  type GroupGearRow,
+  type Household,
+  type Plan,
+} from '~/features/plan';
 import { NumberBadge } from '~/features/scene';
 import { useExclusiveAction } from '~/hooks/useExclusiveAction';
 import { useServices } from '~/hooks/useServices';
@@ -36,7 +43,11 @@ export function SectionHeader({ household, isMine }: SectionHeaderProps) {
         <>
           <NumberBadge number={household.number} householdColor={household.color} sizePx={28} />
           <AdaptiveRow trailing={isMine && <Badge label={t('group.household.mine')} />}>
-            <Text role="heading" variant="subheading">
+            <Text
+              role="heading"
+              aria-label={getSpokenHouseholdName(household, t)}
+              variant="subheading"
+            >
               {getHouseholdName(household, t)}
             </Text>
           </AdaptiveRow>
@@ -51,16 +62,18 @@ export function SectionHeader({ household, isMine }: SectionHeaderProps) {
 interface GearRowProps {
   row: GroupGearRow;
   isClaimed: boolean;
+  claimButtonRef?: Ref<View>;
   onClaim: () => void;
   onEdit: () => void;
 }
 
 /** A press opens a dialog and changes nothing, so the row cannot move under a second tap. */
-export function GearRow({ row, isClaimed, onClaim, onEdit }: GearRowProps) {
+export function GearRow({ row, isClaimed, claimButtonRef, onClaim, onEdit }: GearRowProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center border-x border-border bg-card pr-1.5">
       <Pressable
+        ref={claimButtonRef}
         role="button"
         aria-label={formatRow(row)}
         accessibilityHint={t('group.gear.whoBrings')}

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { Field, prominentFontScale, Text, type FieldProps } from '~/components/ui';
-import { getHouseholdName, type Household } from '~/features/plan';
+import { getHouseholdName, getSpokenHouseholdName, type Household } from '~/features/plan';
 import { NumberBadge } from '~/features/scene';
 import { useTranslation } from '~/hooks/useTranslation';
 import { cn } from '~/lib/theme/cn';
@@ -27,7 +27,7 @@ export function HouseholdPicker(props: HouseholdPickerProps) {
             <Pressable
               key={household?.id ?? 'none'}
               role="radio"
-              aria-label={name}
+              aria-label={household ? getSpokenHouseholdName(household, t) : name}
               aria-checked={isSelected}
               onPress={() => onChange(household?.id)}
               className={cn(

@@ -5,7 +5,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import {
   Button,
@@ -16,7 +16,7 @@ import {
   useDoubleTapGuard,
 } from '~/components/ui';
 import { useOpenLink } from '~/hooks/useOpenLink';
-import { useAnnouncement } from '~/hooks/useScreenReader';
+import { useAnnouncement, useFocusRestoration } from '~/hooks/useScreenReader';
 import { useTranslation } from '~/hooks/useTranslation';
 
 import { useLocationSearch } from '../hooks/useLocationSearch';
@@ -76,6 +76,12 @@ export function WhereField({ form, earlierPlans, status }: WhereFieldProps) {
   const url = query?.url;
   // Choosing a result moves "Use my location" to where the list was.
   useDoubleTapGuard(search.chosenText);
+  const { focusRef, restoreFocus } = useFocusRestoration<TextInput>();
+
+  function chooseResult(result: LocationResult) {
+    search.chooseResult(result);
+    restoreFocus();
+  }
 
   /** The form's schema refuses all text without coordinates, whatever the search finds. */
   function getErrorMessage(): string | undefined {
@@ -95,7 +101,10 @@ export function WhereField({ form, earlierPlans, status }: WhereFieldProps) {
   return (
     <View className="gap-1.5">
       <TextField
-        ref={ref}
+        ref={(input) => {
+          ref(input);
+          focusRef.current = input;
+        }}
         label={t('placeSearch.label')}
         placeholder={t('placeSearch.placeholder')}
         value={search.displayedText}
@@ -111,7 +120,7 @@ export function WhereField({ form, earlierPlans, status }: WhereFieldProps) {
           onChange(text);
           search.handleEdit(text);
         }}
-        onSubmitEditing={() => query && bestResult && search.chooseResult(bestResult)}
+        onSubmitEditing={() => query && bestResult && chooseResult(bestResult)}
         trailing={
           search.displayedText !== '' && (
             <IconButton
@@ -124,7 +133,7 @@ export function WhereField({ form, earlierPlans, status }: WhereFieldProps) {
           )
         }
       />
-      {bestResult && <ResultList results={results} onChoose={search.chooseResult} />}
+      {bestResult && <ResultList results={results} onChoose={chooseResult} />}
       {url ? (
         <Button
           label={t('placeSearch.openLink')}

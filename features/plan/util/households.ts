@@ -23,6 +23,14 @@ export function getHouseholdName(
   return name.trim() || t('items.householdName', { number });
 }
 
+/** The name and the number that its badge shows, for screen readers. */
+export function getSpokenHouseholdName(
+  { name, number }: Pick<Household, 'name' | 'number'>,
+  t: Translate,
+): string {
+  return [name.trim(), t('items.householdName', { number })].filter(Boolean).join(', ');
+}
+
 /** The colour of the item's household, or else the item's own colour. */
 export function getItemColor(
   item: Pick<PlacedItem, 'color' | 'householdId'>,

@@ -55,7 +55,7 @@ it('stores the sender’s own household in neither the plan nor the diary', asyn
 it('starts the checklist with the share of the chosen household', async () => {
   const services = await openFile();
 
-  await press('Chen', 'radio');
+  await press('Chen, Household 2', 'radio');
   await confirmImport();
 
   const [{ plan }] = await readStoredRecords(services, planRecordType);
@@ -82,7 +82,7 @@ describe('a newer file of an imported plan', () => {
   it('has the earlier choice of household', async () => {
     await openFile(data);
 
-    expect(await screen.findByRole('radio', { name: 'Chen' })).toBeChecked();
+    expect(await screen.findByRole('radio', { name: 'Chen, Household 2' })).toBeChecked();
   });
 
   it('gets another name than the earlier copy', async () => {
