@@ -98,6 +98,20 @@ describe('on a roomy site without trees', () => {
   });
 });
 
+it('keeps the fire out from under a tree that stands downwind', () => {
+  const tree = buildItem({ kind: 'shade', x: 0, y: 2, width: 6, length: 6 });
+  const firePit = buildItem(getVariantTemplate('firePit'));
+
+  const layouts = arrange([firePit, tree, ...buildItems(['zone', 'tarp', 'tent'])], {
+    outline: buildRectangle(10, 10),
+    wind: buildWind(135),
+  });
+
+  const distancesM = layouts.map(({ items }) => getDistance(items[0], tree));
+  expect(distancesM).not.toEqual([]);
+  expect(Math.min(...distancesM)).toBeGreaterThan(tree.width / 2);
+});
+
 it('moves the living area toward its tarp’s afternoon shadow', () => {
   const [livingArea, tarp] = arrangeFirst(buildItems(['zone', 'tarp', 'table'])).items;
 

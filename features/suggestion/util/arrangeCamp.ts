@@ -51,10 +51,8 @@ function* findDifferentLayout(
   seed: number,
 ): Task<Layout | null> {
   const isEligible = (layout: Layout) =>
-    earlier.every(
-      ({ items }) =>
-        layout.every(isOnLockedBase) && areLayoutsDifferent(layout.flatMap(getPlacedItems), items),
-    );
+    (earlier.length === 0 || layout.every(isOnLockedBase)) &&
+    earlier.every(({ items }) => areLayoutsDifferent(layout.flatMap(getPlacedItems), items));
   const problem = { ...goalProblem, isEligible };
   const maxRoundCount = earlier.length === 0 ? maxRoundCounts.first : maxRoundCounts.later;
   const { base, perUnit, max } = candidateCounts;

@@ -91,7 +91,7 @@ function getRoleCost(site: SiteModel, { unit, box }: PlacedUnit): number {
     case 'tent':
       return unit.livingId === undefined ? getClearingCost(site, box) : 0;
     case 'fire':
-      return 12 * getShortfall(getNearestGap(box, site.crowns, crownGapM), crownGapM);
+      return 150 * getShortfall(getNearestGap(box, site.crowns, crownGapM), crownGapM);
     case 'cars':
       return getParkingCost(site, box);
     case 'gear':
