@@ -1,4 +1,12 @@
 const fastCheck = require('fast-check');
+const reactNative = require('react-native');
+
+// Each export is a getter that calls `require`, which Jest resolves again on every access. A query
+// by role reads `Platform` once for each element.
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
